@@ -1,0 +1,34 @@
+import * as v from 'valibot';
+
+/** Smallest first. */
+export const ANIMALS = ['mouse', 'rabbit', 'fox', 'tiger', 'bear', 'elephant', 'dino', 'whale'] as const;
+export const AnimalSchema = v.picklist(ANIMALS);
+export type AnimalType = (typeof ANIMALS)[number];
+
+const SMALLEST_METRES: Record<AnimalType, number> = {
+  mouse: 0,
+  rabbit: 20,
+  fox: 50,
+  tiger: 100,
+  bear: 200,
+  elephant: 400,
+  dino: 700,
+  whale: 1000,
+};
+
+export function animalForDiameter(meanMetres: number): AnimalType {
+  return ANIMALS.filter((animal) => meanMetres >= SMALLEST_METRES[animal]).pop() ?? 'mouse';
+}
+
+/** 0 for the mouse, 7 for the whale. */
+export function sizeRank(animal: AnimalType): number {
+  return ANIMALS.indexOf(animal);
+}
+
+export function sizeNeighbours(animal: AnimalType): { smaller?: AnimalType; larger?: AnimalType } {
+  return { smaller: ANIMALS[sizeRank(animal) - 1], larger: ANIMALS[sizeRank(animal) + 1] };
+}
+
+export function perAnimal<T>(make: (animal: AnimalType) => T): Record<AnimalType, T> {
+  return Object.fromEntries(ANIMALS.map((animal) => [animal, make(animal)])) as Record<AnimalType, T>;
+}

@@ -1,0 +1,45 @@
+import type { AnimalType } from '../animals';
+import { hashText } from '../hash';
+import type { Language } from '../languages';
+import { de } from './de';
+import { en } from './en';
+import { es } from './es';
+import { fr } from './fr';
+import { ja } from './ja';
+import { ko } from './ko';
+import type { NameList } from './nameList';
+import { tr } from './tr';
+import { zhHans } from './zh-Hans';
+
+export const NAME_LISTS: Record<Language, NameList> = { en, tr, ja, ko, 'zh-Hans': zhHans, fr, de, es };
+export const NICKNAME_COUNT = 96;
+
+/** "Pebble". */
+export function nickname(visitorId: string, language: Language): string {
+  return NAME_LISTS[language].nicknames[hashText(visitorId) % NICKNAME_COUNT]!;
+}
+
+/** "Pebble the Fox". */
+export function childName(visitor: { id: string; animal: AnimalType }, language: Language): string {
+  return withAnimal(nickname(visitor.id, language), visitor.animal, language);
+}
+
+/** "Juno". */
+export function heroName(animal: AnimalType, language: Language): string {
+  return NAME_LISTS[language].heroes[animal];
+}
+
+/** "Juno the Fox". */
+export function heroFullName(animal: AnimalType, language: Language): string {
+  return withAnimal(heroName(animal, language), animal, language);
+}
+
+/** Uses the part of the hash that the nickname leaves, so that namesakes mostly differ in colour. */
+export function accentIndex(visitorId: string, colourCount: number): number {
+  return Math.floor(hashText(visitorId) / NICKNAME_COUNT) % colourCount;
+}
+
+function withAnimal(name: string, animal: AnimalType, language: Language): string {
+  const list = NAME_LISTS[language];
+  return list.fullName(name, list.animals[animal]);
+}
