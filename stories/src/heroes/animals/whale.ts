@@ -1,0 +1,99 @@
+import { drawFace } from '../rig/face';
+import { bubble } from '../rig/helmet';
+import { OUTLINE, line, oval, patch, place, shape, type Point } from '../rig/pen';
+import type { Acting, Character, FaceLayout, Figure, Pose } from '../rig/types';
+
+const SKIN = '#5C86F2';
+const FIN = '#4C72DE';
+const FRECKLES = '#A9C4FF';
+const FINE_OUTLINE = 2.6;
+const BODY =
+  'M12 34C-12 34-22 54-30 60c-5 3-9-2-8-10c8-2 13-9 11-18c-7 0-12 3-14 8c-3-5-9-7-15-5c-1 8 3 14 8 16c-3 32 20 54 58 54c28 0 45-12 45-33c0-22-19-38-43-38z';
+const SPOUT = line('M14 32c0-10 4-16 12-16M14 32c0-12-5-19-13-18M14 30V9', 4.5, '#8FE3FF');
+const BELLY =
+  patch('M53 82C34 93 0 94-31 90c10 10 24 15 41 15c23 0 38-8 43-23z', '#E4EEFF') +
+  line('M-6 96q4 4 9 6M8 96q2 4 6 6M22 95q1 4 3 6', 1.2, FRECKLES);
+const GLASS = bubble(oval(0, 58, 68, 60), 'M-42 20q9-8 20-12');
+const FACE: FaceLayout = { eyes: [20, 0], cheeks: [30, 13], mouth: [0, 10], mouthScale: 1.15 };
+const FACE_AT: Point = [21, 65];
+const FIN_LENGTH = 22;
+const LEADING_ROOT: Point = [48, 80];
+const TRAILING_ROOT: Point = [-12, 83];
+
+/** Fin angles (leading, trailing) in degrees clockwise from pointing right, then the lean of the body. */
+const SWIMS: Record<Pose, readonly [number, number, number]> = {
+  stand: [50, 120, 0],
+  wave: [-35, 120, 0],
+  point: [-5, 130, 0],
+  cheer: [-50, 225, -8],
+  run: [70, 165, 8],
+  jump: [-20, 150, -26],
+  float: [15, 150, -10],
+  sit: [65, 80, 0],
+  think: [55, 5, -5],
+  reach: [-45, 130, -18],
+  hold: [140, 30, 0],
+  shrug: [-15, 195, 6],
+  tiptoe: [30, 140, -14],
+  sleep: [70, 50, 6],
+  walk: [60, 145, 3],
+  hips: [80, 60, -8],
+  fly: [-10, 170, -14],
+};
+
+function fin(root: Point, angle: number): string {
+  return place(shape('M0-6c9-4 20-1 26 5C19 7 8 9 0 6', FIN), { at: root, turn: angle });
+}
+
+function drawBody(
+  { mood, look, view }: Omit<Acting, 'pose'>,
+  outline: number,
+  faceScale: number,
+): { body: string; eyes: string } {
+  const freckles = patch(oval(-4, 46, 2.2) + oval(-11, 52, 1.6) + oval(3, 41, 1.4), FRECKLES);
+  const skin = SPOUT + patch(BODY, SKIN) + BELLY + freckles + line(BODY, outline);
+  if (view === 'back') return { body: skin, eyes: '' };
+  const { features, eyes } = drawFace(FACE, mood, look);
+  const onFace = (content: string): string => place(content, { at: FACE_AT, scale: faceScale });
+  return { body: skin + onFace(features), eyes: onFace(eyes) };
+}
+
+function drawFigure(acting: Acting): Figure {
+  const [leadingAngle, trailingAngle, lean] = SWIMS[acting.pose];
+  const { body, eyes } = drawBody(acting, FINE_OUTLINE, 0.72);
+  const leading = fin(LEADING_ROOT, leadingAngle);
+  const trailing = fin(TRAILING_ROOT, trailingAngle);
+  const clasped = acting.pose === 'hold';
+  const radians = (leadingAngle * Math.PI) / 180;
+  const tip: Point = [
+    LEADING_ROOT[0] + FIN_LENGTH * Math.cos(radians),
+    LEADING_ROOT[1] + FIN_LENGTH * Math.sin(radians),
+  ];
+  return {
+    behind: '',
+    leadingArm: clasped ? '' : leading,
+    body: body + trailing,
+    eyes,
+    front: (clasped ? leading : '') + (acting.helmet ? GLASS : ''),
+    fingers: clasped ? leading + trailing : '',
+    grip: clasped ? [20, 96] : tip,
+    shoulder: LEADING_ROOT,
+    eyeLine: FACE_AT[1],
+    lean,
+    drop: 0,
+  };
+}
+
+/** Oona: no suit. She acts with her fins and the lean of her body, and her head is all of her. */
+export const whale: Character = {
+  colours: { suit: SKIN, tint: '#CDF1FB' },
+  top: 7,
+  ground: 106,
+  outline: FINE_OUTLINE,
+  portraitShare: 0.64,
+  figure: drawFigure,
+  head: (acting) => {
+    const { body, eyes } = drawBody(acting, OUTLINE, 0.8);
+    return body + eyes + fin(TRAILING_ROOT, 120) + (acting.helmet ? GLASS : '');
+  },
+};

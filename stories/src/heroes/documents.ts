@@ -1,0 +1,57 @@
+import type { AnimalType } from '@space-visitors/domain';
+import { CHARACTERS } from './characters';
+import { HEAD_SIDE, hero, heroHead } from './fragments';
+import { inked, place, squareDocument } from './rig/pen';
+import type { Mood, Pose } from './rig/types';
+
+const PORTRAIT_SIDE = 200;
+const MIDDLE = PORTRAIT_SIDE / 2;
+
+/** A square SVG document that the head fills. */
+export function heroFace(animal: AnimalType, mood?: Mood): string {
+  return squareDocument(HEAD_SIDE, heroHead(animal, { x: HEAD_SIDE / 2, y: HEAD_SIDE / 2, size: HEAD_SIDE, mood }));
+}
+
+/** The shape of `heroFace` in one flat colour, which should be opaque. */
+export function heroSilhouette(animal: AnimalType, colour: string): string {
+  return heroFace(animal).replace(/#[0-9A-F]+/g, colour);
+}
+
+/** A square SVG document of the whole figure. */
+export function heroPortrait(animal: AnimalType, acting: { pose?: Pose; mood?: Mood } = {}): string {
+  const size = PORTRAIT_SIDE * CHARACTERS[animal].portraitShare;
+  return squareDocument(PORTRAIT_SIDE, hero(animal, { ...acting, x: MIDDLE, y: MIDDLE, size }));
+}
+
+/** Four documents that stack, in this order, into the waving portrait. Positions are fractions of the square. */
+export interface HeroLayers {
+  behind: string;
+  wavingArm: string;
+  body: string;
+  eyes: string;
+  /** Turn `wavingArm` about this point, by up to 18 degrees either way. */
+  shoulder: { x: number; y: number };
+  /** Squash `eyes` towards this height to blink. */
+  eyeLine: number;
+}
+
+export function heroLayers(animal: AnimalType): HeroLayers {
+  const { top, ground, outline, portraitShare, figure } = CHARACTERS[animal];
+  const drawn = figure({ pose: 'wave', mood: 'happy', look: 'ahead', view: 'front', helmet: false });
+  const unit = portraitShare / (ground - top);
+  const centre = (top + ground) / 2;
+  const layer = (content: string): string =>
+    squareDocument(
+      PORTRAIT_SIDE,
+      place(inked(content, outline), { at: [MIDDLE, MIDDLE], scale: unit * PORTRAIT_SIDE, pivot: [0, centre] }),
+    );
+  const fraction = (fromCentre: number): number => 0.5 + fromCentre * unit;
+  return {
+    behind: layer(drawn.behind),
+    wavingArm: layer(drawn.leadingArm),
+    body: layer(drawn.body),
+    eyes: layer(drawn.eyes),
+    shoulder: { x: fraction(drawn.shoulder[0]), y: fraction(drawn.shoulder[1] - centre) },
+    eyeLine: fraction(drawn.eyeLine - centre),
+  };
+}

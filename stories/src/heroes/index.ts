@@ -1,0 +1,7 @@
+/** For the books: fragments to place in a picture. Their options are described in fragments.ts. */
+export { hero, heroHead, type HeroHeadOptions, type HeroOptions } from './fragments';
+/** For the app: whole square SVG documents. */
+export { heroFace, heroLayers, heroPortrait, heroSilhouette, type HeroLayers } from './documents';
+export { HERO_COLOURS } from './characters';
+export { INK } from './rig/pen';
+export { MOODS, POSES, type Look, type Mood, type Pose, type View } from './rig/types';

@@ -1,0 +1,128 @@
+import type { Point } from './pen';
+
+export const POSES = [
+  'stand',
+  'wave',
+  'point',
+  'cheer',
+  'run',
+  'jump',
+  'float',
+  'sit',
+  'think',
+  'reach',
+  'hold',
+  'shrug',
+  'tiptoe',
+  'sleep',
+  'walk',
+  'hips',
+  'fly',
+] as const;
+export type Pose = (typeof POSES)[number];
+
+export const MOODS = [
+  'happy',
+  'laughing',
+  'surprised',
+  'curious',
+  'worried',
+  'determined',
+  'sleepy',
+  'asleep',
+  'proud',
+  'singing',
+  'shy',
+  'wonder',
+  'sad',
+] as const;
+export type Mood = (typeof MOODS)[number];
+
+export type Look = 'ahead' | 'left' | 'right' | 'up' | 'down';
+export type View = 'front' | 'back';
+
+export interface Acting {
+  pose: Pose;
+  mood: Mood;
+  look: Look;
+  view: View;
+  helmet: boolean;
+}
+
+/** A figure from back to front, split where the app animates it and where a held thing goes. */
+export interface Figure {
+  behind: string;
+  leadingArm: string;
+  body: string;
+  eyes: string;
+  /** Glass and arms that cross the face. */
+  front: string;
+  /** What is drawn again over a held thing. */
+  fingers: string;
+  grip: Point;
+  shoulder: Point;
+  eyeLine: number;
+  /** How the pose turns and lowers the whole figure about its centre. */
+  lean: number;
+  drop: number;
+}
+
+export interface Character {
+  colours: { suit: string; tint: string };
+  /** The standing figure's extent, in its own units. */
+  top: number;
+  ground: number;
+  outline: number;
+  /** How much of a portrait's height the figure takes, leaving room for every pose. */
+  portraitShare: number;
+  figure: (acting: Acting) => Figure;
+  /** Fills x -60..60 and y 0..120. */
+  head: (acting: Omit<Acting, 'pose'>) => string;
+}
+
+/** Where a mood is drawn on a head. */
+export interface FaceLayout {
+  eyes: Point;
+  cheeks: Point;
+  mouth: Point;
+  mouthScale?: number;
+  /** A split lip hangs from the nose. */
+  splitLip?: boolean;
+  /** These follow the look: the muzzle lies under the mouth, the nose over it. */
+  muzzle?: string;
+  nose?: string;
+  /** Drawn from the middle of the upper lip when the mouth smiles. */
+  teeth?: string;
+}
+
+export interface Build {
+  /** Half widths. */
+  chest: number;
+  belly: number;
+  /** Lengths. */
+  torso: number;
+  legs: number;
+  /** Thickness of an arm. */
+  limb: number;
+}
+
+/** The parts of a hero who wears a space suit. */
+export interface SuitedParts {
+  colours: Character['colours'];
+  /** Head parts fill x -60..60 and y 0..120, with the chin near y 106. */
+  crown: number;
+  ears: string;
+  innerEars: string;
+  skull: string;
+  /** Markings that only the front of the skull has. */
+  mask?: string;
+  face: FaceLayout;
+  nape?: string;
+  build: Build;
+  /** Drawn from the neck. */
+  outfit: string;
+  /** Drawn from the rump, to the left. */
+  tail: string;
+  /** Drawn from the ankle, toes to the right, sole at y 10. */
+  foot: string;
+}
