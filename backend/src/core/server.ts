@@ -1,0 +1,77 @@
+import type { AddressInfo } from 'node:net';
+import cors from '@fastify/cors';
+import fastify from 'fastify';
+import { chaptersRouter } from '../routers/chapters';
+import { docsRouter } from '../routers/docs';
+import { errorHandler, guardRequest, MAX_HEADER_BYTES } from '../routers/guards';
+import { healthRouter } from '../routers/health';
+import { UNCOMPRESSED_LENGTH } from '../routers/sendPrepared';
+import { skyRouter } from '../routers/sky';
+import { webAppRouter } from '../routers/webApp';
+import { ChapterShelf } from '../services/chapterShelf';
+import { neowsClient } from '../services/neowsClient';
+import { SkyCache } from '../services/skyCache';
+import { SkyFile } from '../services/skyFile';
+import { WEB_DIR, type Config } from './config';
+import { consoleLog, errorCode, type Log } from './log';
+
+export interface ServerOptions extends Config {
+  /** The built web app. */
+  webDir?: string;
+  /** The packed chapters. By default, those of the stories package. */
+  chaptersDir?: string;
+  now?: () => number;
+  log?: Log;
+  /** How long a request for a day that is not saved waits for a NASA call in flight. */
+  skyWaitMs?: number;
+}
+
+export interface RunningServer {
+  url: string;
+  close(): Promise<void>;
+}
+
+const REQUEST_TIMEOUT_MS = 10_000;
+const SHUTDOWN_GRACE_MS = 2_000;
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { host, port, webDir = WEB_DIR, now = Date.now, log = consoleLog } = options;
+  const sky = await SkyCache.open({
+    file: new SkyFile(options.dataDir, log),
+    fetchFeed: neowsClient({ baseUrl: options.neowsBaseUrl, apiKey: options.nasaApiKey, now }),
+    waitMs: options.skyWaitMs,
+    now,
+    log,
+  });
+
+  const onError = errorHandler(log);
+  const app = fastify({
+    http: { maxHeaderSize: MAX_HEADER_BYTES },
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: onError,
+  });
+  app.setErrorHandler(onError);
+  await app.register(cors, { methods: ['GET', 'HEAD'], exposedHeaders: [UNCOMPRESSED_LENGTH, 'ETag', 'Retry-After'] });
+  app.addHook('onRequest', guardRequest);
+  skyRouter(app, sky);
+  chaptersRouter(app, new ChapterShelf(options.chaptersDir));
+  healthRouter(app, sky);
+  await app.register(docsRouter);
+  await app.register(webAppRouter, { webDir });
+  await app.ready();
+
+  await app.listen({ host, port }).catch((error: unknown) => {
+    throw new Error(`Cannot listen on HOST ${host} and PORT ${port} (${errorCode(error)}).`);
+  });
+  sky.start();
+
+  return {
+    url: `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`,
+    async close() {
+      const cutSlowClients = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+      await sky.stop();
+      await app.close();
+      clearTimeout(cutSlowClients);
+    },
+  };
+}

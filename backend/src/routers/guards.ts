@@ -1,0 +1,28 @@
+import { STATUS_CODES } from 'node:http';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Log } from '../core/log';
+
+export const MAX_HEADER_BYTES = 16_384;
+
+export function sendError(reply: FastifyReply, status: number, message: string): FastifyReply {
+  return reply.code(status).header('cache-control', 'no-store').type('application/json').send({ message });
+}
+
+/** Sets the headers that every reply has. No route takes a body, so one is refused unread. */
+export function guardRequest({ headers }: FastifyRequest, reply: FastifyReply, next: () => void): void {
+  reply.header('x-content-type-options', 'nosniff').header('referrer-policy', 'no-referrer');
+  if (headers['transfer-encoding'] || Number(headers['content-length']) > 0) {
+    sendError(reply.header('connection', 'close'), 413, 'This API takes no request body.');
+  } else {
+    next();
+  }
+}
+
+/** Fastify's own messages quote the request, so neither the reply nor the log repeats them. */
+export function errorHandler(log: Log): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
+  return (error, request, reply) => {
+    const status = error.statusCode ?? 500;
+    if (status >= 500) log(`The route ${request.routeOptions.url} failed: ${error.message}`);
+    sendError(reply, status, `${STATUS_CODES[status]}.`);
+  };
+}
