@@ -1,0 +1,56 @@
+import { Resvg } from '@resvg/resvg-js';
+import { referencedIds, SIZE } from '../kit';
+import { countFault } from './checkText';
+
+const MAX_BYTES = { page: 45_000, cover: 12_000 };
+
+const ELEMENTS = new Set(
+  'svg g defs path rect circle ellipse line polyline polygon linearGradient radialGradient stop clipPath'.split(' '),
+);
+const ATTRIBUTES = new Set(
+  `xmlns viewBox id d points x y x1 y1 x2 y2 cx cy r rx ry fx fy width height transform opacity
+  fill fill-opacity fill-rule stroke stroke-width stroke-opacity stroke-linecap stroke-linejoin stroke-miterlimit
+  stroke-dasharray stroke-dashoffset clip-path clip-rule offset stop-color stop-opacity gradientUnits gradientTransform`.split(
+    /\s+/,
+  ),
+);
+
+const BANS: readonly (readonly [pattern: RegExp, fault: string])[] = [
+  [/[^<]{0,40}(?:NaN|undefined|Infinity|\[object)/, 'has a value that was never worked out'],
+  [/>\s*[^<\s][^<]{0,30}/, 'has loose text between its elements'],
+  [/url\((?!#)[^)]*/, 'refers to something outside itself'],
+  [/\s(?:r|rx|ry|width|height)="-[^"]*"/, 'has a negative size'],
+  [/stop-color="(?:#\w{8}"|#\w{4}"|rgba|transparent)/, 'needs stop-opacity, as phones ignore the alpha of a stop'],
+  [/<clipPath[^>]*><g\b/, 'clips to a group, which phones get wrong'],
+];
+
+function captured(svg: string, pattern: RegExp): string[] {
+  return [...svg.matchAll(pattern)].map(([, found = '']) => found);
+}
+
+function parseFaults(svg: string): string[] {
+  try {
+    new Resvg(svg, { font: { loadSystemFonts: false } });
+    return [];
+  } catch (error) {
+    return [`is not well-formed (${String(error)})`];
+  }
+}
+
+/** What is wrong with one SVG document. */
+export function pictureFaults(svg: string, kind: keyof typeof MAX_BYTES): string[] {
+  if (!new RegExp(`^<svg[^>]* viewBox="0 0 ${SIZE} ${SIZE}".*</svg>$`, 's').test(svg)) {
+    return [`is not a ${SIZE} by ${SIZE} SVG document`];
+  }
+  const ids = captured(svg, /\sid="([^"]*)"/g);
+  const faults = [
+    ...countFault(Buffer.byteLength(svg), MAX_BYTES[kind], 'bytes'),
+    ...captured(svg, /<([^\s/>]+)/g).flatMap((name) => (ELEMENTS.has(name) ? [] : `uses the element <${name}>`)),
+    ...captured(svg, /\s([\w:-]+)=/g).flatMap((name) => (ATTRIBUTES.has(name) ? [] : `uses the attribute ${name}`)),
+    ...referencedIds(svg).flatMap((id) => (ids.includes(id) ? [] : `refers to #${id}, which it does not define`)),
+    ...ids.flatMap((id, at) => (ids.indexOf(id) === at ? [] : `defines #${id} twice`)),
+    ...BANS.flatMap(([pattern, fault]) => pattern.exec(svg)?.map((found) => `${fault}: ${found}`) ?? []),
+    ...parseFaults(svg),
+  ];
+  return [...new Set(faults)];
+}
