@@ -21,6 +21,6 @@ export const bear = suited({
   },
   build: { chest: 26, belly: 35, torso: 66, legs: 20, limb: 15 },
   outfit: shape('M0 20l4 8l9 1l-7 6l2 9l-8-4l-8 4l2-9l-7-6l9-1z', GOLD, 2.5),
-  tail: shape(oval(-12, 2, 9), FUR, 3.5),
+  tail: shape(oval(-11, 5, 9), FUR, 3.5),
   foot: shape('M-11 1q0-5 9-5c13-2 22 3 22 10q0 4-4 4h-23q-4 0-4-4z', CREAM, 3.5) + shape(oval(13, -3, 4), GOLD, 2),
 });

@@ -23,13 +23,14 @@ export const dino = suited({
     mouth: [0, 81],
     mouthScale: 1.35,
     nose: patch(ovalPair(6, 70, 2, 2.6), INK),
-    teeth: shape('M-8 3l2 6l3-4zM8 3l-2 6l-3-4z', WHITE, 1),
+    smile: line('M-15 1q15 13 30 0M-17 2l3-3M17 2l-3-3', 2.4) + shape('M3 7.5c1 6 7 4 6-2z', WHITE, 1.5),
+    teeth: patch('M-8 2q2 6 5 1zM8 2q-2 6-5 1z', WHITE),
   },
   build: { chest: 27, belly: 37, torso: 70, legs: 20, limb: 14 },
   outfit: shape(oval(0, 34, 8), GOLD, 2.5) + line('M-8 32c-16 10 8 10 20 0q3-4-4-3', 2.2),
   tail:
-    shape('M-10-18l-9-13l-6 14l-8-13l-5 11l-2-17l-10 6z', CORAL, 3) +
-    shape('M4-22c-22 8-46 10-60-22c-10 32 8 60 60 56z', SKIN) +
-    patch(oval(-24, -4, 4) + oval(-37, -7, 3) + oval(-46, -15, 2), SPOTS),
+    shape('M-14-16l-10-22l-9 16l-3-25l-12 14l2-26l-16 9l4 34z', CORAL, 3) +
+    shape('M0-22c-24 8-50 4-62-36c-14 34 2 76 56 72c20-2 22-36 6-36z', SKIN) +
+    patch(oval(-27, -3, 5) + oval(-42, -9, 4) + oval(-53, -21, 3), SPOTS),
   foot: shape('M-12 1q0-6 10-6c13 0 22 4 22 15h-28q-4 0-4-4z', SKIN, 3.5) + shape('M3 10q2-9 8 0q4-10 11 0z', CREAM, 2),
 });

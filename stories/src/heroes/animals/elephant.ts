@@ -16,12 +16,12 @@ export const elephant = suited({
     line('M-4 24q0-7-4-9M2 24q1-8 6-10', 2.5),
   face: {
     eyes: [17, 58],
-    cheeks: [24, 73],
-    mouth: [-13, 85],
+    cheeks: [25, 72],
+    mouth: [-15, 84],
     mouthScale: 0.8,
     nose:
-      shape('M-8 66c0 14 5 28 14 37c11 11 29 8 35-6q-3-8-11-7c-3 5-8 7-12 2c-6-6-9-15-9-26', SKIN, 3.5) +
-      line('M-1 76q3 1 5-1M2 85q3 0 5-2', 2),
+      shape('M-7 70c0 14 3 27 11 36c11 13 33 11 39-6q-3-8-11-7c-3 7-10 9-15 3c-6-6-9-15-9-26', SKIN, 3.5) +
+      line('M-2 67q2-2 5 0M-1 78q3 1 5-1M1 87q3 0 5-2', 2),
   },
   build: { chest: 26, belly: 33, torso: 66, legs: 21, limb: 16 },
   outfit:

@@ -5,7 +5,7 @@ import { suited } from '../rig/suited';
 const FUR = '#FF8A3C';
 const SOCKS = '#5B2F4B';
 const SKULL = 'M0 30c22 0 36 12 42 32l10 12l-8 3l3 7c-12 14-30 23-47 23s-35-9-47-23l3-7l-8-3l10-12c6-20 20-32 42-32z';
-const TAIL = 'M0 4c-34 12-62-12-56-54c28 2 36 28 56 38z';
+const TAIL = 'M0 4c-34 12-62-12-56-54c28 2 36 28 54 38q10 8 2 16z';
 
 /** Juno: a brush of a tail and a detective's badge. */
 export const fox = suited({

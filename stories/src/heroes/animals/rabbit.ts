@@ -1,4 +1,4 @@
-import { buttonNose } from '../rig/face';
+import { SPLIT_SMILE, buttonNose } from '../rig/face';
 import { GOLD, PINK, ROSE, WHITE, line, patch, shape } from '../rig/pen';
 import { suited } from '../rig/suited';
 
@@ -21,7 +21,8 @@ export const rabbit = suited({
     mouthScale: 0.9,
     splitLip: true,
     nose: buttonNose(79, 4.5, ROSE),
-    teeth: shape('M-4.5 4v6h9V4z', WHITE, 2),
+    smile: shape('M-5 4v5q0 2 2 2h6q2 0 2-2V4L0 1z', WHITE, 2) + SPLIT_SMILE,
+    teeth: patch('M-4 2.5v4h8v-4z', WHITE),
   },
   build: { chest: 19, belly: 23, torso: 56, legs: 28, limb: 11 },
   outfit: shape('M4 17l-11 14h6l-2 10l11-14h-6z', GOLD, 2),

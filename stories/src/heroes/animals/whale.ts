@@ -1,5 +1,5 @@
 import { drawFace } from '../rig/face';
-import { bubble } from '../rig/helmet';
+import { NO_BUBBLE, bubble } from '../rig/helmet';
 import { OUTLINE, line, oval, patch, place, shape, type Point } from '../rig/pen';
 import type { Acting, Character, FaceLayout, Figure, Pose } from '../rig/types';
 
@@ -9,29 +9,37 @@ const FRECKLES = '#A9C4FF';
 const FINE_OUTLINE = 2.6;
 const BODY =
   'M12 34C-12 34-22 54-30 60c-5 3-9-2-8-10c8-2 13-9 11-18c-7 0-12 3-14 8c-3-5-9-7-15-5c-1 8 3 14 8 16c-3 32 20 54 58 54c28 0 45-12 45-33c0-22-19-38-43-38z';
-const SPOUT = line('M14 32c0-10 4-16 12-16M14 32c0-12-5-19-13-18M14 30V9', 4.5, '#8FE3FF');
+const JETS = 'M14 32c0-10 4-16 12-16M14 32c0-12-5-19-13-18M14 30V10';
+const SPOUT = line(JETS, 8) + line(JETS, 4, '#8FE3FF');
 const BELLY =
   patch('M53 82C34 93 0 94-31 90c10 10 24 15 41 15c23 0 38-8 43-23z', '#E4EEFF') +
   line('M-6 96q4 4 9 6M8 96q2 4 6 6M22 95q1 4 3 6', 1.2, FRECKLES);
-const GLASS = bubble(oval(0, 58, 68, 60), 'M-42 20q9-8 20-12');
+/** From behind she is a dome with her flukes raised in the middle. */
+const REAR =
+  place(SPOUT, { at: [4, 0] }) +
+  shape('M16 34c27 0 42 18 42 39s-17 32-42 32s-42-11-42-32s15-39 42-39z', SKIN) +
+  patch(oval(30, 45, 2.2) + oval(38, 50, 1.6) + oval(0, 46, 1.6), FRECKLES) +
+  shape('M2 98c7-4 8-12 6-18c-12 1-21-7-22-18c11-3 20 0 25 6c4-7 13-11 24-9c0 11-6 18-15 20c2 7 5 14 12 18', FIN);
+const GLASS = bubble(oval(6, 60, 73, 62), 'M-38 20q9-8 20-12');
 const FACE: FaceLayout = { eyes: [20, 0], cheeks: [30, 13], mouth: [0, 10], mouthScale: 1.15 };
 const FACE_AT: Point = [21, 65];
 const FIN_LENGTH = 22;
-const LEADING_ROOT: Point = [48, 80];
+const LEADING_ROOT: Point = [50, 80];
 const TRAILING_ROOT: Point = [-12, 83];
+const REAR_ROOT: Point = [-18, 80];
 
 /** Fin angles (leading, trailing) in degrees clockwise from pointing right, then the lean of the body. */
 const SWIMS: Record<Pose, readonly [number, number, number]> = {
   stand: [50, 120, 0],
-  wave: [-35, 120, 0],
+  wave: [-25, 120, 0],
   point: [-5, 130, 0],
-  cheer: [-50, 225, -8],
+  cheer: [-38, 225, -8],
   run: [70, 165, 8],
   jump: [-20, 150, -26],
   float: [15, 150, -10],
   sit: [65, 80, 0],
   think: [55, 5, -5],
-  reach: [-45, 130, -18],
+  reach: [-30, 130, -18],
   hold: [140, 30, 0],
   shrug: [-15, 195, 6],
   tiptoe: [30, 140, -14],
@@ -42,7 +50,7 @@ const SWIMS: Record<Pose, readonly [number, number, number]> = {
 };
 
 function fin(root: Point, angle: number): string {
-  return place(shape('M0-6c9-4 20-1 26 5C19 7 8 9 0 6', FIN), { at: root, turn: angle });
+  return place(shape('M0-6c10-5 23-2 28 4C23 8 9 9 0 6', FIN), { at: root, turn: angle });
 }
 
 function drawBody(
@@ -52,7 +60,7 @@ function drawBody(
 ): { body: string; eyes: string } {
   const freckles = patch(oval(-4, 46, 2.2) + oval(-11, 52, 1.6) + oval(3, 41, 1.4), FRECKLES);
   const skin = SPOUT + patch(BODY, SKIN) + BELLY + freckles + line(BODY, outline);
-  if (view === 'back') return { body: skin, eyes: '' };
+  if (view === 'back') return { body: REAR, eyes: '' };
   const { features, eyes } = drawFace(FACE, mood, look);
   const onFace = (content: string): string => place(content, { at: FACE_AT, scale: faceScale });
   return { body: skin + onFace(features), eyes: onFace(eyes) };
@@ -63,18 +71,20 @@ function drawFigure(acting: Acting): Figure {
   const { body, eyes } = drawBody(acting, FINE_OUTLINE, 0.72);
   const leading = fin(LEADING_ROOT, leadingAngle);
   const trailing = fin(TRAILING_ROOT, trailingAngle);
-  const clasped = acting.pose === 'hold';
+  const fromBehind = acting.view === 'back';
+  const clasped = acting.pose === 'hold' && !fromBehind;
+  const { tint, rim } = acting.helmet ? GLASS : NO_BUBBLE;
   const radians = (leadingAngle * Math.PI) / 180;
   const tip: Point = [
     LEADING_ROOT[0] + FIN_LENGTH * Math.cos(radians),
     LEADING_ROOT[1] + FIN_LENGTH * Math.sin(radians),
   ];
   return {
-    behind: '',
+    behind: tint + (fromBehind ? fin(REAR_ROOT, 180 - SWIMS.stand[0]) : ''),
     leadingArm: clasped ? '' : leading,
-    body: body + trailing,
+    body: fromBehind ? body : body + trailing,
     eyes,
-    front: (clasped ? leading : '') + (acting.helmet ? GLASS : ''),
+    front: (clasped ? leading : '') + rim,
     fingers: clasped ? leading + trailing : '',
     grip: clasped ? [20, 96] : tip,
     shoulder: LEADING_ROOT,
@@ -90,10 +100,11 @@ export const whale: Character = {
   top: 7,
   ground: 106,
   outline: FINE_OUTLINE,
-  portraitShare: 0.64,
+  portraitShare: 0.6,
   figure: drawFigure,
   head: (acting) => {
     const { body, eyes } = drawBody(acting, OUTLINE, 0.8);
-    return body + eyes + fin(TRAILING_ROOT, 120) + (acting.helmet ? GLASS : '');
+    const whole = body + eyes + fin(TRAILING_ROOT, 120);
+    return acting.helmet ? GLASS.tint + whole + GLASS.rim : whole;
   },
 };

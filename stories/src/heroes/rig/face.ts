@@ -19,26 +19,17 @@ function glossyEyes(gap: number, rx: number, ry: number, glint: Eye): string {
 
 const EYES = {
   open: (gap) => glossyEyes(gap, 6, 7.5, (x) => oval(x + 2, -3, 2.4)),
-  wide: (gap) => shape(ovalPair(gap, 0, 8, 9.5), WHITE, 2.5) + patch(ovalPair(gap, 0, 4, 4.5), INK),
+  wide: (gap) => shape(ovalPair(gap, 0, 8.5, 9.5), WHITE, 2) + glossyEyes(gap, 5, 6, (x) => oval(x + 1.5, -2.5, 1.8)),
   starry: (gap) =>
     glossyEyes(gap, 8, 9, (x) => `M${x + 1} -7q1 4 5 5q-4 1-5 5q-1-4-5-5q4-1 5-5z${oval(x - 3, 4.5, 1.5)}`),
-  keen: (gap) =>
-    patch(
-      pair(gap, (x, out) => `M${x - 6 * out} -2l${12 * out} -4c${3 * out} 17 ${-14 * out} 17 ${-12 * out} 4z`),
-      INK,
-    ) +
-    patch(
-      pair(gap, (x) => oval(x + 2, 0, 2)),
-      WHITE,
-    ),
   heavy: (gap) =>
     patch(
-      pair(gap, (x) => `M${x - 6} 1a6 6 0 0 0 12 0z`),
+      pair(gap, (x) => `M${x - 6} 0a6 7 0 0 0 12 0z`),
       INK,
     ) +
     line(
-      pair(gap, (x, out) => `M${x - 7 * out} 0l${15 * out} 2`),
-      FEATURE_LINE,
+      pair(gap, (x, out) => `M${x - 6 * out} -1q${7 * out} -1 ${14 * out} 3`),
+      2.5,
     ),
   smiling: (gap) =>
     line(
@@ -55,17 +46,20 @@ const EYES = {
 const archedBrow = (x: number, y: number): string => `M${x - 5} ${y}q5-4 10 0`;
 
 const BROWS = {
+  soft: (x, out) => `M${x - 3 * out} -15l${8 * out} 2`,
   raised: (x) => archedBrow(x, -15),
-  quizzical: (x, out) => (out > 0 ? archedBrow(x, -16) : `M${x - 5} -12h10`),
+  quizzical: (x, out) => (out > 0 ? archedBrow(x, -16) : `M${x - 5} -12q5-2 10 0`),
   troubled: (x, out) => `M${x - 5 * out} -16q${4 * out} 5 ${12 * out} 5`,
-  firm: (x, out) => `M${x - 8 * out} -7l${15 * out} -6`,
+  firm: (x, out) => `M${x - 6 * out} -10q${5 * out} -4 ${12 * out} -4`,
 } satisfies Record<string, Eye>;
+
+export const SPLIT_SMILE = line('M-10 1q5 7 10 0q5 7 10 0', FEATURE_LINE);
 
 const MOUTHS = {
   smile: line('M-9 1q9 9 18 0', FEATURE_LINE),
-  splitSmile: line('M-10 1q5 7 10 0q5 7 10 0', FEATURE_LINE),
   small: line('M-5 2q5 4 10 0', FEATURE_LINE),
-  smirk: line('M-7 3q10 4 17-4', FEATURE_LINE),
+  grin: shape('M-9 1q9 2 18-1c-1 12-16 13-18 1z', WHITE, 2.5),
+  smirk: line('M-9 1q11 9 20-3', FEATURE_LINE),
   wobble: line('M-8 5q3-4 5-1t6 0t5 1', FEATURE_LINE),
   frown: line('M-7 7q7-8 14 0', FEATURE_LINE),
   laugh: shape('M-11 0q11 3 22 0c0 18-22 18-22 0z', THROAT, 2.5) + patch('M-6 10q6-6 12 0q-6 5-12 0z', TONGUE),
@@ -89,23 +83,22 @@ const EXPRESSIONS: Record<Mood, Expression> = {
   surprised: { eyes: 'wide', brows: 'raised', mouth: 'gasp' },
   curious: { eyes: 'open', brows: 'quizzical', mouth: 'ooh' },
   worried: { eyes: 'open', brows: 'troubled', mouth: 'wobble' },
-  determined: { eyes: 'keen', brows: 'firm', mouth: 'smirk' },
-  sleepy: { eyes: 'heavy', mouth: 'ooh' },
+  determined: { eyes: 'open', brows: 'firm', mouth: 'grin' },
+  sleepy: { eyes: 'heavy', mouth: 'gasp' },
   asleep: { eyes: 'shut', mouth: 'small' },
   proud: { eyes: 'shut', brows: 'raised', mouth: 'smirk' },
   singing: { eyes: 'smiling', brows: 'raised', mouth: 'song' },
-  shy: { eyes: 'open', brows: 'troubled', mouth: 'small', flushed: true },
+  shy: { eyes: 'open', brows: 'soft', mouth: 'small', flushed: true },
   wonder: { eyes: 'starry', brows: 'raised', mouth: 'awe' },
   sad: { eyes: 'open', brows: 'troubled', mouth: 'frown', tear: true },
 };
 
 const GAZE: Record<Look, Point> = { ahead: [0, 0], left: [-7, 0], right: [7, 0], up: [0, -7], down: [0, 4] };
 
-function drawMouth({ mouth: at, mouthScale, splitLip, teeth = '' }: FaceLayout, { mouth }: Expression): string {
-  const lips = MOUTHS[splitLip && mouth === 'smile' ? 'splitSmile' : mouth];
-  const philtrum = splitLip ? line('M0-4v5', FEATURE_LINE) : '';
-  const bite = mouth === 'smile' ? teeth + lips : lips + (mouth === 'laugh' ? place(teeth, { at: [0, -2] }) : '');
-  return place(philtrum + bite, { at, scale: mouthScale });
+function drawMouth({ mouth: at, mouthScale, splitLip, smile, teeth = '' }: FaceLayout, { mouth }: Expression): string {
+  const ownSmile = smile ?? (splitLip ? SPLIT_SMILE : MOUTHS.smile);
+  const lips = mouth === 'smile' ? ownSmile : MOUTHS[mouth] + (mouth === 'laugh' ? teeth : '');
+  return place((splitLip ? line('M0-4v4', FEATURE_LINE) : '') + lips, { at, scale: mouthScale });
 }
 
 /** The eyes come apart from the other features so that they can blink. */

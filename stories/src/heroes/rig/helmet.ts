@@ -2,9 +2,16 @@ import { WHITE, line, patch } from './pen';
 
 const GLASS = '#CFF1FF';
 
-/** A glass bubble with a rim and a highlight that starts at `glint`. */
-export function bubble(path: string, glint: string): string {
-  return patch(path, GLASS, 0.16) + line(path, 5.5) + line(path, 2.5, GLASS) + line(glint, 3.5, WHITE);
+/** The tint goes behind the wearer, so that their colours stay strong. */
+export interface Bubble {
+  tint: string;
+  rim: string;
+}
+
+export const NO_BUBBLE: Bubble = { tint: '', rim: '' };
+
+export function bubble(path: string, glint: string): Bubble {
+  return { tint: patch(path, GLASS, 0.25), rim: line(path, 5.5) + line(path, 2.5, GLASS) + line(glint, 3.5, WHITE) };
 }
 
 /** Clears the tallest and the widest ears, and closes on the collar. */

@@ -1,4 +1,4 @@
-import { OUTLINE, line, oval, place, round, shape, tube, type Point } from './pen';
+import { OUTLINE, line, oval, place, round, shape, type Point } from './pen';
 import { STANDARD_LEG, type Arm, type Leg } from './poses';
 import type { SuitedParts } from './types';
 
@@ -8,6 +8,8 @@ export const SHOULDER_Y = 18;
 export const FOOT_HEIGHT = 12;
 export const HIP_INSET = 6;
 
+const CUFF = 'M-7-7q-4 0-4 3v8q0 3 4 3';
+
 /** 1 is the leading side, on the right of the picture. */
 type Side = 1 | -1;
 
@@ -15,6 +17,11 @@ export interface DrawnArm {
   sleeve: string;
   glove: string;
   hand: Point;
+}
+
+/** The outline is cut square at both ends, so that a limb flows into the suit. */
+function sleeve(path: string, width: number, colour: string): string {
+  return `<path d="${path}" stroke-width="${width + 2 * OUTLINE}" stroke-linecap="butt"/>${line(path, width, colour)}`;
 }
 
 export function drawArm({ build, colours }: SuitedParts, { bend, across, pointing }: Arm, side: Side): DrawnArm {
@@ -27,9 +34,8 @@ export function drawArm({ build, colours }: SuitedParts, { bend, across, pointin
     : 'M-7-4q0-3 2-6c3-4 8-1 7 2c11 0 11 16-1 16q-9 0-8-12z';
   const heading = (Math.atan2(y - cy, reach - cx) * 180) / Math.PI;
   return {
-    // The outline is cut square at the shoulder, so that the sleeve flows into the jacket.
-    sleeve: `<path d="${path}" stroke-width="${build.limb + 2 * OUTLINE}" stroke-linecap="butt"/>${line(path, build.limb, JACKET)}`,
-    glove: place(shape(mitten, colours.suit, 3.2), {
+    sleeve: sleeve(path, build.limb, JACKET),
+    glove: place(shape(mitten + CUFF, colours.suit, 3), {
       at: hand,
       turn: side * heading,
       scale: 0.55 + build.limb / 22,
@@ -52,7 +58,7 @@ export function drawLeg({ build, colours, foot }: SuitedParts, { bend, dip = 0, 
   const path = `M${hip[0]} ${hip[1]}q${side * cx} ${round(cy * stretch)} ${side * x} ${round(y * stretch)}`;
   const toes = inward ? -side : side;
   return (
-    tube(path, build.limb + 3, colours.suit) +
+    sleeve(path, build.limb + 3, colours.suit) +
     place(foot, { at: [hip[0] + side * x, hip[1] + y * stretch], turn: toes * dip, flip: toes < 0 })
   );
 }

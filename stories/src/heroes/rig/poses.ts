@@ -23,6 +23,7 @@ export interface Stance {
   arms: readonly [Arm, Arm];
   legs: readonly [Leg, Leg];
   lean?: number;
+  lift?: number;
   nod?: number;
   rest?: 'seated' | 'lying';
 }
@@ -59,26 +60,35 @@ export const STANCES: Record<Pose, Stance> = {
       { bend: [6, 12, 18, 19], dip: 45 },
     ],
     lean: -5,
+    lift: 5,
   },
   float: {
     arms: [{ bend: [20, 4, 38, -8] }, { bend: [20, -3, 36, 8] }],
     legs: [
-      { bend: [14, 6, 12, 21], dip: 30 },
-      { bend: [0, 14, 10, 23], dip: 50 },
+      { bend: [12, 6, 10, 22], dip: 35 },
+      { bend: [3, 13, 14, 18], dip: 30 },
     ],
     lean: -14,
     nod: 5,
   },
-  sit: { arms: both({ bend: [13, 8, 12, 24] }), legs: both({ bend: [8, -1, 18, 0], dip: -62 }), rest: 'seated' },
+  sit: { arms: both({ bend: [10, 10, 6, 24] }), legs: both({ bend: [10, 2, 22, 1], dip: -72 }), rest: 'seated' },
   think: { arms: [{ bend: [14, 30, 15, -10], across: true }, ON_HIP], legs: PLANTED, nod: -6 },
   reach: {
     arms: [{ bend: [28, -8, 42, -38] }, { bend: [18, 6, 28, 20] }],
-    legs: [{ bend: [0, 12, 0, 24] }, { bend: [4, 14, 18, 17], dip: 50 }],
+    legs: [{ bend: [0, 12, 0, 24] }, { bend: [4, 12, 17, 13], dip: 40 }],
     nod: -9,
   },
   hold: { arms: both({ bend: [12, 24, 15, 21], across: true }), legs: PLANTED },
   shrug: { arms: both({ bend: [18, 24, 35, 3] }), legs: PLANTED, nod: 8 },
-  tiptoe: { arms: both({ bend: [18, 12, 35, 11] }), legs: both({ bend: [0, 9, -2, 18], dip: 55 }), nod: 4 },
+  tiptoe: {
+    arms: [{ bend: [22, 18, 32, -1] }, { bend: [18, 6, 33, 16] }],
+    legs: [
+      { bend: [16, 2, 12, 15], dip: 32 },
+      { bend: [0, 12, 3, 21], dip: 38, inward: true },
+    ],
+    lean: 4,
+    lift: 6,
+  },
   sleep: {
     arms: [
       { bend: [8, 24, 6, 24], across: true },
@@ -102,12 +112,12 @@ export const STANCES: Record<Pose, Stance> = {
   },
   hips: { arms: both(ON_HIP), legs: ASTRIDE },
   fly: {
-    arms: [RAISED, HANGING],
+    arms: [{ bend: [28, -10, 40, -42] }, HANGING],
     legs: [
       { bend: [4, 12, -2, 23], dip: 60 },
       { bend: [0, 12, 4, 24], dip: 70, inward: true },
     ],
-    lean: 48,
-    nod: -24,
+    lean: 40,
+    nod: -26,
   },
 };

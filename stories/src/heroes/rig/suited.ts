@@ -1,7 +1,7 @@
 import { drawFace } from './face';
-import { HELMET } from './helmet';
+import { HELMET, NO_BUBBLE } from './helmet';
 import { FOOT_HEIGHT, HIP_INSET, JACKET, SHOULDER_Y, drawArm, drawLeg, shoulderCaps } from './limbs';
-import { GOLD, OUTLINE, line, ovalPair, patch, place, shape } from './pen';
+import { GOLD, OUTLINE, line, ovalPair, place, shape } from './pen';
 import { STANCES } from './poses';
 import type { Acting, Character, Figure, SuitedParts } from './types';
 
@@ -33,13 +33,13 @@ function drawBackpack({ build: { torso }, colours }: SuitedParts): string {
   return (
     shape(`M-10 14h20q6 0 6 6v${height}q0 6-6 6h-20q-6 0-6-6v${-height}q0-6 6-6z`, JACKET_SHADE, 3) +
     line('M-8 22H8', 4, colours.suit) +
-    patch(ovalPair(5, 30, 2.5), GOLD)
+    shape(ovalPair(5, 31, 2.5), GOLD, 1.5)
   );
 }
 
 function drawFigure(parts: SuitedParts, acting: Acting, lyingDrop: number): Figure {
   const { build } = parts;
-  const { arms, legs, lean = 0, nod, rest } = STANCES[acting.pose];
+  const { arms, legs, lean = 0, lift = 0, nod, rest } = STANCES[acting.pose];
   const fromBehind = acting.view === 'back';
   const leading = drawArm(parts, arms[0], 1);
   const trailing = drawArm(parts, arms[1], -1);
@@ -50,12 +50,14 @@ function drawFigure(parts: SuitedParts, acting: Acting, lyingDrop: number): Figu
   const { head, eyes } = drawHead(parts, acting);
   const tailX = fromBehind ? 6 : 10 - build.belly;
   const lying = rest === 'lying';
-  const tail = place(parts.tail, { at: [lying ? -tailX : tailX, build.torso - 10], flip: lying });
+  const tail = place(parts.tail, { at: [lying ? -tailX : tailX, build.torso - (fromBehind ? 3 : 10)], flip: lying });
   const trunk = shoulderCaps(parts) + drawTorso(parts);
-  const drop = lying ? lyingDrop : rest === 'seated' ? build.legs + 1 : 0;
+  const drop = lying ? lyingDrop : rest === 'seated' ? build.legs + 1 : -lift;
+  const { tint, rim } = acting.helmet ? HELMET : NO_BUBBLE;
+  const glass = onNeck(rim);
   const clasped = acting.pose === 'hold';
   const shared = {
-    body: drawCollar(parts) + onNeck(head),
+    body: drawCollar(parts) + onNeck(tint + head),
     eyes: onNeck(eyes),
     grip: clasped ? ([0, leading.hand[1] - 4] as const) : leading.hand,
     shoulder: [build.chest, SHOULDER_Y] as const,
@@ -63,17 +65,16 @@ function drawFigure(parts: SuitedParts, acting: Acting, lyingDrop: number): Figu
     lean,
     drop,
   };
-  const glass = acting.helmet ? onNeck(HELMET) : '';
   if (fromBehind) {
     const behind = bothLegs + trailingArm + leadingArm + trunk + drawBackpack(parts) + tail;
     return { ...shared, behind, leadingArm: '', front: glass, fingers: clasped ? '' : leading.glove };
   }
-  const dressed = trunk + parts.outfit;
+  const dressed = trunk + shape(`M-5 ${build.torso - 14}h10v7h-10z`, GOLD, 2.2) + parts.outfit;
   // A waving arm stays under the head so that the app can swing it; any other may cross the face.
   const waving = acting.pose === 'wave';
   return {
     ...shared,
-    behind: tail + (rest === 'seated' ? dressed + bothLegs : bothLegs + dressed) + trailingArm,
+    behind: tail + bothLegs + dressed + trailingArm,
     leadingArm: waving ? leadingArm : leading.sleeve,
     front: glass + (waving ? '' : leading.glove),
     fingers: leading.glove + (clasped ? trailing.glove : ''),
@@ -89,11 +90,11 @@ export function suited(parts: SuitedParts): Character {
     top,
     ground,
     outline: OUTLINE,
-    portraitShare: 0.9,
+    portraitShare: 0.88,
     figure: (acting) => drawFigure(parts, acting, (ground - top) / 2 - LYING_HEIGHT),
     head: (acting) => {
       const { head, eyes } = drawHead(parts, acting);
-      return head + eyes + (acting.helmet ? HELMET : '');
+      return acting.helmet ? HELMET.tint + head + eyes + HELMET.rim : head + eyes;
     },
   };
 }

@@ -91,7 +91,8 @@ export interface FaceLayout {
   /** These follow the look: the muzzle lies under the mouth, the nose over it. */
   muzzle?: string;
   nose?: string;
-  /** Drawn from the middle of the upper lip when the mouth smiles. */
+  /** Drawn from the middle of the upper lip: the hero's own happy mouth, and the teeth that a laugh shows. */
+  smile?: string;
   teeth?: string;
 }
 
