@@ -19,8 +19,11 @@ export function heroSilhouette(animal: AnimalType, colour: string): string {
 
 /** A square SVG document of the whole figure. */
 export function heroPortrait(animal: AnimalType, acting: { pose?: Pose; mood?: Mood } = {}): string {
-  const size = PORTRAIT_SIDE * CHARACTERS[animal].portraitShare;
-  return squareDocument(PORTRAIT_SIDE, hero(animal, { ...acting, x: MIDDLE, y: MIDDLE, size }));
+  const { height, x } = CHARACTERS[animal].portrait;
+  return squareDocument(
+    PORTRAIT_SIDE,
+    hero(animal, { ...acting, x: x * PORTRAIT_SIDE, y: MIDDLE, size: height * PORTRAIT_SIDE }),
+  );
 }
 
 /** Four documents that stack, in this order, into the waving portrait. Positions are fractions of the square. */
@@ -36,14 +39,18 @@ export interface HeroLayers {
 }
 
 export function heroLayers(animal: AnimalType): HeroLayers {
-  const { top, ground, outline, portraitShare, figure } = CHARACTERS[animal];
+  const { top, ground, outline, portrait, figure } = CHARACTERS[animal];
   const drawn = figure({ pose: 'wave', mood: 'happy', look: 'ahead', view: 'front', helmet: false });
-  const unit = portraitShare / (ground - top);
+  const unit = portrait.height / (ground - top);
   const centre = (top + ground) / 2;
   const layer = (content: string): string =>
     squareDocument(
       PORTRAIT_SIDE,
-      place(inked(content, outline), { at: [MIDDLE, MIDDLE], scale: unit * PORTRAIT_SIDE, pivot: [0, centre] }),
+      place(inked(content, outline), {
+        at: [portrait.x * PORTRAIT_SIDE, MIDDLE],
+        scale: unit * PORTRAIT_SIDE,
+        pivot: [0, centre],
+      }),
     );
   const fraction = (fromCentre: number): number => 0.5 + fromCentre * unit;
   return {
@@ -51,7 +58,7 @@ export function heroLayers(animal: AnimalType): HeroLayers {
     wavingArm: layer(drawn.leadingArm),
     body: layer(drawn.body),
     eyes: layer(drawn.eyes),
-    shoulder: { x: fraction(drawn.shoulder[0]), y: fraction(drawn.shoulder[1] - centre) },
+    shoulder: { x: portrait.x + drawn.shoulder[0] * unit, y: fraction(drawn.shoulder[1] - centre) },
     eyeLine: fraction(drawn.eyeLine - centre),
   };
 }

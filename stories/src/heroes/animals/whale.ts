@@ -100,7 +100,7 @@ export const whale: Character = {
   top: 7,
   ground: 106,
   outline: FINE_OUTLINE,
-  portraitShare: 0.6,
+  portrait: { height: 0.66, x: 0.44 },
   figure: drawFigure,
   head: (acting) => {
     const { body, eyes } = drawBody(acting, OUTLINE, 0.8);

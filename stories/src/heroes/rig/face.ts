@@ -50,7 +50,7 @@ const BROWS = {
   raised: (x) => archedBrow(x, -15),
   quizzical: (x, out) => (out > 0 ? archedBrow(x, -16) : `M${x - 5} -12q5-2 10 0`),
   troubled: (x, out) => `M${x - 5 * out} -16q${4 * out} 5 ${12 * out} 5`,
-  firm: (x, out) => `M${x - 6 * out} -10q${5 * out} -4 ${12 * out} -4`,
+  firm: (x, out) => `M${x - 6 * out} -11l${12 * out} -3`,
 } satisfies Record<string, Eye>;
 
 export const SPLIT_SMILE = line('M-10 1q5 7 10 0q5 7 10 0', FEATURE_LINE);

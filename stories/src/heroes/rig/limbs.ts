@@ -58,7 +58,7 @@ export function drawLeg({ build, colours, foot }: SuitedParts, { bend, dip = 0, 
   const path = `M${hip[0]} ${hip[1]}q${side * cx} ${round(cy * stretch)} ${side * x} ${round(y * stretch)}`;
   const toes = inward ? -side : side;
   return (
-    sleeve(path, build.limb + 3, colours.suit) +
+    sleeve(path, build.limb + 1, colours.suit) +
     place(foot, { at: [hip[0] + side * x, hip[1] + y * stretch], turn: toes * dip, flip: toes < 0 })
   );
 }

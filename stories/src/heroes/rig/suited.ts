@@ -90,7 +90,7 @@ export function suited(parts: SuitedParts): Character {
     top,
     ground,
     outline: OUTLINE,
-    portraitShare: 0.88,
+    portrait: { height: 0.88, x: 0.5 },
     figure: (acting) => drawFigure(parts, acting, (ground - top) / 2 - LYING_HEIGHT),
     head: (acting) => {
       const { head, eyes } = drawHead(parts, acting);

@@ -73,8 +73,8 @@ export interface Character {
   top: number;
   ground: number;
   outline: number;
-  /** How much of a portrait's height the figure takes, leaving room for every pose. */
-  portraitShare: number;
+  /** The figure's height and its centre's x, as fractions of a portrait that has room for every pose. */
+  portrait: { height: number; x: number };
   figure: (acting: Acting) => Figure;
   /** Fills x -60..60 and y 0..120. */
   head: (acting: Omit<Acting, 'pose'>) => string;
