@@ -1,4 +1,6 @@
-export const INK = '#1B1449';
+import { INK } from '../heroes';
+
+export { INK };
 
 export const COLOURS = {
   white: '#FFFFFF',

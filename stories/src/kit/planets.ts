@@ -72,9 +72,9 @@ export function earth(globe: Globe = {}): string {
 export function moon(globe: Globe = {}): string {
   const colour = '#EDE8E0';
   const seas =
-    'M-62-46Q-44-72-18-60Q-2-48-14-30Q-30-24-36-6Q-44 16-62 6Q-80-16-62-46ZM14-56Q36-64 44-42Q66-32 58-10Q44 4 30-10Q26-26 14-30Q2-44 14-56Z';
+    'M-66-46Q-48-74-20-66Q-4-58 10-62Q34-66 38-44Q60-38 56-16Q44-4 32-16Q22-34 4-36Q-14-26-32-32Q-48-22-44-4Q-42 18-62 12Q-86-12-66-46Z';
   const surface = [
-    flat.path(seas, '#D2CCD6'),
+    flat.path(seas, '#DAD4DB'),
     crater(-14, 64, 15, colour, 1),
     crater(52, 42, 12, colour, 1),
     crater(-58, 44, 8, colour, 1),
@@ -204,7 +204,7 @@ export function uranus(options: RingedGlobe = {}): string {
     ],
     1,
   );
-  return ringedPlanet({ rotate: 98, ...options }, '#D0F7F2', surface, [[142, 160, '#DDF3FF']]);
+  return ringedPlanet({ rotate: 98, tilt: 0.38, ...options }, '#D0F7F2', surface, [[132, 160, '#DDF3FF']]);
 }
 
 export function neptune(globe: Globe = {}): string {

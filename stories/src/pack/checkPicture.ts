@@ -28,6 +28,20 @@ function captured(svg: string, pattern: RegExp): string[] {
   return [...svg.matchAll(pattern)].map(([, found = '']) => found);
 }
 
+const ARGUMENT_COUNTS: Record<string, number> = { m: 2, l: 2, h: 1, v: 1, c: 6, s: 4, q: 4, t: 2, a: 7, z: 0 };
+const PATH_NUMBER = /[-+]?(?:\d+\.?\d*|\.\d+)(?:e[-+]?\d+)?/g;
+
+/** A browser draws a path up to its first mistake, but Android's parser throws. */
+function pathFaults(d: string): string[] {
+  if (!/^\s*(?:m|$)/i.test(d)) return [`has a path that does not start with M: ${d.slice(0, 40)}`];
+  return (d.match(/[a-df-z][^a-df-z]*/gi) ?? []).flatMap((command) => {
+    const needed = ARGUMENT_COUNTS[command.charAt(0).toLowerCase()] ?? NaN;
+    const given = command.match(PATH_NUMBER)?.length ?? 0;
+    const isWhole = given === 0 ? needed === 0 : given % needed === 0;
+    return isWhole ? [] : `has a path command with the wrong count of numbers: ${command}`;
+  });
+}
+
 function parseFaults(svg: string): string[] {
   try {
     new Resvg(svg, { font: { loadSystemFonts: false } });
@@ -50,6 +64,7 @@ export function pictureFaults(svg: string, kind: keyof typeof MAX_BYTES): string
     ...referencedIds(svg).flatMap((id) => (ids.includes(id) ? [] : `refers to #${id}, which it does not define`)),
     ...ids.flatMap((id, at) => (ids.indexOf(id) === at ? [] : `defines #${id} twice`)),
     ...BANS.flatMap(([pattern, fault]) => pattern.exec(svg)?.map((found) => `${fault}: ${found}`) ?? []),
+    ...captured(svg, /\sd="([^"]*)"/g).flatMap(pathFaults),
     ...parseFaults(svg),
   ];
   return [...new Set(faults)];

@@ -1,8 +1,7 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { ANIMALS, CHAPTER_INDEXES, parseChapterRef, type AnimalType } from '@space-visitors/domain';
 import { chapterPictureFaults, checkBook } from './checkBook';
-import { chapterSheet, overviewSheet, type DrawnChapter } from './contactSheet';
+import type { DrawnChapter } from './contactSheet';
 import { loadBook, loadEnglishWords, loadPictures, STORIES_ROOT } from './load';
 import { packBooks } from './packBooks';
 
@@ -15,17 +14,17 @@ function animalNamed(name?: string): AnimalType {
   return animal;
 }
 
-function saveSheet(name: string, png: Buffer): void {
-  const folder = join(STORIES_ROOT, 'sheets');
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(join(folder, `${name}.png`), png);
-  console.log(join(folder, `${name}.png`));
+function sheetPath(name: string): string {
+  return join(STORIES_ROOT, 'sheets', `${name}.png`);
 }
 
 const sheet: Command = async (name, chapter) => {
   const animal = animalNamed(name);
   const only = parseChapterRef(animal, chapter);
   if (chapter && !only) throw new Error(`Name one of these chapters: ${CHAPTER_INDEXES.join(', ')}`);
+  // Imported here so that checking and packing never wait for Playwright to load.
+  const { chapterSheet, overviewSheet, saveSheets } = await import('./contactSheet');
+  const sheets = new Map<string, string>();
   const words = await loadEnglishWords(animal);
   const drawn: DrawnChapter[] = [];
   const faults: string[] = [];
@@ -35,10 +34,12 @@ const sheet: Command = async (name, chapter) => {
     const found = { pictures, words: words?.[index - 1] };
     drawn.push(found);
     faults.push(...chapterPictureFaults(pictures, index));
-    saveSheet(`${animal}-${index}`, chapterSheet(found));
+    sheets.set(sheetPath(`${animal}-${index}`), chapterSheet(found));
   }
   if (drawn.length === 0) return [`src/books/${animal}/pictures has no chapter${chapter ?? ''} file`];
-  if (!only) saveSheet(animal, overviewSheet(drawn));
+  if (!only) sheets.set(sheetPath(animal), overviewSheet(drawn));
+  await saveSheets(sheets);
+  console.log([...sheets.keys()].join('\n'));
   return faults;
 };
 

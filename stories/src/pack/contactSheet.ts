@@ -1,81 +1,60 @@
-import { createRequire } from 'node:module';
-import { Resvg } from '@resvg/resvg-js';
+// Chromium draws the sheets, because resvg aborts on a clipped or see-through shape that lies far outside the picture.
+import { chromium } from '@playwright/test';
 import type { ChapterPictures, ChapterWords } from '../books/book';
-import { COLOURS, flat, INK, place, SAFE_MARGIN, SIZE, stroke, tag } from '../kit';
+import { COLOURS, INK, join, SAFE_MARGIN, SIZE, tag, type Fragment } from '../kit';
 
-const FONT = createRequire(import.meta.url).resolve('@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf');
-const GAP = 12;
-const LINE_HEIGHT = 22;
-const LINE_LENGTH = 44;
+const STYLE = `
+  body { width: max-content; margin: 0; padding: 6px; background: ${COLOURS.paper}; color: ${INK}; font: 17px/22px sans-serif }
+  section { display: flex; flex-wrap: wrap }
+  figure { width: 400px; margin: 6px; position: relative }
+  img { display: block }
+  .chapter { width: 1236px }
+  .overview img { margin: 4px }
+  .small { float: right; margin-top: 4px }
+  .safe { position: absolute; top: 0; width: 100%; aspect-ratio: 1; outline: 1px dashed #FFF6; scale: ${1 - (2 * SAFE_MARGIN) / SIZE} }
+`;
 
 export interface DrawnChapter {
   pictures: ChapterPictures;
   words?: ChapterWords;
 }
 
-function render(svg: string, width: number): Buffer {
-  const font = { loadSystemFonts: false, fontFiles: [FONT], defaultFontFamily: 'Nunito' };
-  return new Resvg(svg, { fitTo: { mode: 'width', value: width }, font }).render().asPng();
+// Each picture is an image of its own, so that it cannot borrow a gradient from its neighbour.
+function image(svg: string, width: number): string {
+  return tag('img', { width, height: width, src: `data:image/svg+xml,${encodeURIComponent(svg)}` });
 }
 
-// Each picture is rendered by itself, so that it cannot borrow a gradient from its neighbour.
-function thumbnail(svg: string, size: number): string {
-  return tag('image', {
-    width: size,
-    height: size,
-    href: `data:image/png;base64,${render(svg, size).toString('base64')}`,
-  });
+function figure(svg: string, extra: Fragment, caption: string): string {
+  const escaped = caption.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
+  return tag('figure', {}, [image(svg, 400), extra, escaped]);
 }
 
-function caption(text: string, top: number): string[] {
-  const lines = text.match(new RegExp(`\\S.{0,${LINE_LENGTH}}(?= |$)|\\S+`, 'g')) ?? [];
-  return lines.map((words, row) =>
-    tag(
-      'text',
-      { y: top + (row + 1) * LINE_HEIGHT, 'font-size': 17, fill: INK },
-      words.replaceAll('&', '&amp;').replaceAll('<', '&lt;'),
+/** HTML for one chapter: the cover (also at its Library size) and each page above its words. */
+export function chapterSheet({ pictures, words }: DrawnChapter): string {
+  return tag('section', { class: 'chapter' }, [
+    figure(pictures.cover, tag('div', { class: 'small' }, image(pictures.cover, 90)), words?.title ?? ''),
+    pictures.pages.map((svg, page) =>
+      figure(svg, tag('div', { class: 'safe' }, ''), `${page + 1}. ${words?.pages[page] ?? ''}`),
     ),
-  );
+  ]);
 }
 
-function safeAreaMarks(size: number): string {
-  const [near, far] = [SAFE_MARGIN, SIZE - SAFE_MARGIN];
-  const corners = `M${near} ${near + 24}v-24h24M${far - 24} ${near}h24v24M${far} ${far - 24}v24h-24M${near + 24} ${far}h-24v-24`;
-  return place([stroke(corners, INK, 4), stroke(corners, COLOURS.white, 2)], { scale: size / SIZE, opacity: 0.45 });
+/** HTML for a whole book, one chapter to a row, for judging its variety. */
+export function overviewSheet(chapters: DrawnChapter[]): string {
+  const rows = chapters.map(({ pictures }) => [pictures.cover, ...pictures.pages].map((svg) => image(svg, 200)));
+  return join(rows.map((row) => tag('section', { class: 'overview' }, row)));
 }
 
-function grid(rows: string[][][], cellWidth: number, cellHeight: number): Buffer {
-  const width = GAP + Math.max(...rows.map((row) => row.length)) * (cellWidth + GAP);
-  const height = GAP + rows.length * (cellHeight + GAP);
-  const cells = rows.map((row, down) =>
-    row.map((cell, across) => place(cell, { x: GAP + across * (cellWidth + GAP), y: GAP + down * (cellHeight + GAP) })),
-  );
-  const attributes = { xmlns: 'http://www.w3.org/2000/svg', width, height };
-  return render(tag('svg', attributes, [flat.rect(0, 0, width, height, COLOURS.paper), cells]), width);
-}
-
-/** A PNG of one chapter: the cover (also at its Library size) and each page above its words. */
-export function chapterSheet({ pictures, words }: DrawnChapter): Buffer {
-  const [size, columns, smallCover] = [400, 3, 90];
-  const cells = [
-    [
-      thumbnail(pictures.cover, size),
-      place(thumbnail(pictures.cover, smallCover), { x: size - smallCover, y: size + 4 }),
-      ...caption(words?.title ?? '', size),
-    ],
-    ...pictures.pages.map((svg, page) => [
-      thumbnail(svg, size),
-      safeAreaMarks(size),
-      ...caption(`${page + 1}. ${words?.pages[page] ?? ''}`, size),
-    ]),
-  ];
-  const rows = cells.flatMap((_, at) => (at % columns === 0 ? [cells.slice(at, at + columns)] : []));
-  return grid(rows, size, size + LINE_HEIGHT * 4.5);
-}
-
-/** A PNG of a whole book, one chapter to a row, for judging its variety. */
-export function overviewSheet(chapters: DrawnChapter[]): Buffer {
-  const size = 200;
-  const rows = chapters.map(({ pictures }) => [pictures.cover, ...pictures.pages].map((svg) => [thumbnail(svg, size)]));
-  return grid(rows, size, size);
+/** Saves each sheet as a PNG at its path. */
+export async function saveSheets(htmlByPath: Map<string, string>): Promise<void> {
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium' });
+  try {
+    const page = await browser.newPage();
+    for (const [path, html] of htmlByPath) {
+      await page.setContent(`<!doctype html><style>${STYLE}</style>${html}`);
+      await page.locator('body').screenshot({ path });
+    }
+  } finally {
+    await browser.close();
+  }
 }
