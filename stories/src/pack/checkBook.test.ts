@@ -21,13 +21,23 @@ test('a sound book has no faults', () => {
   assert.deepEqual(checkBook(smallBook()), []);
 });
 
-test('speech counts with its "said", and a cry is not a sentence', () => {
-  const text = 'Pip jumped up. Boing! “Look! I can fly!” she said. “Wow,” said the Moon. “So high.”';
-  assert.deepEqual(
-    faultsAfter((book) => (book.words.en[0].pages[0] = text)),
-    [],
-  );
-});
+for (const [what, language, text] of [
+  [
+    'speech with its "said", and a cry',
+    'en',
+    'Pip jumped up. Boing! “Look! I can fly!” she said. “Wow,” said the Moon. “So high.”',
+  ],
+  ['a title before a name', 'en', 'Pip met Mrs. Owl at home. They sat down. They had tea.'],
+  ['km inside a word', 'tr', 'Reçel dökmüş.'],
+  ['a particle that stays with its quotation', 'ja', '「やあ」と いいました。'],
+]) {
+  test(`allows ${what}`, () => {
+    assert.deepEqual(
+      faultsAfter((book) => (book.words[language][0].pages[0] = text)),
+      [],
+    );
+  });
+}
 
 for (const [language, text, fault] of [
   ['en', '', 'is empty'],

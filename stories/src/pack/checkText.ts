@@ -30,7 +30,7 @@ const BANS: readonly Ban[] = [
   [/\p{Extended_Pictographic}/u, 'has an emoji'],
   [/[^\S ]|\u200B/, 'has a line break or a special space'],
   [/^ | $| {2}/, 'has a stray space'],
-  [/\bkm\b|kilom[eè]t|kilómet|キロメートル|킬로미터|公里|千米/i, 'mentions kilometres'],
+  [/(?<!\p{L})km(?!\p{L})|kilom[eè]t|kilómet|キロメートル|킬로미터|公里|千米/iu, 'mentions kilometres'],
 ];
 
 const LANGUAGE_BANS: Partial<Record<Language, readonly Ban[]>> = {
@@ -38,7 +38,8 @@ const LANGUAGE_BANS: Partial<Record<Language, readonly Ban[]>> = {
   fr: [[/[^ !?][!?:;»]|«[^ ]/, 'needs a space before ! ? : ; » and after «']],
   ja: [
     [/\p{Script=Han}/u, 'has kanji'],
-    [/[。、」][^ 。、」！？]/, 'needs a space after 。、」'],
+    // The quoting particles と and って may stay with their quotation, so that no line starts with one.
+    [/(?!」と|」って)[。、」][^ 。、」！？]/, 'needs a space after 。、」'],
   ],
   ko: [[/[×…–À-ž]/, 'has a character that the Korean font lacks']],
   'zh-Hans': [
@@ -71,7 +72,7 @@ function lineBreakFaults(text: string, language: Language): string[] {
 
 /** Speech counts with its "said", and a one-word cry such as "Boing!" is not a sentence. */
 function countSentences(english: string): number {
-  const narration = english.replace(/“[^”]*”/g, 'speech').split(/[.!?]+(?: |$)/);
+  const narration = english.replace(/“[^”]*”/g, 'speech').split(/(?<!\b(?:Mrs?|Ms|Dr))[.!?]+(?: |$)/);
   return narration.filter((sentence) => !/^(?:speech ?)*$|^\S*$/.test(sentence)).length;
 }
 
