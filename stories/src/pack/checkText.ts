@@ -38,8 +38,8 @@ const LANGUAGE_BANS: Partial<Record<Language, readonly Ban[]>> = {
   fr: [[/[^ !?][!?:;»]|«[^ ]/, 'needs a space before ! ? : ; » and after «']],
   ja: [
     [/\p{Script=Han}/u, 'has kanji'],
-    // The quoting particles と and って may stay with their quotation, so that no line starts with one.
-    [/(?!」と|」って)[。、」][^ 。、」！？]/, 'needs a space after 。、」'],
+    // A particle may stay with its quotation, so that no line starts with one.
+    [/(?!」[とっをがはのにもで])[。、」][^ 。、」！？]/, 'needs a space after 。、」'],
   ],
   ko: [[/[×…–À-ž]/, 'has a character that the Korean font lacks']],
   'zh-Hans': [
