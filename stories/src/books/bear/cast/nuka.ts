@@ -1,0 +1,103 @@
+import {
+  COLOURS,
+  dots,
+  flat,
+  ink,
+  INK,
+  place,
+  simpleFace,
+  stroke,
+  tube,
+  type FaceMood,
+  type Placement,
+  type Point,
+} from '../../../kit';
+
+const FUR = '#FBFCFF';
+const JUMPER = COLOURS.teal;
+
+/** Where the right and the left paw are, as if both were on the right. */
+const PAWS = {
+  down: [
+    [58, 112],
+    [58, 112],
+  ],
+  showing: [
+    [88, 46],
+    [50, 112],
+  ],
+  cheering: [
+    [88, 34],
+    [88, 34],
+  ],
+  reaching: [
+    [92, 84],
+    [58, 112],
+  ],
+} as const;
+
+interface HeadOptions extends Placement {
+  mood?: FaceMood;
+  look?: Point;
+}
+
+/** As straight-faced as the pillow. Its cuff is at x,y. */
+export function mitten(at: Placement): string {
+  return place(
+    [
+      ink.path('M-17 0Q-20-10-22-16Q-40-26-32-36Q-26-40-20-32C-24-68 26-68 23-30Q22-12 17 0Z', COLOURS.coral, {
+        width: 4,
+      }),
+      ink.rect(-20, -5, 40, 13, COLOURS.paper, { radius: 6, width: 4 }),
+      dots(
+        [
+          [-7, -36],
+          [10, -36],
+        ],
+        INK,
+        6,
+      ),
+      stroke('M-4-23H7', INK, 3),
+    ],
+    at,
+  );
+}
+
+export function nukaHead({ mood = 'happy', look = [0, 0], ...at }: HeadOptions): string {
+  return place(
+    [
+      [-42, 42].map((x) => ink.circle(x, -42, 18, FUR) + flat.circle(x, -43, 8, '#FFC9D8')),
+      ink.ellipse(0, 0, 62, 54, FUR),
+      flat.ellipse(look[0] * 7, 20 + look[1] * 6, 25, 21, '#DFE8FB'),
+      simpleFace({ mood, look, y: 4 }),
+      flat.ellipse(look[0] * 7, 9 + look[1] * 6, 7.5, 5.5, INK),
+      ink.path('M22-50l-17-12v22l34-22v24Z', COLOURS.coral, { width: 3.5 }),
+    ],
+    at,
+  );
+}
+
+/** Bo's polar cousin, with her face at x,y. Her feet are 165 below it, or 148 when she sits. */
+export function nuka({
+  mood,
+  look,
+  paws = 'down',
+  seated,
+  ...at
+}: HeadOptions & { paws?: keyof typeof PAWS; seated?: boolean }): string {
+  const [[rightX, rightY], [leftX, leftY]] = PAWS[paws];
+  const sole = (x: number): string => ink.ellipse(x, 128, 20, 22, FUR) + flat.circle(x, 132, 9, '#FFC9D8');
+  return place(
+    [
+      !seated && tube('M-20 120V151h-6M20 120V151h6', FUR, 22),
+      tube(`M28 66L${rightX} ${rightY}M-28 66L${-leftX} ${leftY}`, JUMPER, 19),
+      ink.circle(-leftX, leftY, 13, FUR),
+      ink.path('M-30 46Q-52 90-44 132Q0 146 44 132Q52 90 30 46Z', JUMPER),
+      stroke('M-38 96l13-11 12 11 13-11 13 11 12-11 13 11', COLOURS.paper, 5),
+      seated && [sole(-38), sole(38)],
+      nukaHead({ mood, look }),
+      mitten({ x: rightX, y: rightY, scale: paws === 'showing' ? 1 : 0.65, rotate: rightY < 60 ? 14 : 200 - rightX }),
+    ],
+    at,
+  );
+}

@@ -1,0 +1,196 @@
+import {
+  clip,
+  COLOURS,
+  dottedTrail,
+  flat,
+  glow,
+  haze,
+  lighten,
+  milkyWay,
+  picture,
+  place,
+  shadow,
+  sky,
+  sparkle,
+  sparkles,
+  speechBubble,
+  star,
+  stars,
+  stroke,
+  sun,
+  thoughtBubble,
+  tube,
+  type Point,
+} from '../../../kit';
+import type { ChapterPictures } from '../../book';
+import { bo, boOnGround, boPeeking, paw, pillow } from '../cast/bo';
+import { flit } from '../cast/flit';
+import { curtainedWindow, DARK_WALL, headboard, quilt, room } from '../scenery/indoors';
+import { forest, lake, logHouse, meadow, NIGHT_GRASS, nightSky } from '../scenery/outdoors';
+import { boat, jar, lamp, LAMPLIGHT, leaf, net, sock } from '../scenery/props';
+import { brightStars, dipper } from '../scenery/starPictures';
+
+const CAUGHT_STARS: Point[] = [
+  [-14, -28],
+  [16, -46],
+  [-6, -66],
+];
+
+const cover = picture(
+  sky('night'),
+  glow(430, 370, 230, COLOURS.gold),
+  bo(205, 690, 560, { mood: 'wonder', look: 'right' }),
+  star(440, 425, 66),
+  jar({ x: 440, y: 540, scale: 2.5 }),
+);
+
+const shopping = picture(
+  sky(['#2B2273', '#6B429F', '#DB6F96']),
+  stars({ count: 24, height: 250 }),
+  meadow(450),
+  logHouse({ x: 60, y: 470, scale: 0.8 }),
+  thoughtBubble({
+    x: 415,
+    y: 190,
+    width: 200,
+    height: 160,
+    towards: [315, 290],
+    content: [sun({ y: 12, r: 24 }), jar({ y: 58, scale: 1.1 })],
+  }),
+  net(false, { x: 150, y: 470, rotate: -8 }),
+  boOnGround(235, 545, 310, { pose: 'wave', holding: jar({ x: 8, y: 4, scale: 0.8 }) }),
+  pillow({ x: 450, y: 505, scale: 0.7, rotate: 6 }),
+);
+
+const crumbs = picture(
+  nightSky(22, 150),
+  milkyWay({ y: 190 }),
+  meadow(520),
+  flit({ x: 400, y: 265, scale: 1.05, mood: 'excited', wings: 'raised', look: [0, -1], rotate: 10 }),
+  bo(190, 640, 370, { pose: 'shrug', mood: 'curious', look: 'up', holding: lamp() }),
+);
+
+const swishing = picture(
+  nightSky(23),
+  meadow(480),
+  stroke('M110 250Q170 100 320 96M140 262Q190 140 300 130', COLOURS.white, 5, { opacity: 0.5 }),
+  shadow(220, 548, 170),
+  net(
+    [
+      leaf({ x: -46, y: -48, rotate: -30, scale: 0.8 }),
+      flit({ y: -36, scale: 0.55, wings: 'folded', mood: 'surprised' }),
+      sock({ x: 60, y: -10, scale: 0.8, rotate: -14 }),
+    ],
+    { x: 322, y: 385, rotate: 22, scale: 1.02 },
+  ),
+  bo(222, 520, 280, { pose: 'jump', mood: 'determined', look: 'up' }),
+  jar({ x: 450, y: 535, scale: 0.7 }),
+);
+
+const talkingNet = picture(
+  nightSky(24, 40),
+  forest(560, undefined, 130),
+  speechBubble({
+    x: 250,
+    y: 150,
+    width: 230,
+    height: 170,
+    towards: [345, 265],
+    colour: '#3D2B86',
+    content: sun({ r: 50 }),
+  }),
+  net(
+    [
+      flit({ y: -8, scale: 0.66, wings: 'folded', mood: 'grumpy', look: [-1, 0] }),
+      sock({ x: 14, y: -52, scale: 0.6, rotate: 70 }),
+    ].map((caught) => clip(flat.rect(-70, -90, 140, 146), caught)),
+    { x: 400, y: 670, scale: 1.6, rotate: 4 },
+  ),
+  bo(165, 710, 440, { pose: 'think', mood: 'curious', look: 'right' }),
+);
+
+function lampInFlight(x: number, y: number, scale: number): string {
+  return place([lamp({ y: 108 }), flit({ mood: 'laughing', wings: 'raised' })], { x, y, scale });
+}
+
+const shrinking = picture(
+  nightSky(25, 50),
+  lake(330),
+  dottedTrail('M230 170Q380 130 500 290', COLOURS.lilac, 4),
+  lampInFlight(275, 135, 0.62),
+  lampInFlight(410, 205, 0.32),
+  lampInFlight(480, 268, 0.13),
+  [
+    [275, 410, 46],
+    [410, 372, 26],
+    [480, 345, 11],
+  ].map(([x = 0, y = 0, r = 0]) => flat.ellipse(x, y, r, r / 4, haze(LAMPLIGHT, 1))),
+  flat.path('M-10 470Q220 450 400 610H-10Z', NIGHT_GRASS),
+  tube('M470 610Q474 540 462 500M505 610Q500 560 516 520', NIGHT_GRASS, 5, 3),
+  tube('M462 500l-7-28M516 520l9-26', COLOURS.wood, 12, 3),
+  boOnGround(165, 560, 270, { pose: 'cheer', mood: 'surprised', look: 'right' }),
+);
+
+const farShore = picture(
+  nightSky(26, 40),
+  lake(250),
+  logHouse({ x: 110, y: 252, scale: 0.2 }),
+  stroke('M115 265Q30 330 90 470', COLOURS.ice, 4, { dash: '14 16', opacity: 0.6 }),
+  flat.path('M610 380Q380 390 370 470T430 610H610Z', NIGHT_GRASS),
+  lamp({ x: 450, y: 270, scale: 1.6 }),
+  flit({ x: 450, y: 190, scale: 0.72, mood: 'proud' }),
+  boat(
+    [
+      pillow({ x: 105, y: -88, scale: 0.5, rotate: 8 }),
+      bo(0, 0, 270, { pose: 'stand', mood: 'wonder', look: 'right' }),
+    ],
+    { x: 215, y: 510 },
+  ),
+);
+
+const thousandSuns = picture(
+  sky('space'),
+  milkyWay({ y: 200, seed: 3 }),
+  lake(420),
+  stars({ seed: 27, count: 170, height: 380 }),
+  (
+    [
+      [130, 170, COLOURS.gold],
+      [300, 100, COLOURS.ice],
+      [450, 150, COLOURS.orange],
+      [490, 290, COLOURS.gold],
+      [220, 255, COLOURS.coral],
+      [95, 310, COLOURS.ice],
+      [375, 235, COLOURS.paper],
+    ] as const
+  ).map(([x, y, colour]) => glow(x, y, 46, colour, 0.9) + sparkle(x, y, 17, lighten(colour, 0.6))),
+  sparkles({ y: 440, height: 150, count: 12 }),
+  boat(
+    [
+      pillow({ x: -95, y: -86, scale: 0.55, rotate: -14 }),
+      bo(0, -30, 230, { pose: 'point', view: 'back', tilt: -12 }),
+      flit({ x: 128, y: -128, scale: 0.5, wings: 'folded', mood: 'calm' }),
+    ],
+    { x: 300, y: 535, scale: 0.85 },
+  ),
+);
+
+const oneEye = picture(
+  room(DARK_WALL, 560),
+  curtainedWindow(255, 100, 290, 260, [
+    nightSky(28, 30),
+    dipper(stroke('M-158-49L-89-51L-50-27L0 0', '#F08CD8', 5), { x: 485, y: 205, scale: 1.05 }),
+  ]),
+  place([glow(0, -46, 70, COLOURS.gold), brightStars(CAUGHT_STARS, 10), jar({})], { x: 420, y: 362 }),
+  headboard(-20, 270, 300),
+  pillow({ x: 325, y: 470, rotate: 14, scale: 0.8 }),
+  boPeeking(180, 395, 280),
+  quilt(0, 505, 420),
+  paw(100, 512),
+  paw(250, 500),
+);
+
+export const pictures: ChapterPictures = {
+  cover,
+  pages: [shopping, crumbs, swishing, talkingNet, shrinking, farShore, thousandSuns, oneEye],
+};

@@ -1,0 +1,69 @@
+import type { BookWords } from '../../book';
+
+export const words: BookWords = [
+  {
+    title: 'Komm zurück, Sonne!',
+    pages: [
+      'Bo, der Bär, konnte im Dunkeln nicht schlafen. „Ich habe keine Angst“, sagte er immer. „Aber mein Kissen.“',
+      'Eines Abends zog Bo mit dem Bollerwagen los, um die Sonne zu holen. „Warte!“, schnaufte er. „Du darfst im Stockbett auch oben schlafen!“',
+      'Er lief auf einen Hügel, auf einen höheren Hügel und stieg auf einen Baum. Die Sonne verschwand trotzdem. „Habe ich was Falsches gesagt?“',
+      '„Guten Morgen!“, rief jemand kopfüber. Es war Flitzi, die Fledermaus, gerade aufgewacht. „Die Sonne ist nicht weg, du hast dich weggedreht!“',
+      'Flitzi hängte Bos Lampe an einen Ast. „Das ist die Sonne, und dein Kopf ist die Erde. Jetzt dreh dich, ganz langsam.“',
+      'Erst war es Tag auf Bos Nase. Dann war es Nacht auf Bos Nase. Aber die Lampe war noch da und wärmte ihm von hinten die Ohren!',
+      '„Die Nacht ist nur der Schatten der Erde“, sagte Bo zum Kissen. „Wir müssen uns bloß weiterdrehen.“ Die ganze Nacht fuhren sie mit der Erde Karussell.',
+      'Und da war die Sonne! „Gute Nacht“, gähnte Flitzi. „Komm heute Abend wieder, dann zeige ich dir die anderen Sonnen.“',
+    ],
+  },
+  {
+    title: 'Die anderen Sonnen',
+    pages: [
+      'Am Abend kam Bo mit Marmeladenglas und Kescher. „Eine kleine Sonne für den Nachttisch, bitte. Sie ist für mein Kissen.“',
+      '„Guten Morgen, such dir eine aus!“, sagte Flitzi und zeigte auf die Sterne. „Die Krümel da?“, fragte Bo. „Da ist ja meine Lampe größer!“',
+      'Aber ein Krümel ist besser als nichts. Wusch, wusch, wusch machte der Kescher. Bo fing ein Blatt, eine Socke und eine Fledermaus.',
+      '„Sterne sind riesige, heiße Sonnen“, sagte der Kescher. „Sonnen sind nicht winzig“, sagte Bo. Da schlüpfte Flitzi heraus und flog mit seiner Lampe davon!',
+      'Weit über den See flog die Lampe. Sie sah so klein aus wie ein Apfel, eine Erbse, ein Krümel. „Du hast sie geschrumpft!“, heulte Bo.',
+      'Er ruderte und ruderte, und da stand seine Lampe, so groß wie immer. „Sie war gar nicht klein“, sagte er langsam. „Sie war nur weit weg.“',
+      'Bo sah nach oben. Tausende ferne Sonnen leuchteten dort, jede Nacht, schon sein Leben lang. „Schau, Kissen, jemand hat für uns das Licht angelassen.“',
+      'Zu Hause stellte er das Glas vor die Sterne und machte ein Auge zu. Doch das andere Auge sah da oben etwas. Etwas mit einem Schwanz.',
+    ],
+  },
+  {
+    title: 'Das Ding mit dem Schwanz',
+    pages: [
+      '„Flitzi, am Himmel ist ein Monster!“, rief Bo unter dem Bett hervor. „Mein Kissen möchte, dass es geht.“',
+      '„Guten Morgen, wie sieht es denn aus?“, fragte Flitzi. Bo malte sieben Sterne und verband sie. Dann malte er Zähne dazu, viele Zähne.',
+      'Er setzte sich einen Topf auf den Kopf und marschierte hinaus. „Husch!“, piepste er. Das Monster huschte nicht.',
+      '„Komisch, ich sehe eine Ente“, sagte Flitzi. „Da oben sind keine Striche, nur Sterne. Die Zähne hast du selbst dazugemalt!“',
+      'Bo guckte so steil hoch, dass sein Helm abfiel, und er hielt ihn an den Himmel. Vier Sterne für den Topf, drei für den Stiel. Passt!',
+      '„Ich habe mich vor einem Topf versteckt!“ Sie fielen um vor Lachen. Dann fanden sie einen Schwan, eine Krone und ein sehr gutes Käsebrot.',
+      '„Jetzt gib deinem Topf Tatzen und eine Nase“, sagte Flitzi. „Dieses Bild heißt seit langer Zeit der Große Bär.“ Bo winkte, so von Bär zu Bär.',
+      'In dieser Nacht machte er beide Augen zu, fast eine Minute lang. Da, tock, tock, tock! Am Fenster stand eine Gans mit einem Brief voller Schnee.',
+    ],
+  },
+  {
+    title: 'Der Stern, der stehen blieb',
+    pages: [
+      'Der Brief war von Flocke, Bos kleiner Cousine im hohen Norden. „Bitte komm, die Nächte hier sind so lang!“ Sofort packte Bo den Schlitten.',
+      '„Guten Morgen, wo ist denn Norden?“, fragte Flitzi. „Ganz einfach, wir folgen einem Stern“, sagte Bo. Er nahm den hellsten.',
+      'Sie liefen stundenlang. Doch der Stern wanderte über den Himmel, und ihre Spur wurde krumm wie eine Banane. Dann ging die Lampe aus.',
+      '„Bo, ich glaube, wir haben uns verlaufen“, sagte Flitzi ganz leise. Bos Knie zitterten. Aber er deckte sie auf seinem Kissen zu und sah nach oben.',
+      'Er schaute lange, lange hin. Die Erde drehte sich, und alle Sterne schienen im Kreis zu ziehen. Alle bis auf einen!',
+      '„Schau, der Rand von meinem Topf zeigt genau auf ihn!“ „Der Polarstern!“, rief Flitzi. „Er steht über dem Nordpol, darum bleibt er stehen, wenn wir uns drehen.“',
+      'Nacht für Nacht ging Bo voran. Jetzt war ihre Spur so gerade wie Spaghetti. „Du hast vergessen, die Lampe zu reparieren“, sagte Flitzi, und das stimmte.',
+      'Endlich fanden sie ein Häuschen, aus dem das Licht durch alle Ritzen quoll. „Oje“, sagte Bo. „Ich weiß, was das bedeutet.“',
+    ],
+  },
+  {
+    title: 'Gute Nacht, Bo',
+    pages: [
+      'Die kleine Flocke saß zwischen zwölf Lampen. „Ich habe keine Angst“, sagte sie. „Aber mein Handschuh.“',
+      '„Ich kenne so ein Kissen“, sagte Bo. Er erzählte dem Handschuh, wie die Erde sich dreht, und von fernen Sonnen und vom Topf. Flocke hörte auch zu.',
+      '„Oma sagt, hier tanzt der Himmel, aber ich habe es nie gesehen“, sagte sie. Sie guckten ins Fenster. Bei so vielen Lampen sahen sie nur ihre eigenen Nasen.',
+      'Bo holte tief Luft. „Eigentlich hatte nie mein Kissen Angst, sondern ich.“ „Nein, so was!“, staunte Flitzi, so höflich sie konnte.',
+      '„Ich auch“, flüsterte Flocke. Tatze in Tatze machten sie die Lampen aus, klick, klick, klick. Sie gingen hinaus ins Dunkel und warteten.',
+      'Ein grünes Band wehte über dem Schnee. Dann kam ein rosa Band. Dann tanzte der ganze Himmel!',
+      '„Das Polarlicht!“, sagte Flitzi. „Winzige Teilchen von der Sonne lassen hoch oben die Luft leuchten.“ Bo gähnte: „Dann deckt uns also die Sonne zu.“',
+      'Bald schliefen zwei Bären tief und fest im weichen, freundlichen Dunkel. Fast hätte Flitzi Guten Morgen gesagt. Doch sie flüsterte: „Gute Nacht, Bo.“',
+    ],
+  },
+];

@@ -1,0 +1,69 @@
+import type { BookWords } from '../../book';
+
+export const words: BookWords = [
+  {
+    title: '¡Vuelve, Sol!',
+    pages: [
+      'El oso Bo no podía dormir a oscuras. «Yo no tengo miedo», decía siempre. «Pero mi almohada sí».',
+      'Así que una tarde Bo salió con su carrito a buscar al Sol. «¡Espera!», resopló. «¡Te dejo la litera de arriba!».',
+      'Subió a una colina, a otra más alta y a un árbol. Pero el Sol se escondió igual. «¿Habré dicho algo malo?».',
+      '«¡Buenos días!», dijo una voz cabeza abajo. Era Pirueta, la murciélaga, recién levantada. «El Sol no se ha ido, ¡tú le has dado la espalda!».',
+      'Pirueta colgó la lámpara de Bo en una rama. «Esto es el Sol, y tu cabeza es la Tierra. Ahora gira, despacito».',
+      'Primero fue de día en la nariz de Bo. Luego fue de noche en la nariz de Bo. ¡Pero la lámpara seguía ahí, calentándole las orejas por detrás!',
+      '«La noche es solo la sombra de la Tierra», le dijo Bo a su almohada. «Basta con seguir girando». Y toda la noche viajaron montados en el mundo.',
+      '¡Y allí estaba el Sol! «Buenas noches», bostezó Pirueta. «Vuelve cuando oscurezca y te enseñaré los otros soles».',
+    ],
+  },
+  {
+    title: 'Los otros soles',
+    pages: [
+      'Esa noche, Bo llegó con un frasco y una red. «Un sol pequeño, por favor, para ponerlo junto a la cama. Es para mi almohada».',
+      '«¡Buenos días, elige uno!», dijo Pirueta, señalando las estrellas. «¿Esas migas?», dijo Bo. «¡Hasta mi lámpara es más grande!».',
+      'Pero una miga es mejor que nada. Zas, zas, zas, hizo la red. Bo atrapó una hoja, un calcetín y una murciélaga.',
+      '«Las estrellas son soles enormes y calientes», dijo la red. «Los soles no son chiquitos», dijo Bo. ¡Entonces Pirueta salió volando con su lámpara!',
+      'La lámpara se alejó sobre el lago. Se veía como una manzana, luego como una uva, luego como una miga. «¡La has encogido!», aulló Bo.',
+      'Remó y remó, y allí estaba su lámpara, tan grande como siempre. «No era pequeña», dijo despacio. «Solo estaba lejos».',
+      'Bo miró hacia arriba. Miles de soles lejanos habían brillado allí todas las noches de su vida. «Mira, Almohada, nos han dejado la luz encendida».',
+      'En casa, puso el frasco delante de las estrellas y cerró un ojo. Pero el otro ojo vio algo allá arriba. Algo con cola.',
+    ],
+  },
+  {
+    title: 'La cosa con cola',
+    pages: [
+      '«¡Pirueta, hay un monstruo en el cielo!», gritó Bo desde debajo de la cama. «Mi almohada quiere que se vaya».',
+      '«Buenos días, ¿y cómo es?», preguntó Pirueta. Bo dibujó siete estrellas y las unió. Luego le puso dientes, muchos dientes.',
+      'Se puso un cazo en la cabeza y salió muy decidido. «¡Fuera!», dijo con un hilito de voz. El monstruo ni se movió.',
+      '«Qué raro, yo veo un pato», dijo Pirueta. «Ahí arriba no hay rayas, solo estrellas. ¡Los dientes se los pusiste tú!».',
+      'Bo miró tan arriba que se le cayó el casco, y lo levantó hacia el cielo. Cuatro estrellas para el cazo y tres para el mango. ¡Igualito!',
+      '«¡Me estaba escondiendo de un cazo!». Se cayeron al suelo de la risa. Luego dibujaron un cisne, una corona y un sándwich riquísimo.',
+      '«Ahora ponle patas y hocico a tu cazo», dijo Pirueta. «Hace mucho, a ese dibujo lo llamaron la Osa Mayor». Bo la saludó, como se hace entre osos.',
+      'Esa noche cerró los dos ojos casi un minuto. De pronto, ¡toc, toc, toc! En la ventana había un ganso con una carta llena de nieve.',
+    ],
+  },
+  {
+    title: 'La estrella quieta',
+    pages: [
+      'La carta era de Nieves, su primita del lejano norte. «¡Ven, por favor, aquí las noches son larguísimas!». Bo cargó el trineo enseguida.',
+      '«Buenos días, ¿dónde queda el norte?», preguntó Pirueta. «Fácil, seguiremos una estrella», dijo Bo. Y eligió la más brillante.',
+      'Caminaron horas y horas. Pero la estrella se deslizaba por el cielo, y sus huellas se curvaron como un plátano. Entonces se apagó la lámpara.',
+      '«Bo, creo que nos hemos perdido», dijo Pirueta muy bajito. A Bo le temblaban las rodillas. Pero la arropó sobre su almohada y miró hacia arriba.',
+      'Miró mucho, mucho rato. La Tierra giraba, y todas las estrellas parecían dar vueltas. ¡Todas menos una!',
+      '«¡Mira, el borde de mi cazo la señala!». «¡La Estrella Polar!», gritó Pirueta. «Está justo encima del polo, por eso se queda quieta mientras giramos».',
+      'Noche tras noche, Bo fue delante. Ahora sus huellas iban rectas como espaguetis. «Se te olvidó arreglar la lámpara», dijo Pirueta, y era verdad.',
+      'Por fin vieron una casita que echaba luz por todas las rendijas. «Ay, ay, ay», dijo Bo. «Ya sé lo que pasa aquí».',
+    ],
+  },
+  {
+    title: 'Buenas noches, Bo',
+    pages: [
+      'La pequeña Nieves estaba sentada entre doce lámparas. «Yo no tengo miedo», dijo. «Pero mi guante sí».',
+      '«Conozco a una almohada igual», dijo Bo. Le habló al guante de la Tierra que gira, de los soles lejanos y del cazo. Nieves también escuchaba.',
+      '«La abuela dice que aquí el cielo baila, pero yo nunca lo he visto», dijo. Miraron por la ventana. Con tantas lámparas, solo vieron sus propias narices.',
+      'Bo respiró hondo. «Quien tenía miedo no era mi almohada, era yo». «¡No me digas!», exclamó Pirueta, muy educada.',
+      '«Yo también», susurró Nieves. Así que, pata con pata, apagaron las lámparas, clic, clic, clic. Salieron a la oscuridad y esperaron.',
+      'Una cinta verde ondeó sobre la nieve. Luego llegó otra, rosada. ¡Y luego bailó el cielo entero!',
+      '«¡La aurora boreal!», dijo Pirueta. «Unos trocitos diminutos llegan del Sol y hacen brillar el aire, muy arriba». Bo bostezó: «Así que el Sol vino a arroparnos».',
+      'Pronto, dos osos dormían en la oscuridad suave y amiga. Pirueta casi dijo buenos días. Pero susurró: «Buenas noches, Bo».',
+    ],
+  },
+];

@@ -1,0 +1,69 @@
+import type { BookWords } from '../../book';
+
+export const words: BookWords = [
+  {
+    title: 'Reviens, Soleil !',
+    pages: [
+      'Bo l’ours n’arrivait pas à dormir dans le noir. « Moi, je n’ai pas peur, disait-il toujours. C’est mon oreiller qui a peur. »',
+      'Un soir, Bo partit donc chercher le Soleil avec son chariot. « Attends ! souffla-t-il. Je te laisse le lit du haut ! »',
+      'Il grimpa sur une colline, sur une plus haute, puis sur un arbre. Mais le Soleil fila quand même. « J’ai dit une bêtise ? »',
+      '« Bonjour ! » fit une voix à l’envers. C’était Zigzag la chauve-souris, à peine réveillée. « Le Soleil n’est pas parti, c’est toi qui lui tournes le dos ! »',
+      'Zigzag accrocha la lampe de Bo à une branche. « Voici le Soleil, et ta tête, c’est la Terre. Maintenant, tourne tout doucement. »',
+      'D’abord, il fit jour sur le nez de Bo. Puis il fit nuit sur le nez de Bo. Mais la lampe était toujours là, bien chaude derrière ses oreilles !',
+      '« La nuit, c’est juste l’ombre de la Terre, dit Bo à son oreiller. Il suffit de tourner encore. » Toute la nuit, ils firent un tour de Terre, comme au manège.',
+      'Et revoilà le Soleil ! « Bonne nuit, bâilla Zigzag. Reviens ce soir, je te montrerai les autres soleils. »',
+    ],
+  },
+  {
+    title: 'Les autres soleils',
+    pages: [
+      'Le soir venu, Bo apporta un pot à confiture et un filet. « Un petit soleil, s’il te plaît, pour ma table de nuit. C’est pour mon oreiller. »',
+      '« Bonjour, fais ton choix ! » dit Zigzag en montrant les étoiles. « Ces miettes ? dit Bo. Même ma lampe est plus grosse ! »',
+      'Mais une miette, c’est mieux que rien. Zou, zou, zou, fit le filet. Bo attrapa une feuille, une chaussette et une chauve-souris.',
+      '« Les étoiles sont d’énormes soleils brûlants », dit le filet. « Un soleil, ce n’est pas riquiqui », dit Bo. Alors Zigzag s’envola avec sa lampe !',
+      'La lampe fila au-dessus du lac. Elle parut petite comme une pomme, puis un pois, puis une miette. « Tu l’as rétrécie ! » hurla Bo.',
+      'Il rama, rama, et retrouva sa lampe, aussi grosse qu’avant. « Elle n’était pas petite, dit-il lentement. Elle était juste loin. »',
+      'Bo leva les yeux. Des milliers de soleils lointains brillaient là, chaque nuit, depuis sa naissance. « Regarde, Oreiller, on nous a laissé la lumière. »',
+      'Chez lui, il posa le pot devant les étoiles et ferma un œil. Mais l’autre œil vit quelque chose, là-haut. Quelque chose avec une queue.',
+    ],
+  },
+  {
+    title: 'La chose à longue queue',
+    pages: [
+      '« Zigzag, il y a un monstre dans le ciel ! cria Bo, caché sous le lit. Mon oreiller aimerait qu’il s’en aille. »',
+      '« Bonjour, il ressemble à quoi ? » demanda Zigzag. Bo dessina sept étoiles et les relia. Puis il ajouta des dents, plein de dents.',
+      'Il se mit une casserole sur la tête et sortit d’un pas ferme. « Ouste ! » couina-t-il. Le monstre ne bougea pas d’un poil.',
+      '« Tiens, moi, je vois un canard, dit Zigzag. Il n’y a pas de traits là-haut, juste des étoiles. Les dents, c’est toi qui les as mises ! »',
+      'Bo leva tant le nez que son casque tomba, et il le tendit vers le ciel. Quatre étoiles pour la casserole, trois pour le manche. Tout pareil !',
+      '« Je me cachais d’une casserole ! » Ils en tombèrent de rire. Puis ils tracèrent un cygne, une couronne et un très bon sandwich.',
+      '« Ajoute des pattes et un museau à ta casserole, dit Zigzag. Il y a longtemps, on a appelé ce dessin la Grande Ourse. » Bo fit coucou, comme on fait entre ours.',
+      'Cette nuit-là, il ferma les deux yeux presque une minute. Soudain, toc, toc, toc ! À la fenêtre, une oie apportait une lettre pleine de neige.',
+    ],
+  },
+  {
+    title: 'L’étoile qui ne bouge pas',
+    pages: [
+      'La lettre venait de Nuka, sa petite cousine du Grand Nord. « Viens vite, ici les nuits sont si longues ! » Bo chargea aussitôt sa luge.',
+      '« Bonjour, c’est par où, le nord ? » demanda Zigzag. « Facile, on suit une étoile », dit Bo. Il choisit la plus brillante.',
+      'Ils marchèrent des heures. Mais l’étoile glissait dans le ciel, et leurs traces se courbaient comme une banane. Puis la lampe s’éteignit.',
+      '« Bo, je crois qu’on est perdus », dit Zigzag d’une toute petite voix. Bo avait les genoux qui tremblaient. Mais il la borda sur son oreiller et leva les yeux.',
+      'Il regarda longtemps, très longtemps. La Terre tournait, et toutes les étoiles semblaient faire la ronde. Toutes, sauf une !',
+      '« Regarde, le bord de ma casserole la montre ! » « L’étoile Polaire ! cria Zigzag. Elle est juste au-dessus du pôle, alors elle reste en place quand on tourne. »',
+      'Nuit après nuit, Bo ouvrit la route. Leurs traces étaient droites comme des spaghettis. « Tu as oublié de réparer la lampe », dit Zigzag, et c’était vrai.',
+      'Enfin, ils virent une petite maison qui débordait de lumière. « Oh là là, dit Bo. Je sais ce que ça veut dire. »',
+    ],
+  },
+  {
+    title: 'Bonne nuit, Bo',
+    pages: [
+      'La petite Nuka était assise au milieu de douze lampes. « Moi, je n’ai pas peur, dit-elle. C’est ma moufle qui a peur. »',
+      '« Je connais un oreiller comme ça », dit Bo. Il raconta à la moufle la Terre qui tourne, les soleils lointains et la casserole. Nuka écoutait aussi.',
+      '« Mamie dit qu’ici le ciel danse, mais je ne l’ai jamais vu », dit-elle. Ils regardèrent par la fenêtre. Avec tant de lampes, ils ne virent que leur propre nez.',
+      'Bo respira un grand coup. « Ce n’était pas mon oreiller qui avait peur, c’était moi. » « Pas possible ! » fit Zigzag, très poliment.',
+      '« Moi aussi », chuchota Nuka. Alors, patte dans la patte, ils éteignirent les lampes, clic, clic, clic. Ils sortirent dans le noir et attendirent.',
+      'Un ruban vert ondula au-dessus de la neige. Puis un ruban rose. Puis le ciel entier se mit à danser !',
+      '« Une aurore boréale ! dit Zigzag. De tout petits grains venus du Soleil font briller l’air, très haut. » Bo bâilla : « Alors le Soleil est venu nous border. »',
+      'Bientôt, deux ours dormaient dans la nuit toute douce. Zigzag faillit dire bonjour. Mais elle murmura : « Bonne nuit, Bo. »',
+    ],
+  },
+];

@@ -1,0 +1,69 @@
+import type { BookWords } from '../../book';
+
+export const words: BookWords = [
+  {
+    title: 'Geri Dön, Güneş!',
+    pages: [
+      'Ayı Bo karanlıkta uyuyamazdı. “Ben korkmuyorum ki,” derdi hep. “Yastığım korkuyor.”',
+      'Bir akşam Bo, Güneş’i eve getirmek için arabasıyla yola çıktı. “Bekle!” dedi nefes nefese. “Ranzanın üstü senin olsun!”',
+      'Bir tepeye, daha yüksek bir tepeye, sonra da bir ağaca tırmandı. Güneş yine de kayboldu. “Yanlış bir şey mi dedim?”',
+      '“Günaydın!” dedi baş aşağı bir ses. Bu, yeni uyanan yarasa Pırpır’dı. “Güneş gitmedi ki şaşkın, sen ona arkanı döndün!”',
+      'Pırpır, Bo’nun lambasını bir dala astı. “Bu Güneş, senin kafan da Dünya. Şimdi yavaş yavaş dön.”',
+      'Önce Bo’nun burnunda gündüz oldu. Sonra Bo’nun burnunda gece oldu. Ama lamba hâlâ oradaydı, kulaklarının arkasını ısıtıyordu!',
+      '“Demek gece, Dünya’nın gölgesiymiş,” dedi Bo yastığına. “Dönmeye devam etsek yeter.” Bütün gece koca Dünya’yla birlikte döndüler.',
+      'Ve işte Güneş! “İyi geceler,” diye esnedi Pırpır. “Hava kararınca gel, sana öteki güneşleri göstereyim.”',
+    ],
+  },
+  {
+    title: 'Öteki Güneşler',
+    pages: [
+      'O gece Bo, bir reçel kavanozu ve bir ağ getirdi. “Başucuma küçük bir güneş lütfen. Yastığım için.”',
+      '“Günaydın, seç beğen!” dedi Pırpır, yıldızları göstererek. “Şu kırıntılar mı?” dedi Bo. “Benim lambam bile daha büyük!”',
+      'Yine de bir kırıntı, hiç yoktan iyiydi. Vın, vın, vın etti ağ. Bo bir yaprak, bir çorap, bir de yarasa yakaladı.',
+      '“Yıldızlar kocaman, çok sıcak güneşlerdir,” dedi ağ. “Güneş minicik olmaz,” dedi Bo. Pırpır da ağdan çıktı, lambayı kaptığı gibi uçtu!',
+      'Lamba gölün üstünde uzaklaştı. Önce elma kadar göründü, sonra bezelye, sonra kırıntı kadar. “Onu küçülttün!” diye bağırdı Bo.',
+      'Kürek çekti, çekti, bir de baktı ki lambası eskisi kadar büyük. “Küçük değilmiş,” dedi yavaşça. “Sadece uzaktaymış.”',
+      'Bo başını kaldırdı. Binlerce uzak güneş, doğduğundan beri her gece orada parlıyordu. “Bak Yastık, biri ışıkları bizim için açık bırakmış.”',
+      'Evde kavanozu yıldızların önüne koydu ve bir gözünü kapadı. Ama öbür gözü yukarıda bir şey gördü. Kuyruklu bir şey.',
+    ],
+  },
+  {
+    title: 'Kuyruklu Şey',
+    pages: [
+      '“Pırpır, gökte bir canavar var!” diye seslendi Bo yatağın altından. “Yastığım onun gitmesini rica ediyor.”',
+      '“Günaydın, neye benziyor?” diye sordu Pırpır. Bo yedi yıldız çizip birleştirdi. Sonra diş ekledi, bir sürü diş.',
+      'Kafasına koca bir cezve geçirip dışarı yürüdü. “Kışt!” dedi incecik bir sesle. Canavar hiç oralı olmadı.',
+      '“Tuhaf, ben ördek görüyorum,” dedi Pırpır. “Yukarıda çizgi yok Bo, yalnız yıldızlar var. Dişleri sen ekledin!”',
+      'Bo yukarı bakarken şapkası düştü, o da alıp göğe tuttu. Dört yıldız cezveye, üç yıldız sapına. Tıpatıp uydu!',
+      '“Meğer bir cezveden saklanıyormuşum!” Gülmekten yerlere yattılar. Sonra bir kuğu, bir taç, bir de nefis bir sandviç çizdiler.',
+      '“Şimdi cezvene pati ve burun ekle,” dedi Pırpır. “İnsanlar çok eskiden bu resme Büyük Ayı demiş.” Bo, ayıdan ayıya bir selam yolladı.',
+      'O gece iki gözünü de neredeyse bir dakika kapadı. Derken, tık, tık, tık! Pencerede bir kaz, gagasında da karlı bir mektup vardı.',
+    ],
+  },
+  {
+    title: 'Yerinde Duran Yıldız',
+    pages: [
+      'Mektup, Bo’nun ta kuzeydeki küçük kuzeni Pamuk’tandı. “Ne olur gel, burada geceler çok uzun!” Bo hemen kızağını yükledi.',
+      '“Günaydın, kuzey ne tarafta?” diye sordu Pırpır. “Kolay, bir yıldızı izleriz,” dedi Bo. En parlağını seçti.',
+      'Saatlerce yürüdüler. Ama yıldız gökte yavaş yavaş yer değiştirdi, izleri de muz gibi kıvrıldı. Sonra lamba söndü.',
+      '“Bo, galiba kaybolduk,” dedi Pırpır kısık bir sesle. Bo’nun dizleri titriyordu. Ama onu yastığına yatırıp üstünü örttü ve göğe baktı.',
+      'Uzun uzun seyretti. Dünya döndükçe bütün yıldızlar halka olmuş dönüyor gibiydi. Biri hariç!',
+      '“Bak, cezvemin kenarı tam onu gösteriyor!” “Kutup Yıldızı!” diye bağırdı Pırpır. “Dünya’nın tam tepesinde, o yüzden biz dönerken yerinde duruyor.”',
+      'Geceler boyu Bo önden yürüdü. Artık izleri çubuk makarna gibi dümdüzdü. “Lambayı onarmayı unuttun,” dedi Pırpır, sahiden de unutmuştu.',
+      'Sonunda her aralığından ışık fışkıran küçük bir ev buldular. “Eyvah,” dedi Bo. “Bunun ne demek olduğunu biliyorum.”',
+    ],
+  },
+  {
+    title: 'İyi Geceler, Bo',
+    pages: [
+      'Küçük Pamuk, on iki lambanın ortasında oturuyordu. “Ben korkmuyorum ki,” dedi. “Eldivenim korkuyor.”',
+      '“Ben de böyle bir yastık tanıyorum,” dedi Bo. Eldivene dönen Dünya’yı, uzak güneşleri ve cezveyi anlattı. Pamuk da dinledi.',
+      '“Ninem burada gök dans eder diyor ama ben hiç görmedim,” dedi Pamuk. Pencereye baktılar. Onca lamba yanarken yalnız kendi burunlarını gördüler.',
+      'Bo derin bir nefes aldı. “Aslında korkan yastığım değildi, bendim.” “Yok canım!” dedi Pırpır, kibarca şaşırarak.',
+      '“Ben de,” diye fısıldadı Pamuk. Pati patiye verip lambaları söndürdüler, çıt, çıt, çıt. Karanlığa çıkıp beklediler.',
+      'Karların üstünde yeşil bir kurdele dalgalandı. Ardından pembe bir tane geldi. Sonra bütün gök dans etti!',
+      '“Kuzey ışıkları!” dedi Pırpır. “Güneş’ten gelen minicik parçalar yüksekteki havayı parlatıyor.” Bo esnedi: “Demek Güneş üstümüzü örtmeye gelmiş.”',
+      'Az sonra iki ayı, yumuşacık karanlıkta mışıl mışıl uyuyordu. Pırpır az kalsın günaydın diyecekti. Ama “İyi geceler, Bo,” diye fısıldadı.',
+    ],
+  },
+];
