@@ -1,0 +1,160 @@
+import {
+  burst,
+  COLOURS,
+  dottedTrail,
+  earth,
+  exclamationMark,
+  flat,
+  glow,
+  hills,
+  ink,
+  jupiter,
+  picture,
+  place,
+  questionMark,
+  rays,
+  shadow,
+  sky,
+  soundWaves,
+  space,
+  sparkle,
+  sparkles,
+  speechBubble,
+  speedLines,
+  stars,
+  stroke,
+  sun,
+  telescope,
+  times,
+  tree,
+} from '../../../kit';
+import type { ChapterPictures } from '../../book';
+import { dot } from '../cast/dot';
+import { tavi, taviFace, taviOutside } from '../cast/tavi';
+import { cloudBank, cloudWall, RUST } from '../scenery/clouds';
+import { card, dotsRocket, leaves, snapshot, tabletop } from '../scenery/home';
+import { camera, comb, mirror } from '../scenery/tools';
+
+const cover = picture(
+  sky('space'),
+  jupiter({ x: 370, y: 240, r: 220, spot: false }),
+  place(taviFace(330, 'proud'), { x: 220, y: 390, rotate: -8 }),
+  camera({ x: 450, y: 470, scale: 1.5, rotate: 10 }),
+);
+
+const bestStripes = picture(
+  sky('day'),
+  sun({ x: 480, y: 140, r: 44 }),
+  hills({ y: 350 }),
+  tree({ x: 70, y: 410, scale: 1.5 }),
+  rays({ x: 250, y: 260, opacity: 0.22 }),
+  ink.path('M150 470V530Q250 566 350 530V470Z', COLOURS.wood),
+  ink.ellipse(250, 470, 100, 24, '#F0C78A'),
+  tavi(250, 300, 350, 'wave', 'proud', { holding: mirror({ rotate: 18, scale: 1.1 }, taviFace(74, 'proud')) }),
+  sparkles({ x: 110, y: 90, width: 260, height: 70, count: 5, colour: COLOURS.white }),
+  leaves('#2E9459', { x: 20, y: 630 }),
+  leaves('#2E9459', { x: 590, y: 640 }),
+  ink.rect(440, 480, 40, 66, COLOURS.paper, { radius: 14 }),
+  ink.path('M384 492Q392 440 460 440T536 492Z', COLOURS.gold),
+  dot('thinking', { x: 460, y: 446, scale: 0.9, flip: true, waving: true }),
+);
+
+const stripesInTheSky = picture(
+  sky('night'),
+  stars({ height: 400 }),
+  hills({ y: 420, far: '#33559A', near: '#1F5A66' }),
+  speechBubble({
+    x: 200,
+    y: 165,
+    width: 190,
+    height: 170,
+    towards: [150, 310],
+    colour: '#FFF3D6',
+    content: jupiter({ r: 62, spot: false }),
+  }),
+  ink.path('M76 530V420H160V530Z', COLOURS.wood),
+  telescope({ x: 255, y: 530, scale: 1.25, aim: 12 }),
+  dot('excited', { x: 108, y: 424, scale: 0.72, look: [1, 0] }),
+  glow(340, 90, 30, COLOURS.gold),
+  sparkle(340, 90, 13),
+  shadow(450, 540, 160),
+  tavi(450, 372, 290, 'jump', 'surprised', { flip: true, look: 'left' }),
+  comb({ x: 362, y: 480, rotate: 140 }),
+  stroke('M352 420v36M374 412v40', COLOURS.white, 4, { opacity: 0.7 }),
+  exclamationMark({ x: 450, y: 170, scale: 1.2, rotate: 10 }),
+);
+
+const offTheyZoom = picture(
+  space('off'),
+  earth({ x: 60, y: 540, r: 80 }),
+  glow(470, 170, 150, COLOURS.orange, 0.4),
+  jupiter({ x: 470, y: 170, r: 74, spot: false, rotate: -12 }),
+  speedLines({ x: 130, y: 300, rotate: -35 }),
+  speedLines({ x: 400, y: 470, rotate: -35 }),
+  dotsRocket('happy', { x: 270, y: 345, scale: 1.4, rotate: 55, flame: 1.1 }),
+  taviOutside(200, 226, 220, 'sit', 'determined', { look: 'right', tilt: -24, holding: camera({ scale: 0.6, x: 16 }) }),
+);
+
+const orangeWall = picture(
+  tabletop(500),
+  card(
+    snapshot(
+      cloudBank(-40, RUST, 130),
+      cloudBank(200, RUST, 150),
+      cloudBank(430, RUST, 150),
+      taviOutside(290, 350, 400, 'hips', 'proud'),
+    ),
+    { x: 262, y: 270, scale: 1.65, rotate: -6 },
+  ),
+  burst({ x: 150, y: 478, r: 46 }),
+  camera({ x: 130, y: 510, rotate: -6 }),
+  dot('thinking', { x: 450, y: 540, scale: 1.15, flip: true, look: [1, -1] }),
+  questionMark({ x: 496, y: 360, rotate: 12 }),
+);
+
+// Eleven Earths span Jupiter's width exactly.
+const elevenEarths = picture(
+  space('eleven'),
+  jupiter({ x: 310, y: 270, r: 209, spot: false }),
+  times(11, (i) => earth({ x: 120 + i * 38, y: 270, r: 19 })),
+  dottedTrail('M400 490Q330 540 260 510'),
+  dotsRocket('surprised', { x: 150, y: 480, scale: 0.8, rotate: 62 }),
+  soundWaves({ x: 262, y: 440, rotate: -10, gap: 14 }),
+);
+
+const asBigAsHeCan = picture(
+  cloudWall(130),
+  rays({ opacity: 0.3 }),
+  taviOutside(310, 335, 410, 'cheer', 'determined'),
+  stroke('M112 262l-24-22M140 240l-10-30M508 262l24-22M484 240l10-30M196 530l-26 14M424 530l26 14', COLOURS.white, 8),
+);
+
+const thatTinyDot = picture(
+  tabletop(520, '#FFE0B8'),
+  card(
+    snapshot(
+      sky('space'),
+      stars({ count: 14, height: 200 }),
+      jupiter({ x: 270, y: 280, r: 235, spot: false }),
+      flat.circle(510, 500, 7, COLOURS.gold),
+    ),
+    { x: 230, y: 235, scale: 1.4, rotate: -4 },
+  ),
+  flat.circle(334, 321, 17, 'none', { stroke: COLOURS.coral, width: 4 }),
+  dot('laughing', { x: 270, y: 428, scale: 0.85, flying: true, waving: true, rotate: -12 }),
+  tavi(456, 420, 310, 'shrug', 'surprised', { look: 'left' }),
+  questionMark({ x: 462, y: 210, rotate: 10 }),
+);
+
+const secondBest = picture(
+  space('grand'),
+  jupiter({ x: 380, y: 250, r: 290, spot: false, rotate: -8 }),
+  stroke('M190 208q25-34 50-6t50-6t50-6t50-6t50-6t50-6t50-6', '#FF9A45', 22),
+  stroke('M300 146q12-14 24 0M400 132q12-14 24 0M340 232q12 14 24 0M440 218q12 14 24 0', COLOURS.white, 5),
+  taviOutside(170, 440, 180, 'float', 'wonder', { view: 'back', tilt: 20 }),
+);
+
+export const pictures: ChapterPictures = {
+  cover,
+  pages: [bestStripes, stripesInTheSky, offTheyZoom, orangeWall, elevenEarths, asBigAsHeCan, thatTinyDot, secondBest],
+};

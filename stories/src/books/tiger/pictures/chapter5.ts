@@ -1,0 +1,156 @@
+import {
+  COLOURS,
+  flat,
+  glow,
+  heart,
+  hearts,
+  INK,
+  ink,
+  jupiter,
+  picture,
+  place,
+  questionMark,
+  rays,
+  shadow,
+  sky,
+  sleepMarks,
+  soundWaves,
+  space,
+  sparkle,
+  stars,
+  stroke,
+  type Fragment,
+} from '../../../kit';
+import type { ChapterPictures } from '../../book';
+import { dot } from '../cast/dot';
+import { taviFace, taviOutside, taviTail } from '../cast/tavi';
+import { woolly } from '../cast/woolly';
+import { card, dotsRocket, medal, snapshot, tabletop } from '../scenery/home';
+import { europa, iceBump, icePlain, oceanSlice } from '../scenery/moons';
+import { iceScanner, mirror } from '../scenery/tools';
+
+const DISH = mirror({ scale: 0.8, y: 6 });
+
+/** Europa has no air to speak of, so its sky is always dark, and Jupiter hangs in it. */
+function onEuropa(skyline: number, x: number, y: number, r: number): Fragment {
+  return [
+    sky('space'),
+    stars({ seed: skyline, height: skyline, count: 50 }),
+    jupiter({ x, y, r, rotate: -10 }),
+    icePlain(skyline),
+  ];
+}
+
+const cover = picture(
+  sky(['#1C5CB0', '#2FB6DA']),
+  europa({ x: 340, y: 360, r: 215 }),
+  heart({ x: 390, y: 410, scale: 3.4, colour: COLOURS.blue }),
+  place(taviFace(300, 'wonder'), { x: 190, y: 200, rotate: -10 }),
+);
+
+const scribbles = picture(
+  onEuropa(330, 400, 210, 170),
+  dotsRocket('happy', { x: 110, y: 280, scale: 0.62, window: false }),
+  woolly('sleepy', { x: 480, y: 370, scale: 0.62 }),
+  shadow(250, 535, 160),
+  taviOutside(250, 405, 260, 'point', 'determined', { scarf: true, look: 'right' }),
+  dot('excited', { x: 420, y: 520, scale: 0.6, bubble: true }),
+  iceBump({ x: 30, y: 610, scale: 1.1 }),
+);
+
+const lookingEverywhere = picture(
+  onEuropa(290, 90, 250, 90),
+  iceBump({ x: 510, y: 350, scale: 1.2 }),
+  iceBump({ x: 110, y: 390, scale: 0.9 }),
+  ink.path('M340 610L420 540L400 510L500 470L610 400V450L530 500L480 548L470 610Z', '#3C56A8'),
+  dot('thinking', { x: 430, y: 480, scale: 0.62, bubble: true, rotate: 26, look: [1, 1] }),
+  questionMark({ x: 500, y: 370, scale: 0.7, rotate: 16 }),
+  shadow(260, 540, 190),
+  woolly('sleepy', { x: 290, y: 218, scale: 1.2, rotate: -8 }),
+  sleepMarks({ x: 350, y: 120, scale: 0.8 }),
+  taviOutside(260, 420, 240, 'cheer', 'curious', { scarf: true, look: 'up' }),
+);
+
+const creak = picture(
+  onEuropa(300, 470, 170, 80),
+  flat.rect(0, 440, 600, 160, '#7FB8EA'),
+  stroke('M0 440H600M150 444l24 40-22 30 30 46-12 44M174 484l50 14 20 36M420 444l-20 50 30 36-14 70', '#3C56A8', 5),
+  soundWaves({ x: 190, y: 580, rotate: -90, gap: 28, count: 4, colour: COLOURS.white }),
+  taviOutside(300, 310, 370, 'float', 'surprised', { scarf: true, look: 'down', tilt: -72 }),
+  dot('surprised', { x: 500, y: 520, scale: 0.6, bubble: true, flip: true }),
+);
+
+const useThis = picture(
+  onEuropa(420, 130, 120, 130),
+  glow(350, 230, 170, COLOURS.gold),
+  shadow(180, 552, 190),
+  taviOutside(185, 385, 330, 'wave', 'shy', {
+    scarf: true,
+    look: 'right',
+    holding: mirror({ rotate: 28, scale: 1.2 }, taviFace(72, 'happy')),
+  }),
+  sparkle(410, 240, 16),
+  shadow(410, 545, 170),
+  iceScanner({ x: 410, y: 545, scale: 1.1 }),
+  dot('surprised', { x: 478, y: 408, scale: 0.6, bubble: true, flip: true, look: [1, -1] }),
+);
+
+const hiddenOcean = picture(
+  space('ping'),
+  oceanSlice(210, 310),
+  soundWaves({ x: 300, y: 210, rotate: 90, gap: 50, count: 6, colour: COLOURS.gold }),
+  iceScanner({ x: 300, y: 210, scale: 0.6 }, DISH),
+  taviOutside(195, 148, 125, 'cheer', 'wonder', { scarf: true, look: 'down' }),
+  dot('excited', { x: 372, y: 200, scale: 0.36, bubble: true, flip: true }),
+  woolly('surprised', { x: 462, y: 166, scale: 0.45 }),
+);
+
+const justInCase = picture(
+  space('hello'),
+  oceanSlice(365, 425),
+  woolly('excited', { x: 430, y: 266, scale: 1 }),
+  taviOutside(180, 240, 250, 'wave', 'happy', { scarf: true, look: 'down' }),
+  stroke('M292 196q14 10 14 28M306 182q20 14 20 40', COLOURS.white, 4),
+  dot('happy', { x: 300, y: 354, scale: 0.42, bubble: true, waving: true, look: [0, 1] }),
+  glow(300, 500, 110, COLOURS.ice, 0.5),
+  questionMark({ x: 300, y: 495, scale: 1.1, colour: COLOURS.ice }),
+);
+
+const bestFriend = picture(
+  onEuropa(470, 330, 270, 260),
+  rays({ x: 330, y: 400, opacity: 0.2 }),
+  iceBump({ x: 450, y: 560, scale: 1.15 }),
+  shadow(200, 560, 210),
+  taviOutside(200, 375, 370, 'point', 'laughing', { scarf: true, look: 'right', medalGiven: true }),
+  dot('laughing', { x: 440, y: 404, scale: 0.95, bubble: true, flip: true }),
+  medal({ x: 410, y: 396, scale: 1.1 }),
+  hearts({ x: 400, y: 200 }),
+);
+
+const stripesAreNiceToo = picture(
+  tabletop(560, '#A9A0E8'),
+  glow(300, 230, 300, COLOURS.gold),
+  stroke('M240 90L300 50L360 90', INK, 4),
+  card(
+    snapshot(
+      onEuropa(400, 330, 190, 160),
+      woolly('laughing', { x: 430, y: 390, scale: 1.35 }),
+      dot('laughing', { x: 200, y: 540, scale: 1, bubble: true, waving: true }),
+      taviTail({ x: -40, y: 360, scale: 1.6 }),
+    ),
+    { x: 300, y: 225, scale: 1.3, rotate: -3 },
+  ),
+  medal({ x: 496, y: 250, scale: 0.9 }),
+  ink.rect(404, 420, 26, 150, COLOURS.wood, { radius: 12 }),
+  ink.rect(160, 470, 26, 100, COLOURS.wood, { radius: 12 }),
+  ink.ellipse(370, 486, 46, 26, COLOURS.white),
+  dot('calm', { x: 310, y: 520, scale: 1.1 }),
+  ink.path('M180 500Q230 470 316 498H410V546H180Z', '#FFB62E'),
+  stroke('M214 496v40M254 492v44M294 500v36M334 506v30M374 506v30', INK, 9),
+  heart({ x: 140, y: 420, scale: 0.7, rotate: -14 }),
+);
+
+export const pictures: ChapterPictures = {
+  cover,
+  pages: [scribbles, lookingEverywhere, creak, useThis, hiddenOcean, justInCase, bestFriend, stripesAreNiceToo],
+};

@@ -1,0 +1,160 @@
+import {
+  cabin,
+  clip,
+  COLOURS,
+  darken,
+  dots,
+  flat,
+  INK,
+  ink,
+  join,
+  linear,
+  place,
+  rocket,
+  sky,
+  stroke,
+  times,
+  tube,
+  type CabinOptions,
+  type FaceMood,
+  type Fragment,
+  type Placement,
+  type RocketOptions,
+} from '../../../kit';
+import { dotFace } from '../cast/dot';
+import { SCARF_RED } from '../cast/tavi';
+
+const WALL = '#CDEFE4';
+
+/** Dot's rocket, with her at the window unless `window` says otherwise. */
+export function dotsRocket(mood: FaceMood, options: RocketOptions): string {
+  return rocket({
+    colour: SCARF_RED,
+    window: place(dotFace(mood), { y: 6, scale: 0.8, rotate: -(options.rotate ?? 0) }),
+    ...options,
+  });
+}
+
+export function dotsCabin(options: CabinOptions): string {
+  return cabin({ wall: WALL, trim: COLOURS.coral, ...options });
+}
+
+/** A close view of the cabin's wall, with a table top from `top` down. */
+export function tabletop(top: number, wall = WALL, behind?: Fragment): string {
+  return join(
+    sky([wall, darken(wall, 0.15)]),
+    stroke('M110 0V600M490 0V600M0 130H600', darken(wall, 0.2), 3),
+    dots(
+      times(12, (i) => [i % 2 ? 126 : 474, 40 + Math.floor(i / 2) * 70]),
+      darken(wall, 0.28),
+      7,
+    ),
+    behind,
+    ink.rect(-10, top, 620, 300, linear(['#F0B777', '#C98446'])),
+    stroke(`M20 ${top + 40}h130M380 ${top + 62}h170M120 ${top + 110}h190`, COLOURS.wood, 4, { opacity: 0.5 }),
+  );
+}
+
+/** A photograph or a drawing, 200 square. The content is drawn about its middle. */
+export function card(content: Fragment, at: Placement): string {
+  return place(
+    [
+      ink.rect(-112, -112, 224, 236, COLOURS.white, { radius: 7, width: 3 / Math.sqrt(at.scale ?? 1) }),
+      content && clip(flat.rect(-100, -100, 200, 200), content),
+    ],
+    at,
+  );
+}
+
+/** Shrinks a whole scene to fit a `card`. */
+export function snapshot(...scene: Fragment[]): string {
+  return place(scene, { x: -100, y: -100, scale: 1 / 3 });
+}
+
+/** The spotty scarf, lying along path data. */
+export function looseScarf(d: string, width = 36): string {
+  return tube(d, SCARF_RED, width, 4) + stroke(d, INK, width * 0.4, { dash: `0.1 ${width * 0.85}` });
+}
+
+/** An open box standing on x,y. */
+export function box(at: Placement, contents?: Fragment): string {
+  return place(
+    [
+      ink.path('M-70-84L-98-122H-30L-10-84ZM70-84L104-116H40L14-84Z', '#E9B877'),
+      contents,
+      ink.rect(-72, -86, 144, 86, '#D99A55', { radius: 5 }),
+      stroke('M-18-58h36', darken('#D99A55', 0.5), 11),
+    ],
+    at,
+  );
+}
+
+/** A teacup standing on x,y. */
+export function teacup(at: Placement): string {
+  return place(
+    [
+      tube('M44-56C86-62 80-16 34-20', COLOURS.white, 7, 3.5),
+      ink.rect(-24, -10, 48, 10, COLOURS.white, { radius: 4, width: 3.5 }),
+      ink.path('M-54-72H54Q54-8 0-8T-54-72Z', COLOURS.white, { width: 3.5 }),
+      stroke('M-46-56H46M-38-38H38', COLOURS.blue, 7),
+    ],
+    at,
+  );
+}
+
+export function jamJar(at: Placement): string {
+  return place(
+    [
+      ink.rect(-34, -76, 68, 76, '#DD3D4A', { radius: 16, width: 4 }),
+      ink.rect(-30, -90, 60, 18, COLOURS.gold, { radius: 6, width: 4 }),
+      flat.ellipse(0, -36, 23, 19, COLOURS.paper),
+      flat.path('M-10-42H10Q10-28 0-24Q-10-28-10-42Z', '#DD3D4A'),
+      stroke('M-7-45L0-42L7-45', COLOURS.green, 4),
+    ],
+    at,
+  );
+}
+
+export function toast(at: Placement): string {
+  return place(
+    [ink.path('M-32 34V-10C-52-42 52-42 32-10V34Z', '#FBDC9E', { width: 4 }), flat.ellipse(2, 6, 18, 13, '#DD3D4A')],
+    at,
+  );
+}
+
+export function radio(at: Placement): string {
+  return place(
+    [
+      stroke('M26-64L44-112', INK, 4),
+      ink.circle(45, -115, 7, COLOURS.coral, { width: 3 }),
+      ink.rect(-52, -68, 104, 68, COLOURS.blue, { radius: 14 }),
+      ink.circle(-16, -34, 21, COLOURS.paper, { width: 4 }),
+      stroke('M-26-42h20M-29-34h26M-26-26h20M20-46h18M20-34h18M20-22h18', INK, 3),
+    ],
+    at,
+  );
+}
+
+/** Tavi's medal, hanging from x,y. */
+export function medal(at: Placement): string {
+  return place(
+    [
+      tube('M-26 0L0 46L26 0', '#AE78F0', 9, 3),
+      ink.circle(0, 62, 25, COLOURS.gold, { width: 4 }),
+      stroke('M-12 56h24M-12 68h24', INK, 4.5),
+    ],
+    at,
+  );
+}
+
+/** A fan of jungle leaves growing from x,y. */
+export function leaves(colour: string, at: Placement): string {
+  const leaf = [
+    ink.path('M0 0Q-52-90 0-170Q52-90 0 0Z', colour, { stroke: darken(colour, 0.45), width: 4 }),
+    stroke('M0-10V-130M0-50l-16-24M0-76l16-24', darken(colour, 0.3), 3),
+  ];
+  return place(
+    [-56, 56, -22, 18].map((rotate) => place(leaf, { rotate })),
+    at,
+  );
+}

@@ -1,0 +1,68 @@
+import type { BookWords } from '../../book';
+
+export const words: BookWords = [
+  {
+    title: 'Say Cheese, Jupiter!',
+    pages: [
+      'Tavi the Tiger had the best stripes in the world, and a medal to prove it. “Spots are nice, too,” said Dot the Ladybug.',
+      'One night, Dot peeked through her telescope. “That planet has stripes,” she said. “It has WHAT?” said Tavi, and he dropped his comb.',
+      'Off they zoomed to Jupiter. “Take our picture together,” said Tavi. “Then everyone can see whose stripes are best!”',
+      'Click! The picture showed one tiger and one orange wall. “Jupiter doesn’t fit,” said Dot over the radio.',
+      'Dot flew back, and back, and BACK. “It’s the biggest planet of all,” she called. “Eleven Earths could line up across its tummy!”',
+      '“I can be big, too!” said Tavi. He puffed out his chest and stretched from his toes to his tail. Click!',
+      'At last, all of Jupiter fit in the picture. “But where am I?” asked Tavi. “You’re that tiny dot,” said Dot, “and it suits you.”',
+      'Tavi had never felt so small, or seen anything so grand. “Second-best stripes I ever saw,” he whispered. Just then, one of the stripes wiggled.',
+    ],
+  },
+  {
+    title: 'A Stripe to Take Home',
+    pages: [
+      '“Jupiter has so many stripes, it won’t miss one,” said Tavi. “That wiggly orange one would make a lovely scarf.”',
+      'Dot flew lower and lower, looking for a place to land. But Jupiter has no ground at all! So Tavi went down on a rope.',
+      'Snip went his scissors, but nothing was cut. Swish went his net, but nothing was caught. “Hold still, stripe!”',
+      'One wind blew him left, and the next wind blew him right. “They’re CLOUDS!” yelled Tavi. “The wind pulls them into stripes!”',
+      'Dot wound him back in, white with frost from ears to tail. “Hello, polar bear,” she said. “Have you seen my tiger?”',
+      'Tavi looked in his mirror. “Without my stripes, I’m nobody,” he sniffed. “You’re still Tavi,” said Dot, “because nobody else makes such a fuss.”',
+      'Dot brushed him clean and knitted him a real scarf. “But it has SPOTS,” said Tavi. “Spots are nice, too,” said Dot.',
+      'Tavi stuffed the scarf in a box. “At least Jupiter has no spots,” he said. Behind him, something big and red slid into the window.',
+    ],
+  },
+  {
+    title: 'The Great Red Oops',
+    pages: [
+      '“Oh no, Jupiter has spilled jam on its stripes!” cried Tavi at breakfast. “I must clean it up. Spots spoil everything!”',
+      'Dot looked at her own seven spots. She did not say, “Spots are nice, too.” She did not say anything at all.',
+      'Tavi flew down with a mop and a bucket. The spot got bigger, and bigger, and BIGGER. “I may need two buckets,” he said.',
+      'Round went the mop, round went the bucket, and round went Tavi! The Great Red Spot was a whirling storm, wider than the whole Earth.',
+      'Tavi zoomed up high and looked down. The storm danced, and the stripes curled all around it. “Dot, it’s beautiful!” he called, but the radio was quiet.',
+      'Back in the rocket, he found Dot under a teacup. “Do my spots spoil everything?” asked a very small voice. Tavi’s heart sank to his boots.',
+      'He ran to the box and put on the scarf. “I was wrong, and I’m sorry,” he said. “Spots are nice, too.”',
+      '“Louder, please,” said Dot. “SPOTS ARE NICE, TOO!” roared Tavi, and they laughed until the radio crackled. Somebody out there was snoring.',
+    ],
+  },
+  {
+    title: 'The Sheep Who Counted Moons',
+    pages: [
+      'They followed the snore to a sheep named Mrs. Woolly. “I’m counting Jupiter’s moons,” she yawned. “But counting always sends me to… zzz.”',
+      '“Earth has just one, so how hard can it be?” said Tavi. Then he turned around. There were big moons, small moons, and moons like potatoes!',
+      '“One, two, three… hey, come back!” The moons kept circling Jupiter, and Tavi kept mixing them up. “You’ve counted that one four times,” said Dot.',
+      'Tavi had a big pile of pictures, all of Tavi. He took a deep breath and turned them over. “I’ll draw each moon, so we know who’s who!”',
+      'To draw them, he had to really look. Ganymede was the biggest, and Io had volcanoes. “And Callisto has spots,” said Dot proudly.',
+      '“More than ninety moons, and no two alike!” said Tavi. “Which is best?” asked Dot. Tavi thought and thought, but he liked them all.',
+      '“You forgot your mirror all day,” whispered Dot. Mrs. Woolly opened one eye. “That smooth white moon,” she mumbled, “has a secret.”',
+    ],
+  },
+  {
+    title: 'The Moon with a Secret',
+    pages: [
+      'The white moon was called Europa, and it was covered in ice. Its stripes were only scribbles. “Let’s find that secret!” said Tavi.',
+      'They looked behind the bumps and down the cracks. They even looked under Mrs. Woolly. No secret!',
+      'Then Tavi tripped and lay with his helmet on the ice. Creeeak, went the ice. “Shh,” he whispered, “something is moving down there!”',
+      'Dot had a machine that could peek through ice, but it needed one shiny part. Tavi took a last look in his mirror. “Use this,” he said.',
+      'Ping! Deep under the ice lay a dark, salty ocean. It held more water than all the seas on Earth!',
+      '“Does anyone live there?” asked Tavi. “Nobody knows yet,” said Mrs. Woolly, wide awake at last. So Tavi waved, just in case.',
+      '“The best part was on the inside,” said Tavi. “Like a tiger I know,” said Dot. Tavi gave her his medal, for being the best friend in the world.',
+      'In their last picture, Tavi made so much room for everyone that only his tail got in. Dot hung the picture over her bed. “Stripes are nice, too,” she said.',
+    ],
+  },
+];
