@@ -1,0 +1,69 @@
+import type { BookWords } from '../../book';
+
+export const words: BookWords = [
+  {
+    title: 'Who Painted Mars Red?',
+    pages: [
+      'Juno the Fox was the fastest detective in space. She often had the answer before she had the question.',
+      'On Mars she found red rocks, red hills and, very soon, red boots. “Somebody has painted this whole planet, and I will find out who!”',
+      'Two long tracks led to a big red lump. “Aha, a dragon!” cried Juno. “Come out with your paintbrush up!”',
+      'The lump said nothing, so Juno tickled it with her tail. Swish, swish, off came the red. Sunshine fell on something yellow.',
+      '“Beep, not a dragon,” said a voice on her radio. “I am Dot the rover, and I run on sunshine. Thank you for dusting me!”',
+      '“Dusting?” said Juno. Dot held out a magnet, and the red stuck to it. “Not paint, just dust with rusty iron in it, like an old bike.”',
+      'Whoosh, a whirl of wind dusted Juno from ears to tail. “Aha, the wind is the painter!” she cried. “Beep,” said Dot, “and it did not miss a spot.”',
+      'Case closed! But what were these flat little footprints, heading over the hill? “Not mine,” said Dot, who had wheels.',
+    ],
+  },
+  {
+    title: 'The Missing Volcano',
+    pages: [
+      'The footprints led toward the tallest volcano on any planet. “Aha, dragons love volcanoes!” said Juno. “Just look for something pointy.”',
+      'They walked for days and days and days. The ground tipped up a teeny bit. But the only pointy things were Juno’s ears.',
+      '“A dragon has stolen the volcano!” cried Juno. “Beep, not a dragon,” said Dot. But Juno was busy putting up posters.',
+      'She looked behind a rock, and she looked under Dot. “Beep,” said Dot, “I think I would have noticed.”',
+      'Juno flopped down for lunch, but her can of peas rolled away. “Stop, peas!” she called. “They can’t,” said Dot, “they are going downhill.”',
+      '“Down what hill?” said Juno. For the very first time, she turned around. There were clouds, far below her boots!',
+      '“We are standing on it!” The volcano was more than twice as tall as Earth’s highest mountain. It was just so wide that it felt flat.',
+      'At the top, the volcano was cold and fast asleep. There was no dragon, only one small black feather. “Aha,” whispered Juno, “a dragon dressed as a chicken.”',
+    ],
+  },
+  {
+    title: 'The Potato in the Sky',
+    pages: [
+      'One night, Juno and Dot sat back to back, watching for the dragon. Dot had never stayed up late before. “Tell me everything you see,” whispered Juno.',
+      'Up came something lumpy and quick. “Aha, a dragon egg!” cried Juno. “No, wait, it’s the moon, and it looks like a potato!”',
+      '“Beep, the moon is on my side,” said Dot. “It is tiny and slow, and it looks like a star.”',
+      '“Potato!” said Juno. “Star!” said Dot. “There is only one moon,” shouted Juno, “so you must be broken!”',
+      'Dot rolled away without a single beep. Juno had won. It did not feel like winning at all.',
+      'At last she tiptoed over and looked where Dot was looking. There was the tiny light, and here came the potato, hurrying past it. Mars had two moons!',
+      '“We were both right, and I’m sorry,” said Juno. “One quick, one slow,” said Dot, “and room in the sky for both.”',
+      'In the morning they found a new clue: an empty fish can. “Do dragons eat sardines?” asked Juno. For once, the question came before the answer.',
+    ],
+  },
+  {
+    title: 'The Silly Blue Clue',
+    pages: [
+      'Whoosh, the wind swept every footprint away! It left just one thing behind: a drawing of a blue sunset between two rocks.',
+      '“Aha, the dragon has lost his orange crayon!” said Juno. “Sunsets are not blue, so this clue is no good.” Dot kept it anyway.',
+      'Juno dashed left, and right, and round and round. She found hundreds of footprints! They were all her own.',
+      '“I am always first, and I am always wrong,” she sniffed. “Beep, I know a detective trick,” said Dot. “It is called sitting.”',
+      'Sitting was hard. Juno’s ears twitched, and her tail wiggled. But she sat, and she watched, while the small Sun slid down, down, down.',
+      '“Oh,” breathed Juno, “the sunset is blue!” “Beep, the fine dust does that,” said Dot. “It makes blue light glow around the Sun.”',
+      'Dot held up the drawing: the same blue glow, the same two rocks. “It was never wrong,” said Juno. “It was showing us the way!”',
+      'Between the rocks they found the footprints, and one small skate. Juno opened her mouth to say “Aha!” Then she closed it and said, “Hmm.”',
+    ],
+  },
+  {
+    title: 'Not So Fast, Juno',
+    pages: [
+      'Juno laid out her clues: flat feet, a black feather, a fish can and a skate. She had a long, slow think. Can you guess, too?',
+      '“A penguin,” said Juno, and there he was! “I’ve walked all over Mars to find a place to skate,” he sighed. “But it’s dust, dust, dust.”',
+      '“Beep, no ice here, case closed,” said Dot, and turned to go with a scrape. “Not so fast,” said Juno, who had never said that in her life.',
+      'Where Dot’s wheel had scraped, white crumbs were shining. “It might be ice, or it might be salt,” said Juno. “Let’s wait and see.”',
+      'They watched for four whole days, and the crumbs vanished. “Salt would stay, but Mars ice fades into thin air,” said Juno. “So now I am sure: aha!”',
+      'They dug, they scraped, they swished. Under the red dust lay ice, ice and more ice. The penguin had been sitting on it all along!',
+      'Round and round they twirled. “Thank you, great detective!” called the penguin. “By the way, my name is Dragon.”',
+      'Juno looked at Dot, and Dot looked at Juno. “Beep,” said Dot, “a Dragon.” And three friends laughed until the sunset turned blue.',
+    ],
+  },
+];
