@@ -1,4 +1,3 @@
-import { heroHead } from '../../../heroes';
 import {
   cloud,
   COLOURS,
@@ -27,7 +26,6 @@ import {
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { captain } from '../cast/captain';
-import { captainHead } from '../cast/captainHead';
 import { ladybug } from '../cast/dot';
 import { pip } from '../cast/pip';
 import { BEFORE_DAWN, daisy, garden, MIDNIGHT, shed, shedInside } from '../scenery/garden';
@@ -78,14 +76,14 @@ const accused = picture(
 const tumble = picture(
   garden(BEFORE_DAWN, 390),
   shed({ x: 455, y: 410, scale: 0.95 }),
-  speedLines({ x: 405, y: 392, length: 60, spread: 40, rotate: -14 }),
-  cheese(450, 378, 42),
-  lamp({ x: 372, y: 345, scale: 0.7 }),
-  shadow(220, 490, 330),
-  captain({ x: 322, y: 420, scale: 0.68, rotate: -78, pose: 'flail', mood: 'proud', nod: 52 }),
-  star(130, 240, 15),
-  star(200, 226, 11, COLOURS.pink, 20),
-  star(256, 262, 14, COLOURS.gold, 40),
+  speedLines({ x: 440, y: 424, length: 50, spread: 24, rotate: -30 }),
+  cheese(466, 374, 40),
+  lamp({ x: 396, y: 342, scale: 0.7 }),
+  shadow(235, 508, 320),
+  captain({ x: 350, y: 448, scale: 0.7, rotate: -80, pose: 'sprawl', mood: 'proud', nod: 62 }),
+  star(104, 300, 15),
+  star(156, 272, 12, COLOURS.pink, 20),
+  star(214, 246, 14, COLOURS.gold, 40),
   pip(462, 548, 130, { pose: 'run', mood: 'determined', look: 'up' }),
 );
 
@@ -102,7 +100,15 @@ const thinSlice = picture(
 
 /** What Pip sees of the cheese from one place on her way round. */
 function glimpse(x: number, y: number, towards: Point, phase: number): string {
-  return thoughtBubble({ x, y, width: 96, height: 92, towards, colour: '#2C2470', content: cheese(0, 0, 34, phase) });
+  return thoughtBubble({
+    x,
+    y,
+    width: 100,
+    height: 100,
+    towards,
+    colour: '#D9D0FF',
+    content: [flat.circle(0, 0, 43, '#1E1859'), cheese(0, 0, 35, phase)],
+  });
 }
 
 const aroundTheCheese = picture(
@@ -114,7 +120,7 @@ const aroundTheCheese = picture(
   cheese(330, 300, 66, 0.75),
   pip(478, 345, 120, { pose: 'tiptoe', flip: true, mood: 'worried', look: 'left' }),
   glimpse(455, 142, [474, 216], 0.88),
-  pip(335, 535, 135, { pose: 'tiptoe', flip: true, mood: 'curious', look: 'up' }),
+  pip(325, 526, 135, { pose: 'tiptoe', flip: true, mood: 'curious', look: 'up' }),
   glimpse(470, 462, [392, 446], 0.75),
   pip(190, 400, 165, { pose: 'cheer', mood: 'laughing' }),
   glimpse(205, 138, [192, 222], 0.5),
@@ -141,26 +147,29 @@ const sunnySide = picture(
 
 const liftOff = picture(
   garden(BEFORE_DAWN, 560),
-  gardenMoon(505, 140, 42, 0.88),
+  gardenMoon(500, 130, 40, 0.88),
   place(
     [
-      rocket({ scale: 2.3, flame: 0.9 }),
-      porthole(0, -40, 122, [
+      rocket({ scale: 1.75, flame: 1.1 }),
+      porthole(
+        0,
+        -40,
+        118,
         captain({
-          x: -34,
-          y: 205,
+          x: -40,
+          y: 190,
           scale: 0.76,
           mood: 'proud',
-          rider: pip(0, 24, 118, { pose: 'wave', mood: 'laughing' }),
+          rider: pip(0, 24, 128, { pose: 'wave', mood: 'laughing' }),
         }),
-      ]),
+      ),
     ],
-    { x: 315, y: 290, rotate: 20, scale: 0.98 },
+    { x: 290, y: 262, rotate: 20 },
   ),
-  cloud({ x: 120, y: 590, scale: 1.5, colour: '#FFE6D8' }),
-  cloud({ x: 310, y: 610, scale: 1.3, colour: '#FFD6D0' }),
-  daisy({ x: 474, y: 760, scale: 0.9 }),
-  ladybug({ x: 486, y: 516, scale: 0.85, mood: 'excited', waving: true }),
+  cloud({ x: 70, y: 580, scale: 1.4, colour: '#FFE6D8' }),
+  cloud({ x: 270, y: 606, scale: 1.4, colour: '#FFD6D0' }),
+  daisy({ x: 474, y: 770, scale: 0.9 }),
+  ladybug({ x: 486, y: 526, scale: 0.85, mood: 'excited', waving: true }),
 );
 
 export const pictures: ChapterPictures = {
@@ -168,7 +177,7 @@ export const pictures: ChapterPictures = {
     sky(MIDNIGHT),
     stars({ count: 24 }),
     gardenMoon(280, 290, 235, 0.83),
-    heroHead('mouse', { x: 370, y: 320, size: 330, mood: 'curious', look: 'left', tilt: 8 }),
+    pip(365, 560, 410, { pose: 'think', mood: 'curious', look: 'left' }),
   ),
   pages: [teacupBed, thinningMoon, accused, tumble, thinSlice, aroundTheCheese, sunnySide, liftOff],
 };

@@ -27,35 +27,38 @@ import type { HeadOptions } from '../cast/captainHead';
 import { moonPip, pip } from '../cast/pip';
 import { craterField, DUST, dustHeap, moonscape, spray } from '../scenery/moonscape';
 import { flowerpot, pea, soupPot } from '../scenery/props';
-import { ladder, lander } from '../scenery/vehicles';
+import { ladder, lander, ROPE } from '../scenery/vehicles';
 
 /** The Captain upside down, with his antlers in the ground at x,y. */
-function stuck(x: number, y: number, scale: number, mood: HeadOptions['mood']): string {
-  return place([moonCaptain({ y: -372, rotate: 180, pose: 'upended', mood, aerial: false }), dustHeap({ y: 18 })], {
-    x,
-    y,
-    scale,
-  });
+function stuck(x: number, y: number, scale: number, mood: HeadOptions['mood'], dust: string): string {
+  return place(
+    [moonCaptain({ y: -372, rotate: 180, pose: 'upended', mood, aerial: false }), dustHeap(dust, { y: 18 })],
+    {
+      x,
+      y,
+      scale,
+    },
+  );
 }
 
 const firstStep = picture(
   moonscape(440),
-  lander({ x: 400, y: 505, scale: 2.1 }),
-  ladder({ x: 330, y: 520, rotate: 6 }),
-  moonCaptain({ x: 372, y: 306, scale: 0.56, rotate: -8, pose: 'dance', mood: 'proud' }),
-  shadow(165, 532, 130),
-  moonPip(165, 530, 195, { pose: 'cheer', mood: 'wonder', look: 'right' }),
+  lander({ x: 380, y: 520, scale: 2.1 }),
+  ladder({ x: 310, y: 534, rotate: 6 }),
+  moonCaptain({ x: 375, y: 320, scale: 0.64, pose: 'dance', mood: 'proud' }),
+  shadow(130, 527, 100),
+  moonPip(130, 525, 140, { pose: 'cheer', mood: 'wonder', look: 'right' }),
 );
 
 const boing = picture(
   moonscape(420, DUST.warm),
-  lander({ x: 520, y: 440, scale: 0.85 }),
-  ladder({ x: 500, y: 462, scale: 0.5, rotate: -62 }),
-  dottedTrail('M490 330Q450 20 300 120', COLOURS.gold, 8),
+  lander({ x: 530, y: 424, scale: 0.7 }),
+  ladder({ x: 500, y: 420, scale: 0.4, rotate: -50 }),
+  dottedTrail('M490 300Q460 20 330 110', COLOURS.gold, 8),
   spray({ x: 130, y: 470 }),
   spray({ x: 390, y: 470 }),
-  stuck(255, 492, 0.98, 'proud'),
-  moonPip(490, 548, 120, { mood: 'surprised', look: 'left', pose: 'shrug' }),
+  stuck(240, 484, 0.98, 'proud', DUST.warm),
+  moonPip(470, 545, 120, { mood: 'surprised', look: 'left', pose: 'shrug' }),
 );
 
 const tooHighAtHome: Fragment = [
@@ -65,17 +68,17 @@ const tooHighAtHome: Fragment = [
 
 const tooHigh = picture(
   moonscape(450, DUST.cool),
-  lander({ x: 470, y: 490, scale: 2.3 }),
-  ladder({ x: 560, y: 545, rotate: -86, scale: 0.9 }),
-  stuck(110, 480, 0.5, 'eager'),
-  shadow(285, 542, 120),
-  moonPip(285, 540, 175, { pose: 'shrug', mood: 'worried', look: 'up' }),
+  lander({ x: 550, y: 490, scale: 2.7 }),
+  ladder({ x: 580, y: 552, rotate: -86 }),
+  stuck(125, 500, 0.56, 'eager', DUST.cool),
+  shadow(285, 542, 90),
+  moonPip(285, 540, 135, { pose: 'shrug', mood: 'worried', look: 'up' }),
   thoughtBubble({
-    x: 215,
+    x: 160,
     y: 170,
-    width: 210,
-    height: 150,
-    towards: [268, 325],
+    width: 180,
+    height: 130,
+    towards: [270, 375],
     colour: '#DDF6E4',
     content: tooHighAtHome,
   }),
@@ -102,7 +105,7 @@ const twoHops: Fragment = [
 
 const sixTimes = picture(
   moonscape(470, DUST.warm),
-  stuck(185, 515, 1.15, 'eager'),
+  stuck(170, 505, 1.05, 'eager', DUST.warm),
   speechBubble({ x: 420, y: 232, width: 236, height: 320, towards: [290, 385], colour: '#43389A', content: twoHops }),
   moonPip(480, 556, 135, { pose: 'think', mood: 'wonder', look: 'up' }),
 );
@@ -111,7 +114,7 @@ const greatHop = picture(
   moonscape(520, DUST.cool),
   rays({ x: 300, y: 200, opacity: 0.08 }),
   lander({ x: 565, y: 590, scale: 2.5 }),
-  stuck(215, 545, 0.42, 'surprised'),
+  stuck(215, 545, 0.42, 'surprised', DUST.cool),
   dottedTrail('M80 560Q90 340 200 280', COLOURS.gold, 9),
   speedLines({ x: 205, y: 255, rotate: -35, length: 100 }),
   moonPip(290, 335, 240, { pose: 'fly', mood: 'laughing' }),
@@ -119,14 +122,14 @@ const greatHop = picture(
 );
 
 const pop = picture(
-  moonscape(460),
-  lander({ x: 470, y: 520, scale: 2.2 }),
-  crater(170, 515, 90, DUST.noon),
-  burst({ x: 170, y: 440, r: 72 }),
-  spray({ x: 170, y: 505, scale: 1.3 }),
-  tube('M330 276L270 262', '#F1C987', 6, 3),
-  moonCaptain({ x: 228, y: 222, scale: 0.56, rotate: -160, pose: 'flail', mood: 'surprised' }),
-  moonPip(470, 308, 150, { pose: 'point', mood: 'proud' }),
+  moonscape(470),
+  lander({ x: 505, y: 560, scale: 2.7 }),
+  crater(170, 535, 100, DUST.noon),
+  burst({ x: 150, y: 470, r: 70 }),
+  spray({ x: 170, y: 530, scale: 1.3 }),
+  tube('M330 268Q300 200 262 170', ROPE, 8, 3),
+  moonCaptain({ x: 205, y: 138, scale: 0.68, rotate: -172, pose: 'flail', mood: 'surprised' }),
+  moonPip(445, 300, 130, { pose: 'wave', mood: 'laughing' }),
 );
 
 const supper = picture(
@@ -140,8 +143,8 @@ const supper = picture(
   pea(238, 456, 11),
   pea(262, 456, 11),
   ink.ellipse(345, 522, 40, 11, COLOURS.white, { width: 4 }),
-  pip(440, 520, 190, { pose: 'point', flip: true, mood: 'curious', look: 'up' }),
-  questionMark({ x: 500, y: 300, rotate: 14 }),
+  pip(450, 520, 170, { pose: 'reach', flip: true, mood: 'curious', look: 'up' }),
+  questionMark({ x: 420, y: 135, rotate: 14 }),
 );
 
 export const pictures: ChapterPictures = {

@@ -89,14 +89,15 @@ const slide = picture(
 const noRock = picture(
   craterFloor(410),
   shadow(270, 532, 240),
-  moonCaptain({ x: 280, y: 530, scale: 1, rotate: -5, pose: 'peer', mood: 'sad', look: [1, 1], nod: 14 }),
+  moonCaptain({ x: 262, y: 530, scale: 1, rotate: -5, pose: 'peer', mood: 'sad', look: [1, 1], nod: 14 }),
   questionMark({ x: 110, y: 280, rotate: -16, colour: COLOURS.ice }),
   questionMark({ x: 490, y: 290, rotate: 16, colour: COLOURS.ice }),
-  moonPip(465, 540, 130, { pose: 'shrug', mood: 'worried', look: 'left' }),
+  moonPip(485, 540, 125, { pose: 'shrug', mood: 'worried', look: 'left' }),
 );
 
 const lump = picture(
   craterFloor(330, DUST.noon),
+  shadow(470, 368, 130),
   moonCaptain({ x: 470, y: 385, scale: 0.45, pose: 'sit', mood: 'surprised', look: [-1, 1] }),
   crater(395, 478, 112, DUST.noon),
   dottedTrail('M265 330Q360 300 392 440', COLOURS.gold, 7),

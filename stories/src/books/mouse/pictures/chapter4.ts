@@ -2,7 +2,9 @@ import {
   burst,
   COLOURS,
   droplet,
+  flat,
   glow,
+  linear,
   hearts,
   musicNote,
   picture,
@@ -21,9 +23,9 @@ import type { ChapterPictures } from '../../book';
 import { moonCaptain } from '../cast/captain';
 import { antenna } from '../cast/captainHead';
 import { moonPip } from '../cast/pip';
-import { blackSky, DUST, hilltop, moonscape, spray } from '../scenery/moonscape';
+import { blackSky, DUST, moonscape, spray } from '../scenery/moonscape';
 import { pea, soupPot, spoon } from '../scenery/props';
-import { buggy, lander } from '../scenery/vehicles';
+import { lander } from '../scenery/vehicles';
 
 /** A speech bubble with only a crossed-out sound in it. */
 function silence(bubble: Bubble): string {
@@ -50,6 +52,7 @@ const peaSong = picture(
 
 const shout = picture(
   moonscape(340),
+  shadow(465, 397, 120),
   moonCaptain({ x: 465, y: 395, scale: 0.5, pose: 'carry', mood: 'singing', aerial: false, flip: true }),
   shadow(200, 545, 200),
   moonPip(195, 545, 320, { pose: 'point', mood: 'surprised', look: 'right' }),
@@ -60,17 +63,17 @@ const shout = picture(
 
 const noBong = picture(
   moonscape(390, DUST.cool),
-  buggy({ x: 110, y: 405, scale: 0.42 }),
-  shadow(320, 530, 380),
-  soupPot({ x: 410, y: 528, scale: 1.25 }),
-  moonPip(195, 528, 270, {
+  moonCaptain({ x: 120, y: 398, scale: 0.3, pose: 'dance', mood: 'singing', aerial: false }),
+  shadow(350, 542, 340),
+  soupPot({ x: 450, y: 540, scale: 1.05 }),
+  moonPip(270, 540, 240, {
     pose: 'wave',
     mood: 'determined',
     look: 'right',
-    holding: spoon({ rotate: 100, scale: 1.15 }),
+    holding: spoon({ rotate: 96 }),
   }),
-  stroke('M350 290q40 14 54 56M376 274q40 18 54 60', COLOURS.white, 5, { opacity: 0.7 }),
-  silence({ x: 440, y: 190, towards: [455, 330] }),
+  stroke('M385 345q30 14 38 50M408 328q32 18 40 56', COLOURS.white, 5, { opacity: 0.7 }),
+  silence({ x: 445, y: 230, towards: [480, 380] }),
 );
 
 const dance = picture(
@@ -96,9 +99,9 @@ const feelingSmall = picture(
 const tink = picture(
   moonscape(520, DUST.dim),
   dottedTrail('M560 600Q580 470 500 440', COLOURS.gold, 7),
-  burst({ x: 356, y: 352, r: 60 }),
   moonCaptain({ x: 225, y: 715, scale: 1.45, pose: 'show', mood: 'surprised', look: [1, 0], aerial: false }),
-  moonPip(446, 458, 175, { pose: 'tiptoe', flip: true, mood: 'shy', look: 'left', tilt: -14 }),
+  moonPip(438, 460, 175, { pose: 'tiptoe', flip: true, mood: 'shy', look: 'left', tilt: -16 }),
+  burst({ x: 353, y: 328, r: 26 }),
 );
 
 const imHere = picture(
@@ -113,8 +116,16 @@ const imHere = picture(
 const mended = picture(
   moonscape(450, DUST.warm),
   lander({ x: 60, y: 460, scale: 0.5 }),
-  place(hilltop(0, 0), { x: 600, y: 330, scale: 0.55 }),
-  glow(530, 320, 120, COLOURS.blue, 0.6),
+  glow(540, 350, 130, COLOURS.blue, 0.7),
+  flat.path(
+    'M330 480Q440 440 490 370Q540 320 610 350V520Z',
+    linear([
+      [0, DUST.noon],
+      [0.6, DUST.warm],
+      [1, DUST.warm, 0],
+    ]),
+  ),
+  dottedTrail('M470 500Q540 450 510 420T545 360', COLOURS.violet),
   shadow(260, 540, 280),
   moonCaptain({
     x: 255,

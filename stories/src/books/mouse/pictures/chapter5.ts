@@ -1,6 +1,7 @@
-import { heroHead } from '../../../heroes';
+import { HERO_COLOURS, heroHead } from '../../../heroes';
 import {
   cabin,
+  clip,
   COLOURS,
   earth,
   flat,
@@ -17,6 +18,7 @@ import {
   sky,
   sleepMarks,
   soundWaves,
+  speechBubble,
   space,
   sparkles,
   stroke,
@@ -42,17 +44,32 @@ const fromTheHill = picture(
   moonscape(500, DUST.dim),
   marble(440, 150, 42),
   hilltop(260, 470),
+  shadow(190, 490, 170),
   moonCaptain({ x: 190, y: 490, scale: 0.72, pose: 'show', mood: 'tender', look: [1, -1] }),
-  shadow(375, 492, 90),
-  moonPip(375, 490, 145, { view: 'back', pose: 'reach' }),
+  shadow(395, 498, 90),
+  moonPip(395, 496, 140, { view: 'back', pose: 'reach' }),
 );
 
+const paw = [
+  ink.path('M-48 90L-84 470H84L48 90Z', '#F7F5FF', { width: 8 }),
+  stroke('M-46 220q46 22 92 0M-50 260q50 22 100 0', COLOURS.lilac, 6),
+  ink.path('M-56 70Q-70 40-96 10C-116-20-84-44-62-14C-70-100 74-104 72-10Q72 44 56 70Z', HERO_COLOURS.mouse.suit, {
+    width: 8,
+  }),
+  stroke('M-20-68V-38M22-68V-38', undefined, 6),
+  ink.rect(-66, 62, 132, 38, HERO_COLOURS.mouse.suit, { radius: 18, width: 8 }),
+];
+
 const behindOnePaw = picture(
-  blackSky('paw'),
-  glow(446, 268, 130, COLOURS.blue, 0.9),
-  earth({ x: 452, y: 262, r: 30 }),
-  hilltop(250, 545),
-  moonPip(250, 620, 430, { view: 'back', pose: 'reach' }),
+  moonscape(480, DUST.dim),
+  moonCaptain({ x: 165, y: 600, scale: 0.68, pose: 'show', mood: 'surprised', look: [1, -1] }),
+  glow(325, 185, 210, COLOURS.blue, 0.9),
+  earth({ x: 328, y: 178, r: 60 }),
+  place(paw, { x: 356, y: 208, rotate: -20 }),
+  // The edge of Pip's own helmet, since we look through her eyes.
+  flat.circle(300, 300, 400, 'none', { stroke: COLOURS.ice, width: 130, opacity: 0.3 }),
+  flat.circle(300, 300, 335, 'none', { stroke: COLOURS.ice, width: 7 }),
+  stroke('M44 200Q70 130 130 84', COLOURS.white, 12, { opacity: 0.6 }),
 );
 
 const tooSmall = picture(
@@ -67,18 +84,21 @@ const tooSmall = picture(
 const emptyCup: Fragment = [
   place(garden(MIDNIGHT, 400), { x: 200, y: 60, scale: 0.58 }),
   daisy({ x: 250, y: 340, scale: 0.62, rotate: 10 }),
-  teacup({ x: 335, y: 325, scale: 0.5 }),
-  ink.rect(468, 272, 44, 52, COLOURS.coral, { radius: 8, width: 4 }),
-  stroke('M500 272V222M478 290h24M478 302h24', undefined, 4),
-  ladybug({ x: 432, y: 335, scale: 0.95, mood: 'sad', waving: true }),
+  teacup({ x: 318, y: 310, scale: 0.46 }),
+  ink.rect(452, 258, 44, 52, COLOURS.gold, { radius: 8, width: 4 }),
+  stroke('M484 258V208', COLOURS.ice, 4),
+  stroke('M462 276h24M462 290h24', undefined, 4),
+  soundWaves({ x: 484, y: 210, rotate: -110, gap: 12, colour: COLOURS.gold }),
+  ladybug({ x: 408, y: 345, scale: 1, mood: 'sad', waving: true }),
 ];
 
 const dotCalls = picture(
-  moonscape(490, DUST.cool),
-  porthole(375, 232, 150, emptyCup, COLOURS.ice),
-  soundWaves({ x: 285, y: 335, rotate: 140, gap: 17, colour: COLOURS.gold }),
-  shadow(160, 552, 140),
-  moonPip(155, 550, 205, { pose: 'shrug', mood: 'surprised', look: 'right' }),
+  blackSky('call'),
+  hilltop(200, 490),
+  speechBubble({ x: 375, y: 232, width: 330, height: 330, towards: [222, 392], colour: COLOURS.gold }),
+  clip(flat.circle(375, 232, 150), emptyCup),
+  shadow(150, 537, 130),
+  moonPip(145, 535, 195, { pose: 'shrug', mood: 'surprised', look: 'right' }),
 );
 
 const mattersMost = picture(
@@ -113,7 +133,7 @@ const mattersMost = picture(
 
 const homeward = picture(
   space('home'),
-  moon({ x: 105, y: 490, r: 46 }),
+  moon({ x: 120, y: 190, r: 40 }),
   earth({ x: 490, y: 150, r: 190 }),
   rocket({ x: 275, y: 345, scale: 1.3, rotate: 52, flame: 0.8 }),
   porthole(292, 330, 72, [
@@ -123,26 +143,28 @@ const homeward = picture(
 );
 
 const littleHelmet = [
-  flat.circle(0, 0, 44, COLOURS.ice, { opacity: 0.6 }),
+  flat.circle(0, 0, 44, '#A8E0FA'),
   ink.circle(0, 0, 44),
   stroke('M-30-10q6-18 22-22', COLOURS.white, 6),
-  ink.rect(-24, 36, 48, 14, '#FFB62E', { radius: 7, width: 4 }),
+  flat.circle(0, 0, 36, 'none', { stroke: COLOURS.white, width: 2 }),
+  ink.ellipse(0, 36, 32, 10, HERO_COLOURS.mouse.suit, { width: 4 }),
+  sparkles({ x: -60, y: -80, width: 120, height: 40, count: 3, colour: COLOURS.orange }),
 ];
 
 const meantIt = picture(
-  cabin({ view: [space(), earth({ x: 470, y: 260, r: 150 })], x: 400, y: 200, r: 130, wall: '#FFD9B8' }),
+  cabin({ view: [space(), earth({ x: 340, y: 150, r: 78 })], x: 300, y: 140, r: 105, wall: '#FFD9B8' }),
   captain({
-    x: 270,
-    y: 650,
-    scale: 1.2,
-    pose: 'peer',
+    x: 295,
+    y: 640,
+    scale: 1.12,
+    pose: 'present',
     mood: 'tender',
     look: [1, 0.4],
     nod: 5,
-    inLeft: place(littleHelmet, { x: -20, y: -58, scale: 0.85 }),
+    inLeft: place(littleHelmet, { x: -6, y: -60 }),
   }),
-  pip(452, 434, 160, { pose: 'hold', mood: 'wonder', look: 'left' }),
-  hearts({ x: 470, y: 240, scale: 0.8 }),
+  pip(470, 436, 150, { pose: 'hold', mood: 'wonder', look: 'left' }),
+  hearts({ x: 488, y: 195, scale: 0.8 }),
 );
 
 const goodNight = picture(
@@ -157,12 +179,12 @@ const goodNight = picture(
     y: 535,
     scale: 1.15,
     sleeper: [
-      pip(-18, -36, 215, { pose: 'hold', mood: 'asleep', tilt: 14 }),
-      ladybug({ x: 82, y: -96, scale: 0.72, rotate: -16, mood: 'calm' }),
+      pip(-22, -46, 215, { pose: 'hold', mood: 'asleep', tilt: 14 }),
+      ladybug({ x: 84, y: -112, scale: 0.72, rotate: -16, mood: 'calm' }),
     ],
   }),
   crumb({ x: 440, y: 534, scale: 0.8 }),
-  sleepMarks({ x: 235, y: 235, flip: true }),
+  sleepMarks({ x: 190, y: 225 }),
 );
 
 export const pictures: ChapterPictures = {

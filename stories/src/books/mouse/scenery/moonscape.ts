@@ -7,7 +7,6 @@ import {
   flat,
   ground,
   hills,
-  ink,
   join,
   lighten,
   linear,
@@ -34,6 +33,7 @@ export function blackSky(seed: Seed): string {
 
 /** Black sky, far hills and cratered ground from `horizon` down. */
 export function moonscape(horizon: number, colour: string = DUST.noon): string {
+  const between = randomFrom(`${horizon}${colour}`);
   return join(
     blackSky(horizon),
     hills({
@@ -46,8 +46,14 @@ export function moonscape(horizon: number, colour: string = DUST.noon): string {
     }),
     ground({ y: horizon, colour, roll: 9, seed: horizon }),
     craters({ y: horizon + 26, height: 570 - horizon, colour: darken(colour, 0.06), count: 5, seed: horizon }),
-    rock({ x: 40, y: horizon + 34, r: 26, colour: darken(colour, 0.14), seed: horizon }),
-    rock({ x: 570, y: 596, r: 48, colour: darken(colour, 0.26), seed: colour }),
+    rock({ x: between(20, 580), y: horizon + 14, r: 16, colour: darken(colour, 0.14), seed: horizon }),
+    rock({
+      x: between(0, 1) < 0.5 ? 24 : 576,
+      y: 604,
+      r: between(36, 64),
+      colour: darken(colour, 0.26),
+      seed: horizon,
+    }),
   );
 }
 
@@ -112,13 +118,21 @@ export function spray(at: Placement = {}): string {
 }
 
 /** The heap that the Captain's antlers are stuck in, centred on x,y. */
-export function dustHeap(at: Placement = {}): string {
+export function dustHeap(colour: string, at: Placement): string {
+  const top = 'M-250 10Q-200-34-140-40Q-90-42-60-34Q0-28 60-34Q90-42 140-40Q200-34 250 10';
   return place(
     [
-      flat.path('M-230 20Q-200-50-130-56Q-90-60-60-44Q0-34 60-44Q90-60 130-56Q200-50 230 20Q0 90-230 20Z', '#C3BDD9'),
-      stroke('M-230 20Q-200-50-130-56Q-90-60-60-44Q0-34 60-44Q90-60 130-56Q200-50 230 20'),
-      ink.circle(-140, -10, 9, DUST.noon, { width: 3 }),
-      ink.circle(110, 4, 12, DUST.noon, { width: 3 }),
+      flat.path(
+        `${top}Q0 70-250 10Z`,
+        linear([
+          [0, lighten(colour)],
+          [0.6, colour],
+          [1, colour, 0],
+        ]),
+      ),
+      stroke(top, darken(colour, 0.4), 4),
+      rock({ x: -140, r: 12, colour }),
+      rock({ x: 110, y: 8, r: 16, colour }),
     ],
     at,
   );

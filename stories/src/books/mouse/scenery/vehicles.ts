@@ -1,4 +1,20 @@
-import { COLOURS, ink, place, rocket, shadow, stroke, times, tube, type Fragment, type Placement } from '../../../kit';
+import {
+  clip,
+  COLOURS,
+  flat,
+  glow,
+  ink,
+  place,
+  rocket,
+  shadow,
+  stroke,
+  times,
+  tube,
+  type Fragment,
+  type Placement,
+} from '../../../kit';
+
+export const ROPE = '#F1C987';
 
 /** The landed rocket with its door open, standing on x,y. The doorstep is 94 up, with the winch at its left. */
 export function lander(at: Placement = {}): string {
@@ -7,10 +23,15 @@ export function lander(at: Placement = {}): string {
     rocket({ y: -120 }),
     ink.rect(-47, -190, 94, 98, COLOURS.gold, { radius: 30, width: 4 }),
     ink.rect(-37, -180, 74, 86, '#6A4FB8', { radius: 22, width: 3 }),
+    stroke('M-22-150h20M-22-140h12', '#9C86E0', 3),
+    glow(0, -168, 34, COLOURS.gold),
+    ink.circle(0, -170, 5, COLOURS.gold, { width: 2 }),
     ink.rect(-76, -96, 136, 9, COLOURS.steel, { radius: 4, width: 3 }),
-    ink.circle(-63, -110, 13, COLOURS.wood, { width: 3 }),
-    stroke('M-63-110a3 3 0 1 1 5 2a7 7 0 1 1 1-8', COLOURS.paper, 2),
-    ink.circle(42, -134, 8, COLOURS.green, { width: 3 }),
+    ink.rect(-72, -118, 22, 20, ROPE, { radius: 4, width: 2 }),
+    stroke('M-66-117l-2 18M-61-117l-2 18M-56-117l-2 18', COLOURS.wood, 1.5),
+    tube('M-74-120V-99M-48-120V-99', COLOURS.teal, 2.5, 2),
+    tube('M-68-100q-14 4-12 18', ROPE, 3, 1.5),
+    ink.circle(-2, -122, 7, COLOURS.green, { width: 2 }),
   ];
   return place(parts, at);
 }
@@ -34,7 +55,7 @@ function wheel(x: number, r: number): Fragment {
 /** Stands on x,y and drives to the right, 340 long. `crew` is drawn behind its side, which is 120 high. */
 export function buggy({ crew, ...at }: Placement & { crew?: Fragment } = {}): string {
   const parts = [
-    crew,
+    clip(flat.rect(-300, -500, 600, 440), crew),
     ink.path('M-160-130H-110Q-100-104-70-104H50Q76-104 84-130H130Q172-122 172-76V-50H-160Z', COLOURS.teal),
     stroke('M-140-84H140', COLOURS.paper, 8),
     ink.ellipse(168, -96, 10, 16, COLOURS.gold),

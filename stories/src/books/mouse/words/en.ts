@@ -43,7 +43,7 @@ export const words: BookWords = [
   {
     title: 'The Quietest Shout',
     pages: [
-      'Captain Moose was singing his very loud Pea Song. Then Pip’s radio went quiet. His mouth kept going, but nothing came out!',
+      'Captain Moose was singing his very loud Pea Song. Then Pip’s radio went quiet. His mouth kept going, but she could not hear a note!',
       '“Your antenna fell off!” shouted Pip. He did not hear a squeak. Sound needs something to travel through, and the Moon has no air.',
       'Pip banged the soup pot with the spoon. Not a bong. Not even a ding.',
       'She pointed and waved and wiggled her ears. The Captain thought it was a dance. He joined in.',

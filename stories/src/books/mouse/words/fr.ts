@@ -43,7 +43,7 @@ export const words: BookWords = [
   {
     title: 'Un cri sans bruit',
     pages: [
-      'Le capitaine Élan chantait à tue-tête sa Chanson du petit pois. Soudain, la radio de Pip se tut. Il ouvrait grand la bouche, mais rien ne sortait !',
+      'Le capitaine Élan chantait à tue-tête sa Chanson du petit pois. Soudain, la radio de Pip se tut. Il ouvrait grand la bouche, mais on n’entendait rien !',
       '« Ton antenne est tombée ! » cria Pip. Il n’entendit rien du tout. Il faut quelque chose pour porter le son, et sur la Lune, il n’y a pas d’air.',
       'Pip tapa sur la marmite avec la cuillère. Pas un bong. Pas même un ding.',
       'Elle montra du doigt, agita les bras, remua les oreilles. Le capitaine crut que c’était une danse. Il dansa aussi.',
