@@ -94,8 +94,9 @@ export function frostyHead(mood: 'surprised' | 'sad'): string {
       width: 4,
     }),
     flat.ellipse(0, 22, 24, 19, COLOURS.ice),
-    [-19, 19].map((x) => flat.circle(x, -4, 14, FUR)),
-    simpleFace({ mood, y: -2, scale: 0.92, cheeks: false }),
+    [-19, 19].map((x) => flat.circle(x, 1, 13, FUR)),
+    flat.ellipse(0, 9, 7, 4.5, INK),
+    simpleFace({ mood, y: 3, scale: 0.92, cheeks: false }),
     stroke('M-24-40q8-7 16-2M12-44q10-2 16 5M-52 14l7 6M52 14l-7 6', '#A9D8F2', 3),
   );
 }

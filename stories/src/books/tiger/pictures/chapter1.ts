@@ -1,7 +1,6 @@
 import {
   burst,
   COLOURS,
-  dottedTrail,
   earth,
   exclamationMark,
   flat,
@@ -10,12 +9,10 @@ import {
   ink,
   jupiter,
   picture,
-  place,
   questionMark,
   rays,
   shadow,
   sky,
-  soundWaves,
   space,
   sparkle,
   sparkles,
@@ -31,15 +28,14 @@ import {
 import type { ChapterPictures } from '../../book';
 import { dot } from '../cast/dot';
 import { tavi, taviFace, taviOutside } from '../cast/tavi';
-import { cloudBank, cloudWall, RUST } from '../scenery/clouds';
+import { cloudBank, cloudWall, RUST, wigglyJupiter } from '../scenery/clouds';
 import { card, dotsRocket, leaves, snapshot, tabletop } from '../scenery/home';
 import { camera, comb, mirror } from '../scenery/tools';
 
 const cover = picture(
   sky('space'),
-  jupiter({ x: 370, y: 240, r: 220, spot: false }),
-  place(taviFace(330, 'proud'), { x: 220, y: 390, rotate: -8 }),
-  camera({ x: 450, y: 470, scale: 1.5, rotate: 10 }),
+  jupiter({ x: 370, y: 250, r: 215, spot: false }),
+  taviOutside(205, 450, 460, 'wave', 'proud', { holding: camera({ x: 56, y: -34, scale: 1.4, rotate: 10 }) }),
 );
 
 const bestStripes = picture(
@@ -51,7 +47,7 @@ const bestStripes = picture(
   ink.path('M150 470V530Q250 566 350 530V470Z', COLOURS.wood),
   ink.ellipse(250, 470, 100, 24, '#F0C78A'),
   tavi(250, 300, 350, 'wave', 'proud', { holding: mirror({ rotate: 18, scale: 1.1 }, taviFace(74, 'proud')) }),
-  sparkles({ x: 110, y: 90, width: 260, height: 70, count: 5, colour: COLOURS.white }),
+  sparkles({ x: 100, y: 60, width: 300, height: 50, count: 5, colour: COLOURS.white }),
   leaves('#2E9459', { x: 20, y: 630 }),
   leaves('#2E9459', { x: 590, y: 640 }),
   ink.rect(440, 480, 40, 66, COLOURS.paper, { radius: 14 }),
@@ -64,35 +60,36 @@ const stripesInTheSky = picture(
   stars({ height: 400 }),
   hills({ y: 420, far: '#33559A', near: '#1F5A66' }),
   speechBubble({
-    x: 200,
-    y: 165,
+    x: 185,
+    y: 205,
     width: 190,
     height: 170,
-    towards: [150, 310],
+    towards: [140, 370],
     colour: '#FFF3D6',
     content: jupiter({ r: 62, spot: false }),
   }),
-  ink.path('M76 530V420H160V530Z', COLOURS.wood),
-  telescope({ x: 255, y: 530, scale: 1.25, aim: 12 }),
-  dot('excited', { x: 108, y: 424, scale: 0.72, look: [1, 0] }),
-  glow(340, 90, 30, COLOURS.gold),
-  sparkle(340, 90, 13),
+  ink.path('M62 532Q80 510 76 476H160Q156 510 176 532Z', COLOURS.wood),
+  ink.ellipse(118, 476, 42, 11, '#F0C78A'),
+  telescope({ x: 228, y: 530, scale: 1.15, aim: 38 }),
+  dot('excited', { x: 108, y: 480, scale: 0.72, look: [1, 0] }),
+  glow(390, 110, 30, COLOURS.gold),
+  sparkle(390, 110, 13),
   shadow(450, 540, 160),
   tavi(450, 372, 290, 'jump', 'surprised', { flip: true, look: 'left' }),
-  comb({ x: 362, y: 480, rotate: 140 }),
-  stroke('M352 420v36M374 412v40', COLOURS.white, 4, { opacity: 0.7 }),
+  comb({ x: 330, y: 450, rotate: 150 }),
+  stroke('M326 396v26M346 404v30', COLOURS.white, 4, { opacity: 0.7 }),
   exclamationMark({ x: 450, y: 170, scale: 1.2, rotate: 10 }),
 );
 
 const offTheyZoom = picture(
   space('off'),
-  earth({ x: 60, y: 540, r: 80 }),
-  glow(470, 170, 150, COLOURS.orange, 0.4),
-  jupiter({ x: 470, y: 170, r: 74, spot: false, rotate: -12 }),
-  speedLines({ x: 130, y: 300, rotate: -35 }),
-  speedLines({ x: 400, y: 470, rotate: -35 }),
-  dotsRocket('happy', { x: 270, y: 345, scale: 1.4, rotate: 55, flame: 1.1 }),
-  taviOutside(200, 226, 220, 'sit', 'determined', { look: 'right', tilt: -24, holding: camera({ scale: 0.6, x: 16 }) }),
+  earth({ x: 70, y: 220, r: 30 }),
+  glow(470, 160, 150, COLOURS.orange, 0.4),
+  jupiter({ x: 470, y: 160, r: 74, spot: false, rotate: -12 }),
+  speedLines({ x: 130, y: 320, rotate: -18 }),
+  speedLines({ x: 440, y: 510, rotate: -18 }),
+  dotsRocket('happy', { x: 300, y: 405, scale: 1.5, rotate: 72, flame: 1.1 }),
+  taviOutside(240, 222, 230, 'point', 'determined', { look: 'right', tilt: -14 }),
 );
 
 const orangeWall = picture(
@@ -115,11 +112,10 @@ const orangeWall = picture(
 // Eleven Earths span Jupiter's width exactly.
 const elevenEarths = picture(
   space('eleven'),
-  jupiter({ x: 310, y: 270, r: 209, spot: false }),
-  times(11, (i) => earth({ x: 120 + i * 38, y: 270, r: 19 })),
-  dottedTrail('M400 490Q330 540 260 510'),
-  dotsRocket('surprised', { x: 150, y: 480, scale: 0.8, rotate: 62 }),
-  soundWaves({ x: 262, y: 440, rotate: -10, gap: 14 }),
+  jupiter({ x: 310, y: 260, r: 209, spot: false }),
+  times(11, (i) => earth({ x: 120 + i * 38, y: 260, r: 19 })),
+  speedLines({ x: 290, y: 478, rotate: 166, length: 110, spread: 70 }),
+  dotsRocket('surprised', { x: 160, y: 490, scale: 1, rotate: 72 }),
 );
 
 const asBigAsHeCan = picture(
@@ -141,16 +137,14 @@ const thatTinyDot = picture(
     { x: 230, y: 235, scale: 1.4, rotate: -4 },
   ),
   flat.circle(334, 321, 17, 'none', { stroke: COLOURS.coral, width: 4 }),
-  dot('laughing', { x: 270, y: 428, scale: 0.85, flying: true, waving: true, rotate: -12 }),
+  dot('laughing', { x: 236, y: 420, scale: 0.95, flying: true, waving: true, rotate: -20 }),
   tavi(456, 420, 310, 'shrug', 'surprised', { look: 'left' }),
   questionMark({ x: 462, y: 210, rotate: 10 }),
 );
 
 const secondBest = picture(
   space('grand'),
-  jupiter({ x: 380, y: 250, r: 290, spot: false, rotate: -8 }),
-  stroke('M190 208q25-34 50-6t50-6t50-6t50-6t50-6t50-6t50-6', '#FF9A45', 22),
-  stroke('M300 146q12-14 24 0M400 132q12-14 24 0M340 232q12 14 24 0M440 218q12 14 24 0', COLOURS.white, 5),
+  wigglyJupiter(380, 250, 290),
   taviOutside(170, 440, 180, 'float', 'wonder', { view: 'back', tilt: 20 }),
 );
 

@@ -3,6 +3,7 @@ import {
   COLOURS,
   dots,
   droplet,
+  exclamationMark,
   flat,
   glow,
   heart,
@@ -10,8 +11,8 @@ import {
   jupiter,
   picture,
   place,
+  porthole,
   questionMark,
-  rays,
   scatter,
   shadow,
   sky,
@@ -24,7 +25,7 @@ import {
 import type { ChapterPictures } from '../../book';
 import { dot } from '../cast/dot';
 import { frostyHead, frostyTavi, SCARF_RED, tavi, taviFace, taviOutside } from '../cast/tavi';
-import { cloudBank, cloudSea, cloudWall, CREAM, gust, rope, RUST, TAN } from '../scenery/clouds';
+import { cloudBank, cloudSea, cloudWall, CREAM, gust, rope, RUST, TAN, wigglyJupiter } from '../scenery/clouds';
 import { box, dotsCabin, dotsRocket, looseScarf, tabletop } from '../scenery/home';
 import { comb, mirror, net, scissors } from '../scenery/tools';
 
@@ -34,12 +35,11 @@ const cover = picture(
   sky(JUPITER_SKY),
   cloudBank(330, CREAM, 150),
   cloudBank(470, RUST, 150),
-  place(taviFace(340, 'determined'), { x: 240, y: 290, rotate: -8 }),
-  scissors({ x: 440, y: 480, scale: 2.2, rotate: 14 }),
+  taviOutside(220, 400, 460, 'wave', 'laughing', { holding: net({ scale: 1.3, rotate: 16 }) }),
 );
 
 const aLovelyScarf = picture(
-  dotsCabin({ x: 400, y: 280, r: 130, view: [space(), jupiter({ x: 440, y: 310, r: 170, spot: false })] }),
+  dotsCabin({ x: 400, y: 280, r: 130, view: [space(), wigglyJupiter(440, 310, 170)] }),
   thoughtBubble({
     x: 200,
     y: 135,
@@ -68,8 +68,8 @@ const snipAndSwish = picture(
   cloudWall(200),
   rope('M310-10L300 300'),
   stroke('M400 110Q540 150 530 300M430 100Q560 140 556 240', COLOURS.white, 6, { opacity: 0.8 }),
-  scissors({ x: 176, y: 326, rotate: -36, scale: 1.15 }),
-  taviOutside(290, 360, 320, 'jump', 'determined', { holding: net({ rotate: 18 }) }),
+  scissors({ x: 160, y: 322, rotate: -56, scale: 1.2 }),
+  taviOutside(290, 360, 320, 'jump', 'curious', { holding: net({ rotate: 18 }) }),
   cloud({ x: 90, y: 190, scale: 0.5, colour: '#FFB877' }),
   cloud({ x: 510, y: 370, scale: 0.7, colour: '#FFB877' }),
   cloud({ x: 130, y: 530, scale: 1.3, colour: '#FFB877' }),
@@ -103,8 +103,8 @@ const nobody = picture(
   sky(['#6C7FDB', '#A9C4F0']),
   glow(300, 260, 320, COLOURS.ice),
   mirror({ x: 300, y: 480, scale: 3.6, rotate: -6 }, [
-    place(frostyHead('sad'), { scale: 0.54, y: 3 }),
-    droplet({ x: -15, y: 13, scale: 0.2 }),
+    place(frostyHead('sad'), { scale: 0.48, y: 4 }),
+    droplet({ x: -13, y: 16, scale: 0.2 }),
   ]),
   tube('M150 640Q200 520 290 490', '#F4FBFF', 56),
   ink.circle(300, 486, 42, '#F4FBFF'),
@@ -122,18 +122,20 @@ const knitting = picture(
   comb({ x: 500, y: 560, rotate: -80 }),
   ink.circle(130, 470, 62, SCARF_RED),
   stroke('M84 446q46-16 96 12M74 478q56-18 112 14M94 510q36-12 70 6', '#B92E36', 4),
-  looseScarf('M246 404Q232 500 300 510T440 490', 44),
+  looseScarf({ x: 246, y: 396, rotate: 46, scale: 0.9 }),
   dot('proud', { x: 140, y: 416, scale: 1.15, waving: true }),
-  tube('M186 410L296 352M222 346L290 414', COLOURS.gold, 5, 3),
+  tube('M196 440L296 350M222 346L262 424', COLOURS.gold, 5, 3),
 );
 
 const somethingRed = picture(
-  dotsCabin({ x: 370, y: 220, r: 145, wall: '#8E93D6', view: [space(), jupiter({ x: 350, y: 110, r: 330 })] }),
-  place(rays({ x: 470, y: 230, colour: COLOURS.coral }), { opacity: 0.7 }),
-  shadow(270, 548, 170),
-  tavi(265, 400, 300, 'walk', 'proud', { flip: true, look: 'left' }),
-  box({ x: 170, y: 560 }, looseScarf('M46-110Q10-130-10-90T-40-80', 30)),
-  dot('surprised', { x: 450, y: 540, scale: 0.8, look: [0, -1], rotate: -8 }),
+  tabletop(470, '#8E93D6', [
+    porthole(380, 215, 140, [space(), jupiter({ x: 350, y: 100, r: 330 })]),
+    tavi(205, 345, 350, 'shrug', 'proud', { tilt: -5 }),
+  ]),
+  box({ x: 316, y: 545, scale: 0.95 }),
+  looseScarf({ x: 318, y: 378, rotate: 88, scale: 0.62 }),
+  dot('surprised', { x: 468, y: 535, scale: 0.8, look: [0, -1], rotate: -8 }),
+  exclamationMark({ x: 505, y: 405, scale: 0.7, rotate: 14 }),
 );
 
 export const pictures: ChapterPictures = {

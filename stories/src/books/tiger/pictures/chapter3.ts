@@ -1,8 +1,10 @@
 import {
+  clip,
   cloud,
   COLOURS,
   confetti,
   droplet,
+  earth,
   flat,
   glow,
   heart,
@@ -26,16 +28,15 @@ import {
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { dot } from '../cast/dot';
-import { tavi, taviFace, taviOutside } from '../cast/tavi';
+import { tavi, taviOutside } from '../cast/tavi';
 import { cloudBank, cloudWall, CREAM, gust, jetPuffs, redSpot, RUST, TAN } from '../scenery/clouds';
 import { box, dotsCabin, jamJar, radio, tabletop, teacup, toast } from '../scenery/home';
 import { bucket, mop } from '../scenery/tools';
 
 const cover = picture(
   sky([RUST, TAN]),
-  redSpot({ x: 330, y: 220, scale: 1.3 }),
-  mop({ x: 450, y: 500, scale: 1.7, rotate: 16 }),
-  place(taviFace(320, 'surprised'), { x: 220, y: 410, rotate: -10 }),
+  redSpot({ x: 340, y: 210, scale: 1.3 }),
+  taviOutside(200, 480, 430, 'wave', 'surprised', { holding: mop({ scale: 1.4, rotate: 26 }) }),
 );
 
 const spilledJam = picture(
@@ -81,9 +82,13 @@ const twoBuckets = picture(
 const roundAndRound = picture(
   sky([RUST, TAN]),
   redSpot({ x: 300, y: 300, scale: 2.1, rotate: -18 }),
-  gust({ x: 290, y: 100, flip: true, rotate: -12 }),
-  gust({ x: 330, y: 520, rotate: -14 }),
-  mop({ x: 140, y: 200, rotate: -130 }),
+  gust({ x: 340, y: 100, flip: true, rotate: -12 }),
+  gust({ x: 260, y: 520, rotate: -4 }),
+  // The storm and Earth, side by side at the same scale.
+  ink.rect(372, 410, 160, 96, '#241C66', { radius: 30, stroke: COLOURS.white }),
+  clip(flat.ellipse(422, 458, 39, 27), redSpot({ x: 422, y: 458, scale: 0.2 })),
+  earth({ x: 494, y: 458, r: 29 }),
+  mop({ x: 180, y: 170, rotate: -112 }),
   bucket({ x: 440, y: 220, rotate: -140 }),
   [
     ink.circle(420, 260, 13, COLOURS.white, { width: 3 }),
@@ -124,7 +129,7 @@ const underTheTeacup = picture(
 const sorry = picture(
   dotsCabin({ x: 400, y: 190, r: 100, wall: '#FFE0B8', view: [space(), jupiter({ x: 400, y: 190, r: 80 })] }),
   glow(240, 330, 240, COLOURS.gold),
-  box({ x: 90, y: 570, scale: 0.9 }),
+  box({ x: 96, y: 590, scale: 0.8 }),
   shadow(250, 545, 200),
   tavi(250, 355, 380, 'hold', 'shy', { scarf: true, look: 'right' }),
   teacup({ x: 510, y: 550, scale: 0.9 }),

@@ -1,7 +1,6 @@
 import {
   COLOURS,
   cycle,
-  dottedTrail,
   flat,
   glow,
   hearts,
@@ -25,68 +24,72 @@ import type { ChapterPictures } from '../../book';
 import { dot } from '../cast/dot';
 import { tavi, taviFace, taviOutside } from '../cast/tavi';
 import { woolly } from '../cast/woolly';
-import { card, dotsRocket, tabletop } from '../scenery/home';
-import { callisto, europa, ganymede, io, potatoMoon, potatoMoons, volcano } from '../scenery/moons';
+import { card, tabletop } from '../scenery/home';
+import { callisto, europa, ganymede, io, moonTop, potatoMoon, potatoMoons, volcano } from '../scenery/moons';
 import { mirror, pencil } from '../scenery/tools';
 
 const PORTRAIT = [flat.rect(-100, -100, 200, 200, COLOURS.blue), taviFace(190, 'proud')];
 
 const cover = picture(
   sky('night'),
-  io({ x: 130, y: 150, r: 70 }),
-  europa({ x: 310, y: 100, r: 50 }),
-  woolly('sleepy', { x: 400, y: 300, scale: 1.4 }),
-  place(taviFace(280, 'curious'), { x: 190, y: 440, rotate: -8 }),
+  io({ x: 150, y: 125, r: 90 }),
+  woolly('sleepy', { x: 500, y: 300, scale: 1.6 }),
+  taviOutside(160, 490, 350, 'shrug', 'curious', { scarf: true }),
 );
 
 const theSnorer = picture(
   sky('night'),
   stars({ seed: 'snore' }),
-  jupiter({ x: 90, y: 90, r: 150, rotate: 10 }),
-  potatoMoon(1, 410, 580, 190),
-  woolly('sleepy', { x: 400, y: 320, scale: 1.25 }),
-  sleepMarks({ x: 410, y: 175, scale: 1.1 }),
-  taviOutside(140, 410, 215, 'float', 'curious', { scarf: true, look: 'right', tilt: 22 }),
-  dot('thinking', { x: 215, y: 260, scale: 0.52, bubble: true, look: [1, 0] }),
+  jupiter({ x: 90, y: 90, r: 130, rotate: 10 }),
+  moonTop(470),
+  shadow(430, 490, 220),
+  woolly('sleepy', { x: 420, y: 372, scale: 1.2 }),
+  sleepMarks({ x: 420, y: 220, scale: 1.1 }),
+  shadow(150, 525, 130),
+  taviOutside(150, 410, 230, 'tiptoe', 'curious', { scarf: true, look: 'right' }),
+  dot('thinking', { x: 270, y: 235, scale: 0.58, bubble: true, look: [1, 1], rotate: 14 }),
 );
 
 const soManyMoons = picture(
   space('many'),
-  potatoMoons({ seed: 'crowd', count: 16, height: 440 }),
+  potatoMoons(300, 290),
   ganymede({ x: 440, y: 170, r: 96 }),
   io({ x: 150, y: 200, r: 62 }),
   callisto({ x: 500, y: 400, r: 70 }),
   europa({ x: 285, y: 115, r: 40 }),
   potatoMoon(0, 100, 370, 46),
   potatoMoon(4, 300, 240, 34),
-  taviOutside(290, 470, 280, 'cheer', 'surprised', { view: 'back' }),
+  taviOutside(290, 450, 230, 'cheer', 'surprised', { view: 'back' }),
 );
 
 const comeBack = picture(
   space('circles'),
-  [120, 185, 250].map((r) =>
-    flat.ellipse(300, 230, r, r * 0.5, 'none', { stroke: COLOURS.lilac, width: 3, dash: '8 10', rotate: -12 }),
+  place(
+    [
+      [105, 145, 190, 240].map((r) =>
+        flat.ellipse(0, 0, r, r * 0.55, 'none', { stroke: COLOURS.lilac, width: 3, dash: '8 10' }),
+      ),
+      jupiter({ r: 62 }),
+      io({ x: -99, y: 20, r: 18 }),
+      europa({ x: 125, y: -40, r: 16 }),
+      ganymede({ x: -122, y: -80, r: 26 }),
+      potatoMoon(2, 60, -150, 13),
+    ],
+    { x: 300, y: 215, rotate: -8 },
   ),
-  jupiter({ x: 300, y: 225, r: 80, rotate: -12 }),
-  europa({ x: 190, y: 272, r: 18 }),
-  ganymede({ x: 440, y: 146, r: 27 }),
-  callisto({ x: 130, y: 170, r: 25 }),
-  potatoMoon(2, 290, 108, 14),
-  speedLines({ x: 420, y: 326, rotate: -28, spread: 44, length: 80 }),
-  io({ x: 465, y: 300, r: 40 }),
-  taviOutside(270, 440, 230, 'fly', 'worried', { scarf: true }),
-  [
-    questionMark({ x: 150, y: 380, rotate: -20, scale: 0.8 }),
-    questionMark({ x: 110, y: 450, rotate: -30, scale: 0.6 }),
-  ],
-  dot('grumpy', { x: 460, y: 520, scale: 0.68, bubble: true, flip: true, waving: true }),
+  speedLines({ x: 420, y: 308, rotate: -26, spread: 44, length: 70 }),
+  callisto({ x: 470, y: 282, r: 40 }),
+  taviOutside(250, 470, 220, 'fly', 'worried', { scarf: true }),
+  questionMark({ x: 150, y: 390, rotate: -20, scale: 0.8 }),
+  questionMark({ x: 110, y: 460, rotate: -30, scale: 0.6 }),
+  dot('grumpy', { x: 460, y: 520, scale: 0.72, bubble: true, flip: true, waving: true }),
 );
 
 const turningThemOver = picture(
   tabletop(430, '#E9DBFF', [
     card(PORTRAIT, { x: 110, y: 190, scale: 0.5, rotate: -8 }),
     card(PORTRAIT, { x: 490, y: 200, scale: 0.5, rotate: 7 }),
-    tavi(290, 305, 370, 'wave', 'determined', {
+    tavi(290, 305, 370, 'wave', 'happy', {
       scarf: true,
       look: 'down',
       holding: pencil({ rotate: 16, scale: 1.1 }),
@@ -95,17 +98,24 @@ const turningThemOver = picture(
   times(4, (i) =>
     card(i === 3 && PORTRAIT, { x: 126, y: 510 - i * 14, scale: 0.52, rotate: cycle([8, -10, 4, -6], i) }),
   ),
-  card(stroke('M50-30A58 58 0 1 0 56 14', COLOURS.coral, 9), { x: 300, y: 490, scale: 0.62, rotate: 4 }),
+  card(
+    stroke(
+      'M0-64a64 64 0 1 0 .1 0M-22-34a14 14 0 1 0 .1 0M24 4a18 18 0 1 0 .1 0M-24 22a8 8 0 1 0 .1 0',
+      COLOURS.coral,
+      7,
+    ),
+    { x: 300, y: 490, scale: 0.62, rotate: 4 },
+  ),
   dot('excited', { x: 460, y: 520, scale: 0.9, flip: true, look: [1, -1] }),
 );
 
 const reallyLooking = picture(
   space('look'),
-  ganymede({ x: 180, y: 170, r: 112 }),
+  ganymede({ x: 200, y: 150, r: 108 }),
   volcano({ x: 400, y: 128, rotate: -14, scale: 0.9 }),
   volcano({ x: 480, y: 150, rotate: 42, scale: 0.7 }),
   io({ x: 420, y: 200, r: 77 }),
-  callisto({ x: 480, y: 480, r: 102 }),
+  callisto({ x: 485, y: 478, r: 98 }),
   dot('proud', { x: 462, y: 376, scale: 0.62, bubble: true, flip: true, waving: true }),
   card(io({ r: 76 }), { x: 318, y: 440, scale: 0.48, rotate: 10 }),
   taviOutside(180, 440, 250, 'wave', 'wonder', {
@@ -150,15 +160,14 @@ const aSecret = picture(
   sky(['#141040', '#27308A']),
   nebula({ x: 420, y: 160, colours: ['#4F8DF5', '#2EC4B0'] }),
   stars({ seed: 'secret' }),
-  dotsRocket('happy', { x: 110, y: 170, scale: 0.42, rotate: 20, window: mirror({ y: 40, scale: 0.6 }) }),
-  glow(370, 150, 150, COLOURS.ice),
-  europa({ x: 370, y: 150, r: 66 }),
-  sparkle(440, 96, 18, COLOURS.white),
-  dottedTrail('M360 290Q340 260 352 230'),
-  potatoMoon(1, 330, 760, 290),
-  woolly('peeking', { x: 430, y: 410, scale: 1.15 }),
-  taviOutside(170, 410, 260, 'sit', 'wonder', { scarf: true, look: 'right' }),
-  dot('calm', { x: 268, y: 548, scale: 0.5, bubble: true, flip: true }),
+  glow(310, 150, 150, COLOURS.ice),
+  europa({ x: 310, y: 150, r: 70 }),
+  sparkle(384, 96, 18, COLOURS.white),
+  moonTop(470),
+  woolly('peeking', { x: 440, y: 378, scale: 1.1 }),
+  taviOutside(170, 375, 240, 'sit', 'wonder', { scarf: true, look: 'right' }),
+  dot('calm', { x: 300, y: 510, scale: 0.6, bubble: true, flip: true }),
+  mirror({ x: 200, y: 535, scale: 0.7, rotate: -96 }),
 );
 
 export const pictures: ChapterPictures = {

@@ -1,16 +1,13 @@
 import {
   COLOURS,
-  flat,
   glow,
   heart,
-  hearts,
   INK,
   ink,
   jupiter,
+  linear,
   picture,
-  place,
   questionMark,
-  rays,
   shadow,
   sky,
   sleepMarks,
@@ -43,9 +40,9 @@ function onEuropa(skyline: number, x: number, y: number, r: number): Fragment {
 
 const cover = picture(
   sky(['#1C5CB0', '#2FB6DA']),
-  europa({ x: 340, y: 360, r: 215 }),
-  heart({ x: 390, y: 410, scale: 3.4, colour: COLOURS.blue }),
-  place(taviFace(300, 'wonder'), { x: 190, y: 200, rotate: -10 }),
+  taviOutside(300, 295, 380, 'cheer', 'wonder', { scarf: true }),
+  europa({ x: 300, y: 590, r: 250 }),
+  heart({ x: 300, y: 490, scale: 3.4, colour: COLOURS.blue }),
 );
 
 const scribbles = picture(
@@ -59,29 +56,32 @@ const scribbles = picture(
 );
 
 const lookingEverywhere = picture(
-  onEuropa(290, 90, 250, 90),
-  iceBump({ x: 510, y: 350, scale: 1.2 }),
-  iceBump({ x: 110, y: 390, scale: 0.9 }),
-  ink.path('M340 610L420 540L400 510L500 470L610 400V450L530 500L480 548L470 610Z', '#3C56A8'),
-  dot('thinking', { x: 430, y: 480, scale: 0.62, bubble: true, rotate: 26, look: [1, 1] }),
-  questionMark({ x: 500, y: 370, scale: 0.7, rotate: 16 }),
-  shadow(260, 540, 190),
-  woolly('sleepy', { x: 290, y: 218, scale: 1.2, rotate: -8 }),
-  sleepMarks({ x: 350, y: 120, scale: 0.8 }),
-  taviOutside(260, 420, 240, 'cheer', 'curious', { scarf: true, look: 'up' }),
+  onEuropa(230, 300, 130, 60),
+  iceBump({ x: 540, y: 260 }),
+  iceBump({ x: 50, y: 260, scale: 0.8 }),
+  shadow(380, 408, 220),
+  woolly('sleepy', { x: 372, y: 312, scale: 1.05, flip: true, rotate: 28 }),
+  sleepMarks({ x: 430, y: 190, scale: 0.8 }),
+  shadow(170, 440, 140),
+  taviOutside(170, 325, 230, 'point', 'curious', { scarf: true, look: 'down' }),
+  ink.path('M150 610L290 520L390 510L480 470L610 450V500L510 520L430 560L380 610Z', linear(['#27308A', '#5F9BE0'])),
+  dot('thinking', { x: 256, y: 524, scale: 0.6, bubble: true, rotate: 26, look: [1, 1] }),
+  questionMark({ x: 375, y: 462, scale: 0.6, rotate: 16 }),
 );
 
 const creak = picture(
-  onEuropa(300, 470, 170, 80),
-  flat.rect(0, 440, 600, 160, '#7FB8EA'),
-  stroke('M0 440H600M150 444l24 40-22 30 30 46-12 44M174 484l50 14 20 36M420 444l-20 50 30 36-14 70', '#3C56A8', 5),
-  soundWaves({ x: 190, y: 580, rotate: -90, gap: 28, count: 4, colour: COLOURS.white }),
-  taviOutside(300, 310, 370, 'float', 'surprised', { scarf: true, look: 'down', tilt: -72 }),
-  dot('surprised', { x: 500, y: 520, scale: 0.6, bubble: true, flip: true }),
+  space('creak'),
+  jupiter({ x: 440, y: 150, r: 70, rotate: -10 }),
+  iceBump({ x: 550, y: 424, scale: 0.8 }),
+  ink.rect(-10, 420, 620, 200, linear([COLOURS.white, '#6FAEE8'])),
+  stroke('M80 424l24 40-22 30 30 46-12 64M420 424l-20 50 30 36-14 90M430 510l60 10 20 36', '#3C56A8', 5),
+  soundWaves({ x: 220, y: 580, rotate: -90, gap: 32, count: 4, colour: COLOURS.violet }),
+  taviOutside(320, 322, 330, 'run', 'surprised', { scarf: true, tilt: -92 }),
+  dot('surprised', { x: 300, y: 170, scale: 0.6, bubble: true, flip: true, look: [1, 1], rotate: -14 }),
 );
 
 const useThis = picture(
-  onEuropa(420, 130, 120, 130),
+  onEuropa(420, 440, 130, 80),
   glow(350, 230, 170, COLOURS.gold),
   shadow(180, 552, 190),
   taviOutside(185, 385, 330, 'wave', 'shy', {
@@ -91,8 +91,8 @@ const useThis = picture(
   }),
   sparkle(410, 240, 16),
   shadow(410, 545, 170),
-  iceScanner({ x: 410, y: 545, scale: 1.1 }),
-  dot('surprised', { x: 478, y: 408, scale: 0.6, bubble: true, flip: true, look: [1, -1] }),
+  iceScanner({ x: 404, y: 545, scale: 1.1 }),
+  dot('surprised', { x: 484, y: 414, scale: 0.56, bubble: true, flip: true, look: [1, -1] }),
 );
 
 const hiddenOcean = picture(
@@ -107,8 +107,8 @@ const hiddenOcean = picture(
 
 const justInCase = picture(
   space('hello'),
-  oceanSlice(365, 425),
-  woolly('excited', { x: 430, y: 266, scale: 1 }),
+  oceanSlice(365, 440),
+  woolly('excited', { x: 450, y: 272, scale: 0.95 }),
   taviOutside(180, 240, 250, 'wave', 'happy', { scarf: true, look: 'down' }),
   stroke('M292 196q14 10 14 28M306 182q20 14 20 40', COLOURS.white, 4),
   dot('happy', { x: 300, y: 354, scale: 0.42, bubble: true, waving: true, look: [0, 1] }),
@@ -117,14 +117,14 @@ const justInCase = picture(
 );
 
 const bestFriend = picture(
-  onEuropa(470, 330, 270, 260),
-  rays({ x: 330, y: 400, opacity: 0.2 }),
+  onEuropa(470, 440, 160, 95),
+  glow(400, 400, 240, COLOURS.gold, 0.7),
   iceBump({ x: 450, y: 560, scale: 1.15 }),
   shadow(200, 560, 210),
   taviOutside(200, 375, 370, 'point', 'laughing', { scarf: true, look: 'right', medalGiven: true }),
   dot('laughing', { x: 440, y: 404, scale: 0.95, bubble: true, flip: true }),
   medal({ x: 410, y: 396, scale: 1.1 }),
-  hearts({ x: 400, y: 200 }),
+  heart({ x: 350, y: 250, rotate: -10 }),
 );
 
 const stripesAreNiceToo = picture(

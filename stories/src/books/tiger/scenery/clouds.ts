@@ -1,4 +1,5 @@
 import {
+  clip,
   cloud,
   COLOURS,
   curveThrough,
@@ -6,6 +7,7 @@ import {
   darken,
   flat,
   join,
+  jupiter,
   lighten,
   linear,
   place,
@@ -109,4 +111,14 @@ export function jetPuffs(at: Placement): string {
 
 export function rope(d: string): string {
   return tube(d, '#F3D9A0', 5, 3);
+}
+
+/** Jupiter with the wiggly orange stripe that Tavi wants. */
+export function wigglyJupiter(x: number, y: number, r: number): string {
+  const wiggle = clip(
+    flat.circle(0, 0, 98.5),
+    flat.rect(-100, -40, 200, 36, CREAM),
+    stroke(`M-110-22q14-11 28 0${'t28 0'.repeat(7)}`, '#F58A3C', 17),
+  );
+  return jupiter({ x, y, r, spot: false, face: wiggle });
 }

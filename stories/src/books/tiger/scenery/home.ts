@@ -2,6 +2,7 @@ import {
   cabin,
   clip,
   COLOURS,
+  cycle,
   darken,
   dots,
   flat,
@@ -19,6 +20,7 @@ import {
   type FaceMood,
   type Fragment,
   type Placement,
+  type Point,
   type RocketOptions,
 } from '../../../kit';
 import { dotFace } from '../cast/dot';
@@ -71,9 +73,17 @@ export function snapshot(...scene: Fragment[]): string {
   return place(scene, { x: -100, y: -100, scale: 1 / 3 });
 }
 
-/** The spotty scarf, lying along path data. */
-export function looseScarf(d: string, width = 36): string {
-  return tube(d, SCARF_RED, width, 4) + stroke(d, INK, width * 0.4, { dash: `0.1 ${width * 0.85}` });
+/** The spotty scarf, streaming right from x,y. */
+export function looseScarf(at: Placement): string {
+  const spots = times(7, (i): Point => [18 + i * 30, cycle([-6, 16, 6, 22, -2, 6, -16], i)]);
+  return place(
+    [
+      tube('M214-34l24-4M216-20l24-2M218-6l24 0M220 8l24 2', SCARF_RED, 5, 3),
+      ink.path('M0-28Q60-8 110-14T214-42L222 16Q170 34 110 42T0 28Z', SCARF_RED, { width: 4 }),
+      dots(spots, INK, 17),
+    ],
+    at,
+  );
 }
 
 /** An open box standing on x,y. */

@@ -1,49 +1,59 @@
 import {
   asteroid,
+  clip,
   COLOURS,
   crater,
+  craters,
   cycle,
   dots,
   flat,
+  ground,
   ink,
   join,
   linear,
   place,
-  scatter,
+  polar,
   sphere,
   stroke,
   times,
   type Globe,
   type Placement,
-  type Scatter,
 } from '../../../kit';
 
 const CRACK = '#C9805E';
-const DISC = { x: -90, y: -90, width: 180, height: 180 };
 
 export function io(globe: Globe): string {
-  const vents = scatter({ ...DISC, seed: 'io', count: 11 });
+  const vents = times(10, (i) => polar(i * 137, 28 + i * 7));
   return sphere({ ...globe, colour: '#FFE066', surface: [dots(vents, '#FF9A45', 32), dots(vents, '#A8382F', 13)] });
 }
 
 export function europa(globe: Globe): string {
-  const cracks = 'M-100-30Q-10-60 96 20M-70 70Q-20-10 50-90M-96 30Q0 20 70 76M-40-94Q-10 10 10 100M30 30L98-34';
+  const cracks =
+    'M-100-20q20-16 40-10q14-16 40-8q20-12 40 4q30-6 70 22M-76 62l30-24 8-26 34-14 12-36 30-34M-60 30q24 0 36 16q24-4 40 14q24-6 44 14M-40-80l18 22-6 20M30 20l26 8 30-10M10 86l8-26';
   return sphere({ ...globe, colour: '#F7FBFF', surface: stroke(cracks, CRACK, 3, { opacity: 0.7 }) });
 }
 
 export function ganymede(globe: Globe): string {
   const colour = '#C7B8AC';
   const surface = [
-    flat.path('M-10-100Q90-90 100 0Q50 24 20-10T-10-100ZM-100 0Q-50-20-34 24T-60 84Z', '#927F7C'),
-    stroke('M-60-50Q-10-10 10 80M-48-60Q4-14 24 76', '#E6DCD2', 4),
+    flat.path(
+      'M4-70Q30-92 62-66Q92-44 72-18Q56-24 48-4Q20 6 18-22Q-8-36 4-70ZM-80-6Q-60-30-42-8Q-14-6-24 22Q-10 52-40 56Q-50 36-72 36ZM-54-60Q-30-76-24-50Q-44-34-54-60Z',
+      '#927F7C',
+    ),
+    crater(6, 68, 9, colour, 1),
     crater(54, 50, 13, colour, 1),
   ];
   return sphere({ ...globe, colour, surface });
 }
 
 export function callisto(globe: Globe): string {
-  const spots = (seed: string, size: number): string => dots(scatter({ ...DISC, seed, count: 14 }), '#F6EEDD', size);
-  return sphere({ ...globe, colour: '#76647A', surface: [spots('big', 17), spots('small', 8)] });
+  const spots = (turn: number, size: number): string =>
+    dots(
+      times(12, (i) => polar(turn + i * 137, 26 + i * 6)),
+      '#F6EEDD',
+      size,
+    );
+  return sphere({ ...globe, colour: '#76647A', surface: [spots(0, 18), spots(52, 8)] });
 }
 
 /** A small lumpy moon. Each number gives another one. */
@@ -58,8 +68,15 @@ export function potatoMoon(kind: number, x: number, y: number, r: number): strin
   });
 }
 
-export function potatoMoons(area: Scatter): string {
-  return join(scatter(area).map(([x, y], i) => potatoMoon(i, x, y, cycle([13, 9, 18], i))));
+/** A swarm of small moons spiralling out from x,y. */
+export function potatoMoons(x: number, y: number): string {
+  return join(times(16, (i) => potatoMoon(i, ...polar(i * 137, 150 + i * 10, [x, y]), cycle([15, 10, 20], i))));
+}
+
+/** The top of a small moon, to stand on at height `y`. */
+export function moonTop(y: number): string {
+  const colour = '#B3A9CC';
+  return ground({ y, colour, roll: 6, outline: true }) + craters({ y: y + 30, height: 60, count: 4, colour });
 }
 
 /** One of Io's volcanoes, with its umbrella of spray, standing on x,y. */
@@ -75,11 +92,12 @@ export function volcano(at: Placement): string {
 
 /** Europa's cracked ice, from the skyline at `y` to the foot of the picture. */
 export function icePlain(y: number): string {
+  const plain = `M-10 ${y + 10}Q300 ${y - 26} 610 ${y + 10}V610H-10Z`;
   const cracks = `M-10 ${y + 50}Q250 ${y + 10} 610 ${y + 130}M90 ${y}Q200 ${y + 90} 130 610M520 ${y}Q380 ${y + 70} -10 ${y + 170}M330 ${y - 6}Q420 ${y + 110} 580 610`;
   return join(
-    ink.path(`M-10 ${y + 10}Q300 ${y - 26} 610 ${y + 10}V610H-10Z`, linear([COLOURS.white, '#B4D7F5'])),
-    stroke(cracks, '#E8C4AE', 11),
-    stroke(cracks, CRACK, 3.5),
+    flat.path(plain, linear([COLOURS.white, '#B4D7F5'])),
+    clip(flat.path(plain), stroke(cracks, '#E8C4AE', 11), stroke(cracks, CRACK, 3.5)),
+    stroke(plain),
   );
 }
 

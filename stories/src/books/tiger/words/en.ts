@@ -35,7 +35,7 @@ export const words: BookWords = [
       'Tavi flew down with a mop and a bucket. The spot got bigger, and bigger, and BIGGER. “I may need two buckets,” he said.',
       'Round went the mop, round went the bucket, and round went Tavi! The Great Red Spot was a whirling storm, wider than the whole Earth.',
       'Tavi zoomed up high and looked down. The storm danced, and the stripes curled all around it. “Dot, it’s beautiful!” he called, but the radio was quiet.',
-      'Back in the rocket, he found Dot under a teacup. “Do my spots spoil everything?” asked a very small voice. Tavi’s heart sank to his boots.',
+      'Back in the rocket, he found Dot under a teacup. “Do my spots spoil everything?” asked a very small voice. Tavi’s heart sank to his toes.',
       'He ran to the box and put on the scarf. “I was wrong, and I’m sorry,” he said. “Spots are nice, too.”',
       '“Louder, please,” said Dot. “SPOTS ARE NICE, TOO!” roared Tavi, and they laughed until the radio crackled. Somebody out there was snoring.',
     ],
