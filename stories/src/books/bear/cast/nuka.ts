@@ -15,6 +15,8 @@ import {
 
 const FUR = '#FBFCFF';
 const JUMPER = COLOURS.teal;
+const SKULL = [ink.circle(-42, -42, 18, FUR), ink.circle(42, -42, 18, FUR), ink.ellipse(0, 0, 62, 54, FUR)];
+const BOW = ink.path('M22-50l-17-12v22l34-22v24Z', COLOURS.coral, { width: 3.5 });
 
 /** Where the right and the left paw are, as if both were on the right. */
 const PAWS = {
@@ -66,12 +68,12 @@ export function mitten(at: Placement): string {
 export function nukaHead({ mood = 'happy', look = [0, 0], ...at }: HeadOptions): string {
   return place(
     [
-      [-42, 42].map((x) => ink.circle(x, -42, 18, FUR) + flat.circle(x, -43, 8, '#FFC9D8')),
-      ink.ellipse(0, 0, 62, 54, FUR),
+      SKULL,
+      [-45, 45].map((x) => flat.circle(x, -46, 6.5, '#FFC9D8')),
       flat.ellipse(look[0] * 7, 20 + look[1] * 6, 25, 21, '#DFE8FB'),
       simpleFace({ mood, look, y: 4 }),
       flat.ellipse(look[0] * 7, 9 + look[1] * 6, 7.5, 5.5, INK),
-      ink.path('M22-50l-17-12v22l34-22v24Z', COLOURS.coral, { width: 3.5 }),
+      BOW,
     ],
     at,
   );
@@ -100,4 +102,8 @@ export function nuka({
     ],
     at,
   );
+}
+
+export function nukaFromBehind(at: Placement): string {
+  return place([ink.ellipse(0, 112, 58, 70, JUMPER), place(BOW, { flip: true }), SKULL], at);
 }

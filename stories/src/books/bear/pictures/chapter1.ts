@@ -1,17 +1,17 @@
 import {
+  blobPath,
   clip,
   cloud,
   COLOURS,
   dottedTrail,
   droplet,
-  earth,
   fade,
   flat,
   ground,
   hills,
   ink,
   INK,
-  join,
+  linear,
   picture,
   place,
   questionMark,
@@ -20,8 +20,10 @@ import {
   SIZE,
   sky,
   sleepMarks,
+  soundWaves,
   space,
   speedLines,
+  sphere,
   stars,
   stroke,
   sun,
@@ -30,11 +32,11 @@ import {
   type FaceMood,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { bo, boHead, boOnGround, paw, pillow } from '../cast/bo';
+import { bo, boHead, boInProfile, boOnGround, paw, pillow } from '../cast/bo';
 import { flit } from '../cast/flit';
 import { curtainedWindow, DARK_WALL, headboard, quilt, room } from '../scenery/indoors';
 import { branch, forest, logHouse, meadow, nightSky, tufts } from '../scenery/outdoors';
-import { lamp, LAMPLIGHT, wagon } from '../scenery/props';
+import { lamp, wagon } from '../scenery/props';
 
 const SUNSET = ['#7B5CC4', '#F2859B', '#FFC477', '#FFE6A0'];
 
@@ -71,9 +73,9 @@ const chase = picture(
   logHouse({ x: 95, y: 362, scale: 0.36 }),
   flat.path('M-10 560Q260 540 400 450T500 380Q520 420 450 480T120 610H-10Z', '#F6D79B'),
   tufts(500, '#3C8350'),
-  speedLines({ x: 215, y: 300, length: 70 }),
+  speedLines({ x: 245, y: 345, length: 50, spread: 50 }),
   wagon({ x: 135, y: 548, rotate: -6, scale: 0.95 }),
-  boOnGround(328, 535, 270, { pose: 'run', mood: 'determined', look: 'right' }),
+  boOnGround(328, 535, 270, { pose: 'run', mood: 'worried', look: 'right' }),
   droplet({ x: 268, y: 262, rotate: 130, scale: 0.7 }),
 );
 
@@ -87,9 +89,9 @@ const treetop = picture(
   tufts(555, '#4FA893'),
   dottedTrail('M590 545Q490 490 420 560Q340 500 250 492'),
   tree({ x: 210, y: 495, scale: 1.1, colour: '#2F8F6B' }),
-  wagon({ x: 118, y: 520, scale: 0.5, rotate: -20 }),
-  bo(222, 305, 205, { pose: 'reach', mood: 'sad', look: 'right', tilt: 8 }),
-  cloud({ x: 215, y: 312, scale: 0.62, colour: '#3C9A75', outline: true }),
+  wagon({ x: 130, y: 520, scale: 0.5, rotate: -14 }),
+  bo(218, 318, 215, { pose: 'reach', mood: 'sad', look: 'right', tilt: 8 }),
+  stroke('M150 305q-14 2-20 14M280 312q14 2 18 14', COLOURS.paper, 3),
   questionMark({ x: 360, y: 150, rotate: 12 }),
 );
 
@@ -98,7 +100,7 @@ const meeting = picture(
   stars({ count: 30, seed: 4, height: 350 }),
   forest(540, '#43307F', 110),
   branch(105),
-  flit({ x: 405, y: 255, scale: 1.35, rotate: 180, mood: 'excited', wings: 'pointing' }),
+  flit({ x: 405, y: 255, scale: 1.35, rotate: 180, flip: true, mood: 'excited', wings: 'folded' }),
   bo(180, 640, 410, { pose: 'shrug', mood: 'surprised', look: 'right', tilt: -6 }),
   [40, 200, 370].map((x) => cloud({ x, y: 585, scale: 1.35, colour: '#2F8F6B', outline: true })),
 );
@@ -107,7 +109,7 @@ const lesson = picture(
   nightSky(5, 30),
   meadow(470),
   branch(150),
-  flit({ x: 470, y: 385, scale: 0.72, mood: 'proud', wings: 'raised', rotate: -12 }),
+  flit({ x: 465, y: 385, scale: 0.78, mood: 'proud', wings: 'pointing', flip: true }),
   stroke('M372 150v50', COLOURS.paper, 4),
   lamp({ x: 372, y: 198, scale: 1.15 }),
   boOnGround(195, 535, 320, { pose: 'tiptoe', mood: 'curious', look: 'right' }),
@@ -115,38 +117,49 @@ const lesson = picture(
   pillow({ x: 400, y: 520, scale: 0.55 }),
 );
 
-/** Bo's head beside the lamp, dark on the side that is turned away from it. */
-function headAsEarth(y: number, look: 'left' | 'right'): string {
-  const facingLamp = look === 'left';
-  return join(
-    flat.path(`M150 ${y}L385 ${y - 92}V${y + 108}Z`, LAMPLIGHT, { opacity: 0.3 }),
-    lamp({ x: 150, y: y - 80, scale: 1.1 }),
-    bo(385, y + 290, 400, { look, mood: facingLamp ? 'happy' : 'wonder' }),
-    flat.path(`M385 ${y - 125}H600V${y + 200}H385Z`, fade(INK, 0.62, 0)),
+/** Half a page: the lamp stays where it is, and Bo's head is dark on the side away from it. */
+function headAsEarth(top: number, head: string): string {
+  return clip(
+    flat.rect(0, top, SIZE, 300),
+    flat.rect(0, top, 385, 300, linear(['#FFE9A8', '#F7A95C'], 0)),
+    flat.rect(385, top, 215, 300, '#5A50B8'),
+    stars({ seed: top, count: 24, x: 400, y: top, width: 200, height: 300 }),
+    lamp({ x: 140, y: 118 + top * 0.78, scale: 1.1 }),
+    head,
+    flat.rect(385, top, 215, 300, INK, { opacity: 0.42 }),
   );
 }
 
 const dayAndNight = picture(
-  sky(['#F2A65A', '#FFD98F']),
-  clip(flat.rect(0, 0, SIZE, 300), flat.rect(385, 0, 215, 300, '#39348F'), headAsEarth(185, 'left')),
-  clip(flat.rect(0, 300, SIZE, 300), flat.rect(385, 300, 215, 300, '#39348F'), headAsEarth(435, 'right')),
+  headAsEarth(0, boInProfile('basking', { x: 385, y: 190, flip: true })),
+  headAsEarth(300, boInProfile('amazed', { x: 385, y: 425 })),
+  soundWaves({ x: 190, y: 200, colour: COLOURS.coral, gap: 16 }),
+  soundWaves({ x: 200, y: 405, colour: COLOURS.coral, rotate: -10 }),
   tube('M-10 300H610', COLOURS.paper, 8),
 );
+
+// Seen from above the North Pole, where Earth turns anticlockwise.
+const ARCTIC = [
+  place(flat.path(blobPath(52, 'asia', 0.4), COLOURS.green), { x: 34, y: -46 }),
+  place(flat.path(blobPath(40, 'america', 0.4), COLOURS.green), { x: -46, y: 38 }),
+  place(flat.path(blobPath(24, 'europe', 0.4), COLOURS.green), { x: 66, y: 50 }),
+  flat.path(blobPath(21, 'ice', 0.3), COLOURS.white),
+];
 
 const ridingTheWorld = picture(
   space(7),
   sun({ x: 20, y: 400, r: 80 }),
   flat.path('M310 235H600V565H310Z', fade('#07052A', 0.85, 0)),
-  earth({ x: 310, y: 400, r: 165, phase: 0.75, darkness: 0.62 }),
+  sphere({ colour: COLOURS.blue, surface: ARCTIC, x: 310, y: 400, r: 165, phase: 0.75, darkness: 0.62 }),
   place(
     [
       pillow({ x: -82, y: -14, scale: 0.48, rotate: -22 }),
       bo(0, 0, 190, { pose: 'sit', mood: 'wonder', look: 'left' }),
       flit({ x: 82, y: -42, scale: 0.52, wings: 'folded', mood: 'calm', rotate: 20 }),
     ],
-    { x: 392, y: 268, rotate: 28 },
+    { x: 402, y: 270, rotate: 35 },
   ),
-  tube('M290 205Q180 212 128 300m-4-34l3 36 34-12', COLOURS.gold, 8, 4),
+  tube('M275 208Q185 220 138 295m-4-34l3 36 34-12', COLOURS.gold, 8, 4),
 );
 
 const sunrise = picture(

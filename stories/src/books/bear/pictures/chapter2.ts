@@ -1,10 +1,10 @@
 import {
-  clip,
   COLOURS,
   dottedTrail,
   flat,
   glow,
   haze,
+  ink,
   lighten,
   milkyWay,
   picture,
@@ -13,7 +13,6 @@ import {
   sky,
   sparkle,
   sparkles,
-  speechBubble,
   star,
   stars,
   stroke,
@@ -26,9 +25,9 @@ import type { ChapterPictures } from '../../book';
 import { bo, boOnGround, boPeeking, paw, pillow } from '../cast/bo';
 import { flit } from '../cast/flit';
 import { curtainedWindow, DARK_WALL, headboard, quilt, room } from '../scenery/indoors';
-import { forest, lake, logHouse, meadow, NIGHT_GRASS, nightSky } from '../scenery/outdoors';
+import { forest, lake, logHouse, meadow, NIGHT_GRASS, nightBubble, nightSky } from '../scenery/outdoors';
 import { boat, jar, lamp, LAMPLIGHT, leaf, net, sock } from '../scenery/props';
-import { brightStars, dipper } from '../scenery/starPictures';
+import { AS_MONSTER, brightStars, dipper } from '../scenery/starPictures';
 
 const CAUGHT_STARS: Point[] = [
   [-14, -28],
@@ -38,10 +37,11 @@ const CAUGHT_STARS: Point[] = [
 
 const cover = picture(
   sky('night'),
-  glow(430, 370, 230, COLOURS.gold),
-  bo(205, 690, 560, { mood: 'wonder', look: 'right' }),
-  star(440, 425, 66),
-  jar({ x: 440, y: 540, scale: 2.5 }),
+  glow(430, 370, 260, COLOURS.gold),
+  bo(190, 690, 560, { mood: 'wonder', look: 'right' }),
+  ink.rect(-10, 530, 620, 80, COLOURS.wood),
+  jar({ x: 445, y: 545, scale: 2.6 }),
+  star(448, 440, 68),
 );
 
 const shopping = picture(
@@ -60,53 +60,53 @@ const shopping = picture(
   net(false, { x: 150, y: 470, rotate: -8 }),
   boOnGround(235, 545, 310, { pose: 'wave', holding: jar({ x: 8, y: 4, scale: 0.8 }) }),
   pillow({ x: 450, y: 505, scale: 0.7, rotate: 6 }),
+  flit({ x: 455, y: 385, scale: 0.7, wings: 'folded', mood: 'thinking', look: [-1, 0] }),
 );
 
 const crumbs = picture(
   nightSky(22, 150),
   milkyWay({ y: 190 }),
-  meadow(520),
-  flit({ x: 400, y: 265, scale: 1.05, mood: 'excited', wings: 'raised', look: [0, -1], rotate: 10 }),
-  bo(190, 640, 370, { pose: 'shrug', mood: 'curious', look: 'up', holding: lamp() }),
+  meadow(490),
+  flit({ x: 395, y: 205, scale: 0.95, mood: 'excited', wings: 'raised', look: [0, -1], rotate: 10 }),
+  boOnGround(190, 565, 320, { pose: 'shrug', mood: 'curious', look: 'up', holding: lamp({ scale: 0.85 }) }),
 );
 
 const swishing = picture(
-  nightSky(23),
+  nightSky(23, 70, 'teal'),
   meadow(480),
-  stroke('M110 250Q170 100 320 96M140 262Q190 140 300 130', COLOURS.white, 5, { opacity: 0.5 }),
-  shadow(220, 548, 170),
+  stroke('M110 250Q150 120 280 96M140 262Q175 160 265 132', COLOURS.white, 5, { opacity: 0.5 }),
+  shadow(200, 558, 170),
   net(
     [
-      leaf({ x: -46, y: -48, rotate: -30, scale: 0.8 }),
-      flit({ y: -36, scale: 0.55, wings: 'folded', mood: 'surprised' }),
-      sock({ x: 60, y: -10, scale: 0.8, rotate: -14 }),
+      leaf({ x: -50, y: -52, rotate: -30, scale: 0.7 }),
+      flit({ y: -56, scale: 0.58, wings: 'folded', mood: 'surprised' }),
+      sock({ x: 56, y: -42, scale: 0.7, rotate: 150 }),
     ],
-    { x: 322, y: 385, rotate: 22, scale: 1.02 },
+    { x: 283, y: 440, rotate: 28, scale: 1.25 },
   ),
-  bo(222, 520, 280, { pose: 'jump', mood: 'determined', look: 'up' }),
+  bo(205, 540, 280, { pose: 'jump', mood: 'surprised', look: 'right' }),
   jar({ x: 450, y: 535, scale: 0.7 }),
 );
 
 const talkingNet = picture(
-  nightSky(24, 40),
+  nightSky(24, 40, 'plum'),
   forest(560, undefined, 130),
-  speechBubble({
+  nightBubble({
     x: 250,
     y: 150,
     width: 230,
     height: 170,
-    towards: [345, 265],
-    colour: '#3D2B86',
+    towards: [345, 270],
     content: sun({ r: 50 }),
   }),
   net(
     [
-      flit({ y: -8, scale: 0.66, wings: 'folded', mood: 'grumpy', look: [-1, 0] }),
-      sock({ x: 14, y: -52, scale: 0.6, rotate: 70 }),
-    ].map((caught) => clip(flat.rect(-70, -90, 140, 146), caught)),
-    { x: 400, y: 670, scale: 1.6, rotate: 4 },
+      flit({ y: -50, scale: 0.66, wings: 'folded', mood: 'grumpy', look: [-1, 0] }),
+      sock({ x: 4, y: -84, scale: 0.6, rotate: 70 }),
+    ],
+    { x: 400, y: 735, scale: 1.6, rotate: 4 },
   ),
-  bo(165, 710, 440, { pose: 'think', mood: 'curious', look: 'right' }),
+  bo(180, 690, 420, { pose: 'think', mood: 'curious', look: 'right' }),
 );
 
 function lampInFlight(x: number, y: number, scale: number): string {
@@ -177,11 +177,8 @@ const thousandSuns = picture(
 
 const oneEye = picture(
   room(DARK_WALL, 560),
-  curtainedWindow(255, 100, 290, 260, [
-    nightSky(28, 30),
-    dipper(stroke('M-158-49L-89-51L-50-27L0 0', '#F08CD8', 5), { x: 485, y: 205, scale: 1.05 }),
-  ]),
-  place([glow(0, -46, 70, COLOURS.gold), brightStars(CAUGHT_STARS, 10), jar({})], { x: 420, y: 362 }),
+  curtainedWindow(255, 100, 290, 260, [nightSky(28, 30), dipper(AS_MONSTER, { x: 500, y: 205, scale: 1.1 })]),
+  place([glow(0, -46, 90, COLOURS.gold), jar({}), brightStars(CAUGHT_STARS, 11)], { x: 420, y: 362 }),
   headboard(-20, 270, 300),
   pillow({ x: 325, y: 470, rotate: 14, scale: 0.8 }),
   boPeeking(180, 395, 280),

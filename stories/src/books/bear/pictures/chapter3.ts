@@ -67,20 +67,21 @@ const underTheBed = picture(
 
 const drawing = picture(
   room('#8A5F9E', 250),
-  lamp({ x: 290, y: 110, scale: 0.9 }),
-  bo(160, 440, 350, { pose: 'reach', mood: 'determined', look: 'down' }),
+  lamp({ x: 335, y: 182, scale: 0.95 }),
+  bo(190, 420, 350, { mood: 'worried', look: 'down' }),
   flit({ x: 440, y: 195, scale: 0.85, mood: 'thinking', wings: 'folded', look: [-1, 1] }),
   ink.path('M-10 296H610V610H-10Z', linear(['#E0A463', COLOURS.wood])),
   ink.rect(85, 300, 430, 245, '#23266E', { rotate: -3, radius: 6, stroke: COLOURS.paper }),
   dipper([AS_MONSTER, AS_LINES], { x: 310, y: 420, scale: 1.15, rotate: -3 }),
   tube('M60 570l80 6', COLOURS.pink, 12, 4),
   tube('M440 574l80-14', COLOURS.gold, 12, 4),
-  tube('M222 262L246 336', COLOURS.white, 11, 4),
-  paw(226, 292, 0.9),
+  tube('M262 276L288 358', COLOURS.pink, 11, 4),
+  paw(270, 305),
+  paw(112, 305),
 );
 
 const shoo = picture(
-  nightSky(33, 40),
+  nightSky(33, 40, 'plum'),
   dipper(AS_MONSTER, { x: 275, y: 175, scale: 1.3, rotate: 4 }),
   meadow(480),
   logHouse({ x: 55, y: 510, scale: 0.75 }),
@@ -92,7 +93,7 @@ const shoo = picture(
 );
 
 const duck = picture(
-  nightSky(34, 40),
+  nightSky(34, 40, 'teal'),
   dipper(AS_DUCK, { x: 335, y: 185, scale: 1.3 }),
   meadow(530),
   flit({ x: 440, y: 375, scale: 0.9, mood: 'laughing', wings: 'raised', rotate: 10 }),
@@ -102,12 +103,16 @@ const duck = picture(
 
 const itFits = picture(
   nightSky(35, 40),
-  rays({ x: 400, y: 230, opacity: 0.08 }),
-  glow(400, 230, 200, COLOURS.ice, 0.4),
-  forest(570, undefined, 100),
-  dipper(SAUCEPAN, { x: 385, y: 235, scale: 1.22, rotate: -18 }),
-  bo(118, 600, 360, { pose: 'reach', mood: 'wonder', look: 'up' }),
-  flit({ x: 430, y: 420, scale: 0.7, mood: 'excited', look: [0, -1] }),
+  rays({ x: 445, y: 250, opacity: 0.08 }),
+  glow(445, 250, 200, COLOURS.ice, 0.4),
+  meadow(520),
+  boOnGround(165, 560, 300, {
+    pose: 'reach',
+    mood: 'wonder',
+    look: 'right',
+    holding: place(dipper(SAUCEPAN, { x: 150, y: 49 }), { rotate: -46, scale: 1 }),
+  }),
+  flit({ x: 425, y: 440, scale: 0.62, mood: 'excited', look: [0, -1] }),
 );
 
 const laughing = picture(
@@ -118,8 +123,8 @@ const laughing = picture(
   meadow(400),
   shadow(230, 525, 290),
   bo(230, 560, 280, { pose: 'jump', mood: 'laughing', tilt: -62 }),
-  flit({ x: 460, y: 440, scale: 0.72, mood: 'laughing', rotate: 40 }),
-  place(SAUCEPAN, { x: 420, y: 545, scale: 0.65, rotate: 8 }),
+  flit({ x: 455, y: 420, scale: 0.8, wings: 'folded', mood: 'laughing', rotate: 55 }),
+  place(SAUCEPAN, { x: 440, y: 555, scale: 0.55, rotate: -8 }),
 );
 
 const greatBear = picture(

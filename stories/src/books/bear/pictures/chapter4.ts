@@ -14,7 +14,6 @@ import {
   sky,
   sparkle,
   sparkles,
-  speechBubble,
   stars,
   stroke,
   thoughtBubble,
@@ -27,11 +26,13 @@ import { bo, boOnGround, pillow } from '../cast/bo';
 import { flit } from '../cast/flit';
 import { letter } from '../cast/goose';
 import { nukaHead } from '../cast/nuka';
-import { forest, logHouse, POLAR_SKY, SNOW, snowfield, snowyFir } from '../scenery/outdoors';
+import { forest, logHouse, nightBubble, POLAR_SKY, SNOW, snowfield, snowyFir } from '../scenery/outdoors';
 import { lamp, LAMPLIGHT, sled } from '../scenery/props';
 import { AS_POINTER, brightStars, dipper, northStar, starTrails } from '../scenery/starPictures';
 
 const LUGGAGE = [pillow({ x: -28, y: -82, scale: 0.65 }), lamp({ x: 52, y: -128, scale: 0.7 })];
+
+const BANANA = ink.path('M-34 28C-50-14-4-42 32-20l9-3 3 9-10 4C0-12-20 2-26 30Z', COLOURS.gold, { width: 4 });
 
 function polarNight(seed: Seed, count = 60): string {
   return sky(POLAR_SKY) + stars({ seed, count });
@@ -51,7 +52,7 @@ function tracks(d: string, size = 11): string {
 
 const cover = picture(
   sky(POLAR_SKY),
-  starTrails([410, 170], 14),
+  starTrails([410, 170], 16),
   northStar(410, 170, 70),
   ground({ y: 500, colour: SNOW }),
   bo(225, 570, 390, { pose: 'reach', mood: 'wonder', look: 'up' }),
@@ -71,12 +72,12 @@ const packing = picture(
     colour: '#34459A',
     content: [sparkles({ x: -80, y: -55, width: 160, height: 110 }), nukaHead({ y: 6, mood: 'worried', scale: 0.9 })],
   }),
-  sled(LUGGAGE, { x: 420, y: 540 }),
+  sled(LUGGAGE, { x: 405, y: 560 }),
   boOnGround(190, 545, 330, {
-    pose: 'hold',
-    mood: 'determined',
-    look: 'down',
-    holding: letter({ y: 4, scale: 0.85, rotate: -5 }),
+    pose: 'shrug',
+    mood: 'surprised',
+    look: 'right',
+    holding: letter({ x: 34, y: -30, scale: 0.85, rotate: 10 }),
   }),
 );
 
@@ -101,26 +102,27 @@ const banana = picture(
   ].map(([x = 0, y = 0], i) => place(sparkle(x, y, 17), { opacity: 0.3 + i * 0.15 })),
   brightStars([[460, 140]], 28),
   snowfield(275),
-  stroke('M105 590C40 380 190 330 350 415', '#FFE9A0', 46, { opacity: 0.55 }),
-  tracks('M96 590C30 372 190 320 350 406'),
-  tracks('M116 584C54 388 190 342 345 425'),
-  snowyFir(215, 545, 0.7),
+  stroke('M125 610C50 420 170 340 320 425', '#A9B8EC', 44),
+  tracks('M116 610C38 412 170 328 322 416'),
+  tracks('M132 596C68 420 176 354 312 432'),
+  thoughtBubble({ x: 205, y: 255, width: 130, height: 100, towards: [298, 262], content: BANANA }),
+  snowyFir(250, 575, 0.6),
   snowyFir(530, 340, 0.45),
-  snowyFir(520, 620, 0.85),
-  sled([pillow({ y: -82, scale: 0.65 })], { x: 325, y: 432, scale: 0.5, rotate: 14 }),
-  boOnGround(440, 470, 175, {
+  snowyFir(40, 380, 0.5),
+  sled([pillow({ y: -82, scale: 0.65 })], { x: 345, y: 440, scale: 0.5, rotate: 14 }),
+  boOnGround(455, 500, 200, {
     pose: 'walk',
     mood: 'worried',
     look: 'right',
     holding: lamp({ lit: false, scale: 0.45 }),
   }),
-  flit({ x: 350, y: 290, scale: 0.38, mood: 'worried' }),
+  flit({ x: 340, y: 270, scale: 0.45, mood: 'worried' }),
 );
 
 const lost = picture(
   sky(['#0B0A30', '#1B2A72']),
   stars({ seed: 44, count: 30 }),
-  forest(400, '#141A52', 210),
+  forest(400, '#26357F', 210),
   ground({ y: 410, colour: '#7F8DD0' }),
   sled(tuckedIn('worried'), { x: 215, y: 540, scale: 1.55 }),
   boOnGround(420, 550, 360, { pose: 'walk', flip: true, mood: 'worried', look: 'up' }),
@@ -139,17 +141,16 @@ const wheeling = picture(
 
 const pointing = picture(
   polarNight(46, 40),
-  snowfield(530),
-  dipper(AS_POINTER, { x: 385, y: 345, scale: 0.8, rotate: -26 }),
-  bo(135, 600, 330, { pose: 'reach', mood: 'wonder', look: 'up' }),
-  flit({ x: 450, y: 440, scale: 0.62, mood: 'excited', wings: 'raised', look: [0, -1] }),
-  speechBubble({
-    x: 195,
-    y: 165,
-    width: 150,
-    height: 165,
-    towards: [240, 262],
-    colour: '#2C2578',
+  snowfield(500),
+  dipper(AS_POINTER, { x: 235, y: 290, scale: 0.62, rotate: -22 }),
+  boOnGround(170, 565, 245, { pose: 'reach', mood: 'wonder', look: 'up' }),
+  flit({ x: 410, y: 440, scale: 0.72, mood: 'excited', wings: 'raised', look: [0, -1] }),
+  nightBubble({
+    x: 432,
+    y: 235,
+    width: 180,
+    height: 200,
+    towards: [412, 372],
     content: [
       stroke('M0-44V66', COLOURS.gold, 3, { dash: '5 7' }),
       earth({ y: 24, r: 36 }),

@@ -14,7 +14,6 @@ import {
   shadow,
   sky,
   sleepMarks,
-  speechBubble,
   stars,
   stroke,
   sun,
@@ -24,9 +23,19 @@ import {
 import type { ChapterPictures } from '../../book';
 import { bo, boHead, boOnGround, paw, pillow } from '../cast/bo';
 import { flit } from '../cast/flit';
-import { mitten, nuka, nukaHead } from '../cast/nuka';
+import { mitten, nuka, nukaFromBehind, nukaHead } from '../cast/nuka';
 import { curtainedWindow, DARK_WALL, headboard, quilt, room, rug } from '../scenery/indoors';
-import { aurora, AURORA_GREEN, AURORA_PINK, logHouse, POLAR_SKY, SNOW, snowfield, snowyFir } from '../scenery/outdoors';
+import {
+  aurora,
+  AURORA_GREEN,
+  AURORA_PINK,
+  logHouse,
+  nightBubble,
+  POLAR_SKY,
+  SNOW,
+  snowfield,
+  snowyFir,
+} from '../scenery/outdoors';
 import { lamp, tableLamps } from '../scenery/props';
 import { brightStars, dipper, SAUCEPAN } from '../scenery/starPictures';
 
@@ -89,15 +98,14 @@ const storytime = picture(
     [560, 460, 1.2],
   ]),
   rug(300, 525, 260, COLOURS.lilac),
-  speechBubble({
+  nightBubble({
     x: 305,
     y: 160,
     width: 400,
     height: 170,
     towards: [235, 280],
-    colour: '#27308A',
     content: [
-      earth({ x: -122, r: 42, phase: 0.75, darkness: 0.6 }),
+      earth({ x: -122, r: 42, phase: 0.25, darkness: 0.6 }),
       sun({ x: -28, y: -26, r: 20 }),
       brightStars(
         [
@@ -126,28 +134,24 @@ const reflections = picture(
           [310, 185, 0.6],
           [455, 215, 0.7],
         ]),
-        bo(235, 560, 370, { mood: 'curious' }),
-        nuka({ x: 395, y: 318, mood: 'sad' }),
+        bo(245, 530, 350, { mood: 'curious' }),
+        nuka({ x: 398, y: 305, mood: 'sad' }),
       ],
       { opacity: 0.72 },
     ),
     stroke('M130 330L300 110M170 340L250 236', COLOURS.white, 9, { opacity: 0.2 }),
   ]),
-  bo(140, 760, 420, { view: 'back' }),
-  place(
-    [
-      tube('M-40 90H40', COLOURS.teal, 80),
-      [-42, 42].map((x) => ink.circle(x, -42, 18, COLOURS.white)),
-      ink.ellipse(0, 0, 62, 54, COLOURS.white),
-    ],
-    { x: 455, y: 480, scale: 1.2 },
-  ),
+  bo(140, 800, 420, { view: 'back' }),
+  nukaFromBehind({ x: 455, y: 480, scale: 1.2 }),
 );
 
 const confession = picture(
-  room('#F7B98C', 600),
+  room('#F7B98C', 560),
   glow(240, 300, 300, '#FFF6C8', 0.8),
-  bo(225, 620, 490, { pose: 'hold', mood: 'shy', holding: pillow({ y: 22, scale: 1.05 }) }),
+  bo(225, 620, 490, { pose: 'hold', mood: 'shy' }),
+  pillow({ x: 225, y: 480, scale: 1.3, rotate: -3 }),
+  paw(122, 485, 1.2),
+  paw(328, 475, 1.2),
   tube('M380 78H610', COLOURS.wood, 16),
   flit({ x: 455, y: 188, scale: 0.88, rotate: 180, mood: 'surprised', wings: 'folded' }),
   exclamationMark({ x: 385, y: 270, scale: 0.7, rotate: -14 }),
@@ -173,6 +177,7 @@ const lightsOut = picture(
   nuka({ x: 150, y: 385, paws: 'reaching', mood: 'calm' }),
   boOnGround(338, 550, 300, { pose: 'point', look: 'right' }),
   paw(258, 478, 0.7),
+  flit({ x: 225, y: 270, scale: 0.45, rotate: 180, wings: 'folded' }),
   stroke('M452 372l-8-14M470 362v-14', COLOURS.gold, 4),
 );
 
@@ -201,13 +206,12 @@ const tuckedInBySun = picture(
     240,
   ),
   snowfield(480, '#BDEDE6'),
-  speechBubble({
+  nightBubble({
     x: 270,
     y: 160,
     width: 320,
     height: 170,
     towards: [405, 255],
-    colour: '#1D1755',
     content: [
       sun({ x: -98, r: 32 }),
       dottedTrail('M-46-14Q30-70 82-36M-42 0Q10-14 40-34M-46 14Q30 70 82 40', COLOURS.gold, 5),
@@ -228,9 +232,9 @@ const goodNight = picture(
   lamp({ x: 165, y: 195, scale: 0.55, lit: false }),
   headboard(60, 310, 480),
   glow(280, 330, 280, AURORA_GREEN, 0.22),
-  pillow({ x: 170, y: 385, scale: 1.05, rotate: -8 }),
-  boHead(270, 400, 230, 'asleep', 'ahead', 10),
-  nukaHead({ x: 415, y: 430, mood: 'calm', rotate: -14 }),
+  pillow({ x: 140, y: 410, scale: 0.95, rotate: -12 }),
+  boHead(282, 400, 230, 'asleep', 'ahead', -10),
+  nukaHead({ x: 425, y: 430, mood: 'calm', rotate: -14 }),
   quilt(40, 485, 520, '#B8549A'),
   mitten({ x: 470, y: 520, rotate: 20, scale: 0.85 }),
   paw(215, 492),

@@ -15,12 +15,14 @@ import {
   scatter,
   SIZE,
   sky,
+  speechBubble,
   stars,
   stroke,
   tag,
   times,
   tree,
   tube,
+  type Bubble,
   type Placement,
   type Point,
   type Seed,
@@ -31,8 +33,10 @@ export const SNOW = '#C9D6FA';
 export const NIGHT_GRASS = '#2C7A78';
 export const POLAR_SKY = ['#0E1040', '#1B2A72', '#3562A8'];
 
-export function nightSky(seed: Seed, count = 70): string {
-  return sky('night') + stars({ seed, count });
+const HORIZONS = { blue: '#5568C4', teal: '#3FA3B0', plum: '#B05CB0' };
+
+export function nightSky(seed: Seed, count = 70, horizon: keyof typeof HORIZONS = 'blue'): string {
+  return sky(['#15174F', '#2B3290', HORIZONS[horizon]]) + stars({ seed, count });
 }
 
 /** A far line of fir trees, standing on height y. */
@@ -143,3 +147,12 @@ export function aurora(hem: readonly Point[], colour: string, height = 170): str
 
 export const AURORA_GREEN = '#5CFFB0';
 export const AURORA_PINK = '#FF7AC8';
+
+/** A speech bubble with a piece of night inside, rimmed so that it shows against the real sky. */
+export function nightBubble(bubble: Bubble & { width: number; height: number }): string {
+  const { x, y, width, height, content } = bubble;
+  return (
+    speechBubble({ ...bubble, colour: COLOURS.paper, content: undefined }) +
+    place([flat.ellipse(0, 0, width / 2 - 9, height / 2 - 9, '#2C2578'), content], { x, y })
+  );
+}

@@ -69,7 +69,8 @@ export function wagon(at: Placement): string {
   return place(
     [
       tube('M70-44L135-85', COLOURS.steel, 6, 4),
-      pillow({ y: -104, scale: 0.68, rotate: -10 }),
+      pillow({ x: -22, y: -106, scale: 0.64, rotate: -10 }),
+      lamp({ x: 52, y: -142, scale: 0.62 }),
       ink.path('M-80-78H80L70-28H-70Z', COLOURS.coral),
       stroke('M-60-56H60', COLOURS.paper, 6),
       [-44, 44].map((x) => ink.circle(x, -21, 21, COLOURS.paper) + flat.circle(x, -21, 6, INK)),

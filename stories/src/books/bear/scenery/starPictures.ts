@@ -97,8 +97,8 @@ export const AS_GREAT_BEAR = join(
 
 /** A real saucepan, shaped and placed like the seven stars. */
 export const SAUCEPAN = join(
-  tube(HANDLE, COLOURS.wood, 11, 4),
-  ink.path('M-3-2L7 40Q9 49 20 49H88Q97 49 99 40L109-4Z', linear(['#E9EDFA', COLOURS.steel], 0), { width: 4 }),
+  tube(HANDLE, COLOURS.coral, 11, 4),
+  ink.path('M-3-2L7 40Q9 49 20 49H88Q97 49 99 40L109-4Z', linear(['#D5DBF5', COLOURS.steel], 0), { width: 4 }),
   tube('M-4-1L110-4', '#E9EDFA', 5, 3.5),
 );
 

@@ -5,7 +5,7 @@ export const words: BookWords = [
     title: 'Komm zurück, Sonne!',
     pages: [
       'Bo, der Bär, konnte im Dunkeln nicht schlafen. „Ich habe keine Angst“, sagte er immer. „Aber mein Kissen.“',
-      'Eines Abends zog Bo mit dem Bollerwagen los, um die Sonne zu holen. „Warte!“, schnaufte er. „Du darfst im Stockbett auch oben schlafen!“',
+      'Eines Abends zog Bo mit dem Bollerwagen los, um die Sonne zu holen. „Warte!“, schnaufte er. „Du kriegst auch mein halbes Bett!“',
       'Er lief auf einen Hügel, auf einen höheren Hügel und stieg auf einen Baum. Die Sonne verschwand trotzdem. „Habe ich was Falsches gesagt?“',
       '„Guten Morgen!“, rief jemand kopfüber. Es war Flitzi, die Fledermaus, gerade aufgewacht. „Die Sonne ist nicht weg, du hast dich weggedreht!“',
       'Flitzi hängte Bos Lampe an einen Ast. „Das ist die Sonne, und dein Kopf ist die Erde. Jetzt dreh dich, ganz langsam.“',

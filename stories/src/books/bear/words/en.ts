@@ -5,7 +5,7 @@ export const words: BookWords = [
     title: 'Come Back, Sun!',
     pages: [
       'Bo the Bear could not sleep in the dark. “I’m not scared,” he always said. “But my pillow is.”',
-      'So one evening, Bo set off to fetch the Sun home in his wagon. “Wait!” he puffed. “You can have the top bunk!”',
+      'So one evening, Bo set off to fetch the Sun home in his wagon. “Wait!” he puffed. “You can have half my bed!”',
       'He ran up a hill, and up a higher hill, and up a tree. Still the Sun slipped away. “Was it something I said?”',
       '“Good morning!” said an upside-down voice. It was Flit the Bat, who had just woken up. “The Sun didn’t leave, silly, you turned away!”',
       'Flit hung Bo’s lamp on a branch. “This is the Sun, and your head is the Earth. Now turn around, slowly.”',

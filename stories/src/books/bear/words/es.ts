@@ -5,7 +5,7 @@ export const words: BookWords = [
     title: '¡Vuelve, Sol!',
     pages: [
       'El oso Bo no podía dormir a oscuras. «Yo no tengo miedo», decía siempre. «Pero mi almohada sí».',
-      'Así que una tarde Bo salió con su carrito a buscar al Sol. «¡Espera!», resopló. «¡Te dejo la litera de arriba!».',
+      'Así que una tarde Bo salió con su carrito a buscar al Sol. «¡Espera!», resopló. «¡Te presto media cama!».',
       'Subió a una colina, a otra más alta y a un árbol. Pero el Sol se escondió igual. «¿Habré dicho algo malo?».',
       '«¡Buenos días!», dijo una voz cabeza abajo. Era Pirueta, la murciélaga, recién levantada. «El Sol no se ha ido, ¡tú le has dado la espalda!».',
       'Pirueta colgó la lámpara de Bo en una rama. «Esto es el Sol, y tu cabeza es la Tierra. Ahora gira, despacito».',

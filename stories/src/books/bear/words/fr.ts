@@ -5,7 +5,7 @@ export const words: BookWords = [
     title: 'Reviens, Soleil !',
     pages: [
       'Bo l’ours n’arrivait pas à dormir dans le noir. « Moi, je n’ai pas peur, disait-il toujours. C’est mon oreiller qui a peur. »',
-      'Un soir, Bo partit donc chercher le Soleil avec son chariot. « Attends ! souffla-t-il. Je te laisse le lit du haut ! »',
+      'Un soir, Bo partit donc chercher le Soleil avec son chariot. « Attends ! souffla-t-il. Je te prête la moitié de mon lit ! »',
       'Il grimpa sur une colline, sur une plus haute, puis sur un arbre. Mais le Soleil fila quand même. « J’ai dit une bêtise ? »',
       '« Bonjour ! » fit une voix à l’envers. C’était Zigzag la chauve-souris, à peine réveillée. « Le Soleil n’est pas parti, c’est toi qui lui tournes le dos ! »',
       'Zigzag accrocha la lampe de Bo à une branche. « Voici le Soleil, et ta tête, c’est la Terre. Maintenant, tourne tout doucement. »',

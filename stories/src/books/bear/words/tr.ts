@@ -5,7 +5,7 @@ export const words: BookWords = [
     title: 'Geri Dön, Güneş!',
     pages: [
       'Ayı Bo karanlıkta uyuyamazdı. “Ben korkmuyorum ki,” derdi hep. “Yastığım korkuyor.”',
-      'Bir akşam Bo, Güneş’i eve getirmek için arabasıyla yola çıktı. “Bekle!” dedi nefes nefese. “Ranzanın üstü senin olsun!”',
+      'Bir akşam Bo, Güneş’i eve getirmek için arabasıyla yola çıktı. “Bekle!” dedi nefes nefese. “Yatağımın yarısı senin olsun!”',
       'Bir tepeye, daha yüksek bir tepeye, sonra da bir ağaca tırmandı. Güneş yine de kayboldu. “Yanlış bir şey mi dedim?”',
       '“Günaydın!” dedi baş aşağı bir ses. Bu, yeni uyanan yarasa Pırpır’dı. “Güneş gitmedi ki şaşkın, sen ona arkanı döndün!”',
       'Pırpır, Bo’nun lambasını bir dala astı. “Bu Güneş, senin kafan da Dünya. Şimdi yavaş yavaş dön.”',
