@@ -24,8 +24,6 @@ export interface PenguinOptions extends Placement {
   feet?: 'standing' | 'sitting' | 'skating';
   /** Degrees by which the left and the right flipper are raised. */
   flippers?: readonly [number, number];
-  /** Drawn about the tip of the right flipper, before it is raised. */
-  holding?: Fragment;
 }
 
 const FOOT = {
@@ -59,18 +57,17 @@ export function penguin({
   look = [0, 0],
   feet = 'standing',
   flippers = [15, 15],
-  holding,
   ...at
 }: PenguinOptions): string {
-  const flipper = (raised: number, held?: Fragment): string =>
-    place([place(held, { y: 50 }), ink.path('M-10 0Q-14 40 2 60Q20 30 12-2Z', FEATHERS, { width: 4 })], {
+  const flipper = (raised: number): string =>
+    place(ink.path('M-10 0Q-14 40 2 60Q20 30 12-2Z', FEATHERS, { width: 4 }), {
       x: 42,
       y: -84,
       rotate: -raised,
     });
   const body = [
     place(flipper(flippers[0]), { flip: true }),
-    flipper(flippers[1], holding),
+    flipper(flippers[1]),
     ink.path('M-38-98C-68-50-58-8 0-8S68-50 38-98Z', SUIT),
     flat.ellipse(0, -50, 33, 35, COLOURS.white),
     head(mood, look),

@@ -23,7 +23,7 @@ import { dragon, paintbrush } from '../cast/dragon';
 import { juno } from '../cast/juno';
 import { footprint, trail, treads } from '../scenery/clues';
 import { boulder, cover, dustPuff, gust, landscape, smallSun, whirlwind } from '../scenery/mars';
-import { dustyLump, magnet, magnifier, redBoot, rustyBike, smudges } from '../scenery/props';
+import { dustyLump, magnet, magnifier, powder, redBoot, rustyBike } from '../scenery/props';
 
 const arrival = picture(
   landscape({ light: 'morning', horizon: 380, seed: 4, beyond: smallSun(470, 150) }),
@@ -120,10 +120,10 @@ const theWind = picture(
   whirlwind({ x: 440, y: 480, scale: 1.02 }),
   dot({ x: 120, y: 480, scale: 0.8, mood: 'laughing', nod: -10 }),
   juno({ x: 295, y: 540, size: 280, pose: 'point', mood: 'laughing' }),
-  smudges({ x: 295, y: 470, scale: 0.95 }),
-  smudges({ x: 214, y: 440, scale: 0.55 }),
-  smudges({ x: 255, y: 280, scale: 0.6 }),
-  smudges({ x: 335, y: 276, scale: 0.6, flip: true }),
+  powder({ x: 295, y: 470, scale: 0.95 }),
+  powder({ x: 214, y: 440, scale: 0.55 }),
+  powder({ x: 255, y: 280, scale: 0.6 }),
+  powder({ x: 335, y: 276, scale: 0.6, flip: true }),
   [true, false].map((flip) => redBoot({ x: flip ? 287 : 303, y: 540, scale: 1.55, flip })),
   dustPuff({ x: 450, y: 490 }),
 );
@@ -149,7 +149,7 @@ const newTrail = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    'day',
+    { light: 'day' },
     juno({
       x: 245,
       y: 570,

@@ -8,13 +8,13 @@ import {
   flat,
   ink,
   picture,
+  place,
   questionMark,
   shadow,
   simpleFace,
   sleepMarks,
   sparkle,
   speechBubble,
-  speedLines,
   stroke,
   thoughtBubble,
   times,
@@ -25,7 +25,7 @@ import { dragon } from '../cast/dragon';
 import { juno } from '../cast/juno';
 import { feather, trail, treads } from '../scenery/clues';
 import { everest, pointyVolcano, shieldVolcano } from '../scenery/landmarks';
-import { boulder, cover, landscape, smallSun } from '../scenery/mars';
+import { boulder, cover, dustPuff, landscape, smallSun } from '../scenery/mars';
 import { magnifier, peaCan, poster } from '../scenery/props';
 
 const settingOut = picture(
@@ -46,56 +46,39 @@ const settingOut = picture(
 
 const longWalk = picture(
   landscape({
-    horizon: 440,
+    horizon: 410,
     seed: 22,
     bare: true,
     slope: 4,
     beyond: [
-      dottedTrail('M60 230Q300-10 540 200', '#FFFFFF'),
-      smallSun(140, 163),
-      smallSun(300, 102),
-      smallSun(460, 143),
+      dottedTrail('M60 210Q300 0 540 190', '#FFFFFF'),
+      place([smallSun(140, 152), smallSun(300, 100)], { opacity: 0.4 }),
+      smallSun(460, 138),
     ],
   }),
-  treads('M-10 522L140 510', 12),
-  dot({ x: 150, y: 510, scale: 0.9, rotate: -4, mood: 'deadpan', look: [1, -1], hand: [120, -170] }),
-  juno({ x: 400, y: 730, size: 450, pose: 'walk', mood: 'sleepy', look: 'up' }),
-  sparkle(302, 278, 22, '#FFFFFF'),
-  sparkle(516, 292, 22, '#FFFFFF'),
+  treads('M-10 502L120 490', 12),
+  dot({ x: 125, y: 490, scale: 0.85, rotate: -4, mood: 'deadpan', look: [1, -1], hand: [106, -190] }),
+  juno({ x: 395, y: 650, size: 390, pose: 'walk', mood: 'sleepy', look: 'up' }),
+  sparkle(314, 256, 20, '#FFFFFF'),
+  sparkle(488, 264, 20, '#FFFFFF'),
 );
 
 const posters = picture(
   landscape({ horizon: 340, seed: 23, bare: true, slope: 3 }),
-  poster({ x: 40, y: 385, scale: 0.45 }),
-  poster({ x: 575, y: 360, scale: 0.45, rotate: 8 }),
-  dot({
-    x: 115,
-    y: 480,
-    scale: 0.8,
-    mood: 'deadpan',
-    look: [1, 0],
-    hand: [0, -100],
-    holding: poster({ x: -20, y: 20, scale: 0.5, rotate: -24 }),
-  }),
-  juno({
-    x: 295,
-    y: 545,
-    size: 235,
-    pose: 'point',
-    mood: 'determined',
-    look: 'right',
-    holding: poster({ x: -8, y: 70, scale: 1.2, rotate: 22 }),
-  }),
+  poster({ x: 30, y: 375, scale: 0.4 }),
+  poster({ x: 580, y: 360, scale: 0.4, rotate: 8 }),
+  dot({ x: 110, y: 490, scale: 0.8, mood: 'deadpan', look: [1, 0] }),
+  poster({ x: 135, y: 335, scale: 0.45, rotate: -6 }),
+  poster({ x: 392, y: 540, scale: 1.12, rotate: 24 }),
+  juno({ x: 305, y: 545, size: 235, pose: 'point', mood: 'determined', look: 'right' }),
+  dustPuff({ x: 400, y: 545, scale: 0.6 }),
   thoughtBubble({
-    x: 300,
+    x: 310,
     y: 145,
     width: 230,
     height: 145,
-    towards: [295, 262],
-    content: [
-      speedLines({ x: -56, y: 20, length: 30, spread: 40, colour: '#8C93BD' }),
-      dragon({ x: -14, y: 4, scale: 0.8, rotate: 8, holding: pointyVolcano({ x: 18, y: -4, scale: 0.66 }) }),
-    ],
+    towards: [305, 262],
+    content: dragon({ x: -14, y: 4, scale: 0.8, rotate: 8, holding: pointyVolcano({ x: 18, y: -4, scale: 0.66 }) }),
   }),
 );
 
@@ -158,9 +141,9 @@ const wholeVolcano = picture(
     towards: [262, 246],
     content: heroHead('fox', { x: 0, y: 4, size: 116, helmet: true, mood: 'wonder' }),
   }),
-  ink.circle(440, 462, 60, '#DDF3FF'),
-  everest({ x: 440, y: 490, scale: 0.78 }),
-  earth({ x: 492, y: 504, r: 22 }),
+  ink.circle(420, 462, 60, '#DDF3FF'),
+  everest({ x: 420, y: 490, scale: 0.78 }),
+  earth({ x: 472, y: 504, r: 22 }),
 );
 
 const theFeather = picture(
@@ -168,7 +151,7 @@ const theFeather = picture(
   crater(400, 370, 210, '#D9714F', 0.24),
   simpleFace({ x: 400, y: 368, mood: 'sleepy', scale: 1.3 }),
   sleepMarks({ x: 462, y: 338, scale: 0.8 }),
-  dot({ x: 470, y: 590, scale: 0.75, flip: true, mood: 'deadpan', look: [1, 0] }),
+  dot({ x: 480, y: 560, scale: 0.62, flip: true, mood: 'deadpan', look: [1, 0] }),
   juno({
     x: 180,
     y: 570,
@@ -190,7 +173,7 @@ const theFeather = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    'high',
+    { light: 'high' },
     shieldVolcano({ x: 300, y: 550 }),
     juno({ x: 300, y: 440, size: 310, pose: 'shrug', mood: 'curious' }),
   ),

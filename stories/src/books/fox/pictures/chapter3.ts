@@ -132,7 +132,7 @@ const sardines = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    'night',
+    { light: 'night' },
     potatoMoon(410, 170, 95),
     starMoon(130, 130, 36),
     juno({ x: 230, y: 590, size: 340, pose: 'reach', mood: 'wonder', look: 'up' }),

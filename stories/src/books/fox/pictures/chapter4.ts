@@ -3,6 +3,7 @@ import {
   glow,
   picture,
   place,
+  polar,
   questionMark,
   shadow,
   sparkle,
@@ -10,6 +11,7 @@ import {
   speedLines,
   stroke,
   thoughtBubble,
+  times,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { dot } from '../cast/dot';
@@ -56,14 +58,19 @@ const noGood = picture(
   }),
 );
 
+const bootPrints = times(64, (i) => {
+  const [x, y] = polar(i * 13, 270 - i * 2.3 + (i % 2) * 18, [300, 320]);
+  return place(stroke('M0-7V3M0 14h.1', '#8E3426', 10), {
+    x: Math.round(x),
+    y: Math.round(y),
+    rotate: i * 13,
+    opacity: 0.6,
+  });
+});
+
 const inCircles = picture(
   soilFromAbove('windy', 43),
-  stroke(
-    'M90 130C400 40 600 200 520 400S120 580 80 380S300 130 430 230S420 500 260 470S150 300 270 290',
-    '#8E3426',
-    12,
-    { dash: '9 26', opacity: 0.6 },
-  ),
+  bootPrints,
   dot({ x: 440, y: 215, scale: 0.55, flip: true, mood: 'deadpan', look: [1, 1] }),
   place(juno({ x: 140, y: 270, size: 130, pose: 'run', mood: 'determined', flip: true }), { opacity: 0.55 }),
   place(juno({ x: 480, y: 500, size: 140, pose: 'run', mood: 'worried' }), { opacity: 0.55 }),
@@ -82,14 +89,14 @@ const inCircles = picture(
 
 const givingUp = picture(
   landscape({ light: 'evening', horizon: 420, seed: 44 }),
-  juno({ x: 205, y: 690, size: 480, mood: 'sad', look: 'down', tilt: -3 }),
-  dot({ x: 505, y: 680, scale: 1.75, flip: true, look: [1, 0.3], nod: 10, hand: [132, -112] }),
+  juno({ x: 205, y: 640, size: 430, mood: 'sad', look: 'down', tilt: -3 }),
+  dot({ x: 495, y: 640, scale: 1.6, flip: true, look: [1, 0.3], nod: 10, hand: [136, -104] }),
   speechBubble({
-    x: 440,
-    y: 190,
+    x: 430,
+    y: 175,
     width: 150,
     height: 140,
-    towards: [450, 300],
+    towards: [440, 290],
     content: juno({ x: 4, y: 46, size: 100, pose: 'sit', mood: 'proud' }),
   }),
 );
@@ -158,8 +165,7 @@ const hmm = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    'sunset',
-    blueSun(440, 440, 420),
+    { light: 'sunset', beyond: blueSun(460, 410, 420) },
     juno({ x: 200, y: 570, size: 380, pose: 'point', mood: 'wonder', look: 'right' }),
   ),
   pages: [sweptAway, noGood, inCircles, givingUp, sitting, blueSunset, theSameView, hmm],

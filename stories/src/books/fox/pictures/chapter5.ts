@@ -47,7 +47,7 @@ const allTheClues = picture(
 
 const thereHeWas = picture(
   landscape({ light: 'morning', horizon: 280, seed: 52 }),
-  dot({ x: 275, y: 325, scale: 0.55, mood: 'surprised', look: [1, 0.5] }),
+  dot({ x: 250, y: 312, scale: 0.52, mood: 'surprised', look: [1, 0.5] }),
   trail([60, 570], [320, 520], { count: 5, near: 0.8, far: 0.8 }),
   juno({
     x: 130,
@@ -176,7 +176,7 @@ const threeFriends = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    'morning',
+    { light: 'morning' },
     iceSheet({ x: 300, y: 490, scale: 1.3 }),
     juno({
       x: 250,

@@ -137,21 +137,29 @@ export function twinRocks({ colour = '#6A4064', ...at }: Placement & { colour?: 
 }
 
 export function dustPuff(at: Placement): string {
-  const billow =
-    'M-34 14a15 15 0 0 1-6-28a19 19 0 0 1 30-14a20 20 0 0 1 36 8a17 17 0 0 1 8 32q-10 12-24 4q-10 10-22 2q-12 6-22-4Z';
   const parts = [
-    flat.path(billow, '#F9B283', { stroke: '#B9482A', width: 3.5 }),
-    stroke('M-20-6q8-12 18-2M8-8q12-4 14 8', RUST, 3),
+    flat.ellipse(0, -4, 78, 46, haze('#FFD2A6', 0.9)),
     dots(
       [
-        [-60, -10],
-        [-46, -38],
-        [58, -20],
-        [38, -42],
+        [-24, 0],
+        [0, -14],
+        [22, 2],
       ],
-      '#B9482A',
-      7,
+      '#FBC093',
+      42,
+      0.75,
     ),
+    dots(
+      [
+        [-54, 8],
+        [52, 6],
+        [34, -34],
+      ],
+      '#FBC093',
+      18,
+      0.75,
+    ),
+    dots(scatter({ count: 14, x: -64, y: -48, width: 128, height: 64 }), RUST, 4.5),
   ];
   return place(parts, at);
 }
@@ -187,7 +195,7 @@ export function iceSheet(at: Placement): string {
 }
 
 /** A cover: rays over a strip of Mars. */
-export function cover(light: Light, ...subjects: Fragment[]): string {
+export function cover({ light = 'day', beyond }: Landscape, ...subjects: Fragment[]): string {
   const { soil, sky: stops } = LIGHTS[light];
-  return picture(sky(stops), rays(), ground({ y: 470, colour: soil }), subjects);
+  return picture(sky(stops), rays(), beyond, ground({ y: 470, colour: soil }), subjects);
 }

@@ -3,6 +3,7 @@ import {
   COLOURS,
   dots,
   flat,
+  glow,
   ink,
   linear,
   place,
@@ -104,16 +105,10 @@ export function redBoot(at: Placement): string {
   );
 }
 
-/** Red smudges and specks over something about 100 across. */
-export function smudges(at: Placement): string {
-  const area = { x: -46, y: -46, width: 92, height: 92 };
-  return place(
-    [
-      dots(scatter({ ...area, count: 16 }), '#E8401F', 24, 0.6),
-      dots(scatter({ ...area, seed: 2, count: 30 }), '#B53A1E', 4),
-    ],
-    at,
-  );
+/** A coat of dust over something about 100 across. */
+export function powder(at: Placement): string {
+  const area = { x: -40, y: -40, width: 80, height: 80 };
+  return place([glow(0, 0, 74, '#DD6A30', 1), dots(scatter({ ...area, count: 40 }), '#F9B283', 3.5)], at);
 }
 
 /** A "lost volcano" sign on a stick, 200 tall on x,y. */
