@@ -3,7 +3,7 @@ import cors from '@fastify/cors';
 import fastify from 'fastify';
 import { chaptersRouter } from '../routers/chapters';
 import { docsRouter } from '../routers/docs';
-import { errorHandler, guardRequest, MAX_HEADER_BYTES } from '../routers/guards';
+import { errorHandler, guardRequest, MAX_HEADER_BYTES, refuseUnparsed } from '../routers/guards';
 import { healthRouter } from '../routers/health';
 import { UNCOMPRESSED_LENGTH } from '../routers/sendPrepared';
 import { skyRouter } from '../routers/sky';
@@ -49,6 +49,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     http: { maxHeaderSize: MAX_HEADER_BYTES },
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: onError,
+    clientErrorHandler: refuseUnparsed,
   });
   app.setErrorHandler(onError);
   await app.register(cors, { methods: ['GET', 'HEAD'], exposedHeaders: [UNCOMPRESSED_LENGTH, 'ETag', 'Retry-After'] });

@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { Socket } from 'node:net';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Log } from '../core/log';
 
 export const MAX_HEADER_BYTES = 16_384;
@@ -25,4 +26,21 @@ export function errorHandler(log: Log): (error: FastifyError, request: FastifyRe
     if (status >= 500) log(`The route ${request.routeOptions.url} failed: ${error.message}`);
     sendError(reply, status, `${STATUS_CODES[status]}.`);
   };
+}
+
+const STATUS_OF_BAD_REQUEST: Record<string, number> = { HPE_HEADER_OVERFLOW: 431, ERR_HTTP_REQUEST_TIMEOUT: 408 };
+
+/** Answers a request that Node could not parse. There is no reply object yet, only the socket. */
+export function refuseUnparsed({ code }: ConnectionError, socket: Socket): void {
+  const status = STATUS_OF_BAD_REQUEST[code] ?? 400;
+  const body = JSON.stringify({ message: `${STATUS_CODES[status]}.` });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'connection: close',
+    'cache-control: no-store',
+    'content-type: application/json',
+    `content-length: ${body.length}`,
+  ];
+  if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+  socket.destroy();
 }

@@ -1,3 +1,4 @@
+import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyReply } from 'fastify';
 import Negotiator from 'negotiator';
 import type { PreparedBody } from '../services/preparedBody';
@@ -32,14 +33,23 @@ export function sharedCacheFor(seconds: number): string {
   return `public, max-age=0, s-maxage=${seconds}`;
 }
 
-export function sendPrepared(reply: FastifyReply, body: PreparedBody, cacheControl: string): FastifyReply {
-  const { headers } = reply.request;
-  reply.header('etag', body.etag).header('cache-control', cacheControl).header('vary', 'Accept-Encoding');
-  if (isUnchanged(headers['if-none-match'], body.etag)) {
-    return reply.code(304).send();
+/** Writes straight to the response: these bytes are final, and need none of Fastify's serialising. */
+export function sendPrepared(reply: FastifyReply, body: PreparedBody, cacheControl: string): void {
+  const asked = reply.request.headers;
+  const headers = reply.getHeaders() as OutgoingHttpHeaders;
+  headers.etag = body.etag;
+  headers['cache-control'] = cacheControl;
+  headers.vary = 'Accept-Encoding';
+  reply.hijack();
+  if (isUnchanged(asked['if-none-match'], body.etag)) {
+    reply.raw.writeHead(304, headers).end();
+    return;
   }
-  const encoding = chooseEncoding(headers['accept-encoding']);
-  reply.header('content-type', 'application/json; charset=utf-8').header(UNCOMPRESSED_LENGTH, body.length);
-  if (encoding === 'identity') return reply.send(Buffer.concat(body.parts));
-  return reply.header('content-encoding', encoding).send(body[encoding]);
+  const encoding = chooseEncoding(asked['accept-encoding']);
+  const bytes = encoding === 'identity' ? Buffer.concat(body.parts) : body[encoding];
+  if (encoding !== 'identity') headers['content-encoding'] = encoding;
+  headers['content-type'] = 'application/json; charset=utf-8';
+  headers['content-length'] = bytes.length;
+  headers[UNCOMPRESSED_LENGTH] = body.length;
+  reply.raw.writeHead(200, headers).end(bytes);
 }
