@@ -1,11 +1,10 @@
 import type { AddressInfo } from 'node:net';
-import cors from '@fastify/cors';
 import fastify from 'fastify';
 import { chaptersRouter } from '../routers/chapters';
+import { addCommonHeaders } from '../routers/commonHeaders';
 import { docsRouter } from '../routers/docs';
-import { errorHandler, guardRequest, MAX_HEADER_BYTES, refuseUnparsed } from '../routers/guards';
+import { errorHandler, refuseBodies, MAX_HEADER_BYTES, refuseUnparsed } from '../routers/guards';
 import { healthRouter } from '../routers/health';
-import { UNCOMPRESSED_LENGTH } from '../routers/sendPrepared';
 import { skyRouter } from '../routers/sky';
 import { webAppRouter } from '../routers/webApp';
 import { ChapterShelf } from '../services/chapterShelf';
@@ -52,8 +51,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     clientErrorHandler: refuseUnparsed,
   });
   app.setErrorHandler(onError);
-  await app.register(cors, { methods: ['GET', 'HEAD'], exposedHeaders: [UNCOMPRESSED_LENGTH, 'ETag', 'Retry-After'] });
-  app.addHook('onRequest', guardRequest);
+  await addCommonHeaders(app);
+  app.addHook('onRequest', refuseBodies);
   skyRouter(app, sky);
   chaptersRouter(app, new ChapterShelf(options.chaptersDir));
   healthRouter(app, sky);

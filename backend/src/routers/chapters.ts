@@ -2,9 +2,9 @@ import { LANGUAGES, parseChapterRef } from '@space-visitors/domain';
 import type { FastifyInstance } from 'fastify';
 import { MissingChapterError, type ChapterShelf } from '../services/chapterShelf';
 import { sendError } from './guards';
-import { sendPrepared, sharedCacheFor } from './sendPrepared';
+import { preparedSender } from './sendPrepared';
 
-const CACHE_CONTROL = sharedCacheFor(3600);
+const SHARED_CACHE_SECONDS = 3600;
 
 interface ChapterRequest {
   Params: { animal: string; index: string };
@@ -12,13 +12,14 @@ interface ChapterRequest {
 }
 
 export function chaptersRouter(app: FastifyInstance, shelf: ChapterShelf): void {
+  const sendPrepared = preparedSender(SHARED_CACHE_SECONDS);
   app.get<ChapterRequest>('/chapters/:animal/:index', async ({ params, query }, reply) => {
     const ref = parseChapterRef(params.animal, params.index);
     if (!ref) return sendError(reply, 404, 'There is no such chapter.');
     const lang = LANGUAGES.find((language) => language === (query.lang ?? 'en'));
     if (!lang) return sendError(reply, 400, `lang must be one of ${LANGUAGES.join(', ')}.`);
     try {
-      return sendPrepared(reply, await shelf.bodyFor(ref, lang), CACHE_CONTROL);
+      return sendPrepared(reply, await shelf.bodyFor(ref, lang));
     } catch (error) {
       if (error instanceof MissingChapterError) return sendError(reply, 404, 'That chapter has not been packed.');
       throw error;

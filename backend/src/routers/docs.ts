@@ -11,8 +11,8 @@ import {
 import { toJsonSchema } from '@valibot/to-json-schema';
 import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
+import { UNCOMPRESSED_LENGTH } from './commonHeaders';
 import { HealthSchema } from './health';
-import { UNCOMPRESSED_LENGTH } from './sendPrepared';
 import { PAGE_POLICY } from './webApp';
 
 function jsonSchema(schema: v.GenericSchema): object {

@@ -35,5 +35,6 @@ test('other origins are offered only GET and HEAD, and other methods find nothin
   const preflight = { origin: 'http://localhost:8081', 'access-control-request-method': 'GET' };
   const { status, headers } = await backend.get('/sky', preflight, 'OPTIONS');
   assert.deepEqual([status, headers['access-control-allow-methods']], [204, 'GET, HEAD']);
-  assert.equal((await backend.get('/sky', {}, 'DELETE')).status, 404);
+  const refusal = await backend.get('/sky', {}, 'DELETE');
+  assert.deepEqual([refusal.status, refusal.headers['access-control-allow-origin']], [404, '*']);
 });

@@ -9,9 +9,8 @@ export function sendError(reply: FastifyReply, status: number, message: string):
   return reply.code(status).header('cache-control', 'no-store').type('application/json').send({ message });
 }
 
-/** Sets the headers that every reply has. No route takes a body, so one is refused unread. */
-export function guardRequest({ headers }: FastifyRequest, reply: FastifyReply, next: () => void): void {
-  reply.header('x-content-type-options', 'nosniff').header('referrer-policy', 'no-referrer');
+/** No route takes a body, so one is refused unread. */
+export function refuseBodies({ headers }: FastifyRequest, reply: FastifyReply, next: () => void): void {
   if (headers['transfer-encoding'] || Number(headers['content-length']) > 0) {
     sendError(reply.header('connection', 'close'), 413, 'This API takes no request body.');
   } else {

@@ -2,9 +2,7 @@ import type { OutgoingHttpHeaders } from 'node:http';
 import type { FastifyReply } from 'fastify';
 import Negotiator from 'negotiator';
 import type { PreparedBody } from '../services/preparedBody';
-
-/** The decoded size, for a progress bar: `Content-Length` counts compressed bytes. */
-export const UNCOMPRESSED_LENGTH = 'X-Uncompressed-Length';
+import { COMMON_HEADERS, UNCOMPRESSED_LENGTH } from './commonHeaders';
 
 type Encoding = 'br' | 'gzip' | 'identity';
 
@@ -28,28 +26,39 @@ function isUnchanged(ifNoneMatch: string | undefined, etag: string): boolean {
   return ifNoneMatch !== undefined && (ifNoneMatch === '*' || ifNoneMatch.includes(etag.slice('W/'.length)));
 }
 
-/** Devices always revalidate, since the app keeps its own copies. Shared caches keep the reply for a while. */
-export function sharedCacheFor(seconds: number): string {
-  return `public, max-age=0, s-maxage=${seconds}`;
+function headersOf(
+  body: PreparedBody,
+  sharedCacheSeconds: number,
+): Record<Encoding | 'unchanged', OutgoingHttpHeaders> {
+  const unchanged = {
+    ...COMMON_HEADERS,
+    etag: body.etag,
+    // Devices always revalidate, since the app keeps its own copies.
+    'cache-control': `public, max-age=0, s-maxage=${sharedCacheSeconds}`,
+    vary: 'Accept-Encoding',
+  };
+  const json = { ...unchanged, 'content-type': 'application/json; charset=utf-8', [UNCOMPRESSED_LENGTH]: body.length };
+  return {
+    unchanged,
+    identity: { ...json, 'content-length': body.length },
+    gzip: { ...json, 'content-length': body.gzip.length, 'content-encoding': 'gzip' },
+    br: { ...json, 'content-length': body.br.length, 'content-encoding': 'br' },
+  };
 }
 
-/** Writes straight to the response: these bytes are final, and need none of Fastify's serialising. */
-export function sendPrepared(reply: FastifyReply, body: PreparedBody, cacheControl: string): void {
-  const asked = reply.request.headers;
-  const headers = reply.getHeaders() as OutgoingHttpHeaders;
-  headers.etag = body.etag;
-  headers['cache-control'] = cacheControl;
-  headers.vary = 'Accept-Encoding';
-  reply.hijack();
-  if (isUnchanged(asked['if-none-match'], body.etag)) {
-    reply.raw.writeHead(304, headers).end();
-    return;
-  }
-  const encoding = chooseEncoding(asked['accept-encoding']);
-  const bytes = encoding === 'identity' ? Buffer.concat(body.parts) : body[encoding];
-  if (encoding !== 'identity') headers['content-encoding'] = encoding;
-  headers['content-type'] = 'application/json; charset=utf-8';
-  headers['content-length'] = bytes.length;
-  headers[UNCOMPRESSED_LENGTH] = body.length;
-  reply.raw.writeHead(200, headers).end(bytes);
+/** The sender writes straight to the response, with headers made once for each body: it needs nothing of Fastify's. */
+export function preparedSender(sharedCacheSeconds: number): (reply: FastifyReply, body: PreparedBody) => void {
+  const madeHeaders = new WeakMap<PreparedBody, ReturnType<typeof headersOf>>();
+  return (reply, body) => {
+    let headers = madeHeaders.get(body);
+    if (!headers) madeHeaders.set(body, (headers = headersOf(body, sharedCacheSeconds)));
+    const asked = reply.request.raw.headers;
+    const { raw } = reply.hijack();
+    if (isUnchanged(asked['if-none-match'], body.etag)) {
+      raw.writeHead(304, headers.unchanged).end();
+    } else {
+      const encoding = chooseEncoding(asked['accept-encoding']);
+      raw.writeHead(200, headers[encoding]).end(encoding === 'identity' ? Buffer.concat(body.parts) : body[encoding]);
+    }
+  };
 }

@@ -1,18 +1,19 @@
 import type { FastifyInstance } from 'fastify';
 import type { SkyCache } from '../services/skyCache';
 import { sendError } from './guards';
-import { sendPrepared, sharedCacheFor } from './sendPrepared';
+import { preparedSender } from './sendPrepared';
 
-const CACHE_CONTROL = sharedCacheFor(300);
+const SHARED_CACHE_SECONDS = 300;
 const SHORTEST_RETRY_SECONDS = 5;
 
 export function skyRouter(app: FastifyInstance, sky: SkyCache): void {
+  const sendPrepared = preparedSender(SHARED_CACHE_SECONDS);
   app.get<{ Querystring: { date?: unknown } }>('/sky', async (request, reply) => {
     const dates = sky.dates();
     const date = dates.find((served) => served === request.query.date);
     if (!date) return sendError(reply, 400, `date must be one of ${dates.join(', ')}.`);
     const body = await sky.bodyFor(date);
-    if (body) return sendPrepared(reply, body, CACHE_CONTROL);
+    if (body) return sendPrepared(reply, body);
     reply.header('retry-after', Math.max(sky.status().nextCallInSeconds, SHORTEST_RETRY_SECONDS));
     return sendError(reply, 503, 'The sky for that date has not arrived from NASA yet. Try again later.');
   });
