@@ -1,0 +1,141 @@
+import {
+  asteroid,
+  clip,
+  COLOURS,
+  crater,
+  craters,
+  darken,
+  dots,
+  flat,
+  glow,
+  ground,
+  ink,
+  join,
+  linear,
+  place,
+  rocket,
+  scatter,
+  sky,
+  sparkle,
+  sphere,
+  stars,
+  stroke,
+} from '../../../kit';
+import type { Globe, Placement, RocketOptions } from '../../../kit';
+
+const SHAPES = {
+  bone: {
+    colour: '#D9CDBE',
+    d: 'M-40-18Q0-10 40-20C52-56 104-52 100-16Q96-4 102 8C108 48 54 54 40 20Q0 12-40 22C-54 58-108 48-100 10Q-96 0-102-12C-106-52-52-54-40-18Z',
+  },
+  potato: { colour: '#C9955E', d: 'M-84-6C-90-50-36-58-4-48C30-62 88-44 86 2C88 44 40 54 8 48C-30 62-80 44-84-6Z' },
+  peanut: { colour: '#E8B98A', d: 'M-4-24C20-60 94-52 94 0S24 58-4 26C-30 52-92 44-92 0S-28-48-4-24Z' },
+  top: {
+    colour: '#8FA0C9',
+    d: 'M-12-54Q0-62 12-54Q40-30 80-14Q92-4 80 8Q36 30 10 62Q0 72-10 62Q-36 30-80 8Q-92-4-80-14Q-40-30-12-54Z',
+  },
+};
+
+/** An asteroid of a shape that has really been seen, up to 200 wide. */
+export function oddAsteroid(shape: keyof typeof SHAPES, at: Placement = {}): string {
+  const { colour, d } = SHAPES[shape];
+  const surface = clip(
+    flat.path(d),
+    flat.path(d, darken(colour, 0.24)),
+    place(flat.path(d, colour), { x: -5, y: -10 }),
+    crater(-58, -8, 11, colour, 0.9),
+    crater(56, -14, 9, colour, 0.9),
+    crater(-12, 2, 5, colour, 0.9),
+    crater(34, 8, 6, colour, 0.9),
+  );
+  return place([surface, ink.path(d, 'none', { width: 4.5 / Math.max(at.scale ?? 1, 0.8) })], at);
+}
+
+export const PARENT_ROCK = '#C08A78';
+
+export function parentAsteroid(x: number, y: number, r: number): string {
+  return asteroid({ x, y, r, colour: PARENT_ROCK, seed: 'parent', lumpiness: 0.22 });
+}
+
+export function littleMoon(x: number, y: number, r: number): string {
+  return asteroid({ x, y, r, colour: '#BFD3E6', seed: 'moonlet', lumpiness: 0.3 });
+}
+
+/** The sharply curved ground of the asteroid that has a moon, highest at `y`. */
+export function parentGround(y: number): string {
+  return join(
+    ink.path(
+      `M-20 ${y + 110}Q40 ${y + 30} 130 ${y + 24}Q220 ${y - 12} 330 ${y}Q420 ${y - 2} 490 ${y + 36}Q570 ${y + 50} 620 ${y + 120}V720H-20Z`,
+      linear([PARENT_ROCK, darken(PARENT_ROCK, 0.45)]),
+    ),
+    craters({ y: y + 80, height: 70, count: 4, colour: darken(PARENT_ROCK, 0.12), seed: y }),
+  );
+}
+
+export function planetCrumb(x: number, y: number, r: number): string {
+  return join(
+    asteroid({ x, y, r, colour: '#C9955E', seed: 'old crumb', lumpiness: 0.24 }),
+    sparkle(x + r, y - r * 1.1, r * 0.45, COLOURS.paper),
+    sparkle(x - r * 0.3, y - r * 1.5, r * 0.3),
+  );
+}
+
+const CERES_GREY = '#85809C';
+
+/** The bright salt of Occator crater, seen from above, about 100 wide. */
+export function saltSpots(at: Placement): string {
+  return place(
+    [
+      glow(0, 0, 70, COLOURS.white, 0.75),
+      flat.path('M-24-2L-14-8L-12-20L0-14L12-20L14-6L22 2L10 10L6 20L-6 14L-18 16Z', COLOURS.white),
+      dots(scatter({ x: 30, y: -18, width: 26, height: 34, count: 6 }), COLOURS.white, 7),
+    ],
+    at,
+  );
+}
+
+export function ceres(globe: Globe): string {
+  const pits = scatter({ x: -90, y: -90, width: 180, height: 180, count: 14, seed: 'ceres' });
+  const surface = [
+    pits.map(([x, y], i) => crater(x, y, 4 + (i % 4) * 2, CERES_GREY, 1)),
+    crater(20, -16, 26, CERES_GREY, 1),
+    saltSpots({ x: 17, y: -16, scale: 0.34 }),
+  ];
+  return sphere({ ...globe, colour: CERES_GREY, surface });
+}
+
+/** The crater floor on Ceres: a black sky, the far wall, and a field of salt from `y` down. */
+export function saltField(y: number): string {
+  return join(
+    sky(['#07061F', '#1B1650']),
+    stars({ seed: y, height: y }),
+    ground({ y: y - 50, colour: '#57527A', roll: 30, seed: y }),
+    ground({ y, colour: CERES_GREY, roll: 10, seed: y + 1 }),
+    glow(300, y + 90, 320, COLOURS.ice, 0.5),
+    flat.path(
+      `M-10 ${y + 80}q70-40 150-30q60-44 170-26q110-14 160 26q90-6 140 36V610H-10Z`,
+      linear([COLOURS.white, '#C9D6FA']),
+    ),
+    stroke(`M50 ${y + 120}l40-10l30 14M440 ${y + 110}l46 12l40-8M220 ${y + 170}l50 10l44-12`, '#AEBBEA', 4),
+  );
+}
+
+const SKIES = {
+  teal: ['#08203F', '#0F4560', '#1B6E78'],
+  plum: ['#1E0F40', '#4A1A66', '#8A3078'],
+  deep: ['#080726', '#141048', '#221B66'],
+  blue: ['#101652', '#1F3590', '#3560BE'],
+};
+
+/** Stars and nothing else, as the belt really looks. */
+export function emptySpace(tint: keyof typeof SKIES, seed = 1): string {
+  return sky(SKIES[tint]) + stars({ seed: `${tint}${seed}` });
+}
+
+export function elaRocket(options: RocketOptions): string {
+  return rocket({ colour: '#8FCF4E', ...options });
+}
+
+export function tether(d: string): string {
+  return stroke(d, COLOURS.paper, 4);
+}
