@@ -34,7 +34,9 @@ export function chapterFixture(animal, index) {
 }
 
 export async function until(condition) {
-  while (!(await condition())) await sleep(2);
+  // The limit only turns a hang into a failure.
+  const signal = AbortSignal.timeout(60_000);
+  while (!(await condition())) await sleep(2, undefined, { signal });
 }
 
 /** The real server on the stand-in, with a clock that the test moves. */
