@@ -100,8 +100,8 @@ export const pictures: ChapterPictures = {
     picture(
       emptySpace('plum', 2),
       rays({ x: 400, y: 290, opacity: 0.08 }),
-      pinch({ x: 445, y: 345, helmet: true, scale: 0.85 }),
-      net({ x: 262, y: 322, scale: 1.25, rotate: 90 }),
+      net({ x: 255, y: 335, scale: 1.25, rotate: 90 }),
+      pinch({ x: 439, y: 318, helmet: true, scale: 0.9, claws: 1 }),
       spaceEla(165, 345, 290, { pose: 'float', mood: 'laughing', tilt: 10 }),
     ),
     picture(

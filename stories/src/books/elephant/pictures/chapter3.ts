@@ -103,12 +103,12 @@ export const pictures: ChapterPictures = {
       droplet({ x: 385, y: 455, scale: 0.5 }),
     ),
     picture(
-      cabin({ x: 300, y: 110, r: 58, wall: '#8E92D6', trim: '#5B5FB0', view: emptySpace('deep', 4) }),
+      cabin({ x: 300, y: 130, r: 68, wall: '#8E92D6', trim: '#5B5FB0', view: emptySpace('deep', 4) }),
       glow(260, 350, 240, COLOURS.paper, 0.5),
-      ela(190, 320, 310, { pose: 'wave', mood: 'sad', look: 'right', tilt: 5 }),
-      drawing(roundPinch, { x: 385, y: 275, scale: 0.95, rotate: 8 }),
+      ela(215, 370, 310, { pose: 'wave', mood: 'sad', look: 'right', tilt: 5 }),
+      drawing(roundPinch, { x: 410, y: 315, scale: 0.95, rotate: 8 }),
       shell({ x: 420, y: 515, scale: 1.15 }),
-      crayon({ x: 305, y: 470, rotate: 40 }),
+      crayon({ x: 320, y: 490, rotate: 40 }),
     ),
     picture(
       zoom(cabin({ wall: '#FFD9C0', x: 330, y: 200, r: 70, view: emptySpace('plum') }), {

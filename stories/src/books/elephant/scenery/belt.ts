@@ -30,13 +30,17 @@ const SHAPES = {
   },
   potato: { colour: '#C9955E', d: 'M-84-6C-90-50-36-58-4-48C30-62 88-44 86 2C88 44 40 54 8 48C-30 62-80 44-84-6Z' },
   peanut: { colour: '#E8B98A', d: 'M-4-24C20-60 94-52 94 0S24 58-4 26C-30 52-92 44-92 0S-28-48-4-24Z' },
+  moonlet: {
+    colour: '#B4B4CC',
+    d: 'M-84-4L-66-44Q-60-54-46-54L-8-64Q4-66 14-60L62-46Q74-42 76-28L84 14Q86 26 74 36L34 74Q24 82 10 76L-18 58L-62 48Q-74 44-78 32Z',
+  },
   top: {
     colour: '#8FA0C9',
     d: 'M-12-54Q0-62 12-54Q40-30 80-14Q92-4 80 8Q36 30 10 62Q0 72-10 62Q-36 30-80 8Q-92-4-80-14Q-40-30-12-54Z',
   },
 };
 
-/** An asteroid of a shape that has really been seen, up to 200 wide. */
+/** A rock too small to have pulled itself round, up to 200 wide. */
 export function oddAsteroid(shape: keyof typeof SHAPES, at: Placement = {}): string {
   const { colour, d } = SHAPES[shape];
   const surface = clip(
@@ -58,7 +62,7 @@ export function parentAsteroid(x: number, y: number, r: number): string {
 }
 
 export function littleMoon(x: number, y: number, r: number): string {
-  return asteroid({ x, y, r, colour: '#BFD3E6', seed: 'moonlet', lumpiness: 0.3 });
+  return oddAsteroid('moonlet', { x, y: y - r * 0.2, scale: r / 80 });
 }
 
 /** The sharply curved ground of the asteroid that has a moon, highest at `y`. */
