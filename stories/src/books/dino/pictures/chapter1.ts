@@ -44,7 +44,7 @@ const teapotFlies = picture(
 );
 
 const cheerUp = picture(
-  zoom(kitchen('#F6C7A6', sky('day')), { x: 160, y: 360, scale: 1.9 }),
+  zoom(kitchen('#F6C7A6', sky('day')), { x: 152, y: 385, scale: 2 }),
   rumiIndoors({ x: 205, y: 340, size: 320, pose: 'sit', mood: 'sad', look: 'down' }),
   speechBubble({
     x: 420,

@@ -83,9 +83,9 @@ const worriedParcel = picture(
 const squeezyBit = picture(
   gapAhead(170, 330, 3),
   ship({ x: 365, y: 200, scale: 0.66, rotate: -24, flame: 0.4 }),
-  stroke('M320 262Q250 250 330 440', COLOURS.gold, 5),
+  stroke('M400 290Q420 420 290 470', COLOURS.gold, 5),
   stroke('M410 420l30 70M370 510l14 60M140 500l-26 60', COLOURS.white, 5, { opacity: 0.6 }),
-  rumi({ x: 265, y: 410, size: 240, mood: 'asleep', tilt: 14, wearing: PARCEL_RIBBON }),
+  rumi({ x: 265, y: 410, size: 240, mood: 'worried', look: 'up', tilt: 14, wearing: PARCEL_RIBBON }),
   droplet({ x: 185, y: 300, scale: 0.7, rotate: 30 }),
 );
 

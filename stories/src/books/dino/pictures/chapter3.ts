@@ -1,4 +1,17 @@
-import { COLOURS, dottedTrail, flat, heart, picture, place, sky, space, speedLines, stars, times } from '../../../kit';
+import {
+  COLOURS,
+  dottedTrail,
+  flat,
+  heart,
+  hearts,
+  picture,
+  place,
+  sky,
+  space,
+  speedLines,
+  stars,
+  times,
+} from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { dilly } from '../cast/dilly';
 import { button, lamb, moss } from '../cast/flock';
@@ -80,17 +93,11 @@ const lunch = picture(
 const orangeMoon = picture(
   space(38),
   titan({ x: 440, y: 170, r: 70 }),
-  chunk({ x: 450, y: 490, r: 70, seed: 14 }),
-  dilly({ x: 445, y: 365, scale: 0.85, mood: 'sad', look: [0, -1] }),
-  rumi({
-    x: 205,
-    y: 390,
-    size: 350,
-    pose: 'hold',
-    mood: 'curious',
-    look: 'right',
-    holding: button({ x: 16, y: 10, mood: 'calm' }),
-  }),
+  chunk({ x: 450, y: 500, r: 70, seed: 14 }),
+  dilly({ x: 447, y: 368, scale: 0.95, mood: 'sad', look: [0, -1] }),
+  rumi({ x: 265, y: 380, size: 300, pose: 'float', mood: 'curious', look: 'right', tilt: 10 }),
+  button({ x: 135, y: 400, rotate: 14, mood: 'calm' }),
+  hearts({ x: 115, y: 295, scale: 0.8 }),
 );
 
 export const pictures: ChapterPictures = {

@@ -11,6 +11,7 @@ import {
   INK,
   ink,
   picture,
+  scatter,
   shadow,
   sky,
   sleepMarks,
@@ -19,7 +20,6 @@ import {
   speedLines,
   stroke,
   thoughtBubble,
-  times,
   tube,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
@@ -70,21 +70,21 @@ const justInTime = picture(
   stroke('M384 530q56 30 110 0M360 548q80 40 160 0', COLOURS.ice, 4, { opacity: 0.6 }),
   snowflake({ x: 380, y: 450, scale: 0.55 }),
   snowflake({ x: 510, y: 440, scale: 0.45 }),
-  dilly({ x: 420, y: 285, rotate: 52, scale: 1.1, wings: 'up', mood: 'surprised', look: [1, 0] }),
+  dilly({ x: 420, y: 285, rotate: 52, scale: 1.1, wings: 'up', mood: 'worried', look: [1, 0] }),
   rumi({ x: 240, y: 330, size: 320, pose: 'point', mood: 'worried', look: 'right', tilt: -4 }),
 );
 
 const slowRain = picture(
-  titanShore(290, 480, 44, TITAN_RAIN),
-  cloud({ x: 300, y: 70, scale: 2.2, colour: '#7E4A4A' }),
-  stroke('M60 400q40 14 80 0M440 380q40 14 80 0M470 440q30 10 60 0', '#FFD9A0', 3, { opacity: 0.6 }),
-  rumi({ x: 160, y: 420, size: 220, mood: 'worried', look: 'right' }),
-  shadow(365, 548, 190),
-  dilly({ x: 365, y: 395, scale: 1.95, mood: 'sad', look: [0, 1] }),
-  droplet({ x: 318, y: 348, scale: 0.5 }),
-  times(11, (i) =>
-    droplet({ x: 40 + i * 53, y: 130 + ((i * 67) % (i > 3 && i < 9 ? 60 : 190)), scale: 0.8, colour: '#FFD9A0' }),
+  titanShore(290, 460, 44, TITAN_RAIN),
+  cloud({ x: 300, y: 50, scale: 2.2, colour: '#7E4A4A' }),
+  stroke('M440 340q40 14 80 0M480 400q30 10 60 0', '#FFD9A0', 3, { opacity: 0.6 }),
+  scatter({ seed: 3, count: 20, y: 110, height: 300 }).map(([x, y]) =>
+    droplet({ x, y, scale: 0.8, colour: '#FFD9A0' }),
   ),
+  rumi({ x: 190, y: 350, size: 330, pose: 'think', mood: 'worried', look: 'right' }),
+  shadow(410, 536, 160),
+  dilly({ x: 410, y: 420, scale: 1.45, rotate: 4, mood: 'sad', look: [0, 1] }),
+  droplet({ x: 380, y: 384, scale: 0.45 }),
 );
 
 const noseToNose = picture(
@@ -96,7 +96,7 @@ const noseToNose = picture(
     [330, 560, 0.8],
   ]),
   shadow(230, 488, 380),
-  rumi({ x: 170, y: 370, size: 270, pose: 'jump', tilt: 105, helmet: false, view: 'back' }),
+  rumi({ x: 170, y: 392, size: 270, pose: 'jump', tilt: 92, helmet: false, view: 'back' }),
   flat.circle(290, 362, 118, '#C99667'),
   rumiHead({ x: 290, y: 385, size: 215, mood: 'wonder', look: 'right', helmet: true, tilt: 12 }),
   glow(455, 450, 120, COLOURS.ice, 0.9),

@@ -33,10 +33,10 @@ import { BLUE_SPACE, mistyRing } from '../scenery/rings';
 const whiteAsIcing = picture(
   space(51),
   saturn({ x: 170, y: 150, r: 60, tilt: 0.04, outline: false }),
-  enceladus({ x: 440, y: 175, r: 105, rotate: -20 }),
+  enceladus({ x: 425, y: 165, r: 96, rotate: -20 }),
   ship({
     x: 215,
-    y: 420,
+    y: 440,
     scale: 2,
     rotate: 72,
     flame: true,
@@ -70,7 +70,7 @@ const askingFirst = picture(
     pose: 'wave',
     mood: 'curious',
     look: 'right',
-    holding: tapeRoll({ x: 14, y: -26, scale: 1.2 }),
+    holding: tapeRoll({ x: 20, y: -30, scale: 1.1, rotate: -70 }),
   }),
   questionMark({ x: 400, y: 170, scale: 1.5, rotate: 12 }),
 );
@@ -102,19 +102,19 @@ const holdMyTail = picture(
 );
 
 const theDance = picture(
-  snowfield(420, 56),
-  glow(300, 330, 320, COLOURS.pink, 0.5),
-  fountain({ x: 130, y: 460 }),
-  fountain({ x: 500, y: 465, scale: 1.1 }),
-  [150, 290, 430].map((x) => shadow(x, 535, 110, 0.14)),
-  moss({ x: 165, y: 180, scale: 0.62, rotate: -18, mood: 'laughing', pointing: true }),
-  dilly({ x: 100, y: 290, scale: 0.66, rotate: -20, wings: 'up', mood: 'laughing' }),
-  lamb({ x: 125, y: 395, scale: 0.7, rotate: 30, mood: 'laughing', boots: COLOURS.gold }),
-  lamb({ x: 200, y: 425, scale: 0.72, rotate: -6, mood: 'singing' }),
-  rumi({ x: 410, y: 320, size: 280, pose: 'jump', mood: 'laughing', tilt: 8 }),
-  button({ x: 272, y: 385, scale: 0.72, rotate: -24, mood: 'laughing' }),
-  musicNotes({ x: 280, y: 160, scale: 0.9 }),
-  sparkles({ seed: 9, count: 12, colour: COLOURS.white }),
+  snowfield(440, 56),
+  glow(300, 330, 340, COLOURS.pink, 0.7),
+  fountain({ x: 50, y: 480 }),
+  fountain({ x: 550, y: 485, scale: 1.1 }),
+  sparkles({ seed: 9, count: 18, colour: COLOURS.white }),
+  [150, 290, 430].map((x) => shadow(x, 560, 110, 0.14)),
+  moss({ x: 225, y: 185, scale: 0.78, rotate: 12, mood: 'laughing', pointing: true }),
+  dilly({ x: 122, y: 278, scale: 0.82, rotate: -14, wings: 'up', mood: 'laughing' }),
+  lamb({ x: 125, y: 395, scale: 0.85, rotate: 36, mood: 'laughing', boots: COLOURS.gold }),
+  lamb({ x: 200, y: 478, scale: 0.9, rotate: 4, mood: 'singing' }),
+  rumi({ x: 420, y: 365, size: 280, pose: 'jump', mood: 'laughing', tilt: 4 }),
+  button({ x: 272, y: 428, scale: 0.85, rotate: -26, mood: 'laughing' }),
+  musicNotes({ x: 350, y: 165, scale: 0.9 }),
 );
 
 const madeFromASpill = picture(

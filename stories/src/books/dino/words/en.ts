@@ -30,7 +30,7 @@ export const words: BookWords = [
   {
     title: 'The Gentle Shepherd',
     pages: [
-      'It was Moss the sheepdog, taking three lambs to the Snow Dance. “Took me all day to line them up,” he said. Rumi turned to wave.',
+      'Baa! Along came Moss the sheepdog, taking three lambs to the Snow Dance. “Took me all day to line them up,” he said. Rumi turned to wave.',
       'Swish! Lambs went up, lambs went down, and little Button went round and round. “Oops,” said Rumi. “That was my tail.”',
       '“I’ll get them!” Rumi zoomed and Rumi grabbed. But the faster he chased, the faster they flew away.',
       '“Easy, lad. Watch a real shepherd,” said Moss. “That dumpling?” asked Rumi. “That dumpling is a moon called Pan.”',
