@@ -1,0 +1,70 @@
+import * as v from 'valibot';
+import { IsoTimeSchema } from './dates';
+import { VisitorSchema, visitorFromFlyby, type Visitor } from './visitor';
+
+const KindSchema = v.picklist(['visitor', 'fact', 'sticker']);
+
+export const JournalEntrySchema = v.object({
+  id: v.string(),
+  kind: KindSchema,
+  refId: v.string(),
+  addedAt: IsoTimeSchema,
+  decorationId: v.nullable(v.string()),
+  /** A copy, because an asteroid leaves NASA's feed the day after it passes. */
+  visitor: v.optional(VisitorSchema),
+});
+export type JournalEntry = v.InferOutput<typeof JournalEntrySchema>;
+
+const figures = VisitorSchema.entries;
+const FlybyRowSchema = v.tuple([
+  figures.id,
+  figures.designation,
+  figures.diameterMinM,
+  figures.diameterMaxM,
+  figures.approachAt,
+  figures.missKm,
+  figures.speedKmh,
+  figures.hazardous,
+  figures.source,
+]);
+type FlybyRow = v.InferOutput<typeof FlybyRowSchema>;
+
+/** An entry as it is stored: no field names, and nothing that can be worked out again. */
+export const JournalRowSchema = v.tuple([
+  v.string(),
+  KindSchema,
+  v.string(),
+  IsoTimeSchema,
+  v.nullable(v.string()),
+  v.nullable(FlybyRowSchema),
+]);
+export type JournalRow = v.InferOutput<typeof JournalRowSchema>;
+
+export function rowOfEntry({ id, kind, refId, addedAt, decorationId, visitor }: JournalEntry): JournalRow {
+  return [id, kind, refId, addedAt, decorationId, visitor ? rowOfVisitor(visitor) : null];
+}
+
+export function entryOfRow([id, kind, refId, addedAt, decorationId, flyby]: JournalRow): JournalEntry {
+  return { id, kind, refId, addedAt, decorationId, ...(flyby && { visitor: visitorOfRow(flyby) }) };
+}
+
+function rowOfVisitor(visitor: Visitor): FlybyRow {
+  const { id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source } = visitor;
+  return [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source];
+}
+
+function visitorOfRow(row: FlybyRow): Visitor {
+  const [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source] = row;
+  return visitorFromFlyby({ id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source });
+}
+
+/** `YYYY-MM`: the piece of the Journal that holds the entry. */
+export function journalMonth(entry: JournalEntry): string {
+  return entry.addedAt.slice(0, 7);
+}
+
+/** The Journal has one entry for each visitor, fact and sticker: the first. */
+export function withoutRepeats(entries: readonly JournalEntry[]): JournalEntry[] {
+  const seen = new Set<string>();
+  return entries.filter(({ kind, refId }) => !seen.has(`${kind}:${refId}`) && seen.add(`${kind}:${refId}`));
+}

@@ -1,0 +1,8 @@
+import * as v from 'valibot';
+
+/** Downloaded chapters by `chapterKey`. A path is relative, because iOS moves the documents folder on an update. */
+export const DownloadsSchema = v.record(v.string(), v.object({ localPath: v.string(), bytes: v.number() }));
+export type Downloads = v.InferOutput<typeof DownloadsSchema>;
+
+/** The page that a child stopped at, by `chapterKey`. */
+export const BookmarksSchema = v.record(v.string(), v.pipe(v.number(), v.integer(), v.minValue(0)));

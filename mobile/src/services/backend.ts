@@ -1,0 +1,59 @@
+// Empty on the web, where the backend also serves the app.
+const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
+
+/** How long the backend may stay silent. */
+export const PATIENCE_MS = 8000;
+
+export class BackendRefusal extends Error {
+  constructor(
+    status: number,
+    readonly retryAfterMs: number,
+  ) {
+    super(`The backend answered ${status}`);
+  }
+}
+
+interface Limits {
+  maxBytes: number;
+  /** For the whole answer, however steadily it arrives. */
+  totalMs: number;
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+/** The app's only network call. On phones `fetch` is Expo's, which streams like a browser's. */
+export async function fetchText(path: string, { maxBytes, totalMs, signal, onProgress }: Limits): Promise<string> {
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  const deadline = setTimeout(abort, totalMs);
+  let silence = setTimeout(abort, PATIENCE_MS);
+  signal?.addEventListener('abort', abort);
+  try {
+    // The app keeps its own copies, and a bad answer must not be replayed from an HTTP cache on retry.
+    const response = await fetch(API_URL + path, { signal: request.signal, credentials: 'omit', cache: 'no-store' });
+    if (!response.ok || !response.body) {
+      throw new BackendRefusal(response.status, (Number(response.headers.get('retry-after')) || 0) * 1000);
+    }
+    const expectedBytes = Number(response.headers.get('x-uncompressed-length')) || maxBytes;
+    const reader = response.body.getReader();
+    const decoder = new TextDecoder();
+    let text = '';
+    let bytes = 0;
+    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+      bytes += chunk.value.length;
+      if (bytes > maxBytes) throw new Error(`The answer is over ${maxBytes} bytes`);
+      text += decoder.decode(chunk.value, { stream: true });
+      onProgress?.(Math.min(1, bytes / expectedBytes));
+      clearTimeout(silence);
+      silence = setTimeout(abort, PATIENCE_MS);
+    }
+    return text;
+  } catch (error) {
+    abort();
+    throw error;
+  } finally {
+    clearTimeout(deadline);
+    clearTimeout(silence);
+    signal?.removeEventListener('abort', abort);
+  }
+}

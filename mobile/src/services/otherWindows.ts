@@ -1,0 +1,4 @@
+/** A phone runs one copy of the app, so nothing else writes to its storage. */
+export function watchOtherWindows(_onWrite: (key: string) => void): () => void {
+  return () => {};
+}

@@ -1,0 +1,64 @@
+import {
+  ANIMALS,
+  BookmarksSchema,
+  chapterKey,
+  chaptersOf,
+  DownloadsSchema,
+  isBundled,
+  type Catalogue,
+  type ChapterPackage,
+  type ChapterRef,
+  type Downloads,
+} from '@space-visitors/domain';
+import { create } from 'zustand';
+import { listChapterFiles } from '@/services/chapterFiles';
+import { chapterFileName, downloadChapter, readDownloadedChapter, type DownloadOptions } from '@/services/chapters';
+import { createSavedPart } from './save/savedPart';
+
+export const downloadsPart = createSavedPart('downloads', DownloadsSchema, {});
+export const useDownloads = downloadsPart.useValue;
+
+export const bookmarksPart = createSavedPart('bookmarks', BookmarksSchema, {});
+
+/** Titles and covers. Empty for the first moments after launch. */
+export const useCatalogue = create<Catalogue>(() => ({}));
+
+export async function loadBundledBooks(): Promise<typeof import('@/services/bundledBooks')> {
+  const books = await import('@/services/bundledBooks');
+  useCatalogue.setState(books.catalogue, true);
+  return books;
+}
+
+/** From the bundle, else from the device, else from the backend. */
+export async function openChapter(ref: ChapterRef, options: DownloadOptions): Promise<ChapterPackage> {
+  if (isBundled(ref)) return (await loadBundledBooks()).firstChapters[ref.animal];
+  const downloaded = await readDownloadedChapter(ref);
+  if (downloaded) return downloaded;
+
+  if (options.signal.aborted) throw new Error('The Reader was closed');
+  options.onProgress(0);
+  const { chapter, bytes } = await downloadChapter(ref, options);
+  const localPath = chapterFileName(ref);
+  void downloadsPart.update((downloads) => ({ ...downloads, [chapterKey(ref)]: { localPath, bytes } }));
+  return chapter;
+}
+
+/** The files are the truth: the app can be closed between writing one and recording it. */
+export async function reconcileDownloads(): Promise<void> {
+  const sizes = await listChapterFiles();
+  const found: Downloads = {};
+  for (const ref of ANIMALS.flatMap(chaptersOf)) {
+    const localPath = chapterFileName(ref);
+    const bytes = sizes[localPath];
+    if (bytes !== undefined) found[chapterKey(ref)] = { localPath, bytes };
+  }
+  await downloadsPart.update((known) => (JSON.stringify(known) === JSON.stringify(found) ? known : found));
+}
+
+export function bookmarkOf(ref: ChapterRef): number {
+  return bookmarksPart.useValue.getState()[chapterKey(ref)] ?? 0;
+}
+
+export function setBookmark(ref: ChapterRef, page: number): void {
+  if (page !== bookmarkOf(ref)) void bookmarksPart.update((bookmarks) => ({ ...bookmarks, [chapterKey(ref)]: page }));
+}

@@ -1,0 +1,23 @@
+import { firstSupportedLanguage, type Language } from '@space-visitors/domain';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { i18n } from '@/i18n';
+import { loadFonts } from '@/services/fonts';
+import { labelPage } from '@/services/pageLanguage';
+import { useSettings } from './settings';
+
+/** The language on screen. It changes only once that language's fonts are ready. */
+export const useLanguage = create<Language>(() => 'en');
+
+function wantedLanguage(): Language {
+  return useSettings.getState().language ?? firstSupportedLanguage(getLocales().map((locale) => locale.languageTag));
+}
+
+export async function applyLanguage(): Promise<void> {
+  const language = wantedLanguage();
+  await loadFonts(language);
+  if (language !== wantedLanguage()) return;
+  if (language !== i18n.language) void i18n.changeLanguage(language);
+  useLanguage.setState(language, true);
+  labelPage(language, i18n.t('title.name'));
+}

@@ -1,0 +1,12 @@
+import type { Progress, Stamp } from '@space-visitors/domain';
+import { now } from '@/services/clock';
+import { newId } from '@/services/ids';
+import { fileJournalEntries } from './journal';
+import { progressPart } from './progress';
+
+/** Applies one rule to the progress, as one write. Its Journal entries are filed afterwards. */
+export async function takeStep(rule: (progress: Progress, stamp: Stamp) => Progress): Promise<void> {
+  const isStored = await progressPart.update((progress) => rule(progress, { ...now(), entryId: newId() }));
+  // Filing first would let a Journal entry outlive the step that earned it.
+  if (isStored) void fileJournalEntries();
+}
