@@ -1,7 +1,7 @@
 import type { AnimalType } from './animals';
 import { chapterKey, chaptersOf, type ChapterRef } from './chapters';
 import type { IsoDate } from './dates';
-import { addToJournal, chapterState, quotaOn, spendQuota, type Progress, type Stamp } from './progress';
+import { chapterState, keepVisitor, quotaOn, spendQuota, type Progress, type Stamp } from './progress';
 import type { Visitor } from './visitor';
 
 export type CatchOutcome =
@@ -30,11 +30,7 @@ export function catchVisitor(
 ): { progress: Progress; outcome: CatchOutcome } {
   const { animal } = visitor;
   const outcome = catchOutcome(before, animal, stamp.date, plus);
-  const met = addToJournal(
-    { ...before, metAt: { [animal]: stamp.at, ...before.metAt } },
-    { kind: 'visitor', refId: visitor.id, visitor },
-    stamp,
-  );
+  const met = keepVisitor({ ...before, metAt: { [animal]: stamp.at, ...before.metAt } }, visitor, stamp);
   if (outcome.kind !== 'unlocked') return { progress: met, outcome };
 
   const unlocked = { ...met, unlockedAt: { ...met.unlockedAt, [chapterKey(outcome.chapter)]: stamp.at } };

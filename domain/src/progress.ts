@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { AnimalSchema, type AnimalType } from './animals';
 import { chapterKey, chaptersOf, isBundled, type ChapterRef } from './chapters';
-import { IsoDateSchema, IsoTimeSchema, type IsoDate, type IsoTime, type Moment } from './dates';
+import { IsoDateSchema, IsoTimeSchema, type IsoDate, type Moment } from './dates';
 import { JournalEntrySchema, withoutRepeats, type JournalEntry } from './journal';
-import { VisitorIdSchema } from './visitor';
+import { VisitorIdSchema, type Visitor } from './visitor';
 
 const DailyQuotaSchema = v.object({ storyHeroes: v.array(AnimalSchema) });
 export type DailyQuota = v.InferOutput<typeof DailyQuotaSchema>;
@@ -56,9 +56,15 @@ export function isFollowed(progress: Progress, visitorId: string): boolean {
   return Object.hasOwn(progress.followedAt, visitorId);
 }
 
-export function toggleFollow(progress: Progress, visitorId: string, at: IsoTime): Progress {
-  const { [visitorId]: _dropped, ...others } = progress.followedAt;
-  return { ...progress, followedAt: isFollowed(progress, visitorId) ? others : { ...others, [visitorId]: at } };
+/** Following keeps a copy of the visitor too, for one who was opened from a link and never caught. */
+export function toggleFollow(progress: Progress, visitor: Visitor, stamp: Stamp): Progress {
+  const others = Object.fromEntries(Object.entries(progress.followedAt).filter(([id]) => id !== visitor.id));
+  if (isFollowed(progress, visitor.id)) return { ...progress, followedAt: others };
+  return keepVisitor({ ...progress, followedAt: { ...others, [visitor.id]: stamp.at } }, visitor, stamp);
+}
+
+export function keepVisitor(progress: Progress, visitor: Visitor, stamp: Stamp): Progress {
+  return addToJournal(progress, { kind: 'visitor', refId: visitor.id, visitor }, stamp);
 }
 
 export function addToJournal(

@@ -4,7 +4,7 @@ import { isPlusNow } from './entitlement';
 import { takeStep } from './steps';
 
 export interface Greeting {
-  visitor: Visitor;
+  visitorId: string;
   outcome: CatchOutcome;
 }
 
@@ -21,7 +21,7 @@ export async function greet(visitor: Visitor): Promise<boolean> {
   try {
     await takeStep((before, stamp) => {
       const { progress, outcome } = catchVisitor(before, visitor, stamp, isPlusNow());
-      greeting = { visitor, outcome };
+      greeting = { visitorId: visitor.id, outcome };
       return progress;
     });
   } finally {

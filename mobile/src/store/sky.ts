@@ -19,26 +19,23 @@ export const useSky = create<ShownSky | null>(() => null);
 let emptyDay: Sky | null = null;
 let isOnline = true;
 let failures = 0;
-let holds = 0;
+const holds = new Set<string>();
 let refreshing: Promise<void> | undefined;
 let nextRefresh: ReturnType<typeof setTimeout> | undefined;
 
 function show(): void {
   const shown = useSky.getState();
-  if (holds > 0 && shown) return;
+  if (holds.size > 0 && shown) return;
   const sky = skyToShow({ saved: savedSkyPart.useValue.getState(), emptyDay, isCutOff: !isOnline || failures > 0 });
   if (JSON.stringify(sky) !== JSON.stringify(shown)) useSky.setState(sky, true);
 }
 
 savedSkyPart.useValue.subscribe(show);
 
-/** Keeps the shown sky as it is, under a finger or an open Visitor, until the returned function is called. */
-export function holdSky(): () => void {
-  holds++;
-  return () => {
-    holds--;
-    show();
-  };
+/** Keeps the shown sky as it is while a finger is on it or a Visitor is open. */
+export function holdSky(holder: string, isHolding: boolean): void {
+  if (isHolding) holds.add(holder);
+  else if (holds.delete(holder)) show();
 }
 
 /** Gives how long to wait before the next look. */

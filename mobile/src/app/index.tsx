@@ -1,0 +1,1 @@
+export { TitleScreen as default } from '@/components/screens/title/TitleScreen';

@@ -1,0 +1,1 @@
+export { ReaderScreen as default } from '@/components/screens/reader/ReaderScreen';

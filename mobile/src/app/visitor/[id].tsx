@@ -1,0 +1,1 @@
+export { VisitorScreen as default } from '@/components/screens/visitor/VisitorScreen';

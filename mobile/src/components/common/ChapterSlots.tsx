@@ -1,0 +1,38 @@
+import type { ChapterState } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLOURS } from '@/constants/theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+/** A tick when read, its number when ready, and an empty dashed ring when locked. */
+export function ChapterSlot({ index, state, size }: { index: number; state: ChapterState; size: number }): ReactElement {
+  return (
+    <View style={[styles.slot, styles[state], { width: size, height: size, borderRadius: size / 2 }]}>
+      {state === 'read' && <Icon name="check" size={size * 0.62} />}
+      {state === 'unlocked' && (
+        <AppText font="title" size={size * 0.58} maxScale={1}>
+          {String(index)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export function ChapterSlots({ states, size }: { states: ChapterState[]; size: number }): ReactElement {
+  return (
+    <View aria-hidden style={[styles.row, { gap: size * 0.2 }]}>
+      {states.map((state, i) => (
+        <ChapterSlot key={i} index={i + 1} state={state} size={size} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center' },
+  slot: { alignItems: 'center', justifyContent: 'center', borderWidth: 2, borderColor: COLOURS.ink },
+  read: { backgroundColor: COLOURS.green },
+  unlocked: { backgroundColor: COLOURS.gold },
+  locked: { borderStyle: 'dashed', borderColor: COLOURS.shadowGrey },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, GAP } from '@/constants/theme';
+
+interface ScrollingColumnProps {
+  maxWidth?: number;
+  /** Sits in the middle while it fits. */
+  centred?: boolean;
+  /** Keeps clear of the status bar and the home bar, where no header or tab bar does. */
+  clears?: 'both' | 'bottom' | 'none';
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A screen's body: it scrolls when it must, and does not stretch across a tablet. */
+export function ScrollingColumn({ maxWidth = COLUMN, centred, clears = 'bottom', style, children }: ScrollingColumnProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const edges = {
+    paddingTop: GAP + 4 + (clears === 'both' ? insets.top : 0),
+    paddingBottom: GAP + (clears === 'none' ? 0 : insets.bottom),
+    paddingLeft: GAP + insets.left,
+    paddingRight: GAP + insets.right,
+  };
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, centred && styles.centred, edges]}>
+      <View style={[styles.column, { maxWidth }, style]}>{children}</View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center' },
+  centred: { justifyContent: 'center' },
+  column: { width: '100%', gap: GAP },
+});

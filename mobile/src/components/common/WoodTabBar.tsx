@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/constants/art/icons';
+import { COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+
+const TAB_ICONS = { radar: 'radar', library: 'book', play: 'shield', journal: 'star' } satisfies Record<string, IconName>;
+
+export function WoodTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet, isShort } = useScreenShape();
+  const padding = isShort ? 4 : 8;
+  return (
+    <View role="tablist" style={[styles.bar, { paddingTop: padding, paddingBottom: insets.bottom + padding }]}>
+      <View style={styles.grain} />
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof typeof TAB_ICONS;
+        const isSelected = index === state.index;
+        return (
+          <Tap
+            key={route.key}
+            testID={`tab-${name}`}
+            role="tab"
+            aria-selected={isSelected}
+            label={t(`tabs.${name}`)}
+            repeatable
+            onPress={() => navigation.navigate(name)}
+            style={[styles.tab, isTablet && styles.tabletTab, isSelected && styles.selected]}
+          >
+            <Icon name={TAB_ICONS[name]} size={isTablet ? 34 : 27} />
+            <AppText font="title" size={isTablet ? 20 : 14} colour={isSelected ? COLOURS.ink : COLOURS.paper} centred maxScale={1.1}>
+              {t(`tabs.${name}`)}
+            </AppText>
+          </Tap>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: 6,
+    backgroundColor: COLOURS.wood,
+    borderTopWidth: OUTLINE,
+    borderColor: COLOURS.ink,
+  },
+  grain: { position: 'absolute', top: 0, left: 0, right: 0, height: 3, backgroundColor: '#FFFFFF38' },
+  tab: {
+    flex: 1,
+    maxWidth: 200,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 16,
+    borderWidth: OUTLINE,
+    borderColor: COLOURS.woodDark,
+    backgroundColor: COLOURS.woodDark,
+  },
+  tabletTab: { flexDirection: 'row', gap: 8, minHeight: TOUCH + 8 },
+  selected: { backgroundColor: COLOURS.gold, borderColor: COLOURS.ink },
+});

@@ -1,0 +1,66 @@
+import { chapterKey, chapterState, type ChapterRef } from '@space-visitors/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { ChapterSlot } from '@/components/common/ChapterSlots';
+import { Drawing } from '@/components/common/Drawing';
+import { Icon } from '@/components/common/Icon';
+import { PAPER } from '@/components/common/PaperCard';
+import { Tap } from '@/components/common/Tap';
+import { COLOURS, GAP, OUTLINE } from '@/constants/theme';
+import { chapterHref } from '@/hooks/navigation';
+import { useCatalogue } from '@/store/books';
+import { useLanguage } from '@/store/language';
+import { useProgress } from '@/store/progress';
+
+/** A locked chapter opens too: the Reader then says which animal to look for. */
+export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const state = useProgress((progress) => chapterState(progress, chapter));
+  const listing = useCatalogue((catalogue) => catalogue[chapterKey(chapter)]);
+  const number = t('library.chapter', { index: chapter.index });
+  const title = listing?.title[language] ?? '';
+  const isLocked = state === 'locked';
+  const side = large ? 112 : 80;
+
+  return (
+    <Tap
+      testID={`chapter-${chapterKey(chapter)}`}
+      label={[number, title, t(`library.state.${state}`)].join(', ')}
+      onPress={() => router.push(chapterHref(chapter))}
+      style={[styles.row, isLocked && styles.locked]}
+    >
+      <View style={[styles.cover, { width: side, minHeight: side }]}>
+        {listing && <Drawing svg={listing.cover} crop style={[StyleSheet.absoluteFill, isLocked && styles.dimmed]} />}
+        {isLocked && <Icon name="lock" size={side * 0.45} />}
+      </View>
+      <View style={styles.words}>
+        <AppText size={large ? 18 : 14} colour={COLOURS.softInk}>
+          {number}
+        </AppText>
+        <AppText font="title" size={large ? 26 : 19} maxScale={1.5}>
+          {title}
+        </AppText>
+      </View>
+      <ChapterSlot index={chapter.index} state={state} size={large ? 46 : 34} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { ...PAPER, flexDirection: 'row', alignItems: 'center', gap: GAP - 2, paddingRight: GAP - 2, overflow: 'hidden' },
+  locked: { backgroundColor: COLOURS.mist },
+  cover: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: COLOURS.skyTop,
+    borderRightWidth: OUTLINE,
+    borderColor: COLOURS.ink,
+  },
+  dimmed: { opacity: 0.35 },
+  words: { flex: 1, paddingVertical: 4 },
+});

@@ -1,0 +1,31 @@
+import { daysBetween, type IsoDate, type ShownSky } from '@space-visitors/domain';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/common/Icon';
+import { Pill } from '@/components/common/Pill';
+import { TabHeader } from '@/components/common/TabHeader';
+import { COLOURS } from '@/constants/theme';
+import { useToday } from '@/store/today';
+
+function savedDayText(t: TFunction, date: IsoDate, today: IsoDate): string {
+  if (date === today) return t('radar.savedToday');
+  if (daysBetween(date, today) === 1) return t('radar.savedYesterday');
+  const [, month, day] = date.split('-').map(Number);
+  return t('radar.savedOn', { month, day });
+}
+
+export function RadarHeader({ sky }: { sky: ShownSky | null }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  if (!sky) return <TabHeader title={t('radar.looking')} />;
+
+  const badge = t('radar.practice') + (sky.date === null ? '' : ` (${savedDayText(t, sky.date, today)})`);
+  return (
+    <TabHeader title={t(sky.date === today ? 'radar.today' : 'radar.visitors', { count: sky.visitors.length })}>
+      {sky.isPractice && (
+        <Pill testID="practice-badge" picture={<Icon name="noInternet" size={20} />} text={badge} colour={COLOURS.paper} size={14} maxScale={1.3} />
+      )}
+    </TabHeader>
+  );
+}

@@ -1,0 +1,33 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { TapPause } from '@/components/common/TapPause';
+import { COLOURS } from '@/constants/theme';
+import { hideSplash } from '@/services/splash';
+import { readSave, useLaunch } from '@/store/launch';
+import { SaveTrouble } from './components/SaveTrouble';
+import { Screens } from './components/Screens';
+import { UnsavedNotice } from './components/UnsavedNotice';
+
+export function AppShell(): ReactElement | null {
+  const launch = useLaunch();
+  useEffect(() => {
+    if (launch === 'reading') void readSave();
+    else hideSplash();
+  }, [launch]);
+
+  if (launch === 'reading') return null;
+  return (
+    <GestureHandlerRootView role="main" style={styles.app}>
+      <StatusBar style="light" />
+      {launch === 'ready' ? <Screens /> : <SaveTrouble isNewer={launch === 'newer-save'} />}
+      <UnsavedNotice />
+      <TapPause />
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  app: { flex: 1, backgroundColor: COLOURS.skyTop },
+});

@@ -1,0 +1,17 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { COLOURS } from '@/constants/theme';
+import { useMotion } from '@/hooks/useMotion';
+import { keepUpToDate } from '@/store/launch';
+
+export function Screens(): ReactElement {
+  const { isStill } = useMotion();
+  useEffect(() => keepUpToDate(), []);
+  return (
+    <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'fade', contentStyle: { backgroundColor: COLOURS.skyTop } }}>
+      <Stack.Screen name="index" />
+      {/* iOS's swipe to go back would fight the swipe that turns back a page. */}
+      <Stack.Screen name="read/[animal]/[index]" options={{ gestureEnabled: false }} />
+    </Stack>
+  );
+}

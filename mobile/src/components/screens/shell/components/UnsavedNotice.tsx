@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/common/AppText';
+import { COLOURS, GAP } from '@/constants/theme';
+import { useUnsavedParts } from '@/store/save/savedPart';
+
+export function UnsavedNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  if (useUnsavedParts((parts) => parts.length === 0)) return null;
+  return (
+    <View testID="unsaved-notice" role="alert" style={[styles.notice, { paddingBottom: insets.bottom + 4 }]}>
+      <AppText size={14} centred maxScale={1.4}>
+        {t('save.failing')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingTop: 4, paddingHorizontal: GAP, backgroundColor: COLOURS.gold },
+});

@@ -1,0 +1,44 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Covered } from '@/components/common/Covered';
+import { NightSky } from '@/components/common/NightSky';
+import { WayBack } from '@/components/common/WayBack';
+import { useVisitor } from '@/hooks/useVisitor';
+import { endGreeting, useGreeting } from '@/store/catching';
+import { holdSky } from '@/store/sky';
+import { playSound } from '@/store/sounds';
+import { CatchMoment } from './components/CatchMoment';
+import { VisitorPage } from './components/VisitorPage';
+
+export function VisitorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const lookup = useVisitor(id);
+  const outcome = useGreeting((greeting) => (greeting?.visitorId === id ? greeting.outcome : undefined));
+  const hasMoment = outcome !== undefined && outcome.kind !== 'book-complete';
+
+  const holder = useId();
+  useEffect(() => {
+    holdSky(holder, true);
+    return () => {
+      holdSky(holder, false);
+      endGreeting();
+    };
+  }, [holder]);
+
+  useEffect(() => {
+    if (outcome?.kind === 'book-complete') playSound('hello');
+  }, [outcome]);
+
+  if (lookup.status === 'looking') return <NightSky />;
+  if (lookup.status === 'unknown') return <WayBack title={t('lost.visitor')} />;
+  return (
+    <NightSky testID="visitor-screen">
+      <Covered isCovered={hasMoment}>
+        <VisitorPage visitor={lookup.visitor} isOnRadar={lookup.isOnRadar} />
+      </Covered>
+      {hasMoment && <CatchMoment animal={lookup.visitor.animal} outcome={outcome} />}
+    </NightSky>
+  );
+}

@@ -1,0 +1,41 @@
+import { chapterToRead, isFollowed, toggleFollow, type Visitor } from '@space-visitors/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { chapterHref } from '@/hooks/navigation';
+import { useProgress } from '@/store/progress';
+import { takeStep } from '@/store/steps';
+
+export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement {
+  const { t } = useTranslation();
+  const progress = useProgress();
+  const isStarred = isFollowed(progress, visitor.id);
+  return (
+    <View style={styles.actions}>
+      <ChunkyButton
+        testID="follow"
+        icon={isStarred ? 'star' : 'emptyStar'}
+        tone={isStarred ? 'gold' : 'white'}
+        label={t(isStarred ? 'visitor.unfollow' : 'visitor.follow')}
+        textSize={20}
+        onPress={() => void takeStep((before, stamp) => toggleFollow(before, visitor, stamp))}
+        style={styles.action}
+      />
+      <ChunkyButton
+        testID="visitor-read"
+        icon="book"
+        label={t('common.read')}
+        textSize={20}
+        onPress={() => router.push(chapterHref(chapterToRead(progress, visitor.animal)))}
+        style={styles.action}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1, minWidth: 130 },
+});

@@ -1,0 +1,61 @@
+import { childName, type Visitor } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BackButton } from '@/components/common/BackButton';
+import { LivelyHero } from '@/components/common/LivelyHero';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ScrollingColumn } from '@/components/common/ScrollingColumn';
+import { SpeakerButton } from '@/components/common/SpeakerButton';
+import { accentOf } from '@/components/common/VisitorBadge';
+import { GAP } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLanguage } from '@/store/language';
+import { visitorWords } from '../visitorWords';
+import { VisitorActions } from './VisitorActions';
+import { VisitorFacts } from './VisitorFacts';
+
+export function VisitorPage({ visitor, isOnRadar }: { visitor: Visitor; isOnRadar: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { height, isWide, isTablet, isShort } = useScreenShape();
+  const name = childName(visitor, language);
+  const words = visitorWords(t, language, visitor, isOnRadar);
+  const heroSize = Math.round(height * (isWide ? 0.46 : isTablet ? 0.3 : 0.215));
+  const halo = { width: heroSize * 0.94, height: heroSize * 0.94, backgroundColor: `${accentOf(visitor)}38` };
+  // On a short screen the buttons come before the facts, so that a child need not scroll to find Read.
+  const actionsFirst = isShort || isWide;
+
+  return (
+    <>
+      <ScreenHeader
+        title={name}
+        titleTestID="visitor-name"
+        left={<BackButton />}
+        right={<SpeakerButton text={[name, ...Object.values(words)].join('\n')} />}
+      />
+      <ScrollingColumn centred={isTablet} maxWidth={isWide ? 1040 : isTablet ? 640 : undefined} style={isWide && styles.sideBySide}>
+        <View style={[styles.part, isWide && styles.narrowPart]}>
+          <View style={styles.stage}>
+            <View style={[styles.halo, halo]} />
+            <LivelyHero animal={visitor.animal} size={heroSize} />
+          </View>
+          {actionsFirst && <VisitorActions visitor={visitor} />}
+        </View>
+        <View style={[styles.part, isWide && styles.widePart]}>
+          <VisitorFacts visitor={visitor} words={words} />
+          {!actionsFirst && <VisitorActions visitor={visitor} />}
+        </View>
+      </ScrollingColumn>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 3 * GAP },
+  part: { gap: GAP },
+  narrowPart: { flex: 2 },
+  widePart: { flex: 3 },
+  stage: { alignItems: 'center', justifyContent: 'center' },
+  halo: { position: 'absolute', borderRadius: 999 },
+});

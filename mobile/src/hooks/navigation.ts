@@ -1,0 +1,16 @@
+import type { ChapterRef } from '@space-visitors/domain';
+import { router, type Href } from 'expo-router';
+
+export function goToRadar(): void {
+  router.dismissTo('/radar');
+}
+
+/** A screen opened from a link has nothing behind it, so Back leads to the Radar. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/radar');
+}
+
+export function chapterHref({ animal, index }: ChapterRef): Href {
+  return `/read/${animal}/${index}`;
+}

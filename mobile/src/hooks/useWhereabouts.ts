@@ -1,0 +1,19 @@
+import { catchOutcome, isOnRadar, nextVisit, type AnimalType } from '@space-visitors/domain';
+import { useTranslation } from 'react-i18next';
+import { visitText } from '@/i18n/phrases';
+import { usePlus } from '@/store/entitlement';
+import { useProgress } from '@/store/progress';
+import { useSky } from '@/store/sky';
+import { useToday } from '@/store/today';
+
+/** When a hero's next chapter can be caught, if that is known. */
+export function useWhereabouts(animal: AnimalType): string | undefined {
+  const { t } = useTranslation();
+  const sky = useSky();
+  const today = useToday();
+  const outcome = catchOutcome(useProgress(), animal, today, usePlus());
+  if (!sky || outcome.kind === 'book-complete') return undefined;
+  if (outcome.kind === 'unlocked' && isOnRadar(sky, animal)) return t('library.hereNow', { animal: t(`animals.${animal}`) });
+  const visit = nextVisit(sky, animal, today);
+  return visit && visitText(t, visit, today);
+}
