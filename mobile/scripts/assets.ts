@@ -1,0 +1,6 @@
+import { join } from 'node:path';
+import { writeFonts } from './fonts';
+import { writeSounds } from './sounds';
+
+const folder = join(__dirname, '../generated');
+void Promise.all([writeFonts(folder), writeSounds(folder)]);

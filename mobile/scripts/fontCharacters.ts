@@ -1,0 +1,28 @@
+import { readFileSync } from 'node:fs';
+import { ANIMALS, chapterKey, chaptersOf, childName, heroName, NAME_LISTS, type ChapterPackage, type Language } from '@space-visitors/domain';
+import type { FontRole } from '../src/constants/fonts';
+import { LOCALES } from '../src/i18n/locales';
+
+const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, i) => 32 + i));
+
+const chapters = ANIMALS.flatMap(chaptersOf).map((ref) => {
+  const file = require.resolve(`@space-visitors/stories/packed/chapters/${chapterKey(ref)}.json`);
+  return JSON.parse(readFileSync(file, 'utf8')) as ChapterPackage;
+});
+
+function stringsIn(value: unknown): string[] {
+  return typeof value === 'string' ? [value] : Object.values(value as object).flatMap(stringsIn);
+}
+
+/** Every visible character that a language's font may have to draw, downloadable chapters included. */
+export function charactersFor(language: Language, role: FontRole): string[] {
+  const texts = [
+    ASCII,
+    ...stringsIn(LOCALES[language]),
+    ...NAME_LISTS[language].nicknames,
+    ...ANIMALS.flatMap((animal) => [heroName(animal, language), childName({ id: '', animal }, language)]),
+    ...chapters.map((chapter) => chapter.title[language]),
+    ...(role === 'body' ? chapters.flatMap((chapter) => chapter.pages.map((page) => page.text[language])) : []),
+  ];
+  return [...new Set(texts.join('').replace(/[\u200B\n]/g, ''))];
+}
