@@ -1,0 +1,13 @@
+import { run } from './run';
+import { filesIn } from './sourceFiles';
+
+const unitTests = filesIn('domain/src', 'stories/src', 'backend/src', 'backend/standin', 'mobile/src', 'mobile/scripts').filter((path) => path.endsWith('.test.ts'));
+
+run('npm run build');
+run('npm run lint');
+run(`tsx --test ${unitTests.join(' ')}`);
+run('jest', 'mobile');
+// Hermes's compiler ships for no Arm Linux.
+const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+run(`expo export --platform ios --platform android --output-dir dist-native ${bytecode}`, 'mobile');
+run('playwright test');
