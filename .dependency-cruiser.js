@@ -6,7 +6,11 @@ const forbid = (name, from, to) => ({ name, severity: 'error', from: { path: fro
 module.exports = {
   forbidden: [
     ...APP_LAYERS.slice(1).map((layer, i) =>
-      forbid(`upwards-from-layer-${i + 1}`, `^mobile/src/${layer}/`, `^mobile/src/(${APP_LAYERS.slice(0, i + 1).join('|')})/`),
+      forbid(
+        `upwards-from-layer-${i + 1}`,
+        `^mobile/src/${layer}/`,
+        `^mobile/src/(${APP_LAYERS.slice(0, i + 1).join('|')})/`,
+      ),
     ),
     forbid('domain-stands-alone', '^domain/', '^(stories|backend|mobile)/'),
     forbid('stories-use-only-domain', '^stories/', '^(backend|mobile)/'),

@@ -9,7 +9,8 @@ const OUTPUTS = ['mobile/dist/index.html', 'stories/packed/catalogue.json'].map(
 const sources = filesIn('domain/src', 'stories/src', 'mobile/src', 'mobile/scripts', 'mobile/public');
 
 const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_API_URL ?? '');
-for (const path of [...sources, 'mobile/app.json', 'package-lock.json']) hash.update(path).update(readFileSync(join(ROOT, path)));
+for (const path of [...sources, 'mobile/app.json', 'package-lock.json'])
+  hash.update(path).update(readFileSync(join(ROOT, path)));
 const fingerprint = hash.digest('hex');
 
 if ([STAMP, ...OUTPUTS].every(existsSync) && readFileSync(STAMP, 'utf8') === fingerprint) {

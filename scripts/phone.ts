@@ -11,7 +11,11 @@ const port = process.env.PORT ?? '8000';
 const env = { ...EXPO_ENV, HOST: host, PORT: port, EXPO_PUBLIC_API_URL: `http://${host}:${port}` };
 const expo = [require.resolve('expo/bin/cli'), 'start', host === '127.0.0.1' ? '--localhost' : '--lan'];
 const children = [
-  spawn(process.execPath, ['--require', 'tsx/cjs', 'backend/src/main.ts'], { cwd: ROOT, env, stdio: ['ignore', 'inherit', 'inherit'] }),
+  spawn(process.execPath, ['--require', 'tsx/cjs', 'backend/src/main.ts'], {
+    cwd: ROOT,
+    env,
+    stdio: ['ignore', 'inherit', 'inherit'],
+  }),
   spawn(process.execPath, expo, { cwd: join(ROOT, 'mobile'), env, stdio: 'inherit' }),
 ];
 

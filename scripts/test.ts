@@ -1,7 +1,14 @@
 import { run } from './run';
 import { filesIn } from './sourceFiles';
 
-const unitTests = filesIn('domain/src', 'stories/src', 'backend/src', 'backend/standin', 'mobile/src', 'mobile/scripts').filter((path) => path.endsWith('.test.ts'));
+const unitTests = filesIn(
+  'domain/src',
+  'stories/src',
+  'backend/src',
+  'backend/standin',
+  'mobile/src',
+  'mobile/scripts',
+).filter((path) => path.endsWith('.test.ts'));
 
 run('npm run build');
 run('npm run lint');

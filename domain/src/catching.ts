@@ -4,10 +4,7 @@ import type { IsoDate } from './dates';
 import { chapterState, keepVisitor, quotaOn, spendQuota, type Progress, type Stamp } from './progress';
 import type { Visitor } from './visitor';
 
-export type CatchOutcome =
-  | { kind: 'unlocked'; chapter: ChapterRef }
-  | { kind: 'tomorrow' }
-  | { kind: 'book-complete' };
+export type CatchOutcome = { kind: 'unlocked'; chapter: ChapterRef } | { kind: 'tomorrow' } | { kind: 'book-complete' };
 
 export function nextLockedChapter(progress: Progress, animal: AnimalType): ChapterRef | undefined {
   return chaptersOf(animal).find((chapter) => chapterState(progress, chapter) === 'locked');

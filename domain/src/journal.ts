@@ -55,7 +55,17 @@ function rowOfVisitor(visitor: Visitor): FlybyRow {
 
 function visitorOfRow(row: FlybyRow): Visitor {
   const [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source] = row;
-  return visitorFromFlyby({ id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source });
+  return visitorFromFlyby({
+    id,
+    designation,
+    diameterMinM,
+    diameterMaxM,
+    approachAt,
+    missKm,
+    speedKmh,
+    hazardous,
+    source,
+  });
 }
 
 /** `YYYY-MM`: the piece of the Journal that holds the entry. */

@@ -22,7 +22,14 @@ export const ProgressSchema = v.object({
 });
 export type Progress = v.InferOutput<typeof ProgressSchema>;
 
-export const NEW_PROGRESS: Progress = { metAt: {}, unlockedAt: {}, readAt: {}, quotas: {}, followedAt: {}, unfiled: [] };
+export const NEW_PROGRESS: Progress = {
+  metAt: {},
+  unlockedAt: {},
+  readAt: {},
+  quotas: {},
+  followedAt: {},
+  unfiled: [],
+};
 
 /** What a rule needs from outside to add a Journal entry. */
 export interface Stamp extends Moment {

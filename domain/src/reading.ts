@@ -23,15 +23,13 @@ export function markRead(before: Progress, chapter: ChapterRef, stamp: Stamp): P
   return addToJournal(progress, { kind: 'sticker', refId: bookStickerId(chapter.animal) }, stamp);
 }
 
-export type AfterChapter =
-  | { kind: 'read-on'; chapter: ChapterRef }
-  | { kind: 'find-hero' }
-  | { kind: 'book-finished' };
+export type AfterChapter = { kind: 'read-on'; chapter: ChapterRef } | { kind: 'find-hero' } | { kind: 'book-finished' };
 
 /** Where a chapter's last page leads. */
 export function afterChapter(progress: Progress, { animal, index }: ChapterRef): AfterChapter {
   const next = chaptersOf(animal)[index];
-  if (next) return chapterState(progress, next) === 'locked' ? { kind: 'find-hero' } : { kind: 'read-on', chapter: next };
+  if (next)
+    return chapterState(progress, next) === 'locked' ? { kind: 'find-hero' } : { kind: 'read-on', chapter: next };
   if (isBookFinished(progress, animal)) return { kind: 'book-finished' };
   return { kind: 'read-on', chapter: chapterToRead(progress, animal) };
 }

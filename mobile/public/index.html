@@ -7,10 +7,27 @@
     <title>Space Visitors</title>
     <link rel="icon" href="data:," />
     <style>
-      html, body, #root { height: 100%; margin: 0; }
-      body { overflow: hidden; background: #241c66; }
-      #root { display: flex; }
-      #announcements { position: absolute; top: 0; width: 1px; height: 1px; overflow: hidden; clip-path: inset(50%); }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #241c66;
+      }
+      #root {
+        display: flex;
+      }
+      #announcements {
+        position: absolute;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,14 @@
 import { readFileSync } from 'node:fs';
-import { ANIMALS, chapterKey, chaptersOf, childName, heroName, NAME_LISTS, type ChapterPackage, type Language } from '@space-visitors/domain';
+import {
+  ANIMALS,
+  chapterKey,
+  chaptersOf,
+  childName,
+  heroName,
+  NAME_LISTS,
+  type ChapterPackage,
+  type Language,
+} from '@space-visitors/domain';
 import type { FontRole } from '../src/constants/fonts';
 import { LOCALES } from '../src/i18n/locales';
 

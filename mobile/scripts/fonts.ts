@@ -6,8 +6,13 @@ import { FONTS, type FontFamily, type FontRole } from '../src/constants/fonts';
 import { charactersFor } from './fontCharacters';
 
 const PACKAGES: Record<string, string> = {
-  LilitaOne: 'lilita-one', Fredoka: 'fredoka', Nunito: 'nunito', MPLUSRounded1c: 'm-plus-rounded-1c',
-  Jua: 'jua', ZCOOLKuaiLe: 'zcool-kuaile', NotoSansSC: 'noto-sans-sc',
+  LilitaOne: 'lilita-one',
+  Fredoka: 'fredoka',
+  Nunito: 'nunito',
+  MPLUSRounded1c: 'm-plus-rounded-1c',
+  Jua: 'jua',
+  ZCOOLKuaiLe: 'zcool-kuaile',
+  NotoSansSC: 'noto-sans-sc',
 };
 
 const TARGETS = [

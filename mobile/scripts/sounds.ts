@@ -8,9 +8,20 @@ type Note = [hertz: number, start: number, length: number, volume: number];
 
 const SOUNDS: Record<string, Note[]> = {
   tap: [[660, 0, 0.07, 0.14]],
-  page: [[392, 0, 0.12, 0.08], [523, 0.05, 0.16, 0.08]],
-  hello: [[659, 0, 0.35, 0.18], [523, 0.16, 0.5, 0.18]],
-  cheer: [[523, 0, 0.4, 0.16], [659, 0.11, 0.4, 0.16], [784, 0.22, 0.4, 0.16], [1047, 0.33, 0.8, 0.16]],
+  page: [
+    [392, 0, 0.12, 0.08],
+    [523, 0.05, 0.16, 0.08],
+  ],
+  hello: [
+    [659, 0, 0.35, 0.18],
+    [523, 0.16, 0.5, 0.18],
+  ],
+  cheer: [
+    [523, 0, 0.4, 0.16],
+    [659, 0.11, 0.4, 0.16],
+    [784, 0.22, 0.4, 0.16],
+    [1047, 0.33, 0.8, 0.16],
+  ],
 };
 
 function level([hertz, start, length, volume]: Note, seconds: number): number {
@@ -36,7 +47,8 @@ function wav(notes: Note[]): Buffer {
 
 export async function writeSounds(folder: string): Promise<void> {
   await mkdir(join(folder, 'sound-files'), { recursive: true });
-  for (const [name, notes] of Object.entries(SOUNDS)) await writeFile(join(folder, `sound-files/${name}.wav`), wav(notes));
+  for (const [name, notes] of Object.entries(SOUNDS))
+    await writeFile(join(folder, `sound-files/${name}.wav`), wav(notes));
   const entries = Object.keys(SOUNDS).map((name) => `${name}: require('./sound-files/${name}.wav') as number`);
   await writeFile(join(folder, 'sounds.ts'), `export const SOUND_FILES = { ${entries.join(', ')} };\n`);
 }

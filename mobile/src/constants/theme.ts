@@ -25,7 +25,16 @@ export const COLOURS = {
 } as const;
 
 /** A visitor's own colour, which tells namesakes apart. */
-export const ACCENTS = ['#FF8FB1', '#FFB257', '#FFE26E', '#8FE388', '#5FE0D2', '#7CC4FF', '#C39BFF', '#FFFFFF'] as const;
+export const ACCENTS = [
+  '#FF8FB1',
+  '#FFB257',
+  '#FFE26E',
+  '#8FE388',
+  '#5FE0D2',
+  '#7CC4FF',
+  '#C39BFF',
+  '#FFFFFF',
+] as const;
 
 export const OUTLINE = 3;
 export const LIP = 7;

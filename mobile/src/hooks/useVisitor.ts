@@ -4,9 +4,7 @@ import { loadJournal, useJournal } from '@/store/journal';
 import { useSky } from '@/store/sky';
 
 export type VisitorLookup =
-  | { status: 'looking' }
-  | { status: 'unknown' }
-  | { status: 'found'; visitor: Visitor; isOnRadar: boolean };
+  { status: 'looking' } | { status: 'unknown' } | { status: 'found'; visitor: Visitor; isOnRadar: boolean };
 
 /** Finds a visitor on the Radar, else among those met before, else in the practice sky. */
 export function useVisitor(id: string | undefined): VisitorLookup {

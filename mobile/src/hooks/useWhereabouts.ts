@@ -13,7 +13,8 @@ export function useWhereabouts(animal: AnimalType): string | undefined {
   const today = useToday();
   const outcome = catchOutcome(useProgress(), animal, today, usePlus());
   if (!sky || outcome.kind === 'book-complete') return undefined;
-  if (outcome.kind === 'unlocked' && isOnRadar(sky, animal)) return t('library.hereNow', { animal: t(`animals.${animal}`) });
+  if (outcome.kind === 'unlocked' && isOnRadar(sky, animal))
+    return t('library.hereNow', { animal: t(`animals.${animal}`) });
   const visit = nextVisit(sky, animal, today);
   return visit && visitText(t, visit, today);
 }

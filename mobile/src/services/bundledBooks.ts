@@ -14,4 +14,7 @@ import packedCatalogue from '@space-visitors/stories/packed/catalogue.json';
 export const catalogue: Catalogue = packedCatalogue;
 
 // Packing has checked each against the schema.
-export const firstChapters = { mouse, rabbit, fox, tiger, bear, elephant, dino, whale } as Record<AnimalType, ChapterPackage>;
+export const firstChapters = { mouse, rabbit, fox, tiger, bear, elephant, dino, whale } as Record<
+  AnimalType,
+  ChapterPackage
+>;

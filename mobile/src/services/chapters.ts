@@ -18,7 +18,8 @@ export function chapterFileName(ref: ChapterRef): string {
 
 function parseChapter(text: string, ref: ChapterRef): ChapterPackage {
   const chapter = v.parse(ChapterPackageSchema, JSON.parse(text));
-  if (chapterKey(chapter) !== chapterKey(ref)) throw new Error(`Expected ${chapterKey(ref)}, got ${chapterKey(chapter)}`);
+  if (chapterKey(chapter) !== chapterKey(ref))
+    throw new Error(`Expected ${chapterKey(ref)}, got ${chapterKey(chapter)}`);
   return chapter;
 }
 

@@ -28,7 +28,9 @@ function merit(voice: Voice): number {
 }
 
 export function bestVoice(voices: readonly Voice[], language: Language): Voice | undefined {
-  return voices.filter((voice) => speaks(voice, language) && !needsNetwork(voice)).sort((a, b) => merit(b) - merit(a))[0];
+  return voices
+    .filter((voice) => speaks(voice, language) && !needsNetwork(voice))
+    .sort((a, b) => merit(b) - merit(a))[0];
 }
 
 export interface SpeechListener {

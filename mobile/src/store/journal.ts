@@ -72,7 +72,9 @@ export async function fileJournalEntries(): Promise<void> {
   const waiting = useProgress.getState().unfiled;
   for (const month of new Set(waiting.map(journalMonth))) {
     const batch = waiting.filter((entry) => journalMonth(entry) === month);
-    const isFiled = await changeJournalMonth(month, (entries) => withoutRepeats([...entries, ...batch])).catch(() => false);
+    const isFiled = await changeJournalMonth(month, (entries) => withoutRepeats([...entries, ...batch])).catch(
+      () => false,
+    );
     if (!isFiled) continue;
     const filedIds = new Set(batch.map((entry) => entry.id));
     await progressPart.update((progress) => ({

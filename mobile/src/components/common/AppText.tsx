@@ -47,7 +47,8 @@ export function AppText({
   const appLanguage = useLanguage();
   const language = ownLanguage ?? appLanguage;
   const keepsWords = marksBreaks(text, language);
-  const piece = (start: number, end?: number): string => (keepsWords ? joinWords(text.slice(start, end)) : text.slice(start, end));
+  const piece = (start: number, end?: number): string =>
+    keepsWords ? joinWords(text.slice(start, end)) : text.slice(start, end);
 
   return (
     <Text

@@ -6,7 +6,15 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 /** A tick when read, its number when ready, and an empty dashed ring when locked. */
-export function ChapterSlot({ index, state, size }: { index: number; state: ChapterState; size: number }): ReactElement {
+export function ChapterSlot({
+  index,
+  state,
+  size,
+}: {
+  index: number;
+  state: ChapterState;
+  size: number;
+}): ReactElement {
   return (
     <View style={[styles.slot, styles[state], { width: size, height: size, borderRadius: size / 2 }]}>
       {state === 'read' && <Icon name="check" size={size * 0.62} />}

@@ -26,7 +26,15 @@ export function ChunkyButton({ icon, tone = 'green', textSize = 22, style, ...ta
       <View style={styles.gloss} />
       <View style={[styles.lip, { backgroundColor: lip }]} />
       <Icon name={icon} size={textSize * 1.3} />
-      <AppText font="button" size={textSize} colour={text} shadow={tone === 'green'} centred maxScale={1.6} style={styles.label}>
+      <AppText
+        font="button"
+        size={textSize}
+        colour={text}
+        shadow={tone === 'green'}
+        centred
+        maxScale={1.6}
+        style={styles.label}
+      >
         {tap.label}
       </AppText>
     </Tap>
@@ -47,7 +55,15 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     overflow: 'hidden',
   },
-  gloss: { position: 'absolute', top: 3, left: 12, right: 12, height: 5, borderRadius: 3, backgroundColor: '#FFFFFF40' },
+  gloss: {
+    position: 'absolute',
+    top: 3,
+    left: 12,
+    right: 12,
+    height: 5,
+    borderRadius: 3,
+    backgroundColor: '#FFFFFF40',
+  },
   lip: { position: 'absolute', bottom: 0, left: 0, right: 0, height: 5 },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.55 },

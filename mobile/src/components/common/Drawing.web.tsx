@@ -8,7 +8,11 @@ const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%
 export function Drawing({ svg, size, crop = false, style }: DrawingProps): ReactElement {
   return (
     <View style={[styles.box, size !== undefined && { width: size, height: size }, style]}>
-      <img alt="" src={`data:image/svg+xml,${encodeURIComponent(svg)}`} style={{ ...FILL, objectFit: crop ? 'cover' : 'contain' }} />
+      <img
+        alt=""
+        src={`data:image/svg+xml,${encodeURIComponent(svg)}`}
+        style={{ ...FILL, objectFit: crop ? 'cover' : 'contain' }}
+      />
     </View>
   );
 }

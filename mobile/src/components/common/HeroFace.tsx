@@ -13,5 +13,11 @@ interface HeroFaceProps {
 }
 
 export function HeroFace({ animal, size, silhouette = false, style }: HeroFaceProps): ReactElement {
-  return <Drawing svg={silhouette ? heroSilhouette(animal, COLOURS.shadowGrey) : heroFace(animal)} size={size} style={style} />;
+  return (
+    <Drawing
+      svg={silhouette ? heroSilhouette(animal, COLOURS.shadowGrey) : heroFace(animal)}
+      size={size}
+      style={style}
+    />
+  );
 }

@@ -8,7 +8,15 @@ import { Pill } from './Pill';
 export function HeroWhereabouts({ animal }: { animal: AnimalType }): ReactElement | null {
   const text = useWhereabouts(animal);
   if (text === undefined) return null;
-  return <Pill testID="whereabouts" picture={<HeroFace animal={animal} size={32} />} text={text} size={17} style={styles.pill} />;
+  return (
+    <Pill
+      testID="whereabouts"
+      picture={<HeroFace animal={animal} size={32} />}
+      text={text}
+      size={17}
+      style={styles.pill}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

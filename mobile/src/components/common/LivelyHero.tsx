@@ -16,7 +16,10 @@ interface LivelyHeroProps {
 export function LivelyHero({ animal, size, style }: LivelyHeroProps): ReactElement {
   const { behind, wavingArm, body, eyes, shoulder, eyeLine } = heroLayers(animal);
   const phase = (sizeRank(animal) * 0.382) % 1;
-  const about = (x: number, y: number): StyleProp<ViewStyle> => [styles.layer, { transformOrigin: [x * size, y * size, 0] }];
+  const about = (x: number, y: number): StyleProp<ViewStyle> => [
+    styles.layer,
+    { transformOrigin: [x * size, y * size, 0] },
+  ];
 
   return (
     <Moving keyframes={FLOAT} ms={4200} phase={phase} style={[styles.figure, { width: size, height: size }, style]}>

@@ -14,7 +14,15 @@ interface PillProps {
 }
 
 /** A small picture and a few words. */
-export function Pill({ picture, text, colour = COLOURS.gold, size = 16, maxScale, testID, style }: PillProps): ReactElement {
+export function Pill({
+  picture,
+  text,
+  colour = COLOURS.gold,
+  size = 16,
+  maxScale,
+  testID,
+  style,
+}: PillProps): ReactElement {
   return (
     <View testID={testID} style={[styles.pill, { backgroundColor: colour }, style]}>
       {picture}

@@ -14,7 +14,13 @@ interface ScrollingColumnProps {
 }
 
 /** A screen's body: it scrolls when it must, and does not stretch across a tablet. */
-export function ScrollingColumn({ maxWidth = COLUMN, centred, clears = 'bottom', style, children }: ScrollingColumnProps): ReactElement {
+export function ScrollingColumn({
+  maxWidth = COLUMN,
+  centred,
+  clears = 'bottom',
+  style,
+  children,
+}: ScrollingColumnProps): ReactElement {
   const insets = useSafeAreaInsets();
   const edges = {
     paddingTop: GAP + 4 + (clears === 'both' ? insets.top : 0),
@@ -23,7 +29,10 @@ export function ScrollingColumn({ maxWidth = COLUMN, centred, clears = 'bottom',
     paddingRight: GAP + insets.right,
   };
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, centred && styles.centred, edges]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, centred && styles.centred, edges]}
+    >
       <View style={[styles.column, { maxWidth }, style]}>{children}</View>
     </ScrollView>
   );

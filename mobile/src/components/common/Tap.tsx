@@ -1,5 +1,12 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type GestureResponderEvent, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { lightBump } from '@/services/haptics';
 import { playSound } from '@/store/sounds';
 import { claimTap } from '@/store/tapPause';
@@ -19,7 +26,15 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
 }
 
 /** Everything tappable: it squashes, clicks and bumps. */
-export function Tap({ label, onPress, repeatable, ignoresDrags, style, role = 'button', ...props }: TapProps): ReactElement {
+export function Tap({
+  label,
+  onPress,
+  repeatable,
+  ignoresDrags,
+  style,
+  role = 'button',
+  ...props
+}: TapProps): ReactElement {
   const touchedAt = useRef<{ x: number; y: number } | null>(null);
 
   function press(event?: GestureResponderEvent): void {

@@ -18,9 +18,20 @@ interface VisitorBadgeProps {
 }
 
 /** A visitor's face on a halo of its own colour, with a star if it is followed and a book if it has a story. */
-export function VisitorBadge({ visitor, size, isStarred, hasStory, markSize = size * 0.42 }: VisitorBadgeProps): ReactElement {
+export function VisitorBadge({
+  visitor,
+  size,
+  isStarred,
+  hasStory,
+  markSize = size * 0.42,
+}: VisitorBadgeProps): ReactElement {
   const accent = accentOf(visitor);
-  const halo = { borderRadius: size / 2, borderWidth: size * 0.035, borderColor: `${accent}B0`, backgroundColor: `${accent}40` };
+  const halo = {
+    borderRadius: size / 2,
+    borderWidth: size * 0.035,
+    borderColor: `${accent}B0`,
+    backgroundColor: `${accent}40`,
+  };
   const out = -markSize * 0.22;
   return (
     <View style={[styles.badge, { width: size, height: size }]}>

@@ -9,7 +9,10 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 
-const TAB_ICONS = { radar: 'radar', library: 'book', play: 'shield', journal: 'star' } satisfies Record<string, IconName>;
+const TAB_ICONS = { radar: 'radar', library: 'book', play: 'shield', journal: 'star' } satisfies Record<
+  string,
+  IconName
+>;
 
 export function WoodTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +36,13 @@ export function WoodTabBar({ state, navigation, insets }: BottomTabBarProps): Re
             style={[styles.tab, isTablet && styles.tabletTab, isSelected && styles.selected]}
           >
             <Icon name={TAB_ICONS[name]} size={isTablet ? 34 : 27} />
-            <AppText font="title" size={isTablet ? 20 : 14} colour={isSelected ? COLOURS.ink : COLOURS.paper} centred maxScale={1.1}>
+            <AppText
+              font="title"
+              size={isTablet ? 20 : 14}
+              colour={isSelected ? COLOURS.ink : COLOURS.paper}
+              centred
+              maxScale={1.1}
+            >
               {t(`tabs.${name}`)}
             </AppText>
           </Tap>

@@ -36,11 +36,19 @@ function mend(schema: Schema, copies: unknown[], fallback: unknown): unknown {
   }
   if ('key' in schema && 'value' in schema && tables.length > 0) {
     const keys = [...new Set(tables.flatMap(Object.keys))].filter((key) => v.is(schema.key as Schema, key));
-    return Object.fromEntries(keys.map((key) => field(schema.value as Schema, key)).filter(([, value]) => value !== undefined));
+    return Object.fromEntries(
+      keys.map((key) => field(schema.value as Schema, key)).filter(([, value]) => value !== undefined),
+    );
   }
   if ('item' in schema && Array.isArray(copies[0])) {
     const lists = copies.filter(Array.isArray);
-    const items = copies[0].map((_, i) => recover(schema.item as Schema, lists.map((list) => list[i]), undefined));
+    const items = copies[0].map((_, i) =>
+      recover(
+        schema.item as Schema,
+        lists.map((list) => list[i]),
+        undefined,
+      ),
+    );
     return items.filter((item) => item !== undefined);
   }
   return undefined;

@@ -32,7 +32,9 @@ const rereaders = new Map<string, () => Promise<void>>();
 
 /** Takes up what another tab wrote, so that this one does not later write its older state over it. */
 export function rereadKey(key: string): void {
-  rereaders.get(key)?.().catch(() => {});
+  rereaders
+    .get(key)?.()
+    .catch(() => {});
 }
 
 export function createSavedPart<T>(name: string, schema: v.GenericSchema<unknown, T>, initial: T): SavedPart<T> {

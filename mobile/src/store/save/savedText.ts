@@ -12,7 +12,10 @@ const DAMAGED = '#damaged';
 export class NewerSaveError extends Error {}
 
 function open(text: string | null): { data: unknown } | undefined {
-  const envelope = v.safeParse(v.pipe(v.string(), v.parseJson(), v.looseObject({ data: v.optional(v.unknown()) })), text);
+  const envelope = v.safeParse(
+    v.pipe(v.string(), v.parseJson(), v.looseObject({ data: v.optional(v.unknown()) })),
+    text,
+  );
   if (!envelope.success) return undefined;
   const { format, data } = envelope.output;
   if (typeof format === 'number' && format > SAVE_FORMAT) throw new NewerSaveError(`The save has format ${format}`);

@@ -12,7 +12,9 @@ export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
   const { height, isWide, isTablet } = useScreenShape();
   const columns = isWide ? 4 : 2;
-  const rows = Array.from({ length: ANIMALS.length / columns }, (_, row) => ANIMALS.slice(row * columns, (row + 1) * columns));
+  const rows = Array.from({ length: ANIMALS.length / columns }, (_, row) =>
+    ANIMALS.slice(row * columns, (row + 1) * columns),
+  );
   const faceSize = Math.max(64, Math.round(height * (isWide ? 0.21 : isTablet ? 0.11 : 0.092)));
   const gap = isTablet ? 18 : 10;
 

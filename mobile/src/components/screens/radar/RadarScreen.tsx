@@ -40,7 +40,9 @@ export function RadarScreen(): ReactElement {
     <NightSky testID="radar-screen">
       <Covered isCovered={showsGuide}>
         <RadarHeader sky={sky} />
-        <View style={[styles.fill, isWide && styles.sideBySide, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+        <View
+          style={[styles.fill, isWide && styles.sideBySide, { paddingLeft: insets.left, paddingRight: insets.right }]}
+        >
           <View style={styles.fill}>
             {sky && hasRoomForLine && <ComingLine sky={sky} />}
             <View style={styles.fill} onLayout={measure}>

@@ -3,11 +3,15 @@ import { COLOURS } from '@/constants/theme';
 import type { RadarLayout } from './radarLayout';
 
 export function ringsSvg({ side, rings }: Pick<RadarLayout, 'side' | 'rings'>): string {
-  const circle = (radius: number, look: string): string => `<circle cx="${side / 2}" cy="${side / 2}" r="${radius}" ${look}/>`;
+  const circle = (radius: number, look: string): string =>
+    `<circle cx="${side / 2}" cy="${side / 2}" r="${radius}" ${look}/>`;
   const lines = rings.map(({ moons, radius }) =>
     moons === 1
       ? circle(radius, `fill="${COLOURS.gold}" fill-opacity=".08" stroke="${COLOURS.gold}" stroke-width="2.5"`)
-      : circle(radius, `fill="#fff" fill-opacity=".035" stroke="${COLOURS.starlight}" stroke-opacity=".75" stroke-width="2" stroke-dasharray="3 7" stroke-linecap="round"`),
+      : circle(
+          radius,
+          `fill="#fff" fill-opacity=".035" stroke="${COLOURS.starlight}" stroke-opacity=".75" stroke-width="2" stroke-dasharray="3 7" stroke-linecap="round"`,
+        ),
   );
   return flatSvg(side, side, circle(side / 2 - 1, 'fill="#6C5CE0" fill-opacity=".2"') + lines.join(''));
 }

@@ -60,8 +60,9 @@ function fit(visitors: Visitor[], side: number): { size: number; scale: RadarSca
       const scale = radarScale(EARTH_RADIUS * zoom + size * 0.36, (side - size) / 2, farthest, shape);
       const radii = visitors.map((visitor) => scale(visitor.lunarDist));
       // The least size may touch its neighbours; a larger one is worth having only with air around it.
-      for (const air of phoneSize === least ? [1.42, 1.2, 1.1, 1.02] : [1.42, 1.2]) {
-        const orbits = spreadAngles(radii, size * air, FIRST_ANGLE, GOLDEN_ANGLE) ?? spreadAngles(radii, size * air, FIRST_ANGLE, 0);
+      for (const air of phoneSize === least ? [1.42, 1.2, 1.1, 1.02] : [1.2, 1.1]) {
+        const orbits =
+          spreadAngles(radii, size * air, FIRST_ANGLE, GOLDEN_ANGLE) ?? spreadAngles(radii, size * air, FIRST_ANGLE, 0);
         if (orbits) return { size, scale, orbits };
       }
     }
@@ -72,7 +73,9 @@ function fit(visitors: Visitor[], side: number): { size: number; scale: RadarSca
 /** The Moon goes where its ring is emptiest. */
 function placeMoon(radius: number, orbits: Orbit[]): Orbit {
   const room = (moon: Orbit): number => Math.min(radius * 2, ...orbits.map((orbit) => distanceBetween(moon, orbit)));
-  return Array.from({ length: 12 }, (_, i) => ({ radius, angle: (i * Math.PI) / 6 })).sort((a, b) => room(b) - room(a))[0]!;
+  return Array.from({ length: 12 }, (_, i) => ({ radius, angle: (i * Math.PI) / 6 })).sort(
+    (a, b) => room(b) - room(a),
+  )[0]!;
 }
 
 export function layOutRadar(sky: readonly Visitor[], side: number): RadarLayout {
@@ -85,7 +88,11 @@ export function layOutRadar(sky: readonly Visitor[], side: number): RadarLayout 
   return {
     side,
     tokenSize: size,
-    tokens: visitors.map((visitor, i) => ({ ...orbits[i]!, visitor, artSize: size * (0.66 + 0.05 * sizeRank(visitor.animal)) })),
+    tokens: visitors.map((visitor, i) => ({
+      ...orbits[i]!,
+      visitor,
+      artSize: size * (0.66 + 0.05 * sizeRank(visitor.animal)),
+    })),
     rings,
     earthSize: 2 * EARTH_RADIUS * (side / PHONE_SIDE),
     moon: placeMoon(scale(1), orbits),

@@ -10,7 +10,12 @@ export interface ScaleShape {
 export type RadarScale = (moons: number) => number;
 
 /** From Moons to a radius. Whatever its shape, farther is never drawn nearer, and rings and visitors share it. */
-export function radarScale(inner: number, outer: number, farthest: number, { bend, moonShare }: ScaleShape): RadarScale {
+export function radarScale(
+  inner: number,
+  outer: number,
+  farthest: number,
+  { bend, moonShare }: ScaleShape,
+): RadarScale {
   const moonRing = inner + (outer - inner) * moonShare;
   const depth = Math.min(moonRing - inner, 18 - 9 * moonShare);
   return (moons) =>

@@ -43,7 +43,9 @@ export function useRadarMotion(isShowing: boolean): RadarMotion {
 
   function zoomBy(direction: 1 | -1): void {
     const steps = (direction > 0 ? Math.ceil : Math.floor)(zoom.get() / ZOOM_STEP + direction * 0.1);
-    zoom.set(withTiming(Math.min(MOST_ZOOM, Math.max(1, steps * ZOOM_STEP)), { duration: isStill ? 0 : ZOOM_MS * slowdown }));
+    zoom.set(
+      withTiming(Math.min(MOST_ZOOM, Math.max(1, steps * ZOOM_STEP)), { duration: isStill ? 0 : ZOOM_MS * slowdown }),
+    );
   }
 
   return { spin, zoom, coast, isHeld, zoomBy };

@@ -20,7 +20,10 @@ export function usePageTurns(at: number, last: number, width: number, onTurn: (t
   const duration = isStill ? 0 : TURN_MS * slowdown;
   const position = useSharedValue(at);
 
-  useEffect(() => position.set(withTiming(at, { duration, easing: Easing.out(Easing.cubic) })), [at, duration, position]);
+  useEffect(
+    () => position.set(withTiming(at, { duration, easing: Easing.out(Easing.cubic) })),
+    [at, duration, position],
+  );
 
   const swipe = Gesture.Pan()
     .withTestId('page-swipe')

@@ -23,7 +23,11 @@ export function BookStatus({ animal }: { animal: AnimalType }): ReactElement {
   return (
     <View style={styles.status}>
       <View style={[styles.hero, !isWide && styles.beside]}>
-        {hasMet(progress, animal) ? <LivelyHero animal={animal} size={size} /> : <HeroFace animal={animal} size={size * 0.8} silhouette />}
+        {hasMet(progress, animal) ? (
+          <LivelyHero animal={animal} size={size} />
+        ) : (
+          <HeroFace animal={animal} size={size * 0.8} silhouette />
+        )}
         <AppText size={isTablet ? 24 : 17} colour={COLOURS.paper} centred={isWide} style={styles.words}>
           {nextLockedChapter(progress, animal) ? t(`library.lookFor.${animal}`) : allOpen}
         </AppText>

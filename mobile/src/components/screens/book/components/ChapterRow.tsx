@@ -51,7 +51,14 @@ export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boo
 }
 
 const styles = StyleSheet.create({
-  row: { ...PAPER, flexDirection: 'row', alignItems: 'center', gap: GAP - 2, paddingRight: GAP - 2, overflow: 'hidden' },
+  row: {
+    ...PAPER,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP - 2,
+    paddingRight: GAP - 2,
+    overflow: 'hidden',
+  },
   locked: { backgroundColor: COLOURS.mist },
   cover: {
     alignSelf: 'stretch',

@@ -38,7 +38,9 @@ export function FirstRunGuide(): ReactElement {
             label={t(isLast ? 'guide.done' : 'common.next')}
             onPress={isLast ? finish : () => setAt(at + 1)}
           />
-          {!isLast && <ChunkyButton testID="guide-skip" icon="radar" tone="white" label={t('guide.skip')} onPress={finish} />}
+          {!isLast && (
+            <ChunkyButton testID="guide-skip" icon="radar" tone="white" label={t('guide.skip')} onPress={finish} />
+          )}
           <SpeakerButton text={text} staysOn style={styles.speaker} />
         </PaperCard>
       </ScrollingColumn>

@@ -13,10 +13,22 @@ import { ringsSvg } from '../radarArt';
 
 export type GuideStep = 'visitors' | 'spin' | 'tap';
 
-const RINGS = ringsSvg({ side: 170, rings: [{ moons: 1, radius: 34 }, { moons: 10, radius: 62 }] });
+const RINGS = ringsSvg({
+  side: 170,
+  rings: [
+    { moons: 1, radius: 34 },
+    { moons: 10, radius: 62 },
+  ],
+});
 
 function Example({ animal, size, hasStory }: { animal: AnimalType; size: number; hasStory?: boolean }): ReactElement {
-  return <VisitorBadge visitor={SAMPLE_VISITORS.find((visitor) => visitor.animal === animal)!} size={size} hasStory={hasStory} />;
+  return (
+    <VisitorBadge
+      visitor={SAMPLE_VISITORS.find((visitor) => visitor.animal === animal)!}
+      size={size}
+      hasStory={hasStory}
+    />
+  );
 }
 
 export function GuidePicture({ step }: { step: GuideStep }): ReactElement {

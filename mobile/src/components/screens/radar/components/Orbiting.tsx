@@ -14,7 +14,14 @@ interface OrbitingProps extends ViewProps {
 }
 
 /** Rides the Radar, upright. Its children are drawn `MOST_ZOOM` times their size, so that zooming in keeps them sharp. */
-export function Orbiting({ orbit: { radius, angle }, side, size, motion: { spin, zoom }, children, ...props }: OrbitingProps): ReactElement {
+export function Orbiting({
+  orbit: { radius, angle },
+  side,
+  size,
+  motion: { spin, zoom },
+  children,
+  ...props
+}: OrbitingProps): ReactElement {
   const ride = useAnimatedStyle(() => {
     const { x, y } = placeOnScreen({ radius, angle }, { spin: spin.get(), zoom: zoom.get(), side });
     return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom.get() / MOST_ZOOM }] };

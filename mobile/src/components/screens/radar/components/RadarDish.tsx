@@ -22,11 +22,16 @@ interface RadarDishProps {
 /** What zooms but does not spin: the rings, their labels and the beam. */
 export function RadarDish({ layout: { side, rings }, motion: { zoom }, isShowing }: RadarDishProps): ReactElement {
   const { t } = useTranslation();
-  const zoomed = useAnimatedStyle(() => ({ transform: [{ translateY: earthDrop(zoom.get(), side) }, { scale: zoom.get() }] }));
+  const zoomed = useAnimatedStyle(() => ({
+    transform: [{ translateY: earthDrop(zoom.get(), side) }, { scale: zoom.get() }],
+  }));
   const labelSize = Math.round(9 + side / 100);
 
   return (
-    <Animated.View aria-hidden style={[styles.dish, OWN_LAYER, { width: side, height: side, margin: -side / 2 }, zoomed]}>
+    <Animated.View
+      aria-hidden
+      style={[styles.dish, OWN_LAYER, { width: side, height: side, margin: -side / 2 }, zoomed]}
+    >
       <Drawing svg={ringsSvg({ side, rings })} size={side} />
       <Moving keyframes={TURN} ms={9000} steady paused={!isShowing} style={StyleSheet.absoluteFill}>
         <Drawing svg={SWEEP} size={side} />

@@ -24,7 +24,14 @@ export function RadarHeader({ sky }: { sky: ShownSky | null }): ReactElement {
   return (
     <TabHeader title={t(sky.date === today ? 'radar.today' : 'radar.visitors', { count: sky.visitors.length })}>
       {sky.isPractice && (
-        <Pill testID="practice-badge" picture={<Icon name="noInternet" size={20} />} text={badge} colour={COLOURS.paper} size={14} maxScale={1.3} />
+        <Pill
+          testID="practice-badge"
+          picture={<Icon name="noInternet" size={20} />}
+          text={badge}
+          colour={COLOURS.paper}
+          size={14}
+          maxScale={1.3}
+        />
       )}
     </TabHeader>
   );

@@ -26,7 +26,12 @@ export function VisitorToken({ token, layout: { side, tokenSize }, motion }: Vis
       size={tokenSize}
       motion={motion}
     >
-      <VisitorBadge visitor={token.visitor} size={token.artSize * MOST_ZOOM} markSize={tokenSize * 0.34 * MOST_ZOOM} {...marks} />
+      <VisitorBadge
+        visitor={token.visitor}
+        size={token.artSize * MOST_ZOOM}
+        markSize={tokenSize * 0.34 * MOST_ZOOM}
+        {...marks}
+      />
     </Orbiting>
   );
 }

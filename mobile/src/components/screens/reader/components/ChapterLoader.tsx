@@ -27,7 +27,13 @@ export function ChapterLoader({ chapter }: { chapter: ChapterRef }): ReactElemen
         corner={hasFailed && <Icon name="noInternet" size={56} />}
       >
         {hasFailed ? (
-          <ChunkyButton testID="reader-retry" icon="retry" tone="gold" label={t('common.tryAgain')} onPress={load.retry} />
+          <ChunkyButton
+            testID="reader-retry"
+            icon="retry"
+            tone="gold"
+            label={t('common.tryAgain')}
+            onPress={load.retry}
+          />
         ) : (
           <ProgressBar fraction={load.fraction} label={t('reader.downloading')} />
         )}

@@ -14,7 +14,13 @@ import { useProgress } from '@/store/progress';
 import type { Ending } from '../useEnding';
 import { CONTROLS_HEIGHT } from './Sheet';
 
-export function EndingSheet({ animal, ending: { after, title, message } }: { animal: AnimalType; ending: Ending }): ReactElement {
+export function EndingSheet({
+  animal,
+  ending: { after, title, message },
+}: {
+  animal: AnimalType;
+  ending: Ending;
+}): ReactElement {
   const { t } = useTranslation();
   const progress = useProgress();
   return (
@@ -36,9 +42,16 @@ export function EndingSheet({ animal, ending: { after, title, message } }: { ani
           />
         )}
         {after.kind === 'find-hero' && <HeroWhereabouts animal={animal} />}
-        {after.kind === 'find-hero' && <ChunkyButton testID="to-radar" icon="radar" label={t('common.toRadar')} onPress={goToRadar} />}
+        {after.kind === 'find-hero' && (
+          <ChunkyButton testID="to-radar" icon="radar" label={t('common.toRadar')} onPress={goToRadar} />
+        )}
         {after.kind === 'book-finished' && (
-          <ChunkyButton testID="to-library" icon="book" label={t('reader.toLibrary')} onPress={() => router.dismissTo('/library')} />
+          <ChunkyButton
+            testID="to-library"
+            icon="book"
+            label={t('reader.toLibrary')}
+            onPress={() => router.dismissTo('/library')}
+          />
         )}
       </HeroCard>
     </NightSky>

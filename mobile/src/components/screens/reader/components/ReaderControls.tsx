@@ -29,10 +29,25 @@ export function ReaderControls({ at, pageCount, onTurn }: ReaderControlsProps): 
   return (
     <View style={[styles.controls, place]}>
       <View style={styles.side}>
-        {at > 0 && <RoundButton testID="reader-previous" icon="back" label={t('reader.previousPage')} onPress={() => onTurn(at - 1)} />}
+        {at > 0 && (
+          <RoundButton
+            testID="reader-previous"
+            icon="back"
+            label={t('reader.previousPage')}
+            onPress={() => onTurn(at - 1)}
+          />
+        )}
       </View>
       {!isEnding && <PageDots at={at - 1} count={pageCount} />}
-      {!isEnding && <RoundButton testID="reader-next" icon="next" gold label={t('reader.nextPage')} onPress={() => onTurn(at + 1)} />}
+      {!isEnding && (
+        <RoundButton
+          testID="reader-next"
+          icon="next"
+          gold
+          label={t('reader.nextPage')}
+          onPress={() => onTurn(at + 1)}
+        />
+      )}
     </View>
   );
 }

@@ -27,7 +27,13 @@ export function Sheet({ picture, children }: { picture: string; children: ReactN
   return (
     <View style={[styles.sheet, isWide && styles.spread]}>
       <Drawing svg={picture} crop style={pictureBox} />
-      <View style={[styles.paper, isWide ? styles.facing : styles.under, { paddingBottom: CONTROLS_HEIGHT + insets.bottom }]}>
+      <View
+        style={[
+          styles.paper,
+          isWide ? styles.facing : styles.under,
+          { paddingBottom: CONTROLS_HEIGHT + insets.bottom },
+        ]}
+      >
         <ScrollView testID="sheet-words" contentContainerStyle={[styles.words, margins]}>
           {children}
         </ScrollView>

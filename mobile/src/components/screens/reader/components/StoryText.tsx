@@ -7,5 +7,11 @@ import { spokenWord } from '../spokenWord';
 export function StoryText({ isCurrent, ...props }: AppTextProps & { isCurrent: boolean }): ReactElement {
   const text = props.children;
   const charIndex = useNarration((narration) => (isCurrent && narration?.text === text ? narration.charIndex : null));
-  return <AppText {...props} testID={isCurrent ? 'reader-text' : undefined} highlight={charIndex === null ? undefined : spokenWord(text, charIndex)} />;
+  return (
+    <AppText
+      {...props}
+      testID={isCurrent ? 'reader-text' : undefined}
+      highlight={charIndex === null ? undefined : spokenWord(text, charIndex)}
+    />
+  );
 }

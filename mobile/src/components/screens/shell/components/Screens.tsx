@@ -8,7 +8,13 @@ export function Screens(): ReactElement {
   const { isStill } = useMotion();
   useEffect(() => keepUpToDate(), []);
   return (
-    <Stack screenOptions={{ headerShown: false, animation: isStill ? 'none' : 'fade', contentStyle: { backgroundColor: COLOURS.skyTop } }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: isStill ? 'none' : 'fade',
+        contentStyle: { backgroundColor: COLOURS.skyTop },
+      }}
+    >
       <Stack.Screen name="index" />
       {/* iOS's swipe to go back would fight the swipe that turns back a page. */}
       <Stack.Screen name="read/[animal]/[index]" options={{ gestureEnabled: false }} />

@@ -12,7 +12,12 @@ export function TitlePicture(): ReactElement {
   const scene = TITLE_SCENES[isWide ? 'wide' : 'tall'];
   const unit = Math.min(width * scene.unit[0], height * scene.unit[1]);
   const earthWidth = width * scene.earth.width;
-  const earth = { left: (width - earthWidth) / 2, top: height * scene.earth.top, width: earthWidth, height: earthWidth / 2 };
+  const earth = {
+    left: (width - earthWidth) / 2,
+    top: height * scene.earth.top,
+    width: earthWidth,
+    height: earthWidth / 2,
+  };
 
   return (
     <View style={StyleSheet.absoluteFill}>

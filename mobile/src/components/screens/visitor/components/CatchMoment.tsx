@@ -37,7 +37,13 @@ export function CatchMoment({ animal, outcome }: { animal: AnimalType; outcome: 
     >
       <ChapterSlots states={chapterStates(progress, animal)} size={38} />
       {isNew && <ChunkyButton testID="catch-read" icon="book" label={t('common.read')} onPress={read} />}
-      <ChunkyButton testID="say-hello" icon="hand" tone={isNew ? 'white' : 'green'} label={t('catch.sayHello')} onPress={endGreeting} />
+      <ChunkyButton
+        testID="say-hello"
+        icon="hand"
+        tone={isNew ? 'white' : 'green'}
+        label={t('catch.sayHello')}
+        onPress={endGreeting}
+      />
     </Celebration>
   );
 }

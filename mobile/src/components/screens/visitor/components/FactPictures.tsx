@@ -44,5 +44,13 @@ const styles = StyleSheet.create({
   onGround: { alignItems: 'flex-end', gap: 1 },
   chosen: { padding: 3, borderRadius: 60, backgroundColor: COLOURS.gold },
   spaced: { alignItems: 'center', justifyContent: 'space-between' },
-  path: { position: 'absolute', left: 14, right: 14, borderWidth: 1.5, borderRadius: 1, borderStyle: 'dotted', borderColor: COLOURS.softInk },
+  path: {
+    position: 'absolute',
+    left: 14,
+    right: 14,
+    borderWidth: 1.5,
+    borderRadius: 1,
+    borderStyle: 'dotted',
+    borderColor: COLOURS.softInk,
+  },
 });

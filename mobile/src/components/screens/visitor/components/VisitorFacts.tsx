@@ -14,7 +14,15 @@ import { DistancePicture, SizePicture } from './FactPictures';
 
 const PICTURE_WIDTH = 116;
 
-function FactCard({ picture, unit, children }: { picture: ReactNode; unit: number; children: ReactNode }): ReactElement {
+function FactCard({
+  picture,
+  unit,
+  children,
+}: {
+  picture: ReactNode;
+  unit: number;
+  children: ReactNode;
+}): ReactElement {
   return (
     <PaperCard style={styles.card}>
       <View style={{ width: PICTURE_WIDTH * unit }}>{picture}</View>
@@ -48,7 +56,12 @@ export function VisitorFacts({ visitor, words }: { visitor: Visitor; words: Visi
         </AppText>
       </FactCard>
       <PaperCard testID="visitor-facts" style={styles.gentle}>
-        {([['globe', words.safeFact], ['rocket', words.ownFact]] as const).map(([icon, fact]) => (
+        {(
+          [
+            ['globe', words.safeFact],
+            ['rocket', words.ownFact],
+          ] as const
+        ).map(([icon, fact]) => (
           <View key={icon} style={styles.fact}>
             <Icon name={icon} size={26 * unit} />
             <AppText size={plain} style={styles.words}>

@@ -34,7 +34,11 @@ export function VisitorPage({ visitor, isOnRadar }: { visitor: Visitor; isOnRada
         left={<BackButton />}
         right={<SpeakerButton text={[name, ...Object.values(words)].join('\n')} />}
       />
-      <ScrollingColumn centred={isTablet} maxWidth={isWide ? 1040 : isTablet ? 640 : undefined} style={isWide && styles.sideBySide}>
+      <ScrollingColumn
+        centred={isTablet}
+        maxWidth={isWide ? 1040 : isTablet ? 640 : undefined}
+        style={isWide && styles.sideBySide}
+      >
         <View style={[styles.part, isWide && styles.narrowPart]}>
           <View style={styles.stage}>
             <View style={[styles.halo, halo]} />
