@@ -1,3 +1,4 @@
+import { installedBrowser } from '../playwright.config';
 import { run } from './run';
 import { filesIn } from './sourceFiles';
 
@@ -17,4 +18,5 @@ run('jest', 'mobile');
 // Hermes's compiler ships for no Arm Linux.
 const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 run(`expo export --platform ios --platform android --output-dir dist-native ${bytecode}`, 'mobile');
+if (!installedBrowser) run('playwright install chromium');
 run('playwright test');

@@ -45,7 +45,7 @@ export function RadarScreen(): ReactElement {
         >
           <View style={styles.fill}>
             {sky && hasRoomForLine && <ComingLine sky={sky} />}
-            <View style={styles.fill} onLayout={measure}>
+            <View testID="radar-box" style={styles.fill} onLayout={measure}>
               {box && <RadarSky visitors={visitors} box={box} isShowing={isFocused} onGreet={meet} />}
             </View>
           </View>

@@ -1,0 +1,11 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/device.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@generated/(.*)$': '<rootDir>/generated/$1' },
+  transformIgnorePatterns: ['/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|uuid))'],
+});
+
+module.exports = { testTimeout: 180_000, projects: ['ios', 'android'].map(project) };

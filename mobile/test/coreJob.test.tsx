@@ -1,0 +1,39 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+
+// Jest cannot run `import()`, so the bundled books arrive through `require`.
+jest.mock('@/store/books', () => {
+  const books = jest.requireActual('@/store/books');
+  const { firstChapters } = jest.requireActual('@/services/bundledBooks');
+  return {
+    ...books,
+    openChapter: async (ref, options) =>
+      ref.index === 1 ? firstChapters[ref.animal] : books.openChapter(ref, options),
+  };
+});
+
+async function press(testID) {
+  await act(() => jest.advanceTimersByTimeAsync(900));
+  fireEvent.press(await screen.findByTestId(testID));
+}
+
+test('with no network, a child catches a hero in the practice sky, reads, and finds the hero in the Library', async () => {
+  global.fetch = () => Promise.reject(new Error('offline'));
+  renderRouter('./src/app');
+  await press('start');
+  await press('guide-skip');
+  expect(await screen.findByTestId('practice-badge')).toHaveTextContent('Practice sky');
+  fireEvent(screen.getByTestId('radar-box'), 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
+  expect(screen.getAllByTestId(/^visitor-\d+$/)).toHaveLength(12);
+
+  await press('row-3485806');
+  expect(await screen.findByText('A new chapter for Tavi the Tiger')).toBeTruthy();
+  await press('say-hello');
+  expect(screen.getByTestId('visitor-distance')).toHaveTextContent('24.5 Moons away');
+  await press('visitor-read');
+  expect(await screen.findByTestId('reader-text')).toHaveTextContent('Say Cheese, Jupiter!');
+
+  await press('back');
+  await press('back');
+  await press('tab-library');
+  expect(await screen.findByLabelText('Tavi the Tiger, 2 of 5 chapters open, 0 finished')).toBeTruthy();
+});
