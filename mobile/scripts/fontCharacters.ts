@@ -12,7 +12,8 @@ import {
 import type { FontRole } from '../src/constants/fonts';
 import { LOCALES } from '../src/i18n/locales';
 
-const ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, i) => 32 + i));
+// Numbers are formatted as the app runs, and expo-font measures these letters to see that a web font has loaded.
+const ALWAYS = '0123456789.,()BESbswy';
 
 const chapters = ANIMALS.flatMap(chaptersOf).map((ref) => {
   const file = require.resolve(`@space-visitors/stories/packed/chapters/${chapterKey(ref)}.json`);
@@ -26,12 +27,12 @@ function stringsIn(value: unknown): string[] {
 /** Every visible character that a language's font may have to draw, downloadable chapters included. */
 export function charactersFor(language: Language, role: FontRole): string[] {
   const texts = [
-    ASCII,
+    ALWAYS,
     ...stringsIn(LOCALES[language]),
     ...NAME_LISTS[language].nicknames,
     ...ANIMALS.flatMap((animal) => [heroName(animal, language), childName({ id: '', animal }, language)]),
     ...chapters.map((chapter) => chapter.title[language]),
     ...(role === 'body' ? chapters.flatMap((chapter) => chapter.pages.map((page) => page.text[language])) : []),
   ];
-  return [...new Set(texts.join('').replace(/[\u200B\n]/g, ''))];
+  return [...new Set(texts.join('').replace(/[\s\u200B]/g, ''))];
 }

@@ -30,7 +30,7 @@ export async function writeFonts(folder: string): Promise<void> {
   const texts = new Map<FontFamily, string>();
   for (const language of LANGUAGES) {
     for (const [role, family] of Object.entries(FONTS[language])) {
-      texts.set(family, (texts.get(family) ?? '\u00A0\u200B') + charactersFor(language, role as FontRole).join(''));
+      texts.set(family, (texts.get(family) ?? ' \u00A0\u200B') + charactersFor(language, role as FontRole).join(''));
     }
   }
   await mkdir(join(folder, 'font-files'), { recursive: true });

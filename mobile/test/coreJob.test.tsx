@@ -1,5 +1,8 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+// The router's test kit swaps in Reanimated's own mock, which lacks this hook.
+jest.requireMock('react-native-reanimated').useFrameCallback = () => ({ setActive() {} });
+
 // Jest cannot run `import()`, so the bundled books arrive through `require`.
 jest.mock('@/store/books', () => {
   const books = jest.requireActual('@/store/books');

@@ -6,8 +6,8 @@ export function oona(x: number, y: number, size: number, acting: Partial<HeroOpt
 }
 
 export function grandma(x: number, y: number, size: number, mood: HeroOptions['mood']): string {
-  const pearls = stroke('M-48 26Q-10 52 34 32', '#FFFFFF', 7, { dash: '0.1 9' });
-  return hero('whale', { x, y, size, mood, flip: true }) + place(pearls, { x, y, scale: size / 120 });
+  const hat = ink.path('M-30-24Q-28-62 -4-62Q20-62 22-24Z', '#FF9DB4') + tube('M-44-22H36', '#FF9DB4', 5);
+  return hero('whale', { x, y, size, mood, flip: true }) + place(hat, { x, y, scale: size / 120 });
 }
 
 export function ball(x: number, y: number, r: number): string {

@@ -70,10 +70,10 @@ function fit(visitors: Visitor[], side: number): { size: number; scale: RadarSca
   throw new Error(`${visitors.length} visitors do not fit on the Radar`);
 }
 
-/** The Moon goes where its ring is emptiest. */
+/** The Moon goes where its ring is emptiest, in the half away from the ring's label. */
 function placeMoon(radius: number, orbits: Orbit[]): Orbit {
   const room = (moon: Orbit): number => Math.min(radius * 2, ...orbits.map((orbit) => distanceBetween(moon, orbit)));
-  return Array.from({ length: 12 }, (_, i) => ({ radius, angle: (i * Math.PI) / 6 })).sort(
+  return Array.from({ length: 12 }, (_, i) => ({ radius, angle: (i * Math.PI) / 11 })).sort(
     (a, b) => room(b) - room(a),
   )[0]!;
 }

@@ -31,10 +31,10 @@ export const TITLE_SCENES: Record<'tall' | 'wide', TitleScene> = {
     unit: [0.5, 0.75],
     earth: { top: 0.68, width: 1.1 },
     heroes: {
-      whale: [0.85, 0.24, 0.56],
+      whale: [0.86, 0.31, 0.56],
       dino: [0.13, 0.24, 0.42],
       tiger: [0.27, 0.52, 0.34],
-      elephant: [0.9, 0.6, 0.38],
+      elephant: [0.9, 0.65, 0.38],
       bear: [0.1, 0.62, 0.37],
       rabbit: [0.43, 0.585, 0.35],
       fox: [0.59, 0.57, 0.39],

@@ -1,0 +1,48 @@
+import { expect } from '@playwright/test';
+import { openRadar, tap, test } from './app';
+
+test('a drag spins the Radar and never catches, and a tap still finds its visitor when zoomed', async ({
+  page,
+  stack,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openRadar(page, stack);
+  const token = page.getByTestId('visitor-2');
+  await token.hover();
+  const before = await token.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(before.x + 100, before.y + 140, { steps: 10 });
+  await page.mouse.up();
+  await expect.poll(async () => (await token.boundingBox()).y - before.y).toBeGreaterThan(20);
+  await expect(page).toHaveURL(/radar$/);
+  await tap(page, 'zoom-in');
+  await expect.poll(async () => (await token.boundingBox()).width).toBeCloseTo(before.width * 1.5, 0);
+  await tap(page, 'visitor-2');
+  await expect(page.getByTestId('catch-moment')).toContainText('Juno the Fox');
+});
+
+test('two fingers pinch to zoom', async ({ page, context, stack }) => {
+  await openRadar(page, stack);
+  const token = page.getByTestId('visitor-2');
+  await token.hover();
+  const { width } = await token.boundingBox();
+  const device = await context.newCDPSession(page);
+  const touch = (type, apart) =>
+    device.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [-1, 1].map((side, id) => ({ id, x: 180 + side * apart, y: 300 })),
+    });
+  await touch('touchStart', 30);
+  for (let apart = 36; apart < 150; apart += 8) await touch('touchMove', apart);
+  await expect.poll(async () => (await token.boundingBox()).width).toBeGreaterThan(width * 1.3);
+});
+
+test('a hotel’s page in place of the sky leaves the saved sky alone', async ({ page, stack }) => {
+  await openRadar(page, stack);
+  await expect(page.getByTestId('row-1')).toBeVisible();
+  stack.failSky('html-200');
+  await page.clock.setFixedTime(Date.now() + 24 * 3_600_000);
+  await page.reload();
+  await expect(page.getByTestId('practice-badge')).toContainText('from yesterday');
+  await expect(page.getByTestId('row-1')).toHaveText('44.8 Moons');
+});

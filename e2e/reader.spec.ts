@@ -1,0 +1,76 @@
+import { expect } from '@playwright/test';
+import { ANIMALS, chapterKey, chaptersOf, LANGUAGES } from '@space-visitors/domain';
+import { tap, test, unlock } from './app';
+
+for (const fault of ['cut-off', 'stall', 'not-found', 'html-200', 'oversized']) {
+  test(`a download that meets ${fault} says so, and works on retry`, async ({ page, stack }) => {
+    await unlock(page, ['whale-2']);
+    stack.failChapters(fault);
+    await page.goto(`${stack.url}/read/whale/2`);
+    await expect(page.getByTestId('reader-offline')).toBeVisible({ timeout: 25_000 });
+    stack.failChapters(null);
+    await tap(page, 'reader-retry');
+    await expect(page.getByTestId('reader-text')).toHaveText('The Rolling Planet');
+  });
+}
+
+test('a swipe turns the page, which is remembered and read aloud word by word', async ({ page, stack }) => {
+  await page.addInitScript(() => {
+    window.SpeechSynthesisUtterance = class {};
+    const voices = [{ voiceURI: 'local', lang: 'en-US', localService: true }];
+    const speak = (utterance) => utterance.onboundary({ charIndex: 0 });
+    Object.defineProperty(window, 'speechSynthesis', { value: { getVoices: () => voices, cancel() {}, speak } });
+  });
+  await page.goto(`${stack.url}/read/whale/1`);
+  await page.getByTestId('reader-text').waitFor();
+  await page.mouse.move(300, 250);
+  await page.mouse.down();
+  await page.mouse.move(40, 250, { steps: 12 });
+  await page.mouse.up();
+  await expect(page.getByTestId('reader-text')).toHaveText(/^Every night/);
+  await page.reload();
+  await tap(page, 'speaker');
+  await expect(page.getByTestId('spoken-word')).toHaveText('Every');
+  await tap(page, 'reader-next');
+  await expect(page.getByTestId('spoken-word')).toHaveText('“A');
+});
+
+const chapters = ANIMALS.flatMap(chaptersOf);
+for (const locale of LANGUAGES) {
+  test.describe(() => {
+    test.use({ locale });
+    test(`every page in ${locale} fits a small phone`, async ({ page, stack }) => {
+      test.setTimeout(400_000);
+      await page.emulateMedia({ reducedMotion: 'reduce' });
+      await unlock(page, chapters.map(chapterKey));
+      // Ends the half-second pause after each tap at once.
+      await page.addInitScript(() => {
+        const later = window.setTimeout;
+        window.setTimeout = (run, ms) => later(run, ms === 500 ? 0 : ms);
+      });
+      const clipped = [];
+      for (const { animal, index } of chapters) {
+        await page.goto(`${stack.url}/read/${animal}/${index}`);
+        await page.getByTestId('reader-text').waitFor();
+        const sheets = await page.evaluate(async () => {
+          const find = (id) => document.querySelector(`[data-testid=${id}]`);
+          const seen = [];
+          while (find('reader-next')) {
+            const box = find('reader-text').closest('[data-testid=sheet-words]');
+            seen.push({
+              text: box.textContent,
+              over: Math.max(box.scrollHeight - box.clientHeight, box.scrollWidth - box.clientWidth),
+            });
+            find('reader-next').click();
+            do await new Promise((done) => setTimeout(done));
+            while (find('tap-pause'));
+          }
+          return seen;
+        });
+        expect(sheets.length).toBeGreaterThanOrEqual(7);
+        clipped.push(...sheets.filter((sheet) => sheet.over > 1));
+      }
+      expect(clipped).toEqual([]);
+    });
+  });
+}
