@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: CORNER,
   },
   facing: { flexBasis: 0, borderLeftWidth: OUTLINE, boxShadow: `inset 14px 0 0 ${COLOURS.paperShade}` },
-  words: { flexGrow: 1, justifyContent: 'center', gap: 4 },
+  // Tall letters reach below their line, so the last line needs room under it.
+  words: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingBottom: 8 },
 });
