@@ -103,8 +103,7 @@ const wrongWay = picture(
 
 const planted = picture(
   meadow('day', 400),
-  cloud({ x: 400, y: 215, scale: 0.5, colour: '#B8B4CC' }),
-  cloud({ x: 424, y: 170, scale: 0.3, colour: '#B8B4CC' }),
+  stroke('M386 250q-26-24 0-44t4-46M410 246q22-20 6-38t14-40', '#7C7899', 9, { opacity: 0.6 }),
   carrotRocket({ x: 385, y: 404, scale: 0.95, rotate: 180, inside: crew('worried') }),
   carrotRow(500),
   eggRocket('laughing', { x: 190, y: 196, scale: 0.88, rotate: 62, flame: true }),
@@ -132,7 +131,7 @@ const pop = picture(
   flyingSoil(440, 410),
   carrotRocket({ x: 384, y: 215, scale: 0.68, rotate: 158 }),
   shadow(190, 510, 190),
-  tube('M262 338L326 196Q370 210 428 160', '#F3C98B', 6, 3),
+  tube('M262 338L344 262Q392 282 432 232', '#F3C98B', 6, 3),
   kiko({
     x: 180,
     y: 366,
@@ -140,7 +139,7 @@ const pop = picture(
     pose: 'wave',
     mood: 'laughing',
     tilt: -16,
-    holding: tube('M24-40L0 0q-14 60 26 84t-10 70', '#F3C98B', 6, 3),
+    holding: tube('M16-10L0 0q-20 60 0 90t-40 60', '#F3C98B', 6, 3),
   }),
   ink.ellipse(430, 530, 96, 22, COLOURS.pink),
   tube('M510 526L496 436', COLOURS.white, 4, 3),

@@ -17,6 +17,7 @@ import {
   speechBubble,
   speedLines,
   stroke,
+  tube,
   zoom,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
@@ -40,9 +41,9 @@ import { cover } from './cover';
 const arrival = picture(
   space(21),
   earth({ x: 430, y: 700, r: 330, rotate: 20 }),
-  station({ x: 370, y: 190, scale: 0.76, rotate: 12 }),
-  eggRocket(undefined, { x: 346, y: 306, scale: 0.28, rotate: 12 }),
-  carrotRocket({ x: 180, y: 380, scale: 0.72, rotate: 30, flame: true, inside: crew('determined', 'calm') }),
+  station({ x: 340, y: 176, scale: 0.8, rotate: 8 }),
+  eggRocket(undefined, { x: 322, y: 294, scale: 0.26, rotate: 8 }),
+  carrotRocket({ x: 190, y: 430, scale: 0.66, rotate: 58, flame: true, inside: crew('determined', 'calm') }),
 );
 
 const greatBigHop = picture(
@@ -65,7 +66,7 @@ const splat = picture(
   noodle(
     'M350 420q-60-20-20-60t20-70t-50-50t-60-30M340 430q-50 30-70-10t-60 0M340 190q20-50 50-24t40-30M290 230q40-20 56 14t44 20',
   ),
-  dots(scatter({ x: 280, y: 130, width: 130, height: 340, count: 9, seed: 4 }), '#3FA565', 15),
+  dots(scatter({ x: 350, y: 130, width: 60, height: 300, count: 8, seed: 4 }), '#3FA565', 15),
   mo('calm', { x: 140, y: 508, scale: 0.75 }),
 );
 
@@ -113,25 +114,26 @@ const lifeline = picture(
   adrift(
     -18,
     moduleWall(WALLS.lilac),
-    orbitWindow('day', 230, 210, 60),
-    bell({ x: 470, y: 180, scale: 0.8 }),
+    orbitWindow('day', 370, 200, 54),
+    bell({ x: 510, y: 210, scale: 0.85 }),
     mo('happy', { x: 420, y: 508, scale: 1.15, flip: true }),
   ),
-  noodle('M412 432q-50 30-56-10t40-60t10-50t-70 4'),
-  kiko({ x: 180, y: 350, size: 350, pose: 'float', mood: 'shy', look: 'right', tilt: 4 }),
+  noodle('M416 428q-60 50-80 10t24-70t-4-50q-26-12-56 4'),
+  kiko({ x: 180, y: 320, size: 350, pose: 'float', mood: 'shy', look: 'right', tilt: 4 }),
 );
 
 const ding = picture(
   zoom(moduleWall(WALLS.sunny), { x: 330, y: 250, scale: 1.25 }),
-  rays({ x: 420, y: 250, opacity: 0.3 }),
+  rays({ x: 350, y: 310, opacity: 0.3 }),
   [26, 17, 11].map((r, i) =>
-    flat.circle(120 + i * 44, 220 - i * 40, r, haze(COLOURS.blue), { stroke: COLOURS.white, width: 4 }),
+    flat.circle(100 + i * 30, 230 - i * 50, r, haze(COLOURS.blue), { stroke: COLOURS.white, width: 4 }),
   ),
-  bell({ x: 440, y: 246, scale: 1.65, rotate: -10 }),
-  noodle('M286 446q-20 70 40 56t100-10'),
-  kiko({ x: 262, y: 326, size: 370, pose: 'tiptoe', mood: 'proud', look: 'right', tilt: 42 }),
-  soundWaves({ x: 490, y: 220, colour: COLOURS.coral, count: 2 }),
-  sparkle(378, 330, 24, COLOURS.white),
+  noodle('M330 430q-30 80 30 76t70-8'),
+  kiko({ x: 236, y: 350, size: 370, pose: 'tiptoe', mood: 'surprised', look: 'right', tilt: 22 }),
+  tube('M424 60V124', COLOURS.steel, 15),
+  bell({ x: 424, y: 276, scale: 1.65 }),
+  sparkle(344, 338, 22, COLOURS.gold),
+  soundWaves({ x: 472, y: 260, colour: COLOURS.coral, count: 2 }),
   handle({ x: 470, y: 600, scale: 1.5 }),
   mo('fond', { x: 470, y: 538, scale: 0.9, flip: true }),
 );

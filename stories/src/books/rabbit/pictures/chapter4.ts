@@ -3,7 +3,6 @@ import {
   COLOURS,
   confetti,
   dottedTrail,
-  glow,
   hearts,
   INK,
   picture,
@@ -39,15 +38,13 @@ const likeMine = picture(
     [
       cometSky(2),
       cometTail({ x: 20, y: 220, scale: 0.8 }),
-      eggRocket('keen', { x: 270, y: 180, scale: 0.48, rotate: 90, flame: true }),
+      eggRocket('keen', { x: 220, y: 180, scale: 0.48, rotate: 90, flame: true }),
     ],
-    { x: 250, y: 205, r: 135 },
+    { x: 210, y: 200, r: 125 },
   ),
-  glow(404, 418, 90, COLOURS.white, 1),
-  kiko({ x: 420, y: 310, size: 340, pose: 'point', view: 'back', tilt: 12 }),
-  tube('M300 474L352 440M324 434L354 438L346 466', COLOURS.gold, 8, 4),
-  mo('talking', { x: 200, y: 540, scale: 1 }),
-  unfinished(150, 370, [206, 424]),
+  kiko({ x: 400, y: 310, size: 370, pose: 'hips', mood: 'proud', view: 'back', tilt: 8 }),
+  mo('talking', { x: 210, y: 536, scale: 1 }),
+  unfinished(150, 370, [214, 420]),
 );
 
 const onlyTail = picture(
@@ -96,11 +93,11 @@ const smallVoice = picture(
 
 const leadingTheWay = picture(
   cometSky(7),
-  finishComet({ x: 110, y: 170, scale: 0.5, rotate: 24 }),
-  eggRocket('happy', { x: 440, y: 230, scale: 0.8, rotate: -58, flame: true }),
-  carrotRocket({ x: 270, y: 420, scale: 0.95, rotate: -60, flame: true, inside: crew('happy', 'fond') }),
-  soundWaves({ x: 316, y: 366, colour: COLOURS.gold, rotate: -50, scale: 0.8 }),
-  hearts({ x: 290, y: 180, scale: 0.7 }),
+  finishComet({ x: 104, y: 180, scale: 0.6, rotate: 12 }),
+  eggRocket('happy', { x: 466, y: 236, scale: 0.7, rotate: -84, flame: true }),
+  carrotRocket({ x: 250, y: 410, scale: 1, rotate: -50, flame: true, inside: crew('happy', 'fond') }),
+  soundWaves({ x: 316, y: 340, colour: COLOURS.gold, rotate: -40, scale: 0.9 }),
+  hearts({ x: 490, y: 400, scale: 0.7 }),
 );
 
 const byABeak = picture(

@@ -1,7 +1,6 @@
 import {
   cloud,
   COLOURS,
-  dottedTrail,
   droplet,
   earth,
   exclamationMark,
@@ -131,20 +130,19 @@ const patience = picture(
 const bestFriend = picture(
   sky(['#141040', '#4A3C9E', '#F2A2B0', '#FFE3A8']),
   stars({ height: 260 }),
-  moon({ x: 150, y: 130, r: 42 }),
-  dottedTrail('M90 180Q150 230 210 150T300 90'),
-  times(4, (i) => cloud({ x: i * 200, y: 440 + (i % 2) * 40, scale: 1.3, colour: '#FFD0D0' })),
-  stroke('M270 110L330 220L490 130M330 220L330 90M330 220L410 100', COLOURS.paper, 3),
+  moon({ x: 130, y: 160, r: 46 }),
+  times(4, (i) => cloud({ x: i * 200, y: 420 + (i % 2) * 40, scale: 1.3, colour: '#FFD0D0' })),
+  stroke('M380 76L340 230L560 190M340 230L440 114M340 230L500 152', COLOURS.paper, 4),
   place(
     [
       ink.path('M-120 30C-110-90 110-90 120 30Q80 4 40 30Q0 4-40 30Q-80 4-120 30Z', COLOURS.coral),
       ink.path('M-40 30Q-40-40 0-60Q40-40 40 30Q0 4-40 30Z', COLOURS.paper),
     ],
-    { x: 384, y: 90, rotate: 8 },
+    { x: 484, y: 110, rotate: 32, scale: 0.9 },
   ),
-  carrotRocket({ x: 310, y: 410, scale: 1, rotate: 6, inside: crew('shy', 'fond') }),
-  hearts({ x: 450, y: 390, scale: 1.1 }),
-  times(4, (i) => cloud({ x: 30 + i * 180, y: 590, scale: 1.4 })),
+  carrotRocket({ x: 280, y: 400, scale: 1.55, rotate: 12, inside: crew('shy', 'fond') }),
+  hearts({ x: 466, y: 370, scale: 1.2 }),
+  times(4, (i) => cloud({ x: 30 + i * 180, y: 600, scale: 1.4 })),
 );
 
 const whee = picture(
