@@ -3,6 +3,7 @@ export * from './catching';
 export * from './chapters';
 export * from './dates';
 export * from './entitlement';
+export * from './games';
 export * from './gentleFacts';
 export * from './hash';
 export * from './journal';

@@ -1,3 +1,4 @@
 import { core } from './core';
+import { games } from './games';
 
-export const de = { ...core };
+export const de = { ...core, ...games };

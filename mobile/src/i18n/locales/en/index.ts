@@ -1,3 +1,4 @@
 import { core } from './core';
+import { games } from './games';
 
-export const en = { ...core };
+export const en = { ...core, ...games };

@@ -1,3 +1,4 @@
 import { core } from './core';
+import { games } from './games';
 
-export const es = { ...core };
+export const es = { ...core, ...games };

@@ -1,3 +1,4 @@
 import { core } from './core';
+import { games } from './games';
 
-export const fr = { ...core };
+export const fr = { ...core, ...games };

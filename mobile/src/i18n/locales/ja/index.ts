@@ -1,3 +1,4 @@
 import { core } from './core';
+import { games } from './games';
 
-export const ja = { ...core };
+export const ja = { ...core, ...games };

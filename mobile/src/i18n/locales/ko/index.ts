@@ -1,3 +1,4 @@
 import { core } from './core';
+import { games } from './games';
 
-export const ko = { ...core };
+export const ko = { ...core, ...games };

@@ -1,3 +1,4 @@
 import { core } from './core';
+import { games } from './games';
 
-export const tr = { ...core };
+export const tr = { ...core, ...games };

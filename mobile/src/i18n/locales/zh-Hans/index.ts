@@ -1,3 +1,4 @@
 import { core } from './core';
+import { games } from './games';
 
-export const zhHans = { ...core };
+export const zhHans = { ...core, ...games };
