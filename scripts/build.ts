@@ -9,7 +9,7 @@ const OUTPUTS = ['mobile/dist/index.html', 'stories/packed/catalogue.json'].map(
 const sources = filesIn('domain/src', 'stories/src', 'mobile/src', 'mobile/scripts', 'mobile/public');
 
 const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_API_URL ?? '');
-for (const path of [...sources, 'mobile/app.json', 'package-lock.json'])
+for (const path of [...sources, 'mobile/app.json', 'mobile/metro.config.js', 'package-lock.json'])
   hash.update(path).update(readFileSync(join(ROOT, path)));
 const fingerprint = hash.digest('hex');
 
@@ -18,8 +18,7 @@ if ([STAMP, ...OUTPUTS].every(existsSync) && readFileSync(STAMP, 'utf8') === fin
 } else {
   run('npm run pack', 'stories');
   run('tsx scripts/assets.ts', 'mobile');
-  // Metro's cache does not notice a change to app.json or to the backend's address.
-  run('expo export --platform web --clear', 'mobile');
+  run('expo export --platform web', 'mobile');
   run('tsx scripts/finishWeb.ts', 'mobile');
   writeFileSync(STAMP, fingerprint);
 }

@@ -15,8 +15,6 @@ run('npm run build');
 run('npm run lint');
 run(`tsx --test ${unitTests.join(' ')}`);
 run('jest', 'mobile');
-// Hermes's compiler ships for no Arm Linux.
-const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
-run(`expo export --platform ios --platform android --output-dir dist-native ${bytecode}`, 'mobile');
+run(`tsx --test ${filesIn('mobile/release').join(' ')}`);
 if (!installedBrowser) run('playwright install chromium');
 run('playwright test');

@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#241C66" />
     <title>Space Visitors</title>
-    <link rel="icon" href="data:," />
     <style>
       html,
       body,
