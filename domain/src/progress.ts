@@ -5,7 +5,13 @@ import { IsoDateSchema, IsoTimeSchema, type IsoDate, type Moment } from './dates
 import { JournalEntrySchema, withoutRepeats, type JournalEntry } from './journal';
 import { VisitorIdSchema, type Visitor } from './visitor';
 
-const DailyQuotaSchema = v.object({ storyHeroes: v.array(AnimalSchema) });
+const CountSchema = v.pipe(v.number(), v.integer(), v.minValue(0));
+const NO_MISSIONS = { size: 0, distance: 0, speed: 0 };
+
+const DailyQuotaSchema = v.object({
+  storyHeroes: v.array(AnimalSchema),
+  missionsDone: v.optional(v.object({ size: CountSchema, distance: CountSchema, speed: CountSchema }), NO_MISSIONS),
+});
 export type DailyQuota = v.InferOutput<typeof DailyQuotaSchema>;
 
 /** One record, so that every step of play is one write. */
@@ -17,6 +23,8 @@ export const ProgressSchema = v.object({
   /** By local date, and only for dates on which something was spent. A date seen twice finds its own record. */
   quotas: v.record(IsoDateSchema, DailyQuotaSchema),
   followedAt: v.record(VisitorIdSchema, IsoTimeSchema),
+  /** By mission id. */
+  missionDoneAt: v.optional(v.record(v.string(), IsoTimeSchema), {}),
   /** Journal entries on their way to their month's piece, so that they are written with the step that earned them. */
   unfiled: v.array(JournalEntrySchema),
 });
@@ -28,6 +36,7 @@ export const NEW_PROGRESS: Progress = {
   readAt: {},
   quotas: {},
   followedAt: {},
+  missionDoneAt: {},
   unfiled: [],
 };
 
@@ -52,7 +61,7 @@ export function hasMet(progress: Progress, animal: AnimalType): boolean {
 }
 
 export function quotaOn(progress: Progress, date: IsoDate): DailyQuota {
-  return progress.quotas[date] ?? { storyHeroes: [] };
+  return progress.quotas[date] ?? { storyHeroes: [], missionsDone: NO_MISSIONS };
 }
 
 export function spendQuota(progress: Progress, date: IsoDate, spent: Partial<DailyQuota>): Progress {

@@ -1,1 +1,4 @@
+export * from './attempt';
+export * from './catalogue';
 export * from './missions';
+export * from './round';
