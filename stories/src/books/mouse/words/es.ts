@@ -5,19 +5,19 @@ export const words: BookWords = [
     title: '¿Quién mordió la Luna?',
     pages: [
       'Pip era tan pequeña que dormía en una taza. «Tan pequeña que no importo», suspiraba. Pero le encantaba mirar la Luna con Motita, la mariquita.',
-      'Una semana, la Luna se puso fina, fina, finísima. «¡Ay, Motita!», gritó Pip. «¡Alguien se la está comiendo!»',
+      'Noche tras noche, la Luna se puso fina, fina, finísima. «¡Ay, Motita!», gritó Pip. «¡Alguien se la está comiendo!»',
       'PUM, PUM, llegó el capitán Alce con su farol y su queso. «¡Ajá, una comelunas!», tronó. «¿Yo?», dijo Pip, que no podía ni con un guisante.',
       'El capitán dio un paso más y tropezó. Su queso de bola se fue rodando a la caseta oscura. «Lo hice a propósito», dijo.',
       'Pip entró despacito. El farol brillaba detrás del queso, y solo se veía una tajada muy fina. «¡Oh, no, también lo han mordido!»',
       'Lo rodeó de puntillas: ¡fino, medio, redondo! «¡Está entero!», dijo Pip. «Yo solo veía la parte con luz».',
-      'Pip trepó a las astas del capitán. «¡El Sol es el farol de la Luna! Ella gira a nuestro alrededor, y vemos más o menos de su lado con luz».',
+      'Pip trepó a las astas del capitán. «¡El Sol es el farol de la Luna! La Luna gira a nuestro alrededor, y vemos mucho o poco de su lado con luz».',
       '«Muy lista, pero voy a comprobarlo», dijo el capitán, y ¡FIUUU!, despegó su cohete. ¿Y sabes quién seguía sentada en sus astas?',
     ],
   },
   {
     title: 'El gran salto',
     pages: [
-      'La Luna estaba entera, sin un solo mordisco. Por suerte, el capitán tenía un casco diminuto. «¡Mira mi famoso primer paso!», dijo por radio.',
+      'La Luna estaba entera, sin un solo mordisco. Por suerte, el capitán tenía un casco talla ratón. «¡Mira mi famoso primer paso!», dijo por radio.',
       '¡BOING! Subió, dio una voltereta y se quedó clavado de cabeza en el polvo. «Lo hice a propósito», dijo.',
       'Además, había tirado la escalera. «¡Salta y trae la cuerda, Pip!» «No puedo, ¡si no llego ni a una maceta!»',
       'Dio un saltito de nada, para que lo viera. Subió y subió, y bajó muy, muy despacio. «¿Quién ha hecho eso?», chilló.',
@@ -45,7 +45,7 @@ export const words: BookWords = [
     pages: [
       'El capitán Alce cantaba a todo pulmón su Canción del Guisante. De pronto, la radio de Pip se calló. ¡Él movía la boca, pero no se oía nada!',
       '«¡Se te cayó la antena!», gritó Pip. Él no oyó ni pío. El sonido necesita algo por donde viajar, y en la Luna no hay aire.',
-      'Pip tocó la olla con la cuchara, bien fuerte. Ni un tolón. Ni siquiera un tilín.',
+      'Pip aporreó la olla con la cuchara. Ni un tolón. Ni siquiera un tilín.',
       'Señaló, agitó los brazos y meneó las orejas. El capitán creyó que era un baile. Y se puso a bailar.',
       'Por fin notó el silencio. Llamó y llamó, pero no llegó respuesta. El enorme capitán se sentó y se sintió muy pequeño.',
       'Pip sabía muy bien lo que era eso. Subió de un salto y apoyó su casco en el de él. ¡TIN!',
@@ -57,7 +57,7 @@ export const words: BookWords = [
     title: 'La pequeña canica azul',
     pages: [
       'Desde la colina, Pip vio algo azul en el cielo negro. «¿Quién perdió esa canica?», preguntó. «Esa es la Tierra», dijo el capitán.',
-      'Pip levantó una patita, y la Tierra entera se escondió detrás. ¡Todos los mares, todas las montañas, todos los alces!',
+      'Pip levantó una patita, y la Tierra entera se escondió detrás. ¡Todos los mares, todas las montañas, todos los alces menos uno!',
       '«Desde aquí se ve tan pequeña», susurró. «¿Tan pequeña que no importa, como yo?»',
       'Justo entonces sonó la radio. «¡Pip, soy Motita! Tu taza está vacía, y todo el jardín te echa de menos».',
       'Pip volvió a mirar. En esa canica estaban Motita y todo lo que ella quería. «Es pequeña, ¡y es lo que más importa!»',

@@ -4,8 +4,8 @@ export const words: BookWords = [
   {
     title: 'Ay’ı Kim Kemirdi?',
     pages: [
-      'Pip o kadar küçüktü ki bir fincanda uyurdu. “Bu boyla ne işe yararım?” diye iç çekerdi. Ama uğur böceği Benek’le Ay’ı izlemeye bayılırdı.',
-      'Bir hafta boyunca Ay inceldi, inceldi, incecik kaldı. “Eyvah, Benek!” dedi Pip. “Biri Ay’ı kemiriyor!”',
+      'Pip o kadar küçüktü ki bir fincanda uyurdu. “Küçücüğüm, önemsizim,” diye iç çekerdi. Ama uğur böceği Benek’le Ay’ı izlemeye bayılırdı.',
+      'Ay her gece biraz daha inceldi, incecik kaldı. “Eyvah, Benek!” dedi Pip. “Biri Ay’ı kemiriyor!”',
       'GÜM, GÜM, Kaptan Geyik feneri ve peyniriyle çıkageldi. “İşte kemirgeni buldum!” diye gürledi. “Ben mi?” dedi, bir bezelyeyi bile bitiremeyen Pip.',
       'Kaptan bir adım daha attı ve tökezledi. Top gibi peyniri karanlık kulübeye yuvarlandı. “Bilerek yaptım,” dedi.',
       'Pip usulca içeri girdi. Fener peynirin arkasında parlıyordu, yalnızca ince bir dilim görünüyordu. “Olamaz, bunu da kemirmişler!”',
@@ -17,11 +17,11 @@ export const words: BookWords = [
   {
     title: 'Kocaman Bir Zıplayış',
     pages: [
-      'Ay sapasağlamdı, tek bir diş izi bile yoktu. Şansa bak, Kaptan’da minicik bir kask vardı. “Ünlü ilk adımımı izle!” dedi telsizden.',
+      'Ay sapasağlamdı, tek bir diş izi bile yoktu. Şansa bak, Kaptan’da tam fareye göre bir kask vardı. “Ünlü ilk adımımı izle!” dedi telsizden.',
       'HOOP! Havalandı, takla attı, boynuzlarının üstüne toza saplandı. “Bilerek yaptım,” dedi.',
       'Üstelik merdiveni de devirmişti. “Zıpla da ipi getir, Pip!” “Yapamam,” dedi Pip, “ben saksıya bile zıplayamam ki!”',
       'Göstermek için azıcık sıçradı. Yükseldi, yükseldi, sonra yavaş yavaş indi. “Bunu kim yaptı?” diye ciyakladı.',
-      '“Sen yaptın!” dedi Kaptan. “Ay bizi Dünya’dan daha hafif çeker. Burada altı kat yükseğe zıplarsın!”',
+      '“Sen yaptın!” dedi Kaptan. “Ay bizi Dünya kadar güçlü çekmez. Burada altı kat yükseğe zıplarsın!”',
       'Pip dizlerini büktü, kuyruğunu salladı. Kaptan’ın çizmelerini aşıp ta kapıya kadar uçtu. “YUPPİİİ!”',
       'İp aşağı indi, Pip düğmeye bastı, Kaptan PIT diye çıkıverdi! “Küçük bir fare için hiç fena değil,” diye düşündü Pip.',
       'Akşam yemeğinde koca bir bezelyeyi bitirdi. Sonra pencereden baktı. “Kaptan, Ay neden çorba kâseleriyle dolu?”',
@@ -33,7 +33,7 @@ export const words: BookWords = [
       '“O kâselere krater denir,” dedi Kaptan. “Onları çok çok eskiden uzaydan gelen kayalar açtı. Haydi en büyük kayayı eve götürelim!”',
       'Görebildikleri en geniş kratere gittiler. “Dev çukurun kayası da dev olur,” dedi Kaptan. Yanında dev bir römork getirmişti.',
       'Bakmak için kenardan eğildi. Biraz daha eğildi. “Bile-e-erek yaptı-ı-ım!”',
-      'Dipte sağa baktı, sola baktı, çizmesinin altına baktı. Dev kaya hiçbir yerde yoktu. Kaptan’ın kulakları bile düştü.',
+      'Dipte sağa baktı, sola baktı, çizmesinin altına baktı. Dev kaya hiçbir yerde yoktu. Kaptan’ın kulakları bile sarktı.',
       'Pip bir toz topağını hızla yere attı. Topak dağıldı, kendinden çok daha büyük bir çukur bıraktı. “Kaptan, küçük bir şey aramalıyız!”',
       'İyice eğildi, ancak bir farenin bakacağı yere baktı. Tozun içinde bir şey parladı. Bu bir uzay kayası kırıntısıydı!',
       '“Kaya, kraterinden çok küçükmüş ama öyle hızlıymış ki ufalanmış,” dedi Pip. “Demek küçükler de büyük iz bırakıyor,” dedi Kaptan.',
@@ -57,9 +57,9 @@ export const words: BookWords = [
     title: 'Küçük Mavi Misket',
     pages: [
       'Pip tepeye çıkınca kara gökte mavi bir şey gördü. “Bu misketi kim düşürmüş?” diye sordu. “O, bizim Dünyamız,” dedi Kaptan.',
-      'Pip bir patisini kaldırdı, koca Dünya arkasına saklandı. Bütün denizler, bütün dağlar, bütün geyikler!',
+      'Pip bir patisini kaldırdı, koca Dünya arkasına saklandı. Bütün denizler, bütün dağlar, biri hariç bütün geyikler!',
       '“Buradan ne kadar küçük görünüyor,” diye fısıldadı. “O da benim gibi önemsiz mi?”',
-      'Tam o sırada telsiz cızırdadı. “Pip, benim, Benek! Fincanın bomboş, bütün bahçe seni özledi.”',
+      'Tam o sırada telsiz cızırdadı. “Pip, ben Benek! Fincanın bomboş, bütün bahçe seni özledi.”',
       'Pip bir daha baktı. Benek de sevdiği her şey de o misketin üstündeydi. “Küçücük,” dedi, “ama her şeyden önemli!”',
       'Eve doğru uçtular, misket büyüdükçe büyüdü. “İyi ki beni yanlışlıkla getirmişsin,” dedi Pip.',
       '“Yanlışlıkla mı?” dedi Kaptan. “O minik kask kimin içindi sence? Bilerek yaptım, Pip.”',
