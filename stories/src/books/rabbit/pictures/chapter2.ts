@@ -132,7 +132,7 @@ const ding = picture(
   kiko({ x: 236, y: 350, size: 370, pose: 'tiptoe', mood: 'surprised', look: 'right', tilt: 22 }),
   tube('M424 60V124', COLOURS.steel, 15),
   bell({ x: 424, y: 276, scale: 1.65 }),
-  sparkle(344, 338, 22, COLOURS.gold),
+  sparkle(368, 236, 22, COLOURS.gold),
   soundWaves({ x: 472, y: 260, colour: COLOURS.coral, count: 2 }),
   handle({ x: 470, y: 600, scale: 1.5 }),
   mo('fond', { x: 470, y: 538, scale: 0.9, flip: true }),
