@@ -18,7 +18,7 @@ import {
   thoughtBubble,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { bolt } from '../cast/bolt';
 import { dragon, paintbrush } from '../cast/dragon';
 import { juno } from '../cast/juno';
 import { footprint, trail, treads } from '../scenery/clues';
@@ -87,11 +87,11 @@ const tickling = picture(
   sparkle(110, 330, 20, '#FFFFFF'),
 );
 
-const dotWakes = picture(
+const boltWakes = picture(
   landscape({ horizon: 400, seed: 12, beyond: smallSun(130, 130) }),
   flat.path('M120 140H146L190 370H50Z', fade('#FFFFFF', 0.8)),
   dustPuff({ x: 90, y: 520 }),
-  dot({ x: 215, y: 530, scale: 1.4, mood: 'excited', nod: 6, hand: [100, -120] }),
+  bolt({ x: 215, y: 530, scale: 1.4, mood: 'excited', nod: 6, hand: [100, -120] }),
   sparkles({ x: 70, y: 280, width: 110, height: 110, count: 4, colour: '#FFFFFF' }),
   soundWaves({ x: 300, y: 190, rotate: 10, colour: '#2EC4B0' }),
   juno({ x: 462, y: 520, size: 210, lift: 46, pose: 'jump', mood: 'surprised', look: 'left', flip: true, tilt: 10 }),
@@ -101,7 +101,7 @@ const dotWakes = picture(
 const rustyDust = picture(
   landscape({ light: 'morning', horizon: 400, seed: 3 }),
   juno({ x: 420, y: 540, size: 250, pose: 'think', mood: 'wonder', look: 'left', flip: true }),
-  dot({ x: 140, y: 530, scale: 1.15, mood: 'proud', hand: [92, -84], holding: magnet({ rotate: 36, scale: 1.05 }) }),
+  bolt({ x: 140, y: 530, scale: 1.15, mood: 'proud', hand: [92, -84], holding: magnet({ rotate: 36, scale: 1.05 }) }),
   flat.path('M270 560q40-40 90 0Z', '#B53A1E'),
   dottedTrail('M296 526l8 20M330 486q6 30-6 54M316 510v30', '#B53A1E', 7),
   speechBubble({
@@ -118,7 +118,7 @@ const theWind = picture(
   landscape({ light: 'windy', horizon: 400, seed: 6 }),
   gust({ x: 150, y: 130 }),
   whirlwind({ x: 440, y: 480, scale: 1.02 }),
-  dot({ x: 120, y: 480, scale: 0.8, mood: 'laughing', nod: -10 }),
+  bolt({ x: 120, y: 480, scale: 0.8, mood: 'laughing', nod: -10 }),
   juno({ x: 295, y: 540, size: 280, pose: 'point', mood: 'laughing' }),
   powder({ x: 295, y: 470, scale: 0.95 }),
   powder({ x: 214, y: 440, scale: 0.55 }),
@@ -132,7 +132,7 @@ const newTrail = picture(
   landscape({ light: 'evening', horizon: 200, seed: 8 }),
   glow(330, 450, 280, '#FFC98A', 0.55),
   trail([350, 570], [290, 212], { count: 11, near: 1.4, far: 0.25 }),
-  dot({ x: 455, y: 430, scale: 0.95, flip: true, mood: 'thinking', look: [0.6, 1], nod: 4, rear: 14 }),
+  bolt({ x: 455, y: 430, scale: 0.95, flip: true, mood: 'thinking', look: [0.6, 1], nod: 4, rear: 14 }),
   juno({
     x: 160,
     y: 520,
@@ -159,5 +159,5 @@ export const pictures: ChapterPictures = {
       holding: magnifier({ view: mars({ r: 31 }), rotate: 30, scale: 2.3 }),
     }),
   ),
-  pages: [arrival, redBoots, theLump, tickling, dotWakes, rustyDust, theWind, newTrail],
+  pages: [arrival, redBoots, theLump, tickling, boltWakes, rustyDust, theWind, newTrail],
 };

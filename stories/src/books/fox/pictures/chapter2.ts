@@ -20,7 +20,7 @@ import {
   times,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { bolt } from '../cast/bolt';
 import { dragon } from '../cast/dragon';
 import { juno } from '../cast/juno';
 import { feather, trail, treads } from '../scenery/clues';
@@ -31,7 +31,7 @@ import { magnifier, peaCan, poster } from '../scenery/props';
 const settingOut = picture(
   landscape({ light: 'morning', horizon: 370, seed: 21 }),
   trail([400, 520], [590, 390]),
-  dot({ x: 125, y: 490, scale: 0.85, look: [1, -0.5] }),
+  bolt({ x: 125, y: 490, scale: 0.85, look: [1, -0.5] }),
   juno({ x: 295, y: 540, size: 240, pose: 'point', look: 'right' }),
   thoughtBubble({
     x: 385,
@@ -57,7 +57,7 @@ const longWalk = picture(
     ],
   }),
   treads('M-10 502L120 490', 12),
-  dot({ x: 125, y: 490, scale: 0.85, rotate: -4, mood: 'deadpan', look: [1, -1], hand: [106, -190] }),
+  bolt({ x: 125, y: 490, scale: 0.85, rotate: -4, mood: 'deadpan', look: [1, -1], hand: [106, -190] }),
   juno({ x: 395, y: 650, size: 390, pose: 'walk', mood: 'sleepy', look: 'up' }),
   sparkle(314, 256, 20, '#FFFFFF'),
   sparkle(488, 264, 20, '#FFFFFF'),
@@ -67,7 +67,7 @@ const posters = picture(
   landscape({ horizon: 340, seed: 23, bare: true, slope: 3 }),
   poster({ x: 30, y: 375, scale: 0.4 }),
   poster({ x: 580, y: 360, scale: 0.4, rotate: 8 }),
-  dot({ x: 110, y: 490, scale: 0.8, mood: 'deadpan', look: [1, 0] }),
+  bolt({ x: 110, y: 490, scale: 0.8, mood: 'deadpan', look: [1, 0] }),
   poster({ x: 135, y: 335, scale: 0.45, rotate: -6 }),
   poster({ x: 392, y: 540, scale: 1.12, rotate: 24 }),
   juno({ x: 305, y: 545, size: 235, pose: 'point', mood: 'determined', look: 'right' }),
@@ -82,10 +82,10 @@ const posters = picture(
   }),
 );
 
-const underDot = picture(
+const underBolt = picture(
   landscape({ light: 'morning', horizon: 300, seed: 24, bare: true, slope: 3 }),
   poster({ x: 510, y: 330, scale: 0.6, rotate: 6 }),
-  dot({ x: 215, y: 510, scale: 1.4, rear: 24, mood: 'deadpan', look: [1, 1], nod: 30 }),
+  bolt({ x: 215, y: 510, scale: 1.4, rear: 24, mood: 'deadpan', look: [1, 1], nod: 30 }),
   juno({
     x: 420,
     y: 530,
@@ -103,7 +103,7 @@ const underDot = picture(
 
 const runawayPeas = picture(
   landscape({ horizon: 340, seed: 25, bare: true, slope: 8, beyond: smallSun(160, 150) }),
-  dot({ x: 225, y: 395, scale: 0.75, rotate: -7, flip: true, mood: 'thinking', look: [1, 1], hand: [110, -60] }),
+  bolt({ x: 225, y: 395, scale: 0.75, rotate: -7, flip: true, mood: 'thinking', look: [1, 1], hand: [110, -60] }),
   flat.path('M350 452L540 428L590 500L360 530Z', '#FFFBEF'),
   stroke('M400 448l18 72M450 442l26 70M500 436l34 70M356 478l198-26M360 506l212-28', '#FF6F61', 9, { opacity: 0.6 }),
   juno({ x: 425, y: 495, size: 240, pose: 'reach', mood: 'surprised', look: 'left', flip: true, tilt: -14 }),
@@ -121,7 +121,7 @@ const aboveTheClouds = picture(
   [cloud({ x: 100, y: 400, scale: 1.1 }), cloud({ x: 270, y: 370, scale: 0.75 }), cloud({ x: 540, y: 390 })],
   ink.path('M-10 540Q260 470 610 430V610H-10Z', '#C95C3C'),
   treads('M0 560Q120 530 220 528', 12),
-  dot({ x: 255, y: 535, scale: 0.75, fromBehind: true, flip: true, rotate: -5 }),
+  bolt({ x: 255, y: 535, scale: 0.75, fromBehind: true, flip: true, rotate: -5 }),
   juno({ x: 425, y: 545, size: 260, pose: 'cheer', view: 'back' }),
   exclamationMark({ x: 425, y: 180, scale: 1.1 }),
 );
@@ -131,7 +131,7 @@ const wholeVolcano = picture(
   shieldVolcano({ x: 300, y: 440 }),
   [cloud({ x: 40, y: 392, scale: 0.6 }), cloud({ x: 565, y: 384, scale: 0.55 })],
   dottedTrail('M130 410Q150 380 190 346'),
-  dot({ x: 190, y: 342, scale: 0.3, mood: 'excited', rotate: -12 }),
+  bolt({ x: 190, y: 342, scale: 0.3, mood: 'excited', rotate: -12 }),
   juno({ x: 245, y: 322, size: 70, pose: 'cheer', mood: 'laughing' }),
   speechBubble({
     x: 310,
@@ -151,7 +151,7 @@ const theFeather = picture(
   crater(400, 370, 210, '#D9714F', 0.24),
   simpleFace({ x: 400, y: 368, mood: 'sleepy', scale: 1.3 }),
   sleepMarks({ x: 462, y: 338, scale: 0.8 }),
-  dot({ x: 480, y: 560, scale: 0.62, flip: true, mood: 'deadpan', look: [1, 0] }),
+  bolt({ x: 480, y: 560, scale: 0.62, flip: true, mood: 'deadpan', look: [1, 0] }),
   juno({
     x: 180,
     y: 570,
@@ -177,5 +177,5 @@ export const pictures: ChapterPictures = {
     shieldVolcano({ x: 300, y: 550 }),
     juno({ x: 300, y: 440, size: 310, pose: 'shrug', mood: 'curious' }),
   ),
-  pages: [settingOut, longWalk, posters, underDot, runawayPeas, aboveTheClouds, wholeVolcano, theFeather],
+  pages: [settingOut, longWalk, posters, underBolt, runawayPeas, aboveTheClouds, wholeVolcano, theFeather],
 };

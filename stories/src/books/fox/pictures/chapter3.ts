@@ -15,7 +15,7 @@ import {
   thoughtBubble,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { bolt } from '../cast/bolt';
 import { dragon, dragonEgg } from '../cast/dragon';
 import { juno } from '../cast/juno';
 import { fishCan, trail, treads } from '../scenery/clues';
@@ -23,11 +23,11 @@ import { potatoMoon, starMoon } from '../scenery/landmarks';
 import { boulder, cover, landscape, smallSun } from '../scenery/mars';
 import { magnifier } from '../scenery/props';
 
-// The quick moon rises in the west, on Juno's side, and the slow one in the east, on Dot's.
+// The quick moon rises in the west, on Juno's side, and the slow one in the east, on Bolt's.
 const onWatch = picture(
   landscape({ light: 'night', horizon: 380, seed: 31, beyond: milkyWay({ y: 190, rotate: -18 }) }),
   glow(300, 440, 260, '#FFC98A', 0.35),
-  dot({ x: 400, y: 505, scale: 1.05, mood: 'excited', look: [1, -0.3] }),
+  bolt({ x: 400, y: 505, scale: 1.05, mood: 'excited', look: [1, -0.3] }),
   juno({ x: 205, y: 510, size: 260, pose: 'sit', mood: 'determined', look: 'left', flip: true }),
   boulder(50, 590, 80, 'night'),
   boulder(560, 600, 60, 'night'),
@@ -54,14 +54,14 @@ const potatoRises = picture(
 const tinyLight = picture(
   landscape({ light: 'night', horizon: 450, seed: 33, beyond: starMoon(480, 170, 26) }),
   juno({ x: 95, y: 500, size: 150, pose: 'point', flip: true, look: 'left' }),
-  dot({ x: 320, y: 610, scale: 1.65, look: [1, -1], nod: -12, hand: [106, -190] }),
+  bolt({ x: 320, y: 610, scale: 1.65, look: [1, -1], nod: -12, hand: [106, -190] }),
 );
 
 const quarrel = picture(
   landscape({ light: 'night', horizon: 420, seed: 34 }),
   glow(300, 380, 300, '#FF5F6D', 0.55),
   juno({ x: 175, y: 560, size: 280, pose: 'point', mood: 'determined', look: 'right', tilt: 7 }),
-  dot({ x: 455, y: 555, scale: 1.15, flip: true, mood: 'grumpy', nod: 8, look: [1, 0] }),
+  bolt({ x: 455, y: 555, scale: 1.15, flip: true, mood: 'grumpy', nod: 8, look: [1, 0] }),
   stroke('M312 300l16 22l-22 14l22 20l-14 24', '#FFD66E', 7),
   burst({ x: 215, y: 150, r: 88, colour: '#FF9A8A' }),
   potatoMoon(215, 150, 37),
@@ -80,7 +80,7 @@ const rollingAway = picture(
   landscape({ light: 'night', horizon: 270, seed: 35 }),
   treads('M290 560Q330 420 420 345', 14),
   treads('M390 570Q390 430 470 348', 14),
-  dot({ x: 455, y: 345, scale: 0.65, mood: 'sad', look: [1, 1], nod: 18 }),
+  bolt({ x: 455, y: 345, scale: 0.65, mood: 'sad', look: [1, 1], nod: 18 }),
   juno({ x: 190, y: 550, size: 320, pose: 'sit', mood: 'sad', look: 'right' }),
   boulder(540, 560, 56, 'night'),
 );
@@ -97,14 +97,14 @@ const twoMoons = picture(
       starMoon(440, 200, 28),
     ],
   }),
-  dot({ x: 400, y: 550, scale: 0.9, fromBehind: true, nod: -10 }),
+  bolt({ x: 400, y: 550, scale: 0.9, fromBehind: true, nod: -10 }),
   juno({ x: 220, y: 555, size: 220, pose: 'reach', view: 'back' }),
 );
 
 const sorry = picture(
   landscape({ light: 'night', horizon: 430, seed: 37, beyond: [starMoon(330, 120), potatoMoon(450, 150, 36)] }),
   glow(300, 420, 280, '#FFC98A', 0.5),
-  dot({ x: 445, y: 540, scale: 1.25, flip: true, mood: 'calm', nod: 8, hand: [128, -62] }),
+  bolt({ x: 445, y: 540, scale: 1.25, flip: true, mood: 'calm', nod: 8, hand: [128, -62] }),
   juno({ x: 190, y: 540, size: 290, pose: 'walk', mood: 'shy', look: 'right', tilt: 4 }),
   heart({ x: 325, y: 250 }),
 );
@@ -112,7 +112,7 @@ const sorry = picture(
 const sardines = picture(
   landscape({ light: 'morning', horizon: 340, seed: 38, beyond: smallSun(500, 230) }),
   trail([410, 560], [620, 500], { count: 5, far: 0.6 }),
-  dot({ x: 460, y: 455, scale: 0.85, flip: true, look: [1, 1], nod: 12 }),
+  bolt({ x: 460, y: 455, scale: 0.85, flip: true, look: [1, 1], nod: 12 }),
   juno({ x: 160, y: 530, size: 260, pose: 'think', mood: 'curious', look: 'right' }),
   magnifier({ x: 90, y: 560, rotate: 84, scale: 0.8 }),
   shadow(320, 520, 150),

@@ -14,7 +14,7 @@ import {
   times,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { bolt } from '../cast/bolt';
 import { blueCrayon, dragon } from '../cast/dragon';
 import { juno } from '../cast/juno';
 import { drawing, skate, trail } from '../scenery/clues';
@@ -27,14 +27,14 @@ const sweptAway = picture(
   dustPuff({ x: 290, y: 540, scale: 1.4 }),
   gust({ x: 190, y: 160 }),
   gust({ x: 480, y: 470, scale: 0.8 }),
-  dot({ x: 105, y: 500, scale: 0.72, mood: 'surprised', nod: 14, look: [1, -1] }),
+  bolt({ x: 105, y: 500, scale: 0.72, mood: 'surprised', nod: 14, look: [1, -1] }),
   juno({ x: 275, y: 500, size: 230, pose: 'reach', mood: 'surprised', look: 'right' }),
   drawing({ x: 425, y: 205, rotate: 14 }),
 );
 
 const noGood = picture(
   landscape({ horizon: 390, seed: 42 }),
-  dot({
+  bolt({
     x: 465,
     y: 540,
     scale: 1,
@@ -71,7 +71,7 @@ const bootPrints = times(64, (i) => {
 const inCircles = picture(
   soilFromAbove('windy', 43),
   bootPrints,
-  dot({ x: 440, y: 215, scale: 0.55, flip: true, mood: 'deadpan', look: [1, 1] }),
+  bolt({ x: 440, y: 215, scale: 0.55, flip: true, mood: 'deadpan', look: [1, 1] }),
   place(juno({ x: 140, y: 270, size: 130, pose: 'run', mood: 'determined', flip: true }), { opacity: 0.55 }),
   place(juno({ x: 480, y: 500, size: 140, pose: 'run', mood: 'worried' }), { opacity: 0.55 }),
   dustPuff({ x: 150, y: 470, scale: 0.8 }),
@@ -90,7 +90,7 @@ const inCircles = picture(
 const givingUp = picture(
   landscape({ light: 'evening', horizon: 420, seed: 44 }),
   juno({ x: 205, y: 640, size: 430, mood: 'sad', look: 'down', tilt: -3 }),
-  dot({ x: 495, y: 640, scale: 1.6, flip: true, look: [1, 0.3], nod: 10, hand: [136, -104] }),
+  bolt({ x: 495, y: 640, scale: 1.6, flip: true, look: [1, 0.3], nod: 10, hand: [136, -104] }),
   speechBubble({
     x: 430,
     y: 175,
@@ -117,7 +117,7 @@ const sitting = picture(
   twinRocks({ x: 450, y: 420, scale: 0.55, colour: '#8A5668' }),
   juno({ x: 215, y: 550, size: 340, pose: 'sit', mood: 'worried', look: 'right' }),
   stroke('M72 400q-14 22-6 48M52 394q-18 30-8 62M112 240q-16 8-20 26M318 240q16 8 20 26', '#FFF0D2', 5),
-  dot({ x: 460, y: 570, scale: 0.7, mood: 'calm' }),
+  bolt({ x: 460, y: 570, scale: 0.7, mood: 'calm' }),
 );
 
 const blueSunset = picture(
@@ -125,13 +125,13 @@ const blueSunset = picture(
   twinRocks({ x: 310, y: 418, scale: 0.8 }),
   glow(310, 470, 200, '#7FC4FF', 0.4),
   juno({ x: 130, y: 570, size: 200, pose: 'sit', view: 'back' }),
-  dot({ x: 490, y: 570, scale: 0.75, flip: true, fromBehind: true, nod: 8 }),
+  bolt({ x: 490, y: 570, scale: 0.75, flip: true, fromBehind: true, nod: 8 }),
 );
 
 const theSameView = picture(
   landscape({ light: 'sunset', horizon: 290, seed: 47, bare: true, beyond: blueSun(300, 235, 240) }),
   twinRocks({ x: 300, y: 305, scale: 0.85 }),
-  dot({
+  bolt({
     x: 490,
     y: 560,
     scale: 1,
@@ -149,7 +149,7 @@ const hmm = picture(
   twinRocks({ x: 350, y: 400, scale: 1.7 }),
   glow(380, 470, 170, '#DDF6FF', 0.6),
   trail([335, 570], [385, 350], { count: 9, near: 1 }),
-  dot({ x: 500, y: 450, scale: 0.62, flip: true, mood: 'surprised', look: [1, 0.5] }),
+  bolt({ x: 500, y: 450, scale: 0.62, flip: true, mood: 'surprised', look: [1, 0.5] }),
   juno({ x: 185, y: 550, size: 300, pose: 'think', mood: 'curious', look: 'right' }),
   shadow(450, 532, 120),
   skate({ x: 445, y: 496, scale: 1.15 }),

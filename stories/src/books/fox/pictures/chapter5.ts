@@ -15,7 +15,7 @@ import {
   times,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { bolt } from '../cast/bolt';
 import { dragon } from '../cast/dragon';
 import { juno } from '../cast/juno';
 import { penguin } from '../cast/penguin';
@@ -47,7 +47,7 @@ const allTheClues = picture(
 
 const thereHeWas = picture(
   landscape({ light: 'morning', horizon: 280, seed: 52 }),
-  dot({ x: 250, y: 312, scale: 0.52, mood: 'surprised', look: [1, 0.5] }),
+  bolt({ x: 250, y: 312, scale: 0.52, mood: 'surprised', look: [1, 0.5] }),
   trail([60, 570], [320, 520], { count: 5, near: 0.8, far: 0.8 }),
   juno({
     x: 130,
@@ -73,7 +73,7 @@ const notSoFast = picture(
   landscape({ horizon: 230, seed: 53 }),
   penguin({ x: 345, y: 300, scale: 0.66, mood: 'sad', feet: 'sitting' }),
   scrape({ x: 345, y: 505, scale: 0.7, crumbs: 0.6 }),
-  dot({ x: 470, y: 495, scale: 0.95, mood: 'surprised', look: [-1, 0], nod: -4, rear: 8 }),
+  bolt({ x: 470, y: 495, scale: 0.95, mood: 'surprised', look: [-1, 0], nod: -4, rear: 8 }),
   dustPuff({ x: 360, y: 452, scale: 0.6 }),
   juno({ x: 165, y: 535, size: 290, pose: 'wave', mood: 'proud', look: 'right' }),
   exclamationMark({ x: 490, y: 210, rotate: 12 }),
@@ -115,7 +115,7 @@ const fourDays = times(4, (day) =>
 const waiting = picture(
   landscape({ light: 'evening', horizon: 370, seed: 55 }),
   fourDays,
-  dot({ x: 120, y: 480, scale: 0.75, mood: 'sleepy', nod: 16 }),
+  bolt({ x: 120, y: 480, scale: 0.75, mood: 'sleepy', nod: 16 }),
   penguin({ x: 470, y: 490, scale: 0.9, mood: 'excited', feet: 'sitting', look: [-1, 0], flippers: [60, 60] }),
   juno({ x: 300, y: 490, size: 215, pose: 'cheer', mood: 'laughing' }),
   scrape({ x: 300, y: 528, crumbs: 0 }),
@@ -124,7 +124,7 @@ const waiting = picture(
 const hiddenIce = picture(
   landscape({ horizon: 260, seed: 56, beyond: smallSun(300, 120) }),
   iceSheet({ x: 300, y: 470, scale: 1.15 }),
-  dot({
+  bolt({
     x: 130,
     y: 385,
     scale: 0.8,
@@ -145,7 +145,7 @@ const skating = picture(
   landscape({ light: 'evening', horizon: 290, seed: 57 }),
   iceSheet({ x: 300, y: 480, scale: 1.6 }),
   stroke('M60 500C60 420 280 430 300 490S540 560 540 480S340 430 300 490S60 570 60 500', '#7FBFE8', 4),
-  dot({ x: 480, y: 430, scale: 0.68, flip: true, mood: 'laughing', rear: 16, hand: [100, -120] }),
+  bolt({ x: 480, y: 430, scale: 0.68, flip: true, mood: 'laughing', rear: 16, hand: [100, -120] }),
   juno({ x: 135, y: 470, size: 200, pose: 'float', mood: 'surprised', look: 'right' }),
   penguin({ x: 310, y: 535, scale: 1.15, mood: 'laughing', feet: 'skating', flippers: [85, 120], rotate: 8 }),
   speechBubble({
@@ -168,7 +168,7 @@ const threeFriends = picture(
   }),
   iceSheet({ x: 300, y: 515, scale: 1.3 }),
   glow(300, 480, 240, '#4FB4FF', 0.4),
-  dot({ x: 470, y: 525, scale: 0.95, flip: true, mood: 'laughing', nod: 10, hand: [96, -80] }),
+  bolt({ x: 470, y: 525, scale: 0.95, flip: true, mood: 'laughing', nod: 10, hand: [96, -80] }),
   juno({ x: 150, y: 530, size: 235, pose: 'cheer', mood: 'laughing', tilt: 4 }),
   penguin({ x: 305, y: 540, scale: 0.95, mood: 'laughing', feet: 'skating', flippers: [100, 90] }),
   hearts({ x: 385, y: 280, scale: 0.7 }),

@@ -15,7 +15,7 @@ import {
   type Fragment,
   type Placement,
 } from '../../../kit';
-import { SOLAR_PANEL } from '../cast/dot';
+import { SOLAR_PANEL } from '../cast/bolt';
 import { pointyVolcano } from './landmarks';
 import { RUST } from './mars';
 
@@ -58,7 +58,7 @@ export function rustyBike(at: Placement): string {
   return place(parts, at);
 }
 
-/** Dot under a drift of dust, on x,y. The panel and the antenna make it look like a sleeping dragon. */
+/** Bolt under a drift of dust, on x,y. The panel and the antenna make it look like a sleeping dragon. */
 export function dustyLump({ swished, ...at }: Placement & { swished?: boolean }): string {
   const parts = [
     shadow(0, 0, 270),

@@ -5,7 +5,7 @@ export const words: BookWords = [
     title: 'Wer hat den Mars angemalt?',
     pages: [
       'Juno, die Füchsin, war die schnellste Detektivin im All. Oft hatte sie die Antwort schon vor der Frage.',
-      'Auf dem Mars fand sie rote Steine, rote Hügel und bald auch rote Stiefel. „Jemand hat den ganzen Planeten angemalt, und ich finde heraus, wer!“',
+      'Auf dem Mars waren die Steine rot, die Hügel rot und bald auch ihre Stiefel. „Jemand hat den ganzen Planeten angemalt, und ich finde heraus, wer!“',
       'Zwei lange Spuren führten zu einem dicken roten Klumpen. „Aha, ein Drache!“, rief Juno. „Pinsel hoch und rauskommen!“',
       'Der Klumpen schwieg, also kitzelte Juno ihn mit dem Schwanz. Wisch, wisch, ging das Rot ab. Die Sonne schien auf etwas Gelbes.',
       '„Piep, kein Drache“, sagte eine Stimme im Funkgerät. „Ich bin Knopf, der Roboter, und ich fahre mit Sonnenlicht. Danke fürs Abstauben!“',
@@ -17,22 +17,22 @@ export const words: BookWords = [
   {
     title: 'Der Vulkan ist weg',
     pages: [
-      'Die Spur führte zum höchsten Vulkan aller Planeten. „Aha, Drachen lieben Vulkane!“, sagte Juno. „Wir suchen einfach etwas Spitzes.“',
+      'Die Spur führte zum höchsten Vulkan, den man kennt. „Aha, Drachen lieben Vulkane!“, sagte Juno. „Wir suchen einfach etwas Spitzes.“',
       'Sie wanderten Tage und Tage und Tage. Der Boden war ein winziges bisschen schief. Aber spitz waren nur Junos Ohren.',
       '„Ein Drache hat den Vulkan geklaut!“, rief Juno. „Piep, kein Drache“, sagte Knopf. Doch Juno stellte schon Suchschilder auf.',
       'Sie guckte hinter einen Stein, und sie guckte unter Knopf. „Piep“, sagte Knopf, „das hätte ich wohl gemerkt.“',
       'Juno wollte Mittag essen, da rollte ihre Erbsendose davon. „Halt, Erbsen, stehen bleiben!“ „Geht nicht“, sagte Knopf, „sie rollen den Berg hinunter.“',
       '„Welchen Berg?“, fragte Juno. Zum allerersten Mal drehte sie sich um. Da waren Wolken, tief unter ihren Stiefeln!',
-      '„Wir stehen ja drauf!“ Der Vulkan war mehr als doppelt so hoch wie der höchste Berg der Erde. Er war nur so breit, dass er flach aussah.',
+      '„Wir stehen ja auf dem Vulkan!“ Er war mehr als doppelt so hoch wie der höchste Berg der Erde. Aber er war so breit, dass er flach aussah.',
       'Ganz oben war der Vulkan kalt und schlief fest. Da war kein Drache, nur eine kleine schwarze Feder. „Aha“, flüsterte Juno, „ein Drache im Hühnerkostüm.“',
     ],
   },
   {
     title: 'Die Kartoffel am Himmel',
     pages: [
-      'Eines Nachts saßen Juno und Knopf Rücken an Rücken und warteten auf den Drachen. So lange war Knopf noch nie wach. „Sag mir alles, was du siehst“, flüsterte Juno.',
+      'Eines Nachts saßen Juno und Knopf Rücken an Rücken und warteten auf den Drachen. Knopf war noch nie so lange auf. „Sag mir alles, was du siehst“, flüsterte Juno.',
       'Etwas Knubbeliges stieg flink nach oben. „Aha, ein Drachenei!“, rief Juno. „Nein, warte, das ist der Mond, und er sieht aus wie eine Kartoffel!“',
-      '„Piep, der Mond ist auf meiner Seite“, sagte Knopf. „Er ist winzig und langsam, und er sieht aus wie ein Stern.“',
+      '„Piep, der Mond ist hier drüben“, sagte Knopf. „Er ist winzig und langsam, und er sieht aus wie ein Stern.“',
       '„Kartoffel!“, sagte Juno. „Stern!“, sagte Knopf. „Es gibt nur einen Mond“, schrie Juno, „also bist du kaputt!“',
       'Knopf rollte davon, ohne einen Piep zu sagen. Juno hatte gewonnen. Es fühlte sich nur gar nicht so an.',
       'Endlich schlich sie zu Knopf und schaute, wohin er schaute. Da war das winzige Licht, und da eilte die Kartoffel daran vorbei. Der Mars hatte zwei Monde!',
@@ -46,7 +46,7 @@ export const words: BookWords = [
       'Huiii, der Wind fegte alle Spuren weg! Nur ein Bild ließ er da: einen blauen Sonnenuntergang zwischen zwei Felsen.',
       '„Aha, der Drache hat seinen roten Stift verloren!“, sagte Juno. „Sonnenuntergänge sind nicht blau, das Bild taugt nichts.“ Knopf hob es trotzdem auf.',
       'Juno flitzte nach links, nach rechts und immer im Kreis. Sie fand Hunderte Fußspuren! Es waren alles ihre eigenen.',
-      '„Immer bin ich die Erste, und immer liege ich falsch“, schniefte sie. „Piep, ich kenne einen Detektivtrick“, sagte Knopf. „Er heißt Sitzen.“',
+      '„Immer antworte ich als Erste, und immer liege ich falsch“, schniefte sie. „Piep, ich kenne einen Detektivtrick“, sagte Knopf. „Er heißt Sitzen.“',
       'Sitzen war schwer. Junos Ohren zuckten, ihr Schwanz zappelte. Aber sie saß und schaute, und die kleine Sonne sank tiefer und tiefer.',
       '„Oh“, hauchte Juno, „der Sonnenuntergang ist blau!“ „Piep, das macht der feine Staub“, sagte Knopf. „Er lässt es rund um die Sonne blau leuchten.“',
       'Knopf hielt das Bild hoch: dasselbe Blau, dieselben zwei Felsen. „Es war gar nicht falsch“, sagte Juno. „Es zeigt uns den Weg!“',
@@ -56,9 +56,9 @@ export const words: BookWords = [
   {
     title: 'Nicht so schnell, Juno',
     pages: [
-      'Juno legte alles vor sich hin: Plattfüße, schwarze Feder, Fischdose, Schlittschuh. Sie dachte lange und langsam nach. Errätst du es auch?',
+      'Juno legte alles vor sich hin: platte Spuren, schwarze Feder, Fischdose, Schlittschuh. Sie dachte lange und langsam nach. Errätst du es auch?',
       '„Ein Pinguin“, sagte Juno, und da saß er! „Ich suche auf dem ganzen Mars einen Platz zum Eislaufen“, seufzte er. „Aber überall ist Staub, Staub, Staub.“',
-      '„Piep, kein Eis, Fall erledigt“, sagte Knopf und wendete, dass es kratzte. „Nicht so schnell“, sagte Juno, und das hatte sie noch nie gesagt.',
+      '„Piep, kein Eis, Fall erledigt“, sagte Knopf, und ein Rad machte KRATZ. „Nicht so schnell“, sagte Juno, und das hatte sie noch nie gesagt.',
       'Wo das Rad gekratzt hatte, glitzerten weiße Krümel. „Vielleicht ist es Eis, vielleicht ist es Salz“, sagte Juno. „Warten wir ab.“',
       'Vier Tage schauten sie zu, dann waren die Krümel weg. „Salz wäre noch da, aber Eis löst sich auf dem Mars in Luft auf“, sagte Juno. „Jetzt bin ich sicher: Aha!“',
       'Sie gruben, sie schabten, sie fegten. Unter dem roten Staub lag Eis, Eis und noch mehr Eis. Der Pinguin hatte die ganze Zeit darauf gesessen!',

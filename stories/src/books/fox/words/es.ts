@@ -5,7 +5,7 @@ export const words: BookWords = [
     title: '¿Quién pintó Marte de rojo?',
     pages: [
       'Juno tenía olfato de zorro y era la detective más rápida del espacio. Muchas veces tenía la respuesta antes que la pregunta.',
-      'En Marte encontró rocas rojas, colinas rojas y, muy pronto, botas rojas. «¡Alguien ha pintado todo el planeta, y voy a descubrir quién!»',
+      'En Marte, las rocas eran rojas, las colinas eran rojas y, muy pronto, sus botas también. «¡Alguien ha pintado todo el planeta, y voy a descubrir quién!»',
       'Dos largas marcas llevaban a un gran bulto rojo. «¡Ajá, un dragón!», gritó Juno. «¡Sal con la brocha en alto!»',
       'El bulto no dijo nada, y Juno le hizo cosquillas con la cola. Fris, fras, el rojo se fue cayendo. El sol iluminó algo amarillo.',
       '«Bip, no es un dragón», dijo una voz por la radio. «Soy el robot Tuerca y funciono con luz del sol. ¡Gracias por quitarme el polvo!»',
@@ -17,13 +17,13 @@ export const words: BookWords = [
   {
     title: 'El volcán perdido',
     pages: [
-      'Las huellas iban hacia el volcán más alto de todos los planetas. «¡Ajá, a los dragones les encantan los volcanes!», dijo Juno. «Busca algo puntiagudo».',
+      'Las huellas iban hacia el volcán más alto que se conoce. «¡Ajá, a los dragones les encantan los volcanes!», dijo Juno. «Busca algo puntiagudo».',
       'Caminaron días y días y más días. El suelo subía un poquitito. Pero lo único puntiagudo eran las orejas de Juno.',
       '«¡Un dragón ha robado el volcán!», gritó Juno. «Bip, no es un dragón», dijo Tuerca. Pero Juno ya estaba poniendo carteles.',
       'Miró detrás de una roca y miró debajo de Tuerca. «Bip», dijo Tuerca, «creo que me habría dado cuenta».',
       'Juno se sentó a comer, pero su lata de guisantes se fue rodando. «¡Alto, guisantes!», gritó. «No pueden», dijo Tuerca, «van cuesta abajo».',
       '«¿Qué cuesta?», dijo Juno. Por primera vez, se dio la vuelta. ¡Había nubes, muy por debajo de sus botas!',
-      '«¡Estamos encima!» El volcán medía más del doble que la montaña más alta de la Tierra. Pero era tan ancho que parecía plano.',
+      '«¡Estamos encima del volcán!» Medía más del doble que la montaña más alta de la Tierra. Pero era tan ancho que parecía plano.',
       'Arriba, el volcán estaba frío y bien dormido. No había dragón, solo una plumita negra. «Ajá», susurró Juno, «un dragón disfrazado de gallina».',
     ],
   },
@@ -32,7 +32,7 @@ export const words: BookWords = [
     pages: [
       'Una noche, Juno y Tuerca esperaban al dragón, espalda con espalda. Tuerca nunca se había acostado tan tarde. «Dime todo lo que veas», susurró Juno.',
       'Algo lleno de bultos subió muy deprisa. «¡Ajá, un huevo de dragón!», gritó Juno. «No, espera, ¡es la luna, y parece una patata!»',
-      '«Bip, la luna está de mi lado», dijo Tuerca. «Es chiquitita y lenta, y parece una estrella».',
+      '«Bip, la luna está por aquí», dijo Tuerca. «Es chiquitita y lenta, y parece una estrella».',
       '«¡Patata!», dijo Juno. «¡Estrella!», dijo Tuerca. «Solo hay una luna», chilló Juno, «¡así que te falta un tornillo!»',
       'Tuerca se alejó sin decir ni bip. Juno había ganado. Pero no estaba nada contenta.',
       'Al fin se acercó de puntillas y miró adonde miraba Tuerca. Allí estaba la lucecita, y a su lado pasaba corriendo la patata. ¡Marte tenía dos lunas!',
@@ -46,8 +46,8 @@ export const words: BookWords = [
       '¡Fiuuu, el viento barrió todas las huellas! Solo dejó un dibujo: un atardecer azul entre dos rocas.',
       '«¡Ajá, el dragón ha perdido su lápiz naranja!», dijo Juno. «Los atardeceres no son azules, esta pista no sirve». Tuerca la guardó por si acaso.',
       'Juno corrió a la izquierda, a la derecha y en círculos. ¡Encontró cientos de huellas! Todas eran suyas.',
-      '«Siempre soy la primera, y siempre me equivoco», sollozó. «Bip, conozco un truco de detectives», dijo Tuerca. «Se llama sentarse».',
-      'Sentarse era difícil. Le temblaban las orejas y le bailaba la cola. Pero Juno se quedó mirando cómo el pequeño Sol bajaba, bajaba y bajaba.',
+      '«Siempre contesto la primera, y siempre me equivoco», sollozó. «Bip, conozco un truco de detectives», dijo Tuerca. «Se llama sentarse».',
+      'Quedarse sentada era difícil. Le temblaban las orejas y le bailaba la cola. Pero Juno se quedó mirando cómo el pequeño Sol bajaba, bajaba y bajaba.',
       '«Oh», susurró Juno, «¡el atardecer es azul!» «Bip, es por el polvo fino», dijo Tuerca. «Hace brillar la luz azul alrededor del Sol».',
       'Tuerca levantó el dibujo: el mismo azul, las mismas dos rocas. «No estaba mal pintado», dijo Juno. «¡Nos enseñaba el camino!»',
       'Entre las rocas encontraron las huellas y un patín pequeñito. Juno abrió la boca para decir «¡Ajá!». Luego la cerró y dijo: «Mmm».',
@@ -56,7 +56,7 @@ export const words: BookWords = [
   {
     title: 'No tan rápido, Juno',
     pages: [
-      'Juno ordenó sus pistas: pies planos, una pluma negra, una lata de sardinas y un patín. Pensó mucho y despacito. ¿Lo adivinas tú también?',
+      'Juno ordenó sus pistas: huellas planas, una pluma negra, una lata de sardinas y un patín. Pensó mucho y despacito. ¿Lo adivinas tú también?',
       '«Un pingüino», dijo Juno, ¡y allí estaba! «He recorrido todo Marte buscando dónde patinar», suspiró él. «Pero solo hay polvo, polvo y polvo».',
       '«Bip, no hay hielo, caso cerrado», dijo Tuerca, y al girar raspó el suelo. «No tan rápido», dijo Juno, que jamás había dicho eso.',
       'Donde había raspado la rueda brillaban unas migas blancas. «Puede ser hielo o puede ser sal», dijo Juno. «Vamos a esperar».',

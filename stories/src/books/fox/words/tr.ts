@@ -17,13 +17,13 @@ export const words: BookWords = [
   {
     title: 'Kayıp Yanardağ',
     pages: [
-      'İzler, bütün gezegenlerin en yüksek yanardağına gidiyordu. “Buldum, ejderhalar yanardağa bayılır!” dedi Juno. “Sivri bir şey arayalım, yeter.”',
+      'İzler, bilinen en yüksek yanardağa gidiyordu. “Buldum, ejderhalar yanardağa bayılır!” dedi Juno. “Sivri bir şey arayalım, yeter.”',
       'Az gittiler, uz gittiler, günlerce yol gittiler. Yer birazcık yükseliyordu. Ama ortada Juno’nun kulaklarından başka sivri bir şey yoktu.',
       '“Yanardağı ejderha çalmış!” diye bağırdı Juno. “Bip, ejderha değil,” dedi Bıdık. Ama Juno kayıp ilanı asmakla meşguldü.',
       'Bir taşın arkasına baktı, sonra Bıdık’ın altına baktı. “Bip,” dedi Bıdık, “orada olsa fark ederdim.”',
-      'Juno yemek için oturdu ama bezelye kutusu yuvarlanıp gitti. “Durun, bezelyeler!” diye seslendi. “Duramazlar,” dedi Bıdık, “yokuş aşağı gidiyorlar.”',
+      'Juno yemek için oturdu ama bezelye konservesi yuvarlanıp gitti. “Durun, bezelyeler!” diye seslendi. “Duramazlar,” dedi Bıdık, “yokuş aşağı gidiyorlar.”',
       '“Ne yokuşu?” dedi Juno. İlk kez dönüp arkasına baktı. Bulutlar ta aşağıda kalmıştı!',
-      '“Biz onun üstündeyiz!” Yanardağ, Dünya’nın en yüksek dağının iki katından bile yüksekti. Ama öyle genişti ki dümdüz sanılıyordu.',
+      '“Yanardağın üstündeyiz!” Bu dağ, Dünya’nın en yüksek dağının iki katından bile yüksekti. Ama öyle genişti ki dümdüz sanılıyordu.',
       'Tepeye vardılar; yanardağ buz gibiydi, mışıl mışıl uyuyordu. Ejderha yoktu, yalnızca küçük, kara bir tüy vardı. “Buldum,” diye fısıldadı Juno, “tavuk kılığında bir ejderha.”',
     ],
   },
@@ -31,13 +31,13 @@ export const words: BookWords = [
     title: 'Gökteki Patates',
     pages: [
       'Bir gece Juno ile Bıdık sırt sırta verip ejderhayı beklediler. Bıdık hiç bu kadar geç yatmamıştı. “Ne görürsen söyle,” diye fısıldadı Juno.',
-      'Yamru yumru bir şey hızla yükseldi. “Buldum, ejderha yumurtası!” dedi Juno. “Yok, dur, bu Mars’ın ayı, hem de tıpkı patates!”',
-      '“Bip, ay benim tarafımda,” dedi Bıdık. “Minicik, çok yavaş ve tıpkı yıldız.”',
+      'Yamru yumru bir şey hızla yükseldi. “Buldum, ejderha yumurtası!” dedi Juno. “Yok, dur, bu bir ay, hem de tıpkı patates!”',
+      '“Bip, ay bu tarafta,” dedi Bıdık. “Minicik, çok yavaş ve tıpkı yıldız.”',
       '“Patates!” dedi Juno. “Yıldız!” dedi Bıdık. “Ay bir tane olur,” diye bağırdı Juno, “demek ki sen bozuksun!”',
       'Bıdık bir bip bile demeden uzaklaştı. Juno kazanmıştı. Ama içinden hiç sevinmek gelmiyordu.',
-      'Sonunda usulca yaklaşıp Bıdık’ın baktığı yere baktı. Minik ışık oradaydı, patates de yanından koşa koşa geçiyordu. Mars’ın iki ayı vardı!',
+      'Sonunda usulca yaklaşıp Bıdık’ın baktığı yere baktı. Minik ışık oradaydı, patates de yanından koşa koşa geçiyordu. Mars’ın göğünde iki tane ay vardı!',
       '“İkimiz de haklıymışız, özür dilerim,” dedi Juno. “Biri hızlı, biri yavaş,” dedi Bıdık, “gökte ikisine de yer var.”',
-      'Sabah yeni bir ipucu buldular: boş bir balık kutusu. “Ejderhalar sardalya yer mi?” diye sordu Juno. İlk kez cevap vermeden önce soru sormuştu.',
+      'Sabah yeni bir ipucu buldular: boş bir balık konservesi. “Ejderhalar sardalya yer mi?” diye sordu Juno. İlk kez cevap vermeden önce soru sormuştu.',
     ],
   },
   {
@@ -56,7 +56,7 @@ export const words: BookWords = [
   {
     title: 'Acele Etme, Juno',
     pages: [
-      'Juno ipuçlarını dizdi: yassı ayaklar, kara tüy, balık kutusu ve paten. Uzun uzun düşündü. Sen de bilebilir misin?',
+      'Juno ipuçlarını dizdi: yassı ayak izleri, kara tüy, balık konservesi ve paten. Uzun uzun düşündü. Sen de bulabilir misin?',
       '“Bir penguen,” dedi Juno ve işte oradaydı! “Paten kayacak yer bulmak için bütün Mars’ı dolaştım,” diye içini çekti penguen. “Ama her yer toz, toz, toz.”',
       '“Bip, burada buz yok, olay kapandı,” dedi Bıdık ve yeri kazıyarak döndü. “Acele etme,” dedi Juno; bunu hayatında ilk kez söylüyordu.',
       'Tekerleğin kazıdığı yerde beyaz kırıntılar parlıyordu. “Buz da olabilir, tuz da,” dedi Juno. “Bekleyip görelim.”',

@@ -20,12 +20,12 @@ const YELLOW = '#FFD23F';
 const SHELL = '#F7F5FF';
 const SHOULDER: Point = [56, -66];
 
-/** Drawn from the ground under Dot. */
+/** Drawn from the ground under Bolt. */
 export const SOLAR_PANEL =
   ink.path('M-112-136L-42-140L-14-102L-88-96Z', '#3D63D8') +
   stroke('M-88-135l24 35M-65-137l26 35M-99-116l69-5', '#A9D4FF', 2.5);
 
-export interface DotOptions extends Placement {
+export interface BoltOptions extends Placement {
   mood?: FaceMood | 'deadpan';
   look?: Point;
   /** Degrees by which the head leans. */
@@ -48,7 +48,7 @@ function deadpanFace([across, down]: Point): string {
   return place([eye(-21), eye(21), stroke('M-33-3h24M9-3h24M-8 20h16', INK, 4)], { y: down * 4 });
 }
 
-function head({ mood = 'happy', look = [0, 0], nod, fromBehind }: DotOptions): string {
+function head({ mood = 'happy', look = [0, 0], nod, fromBehind }: BoltOptions): string {
   const face = mood === 'deadpan' ? deadpanFace(look) : simpleFace({ mood, look });
   const parts = [
     stroke(mood === 'sad' ? 'M-20-76q-4-24-26-12' : 'M-20-76l-6-20'),
@@ -73,8 +73,8 @@ function arm([x, y]: Point, holding: Fragment): Fragment {
   ];
 }
 
-/** Dot the rover, about 230 tall, standing on x,y and facing right. */
-export function dot(options: DotOptions): string {
+/** Bolt the rover, about 230 tall, standing on x,y and facing right. */
+export function bolt(options: BoltOptions): string {
   const { hand, holding, rear = 0, fromBehind } = options;
   const machine = [
     tube('M26-90V-126', '#CBCBE6', 10, 4),
