@@ -26,10 +26,10 @@ import {
   tree,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { polka } from '../cast/polka';
 import { tavi, taviFace, taviOutside } from '../cast/tavi';
 import { cloudBank, cloudWall, RUST, wigglyJupiter } from '../scenery/clouds';
-import { card, dotsRocket, leaves, snapshot, tabletop } from '../scenery/home';
+import { card, polkasRocket, leaves, snapshot, tabletop } from '../scenery/home';
 import { camera, comb, mirror } from '../scenery/tools';
 
 const cover = picture(
@@ -52,7 +52,7 @@ const bestStripes = picture(
   leaves('#2E9459', { x: 590, y: 640 }),
   ink.rect(440, 480, 40, 66, COLOURS.paper, { radius: 14 }),
   ink.path('M384 492Q392 440 460 440T536 492Z', COLOURS.gold),
-  dot('thinking', { x: 460, y: 446, scale: 0.9, flip: true, waving: true }),
+  polka('thinking', { x: 460, y: 446, scale: 0.9, flip: true, waving: true }),
 );
 
 const stripesInTheSky = picture(
@@ -71,7 +71,7 @@ const stripesInTheSky = picture(
   ink.path('M62 532Q80 510 76 476H160Q156 510 176 532Z', COLOURS.wood),
   ink.ellipse(118, 476, 42, 11, '#F0C78A'),
   telescope({ x: 228, y: 530, scale: 1.15, aim: 38 }),
-  dot('excited', { x: 108, y: 480, scale: 0.72, look: [1, 0] }),
+  polka('excited', { x: 108, y: 480, scale: 0.72, look: [1, 0] }),
   glow(390, 110, 30, COLOURS.gold),
   sparkle(390, 110, 13),
   shadow(450, 540, 160),
@@ -88,7 +88,7 @@ const offTheyZoom = picture(
   jupiter({ x: 470, y: 160, r: 74, spot: false, rotate: -12 }),
   speedLines({ x: 130, y: 320, rotate: -18 }),
   speedLines({ x: 440, y: 510, rotate: -18 }),
-  dotsRocket('happy', { x: 300, y: 405, scale: 1.5, rotate: 72, flame: 1.1 }),
+  polkasRocket('happy', { x: 300, y: 405, scale: 1.5, rotate: 72, flame: 1.1 }),
   taviOutside(240, 222, 230, 'point', 'determined', { look: 'right', tilt: -14 }),
 );
 
@@ -105,7 +105,7 @@ const orangeWall = picture(
   ),
   burst({ x: 150, y: 478, r: 46 }),
   camera({ x: 130, y: 510, rotate: -6 }),
-  dot('thinking', { x: 450, y: 540, scale: 1.15, flip: true, look: [1, -1] }),
+  polka('thinking', { x: 450, y: 540, scale: 1.15, flip: true, look: [1, -1] }),
   questionMark({ x: 496, y: 360, rotate: 12 }),
 );
 
@@ -115,7 +115,7 @@ const elevenEarths = picture(
   jupiter({ x: 310, y: 260, r: 209, spot: false }),
   times(11, (i) => earth({ x: 120 + i * 38, y: 260, r: 19 })),
   speedLines({ x: 290, y: 478, rotate: 166, length: 110, spread: 70 }),
-  dotsRocket('surprised', { x: 160, y: 490, scale: 1, rotate: 72 }),
+  polkasRocket('surprised', { x: 160, y: 490, scale: 1, rotate: 72 }),
 );
 
 const asBigAsHeCan = picture(
@@ -125,7 +125,7 @@ const asBigAsHeCan = picture(
   stroke('M112 262l-24-22M140 240l-10-30M508 262l24-22M484 240l10-30M196 530l-26 14M424 530l26 14', COLOURS.white, 8),
 );
 
-const thatTinyDot = picture(
+const thatTinySpot = picture(
   tabletop(520, '#FFE0B8'),
   card(
     snapshot(
@@ -137,7 +137,7 @@ const thatTinyDot = picture(
     { x: 230, y: 235, scale: 1.4, rotate: -4 },
   ),
   flat.circle(334, 321, 17, 'none', { stroke: COLOURS.coral, width: 4 }),
-  dot('laughing', { x: 236, y: 420, scale: 0.95, flying: true, waving: true, rotate: -20 }),
+  polka('laughing', { x: 236, y: 420, scale: 0.95, flying: true, waving: true, rotate: -20 }),
   tavi(456, 420, 310, 'shrug', 'surprised', { look: 'left' }),
   questionMark({ x: 462, y: 210, rotate: 10 }),
 );
@@ -150,5 +150,5 @@ const secondBest = picture(
 
 export const pictures: ChapterPictures = {
   cover,
-  pages: [bestStripes, stripesInTheSky, offTheyZoom, orangeWall, elevenEarths, asBigAsHeCan, thatTinyDot, secondBest],
+  pages: [bestStripes, stripesInTheSky, offTheyZoom, orangeWall, elevenEarths, asBigAsHeCan, thatTinySpot, secondBest],
 };

@@ -23,10 +23,10 @@ import {
   tube,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { polka } from '../cast/polka';
 import { frostyHead, frostyTavi, SCARF_RED, tavi, taviFace, taviOutside } from '../cast/tavi';
 import { cloudBank, cloudSea, cloudWall, CREAM, gust, rope, RUST, TAN, wigglyJupiter } from '../scenery/clouds';
-import { box, dotsCabin, dotsRocket, looseScarf, tabletop } from '../scenery/home';
+import { box, polkasCabin, polkasRocket, looseScarf, tabletop } from '../scenery/home';
 import { comb, mirror, net, scissors } from '../scenery/tools';
 
 const JUPITER_SKY = ['#2B2273', '#6C7FDB', '#FFD9B0', '#FFD9B0'];
@@ -39,7 +39,7 @@ const cover = picture(
 );
 
 const aLovelyScarf = picture(
-  dotsCabin({ x: 400, y: 280, r: 130, view: [space(), wigglyJupiter(440, 310, 170)] }),
+  polkasCabin({ x: 400, y: 280, r: 130, view: [space(), wigglyJupiter(440, 310, 170)] }),
   thoughtBubble({
     x: 200,
     y: 135,
@@ -50,7 +50,7 @@ const aLovelyScarf = picture(
   }),
   shadow(215, 548, 170),
   tavi(215, 405, 290, 'point', 'happy', { look: 'right' }),
-  dot('thinking', { x: 450, y: 545, scale: 0.85, flip: true, look: [1, -1] }),
+  polka('thinking', { x: 450, y: 545, scale: 0.85, flip: true, look: [1, -1] }),
 );
 
 const noGround = picture(
@@ -58,7 +58,7 @@ const noGround = picture(
   glow(120, 290, 150, COLOURS.white),
   cloudSea(320),
   rope('M370 200Q330 270 308 366q-6 40 20 60'),
-  dotsRocket('worried', { x: 400, y: 165, scale: 0.85, rotate: 10, flame: 0.7 }),
+  polkasRocket('worried', { x: 400, y: 165, scale: 0.85, rotate: 10, flame: 0.7 }),
   taviOutside(225, 405, 230, 'reach', 'curious', { look: 'down', tilt: -6 }),
   cloud({ x: 200, y: 540, scale: 1.2, colour: CREAM }),
   questionMark({ x: 110, y: 310, rotate: -14 }),
@@ -91,12 +91,12 @@ const twoWinds = picture(
 );
 
 const polarBear = picture(
-  dotsCabin({ x: 330, y: 220, r: 120, view: cloudWall(70) }),
+  polkasCabin({ x: 330, y: 220, r: 120, view: cloudWall(70) }),
   flat.ellipse(270, 540, 130, 22, COLOURS.ice),
   rope('M290 420Q380 560 430 530t60 10q-20 24-70 14'),
   frostyTavi('surprised', { x: 265, y: 365, scale: 1.85 }),
   dots(scatter({ x: 110, y: 170, width: 320, height: 350, count: 16 }), COLOURS.white, 8),
-  dot('happy', { x: 470, y: 340, scale: 0.9, flip: true, flying: true, waving: true, look: [1, 0] }),
+  polka('happy', { x: 470, y: 340, scale: 0.9, flip: true, flying: true, waving: true, look: [1, 0] }),
 );
 
 const nobody = picture(
@@ -109,7 +109,7 @@ const nobody = picture(
   tube('M150 640Q200 520 290 490', '#F4FBFF', 56),
   ink.circle(300, 486, 42, '#F4FBFF'),
   stroke('M312 470h26M314 494h26', '#A9D8F2', 5),
-  dot('happy', { x: 462, y: 500, scale: 1.05, flip: true, flying: true, look: [1, -1] }),
+  polka('happy', { x: 462, y: 500, scale: 1.05, flip: true, flying: true, look: [1, -1] }),
   heart({ x: 490, y: 340, scale: 0.7, rotate: 14 }),
 );
 
@@ -123,7 +123,7 @@ const knitting = picture(
   ink.circle(130, 470, 62, SCARF_RED),
   stroke('M84 446q46-16 96 12M74 478q56-18 112 14M94 510q36-12 70 6', '#B92E36', 4),
   looseScarf({ x: 246, y: 396, rotate: 46, scale: 0.9 }),
-  dot('proud', { x: 140, y: 416, scale: 1.15, waving: true }),
+  polka('proud', { x: 140, y: 416, scale: 1.15, waving: true }),
   tube('M196 440L296 350M222 346L262 424', COLOURS.gold, 5, 3),
 );
 
@@ -134,7 +134,7 @@ const somethingRed = picture(
   ]),
   box({ x: 316, y: 545, scale: 0.95 }),
   looseScarf({ x: 318, y: 378, rotate: 88, scale: 0.62 }),
-  dot('surprised', { x: 468, y: 535, scale: 0.8, look: [0, -1], rotate: -8 }),
+  polka('surprised', { x: 468, y: 535, scale: 0.8, look: [0, -1], rotate: -8 }),
   exclamationMark({ x: 505, y: 405, scale: 0.7, rotate: 14 }),
 );
 

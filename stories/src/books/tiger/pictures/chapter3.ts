@@ -27,10 +27,10 @@ import {
   thoughtBubble,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { polka } from '../cast/polka';
 import { tavi, taviOutside } from '../cast/tavi';
 import { cloudBank, cloudWall, CREAM, gust, jetPuffs, redSpot, RUST, TAN } from '../scenery/clouds';
-import { box, dotsCabin, jamJar, radio, tabletop, teacup, toast } from '../scenery/home';
+import { box, polkasCabin, jamJar, radio, tabletop, teacup, toast } from '../scenery/home';
 import { bucket, mop } from '../scenery/tools';
 
 const cover = picture(
@@ -48,7 +48,7 @@ const spilledJam = picture(
   toast({ x: 230, y: 498, rotate: -14 }),
   jamJar({ x: 110, y: 520 }),
   teacup({ x: 356, y: 500, scale: 0.8 }),
-  dot('surprised', { x: 470, y: 530, scale: 0.8, flip: true, look: [1, -1] }),
+  polka('surprised', { x: 470, y: 530, scale: 0.8, flip: true, look: [1, -1] }),
 );
 
 const sevenSpots = picture(
@@ -57,7 +57,7 @@ const sevenSpots = picture(
   jamJar({ x: 50, y: 470, scale: 2.2 }),
   teacup({ x: 570, y: 470, scale: 2 }),
   shadow(300, 506, 330),
-  dot('sad', { x: 305, y: 510, scale: 2.6, look: [-1, 1] }),
+  polka('sad', { x: 305, y: 510, scale: 2.6, look: [-1, 1] }),
   droplet({ x: 432, y: 412, scale: 0.6 }),
 );
 
@@ -122,18 +122,18 @@ const underTheTeacup = picture(
     tavi(410, 360, 400, 'stand', 'sad', { look: 'left', tilt: -8 }),
   ]),
   shadow(190, 520, 250),
-  dot('sad', { x: 200, y: 520, scale: 1.05, look: [1, -1] }),
+  polka('sad', { x: 200, y: 520, scale: 1.05, look: [1, -1] }),
   teacup({ x: 112, y: 350, scale: 1.9, rotate: 152 }),
 );
 
 const sorry = picture(
-  dotsCabin({ x: 400, y: 190, r: 100, wall: '#FFE0B8', view: [space(), jupiter({ x: 400, y: 190, r: 80 })] }),
+  polkasCabin({ x: 400, y: 190, r: 100, wall: '#FFE0B8', view: [space(), jupiter({ x: 400, y: 190, r: 80 })] }),
   glow(240, 330, 240, COLOURS.gold),
   box({ x: 96, y: 590, scale: 0.8 }),
   shadow(250, 545, 200),
   tavi(250, 355, 380, 'hold', 'shy', { scarf: true, look: 'right' }),
   teacup({ x: 510, y: 550, scale: 0.9 }),
-  dot('surprised', { x: 424, y: 550, scale: 0.9, flip: true, look: [1, -1] }),
+  polka('surprised', { x: 424, y: 550, scale: 0.9, flip: true, look: [1, -1] }),
   heart({ x: 410, y: 380, scale: 0.8, rotate: 12 }),
 );
 
@@ -142,7 +142,7 @@ const louderPlease = picture(
   rays({ x: 250, y: 280, opacity: 0.35 }),
   confetti({ count: 26 }),
   tavi(245, 370, 440, 'cheer', 'laughing', { scarf: true }),
-  dot('laughing', { x: 250, y: 176, scale: 0.8, waving: true }),
+  polka('laughing', { x: 250, y: 176, scale: 0.8, waving: true }),
   hearts({ x: 400, y: 190 }),
   ink.rect(390, 520, 230, 100, '#D99A55', { radius: 12 }),
   radio({ x: 468, y: 520 }),

@@ -21,7 +21,7 @@ import {
   type Fragment,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { polka } from '../cast/polka';
 import { tavi, taviFace, taviOutside } from '../cast/tavi';
 import { woolly } from '../cast/woolly';
 import { card, tabletop } from '../scenery/home';
@@ -47,7 +47,7 @@ const theSnorer = picture(
   sleepMarks({ x: 420, y: 220, scale: 1.1 }),
   shadow(150, 525, 130),
   taviOutside(150, 410, 230, 'tiptoe', 'curious', { scarf: true, look: 'right' }),
-  dot('thinking', { x: 270, y: 235, scale: 0.58, bubble: true, look: [1, 1], rotate: 14 }),
+  polka('thinking', { x: 270, y: 235, scale: 0.58, bubble: true, look: [1, 1], rotate: 14 }),
 );
 
 const soManyMoons = picture(
@@ -82,7 +82,7 @@ const comeBack = picture(
   taviOutside(250, 470, 220, 'fly', 'worried', { scarf: true }),
   questionMark({ x: 150, y: 390, rotate: -20, scale: 0.8 }),
   questionMark({ x: 110, y: 460, rotate: -30, scale: 0.6 }),
-  dot('grumpy', { x: 460, y: 520, scale: 0.72, bubble: true, flip: true, waving: true }),
+  polka('grumpy', { x: 460, y: 520, scale: 0.72, bubble: true, flip: true, waving: true }),
 );
 
 const turningThemOver = picture(
@@ -106,7 +106,7 @@ const turningThemOver = picture(
     ),
     { x: 300, y: 490, scale: 0.62, rotate: 4 },
   ),
-  dot('excited', { x: 460, y: 520, scale: 0.9, flip: true, look: [1, -1] }),
+  polka('excited', { x: 460, y: 520, scale: 0.9, flip: true, look: [1, -1] }),
 );
 
 const reallyLooking = picture(
@@ -116,7 +116,7 @@ const reallyLooking = picture(
   volcano({ x: 480, y: 150, rotate: 42, scale: 0.7 }),
   io({ x: 420, y: 200, r: 77 }),
   callisto({ x: 485, y: 478, r: 98 }),
-  dot('proud', { x: 462, y: 376, scale: 0.62, bubble: true, flip: true, waving: true }),
+  polka('proud', { x: 462, y: 376, scale: 0.62, bubble: true, flip: true, waving: true }),
   card(io({ r: 76 }), { x: 318, y: 440, scale: 0.48, rotate: 10 }),
   taviOutside(180, 440, 250, 'wave', 'wonder', {
     scarf: true,
@@ -153,7 +153,7 @@ const noTwoAlike = picture(
   shadow(260, 556, 160),
   tavi(260, 430, 250, 'think', 'happy', { scarf: true, look: 'up' }),
   hearts({ x: 130, y: 450 }),
-  dot('happy', { x: 440, y: 470, scale: 0.85, flip: true, flying: true, look: [1, 0] }),
+  polka('happy', { x: 440, y: 470, scale: 0.85, flip: true, flying: true, look: [1, 0] }),
 );
 
 const aSecret = picture(
@@ -166,7 +166,7 @@ const aSecret = picture(
   moonTop(470),
   woolly('peeking', { x: 440, y: 378, scale: 1.1 }),
   taviOutside(170, 375, 240, 'sit', 'wonder', { scarf: true, look: 'right' }),
-  dot('calm', { x: 300, y: 510, scale: 0.6, bubble: true, flip: true }),
+  polka('calm', { x: 300, y: 510, scale: 0.6, bubble: true, flip: true }),
   mirror({ x: 200, y: 535, scale: 0.7, rotate: -96 }),
 );
 

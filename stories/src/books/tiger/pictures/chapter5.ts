@@ -19,10 +19,10 @@ import {
   type Fragment,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dot } from '../cast/dot';
+import { polka } from '../cast/polka';
 import { taviFace, taviOutside, taviTail } from '../cast/tavi';
 import { woolly } from '../cast/woolly';
-import { card, dotsRocket, medal, snapshot, tabletop } from '../scenery/home';
+import { card, polkasRocket, medal, snapshot, tabletop } from '../scenery/home';
 import { europa, iceBump, icePlain, oceanSlice } from '../scenery/moons';
 import { iceScanner, mirror } from '../scenery/tools';
 
@@ -47,11 +47,11 @@ const cover = picture(
 
 const scribbles = picture(
   onEuropa(330, 400, 210, 170),
-  dotsRocket('happy', { x: 110, y: 280, scale: 0.62, window: false }),
+  polkasRocket('happy', { x: 110, y: 280, scale: 0.62, window: false }),
   woolly('sleepy', { x: 480, y: 370, scale: 0.62 }),
   shadow(250, 535, 160),
   taviOutside(250, 405, 260, 'point', 'determined', { scarf: true, look: 'right' }),
-  dot('excited', { x: 420, y: 520, scale: 0.6, bubble: true }),
+  polka('excited', { x: 420, y: 520, scale: 0.6, bubble: true }),
   iceBump({ x: 30, y: 610, scale: 1.1 }),
 );
 
@@ -65,7 +65,7 @@ const lookingEverywhere = picture(
   shadow(170, 440, 140),
   taviOutside(170, 325, 230, 'point', 'curious', { scarf: true, look: 'down' }),
   ink.path('M150 610L290 520L390 510L480 470L610 450V500L510 520L430 560L380 610Z', linear(['#27308A', '#5F9BE0'])),
-  dot('thinking', { x: 256, y: 524, scale: 0.6, bubble: true, rotate: 26, look: [1, 1] }),
+  polka('thinking', { x: 256, y: 524, scale: 0.6, bubble: true, rotate: 26, look: [1, 1] }),
   questionMark({ x: 375, y: 462, scale: 0.6, rotate: 16 }),
 );
 
@@ -77,7 +77,7 @@ const creak = picture(
   stroke('M80 424l24 40-22 30 30 46-12 64M420 424l-20 50 30 36-14 90M430 510l60 10 20 36', '#3C56A8', 5),
   soundWaves({ x: 220, y: 580, rotate: -90, gap: 32, count: 4, colour: COLOURS.violet }),
   taviOutside(320, 322, 330, 'run', 'surprised', { scarf: true, tilt: -92 }),
-  dot('surprised', { x: 300, y: 170, scale: 0.6, bubble: true, flip: true, look: [1, 1], rotate: -14 }),
+  polka('surprised', { x: 300, y: 170, scale: 0.6, bubble: true, flip: true, look: [1, 1], rotate: -14 }),
 );
 
 const useThis = picture(
@@ -92,7 +92,7 @@ const useThis = picture(
   sparkle(410, 240, 16),
   shadow(410, 545, 170),
   iceScanner({ x: 404, y: 545, scale: 1.1 }),
-  dot('surprised', { x: 484, y: 414, scale: 0.56, bubble: true, flip: true, look: [1, -1] }),
+  polka('surprised', { x: 484, y: 414, scale: 0.56, bubble: true, flip: true, look: [1, -1] }),
 );
 
 const hiddenOcean = picture(
@@ -101,7 +101,7 @@ const hiddenOcean = picture(
   soundWaves({ x: 300, y: 210, rotate: 90, gap: 50, count: 6, colour: COLOURS.gold }),
   iceScanner({ x: 300, y: 210, scale: 0.6 }, DISH),
   taviOutside(195, 148, 125, 'cheer', 'wonder', { scarf: true, look: 'down' }),
-  dot('excited', { x: 372, y: 200, scale: 0.36, bubble: true, flip: true }),
+  polka('excited', { x: 372, y: 200, scale: 0.36, bubble: true, flip: true }),
   woolly('surprised', { x: 462, y: 166, scale: 0.45 }),
 );
 
@@ -111,7 +111,7 @@ const justInCase = picture(
   woolly('excited', { x: 450, y: 272, scale: 0.95 }),
   taviOutside(180, 240, 250, 'wave', 'happy', { scarf: true, look: 'down' }),
   stroke('M292 196q14 10 14 28M306 182q20 14 20 40', COLOURS.white, 4),
-  dot('happy', { x: 300, y: 354, scale: 0.42, bubble: true, waving: true, look: [0, 1] }),
+  polka('happy', { x: 300, y: 354, scale: 0.42, bubble: true, waving: true, look: [0, 1] }),
   glow(300, 500, 110, COLOURS.ice, 0.5),
   questionMark({ x: 300, y: 495, scale: 1.1, colour: COLOURS.ice }),
 );
@@ -122,7 +122,7 @@ const bestFriend = picture(
   iceBump({ x: 450, y: 560, scale: 1.15 }),
   shadow(200, 560, 210),
   taviOutside(200, 375, 370, 'point', 'laughing', { scarf: true, look: 'right', medalGiven: true }),
-  dot('laughing', { x: 440, y: 404, scale: 0.95, bubble: true, flip: true }),
+  polka('laughing', { x: 440, y: 404, scale: 0.95, bubble: true, flip: true }),
   medal({ x: 410, y: 396, scale: 1.1 }),
   heart({ x: 350, y: 250, rotate: -10 }),
 );
@@ -135,7 +135,7 @@ const stripesAreNiceToo = picture(
     snapshot(
       onEuropa(400, 330, 190, 160),
       woolly('laughing', { x: 430, y: 390, scale: 1.35 }),
-      dot('laughing', { x: 200, y: 540, scale: 1, bubble: true, waving: true }),
+      polka('laughing', { x: 200, y: 540, scale: 1, bubble: true, waving: true }),
       taviTail({ x: -40, y: 360, scale: 1.6 }),
     ),
     { x: 300, y: 225, scale: 1.3, rotate: -3 },
@@ -144,7 +144,7 @@ const stripesAreNiceToo = picture(
   ink.rect(404, 420, 26, 150, COLOURS.wood, { radius: 12 }),
   ink.rect(160, 470, 26, 100, COLOURS.wood, { radius: 12 }),
   ink.ellipse(370, 486, 46, 26, COLOURS.white),
-  dot('calm', { x: 310, y: 520, scale: 1.1 }),
+  polka('calm', { x: 310, y: 520, scale: 1.1 }),
   ink.path('M180 500Q230 470 316 498H410V546H180Z', '#FFB62E'),
   stroke('M214 496v40M254 492v44M294 500v36M334 506v30M374 506v30', INK, 9),
   heart({ x: 140, y: 420, scale: 0.7, rotate: -14 }),

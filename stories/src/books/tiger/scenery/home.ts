@@ -23,21 +23,21 @@ import {
   type Point,
   type RocketOptions,
 } from '../../../kit';
-import { dotFace } from '../cast/dot';
+import { polkaFace } from '../cast/polka';
 import { SCARF_RED } from '../cast/tavi';
 
 const WALL = '#CDEFE4';
 
-/** Dot's rocket, with her at the window unless `window` says otherwise. */
-export function dotsRocket(mood: FaceMood, options: RocketOptions): string {
+/** Polka's rocket, with her at the window unless `window` says otherwise. */
+export function polkasRocket(mood: FaceMood, options: RocketOptions): string {
   return rocket({
     colour: SCARF_RED,
-    window: place(dotFace(mood), { y: 6, scale: 0.8, rotate: -(options.rotate ?? 0) }),
+    window: place(polkaFace(mood), { y: 6, scale: 0.8, rotate: -(options.rotate ?? 0) }),
     ...options,
   });
 }
 
-export function dotsCabin(options: CabinOptions): string {
+export function polkasCabin(options: CabinOptions): string {
   return cabin({ wall: WALL, trim: COLOURS.coral, ...options });
 }
 

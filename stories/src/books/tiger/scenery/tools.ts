@@ -101,7 +101,7 @@ export function camera(at: Placement): string {
   );
 }
 
-/** Dot's machine for seeing through ice stands on x,y. `dish` goes in the socket on top. */
+/** Polka's machine for seeing through ice stands on x,y. `dish` goes in the socket on top. */
 export function iceScanner(at: Placement, dish?: Fragment): string {
   return place(
     [

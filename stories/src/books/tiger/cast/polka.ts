@@ -16,16 +16,16 @@ import { SCARF_RED } from './tavi';
 
 const HOOD = '#3A2F78';
 const SEVEN_SPOTS: Point[] = [
-  [-58, -38],
-  [-48, -63],
-  [-36, -30],
-  [-27, -51],
-  [-24, -75],
-  [-11, -30],
-  [-5, -60],
+  [-59, -34],
+  [-51, -55],
+  [-39, -29],
+  [-33, -49],
+  [-33, -70],
+  [-18, -30],
+  [-15, -56],
 ];
 
-export interface DotOptions extends Placement {
+export interface PolkaOptions extends Placement {
   look?: Point;
   /** Wings out, for places with air. */
   flying?: boolean;
@@ -35,7 +35,7 @@ export interface DotOptions extends Placement {
 }
 
 /** Her head alone, 76 across, with pilot's goggles. Her feelers droop when she is sad. */
-export function dotFace(mood: FaceMood, look: Point = [0, 0]): string {
+export function polkaFace(mood: FaceMood, look: Point = [0, 0]): string {
   const drooping = mood === 'sad';
   const feeler = [
     stroke(drooping ? 'M14-32Q36-58 48-32' : 'M12-32Q14-52 28-56', INK, 4),
@@ -51,8 +51,8 @@ export function dotFace(mood: FaceMood, look: Point = [0, 0]): string {
   );
 }
 
-/** Dot the Ladybug stands on x,y and faces right. She is 140 wide and 120 tall. */
-export function dot(mood: FaceMood, { look, flying, bubble, waving, ...at }: DotOptions): string {
+/** Polka the Ladybug stands on x,y and faces right. She is 140 wide and 120 tall. */
+export function polka(mood: FaceMood, { look, flying, bubble, waving, ...at }: PolkaOptions): string {
   const legs = 'M-52-20l-5 18h7M-38-18l-2 16h7M-22-18v16h7M-6-18l2 16h7M12-22l4 20h7';
   return place(
     [
@@ -70,7 +70,7 @@ export function dot(mood: FaceMood, { look, flying, bubble, waving, ...at }: Dot
       ink.path('M-70-22C-78-104 22-112 24-34Q22-14-24-14T-70-22Z', SCARF_RED, { width: 4 }),
       dots(SEVEN_SPOTS, INK, 13),
       stroke('M-62-56q4-14 14-20', COLOURS.white, 3, { opacity: 0.6 }),
-      place(dotFace(mood, look), { x: 34, y: -58 }),
+      place(polkaFace(mood, look), { x: 34, y: -58 }),
       bubble && [
         ink.circle(0, -62, 86, 'none', { width: 6 }),
         flat.circle(0, -62, 86, 'none', { stroke: COLOURS.ice, width: 2.5 }),
