@@ -6,6 +6,7 @@ const RATE = 22_050;
 /** A soft bell: its pitch in hertz, when it starts and how long it rings in seconds, and how loud it is. */
 type Note = [hertz: number, start: number, length: number, volume: number];
 
+// None is for a wrong answer, which gets the same soft click as any tap.
 const SOUNDS: Record<string, Note[]> = {
   tap: [[660, 0, 0.07, 0.14]],
   page: [
@@ -15,6 +16,10 @@ const SOUNDS: Record<string, Note[]> = {
   hello: [
     [659, 0, 0.35, 0.18],
     [523, 0.16, 0.5, 0.18],
+  ],
+  chime: [
+    [784, 0, 0.22, 0.14],
+    [1047, 0.08, 0.35, 0.14],
   ],
   cheer: [
     [523, 0, 0.4, 0.16],

@@ -1,0 +1,1 @@
+export { MissionScreen as default } from '@/components/screens/missions/MissionScreen';

@@ -1,0 +1,1 @@
+export { MissionsScreen as default } from '@/components/screens/missions/MissionsScreen';

@@ -1,0 +1,37 @@
+import { isGameId, isGameOpen } from '@space-visitors/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Celebration } from '@/components/common/Celebration';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { WayBack } from '@/components/common/WayBack';
+import { usePlus } from '@/store/entitlement';
+import { NotYet } from './components/NotYet';
+import { PickGameButton } from './components/PickGameButton';
+import { PlayTable } from './components/PlayTable';
+import { GAME_LOOKS } from './gameLooks';
+
+export function GameScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const plus = usePlus();
+  const [replays, setReplays] = useState(0);
+  if (!isGameId(id)) return <WayBack title={t('lost.page')} />;
+
+  const { host } = GAME_LOOKS[id];
+  if (!isGameOpen(id, plus)) {
+    return (
+      <NotYet testID="ask-grown-up" animal={host} icon="lock" title={t('games.askGrownUp')} message={t('games.othersOpen')}>
+        <PickGameButton />
+      </NotYet>
+    );
+  }
+
+  const ending = (
+    <Celebration testID="game-won" animal={host} title={t('games.won')}>
+      <ChunkyButton testID="play-again" icon="play" label={t('games.playAgain')} onPress={() => setReplays(replays + 1)} />
+      <PickGameButton tone="white" />
+    </Celebration>
+  );
+  return <PlayTable key={`${id} ${replays}`} id={id} title={t(`games.names.${id}`)} host={host} ending={ending} />;
+}

@@ -1,0 +1,40 @@
+import { isSolved, type AnimalType, type Attempt, type GameRound } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LivelyHero } from '@/components/common/LivelyHero';
+import { BOARD } from '../tableLayout';
+import { ClueBoard } from './ClueBoard';
+import { HopBoard } from './HopBoard';
+import { RaceBoard } from './RaceBoard';
+import { SlotBoard } from './SlotBoard';
+
+interface BoardProps {
+  round: GameRound;
+  attempt: Attempt;
+  host: AnimalType;
+  unit: number;
+}
+
+function Scene({ round, attempt, host, unit }: BoardProps): ReactElement {
+  if (round.mechanic === 'order') return <SlotBoard round={round} attempt={attempt} unit={unit} />;
+  if (round.mechanic === 'hops') return <HopBoard round={round} attempt={attempt} host={host} unit={unit} />;
+  if (round.task === 'race') return <RaceBoard racers={round.cards} hasRun={isSolved(round, attempt)} unit={unit} />;
+  if ('clues' in round && round.clues.length > 0) {
+    return <ClueBoard round={round} clues={round.clues} answer={round.cards[attempt.found[0] ?? -1]} unit={unit} />;
+  }
+  return <LivelyHero animal={host} size={BOARD.height * 0.9 * unit} />;
+}
+
+/** What is looked at, beside the cards that are tapped. Pairs need the whole table for their cards. */
+export function Board(props: BoardProps): ReactElement | null {
+  if (props.round.mechanic === 'pairs') return null;
+  return (
+    <View style={[styles.board, { width: BOARD.width * props.unit }]}>
+      <Scene {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { alignItems: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,114 @@
+import { ANIMALS, type GameCard, type VisitorCard } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Drawing } from '@/components/common/Drawing';
+import { HeroFace } from '@/components/common/HeroFace';
+import { Icon } from '@/components/common/Icon';
+import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { CAR, MOON } from '@/constants/art/space';
+import { moonsText } from '@/i18n/phrases';
+import { GAME_ART } from '../gameArt';
+import { FigureBar, SizeSteps } from './Gauges';
+
+const SMALLEST_FACE = 0.42;
+
+interface FaceProps<Card = GameCard> {
+  card: Card;
+  /** The width inside the card. Everything on it is a share of this. */
+  room: number;
+  /** The figure that fills a bar. */
+  full: number;
+}
+
+function Figure({ text, size }: { text: string; size: number }): ReactElement {
+  return (
+    <AppText font="title" size={size} centred maxScale={1.3} style={styles.figure}>
+      {text}
+    </AppText>
+  );
+}
+
+function VisitorFace({ card: { visitor, measure, figure }, room, full }: FaceProps<VisitorCard>): ReactElement {
+  const { t } = useTranslation();
+  if (measure === 'size') {
+    const share = SMALLEST_FACE + ((1 - SMALLEST_FACE) * (figure - 1)) / (ANIMALS.length - 1);
+    return (
+      <>
+        <View style={[styles.ground, { height: room }]}>
+          <HeroFace animal={visitor.animal} size={room * share} />
+        </View>
+        <SizeSteps step={figure} height={room * 0.3} />
+      </>
+    );
+  }
+  return (
+    <>
+      <VisitorBadge visitor={visitor} size={room * 0.66} />
+      <View style={styles.caption}>
+        {measure === 'speed' && <Drawing svg={CAR} style={{ width: room * 0.42, height: room * 0.2 }} />}
+        {measure === 'speed' ? (
+          <Figure text={String(figure)} size={room * 0.24} />
+        ) : (
+          <Figure text={moonsText(t, figure)} size={room * (figure === 0 ? 0.155 : 0.19)} />
+        )}
+      </View>
+      <FigureBar share={figure / full} height={room * 0.14} />
+    </>
+  );
+}
+
+/** The front of any card. */
+export function CardFace({ card, room, full }: FaceProps): ReactElement {
+  const { t } = useTranslation();
+  switch (card.kind) {
+    case 'visitor':
+      return <VisitorFace card={card} room={room} full={full} />;
+    case 'face':
+    case 'shadow':
+      return <HeroFace animal={card.visitor.animal} size={room} silhouette={card.kind === 'shadow'} />;
+    case 'cars':
+      return (
+        <>
+          <Drawing svg={CAR} style={{ width: room, height: room * 0.5 }} />
+          <Figure text={String(card.figure)} size={room * 0.34} />
+          <FigureBar share={card.figure / full} height={room * 0.14} />
+        </>
+      );
+    case 'stars':
+      return (
+        <View style={[styles.stars, { width: room, height: room }]}>
+          {Array.from({ length: card.figure }, (_, i) => (
+            <Icon key={i} name="star" size={Math.floor(room / 3)} />
+          ))}
+        </View>
+      );
+    case 'hop':
+      return (
+        <>
+          <View style={[styles.ground, { height: room * 0.6 }]}>
+            <Drawing svg={MOON} size={room * 0.2 * String(card.figure).length} />
+          </View>
+          <View style={styles.caption}>
+            <Icon name="plus" size={room * 0.24} />
+            <Figure text={String(card.figure)} size={room * 0.34} />
+          </View>
+        </>
+      );
+    case 'ring':
+      return (
+        <>
+          <Drawing svg={GAME_ART[card.side]} size={room} />
+          <Figure text={t(`games.cards.${card.side}`)} size={room * 0.21} />
+        </>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  ground: { justifyContent: 'flex-end' },
+  caption: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', alignItems: 'center', justifyContent: 'center', columnGap: 2 },
+  figure: { maxWidth: '100%' },
+  stars: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,54 @@
+import { isSolved, type AnimalType } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { HeroFace } from '@/components/common/HeroFace';
+import { Moving } from '@/components/common/Moving';
+import { POP_IN } from '@/constants/keyframes';
+import { COLOURS, GAP } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { TASKS } from '../tasks';
+import type { Play } from '../usePlay';
+import { SpokenLine } from './SpokenLine';
+
+function WellDone({ onNext, scale }: { onNext: () => void; scale: number }): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('games.right'));
+  return (
+    <View style={styles.wellDone}>
+      <Moving keyframes={POP_IN} ms={320} once style={styles.half}>
+        <AppText font="title" size={24 * scale} colour={COLOURS.gold} shadow centred maxScale={1.2}>
+          {t('games.right')}
+        </AppText>
+      </Moving>
+      <ChunkyButton testID="next-round" icon="play" label={t('common.next')} onPress={onNext} style={styles.half} />
+    </View>
+  );
+}
+
+/** Under the cards: the host's hint after a slip, or the way on once the round is solved. */
+export function Feedback({ play, host, scale }: { play: Play; host: AnimalType; scale: number }): ReactElement | null {
+  const { t } = useTranslation();
+  const { round, attempt } = play;
+  if (isSolved(round, attempt)) return <WellDone onNext={play.next} scale={scale} />;
+  if (attempt.missed.length === 0) return null;
+
+  // The cheers take turns, so that a second slip is seen and announced as news.
+  const cheer = t(attempt.slips % 2 === 1 ? 'games.cheers.goodTry' : 'games.cheers.keepGoing');
+  return (
+    <SpokenLine
+      testID="hint"
+      picture={<HeroFace animal={host} size={44 * scale} />}
+      text={`${cheer} ${t(`games.hints.${TASKS[round.task].hint}`)}`}
+      size={16 * scale}
+      colour={COLOURS.gold}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  wellDone: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  half: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { HeroCard, type HeroCardProps } from '@/components/common/HeroCard';
+import { Icon } from '@/components/common/Icon';
+import { NightSky } from '@/components/common/NightSky';
+import { SpeakerButton } from '@/components/common/SpeakerButton';
+
+interface NotYetProps extends Pick<HeroCardProps, 'animal' | 'title' | 'children'> {
+  message: string;
+  icon: 'lock' | 'moon';
+  testID: string;
+}
+
+/** Stands in for a game or a mission that cannot be played now, whether a tile or a link led to it. */
+export function NotYet({ icon, testID, children, ...card }: NotYetProps): ReactElement {
+  return (
+    <NightSky testID={testID}>
+      <HeroCard {...card} corner={<SpeakerButton text={`${card.title}\n${card.message}`} />}>
+        <Icon name={icon} size={56} style={styles.icon} />
+        {children}
+      </HeroCard>
+    </NightSky>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { alignSelf: 'center' },
+});

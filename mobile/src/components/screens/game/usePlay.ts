@@ -1,0 +1,54 @@
+import {
+  dealRounds,
+  isSolved,
+  NEW_ATTEMPT,
+  tapCard,
+  type Attempt,
+  type GameId,
+  type GameRound,
+  type MissionId,
+} from '@space-visitors/domain';
+import { useState } from 'react';
+import { newId } from '@/services/ids';
+import { useSky } from '@/store/sky';
+import { playSound } from '@/store/sounds';
+import { pauseTaps } from '@/store/tapPause';
+
+export interface Play {
+  round: GameRound;
+  roundIndex: number;
+  roundCount: number;
+  attempt: Attempt;
+  isOver: boolean;
+  tap: (card: number) => void;
+  next: () => void;
+}
+
+/** One go at a game or a mission. Its rounds are dealt once, so a new sky changes nothing under a finger. */
+export function usePlay(id: GameId | MissionId, onLastSolved?: () => void): Play {
+  const sky = useSky();
+  const [rounds] = useState(() => dealRounds(id, sky?.visitors ?? [], newId()));
+  const [roundIndex, setRoundIndex] = useState(0);
+  const [attempt, setAttempt] = useState(NEW_ATTEMPT);
+  const [isOver, setIsOver] = useState(false);
+  const round = rounds[roundIndex]!;
+  const isLast = roundIndex === rounds.length - 1;
+
+  function tap(card: number): void {
+    const after = tapCard(round, attempt, card);
+    if (after === attempt) return;
+    setAttempt(after);
+    if (after.found.length > attempt.found.length) playSound('chime');
+    // Cards take quick taps, but a child's second tap must not wipe a hint or land on Next.
+    if (after.missed.length > 0 || isSolved(round, after)) pauseTaps();
+    if (isLast && isSolved(round, after)) onLastSolved?.();
+  }
+
+  function next(): void {
+    if (isLast) return setIsOver(true);
+    setRoundIndex(roundIndex + 1);
+    setAttempt(NEW_ATTEMPT);
+  }
+
+  return { round, roundIndex, roundCount: rounds.length, attempt, isOver, tap, next };
+}

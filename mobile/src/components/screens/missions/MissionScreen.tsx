@@ -1,0 +1,66 @@
+import { finishMission, MISSIONS, type Mission } from '@space-visitors/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Celebration } from '@/components/common/Celebration';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { WayBack } from '@/components/common/WayBack';
+import { isPlusNow } from '@/store/entitlement';
+import { takeStep } from '@/store/steps';
+import { NotYet } from '../game/components/NotYet';
+import { PickGameButton } from '../game/components/PickGameButton';
+import { PlayTable } from '../game/components/PlayTable';
+import { THEME_HOSTS } from './missionLooks';
+import { useMissionState } from './useMissionState';
+
+function MissionsButton({ tone }: { tone?: 'white' }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ChunkyButton testID="to-missions" icon="rocket" tone={tone} label={t('missions.toMissions')} onPress={() => router.dismissTo('/missions')} />
+  );
+}
+
+function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
+  const { t } = useTranslation();
+  const state = useMissionState(mission);
+  const host = THEME_HOSTS[mission.theme];
+
+  if (state === 'locked') {
+    return (
+      <NotYet testID="mission-locked" animal={host} icon="lock" title={t('missions.locked')} message={t('missions.lockedNote')}>
+        <MissionsButton />
+      </NotYet>
+    );
+  }
+  if (state === 'tomorrow') {
+    return (
+      <NotYet testID="mission-tomorrow" animal={host} icon="moon" title={t('missions.tomorrow')} message={t('games.othersOpen')}>
+        <PickGameButton />
+        <MissionsButton tone="white" />
+      </NotYet>
+    );
+  }
+
+  const ending = (
+    <Celebration testID="mission-complete" animal={host} title={t('missions.complete')} message={t(`missions.facts.${mission.id}`)}>
+      <ChunkyButton testID="mission-journal" icon="star" label={t('missions.toJournal')} onPress={() => router.dismissTo('/journal')} />
+      <MissionsButton tone="white" />
+    </Celebration>
+  );
+  return (
+    <PlayTable
+      id={mission.id}
+      title={t(`missions.names.${mission.id}`)}
+      host={host}
+      ending={ending}
+      onLastSolved={() => void takeStep((progress, stamp) => finishMission(progress, mission, stamp, isPlusNow()))}
+    />
+  );
+}
+
+export function MissionScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const mission = MISSIONS.find((known) => known.id === id);
+  return mission ? <MissionInPlay key={mission.id} mission={mission} /> : <WayBack title={t('lost.page')} />;
+}

@@ -1,0 +1,42 @@
+import type { Mission, MissionState } from '@space-visitors/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { Drawing } from '@/components/common/Drawing';
+import { COLOURS } from '@/constants/theme';
+import { GAME_ART } from '../../game/gameArt';
+import { MISSION_ART, STATE_ICONS } from '../missionLooks';
+import { useMissionState } from '../useMissionState';
+import { PictureRow } from './PictureRow';
+
+const STATE_COLOURS: Record<MissionState, string> = {
+  done: COLOURS.paper,
+  available: COLOURS.gold,
+  tomorrow: COLOURS.mist,
+  locked: COLOURS.mist,
+};
+
+interface MissionRowProps {
+  mission: Mission;
+  large: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function MissionRow({ mission, large, style }: MissionRowProps): ReactElement {
+  const { t } = useTranslation();
+  const state = useMissionState(mission);
+  return (
+    <PictureRow
+      testID={`mission-${mission.id}`}
+      picture={<Drawing svg={GAME_ART[MISSION_ART[mission.id]]} size={large ? 68 : 48} />}
+      title={t(`missions.names.${mission.id}`)}
+      note={t(`missions.states.${state}`)}
+      icon={STATE_ICONS[state]}
+      colour={STATE_COLOURS[state]}
+      large={large}
+      onPress={() => router.push(`/mission/${mission.id}`)}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { GameId } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GameTile } from './GameTile';
+import { SkyHeading } from './SkyHeading';
+
+interface GameShelfProps {
+  title: string;
+  games: readonly GameId[];
+  columns: 2 | 4;
+  /** A tile's testID is this and its place, from 1. */
+  testIDPrefix: string;
+}
+
+export function GameShelf({ title, games, columns, testIDPrefix }: GameShelfProps): ReactElement {
+  return (
+    <View style={styles.shelf}>
+      <SkyHeading text={title} />
+      {Array.from({ length: games.length / columns }, (_, row) => (
+        <View key={row} style={styles.row}>
+          {games.slice(row * columns, (row + 1) * columns).map((id) => (
+            <GameTile key={id} id={id} testID={`${testIDPrefix}-${games.indexOf(id) + 1}`} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: { gap: 8 },
+  row: { flexDirection: 'row', gap: 10 },
+});

@@ -1,0 +1,46 @@
+import { isGameOpen, type GameId } from '@space-visitors/domain';
+import { HERO_COLOURS } from '@space-visitors/stories/heroes';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Drawing } from '@/components/common/Drawing';
+import { HeroFace } from '@/components/common/HeroFace';
+import { Icon } from '@/components/common/Icon';
+import { PAPER } from '@/components/common/PaperCard';
+import { Tap } from '@/components/common/Tap';
+import { COLOURS, OUTLINE } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { usePlus } from '@/store/entitlement';
+import { GAME_ART } from '../../game/gameArt';
+import { GAME_LOOKS } from '../../game/gameLooks';
+
+export function GameTile({ id, testID }: { id: GameId; testID: string }): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useScreenShape();
+  const isOpen = isGameOpen(id, usePlus());
+  const { art, host } = GAME_LOOKS[id];
+  const name = t(`games.names.${id}`);
+  const size = isTablet ? 76 : 62;
+
+  return (
+    <Tap testID={testID} label={isOpen ? name : `${name}, ${t('games.askGrownUp')}`} onPress={() => router.push(`/game/${id}`)} style={styles.tile}>
+      <View style={[styles.picture, { backgroundColor: isOpen ? HERO_COLOURS[host].tint : COLOURS.mist }]}>
+        {isOpen ? <HeroFace animal={host} size={size} /> : <Icon name="lock" size={size * 0.7} />}
+        <Drawing svg={GAME_ART[art]} size={size} />
+      </View>
+      <View style={styles.caption}>
+        <AppText font="title" size={isTablet ? 20 : 17} centred maxScale={1.4}>
+          {name}
+        </AppText>
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { ...PAPER, flex: 1, borderRadius: 18, overflow: 'hidden' },
+  picture: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: 8, borderBottomWidth: OUTLINE, borderColor: COLOURS.ink },
+  caption: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6, paddingHorizontal: 4 },
+});

@@ -1,0 +1,27 @@
+import { isMissionDone, MISSIONS } from '@space-visitors/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '@/components/common/Icon';
+import { COLOURS } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { useProgress } from '@/store/progress';
+import { PictureRow } from '../../missions/components/PictureRow';
+
+export function MissionsLink(): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useScreenShape();
+  const done = useProgress((progress) => MISSIONS.filter((mission) => isMissionDone(progress, mission)).length);
+  return (
+    <PictureRow
+      testID="open-missions"
+      picture={<Icon name="rocket" size={isTablet ? 68 : 56} />}
+      title={t('missions.title')}
+      note={t('missions.count', { done, all: MISSIONS.length })}
+      icon="next"
+      colour={COLOURS.gold}
+      large={isTablet}
+      onPress={() => router.push('/missions')}
+    />
+  );
+}
