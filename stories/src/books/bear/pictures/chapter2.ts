@@ -82,7 +82,7 @@ const swishing = picture(
       flit({ y: -56, scale: 0.58, wings: 'folded', mood: 'surprised' }),
       sock({ x: 56, y: -42, scale: 0.7, rotate: 150 }),
     ],
-    { x: 283, y: 440, rotate: 28, scale: 1.25 },
+    { x: 292, y: 388, rotate: 34, scale: 1.12 },
   ),
   bo(205, 540, 280, { pose: 'jump', mood: 'surprised', look: 'right' }),
   jar({ x: 450, y: 535, scale: 0.7 }),
