@@ -9,7 +9,7 @@ export const words: BookWords = [
       'Ce soir-là, Ela leva les yeux. « Oh ! Je n’ai pas de planète ! » « Ça ne rentre pas dans le sac », dit Bernard.',
       'Le jour des brioches, Ela était encore triste. Tata Hippo fit huit boules avec des bouts de pâte. « Les planètes sont nées comme ça, de petits bouts collés ensemble. »',
       'Ela ramassa les miettes, pour sa collection. Soudain, elle s’arrêta. « Tata, quand les planètes sont nées, qui a eu les miettes ? »',
-      '« Personne ! dit Tata en riant. La plupart tournent encore autour du Soleil, entre Mars et Jupiter. Ces restes de roche s’appellent des astéroïdes. »',
+      '« Personne ! dit Tata en riant. Beaucoup tournent encore autour du Soleil, entre Mars et Jupiter. Ces restes de roche s’appellent des astéroïdes. »',
       'Des miettes de planète que personne n’avait ramassées ! Ela prit son filet, ses crayons et cent sacs de rechange. VROUM, fit la fusée !',
       'Bien après Mars, elle trouva une toute petite miette, aussi vieille que les planètes. « Hop, dans le sac ! » murmura-t-elle. « Hum, hum », fit le sac.',
     ],
@@ -17,9 +17,9 @@ export const words: BookWords = [
   {
     title: 'Un sac plein de rien',
     pages: [
-      'Sur l’affiche d’Ela, les astéroïdes étaient serrés comme des sardines. « Des millions de cailloux ! dit-elle. J’aurai vidé la ceinture avant midi. »',
+      'Sur l’affiche d’Ela, la ceinture d’astéroïdes était pleine comme un œuf. « Des millions de cailloux ! dit-elle. Je les aurai tous avant midi. »',
       'Elle mit son casque, attacha sa corde et tendit son filet. « À vos marques, prêts, PÊCHEZ ! » cria-t-elle dans la radio.',
-      'À gauche, elle pêcha du rien. À droite et la tête en bas, encore du rien. « Tu as presque toute la collection », dit Bernard.',
+      'À gauche, elle pêcha du rien. À droite et la tête en bas, encore du rien. « Quelle belle collection de rien ! » dit Bernard.',
       'Enfin, elle attrapa un petit truc rayé ! « Hop, dans le sac ! » cria Ela. « Hum, hum », fit le truc.',
       '« Quelqu’un a tout pris », renifla Ela. « Non, ton affiche se trompe, dit Bernard. La ceinture est si grande que ses rochers sont très, très loin les uns des autres. »',
       'Ela tendit une jambe, et rien ne tomba. Chez elle, il n’y avait jamais la place ! Alors elle tourna, tourbillonna : c’était sa toute première danse.',
@@ -35,13 +35,13 @@ export const words: BookWords = [
       '« Moi, je ne veux rien de petit ni de cabossé ! » cria Ela. « Hum, hum », fit Bernard tout bas. Et il rentra dans sa petite coquille cabossée.',
       'Ela fit toc, toc, mais il ne sortit pas. Pour s’excuser, elle le dessina, bien rond. Ça ne ressemblait à personne.',
       'Elle recommença, avec toutes les bosses. « J’aime tes bosses : sans elles, tu ne serais pas Bernard. » Deux yeux sortirent : « Tu en as oublié une. »',
-      'Puis ils dessinèrent les astéroïdes, tous différents. Même l’os tenait sur une feuille ! « Regarde, dit Ela, pourquoi celui-là a un petit point ? »',
+      'Puis ils dessinèrent les astéroïdes, tous différents. Même l’os tenait sur une feuille ! « Regarde, dit Ela, c’est quoi, ce point, là-bas ? »',
     ],
   },
   {
     title: 'Où est Bernard ?',
     pages: [
-      'Le point était un petit rocher à côté d’un gros. Ela les dessina trois fois, et Bernard s’installa pour la sieste. « Ne me ramasse pas », bâilla-t-il.',
+      'Le point était un petit rocher à côté d’un gros. Ela les dessina trois fois, et Bernard fit la sieste sur le petit. « Ne me ramasse pas », bâilla-t-il.',
       'Ela partit chercher des cailloux sur le gros astéroïde. « Hop, dans le sac ! Hop, dans le sac ! » Pendant des heures, elle ne leva pas la trompe.',
       'Quand elle regarda enfin, le petit rocher avait disparu. Bernard aussi ! « Bernard ? » appela-t-elle, mais la radio resta muette.',
       'Elle vida son sac, car d’habitude il était dedans. Tous ses trésors s’envolèrent. Elle les aurait tous donnés pour un seul « Hum, hum ».',
@@ -54,9 +54,9 @@ export const words: BookWords = [
     title: 'Une seule chose à garder',
     pages: [
       'Enfin, voici Cérès, la plus grosse de la ceinture, si grosse qu’elle est ronde. « C’est une planète naine », dit Bernard. « Une PLANÈTE ? » couina Ela.',
-      'Cérès ne rentrait pas dans le sac. Mais au fond d’un cratère brillait quelque chose de tout blanc. « Des diamants ! » cria Ela, la trompe frétillante.',
+      'Même naine, elle ne rentrait pas dans le sac. Mais au fond d’un cratère brillait une tache blanche. « Des diamants ! » cria Ela, la trompe frétillante.',
       'Bernard regarda de près. « C’est du sel ! De l’eau salée est montée des profondeurs de Cérès. L’eau est partie, le sel est resté. »',
-      '« De l’eau salée, répéta-t-il, comme sur ma plage. » Ses yeux tremblaient au bout de leurs tiges. Il ne fit même pas « Hum, hum ».',
+      '« De l’eau salée, répéta-t-il, comme sur ma plage. » La mer lui manquait tant qu’il ne fit même pas « Hum, hum ».',
       'Remplir cent sacs prendrait des semaines. Ela regarda le sel, regarda Bernard et posa sa pelle. « Laissons-le briller ici. On rentre à la maison. »',
       'Au retour, Ela offrit ses trésors, et c’est Tata qui eut la miette. « Et toi, que te reste-t-il ? » demanda Tata. « Des histoires ! » dit Ela, et elle les raconta toutes.',
       'Le soir, le sac était vide. « J’aimerais tant garder une seule chose », dit Ela. « Hum, hum, fit Bernard en grimpant dedans. Un ami, ça se garde. »',
