@@ -76,7 +76,7 @@ const justInTime = picture(
 
 const slowRain = picture(
   titanShore(290, 460, 44, TITAN_RAIN),
-  cloud({ x: 300, y: 50, scale: 2.2, colour: '#7E4A4A' }),
+  cloud({ x: 340, y: 105, scale: 1.7, colour: '#4A2A3C' }),
   stroke('M440 340q40 14 80 0M480 400q30 10 60 0', '#FFD9A0', 3, { opacity: 0.6 }),
   scatter({ seed: 3, count: 20, y: 110, height: 300 }).map(([x, y]) =>
     droplet({ x, y, scale: 0.8, colour: '#FFD9A0' }),
