@@ -5,7 +5,7 @@ export const de: NameList = {
   nicknames: [
     'Kiesel', 'Funkel', 'Knöpfchen', 'Blubber', 'Keks', 'Erdnuss', 'Honig', 'Wolke',
     'Komet', 'Rakete', 'Nudel', 'Waffel', 'Mango', 'Kiwi', 'Kirsche', 'Zitrone',
-    'Olive', 'Pflaume', 'Aprikose', 'Kokos', 'Kürbis', 'Kastanie', 'Klee', 'Blümchen',
+    'Olive', 'Mirabelle', 'Aprikose', 'Kokos', 'Kürbis', 'Kastanie', 'Klee', 'Blümchen',
     'Tulpe', 'Mohn', 'Ahorn', 'Weide', 'Knospe', 'Minze', 'Zimt', 'Vanille',
     'Karamell', 'Kakao', 'Pudding', 'Gummibär', 'Muffin', 'Brezel', 'Popcorn', 'Pfannkuchen',
     'Knödel', 'Marzipan', 'Sesam', 'Mandel', 'Nüsschen', 'Böhnchen', 'Möhre', 'Beere',
@@ -27,5 +27,6 @@ export const de: NameList = {
     whale: 'Wal',
   },
   heroes: LATIN_HERO_NAMES,
+  heroTitles: { fox: 'Füchsin', elephant: 'Elefantin', whale: 'Walmädchen' },
   fullName: (name, animal) => `${animal} ${name}`,
 };

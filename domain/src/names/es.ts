@@ -27,5 +27,7 @@ export const es: NameList = {
     whale: 'la ballena',
   },
   heroes: LATIN_HERO_NAMES,
+  // The feminine of "zorro" is an insult, so Juno goes by her job.
+  heroTitles: { mouse: 'la ratoncita', fox: 'la detective', elephant: 'la elefanta' },
   fullName: (name, animal) => `${name} ${animal}`,
 };

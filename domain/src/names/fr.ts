@@ -4,7 +4,7 @@ export const fr: NameList = {
   // prettier-ignore
   nicknames: [
     'Caillou', 'Étincelle', 'Bouton', 'Bulle', 'Biscuit', 'Cacahuète', 'Miel', 'Nuage',
-    'Comète', 'Fusée', 'Nouille', 'Gaufre', 'Mangue', 'Kiwi', 'Cerise', 'Citron',
+    'Comète', 'Fusée', 'Macaroni', 'Gaufre', 'Mangue', 'Kiwi', 'Cerise', 'Citron',
     'Olive', 'Prune', 'Abricot', 'Coco', 'Potiron', 'Châtaigne', 'Trèfle', 'Pâquerette',
     'Tulipe', 'Coquelicot', 'Érable', 'Saule', 'Bourgeon', 'Menthe', 'Cannelle', 'Vanille',
     'Caramel', 'Cacao', 'Praline', 'Confiture', 'Muffin', 'Bretzel', 'Popcorn', 'Crêpe',
@@ -27,5 +27,6 @@ export const fr: NameList = {
     whale: 'la baleine',
   },
   heroes: LATIN_HERO_NAMES,
+  heroTitles: { fox: 'la renarde', elephant: 'l’éléphante' },
   fullName: (name, animal) => `${name} ${animal}`,
 };

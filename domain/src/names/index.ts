@@ -21,7 +21,8 @@ export function nickname(visitorId: string, language: Language): string {
 
 /** "Pebble the Fox". */
 export function childName(visitor: { id: string; animal: AnimalType }, language: Language): string {
-  return withAnimal(nickname(visitor.id, language), visitor.animal, language);
+  const { animals, fullName } = NAME_LISTS[language];
+  return fullName(nickname(visitor.id, language), animals[visitor.animal]);
 }
 
 /** "Juno". */
@@ -31,15 +32,11 @@ export function heroName(animal: AnimalType, language: Language): string {
 
 /** "Juno the Fox". */
 export function heroFullName(animal: AnimalType, language: Language): string {
-  return withAnimal(heroName(animal, language), animal, language);
+  const { animals, heroTitles, fullName } = NAME_LISTS[language];
+  return fullName(heroName(animal, language), heroTitles?.[animal] ?? animals[animal]);
 }
 
 /** Uses the part of the hash that the nickname leaves, so that namesakes mostly differ in colour. */
 export function accentIndex(visitorId: string, colourCount: number): number {
   return Math.floor(hashText(visitorId) / NICKNAME_COUNT) % colourCount;
-}
-
-function withAnimal(name: string, animal: AnimalType, language: Language): string {
-  const list = NAME_LISTS[language];
-  return list.fullName(name, list.animals[animal]);
 }

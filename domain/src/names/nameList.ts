@@ -6,6 +6,8 @@ export interface NameList {
   /** Each animal as `fullName` needs it, with its article where the language has one. */
   animals: Record<AnimalType, string>;
   heroes: Record<AnimalType, string>;
+  /** Replaces the animal in a hero's full name where the plain word misgenders her or reads badly. */
+  heroTitles?: Partial<Record<AnimalType, string>>;
   fullName: (name: string, animal: string) => string;
 }
 
