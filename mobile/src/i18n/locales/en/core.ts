@@ -131,7 +131,7 @@ export const core = {
     theEnd: 'You finished the chapter!',
     readOn: 'Read chapter {{index}}',
     bookFinished: 'You finished the whole book!',
-    sticker: 'This sticker is for you!',
+    sticker: 'This sticker is in your Journal now!',
     toLibrary: 'Go to the Library',
   },
   lost: {

@@ -66,7 +66,7 @@ export const core: Translation<typeof english> = {
     newChapter: '{{hero}}의 새 이야기',
     tomorrow: '새 이야기는 내일',
     tomorrowNote: '오늘의 이야기를 찾았어요. 인사는 모두에게 할 수 있어요!',
-    tomorrowPlusNote: '이 주인공의 오늘 이야기는 찾았어요.',
+    tomorrowPlusNote: '이 주인공의 오늘 이야기는 찾았어요. 그래도 인사는 할 수 있어요!',
     sayHello: '인사하기',
   },
   visitor: {
@@ -81,7 +81,7 @@ export const core: Translation<typeof english> = {
       whale: '고래 손님이 가장 커요!',
     },
     oneMoon: '달 1칸은 지구에서 달까지의 거리예요.',
-    speed_other: '자동차의 {{count, number}}배 빠르기',
+    speed_other: '자동차보다 {{count, number}}배 빨라요',
     safe: {
       flyingPast: '{{name}} 손님은 지구 곁을 안전하게 지나가요.',
       wavingHello: '{{name}} 손님은 손을 흔들며 안전하게 지나가요.',
@@ -98,7 +98,7 @@ export const core: Translation<typeof english> = {
     },
     circlesSun: '{{name}} 손님도 해 둘레를 돌아요.',
     follow: '찜하기',
-    unfollow: '찜 풀기',
+    unfollow: '찜 취소',
   },
   library: {
     chapter: '{{index}}장',
@@ -122,13 +122,13 @@ export const core: Translation<typeof english> = {
     downloading: '이야기가 오고 있어요',
     downloaded: '이야기가 왔어요',
     offline: '인터넷이 필요해요. 나중에 해 봐요',
-    previousPage: '앞 쪽',
+    previousPage: '이전 쪽',
     nextPage: '다음 쪽',
     page: '{{pages}}쪽 중 {{page}}쪽',
     theEnd: '끝까지 읽었어요!',
     readOn: '{{index}}장 읽기',
     bookFinished: '책을 다 읽었어요!',
-    sticker: '스티커를 받았어요!',
+    sticker: '이 스티커를 일기에 붙였어요!',
     toLibrary: '책장으로 가기',
   },
   lost: {

@@ -35,10 +35,10 @@ export const core: Translation<typeof english> = {
     sunday: 'pazar günü',
   },
   distance: {
-    moons_one: '{{count, number}} Ay',
-    moons_other: '{{count, number}} Ay',
-    moonsAway_one: '{{count, number}} Ay uzakta',
-    moonsAway_other: '{{count, number}} Ay uzakta',
+    moons_one: '{{count, number}} Ay adımı',
+    moons_other: '{{count, number}} Ay adımı',
+    moonsAway_one: '{{count, number}} Ay adımı uzakta',
+    moonsAway_other: '{{count, number}} Ay adımı uzakta',
     closer: 'Ay’dan daha yakın',
   },
   radar: {
@@ -47,7 +47,7 @@ export const core: Translation<typeof english> = {
     visitors_one: '{{count, number}} misafir',
     visitors_other: '{{count, number}} misafir',
     looking: 'Misafirler aranıyor',
-    practice: 'Alıştırma göğü',
+    practice: 'Örnek gökyüzü',
     savedToday: 'bugünden',
     savedYesterday: 'dünden',
     savedOn: '{{day}}.{{month}}',
@@ -59,8 +59,8 @@ export const core: Translation<typeof english> = {
     hasStory: 'Yeni bir öyküsü var',
   },
   guide: {
-    visitors: 'Her gün gerçek uzay taşları Dünya’nın yanından güvenle geçer. Burada hayvana benzerler!',
-    spin: 'Gökyüzünü parmağınla döndür. Uzaklığı Ay ile ölçeriz.',
+    visitors: 'Her gün gerçek uzay taşları Dünya’nın yanından güvenle geçer. Burada sevimli hayvanlara dönüşürler!',
+    spin: 'Gökyüzünü parmağınla döndür. Uzaklığı Ay adımıyla ölçeriz.',
     tap: 'Merhaba demek için bir misafire dokun. Kitabı olanın yeni bir öyküsü var!',
     skip: 'Geç',
     done: 'Haydi!',
@@ -76,17 +76,17 @@ export const core: Translation<typeof english> = {
   visitor: {
     size: {
       mouse: 'En küçük misafir: fare!',
-      rabbit: 'Daha küçüğü: fare. Daha büyüğü: tilki.',
-      fox: 'Daha küçüğü: tavşan. Daha büyüğü: kaplan.',
-      tiger: 'Daha küçüğü: tilki. Daha büyüğü: ayı.',
-      bear: 'Daha küçüğü: kaplan. Daha büyüğü: fil.',
-      elephant: 'Daha küçüğü: ayı. Daha büyüğü: dinozor.',
-      dino: 'Daha küçüğü: fil. Daha büyüğü: balina.',
+      rabbit: 'Fare misafirden büyük, tilki misafirden küçük',
+      fox: 'Tavşan misafirden büyük, kaplan misafirden küçük',
+      tiger: 'Tilki misafirden büyük, ayı misafirden küçük',
+      bear: 'Kaplan misafirden büyük, fil misafirden küçük',
+      elephant: 'Ayı misafirden büyük, dinozor misafirden küçük',
+      dino: 'Fil misafirden büyük, balina misafirden küçük',
       whale: 'En büyük misafir: balina!',
     },
-    oneMoon: 'Bir Ay, Dünya’dan Ay’a olan yoldur.',
-    speed_one: 'Arabanın {{count, number}} katı hızlı',
-    speed_other: 'Arabanın {{count, number}} katı hızlı',
+    oneMoon: 'Bir Ay adımı, Dünya’dan Ay’a kadar olan yoldur.',
+    speed_one: 'Arabadan {{count, number}} kat hızlı',
+    speed_other: 'Arabadan {{count, number}} kat hızlı',
     safe: {
       flyingPast: '{{name}} Dünya’nın yanından güvenle geçiyor.',
       wavingHello: '{{name}} el sallayıp güvenle geçiyor.',
@@ -109,7 +109,7 @@ export const core: Translation<typeof english> = {
     chapter: 'Bölüm {{index}}',
     state: { locked: 'Kilitli', unlocked: 'Okumaya hazır', read: 'Bitti' },
     notMet: 'Henüz tanışmadınız',
-    summary: '5 bölümden {{unlocked}} açık, {{read}} bitti',
+    summary: '5 bölümden {{unlocked}} tanesi açık, {{read}} tanesi bitti',
     lookFor: {
       mouse: 'Yeni bölüm için Radar’da bir fare yakala.',
       rabbit: 'Yeni bölüm için Radar’da bir tavşan yakala.',
@@ -133,7 +133,7 @@ export const core: Translation<typeof english> = {
     theEnd: 'Bölümü bitirdin!',
     readOn: '{{index}}. bölümü oku',
     bookFinished: 'Bütün kitabı bitirdin!',
-    sticker: 'Bu çıkartma senin!',
+    sticker: 'Bu çıkartma artık Günlüğünde!',
     toLibrary: 'Kitaplığa git',
   },
   lost: {
@@ -144,6 +144,6 @@ export const core: Translation<typeof english> = {
   save: {
     unreadable: 'Öykülerin güvende ama şu an açamıyoruz.',
     newer: 'Öykülerin güvende. Bir büyüğünden uygulamayı güncellemesini iste.',
-    failing: 'Şu an kaydedemiyoruz. Bir büyüğünden yer açmasını iste.',
+    failing: 'Şu an kaydedemiyoruz. Bir büyüğünden cihazda yer açmasını iste.',
   },
 };
