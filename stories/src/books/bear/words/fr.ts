@@ -49,7 +49,7 @@ export const words: BookWords = [
       '« Bo, je crois qu’on est perdus », dit Zigzag d’une toute petite voix. Bo avait les genoux qui tremblaient. Mais il la borda sur son oreiller et leva les yeux.',
       'Il regarda longtemps, très longtemps. La Terre tournait, et toutes les étoiles semblaient faire la ronde. Toutes, sauf une !',
       '« Regarde, le bord de ma casserole pointe vers elle ! » « L’étoile Polaire ! cria Zigzag. Elle est au-dessus du pôle, alors elle ne bouge pas quand on tourne. »',
-      'Nuit après nuit, Bo ouvrit la route. Leurs traces étaient droites comme des spaghettis. « La lampe est encore éteinte », dit Zigzag, mais Bo s’en passait très bien.',
+      'Nuit après nuit, Bo ouvrit la route. Leurs traces étaient droites comme des spaghettis. « La lampe est encore éteinte », dit Zigzag, mais Bo s’en passait bien.',
       'Enfin, ils virent une petite maison qui débordait de lumière. « Oh là là, dit Bo. Je sais ce que ça veut dire. »',
     ],
   },
