@@ -25,15 +25,19 @@ export async function writeChapterFile(name: string, text: string): Promise<numb
     if (partial.exists) partial.delete();
     throw error;
   }
+  return chapterFileSize(name);
+}
+
+export async function chapterFileSize(name: string): Promise<number> {
   return new File(folder(), name).size;
 }
 
-/** Sizes by name, after clearing what an interrupted write left behind. */
-export async function listChapterFiles(): Promise<Record<string, number>> {
-  const sizes: Record<string, number> = {};
+/** The names of the whole files, after clearing what an interrupted write left behind. */
+export async function listChapterFiles(): Promise<string[]> {
+  const names: string[] = [];
   for (const file of folder().list()) {
     if (file.name.endsWith(PARTIAL)) file.delete();
-    else sizes[file.name] = file.size ?? 0;
+    else names.push(file.name);
   }
-  return sizes;
+  return names;
 }

@@ -1,4 +1,4 @@
-import { createStore, entries, get, set } from 'idb-keyval';
+import { createStore, get, keys, set } from 'idb-keyval';
 
 const files = createStore('space-visitors', 'chapters');
 
@@ -14,7 +14,11 @@ export async function writeChapterFile(name: string, text: string): Promise<numb
   return bytes.length;
 }
 
-export async function listChapterFiles(): Promise<Record<string, number>> {
-  const stored = await entries<string, Uint8Array>(files);
-  return Object.fromEntries(stored.map(([name, bytes]) => [name, bytes.length]));
+/** IndexedDB cannot give a value's size without reading all of it. */
+export async function chapterFileSize(name: string): Promise<number> {
+  return (await get<Uint8Array>(name, files))?.length ?? 0;
+}
+
+export function listChapterFiles(): Promise<string[]> {
+  return keys<string>(files);
 }

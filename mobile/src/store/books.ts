@@ -11,7 +11,7 @@ import {
   type Downloads,
 } from '@space-visitors/domain';
 import { create } from 'zustand';
-import { listChapterFiles } from '@/services/chapterFiles';
+import { chapterFileSize, listChapterFiles } from '@/services/chapterFiles';
 import { chapterFileName, downloadChapter, readDownloadedChapter, type DownloadOptions } from '@/services/chapters';
 import { createSavedPart } from './save/savedPart';
 
@@ -45,14 +45,25 @@ export async function openChapter(ref: ChapterRef, options: DownloadOptions): Pr
 
 /** The files are the truth: the app can be closed between writing one and recording it. */
 export async function reconcileDownloads(): Promise<void> {
-  const sizes = await listChapterFiles();
-  const found: Downloads = {};
+  const recorded = useDownloads.getState();
+  const names = await listChapterFiles();
+  const changes = new Map<string, Downloads[string] | undefined>();
   for (const ref of ANIMALS.flatMap(chaptersOf)) {
     const localPath = chapterFileName(ref);
-    const bytes = sizes[localPath];
-    if (bytes !== undefined) found[chapterKey(ref)] = { localPath, bytes };
+    const isThere = names.includes(localPath);
+    if (isThere === chapterKey(ref) in recorded) continue;
+    changes.set(chapterKey(ref), isThere ? { localPath, bytes: await chapterFileSize(localPath) } : undefined);
   }
-  await downloadsPart.update((known) => (JSON.stringify(known) === JSON.stringify(found) ? known : found));
+  if (changes.size === 0) return;
+  // Only the differences are applied, because a download can finish meanwhile.
+  await downloadsPart.update((known) => {
+    const downloads = { ...known };
+    for (const [key, file] of changes) {
+      if (file) downloads[key] = file;
+      else delete downloads[key];
+    }
+    return downloads;
+  });
 }
 
 export function bookmarkOf(ref: ChapterRef): number {
