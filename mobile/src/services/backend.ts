@@ -29,8 +29,14 @@ export async function fetchText(path: string, { maxBytes, totalMs, signal, onPro
   let silence = setTimeout(abort, PATIENCE_MS);
   signal?.addEventListener('abort', abort);
   try {
-    // The app keeps its own copies, and a bad answer must not be replayed from an HTTP cache on retry.
-    const response = await fetch(API_URL + path, { signal: request.signal, credentials: 'omit', cache: 'no-store' });
+    const response = await fetch(API_URL + path, {
+      signal: request.signal,
+      credentials: 'omit',
+      // The app keeps its own copies, and a bad answer must not be replayed from an HTTP cache on retry.
+      cache: 'no-store',
+      // A hotel's sign-in page would lead the app to a host that is not ours.
+      redirect: 'error',
+    });
     if (!response.ok || !response.body) {
       throw new BackendRefusal(response.status, (Number(response.headers.get('retry-after')) || 0) * 1000);
     }

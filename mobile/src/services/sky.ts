@@ -6,5 +6,9 @@ const MAX_SKY_BYTES = 500_000;
 
 export async function fetchSky(date: IsoDate): Promise<Sky> {
   const text = await fetchText(`/sky?date=${date}`, { maxBytes: MAX_SKY_BYTES, totalMs: PATIENCE_MS });
-  return v.parse(SkySchema, JSON.parse(text));
+  const sky = v.parse(SkySchema, JSON.parse(text));
+  // A cache in between that ignores the query would pass off one day's sky as every day's.
+  if (sky.day.date !== date) throw new Error(`Expected the sky of ${date}, got ${sky.day.date}`);
+  if (new Set(sky.visitors.map(({ id }) => id)).size < sky.visitors.length) throw new Error('A visitor came twice');
+  return sky;
 }

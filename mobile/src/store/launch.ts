@@ -12,7 +12,7 @@ import { applyLanguage } from './language';
 import { watchReduceMotion } from './motion';
 import { loadVoices, stopNarration } from './narration';
 import { progressPart } from './progress';
-import { rereadKey } from './save/savedPart';
+import { flushSave, rereadKey } from './save/savedPart';
 import { NewerSaveError } from './save/savedText';
 import { settingsPart, useSettings } from './settings';
 import { noteConnection, refreshSky, savedSkyPart } from './sky';
@@ -49,14 +49,18 @@ function checkClock(): void {
   checkPlus();
 }
 
+async function takeUpWrite(key: string): Promise<void> {
+  if (!(await rereadKey(key))) useLaunch.setState('newer-save', true);
+}
+
 /** Keeps a launched app in step with the clock, the network and the device. Gives the way to stop. */
 export function keepUpToDate(): () => void {
-  void Promise.allSettled([reconcileDownloads(), fileJournalEntries(), loadVoices(), fetchTheRest()]);
+  void Promise.allSettled([flushSave(), reconcileDownloads(), fileJournalEntries(), loadVoices(), fetchTheRest()]);
   const clock = setInterval(checkClock, CLOCK_CHECK_MS);
   const stoppers = [
     () => clearInterval(clock),
     watchReduceMotion(),
-    watchOtherWindows(rereadKey),
+    watchOtherWindows((key) => void takeUpWrite(key)),
     useToday.subscribe(() => void refreshSky()),
     useSettings.subscribe((settings, before) => settings.language !== before.language && void applyLanguage()),
     watchConnection((isOnline) => {
@@ -64,6 +68,8 @@ export function keepUpToDate(): () => void {
       if (isOnline) void fetchTheRest();
     }),
     watchForeground((isInForeground) => {
+      // The system may end an app in the background, and a grown-up may have left it to make room.
+      void flushSave();
       if (!isInForeground) return stopNarration();
       checkClock();
       void Promise.allSettled([refreshSky(), applyLanguage(), loadVoices()]);

@@ -53,6 +53,7 @@ async function update(): Promise<number> {
     // Midnight can pass while the answer is on its way.
     return now().date === moment.date ? RECHECK_MS : 0;
   } catch (error) {
+    if (emptyDay?.day.date !== moment.date) emptyDay = null;
     const askedWait = error instanceof BackendRefusal ? Math.min(error.retryAfterMs, HOUR_MS) : 0;
     return Math.max(askedWait, backoffMs(++failures, FIRST_RETRY_MS, LONGEST_RETRY_MS));
   }

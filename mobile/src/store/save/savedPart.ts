@@ -1,7 +1,7 @@
 import type * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { backoffMs } from '@/services/backoff';
-import { KEY_PREFIX, readRecord, writeRecord } from './savedText';
+import { KEY_PREFIX, NewerSaveError, readRecord, writeRecord } from './savedText';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -17,6 +17,8 @@ export interface SavedPart<T> {
   update: (change: (value: T) => T) => Promise<boolean>;
   /** True once everything changed so far is stored. */
   flush: () => Promise<boolean>;
+  /** False while the value is ahead of what is stored. */
+  isStored: () => boolean;
 }
 
 /** The names of the parts whose last write failed. */
@@ -28,19 +30,31 @@ function reportWrite(name: string, worked: boolean): void {
   useUnsavedParts.setState(worked ? unsaved.filter((other) => other !== name) : [...unsaved, name], true);
 }
 
-const rereaders = new Map<string, () => Promise<void>>();
+const partsByKey = new Map<string, { reread: () => Promise<void>; flush: () => Promise<boolean> }>();
 
-/** Takes up what another tab wrote, so that this one does not later write its older state over it. */
-export function rereadKey(key: string): void {
-  rereaders
-    .get(key)?.()
-    .catch(() => {});
+/**
+ * Takes up what another tab wrote, so that this one does not later write its older state over it.
+ * Gives false if that tab is a newer version of the app. The record is then never written from here again.
+ */
+export async function rereadKey(key: string): Promise<boolean> {
+  try {
+    await partsByKey.get(key)?.reread();
+    return true;
+  } catch (error) {
+    return !(error instanceof NewerSaveError);
+  }
+}
+
+/** Writes at once whatever waits for a retry, and each record whose two copies were found to differ. */
+export async function flushSave(): Promise<void> {
+  await Promise.all([...partsByKey.values()].map((part) => part.flush()));
 }
 
 export function createSavedPart<T>(name: string, schema: v.GenericSchema<unknown, T>, initial: T): SavedPart<T> {
   const useValue = create<T>(() => initial);
   let loading: Promise<void> | undefined;
   let stored: { value: T } | undefined;
+  let needsMending = false;
   let writes = Promise.resolve(true);
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -48,14 +62,24 @@ export function createSavedPart<T>(name: string, schema: v.GenericSchema<unknown
   const isStored = (): boolean => stored?.value === useValue.getState();
 
   async function read(): Promise<void> {
-    const value = await readRecord(name, schema, initial);
+    const { value, copiesAgree } = await readRecord(name, schema, initial);
     if (stored && !isStored()) return;
+    if (!stored) needsMending = !copiesAgree;
     stored = { value };
     useValue.setState(value, true);
   }
 
+  async function reread(): Promise<void> {
+    try {
+      await read();
+    } catch (error) {
+      if (error instanceof NewerSaveError) stored = undefined;
+      throw error;
+    }
+  }
+
   async function write(): Promise<boolean> {
-    if (!stored || (isStored() && failures === 0)) return true;
+    if (!stored || (isStored() && !needsMending)) return true;
     clearTimeout(retry);
     const value = useValue.getState();
     try {
@@ -65,6 +89,7 @@ export function createSavedPart<T>(name: string, schema: v.GenericSchema<unknown
     } catch {
       retry = setTimeout(flush, backoffMs(++failures, FIRST_RETRY_MS, LONGEST_RETRY_MS));
     }
+    needsMending = failures > 0;
     reportWrite(name, failures === 0);
     return failures === 0;
   }
@@ -74,10 +99,11 @@ export function createSavedPart<T>(name: string, schema: v.GenericSchema<unknown
     return writes;
   }
 
-  rereaders.set(KEY_PREFIX + name, read);
+  partsByKey.set(KEY_PREFIX + name, { reread, flush });
   return {
     useValue,
     flush,
+    isStored,
     load() {
       loading ??= read().catch((error: unknown) => {
         loading = undefined;

@@ -22,15 +22,25 @@ function open(text: string | null): { data: unknown } | undefined {
   return { data };
 }
 
+export interface StoredRecord<T> {
+  value: T;
+  /** False if one copy is damaged, or the app was closed between writing the two. */
+  copiesAgree: boolean;
+}
+
 /** Throws if storage cannot be read, or if a newer version of the app wrote the record. */
-export async function readRecord<T>(name: string, schema: v.GenericSchema<unknown, T>, initial: T): Promise<T> {
+export async function readRecord<T>(
+  name: string,
+  schema: v.GenericSchema<unknown, T>,
+  initial: T,
+): Promise<StoredRecord<T>> {
   const key = KEY_PREFIX + name;
   const texts = await Promise.all([AsyncStorage.getItem(key), AsyncStorage.getItem(key + COPY)]);
-  const copies = texts.flatMap((text) => open(text) ?? []).map(({ data }) => data);
-  const [newest] = texts;
+  const [newest, copy] = texts;
+  const copies = [...new Set(texts)].flatMap((text) => open(text) ?? []).map(({ data }) => data);
   // With no copy to fall back on, what is left is set aside before anything can be written over it.
   if (copies.length === 0 && newest) await AsyncStorage.setItem(key + DAMAGED, newest);
-  return recover(schema, copies, initial) as T;
+  return { value: recover(schema, copies, initial) as T, copiesAgree: newest === copy };
 }
 
 /** The first write is the step itself. The copy follows, so one of the two is always whole. */

@@ -10,7 +10,7 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 import { greet } from '@/store/catching';
 import { useSettings } from '@/store/settings';
 import { useSky } from '@/store/sky';
-import { claimTap } from '@/store/tapPause';
+import { claimTap, pauseTaps } from '@/store/tapPause';
 import { ComingLine } from './components/ComingLine';
 import { FirstRunGuide } from './components/FirstRunGuide';
 import { RadarHeader } from './components/RadarHeader';
@@ -22,7 +22,10 @@ const NOBODY: Visitor[] = [];
 const FURNITURE_HEIGHT = 236;
 
 async function meet(visitor: Visitor): Promise<void> {
-  if (claimTap() && (await greet(visitor))) router.push(`/visitor/${visitor.id}`);
+  if (!claimTap() || !(await greet(visitor))) return;
+  // On a slow disk the first pause is over by now, and the Radar takes taps until the Visitor has covered it.
+  pauseTaps();
+  router.push(`/visitor/${visitor.id}`);
 }
 
 export function RadarScreen(): ReactElement {
