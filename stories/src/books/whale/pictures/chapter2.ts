@@ -1,55 +1,163 @@
 import {
   cloud,
+  COLOURS,
   dottedTrail,
-  exclamationMark,
+  flat,
+  glow,
   neptune,
   picture,
-  sky,
-  space,
-  sparkles,
+  place,
+  questionMark,
+  sleepMarks,
+  soundWaves,
   speedLines,
-  sphere,
+  thoughtBubble,
+  tube,
   uranus,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { ball, oona, radio } from '../scenery';
+import { barnaby } from '../cast/barnaby';
+import { oona } from '../cast/oona';
+import { cloudBank, cover, farSun, starscape, uranusClouds } from '../scenery/outerSpace';
+import { ball, cloudBeard, sandwich, song, turnArrow } from '../scenery/props';
+
+const fallenOver = picture(
+  starscape('violet', 21),
+  uranus({ x: 410, y: 260, r: 130 }),
+  oona({
+    x: 175,
+    y: 430,
+    size: 180,
+    pose: 'shrug',
+    mood: 'worried',
+    look: 'right',
+    rider: { mood: 'thinking', look: [1, -1] },
+  }),
+  ball(335, 490, 30),
+  questionMark({ x: 170, y: 220, rotate: -80 }),
+);
+
+const heaveHo = picture(
+  starscape('teal', 22),
+  uranus({ x: 800, y: 330, r: 340, rings: false }),
+  song([
+    [200, 260],
+    [130, 170],
+    [230, 110],
+    [340, 130],
+  ]),
+  speedLines({ x: 120, y: 370, length: 160, spread: 170 }),
+  oona({ x: 275, y: 360, size: 240, pose: 'run', mood: 'determined', look: 'right', rider: { mood: 'worried' } }),
+);
+
+const beards = picture(
+  uranusClouds(330, 23),
+  [cloud({ x: 90, y: 240, scale: 0.7, rotate: -24 }), cloud({ x: 520, y: 200, scale: 0.6, rotate: 24 })],
+  oona({
+    x: 270,
+    y: 320,
+    size: 330,
+    pose: 'shrug',
+    mood: 'surprised',
+    bearded: true,
+    rider: { mood: 'grumpy', wearing: 'beard' },
+  }),
+  cloudBank(560, '#F2FFFD', 'front'),
+);
+
+const noSunset = picture(
+  uranusClouds(400, 24),
+  dottedTrail('M130 170a170 62 0 1 0 340 0a170 62 0 1 0-340 0', COLOURS.gold),
+  place([farSun(130, 170, 16), farSun(300, 108, 16), farSun(300, 232, 16)], { opacity: 0.55 }),
+  farSun(470, 170, 26),
+  oona({ x: 280, y: 425, size: 190, pose: 'sit', mood: 'sleepy', look: 'up', rider: { mood: 'sleepy' } }),
+  ball(462, 490, 34),
+  sleepMarks({ x: 440, y: 360 }),
+  cloudBank(560, '#E4FDF8', 'bed'),
+);
+
+const oneSandwich = picture(
+  uranusClouds(440, 25),
+  farSun(110, 150),
+  oona({
+    x: 215,
+    y: 390,
+    size: 270,
+    pose: 'point',
+    mood: 'surprised',
+    look: 'right',
+    rider: { mood: 'sleepy' },
+    holding: sandwich({ x: 50, y: -22, scale: 1.15 }),
+  }),
+  thoughtBubble({
+    x: 425,
+    y: 160,
+    width: 200,
+    height: 150,
+    towards: [366, 262],
+    content: [
+      barnaby({ y: 26, scale: 0.65, mood: 'sleepy' }),
+      cloudBeard({ y: 16, scale: 0.7 }),
+      tube('M62 56V0q0-16-14-12', COLOURS.wood, 5, 3),
+    ],
+  }),
+);
+
+const sunnyEnd = picture(
+  starscape('deep', 26),
+  flat.path('M80 200L300 108V292Z', COLOURS.gold, { opacity: 0.22 }),
+  farSun(90, 200, 26),
+  dottedTrail('M170 200H430'),
+  ball(300, 200, 92, -90, 0.75),
+  turnArrow({ x: 325, y: 200, rotate: 90, scale: 0.95 }),
+  uranus({ x: 120, y: 440, r: 56, phase: 0.75, darkness: 0.55 }),
+  oona({
+    x: 400,
+    y: 425,
+    size: 200,
+    flip: true,
+    tilt: 14,
+    pose: 'reach',
+    mood: 'wonder',
+    look: 'up',
+    rider: { mood: 'proud' },
+  }),
+);
+
+const rolling = picture(
+  starscape('rose', 27),
+  uranus({ x: 470, y: 140, r: 60 }),
+  dottedTrail('M-10 330C90 330 150 230 90 200S20 330 200 400'),
+  turnArrow({ x: 290, y: 150, scale: 1.2, rotate: -8 }),
+  turnArrow({ x: 320, y: 535, scale: 1.2, rotate: 176 }),
+  oona({ x: 310, y: 345, size: 240, tilt: 140, pose: 'cheer', mood: 'laughing', rider: { mood: 'worried' } }),
+  ball(105, 470, 36, 90),
+);
+
+const blueSpeck = picture(
+  starscape('teal', 28),
+  uranus({ x: 20, y: 560, r: 150 }),
+  glow(490, 210, 60, COLOURS.blue),
+  neptune({ x: 490, y: 210, r: 20 }),
+  soundWaves({ x: 490, y: 210, rotate: 165, count: 3, gap: 28, colour: COLOURS.gold }),
+  oona({
+    x: 230,
+    y: 320,
+    size: 220,
+    tilt: 62,
+    mood: 'curious',
+    look: 'up',
+    pinging: true,
+    rider: { mood: 'happy', look: [0, -1] },
+  }),
+);
 
 export const pictures: ChapterPictures = {
-  cover: picture(sky('space'), uranus({ x: 400, y: 220, r: 110 }), oona(210, 410, 210, { mood: 'laughing', tilt: 70 })),
-  pages: [
-    picture(space(7), uranus({ x: 390, y: 270, r: 115 }), oona(150, 420, 110, { mood: 'wonder' }), radio(120, 260)),
-    picture(
-      space(8),
-      uranus({ x: 460, y: 220, r: 75 }),
-      oona(230, 370, 290, { mood: 'worried' }),
-      exclamationMark({ x: 340, y: 150 }),
-    ),
-    picture(
-      space(9),
-      sphere({ x: 720, y: 320, r: 340, colour: '#9FE3EA' }),
-      oona(270, 320, 220, { mood: 'determined', tilt: 15 }),
-      cloud({ x: 410, y: 340, scale: 1.3 }),
-      speedLines({ x: 130, y: 330 }),
-    ),
-    picture(
-      space(10),
-      uranus({ x: 340, y: 250, r: 130 }),
-      dottedTrail('M500 130Q560 250 500 370'),
-      oona(170, 450, 150, { mood: 'curious', view: 'back' }),
-      ball(450, 470, 34),
-    ),
-    picture(
-      space(11),
-      uranus({ x: 440, y: 200, r: 70 }),
-      oona(270, 360, 240, { mood: 'laughing', tilt: 90 }),
-      sparkles({ seed: 2 }),
-      ball(470, 440, 32),
-    ),
-    picture(
-      space(12),
-      oona(220, 300, 220, { mood: 'surprised', tilt: 180 }),
-      radio(400, 440),
-      neptune({ x: 490, y: 220, r: 16 }),
-    ),
-  ],
+  cover: cover(
+    '#14466E',
+    '#2FB5B0',
+    uranus({ x: 410, y: 240, r: 140 }),
+    oona({ x: 215, y: 400, size: 240, tilt: 50, mood: 'laughing', rider: { mood: 'surprised' } }),
+  ),
+  pages: [fallenOver, heaveHo, beards, noSunset, oneSandwich, sunnyEnd, rolling, blueSpeck],
 };

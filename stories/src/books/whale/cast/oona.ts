@@ -1,0 +1,39 @@
+import { hero, type HeroOptions } from '../../../heroes';
+import { whale } from '../../../heroes/animals/whale';
+import { COLOURS, glow, ink, place, soundWaves, stroke, tube } from '../../../kit';
+import { cloudBeard } from '../scenery/props';
+import { barnaby, type BarnabyOptions } from './barnaby';
+
+export interface OonaOptions extends HeroOptions {
+  /** How Barnaby, on her forehead, is taking it. */
+  rider?: BarnabyOptions;
+  pinging?: boolean;
+  bearded?: boolean;
+}
+
+function radio(pinging?: boolean): string {
+  const parts = [
+    pinging && [glow(0, -82, 110, COLOURS.gold, 0.9), soundWaves({ y: -82, rotate: -10, colour: COLOURS.gold })],
+    tube('M0-30V-74', COLOURS.ice, 5, 6),
+    ink.circle(0, -82, 13, pinging ? COLOURS.gold : COLOURS.steel, { width: 7 }),
+    ink.rect(-36, -34, 72, 42, COLOURS.coral, { radius: 13, width: 8 }),
+    stroke('M-20-21v16M-8-21v16', undefined, 5),
+    ink.circle(15, -13, 8, COLOURS.paper, { width: 4 }),
+  ];
+  return place(parts, { x: -12, y: 0, scale: 0.27, rotate: -12 });
+}
+
+/** Oona with Barnaby on board. She wears her helmet and radio unless told otherwise. */
+export function oona({ rider, pinging, bearded, helmet = true, ...options }: OonaOptions): string {
+  const { x, y, size, tilt, flip, pose = 'float', view = 'front' } = options;
+  const { lean } = whale.figure({ pose, view, helmet, mood: 'happy', look: 'ahead' });
+  // These are in the whale's own units, so that they lean and turn with her.
+  const worn = [
+    barnaby({ x: 37, y: 43, scale: 0.25, rotate: 24, fromBehind: view === 'back', ...rider }),
+    helmet && radio(pinging),
+    bearded && cloudBeard({ x: 21, y: 84, scale: 0.5 }),
+  ];
+  const leaning = place(place(worn, { y: -(whale.top + whale.ground) / 2 }), { rotate: lean });
+  const scale = size / (whale.ground - whale.top);
+  return hero('whale', { ...options, pose, helmet }) + place(leaning, { x, y, scale, flip, rotate: tilt });
+}
