@@ -21,7 +21,13 @@ export function GameScreen(): ReactElement {
   const { host } = GAME_LOOKS[id];
   if (!isGameOpen(id, plus)) {
     return (
-      <NotYet testID="ask-grown-up" animal={host} icon="lock" title={t('games.askGrownUp')} message={t('games.othersOpen')}>
+      <NotYet
+        testID="ask-grown-up"
+        animal={host}
+        icon="lock"
+        title={t('games.askGrownUp')}
+        message={t('games.othersOpen')}
+      >
         <PickGameButton />
       </NotYet>
     );
@@ -29,7 +35,12 @@ export function GameScreen(): ReactElement {
 
   const ending = (
     <Celebration testID="game-won" animal={host} title={t('games.won')}>
-      <ChunkyButton testID="play-again" icon="play" label={t('games.playAgain')} onPress={() => setReplays(replays + 1)} />
+      <ChunkyButton
+        testID="play-again"
+        icon="play"
+        label={t('games.playAgain')}
+        onPress={() => setReplays(replays + 1)}
+      />
       <PickGameButton tone="white" />
     </Celebration>
   );

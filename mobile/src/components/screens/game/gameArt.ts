@@ -22,7 +22,11 @@ function earth(x: number, y: number, r: number): string {
 }
 
 function sizes(isBig: boolean): string {
-  return picture(ball(12, 49, 8, goldIf(!isBig)), ball(42, 38, 19, goldIf(isBig)), isBig ? pointer(42, 14) : pointer(12, 35));
+  return picture(
+    ball(12, 49, 8, goldIf(!isBig)),
+    ball(42, 38, 19, goldIf(isBig)),
+    isBig ? pointer(42, 14) : pointer(12, 35),
+  );
 }
 
 function distances(isFar: boolean): string {
@@ -32,7 +36,12 @@ function distances(isFar: boolean): string {
 
 function dial(needle: string): string {
   const zones = `<path d="M13 44a19 19 0 0 1 9-16" stroke="${land}" stroke-width="6"/><path d="M51 44a19 19 0 0 0-9-16" stroke="${coral}" stroke-width="6"/>`;
-  return picture(`<path d="M4 52v-8a28 28 0 0 1 56 0v8z" fill="${white}"/>`, zones, `<path d="${needle}" stroke-width="4.5"/>`, ball(32, 44, 4, gold));
+  return picture(
+    `<path d="M4 52v-8a28 28 0 0 1 56 0v8z" fill="${white}"/>`,
+    zones,
+    `<path d="${needle}" stroke-width="4.5"/>`,
+    ball(32, 44, 4, gold),
+  );
 }
 
 function moonRing(visitor: string): string {
@@ -53,7 +62,12 @@ export const GAME_ART = {
   far: distances(true),
   inside: moonRing(star(38, 30, 9)),
   outside: moonRing(star(53, 11, 9)),
-  map: picture(dotted('M6 26a32 32 0 0 1 32 32M6 7a51 51 0 0 1 51 51'), earth(15, 49, 12), ball(30, 37, 6, gold), ball(43, 22, 6, coral)),
+  map: picture(
+    dotted('M6 26a32 32 0 0 1 32 32M6 7a51 51 0 0 1 51 51'),
+    earth(15, 49, 12),
+    ball(30, 37, 6, gold),
+    ball(43, 22, 6, coral),
+  ),
   fast: dial('M32 44l18-11'),
   slow: dial('M32 44l-18-8'),
   race: picture(
@@ -62,10 +76,26 @@ export const GAME_ART = {
     '<path d="M12 6v53" stroke-width="5"/>',
   ),
   podium: picture(box(4, 26, 19, 33, gold), box(23, 36, 19, 23, water), box(42, 46, 19, 13, coral), star(13, 13, 9)),
-  cards: picture(tilted(-16, box(11, 11, 28, 40, header) + star(25, 31, 8)), tilted(16, box(25, 11, 28, 40, paper) + ball(39, 31, 7, coral))),
+  cards: picture(
+    tilted(-16, box(11, 11, 28, 40, header) + star(25, 31, 8)),
+    tilted(16, box(25, 11, 28, 40, paper) + ball(39, 31, 7, coral)),
+  ),
   shadow: picture(eared(43, 42, shadowGrey), eared(20, 27, gold), line('M15 25v1M25 25v1M16 32q4 3 8 0')),
-  hops: picture(dotted('M10 42q11-34 22 0q11-44 22-8'), earth(10, 50, 8), ball(32, 50, 7, white), ball(54, 50, 7, white), star(54, 28, 9)),
-  pattern: picture(star(11, 52, 9), star(32, 52, 9), star(32, 32, 9), star(53, 52, 9), star(53, 32, 9), star(53, 12, 9)),
+  hops: picture(
+    dotted('M10 42q11-34 22 0q11-44 22-8'),
+    earth(10, 50, 8),
+    ball(32, 50, 7, white),
+    ball(54, 50, 7, white),
+    star(54, 28, 9),
+  ),
+  pattern: picture(
+    star(11, 52, 9),
+    star(32, 52, 9),
+    star(32, 32, 9),
+    star(53, 52, 9),
+    star(53, 32, 9),
+    star(53, 12, 9),
+  ),
 };
 
 export type GameArt = keyof typeof GAME_ART;

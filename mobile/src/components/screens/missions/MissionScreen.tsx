@@ -16,7 +16,13 @@ import { useMissionState } from './useMissionState';
 function MissionsButton({ tone }: { tone?: 'white' }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChunkyButton testID="to-missions" icon="rocket" tone={tone} label={t('missions.toMissions')} onPress={() => router.dismissTo('/missions')} />
+    <ChunkyButton
+      testID="to-missions"
+      icon="rocket"
+      tone={tone}
+      label={t('missions.toMissions')}
+      onPress={() => router.dismissTo('/missions')}
+    />
   );
 }
 
@@ -27,14 +33,26 @@ function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
 
   if (state === 'locked') {
     return (
-      <NotYet testID="mission-locked" animal={host} icon="lock" title={t('missions.locked')} message={t('missions.lockedNote')}>
+      <NotYet
+        testID="mission-locked"
+        animal={host}
+        icon="lock"
+        title={t('missions.locked')}
+        message={t('missions.lockedNote')}
+      >
         <MissionsButton />
       </NotYet>
     );
   }
   if (state === 'tomorrow') {
     return (
-      <NotYet testID="mission-tomorrow" animal={host} icon="moon" title={t('missions.tomorrow')} message={t('games.othersOpen')}>
+      <NotYet
+        testID="mission-tomorrow"
+        animal={host}
+        icon="moon"
+        title={t('missions.tomorrow')}
+        message={t('games.othersOpen')}
+      >
         <PickGameButton />
         <MissionsButton tone="white" />
       </NotYet>
@@ -42,8 +60,18 @@ function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
   }
 
   const ending = (
-    <Celebration testID="mission-complete" animal={host} title={t('missions.complete')} message={t(`missions.facts.${mission.id}`)}>
-      <ChunkyButton testID="mission-journal" icon="star" label={t('missions.toJournal')} onPress={() => router.dismissTo('/journal')} />
+    <Celebration
+      testID="mission-complete"
+      animal={host}
+      title={t('missions.complete')}
+      message={t(`missions.facts.${mission.id}`)}
+    >
+      <ChunkyButton
+        testID="mission-journal"
+        icon="star"
+        label={t('missions.toJournal')}
+        onPress={() => router.dismissTo('/journal')}
+      />
       <MissionsButton tone="white" />
     </Celebration>
   );

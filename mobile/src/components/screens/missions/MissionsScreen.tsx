@@ -17,9 +17,19 @@ export function MissionsScreen(): ReactElement {
   return (
     <NightSky testID="missions-screen">
       <ScreenHeader title={t('missions.title')} left={<BackButton />} />
-      <ScrollingColumn centred={isTablet} maxWidth={isSideBySide ? 1120 : 740} style={[styles.themes, isSideBySide && styles.sideBySide]}>
+      <ScrollingColumn
+        centred={isTablet}
+        maxWidth={isSideBySide ? 1120 : 740}
+        style={[styles.themes, isSideBySide && styles.sideBySide]}
+      >
         {MISSION_THEMES.map((theme) => (
-          <ThemeList key={theme} theme={theme} columns={isTablet && !isWide ? 2 : 1} large={isTablet} style={isSideBySide && styles.third} />
+          <ThemeList
+            key={theme}
+            theme={theme}
+            columns={isTablet && !isWide ? 2 : 1}
+            large={isTablet}
+            style={isSideBySide && styles.third}
+          />
         ))}
       </ScrollingColumn>
     </NightSky>

@@ -19,4 +19,9 @@ export const MISSION_ART: Record<MissionId, GameArt> = {
   'speed-4': 'podium',
 };
 
-export const STATE_ICONS: Record<MissionState, IconName> = { done: 'star', available: 'play', tomorrow: 'moon', locked: 'lock' };
+export const STATE_ICONS: Record<MissionState, IconName> = {
+  done: 'star',
+  available: 'play',
+  tomorrow: 'moon',
+  locked: 'lock',
+};

@@ -18,7 +18,12 @@ export function PlayScreen(): ReactElement {
   return (
     <NightSky testID="play-screen">
       <TabHeader title={t('tabs.play')} />
-      <ScrollingColumn centred={isTablet} clears="none" maxWidth={isSideBySide ? 1156 : isTablet ? 760 : undefined} style={isSideBySide && styles.sideBySide}>
+      <ScrollingColumn
+        centred={isTablet}
+        clears="none"
+        maxWidth={isSideBySide ? 1156 : isTablet ? 760 : undefined}
+        style={isSideBySide && styles.sideBySide}
+      >
         <View style={[styles.part, isSideBySide && styles.narrowPart]}>
           <MissionsLink />
         </View>

@@ -7,6 +7,7 @@ export function TabsLayout(): ReactElement {
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <WoodTabBar {...props} />}>
       <Tabs.Screen name="radar" />
       <Tabs.Screen name="library" />
+      <Tabs.Screen name="play" />
     </Tabs>
   );
 }

@@ -36,11 +36,23 @@ export function HopBoard({ round, attempt, host, unit }: HopBoardProps): ReactEl
 
   return (
     <View style={[styles.board, { gap: 6 * unit }]}>
-      <Pill testID="hop-goal" picture={<Drawing svg={MOON} size={20 * unit} />} text={moonsAwayText(t, goal)} size={17 * unit} style={styles.goal} />
+      <Pill
+        testID="hop-goal"
+        picture={<Drawing svg={MOON} size={20 * unit} />}
+        text={moonsAwayText(t, goal)}
+        size={17 * unit}
+        style={styles.goal}
+      />
       <View style={styles.way}>
         <Drawing svg={EARTH} size={END * unit} />
         <View style={{ width: path, paddingBottom: (END / 2 - 7) * unit }}>
-          <Moving key={hopped} keyframes={POP_IN} ms={260} once style={{ width: HOPPER * unit, marginLeft: ((path - HOPPER * unit) * hopped) / goal }}>
+          <Moving
+            key={hopped}
+            keyframes={POP_IN}
+            ms={260}
+            once
+            style={{ width: HOPPER * unit, marginLeft: ((path - HOPPER * unit) * hopped) / goal }}
+          >
             <HeroFace animal={host} size={HOPPER * unit} />
           </Moving>
           <FigureBar share={hopped / goal} height={14 * unit} />

@@ -48,6 +48,13 @@ export function RaceBoard({ racers, hasRun, unit }: RaceBoardProps): ReactElemen
 
 const styles = StyleSheet.create({
   lanes: { alignSelf: 'stretch' },
-  lane: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingRight: 8, borderRadius: 60, backgroundColor: `${COLOURS.starlight}40` },
+  lane: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: 8,
+    borderRadius: 60,
+    backgroundColor: `${COLOURS.starlight}40`,
+  },
   line: { position: 'absolute', left: 30, borderWidth: 1.5, borderRadius: 1, borderStyle: 'dashed' },
 });

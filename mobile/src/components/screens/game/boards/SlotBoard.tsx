@@ -31,7 +31,11 @@ function MapBackdrop({ hasCloseVisitor, unit }: { hasCloseVisitor: boolean; unit
   return (
     <>
       <Drawing svg={ORBITS} style={[StyleSheet.absoluteFill, styles.map]} />
-      <Drawing svg={EARTH} size={size * unit} style={[styles.placed, scaled({ left: x - size / 2, top: y - size / 2 }, unit)]} />
+      <Drawing
+        svg={EARTH}
+        size={size * unit}
+        style={[styles.placed, scaled({ left: x - size / 2, top: y - size / 2 }, unit)]}
+      />
       <Drawing svg={MOON} style={[styles.placed, scaled(moon, unit)]} />
     </>
   );
@@ -46,10 +50,15 @@ interface SlotBoardProps {
 /** The tower, the map or the podium that visitors land on as they are put in order. */
 export function SlotBoard({ round, attempt, unit }: SlotBoardProps): ReactElement {
   const slots = slotsFor(round).map((slot) => scaled(slot, unit));
-  const height = Math.max(...slots.map((slot) => slot.top + slot.height), round.task === 'map' ? BOARD.height * unit : 0);
+  const height = Math.max(
+    ...slots.map((slot) => slot.top + slot.height),
+    round.task === 'map' ? BOARD.height * unit : 0,
+  );
   return (
     <View aria-hidden style={{ width: BOARD.width * unit, height }}>
-      {round.task === 'map' && <MapBackdrop hasCloseVisitor={round.cards.some(({ figure }) => figure === 0)} unit={unit} />}
+      {round.task === 'map' && (
+        <MapBackdrop hasCloseVisitor={round.cards.some(({ figure }) => figure === 0)} unit={unit} />
+      )}
       {slots.map((slot, place) => {
         const visitor = round.cards[attempt.found[place] ?? -1]?.visitor;
         const side = Math.min(slot.width, slot.height) - 10 * unit;

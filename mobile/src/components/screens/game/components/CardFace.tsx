@@ -108,7 +108,16 @@ export function CardFace({ card, room, full }: FaceProps): ReactElement {
 
 const styles = StyleSheet.create({
   ground: { justifyContent: 'flex-end' },
-  caption: { flexGrow: 1, maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', alignItems: 'center', justifyContent: 'center', columnGap: 2 },
+  caption: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 2,
+  },
   figure: { maxWidth: '100%' },
   stars: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center' },
 });

@@ -47,7 +47,11 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
       onPress={() => onTap(index)}
       style={[paper, isFaceDown && styles.faceDown, isFound && styles.found, isHeld && styles.held]}
     >
-      {isFaceDown ? <Icon name="rocket" size={room * 0.7} /> : <CardFace card={card} room={room} full={fullBar(round)} />}
+      {isFaceDown ? (
+        <Icon name="rocket" size={room * 0.7} />
+      ) : (
+        <CardFace card={card} room={room} full={fullBar(round)} />
+      )}
       {isFound && (
         <View style={styles.tick}>
           <Icon name="check" size={20 * unit} />
@@ -67,7 +71,9 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
 export function CardGrid(props: CardGridProps): ReactElement {
   const { t } = useTranslation();
   const { round, unit } = props;
-  const showsSpeeds = round.cards.some((card) => card.kind === 'cars' || (card.kind === 'visitor' && card.measure === 'speed'));
+  const showsSpeeds = round.cards.some(
+    (card) => card.kind === 'cars' || (card.kind === 'visitor' && card.measure === 'speed'),
+  );
   return (
     <View style={[styles.part, { width: BOARD.width * unit }]}>
       <View style={[styles.grid, { gap: CARD_GAP * unit }]}>
@@ -95,6 +101,15 @@ const styles = StyleSheet.create({
   faceDown: { backgroundColor: COLOURS.water },
   found: { backgroundColor: FOUND_PAPER },
   held: { backgroundColor: COLOURS.gold, transform: [{ translateY: -4 }, { rotate: '-4deg' }] },
-  tick: { position: 'absolute', top: -8, right: -5, padding: 2, borderRadius: 40, borderWidth: 2, borderColor: COLOURS.ink, backgroundColor: COLOURS.green },
+  tick: {
+    position: 'absolute',
+    top: -8,
+    right: -5,
+    padding: 2,
+    borderRadius: 40,
+    borderWidth: 2,
+    borderColor: COLOURS.ink,
+    backgroundColor: COLOURS.green,
+  },
   hand: { position: 'absolute', top: -14, right: -6 },
 });

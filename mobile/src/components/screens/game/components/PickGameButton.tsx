@@ -6,6 +6,12 @@ import { ChunkyButton } from '@/components/common/ChunkyButton';
 export function PickGameButton({ tone }: { tone?: 'white' }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ChunkyButton testID="pick-game" icon="shield" tone={tone} label={t('games.pickGame')} onPress={() => router.dismissTo('/play')} />
+    <ChunkyButton
+      testID="pick-game"
+      icon="shield"
+      tone={tone}
+      label={t('games.pickGame')}
+      onPress={() => router.dismissTo('/play')}
+    />
   );
 }

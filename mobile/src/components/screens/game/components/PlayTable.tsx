@@ -66,7 +66,13 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
             <CardGrid round={round} attempt={attempt} unit={unit} onTap={play.tap} />
           </View>
         </ScrollingColumn>
-        <View style={[column, styles.feedback, { minHeight: FEEDBACK_HEIGHT * scale, marginBottom: insets.bottom + (shape.isShort ? 4 : GAP) }]}>
+        <View
+          style={[
+            column,
+            styles.feedback,
+            { minHeight: FEEDBACK_HEIGHT * scale, marginBottom: insets.bottom + (shape.isShort ? 4 : GAP) },
+          ]}
+        >
           <Feedback play={play} host={host} scale={scale} />
         </View>
       </Covered>

@@ -8,7 +8,16 @@ const PADDING_SHARE = 0.05;
 export function cardShape(width: number): { paper: ViewStyle; room: number } {
   const padding = Math.round(width * PADDING_SHARE);
   return {
-    paper: { ...PAPER, width, minHeight: width * 1.15, padding, gap: 3, borderRadius: 16, alignItems: 'center', justifyContent: 'center' },
+    paper: {
+      ...PAPER,
+      width,
+      minHeight: width * 1.15,
+      padding,
+      gap: 3,
+      borderRadius: 16,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
     room: width - 2 * (padding + OUTLINE),
   };
 }

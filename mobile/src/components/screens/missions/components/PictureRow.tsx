@@ -16,9 +16,22 @@ interface PictureRowProps extends Pick<TapProps, 'testID' | 'onPress' | 'style'>
   large: boolean;
 }
 
-export function PictureRow({ picture, title, note, icon, colour, large, style, ...tap }: PictureRowProps): ReactElement {
+export function PictureRow({
+  picture,
+  title,
+  note,
+  icon,
+  colour,
+  large,
+  style,
+  ...tap
+}: PictureRowProps): ReactElement {
   return (
-    <Tap {...tap} label={`${title}, ${note}`} style={[styles.row, large && styles.large, { backgroundColor: colour }, style]}>
+    <Tap
+      {...tap}
+      label={`${title}, ${note}`}
+      style={[styles.row, large && styles.large, { backgroundColor: colour }, style]}
+    >
       {picture}
       <View style={styles.words}>
         <AppText font="title" size={large ? 23 : 19} maxScale={1.5}>

@@ -18,10 +18,18 @@ export function ThemeList({ theme, columns, large, style }: ThemeListProps): Rea
   const { t } = useTranslation();
   return (
     <View style={[styles.theme, style]}>
-      <SkyHeading text={t(`missions.themes.${theme}`)} picture={<HeroFace animal={THEME_HOSTS[theme]} size={large ? 68 : 42} />} />
+      <SkyHeading
+        text={t(`missions.themes.${theme}`)}
+        picture={<HeroFace animal={THEME_HOSTS[theme]} size={large ? 68 : 42} />}
+      />
       <View style={styles.rows}>
         {MISSIONS.filter((mission) => mission.theme === theme).map((mission) => (
-          <MissionRow key={mission.id} mission={mission} large={large} style={columns === 2 ? styles.half : styles.whole} />
+          <MissionRow
+            key={mission.id}
+            mission={mission}
+            large={large}
+            style={columns === 2 ? styles.half : styles.whole}
+          />
         ))}
       </View>
     </View>

@@ -25,7 +25,12 @@ export function GameTile({ id, testID }: { id: GameId; testID: string }): ReactE
   const size = isTablet ? 76 : 62;
 
   return (
-    <Tap testID={testID} label={isOpen ? name : `${name}, ${t('games.askGrownUp')}`} onPress={() => router.push(`/game/${id}`)} style={styles.tile}>
+    <Tap
+      testID={testID}
+      label={isOpen ? name : `${name}, ${t('games.askGrownUp')}`}
+      onPress={() => router.push(`/game/${id}`)}
+      style={styles.tile}
+    >
       <View style={[styles.picture, { backgroundColor: isOpen ? HERO_COLOURS[host].tint : COLOURS.mist }]}>
         {isOpen ? <HeroFace animal={host} size={size} /> : <Icon name="lock" size={size * 0.7} />}
         <Drawing svg={GAME_ART[art]} size={size} />
@@ -41,6 +46,14 @@ export function GameTile({ id, testID }: { id: GameId; testID: string }): ReactE
 
 const styles = StyleSheet.create({
   tile: { ...PAPER, flex: 1, borderRadius: 18, overflow: 'hidden' },
-  picture: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingVertical: 8, borderBottomWidth: OUTLINE, borderColor: COLOURS.ink },
+  picture: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingVertical: 8,
+    borderBottomWidth: OUTLINE,
+    borderColor: COLOURS.ink,
+  },
   caption: { flexGrow: 1, justifyContent: 'center', paddingVertical: 6, paddingHorizontal: 4 },
 });

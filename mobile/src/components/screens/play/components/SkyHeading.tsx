@@ -10,7 +10,15 @@ export function SkyHeading({ text, picture }: { text: string; picture?: ReactNod
   return (
     <View style={styles.heading}>
       {picture}
-      <AppText role="heading" font="title" size={isTablet ? 28 : 22} colour={COLOURS.paper} shadow maxScale={1.5} style={styles.text}>
+      <AppText
+        role="heading"
+        font="title"
+        size={isTablet ? 28 : 22}
+        colour={COLOURS.paper}
+        shadow
+        maxScale={1.5}
+        style={styles.text}
+      >
         {text}
       </AppText>
     </View>
