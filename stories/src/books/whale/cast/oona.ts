@@ -29,7 +29,7 @@ export function oona({ rider, pinging, bearded, helmet = true, ...options }: Oon
   const { lean } = whale.figure({ pose, view, helmet, mood: 'happy', look: 'ahead' });
   // These are in the whale's own units, so that they lean and turn with her.
   const worn = [
-    barnaby({ x: 37, y: 43, scale: 0.25, rotate: 24, fromBehind: view === 'back', ...rider }),
+    barnaby({ x: 36.5, y: 43.5, scale: 0.25, rotate: 29, fromBehind: view === 'back', ...rider }),
     helmet && radio(pinging),
     bearded && cloudBeard({ x: 21, y: 84, scale: 0.5 }),
   ];

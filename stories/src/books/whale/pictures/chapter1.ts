@@ -1,5 +1,4 @@
 import {
-  burst,
   cloud,
   COLOURS,
   dottedTrail,
@@ -11,7 +10,6 @@ import {
   moon,
   musicNote,
   picture,
-  place,
   questionMark,
   rays,
   saturn,
@@ -29,7 +27,7 @@ import { grandpa } from '../cast/grandpa';
 import { oona } from '../cast/oona';
 import { voyager } from '../cast/voyager';
 import { cover, starscape } from '../scenery/outerSpace';
-import { ball, song } from '../scenery/props';
+import { ball, bouncingBall, song } from '../scenery/props';
 import { bubbles, lighthouse, openSea, seabed, splash, underwater, waves } from '../scenery/sea';
 
 const nightSong = picture(
@@ -139,16 +137,17 @@ const growingSong = picture(
 
 const runawayBall = picture(
   starscape('teal', 6),
-  dottedTrail('M300 340Q380 190 500 130'),
-  place(ball(356, 262, 42), { opacity: 0.4 }),
-  place(ball(432, 178, 21, 90), { opacity: 0.6 }),
+  jupiter({ x: 540, y: 560, r: 110 }),
+  dottedTrail('M330 320Q390 190 500 130'),
+  ball(372, 250, 36),
+  ball(436, 178, 19, 90),
   glow(502, 128, 36, COLOURS.gold),
   ball(502, 128, 8),
   oona({
-    x: 200,
-    y: 420,
+    x: 215,
+    y: 410,
     size: 220,
-    pose: 'reach',
+    pose: 'cheer',
     mood: 'worried',
     look: 'right',
     rider: { mood: 'thinking', look: [1, -1] },
@@ -158,10 +157,9 @@ const runawayBall = picture(
 const bigAsEver = picture(
   starscape('amber', 7),
   sun({ x: 130, y: 140, r: 14 }),
-  burst({ x: 385, y: 345, r: 84 }),
-  speedLines({ x: 90, y: 380, spread: 160 }),
-  oona({ x: 205, y: 360, size: 240, pose: 'fly', mood: 'laughing', rider: { mood: 'proud' } }),
-  ball(470, 360, 92, -20),
+  speedLines({ x: 70, y: 380, spread: 160 }),
+  oona({ x: 195, y: 390, size: 220, pose: 'fly', mood: 'laughing', rider: { mood: 'proud' } }),
+  bouncingBall(435, 320, 96),
 );
 
 const firstPing = picture(

@@ -39,15 +39,20 @@ const fallenOver = picture(
 
 const heaveHo = picture(
   starscape('teal', 22),
-  uranus({ x: 800, y: 330, r: 340, rings: false }),
+  uranus({ x: 760, y: 330, r: 340, rings: false }),
   song([
-    [200, 260],
-    [130, 170],
-    [230, 110],
+    [170, 230],
+    [140, 160],
+    [240, 110],
     [340, 130],
   ]),
-  speedLines({ x: 120, y: 370, length: 160, spread: 170 }),
-  oona({ x: 275, y: 360, size: 240, pose: 'run', mood: 'determined', look: 'right', rider: { mood: 'worried' } }),
+  speedLines({ x: 110, y: 370, length: 160, spread: 170 }),
+  oona({ x: 275, y: 360, size: 240, pose: 'point', tilt: 8, mood: 'singing', rider: { mood: 'worried' } }),
+  [
+    cloud({ x: 470, y: 270, scale: 0.6, rotate: -60 }),
+    cloud({ x: 470, y: 470, scale: 0.6, rotate: 240 }),
+    cloud({ x: 490, y: 370, scale: 0.8, rotate: -90 }),
+  ],
 );
 
 const beards = picture(
@@ -105,16 +110,16 @@ const oneSandwich = picture(
 
 const sunnyEnd = picture(
   starscape('deep', 26),
-  flat.path('M80 200L300 108V292Z', COLOURS.gold, { opacity: 0.22 }),
-  farSun(90, 200, 26),
-  dottedTrail('M170 200H430'),
-  ball(300, 200, 92, -90, 0.75),
-  turnArrow({ x: 325, y: 200, rotate: 90, scale: 0.95 }),
-  uranus({ x: 120, y: 440, r: 56, phase: 0.75, darkness: 0.55 }),
+  flat.path('M90 185L320 95V275Z', COLOURS.gold, { opacity: 0.22 }),
+  farSun(100, 185, 26),
+  dottedTrail('M180 185H460'),
+  ball(320, 185, 90, -90, 0.75),
+  turnArrow({ x: 345, y: 180, rotate: 90, scale: 0.75 }),
+  uranus({ x: 135, y: 420, r: 62, phase: 0.75, darkness: 0.55 }),
   oona({
     x: 400,
-    y: 425,
-    size: 200,
+    y: 415,
+    size: 210,
     flip: true,
     tilt: 14,
     pose: 'reach',

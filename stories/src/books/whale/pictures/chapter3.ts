@@ -1,5 +1,4 @@
 import {
-  burst,
   COLOURS,
   dottedTrail,
   exclamationMark,
@@ -9,41 +8,44 @@ import {
   musicNote,
   neptune,
   picture,
-  place,
   questionMark,
   sparkles,
   speechBubble,
   speedLines,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
+import { gale } from '../cast/gale';
 import { oona } from '../cast/oona';
 import { cover, gust, neptuneClouds, starscape } from '../scenery/outerSpace';
-import { ball, song, turnArrow } from '../scenery/props';
+import { ball, bouncingBall, song, turnArrow } from '../scenery/props';
 
 const whoosh = picture(
-  neptuneClouds('wild', 400, 31),
-  [gust({ x: 150, y: 150 }), gust({ x: 400, y: 470, scale: 1.2 })],
-  speedLines({ x: 430, y: 190, spread: 60 }),
-  ball(478, 180, 42, 80),
+  neptuneClouds('wild', 420, 31),
+  gale({ x: 130, y: 170, scale: 0.8, rotate: 10 }),
+  gust({ x: 330, y: 120, scale: 0.7 }),
+  gust({ x: 90, y: 420 }),
+  speedLines({ x: 440, y: 215, spread: 50, length: 90 }),
+  ball(484, 205, 40, 80),
   oona({
-    x: 235,
-    y: 350,
-    size: 220,
-    tilt: 22,
+    x: 315,
+    y: 400,
+    size: 200,
+    tilt: 32,
     pose: 'cheer',
     mood: 'surprised',
-    look: 'right',
+    look: 'up',
     rider: { mood: 'surprised' },
   }),
 );
 
 const giveItBack = picture(
-  neptuneClouds('wild', 470, 32),
-  [gust({ x: 120, y: 210, scale: 1.5 }), gust({ x: 40, y: 420, scale: 1.1 })],
+  neptuneClouds('wild', 480, 32),
+  gale({ x: 125, y: 280, scale: 1.1 }),
+  gust({ x: 110, y: 460, scale: 0.9 }),
   oona({
-    x: 385,
-    y: 370,
-    size: 240,
+    x: 420,
+    y: 385,
+    size: 210,
     flip: true,
     pose: 'hips',
     mood: 'determined',
@@ -51,40 +53,41 @@ const giveItBack = picture(
     rider: { mood: 'worried' },
   }),
   speechBubble({
-    x: 370,
-    y: 125,
+    x: 385,
+    y: 150,
     width: 190,
     height: 105,
-    towards: [345, 215],
+    towards: [380, 245],
     content: [ball(-28, 0, 32), exclamationMark({ x: 40, scale: 0.85, colour: COLOURS.coral })],
   }),
 );
 
 const contest = picture(
-  neptuneClouds('stormy', 450, 33),
-  [gust({ x: 130, y: 150, scale: 1.5, rotate: -16 }), gust({ x: 120, y: 490, scale: 1.5, rotate: 10 })],
+  neptuneClouds('stormy', 470, 33),
+  gale({ x: 140, y: 160, scale: 0.75, rotate: -14 }),
+  gale({ x: 125, y: 440, scale: 0.85, rotate: 8, mood: 'grumpy' }),
   song(
     [
-      [300, 280],
-      [330, 130],
-      [430, 100],
-      [510, 170],
+      [330, 210],
+      [300, 130],
+      [400, 100],
+      [490, 130],
     ],
-    1.1,
+    1,
   ),
   song(
     [
-      [300, 420],
-      [370, 510],
-      [490, 480],
+      [310, 440],
+      [310, 505],
+      [440, 510],
     ],
-    1.5,
+    1.3,
     COLOURS.orange,
   ),
   oona({
-    x: 320,
+    x: 385,
     y: 325,
-    size: 220,
+    size: 205,
     flip: true,
     pose: 'cheer',
     mood: 'singing',
@@ -95,55 +98,65 @@ const contest = picture(
 const eep = picture(
   neptuneClouds('stormy', 520, 34),
   glow(280, 340, 340, COLOURS.lilac, 0.5),
+  gale({ x: 110, y: 120, scale: 0.55, mood: 'surprised' }),
   oona({
-    x: 235,
-    y: 350,
-    size: 330,
-    pose: 'shrug',
+    x: 270,
+    y: 380,
+    size: 300,
+    pose: 'sit',
     mood: 'surprised',
     look: 'right',
     rider: { mood: 'surprised', wearing: 'earmuffs' },
   }),
   speechBubble({
-    x: 485,
-    y: 430,
-    width: 66,
-    height: 54,
-    towards: [400, 440],
-    content: musicNote({ scale: 0.4, rotate: 40 }),
+    x: 474,
+    y: 452,
+    width: 70,
+    height: 58,
+    towards: [378, 440],
+    content: musicNote({ scale: 0.45, rotate: 40 }),
   }),
 );
 
 const barnabysTurn = picture(
   neptuneClouds('gentle', 480, 35),
-  oona({ x: 110, y: 400, size: 560, pose: 'stand', mood: 'curious', look: 'up', rider: { mood: 'surprised' } }),
+  oona({ x: 60, y: 410, size: 560, pose: 'stand', mood: 'curious', look: 'up', rider: { mood: 'surprised' } }),
   speechBubble({
     x: 460,
-    y: 190,
-    width: 120,
-    height: 80,
-    towards: [405, 255],
+    y: 230,
+    width: 130,
+    height: 86,
+    towards: [365, 275],
     content: [-28, 0, 28].map((x) => flat.circle(x, 0, 8, INK)),
   }),
 );
 
 const allTheWayRound = picture(
-  starscape('violet', 36),
-  neptune({ x: 340, y: 220, r: 145 }),
-  dottedTrail('M200 180C70 240 240 300 350 292S620 230 480 176', COLOURS.gold, 8),
-  place(turnArrow({ flip: true, rotate: 180 }), { x: 330, y: 236 }),
-  ball(490, 252, 24),
-  oona({ x: 200, y: 455, size: 220, pose: 'think', mood: 'wonder', look: 'up', rider: { mood: 'proud' } }),
+  neptuneClouds('gentle', 440, 36),
+  oona({ x: 215, y: 440, size: 230, pose: 'think', mood: 'wonder', look: 'up', rider: { mood: 'proud' } }),
+  speechBubble({
+    x: 350,
+    y: 170,
+    width: 360,
+    height: 240,
+    towards: [322, 322],
+    colour: '#241C66',
+    content: [
+      neptune({ r: 92 }),
+      dottedTrail('M-92-22C-200 20-80 52 0 50S200 20 92-22', COLOURS.gold, 7),
+      turnArrow({ y: 4, scale: 0.65, flip: true, rotate: 180 }),
+      ball(112, 30, 20),
+    ],
+  }),
 );
 
 const boing = picture(
   neptuneClouds('gentle', 430, 37),
-  gust({ x: 110, y: 170 }),
-  burst({ x: 215, y: 330, r: 76 }),
-  speedLines({ x: 90, y: 320, spread: 70 }),
-  oona({ x: 390, y: 345, size: 230, flip: true, pose: 'cheer', mood: 'laughing', rider: { mood: 'laughing' } }),
-  ball(155, 322, 58, -30),
-  sparkles({ seed: 37, y: 80, height: 110, x: 280, width: 240 }),
+  gale({ x: 140, y: 160, scale: 0.65, mood: 'laughing' }),
+  speedLines({ x: 80, y: 350, spread: 70 }),
+  oona({ x: 395, y: 355, size: 230, flip: true, pose: 'cheer', mood: 'laughing', rider: { mood: 'laughing' } }),
+  bouncingBall(165, 350, 56),
+  sparkles({ seed: 37, y: 80, height: 90, x: 280, width: 240 }),
 );
 
 const noPing = picture(
@@ -167,8 +180,8 @@ export const pictures: ChapterPictures = {
   cover: cover(
     '#1B2478',
     '#6FB0FA',
-    [gust({ x: 220, y: 130, scale: 1.4 }), gust({ x: 330, y: 500, scale: 1.4 })],
-    oona({ x: 260, y: 340, size: 280, tilt: 16, mood: 'singing', rider: { mood: 'grumpy', wearing: 'earmuffs' } }),
+    gale({ x: 170, y: 165, scale: 1.15, rotate: 10 }),
+    oona({ x: 385, y: 410, size: 250, flip: true, mood: 'singing', rider: { mood: 'grumpy', wearing: 'earmuffs' } }),
     ball(505, 150, 58),
   ),
   pages: [whoosh, giveItBack, contest, eep, barnabysTurn, allTheWayRound, boing, noPing],

@@ -3,6 +3,7 @@ import {
   clip,
   COLOURS,
   dottedTrail,
+  exclamationMark,
   flat,
   glow,
   heart,
@@ -67,17 +68,17 @@ const searching = picture(
 
 const alongTheEdge = picture(
   plainsEdge(),
-  dottedTrail('M10 340C40 130 200 110 290 290', COLOURS.violet, 9),
-  shadow(380, 520, 230),
-  speedLines({ x: 240, y: 370, rotate: 20, colour: COLOURS.violet }),
+  dottedTrail('M10 110Q70 350 310 505L370 440', COLOURS.violet, 9),
+  shadow(365, 385, 220),
+  speedLines({ x: 235, y: 340, rotate: -35, length: 70, colour: COLOURS.violet }),
   oona({
-    x: 370,
-    y: 400,
-    size: 180,
-    tilt: 12,
+    x: 360,
+    y: 270,
+    size: 185,
+    tilt: -22,
     pose: 'run',
     mood: 'curious',
-    look: 'right',
+    look: 'down',
     rider: { mood: 'excited' },
   }),
 );
@@ -93,63 +94,58 @@ const bounce = picture(
 
 const giantHeart = picture(
   starscape('rose', 46),
-  glow(350, 340, 300, COLOURS.blue, 0.8),
-  pluto({ x: 350, y: 340, r: 215 }),
-  oona({
-    x: 165,
-    y: 185,
-    size: 140,
-    tilt: 28,
-    pose: 'cheer',
-    mood: 'wonder',
-    look: 'down',
-    rider: { mood: 'excited' },
-  }),
+  glow(335, 270, 300, COLOURS.blue, 0.8),
+  pluto({ x: 335, y: 270, r: 225 }),
+  oona({ x: 150, y: 470, size: 170, view: 'back', tilt: 22, pose: 'cheer' }),
+  exclamationMark({ x: 95, y: 290, rotate: -16 }),
 );
 
+const MIRROR = 'M340 170L440 110L548 190L566 420L460 510L334 430Z';
+
 const reflection = picture(
-  starscape('violet', 47),
+  starscape('teal', 47),
   oona({
-    x: 165,
-    y: 370,
-    size: 270,
-    pose: 'point',
+    x: 135,
+    y: 400,
+    size: 230,
+    pose: 'stand',
     mood: 'wonder',
     look: 'right',
     rider: { mood: 'surprised', look: [1, 0] },
   }),
-  ink.path('M400 190L480 140L560 220L572 420L490 500L396 440Z', linear([COLOURS.white, '#9ADCF8'], 60)),
+  ink.path(MIRROR, linear([COLOURS.white, '#9ADCF8'], 60)),
   clip(
-    flat.path('M403 192L480 144L557 222L569 418L490 496L399 438Z'),
+    flat.path(MIRROR),
     oona({
-      x: 590,
-      y: 400,
-      size: 290,
+      x: 555,
+      y: 385,
+      size: 320,
       flip: true,
       helmet: false,
       pose: 'stand',
       mood: 'wonder',
       rider: { mood: 'surprised' },
     }),
-    stroke('M400 270L500 150M410 300L540 160', COLOURS.white, 9, { opacity: 0.5 }),
+    stroke('M330 250L440 120M336 280L470 124', COLOURS.white, 9, { opacity: 0.5 }),
   ),
-  sparkle(404, 190, 24, COLOURS.white),
+  ink.path(MIRROR),
+  sparkle(342, 172, 24, COLOURS.white),
 );
 
 const notGoingAnywhere = picture(
   starscape('rose', 48),
-  pluto({ x: 490, y: 500, r: 110 }),
-  glow(280, 300, 300, COLOURS.pink),
+  glow(300, 300, 320, COLOURS.pink),
   oona({
-    x: 225,
-    y: 365,
-    size: 320,
+    x: 185,
+    y: 420,
+    size: 440,
     pose: 'hold',
     mood: 'proud',
     pinging: true,
+    tilt: 8,
     rider: { mood: 'calm', blushing: true },
   }),
-  hearts({ x: 460, y: 220, scale: 1.2 }),
+  hearts({ x: 470, y: 190, scale: 1.2 }),
 );
 
 export const pictures: ChapterPictures = {

@@ -28,7 +28,7 @@ import { oona } from '../cast/oona';
 import { songbird } from '../cast/songbird';
 import { voyager } from '../cast/voyager';
 import { cover, farSun, starscape } from '../scenery/outerSpace';
-import { ball, earmuffs, goldenRecord, song, turnArrow } from '../scenery/props';
+import { ball, earmuffs, goldenRecord, song, songSheet, turnArrow } from '../scenery/props';
 import { lighthouse, openSea, waves } from '../scenery/sea';
 
 const atLast = picture(
@@ -43,32 +43,33 @@ const atLast = picture(
 
 const hello = picture(
   starscape('teal', 52),
-  voyager({ x: 450, y: 310, scale: 0.72, rotate: -8, mood: 'surprised' }),
-  oona({ x: 185, y: 400, size: 210, pose: 'wave', mood: 'shy', look: 'right', rider: { mood: 'proud' } }),
-  soundWaves({ x: 225, y: 255, rotate: 5, colour: COLOURS.gold }),
+  songSheet({ x: 350, y: 385 }),
+  voyager({ x: 430, y: 230, scale: 0.72, rotate: -8, mood: 'surprised' }),
+  oona({ x: 185, y: 350, size: 195, pose: 'point', mood: 'shy', look: 'right', rider: { mood: 'proud' } }),
   speechBubble({
-    x: 200,
-    y: 140,
+    x: 225,
+    y: 130,
     width: 150,
     height: 100,
-    towards: [170, 220],
+    towards: [185, 200],
     content: [heart({ x: -22, scale: 0.8 }), questionMark({ x: 30, scale: 0.75 })],
   }),
 );
 
 const unheardRecord = picture(
   starscape('violet', 53),
-  glow(350, 410, 200, COLOURS.gold, 0.7),
-  voyager({ x: 350, y: 235, scale: 1.4, mood: 'sad' }),
-  [sparkle(400, 370, 22, COLOURS.white), sparkle(296, 450, 14, COLOURS.white)],
+  glow(380, 420, 200, COLOURS.gold, 0.7),
+  voyager({ x: 370, y: 255, scale: 1.35, rotate: -6, mood: 'sad' }),
+  [sparkle(430, 380, 22, COLOURS.white), sparkle(335, 455, 14, COLOURS.white)],
   oona({
     x: 125,
-    y: 470,
-    size: 160,
+    y: 250,
+    size: 140,
+    tilt: 22,
     pose: 'think',
     mood: 'wonder',
-    look: 'right',
-    rider: { mood: 'thinking', look: [1, 0] },
+    look: 'down',
+    rider: { mood: 'thinking', look: [1, 1] },
   }),
 );
 

@@ -1,5 +1,23 @@
-import { COLOURS, cycle, darken, flat, glow, lighten, linear, mix, nebula, picture, place } from '../../../kit';
-import { randomFrom, rays, sky, sparkle, stars, stroke, times } from '../../../kit';
+import {
+  COLOURS,
+  cycle,
+  darken,
+  flat,
+  glow,
+  lighten,
+  linear,
+  mix,
+  nebula,
+  picture,
+  place,
+  randomFrom,
+  rays,
+  sky,
+  sparkle,
+  stars,
+  stroke,
+  times,
+} from '../../../kit';
 import type { Fragment, Placement, Seed } from '../../../kit';
 
 const TINTS = {
@@ -55,7 +73,7 @@ export function gust(at: Placement): string {
 }
 
 const WEATHER = {
-  wild: ['#1B2478', '#2F56C9', '#6FB0FA'],
+  wild: ['#2F56C9', '#7CC0FA', '#D5F1FF'],
   stormy: ['#14124A', '#33288C', '#5450C4'],
   gentle: ['#4058C9', '#9C9BF0', '#FFD0DC'],
 } as const;

@@ -48,14 +48,15 @@ export function plain(horizon: number, seed: Seed, ice = '#E4DAF0'): Fragment {
   ];
 }
 
-/** So close above the plain that only a piece of its edge shows: two curves and a dip. */
+/** So close above the plain that only its pointed end shows. */
 export function plainsEdge(): Fragment {
-  const edge = 'M-40 330C-20 70 220 40 320 250C420 60 640 90 680 330V640H-40Z';
+  const cell = stroke('M0 0l44-22l46 20v44l-46 22l-44-20ZM90-2l40-20M44 64v36', '#D5C3DE', 4);
   return [
-    sky([RUST, TAN]),
-    [crater(310, 70, 34, TAN, 0.8), crater(60, 70, 22, TAN, 0.8), crater(540, 50, 26, TAN, 0.8)],
-    iceMountain({ x: 320, y: 180, scale: 0.32, outline: true }),
-    ink.path(edge, linear([ICE, '#E4DAF0'])),
-    stroke('M20 470l70-30l60 40v70M150 480l80-26M470 540l50-40l70 14M90 440l10-60', '#D5C3DE', 4),
+    sky([TAN, RUST]),
+    [crater(70, 500, 34, TAN, 0.8), crater(560, 420, 24, TAN, 0.8)],
+    ink.path('M-30 150Q40 390 310 550Q560 360 630 110V-10H-30Z', linear(['#E4DAF0', ICE])),
+    times(4, (i) => place(cell, { x: 50 + i * 135, y: 50 + (i % 2) * 50 })),
+    iceMountain({ x: 60, y: 420, scale: 0.42, outline: true }),
+    iceMountain({ x: 490, y: 540, scale: 0.5, outline: true }),
   ];
 }

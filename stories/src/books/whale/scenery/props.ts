@@ -1,4 +1,16 @@
-import { COLOURS, cycle, flat, ink, musicNote, place, sphere, stroke, curveThrough, tube } from '../../../kit';
+import {
+  COLOURS,
+  curveThrough,
+  cycle,
+  flat,
+  ink,
+  musicNote,
+  place,
+  soundWaves,
+  sphere,
+  stroke,
+  tube,
+} from '../../../kit';
 import type { Fragment, Placement, Point } from '../../../kit';
 
 /** Grandpa's lucky ball. Its white cap marks one pole. */
@@ -8,6 +20,13 @@ export function ball(x: number, y: number, r: number, rotate = 25, phase?: numbe
     flat.ellipse(0, -92, 52, 26, COLOURS.white),
   ];
   return sphere({ x, y, r, rotate, phase, darkness: 0.55, colour: '#FFD23F', surface });
+}
+
+export function bouncingBall(x: number, y: number, r: number): Fragment {
+  const wobbles = [-1, 1].map((side) =>
+    soundWaves({ x, y: y + side * r * 0.6, rotate: side * 90, count: 2, gap: r * 0.42 }),
+  );
+  return [wobbles, ball(x, y, r, -20)];
 }
 
 /** Fits a head about 90 wide, with the ears level with x,y. */
@@ -66,4 +85,23 @@ export function song(points: readonly Point[], scale = 1, colour: string = COLOU
 /** A curved arrow about 200 long that points right, bowed upwards. */
 export function turnArrow({ colour = COLOURS.paper, ...at }: Placement & { colour?: string }): string {
   return place(tube('M-100 14Q0-44 100 14M84-14L100 14L68 18', colour, 7, 3.5), at);
+}
+
+/** A very long song, unrolling down and to the left from x,y. */
+export function songSheet(at: Placement): string {
+  const paper = 'M0 0C-10 110-120 70-200 110S-330 170-420 130';
+  const notes: Point[] = [
+    [-20, 46],
+    [-84, 82],
+    [-156, 96],
+    [-226, 122],
+    [-300, 146],
+    [-376, 142],
+  ];
+  const parts = [
+    tube(paper, COLOURS.paper, 54, 4),
+    ink.rect(-40, -32, 80, 32, '#F0DDB0', { radius: 16, width: 4 }),
+    notes.map(([x, y], i) => musicNote({ x, y, scale: 0.5, double: i % 2 === 0, colour: COLOURS.violet })),
+  ];
+  return place(parts, at);
 }
