@@ -1,4 +1,4 @@
-import { inkedSvg, twinkle } from '@/constants/art/svg';
+import { inkedSvg } from '@/constants/art/svg';
 import { COLOURS } from '@/constants/theme';
 
 const { ink, gold, white, mist, coral, water, land, header, paper, shadowGrey } = COLOURS;
@@ -10,11 +10,17 @@ const box = (x: number, y: number, width: number, height: number, fill: string):
   `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="5" fill="${fill}"/>`;
 const line = (path: string): string => `<path d="${path}"/>`;
 const dotted = (path: string): string => `<path d="${path}" stroke-dasharray=".1 5.5"/>`;
-const star = (x: number, y: number, r: number): string =>
-  `<path d="${twinkle(x, y, r)}" fill="${gold}" stroke-width="2.5"/>`;
 const tilted = (degrees: number, shapes: string): string => `<g transform="rotate(${degrees} 32 60)">${shapes}</g>`;
 const pointer = (x: number, y: number): string => `<path d="M${x} ${y}l-7-9h14z" fill="${coral}"/>`;
 const goldIf = (isChosen: boolean): string => (isChosen ? gold : mist);
+
+function star(x: number, y: number, r: number): string {
+  const points = Array.from({ length: 10 }, (_, i) => {
+    const [reach, angle] = [i % 2 === 0 ? r : r * 0.52, (i * Math.PI) / 5];
+    return `${(x + reach * Math.sin(angle)).toFixed(1)},${(y - reach * Math.cos(angle)).toFixed(1)}`;
+  });
+  return `<polygon points="${points.join(' ')}" fill="${gold}" stroke-width="2"/>`;
+}
 
 function earth(x: number, y: number, r: number): string {
   const green = `<circle cx="${x - r * 0.2}" cy="${y - r * 0.15}" r="${r * 0.45}" fill="${land}" stroke="none"/>`;
@@ -99,6 +105,13 @@ export const GAME_ART = {
 };
 
 export type GameArt = keyof typeof GAME_ART;
+
+/** A leap that is longer and higher for each digit of `moons`. */
+export function hopArt(moons: number): string {
+  const half = 2 + 7.5 * String(moons).length;
+  const leap = dotted(`M${32 - half} 54q${half} ${-half * 4} ${half * 2} 0`);
+  return picture(leap, ball(32 - half, 56, 3, water), ball(32 + half, 55, 6, white));
+}
 
 export const QUESTION_MARK = picture(
   `<path d="M21 22c0-15 23-15 23 0c0 9-12 8-12 18M32 52v.1" stroke="${gold}" stroke-width="8"/>`,

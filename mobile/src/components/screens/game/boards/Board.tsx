@@ -1,12 +1,12 @@
 import { isSolved, type AnimalType, type Attempt, type GameRound } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LivelyHero } from '@/components/common/LivelyHero';
 import { BOARD } from '../tableLayout';
 import { ClueBoard } from './ClueBoard';
 import { HopBoard } from './HopBoard';
 import { RaceBoard } from './RaceBoard';
 import { SlotBoard } from './SlotBoard';
+import { SpotlightBoard } from './SpotlightBoard';
 
 interface BoardProps {
   round: GameRound;
@@ -19,10 +19,11 @@ function Scene({ round, attempt, host, unit }: BoardProps): ReactElement {
   if (round.mechanic === 'order') return <SlotBoard round={round} attempt={attempt} unit={unit} />;
   if (round.mechanic === 'hops') return <HopBoard round={round} attempt={attempt} host={host} unit={unit} />;
   if (round.task === 'race') return <RaceBoard racers={round.cards} hasRun={isSolved(round, attempt)} unit={unit} />;
+  const answer = round.cards.find((_, card) => attempt.found.includes(card));
   if ('clues' in round && round.clues.length > 0) {
-    return <ClueBoard round={round} clues={round.clues} answer={round.cards[attempt.found[0] ?? -1]} unit={unit} />;
+    return <ClueBoard round={round} clues={round.clues} answer={answer} unit={unit} />;
   }
-  return <LivelyHero animal={host} size={BOARD.height * 0.9 * unit} />;
+  return <SpotlightBoard answer={answer} size={BOARD.height * 0.8 * unit} />;
 }
 
 /** What is looked at, beside the cards that are tapped. Pairs need the whole table for their cards. */

@@ -1,4 +1,4 @@
-import { ANIMALS, type GameCard, type VisitorCard } from '@space-visitors/domain';
+import { type GameCard, type VisitorCard } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +7,13 @@ import { Drawing } from '@/components/common/Drawing';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Icon } from '@/components/common/Icon';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
-import { CAR, MOON } from '@/constants/art/space';
+import { CAR } from '@/constants/art/space';
 import { moonsText } from '@/i18n/phrases';
-import { GAME_ART } from '../gameArt';
+import { GAME_ART, hopArt } from '../gameArt';
 import { FigureBar, SizeSteps } from './Gauges';
 
-const SMALLEST_FACE = 0.42;
+// Of the card's width, mouse to whale. Most real visitors are small, so the small ones differ most.
+const FACE_SHARES = [0.4, 0.57, 0.68, 0.79, 0.89, 0.98, 1.06, 1.14];
 
 interface FaceProps<Card = GameCard> {
   card: Card;
@@ -33,11 +34,10 @@ function Figure({ text, size }: { text: string; size: number }): ReactElement {
 function VisitorFace({ card: { visitor, measure, figure }, room, full }: FaceProps<VisitorCard>): ReactElement {
   const { t } = useTranslation();
   if (measure === 'size') {
-    const share = SMALLEST_FACE + ((1 - SMALLEST_FACE) * (figure - 1)) / (ANIMALS.length - 1);
     return (
       <>
         <View style={[styles.ground, { height: room }]}>
-          <HeroFace animal={visitor.animal} size={room * share} />
+          <HeroFace animal={visitor.animal} size={room * FACE_SHARES[figure - 1]!} />
         </View>
         <SizeSteps step={figure} height={room * 0.3} />
       </>
@@ -87,9 +87,7 @@ export function CardFace({ card, room, full }: FaceProps): ReactElement {
     case 'hop':
       return (
         <>
-          <View style={[styles.ground, { height: room * 0.6 }]}>
-            <Drawing svg={MOON} size={room * 0.2 * String(card.figure).length} />
-          </View>
+          <Drawing svg={hopArt(card.figure)} size={room * 0.8} />
           <View style={styles.caption}>
             <Icon name="plus" size={room * 0.24} />
             <Figure text={String(card.figure)} size={room * 0.34} />
@@ -107,7 +105,7 @@ export function CardFace({ card, room, full }: FaceProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ground: { justifyContent: 'flex-end' },
+  ground: { alignItems: 'center', justifyContent: 'flex-end' },
   caption: {
     flexGrow: 1,
     maxWidth: '100%',

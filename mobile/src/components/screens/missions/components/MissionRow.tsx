@@ -2,7 +2,7 @@ import type { Mission, MissionState } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { COLOURS } from '@/constants/theme';
 import { GAME_ART } from '../../game/gameArt';
@@ -29,7 +29,7 @@ export function MissionRow({ mission, large, style }: MissionRowProps): ReactEle
   return (
     <PictureRow
       testID={`mission-${mission.id}`}
-      picture={<Drawing svg={GAME_ART[MISSION_ART[mission.id]]} size={large ? 68 : 48} />}
+      picture={<Drawing svg={GAME_ART[MISSION_ART[mission.id]]} size={large ? 72 : 52} style={styles.picture} />}
       title={t(`missions.names.${mission.id}`)}
       note={t(`missions.states.${state}`)}
       icon={STATE_ICONS[state]}
@@ -40,3 +40,7 @@ export function MissionRow({ mission, large, style }: MissionRowProps): ReactEle
     />
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { borderRadius: 12, backgroundColor: COLOURS.paper },
+});
