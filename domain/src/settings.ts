@@ -10,6 +10,8 @@ export const SettingsSchema = v.object({
   reminderOn: v.boolean(),
   reminderTime: v.pipe(v.string(), v.isoTime()),
   gateFailUntil: v.nullable(IsoTimeSchema),
+  /** Wrong answers since the gate last opened or locked. */
+  gateMisses: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
   guideSeen: v.boolean(),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
@@ -21,5 +23,17 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderOn: false,
   reminderTime: '18:00',
   gateFailUntil: null,
+  gateMisses: 0,
   guideSeen: false,
 };
+
+/** The hour and minute of an `HH:mm` time. */
+export function clockParts(time: string): { hour: number; minute: number } {
+  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
+}
+
+/** Moves an `HH:mm` time, round midnight if need be. */
+export function shiftTime(time: string, minutes: number): string {
+  const { hour, minute } = clockParts(time);
+  return new Date(Date.UTC(2000, 0, 1, hour, minute + minutes)).toISOString().slice(11, 16);
+}

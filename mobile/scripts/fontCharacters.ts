@@ -10,10 +10,16 @@ import {
   type Language,
 } from '@space-visitors/domain';
 import type { FontRole } from '../src/constants/fonts';
+import { formatDayAndTime } from '../src/i18n/dates';
 import { LOCALES } from '../src/i18n/locales';
 
 // Numbers are formatted as the app runs, and expo-font measures these letters to see that a web font has loaded.
 const ALWAYS = '0123456789.,()BESbswy';
+
+// Official designations, such as "465633 (2009 JR5)", and named ones.
+const DESIGNATIONS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz-/';
+// Every month, each at two hours of the day twelve apart.
+const SAMPLE_TIMES = Array.from({ length: 24 }, (_, i) => new Date(2001, i % 12, 15, i).toISOString());
 
 const chapters = ANIMALS.flatMap(chaptersOf).map((ref) => {
   const file = require.resolve(`@space-visitors/stories/packed/chapters/${chapterKey(ref)}.json`);
@@ -32,6 +38,9 @@ export function charactersFor(language: Language, role: FontRole): string[] {
     ...NAME_LISTS[language].nicknames,
     ...ANIMALS.flatMap((animal) => [heroName(animal, language), childName({ id: '', animal }, language)]),
     ...chapters.map((chapter) => chapter.title[language]),
+    // The Parent Gate writes its sum in this font in every language.
+    language === 'en' && role === 'title' ? '×=?' : '',
+    ...(role === 'body' ? [DESIGNATIONS, ...SAMPLE_TIMES.map((at) => formatDayAndTime(at, language))] : []),
     ...(role === 'body' ? chapters.flatMap((chapter) => chapter.pages.map((page) => page.text[language])) : []),
   ];
   return [...new Set(texts.join('').replace(/[\s\u200B]/g, ''))];

@@ -15,3 +15,23 @@ jest.mock('expo-audio', () => ({
 }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => bytes.map(() => Math.random() * 256) }));
 jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [] }));
+// Notifications are allowed when asked for. What is scheduled can be read back.
+jest.mock('expo-notifications', () => {
+  const scheduled = [];
+  return {
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DAILY: 'daily' },
+    setNotificationChannelAsync: jest.fn(async () => null),
+    getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    scheduleNotificationAsync: jest.fn(async (request) => void scheduled.push(request)),
+    cancelAllScheduledNotificationsAsync: async () => void scheduled.splice(0),
+    getAllScheduledNotificationsAsync: async () => [...scheduled],
+  };
+});
+jest.mock('expo-mail-composer', () => ({
+  MailComposerStatus: { CANCELLED: 'cancelled' },
+  isAvailableAsync: jest.fn(async () => true),
+  composeAsync: jest.fn(async () => ({ status: 'sent' })),
+}));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'iVBORw0KGgo=') }));

@@ -7,6 +7,7 @@ import { watchOtherWindows } from '@/services/otherWindows';
 import { prepareSounds } from '@/services/sound';
 import { bookmarksPart, downloadsPart, loadBundledBooks, reconcileDownloads } from './books';
 import { checkPlus, entitlementPart } from './entitlement';
+import { watchGrownUpChoices } from './grownUps';
 import { fileJournalEntries } from './journal';
 import { applyLanguage } from './language';
 import { watchReduceMotion } from './motion';
@@ -61,6 +62,7 @@ export function keepUpToDate(): () => void {
     () => clearInterval(clock),
     watchReduceMotion(),
     watchOtherWindows((key) => void takeUpWrite(key)),
+    watchGrownUpChoices(),
     useToday.subscribe(() => void refreshSky()),
     useSettings.subscribe((settings, before) => settings.language !== before.language && void applyLanguage()),
     watchConnection((isOnline) => {

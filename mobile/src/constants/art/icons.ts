@@ -14,6 +14,8 @@ const SHAPES = {
   check: `<path d="M11 25l9 9l17-19" stroke-width="12"/><path d="M11 25l9 9l17-19" stroke="${white}" stroke-width="6"/>`,
   retry: `<path d="M38 27a14.5 14.5 0 1 1-6-15" stroke-width="6"/><path d="M37 5l3 15l-15-2z" fill="${ink}"/>`,
   gear: '<path d="M24 6v6M24 36v6M6 24h6M36 24h6M11.3 11.3l4 4M32.7 32.7l4 4M11.3 36.7l4-4M32.7 15.3l4-4" stroke-width="7"/><circle cx="24" cy="24" r="9.5" stroke-width="8"/>',
+  erase: `<path d="M17 11h25v26h-25l-12-13z" fill="${white}"/><path d="M23 19l10 10M33 19l-10 10"/>`,
+  mail: `<rect x="5" y="11" width="38" height="27" rx="5" fill="${paper}"/><path d="M7 14l17 13l17-13"/>`,
   speaker: `${SPEAKER}<path d="M31 18q4 6 0 12M37 12q9 12 0 24" stroke-width="4"/>`,
   stop: `<rect x="13" y="13" width="22" height="22" rx="4" fill="${ink}"/>`,
   play: `<path d="M15 8l25 16l-25 16z" fill="${gold}"/>`,

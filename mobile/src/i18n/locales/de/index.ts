@@ -1,4 +1,5 @@
 import { core } from './core';
 import { games } from './games';
+import { grownUps } from './grownUps';
 
-export const de = { ...core, ...games };
+export const de = { ...core, ...games, ...grownUps };

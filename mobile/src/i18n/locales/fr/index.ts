@@ -1,4 +1,5 @@
 import { core } from './core';
 import { games } from './games';
+import { grownUps } from './grownUps';
 
-export const fr = { ...core, ...games };
+export const fr = { ...core, ...games, ...grownUps };

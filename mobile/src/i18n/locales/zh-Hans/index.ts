@@ -1,4 +1,5 @@
 import { core } from './core';
 import { games } from './games';
+import { grownUps } from './grownUps';
 
-export const zhHans = { ...core, ...games };
+export const zhHans = { ...core, ...games, ...grownUps };

@@ -1,0 +1,1 @@
+export { GrownUpArea as default } from '@/components/screens/grownUps/GrownUpArea';

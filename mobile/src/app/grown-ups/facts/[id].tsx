@@ -1,0 +1,1 @@
+export { FactsScreen as default } from '@/components/screens/grownUps/FactsScreen';

@@ -1,0 +1,1 @@
+export { PostcardScreen as default } from '@/components/screens/grownUps/PostcardScreen';

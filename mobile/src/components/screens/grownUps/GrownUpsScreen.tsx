@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { About } from './components/About';
+import { Comfort } from './components/Comfort';
+import { DownloadedChapters } from './components/DownloadedChapters';
+import { GrownUpPage } from './components/GrownUpPage';
+import { Languages } from './components/Languages';
+import { Reminders } from './components/Reminders';
+import { Subscription } from './components/Subscription';
+
+export function GrownUpsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <GrownUpPage
+      testID="grown-ups-screen"
+      title={t('grownUps.title')}
+      first={
+        <>
+          <Languages />
+          <Comfort />
+          <Reminders />
+        </>
+      }
+      second={
+        <>
+          <Subscription />
+          <DownloadedChapters />
+          <About />
+        </>
+      }
+    />
+  );
+}

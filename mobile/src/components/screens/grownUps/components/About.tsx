@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { formatDayAndTime } from '@/i18n/dates';
+import { useLanguage } from '@/store/language';
+import { savedSkyPart } from '@/store/sky';
+import { Caption, Detail, Section } from './Section';
+
+const useSavedSky = savedSkyPart.useValue;
+
+export function About(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const fetchedAt = useSavedSky((sky) => sky?.day.fetchedAt);
+  return (
+    <Section testID="about" icon="rocket" title={t('grownUps.about.title')}>
+      <AppText size={16}>{t('grownUps.about.stored')}</AppText>
+      <AppText size={16}>{t('grownUps.about.untracked')}</AppText>
+      <Caption>{t('grownUps.about.credit')}</Caption>
+      <Detail
+        testID="sky-updated"
+        label={t('grownUps.about.skyUpdated')}
+        value={fetchedAt ? formatDayAndTime(fetchedAt, language) : t('grownUps.about.never')}
+      />
+    </Section>
+  );
+}

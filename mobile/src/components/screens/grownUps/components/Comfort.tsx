@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMotion } from '@/hooks/useMotion';
+import { changeSettings, useSettings } from '@/store/settings';
+import { Caption, Section } from './Section';
+import { SwitchRow } from './SwitchRow';
+
+export function Comfort(): ReactElement {
+  const { t } = useTranslation();
+  const { calmMotion, soundOn } = useSettings();
+  const { isStill } = useMotion();
+  return (
+    <Section icon="speaker" title={t('grownUps.comfort.title')}>
+      <SwitchRow
+        testID="sound-switch"
+        label={t('grownUps.comfort.sound')}
+        hint={t('grownUps.comfort.soundHint')}
+        isOn={soundOn}
+        onChange={(isOn) => void changeSettings({ soundOn: isOn })}
+      />
+      <SwitchRow
+        testID="calm-switch"
+        label={t('grownUps.comfort.calm')}
+        hint={t('grownUps.comfort.calmHint')}
+        isOn={calmMotion}
+        onChange={(isOn) => void changeSettings({ calmMotion: isOn })}
+      />
+      {isStill && <Caption testID="calm-by-device">{t('grownUps.comfort.calmByDevice')}</Caption>}
+    </Section>
+  );
+}

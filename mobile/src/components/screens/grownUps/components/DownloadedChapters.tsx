@@ -1,0 +1,49 @@
+import { ANIMALS, chapterKey, chaptersOf, heroName } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { HeroFace } from '@/components/common/HeroFace';
+import { useCatalogue, useDownloads } from '@/store/books';
+import { useLanguage } from '@/store/language';
+import { Caption, Detail, Section } from './Section';
+
+export function DownloadedChapters(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const downloads = useDownloads();
+  const catalogue = useCatalogue();
+  const chapters = ANIMALS.flatMap(chaptersOf).flatMap((ref) => {
+    const key = chapterKey(ref);
+    return downloads[key] ? [{ ...ref, key, bytes: downloads[key].bytes }] : [];
+  });
+  const totalBytes = chapters.reduce((sum, { bytes }) => sum + bytes, 0);
+  const sizeText = (bytes: number): string =>
+    bytes < 1e6
+      ? t('grownUps.downloads.kilobytes', { size: Math.ceil(bytes / 1e3) })
+      : t('grownUps.downloads.megabytes', { size: bytes / 1e6 });
+
+  return (
+    <Section testID="downloads" icon="book" title={t('grownUps.downloads.title')}>
+      <Caption>{t(chapters.length > 0 ? 'grownUps.downloads.kept' : 'grownUps.downloads.none')}</Caption>
+      {chapters.map(({ animal, index, key, bytes }) => (
+        <View key={key} testID={`download-${key}`} accessible style={styles.chapter}>
+          <HeroFace animal={animal} size={40} />
+          <View style={styles.words}>
+            <AppText size={16}>{catalogue[key]?.title[language] ?? heroName(animal, language)}</AppText>
+            <Caption>{t('library.chapter', { index })}</Caption>
+          </View>
+          <Caption>{sizeText(bytes)}</Caption>
+        </View>
+      ))}
+      {chapters.length > 0 && (
+        <Detail testID="downloads-total" label={t('grownUps.downloads.total')} value={sizeText(totalBytes)} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  chapter: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  words: { flex: 1 },
+});

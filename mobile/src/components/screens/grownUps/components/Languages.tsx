@@ -1,0 +1,61 @@
+import { LANGUAGES } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { Tap } from '@/components/common/Tap';
+import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
+import { useLanguage } from '@/store/language';
+import { changeSettings } from '@/store/settings';
+import { Section } from './Section';
+
+export function Languages(): ReactElement {
+  const { t } = useTranslation();
+  const current = useLanguage();
+  return (
+    <Section icon="globe" title={t('grownUps.language')}>
+      <View role="radiogroup" aria-label={t('grownUps.language')} style={styles.choices}>
+        {LANGUAGES.map((language) => {
+          const name = t('languageName', { lng: language });
+          const isChosen = language === current;
+          return (
+            <Tap
+              key={language}
+              testID={`language-${language}`}
+              role="radio"
+              aria-checked={isChosen}
+              label={name}
+              accessibilityLanguage={language}
+              onPress={() => void changeSettings({ language })}
+              style={[styles.choice, isChosen && styles.chosen]}
+            >
+              {isChosen && <Icon name="check" size={22} />}
+              <AppText language={language} maxScale={1.4}>
+                {name}
+              </AppText>
+            </Tap>
+          );
+        })}
+      </View>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  choice: {
+    ...CHUNKY,
+    borderBottomWidth: 5,
+    minHeight: TOUCH,
+    flexGrow: 1,
+    flexBasis: '45%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    borderRadius: 16,
+    backgroundColor: COLOURS.white,
+  },
+  chosen: { backgroundColor: COLOURS.gold },
+});

@@ -1,0 +1,84 @@
+import { childName, type Visitor } from '@space-visitors/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { PaperCard } from '@/components/common/PaperCard';
+import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { GAP } from '@/constants/theme';
+import { formatDayAndTime } from '@/i18n/dates';
+import { openWebPage } from '@/services/browser';
+import { runErrand } from '@/store/gate';
+import { useLanguage } from '@/store/language';
+import { GrownUpPage } from './GrownUpPage';
+import { Caption, Detail, Note } from './Section';
+
+export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [linkFailed, setLinkFailed] = useState(false);
+  const facts = {
+    designation: visitor.designation,
+    diameter: t('grownUps.facts.metres', { min: visitor.diameterMinM, max: visitor.diameterMaxM }),
+    distance: t('grownUps.facts.km', { km: Math.round(visitor.missKm) }),
+    lunar: visitor.lunarDist > 0 ? t('grownUps.facts.ld', { ld: visitor.lunarDist }) : t('grownUps.facts.underLd'),
+    speed: t('grownUps.facts.kmh', { kmh: Math.round(visitor.speedKmh) }),
+    approach: formatDayAndTime(visitor.approachAt, language),
+    hazard: t(visitor.hazardous ? 'grownUps.facts.yes' : 'grownUps.facts.no'),
+  };
+
+  function openNasaPage(): void {
+    setLinkFailed(false);
+    runErrand(() => openWebPage(visitor.infoUrl)).catch(() => setLinkFailed(true));
+  }
+
+  return (
+    <GrownUpPage
+      testID="facts-screen"
+      title={t('grownUps.facts.title')}
+      first={
+        <PaperCard style={styles.card}>
+          <View style={styles.visitor}>
+            <VisitorBadge visitor={visitor} size={56} />
+            <AppText role="heading" aria-level={2} font="title" size={22} maxScale={1.5} style={styles.name}>
+              {childName(visitor, language)}
+            </AppText>
+          </View>
+          {visitor.source === 'sample' && <Note testID="facts-practice">{t('grownUps.facts.practice')}</Note>}
+          {(Object.keys(facts) as (keyof typeof facts)[]).map((fact) => (
+            <Detail key={fact} testID={`fact-${fact}`} label={t(`grownUps.facts.${fact}`)} value={facts[fact]} />
+          ))}
+          <Caption>{t('grownUps.facts.hazardMeaning')}</Caption>
+        </PaperCard>
+      }
+      second={
+        <>
+          <ChunkyButton
+            testID="to-postcard"
+            icon="mail"
+            textSize={20}
+            label={t('grownUps.postcard.make')}
+            onPress={() => router.push(`/grown-ups/postcard/${visitor.id}`)}
+          />
+          <ChunkyButton
+            testID="nasa-link"
+            icon="globe"
+            tone="white"
+            textSize={20}
+            label={t('grownUps.facts.link')}
+            onPress={openNasaPage}
+          />
+          {linkFailed && <Note testID="link-note">{t('grownUps.facts.linkFailed')}</Note>}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 14 },
+  visitor: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  name: { flex: 1 },
+});

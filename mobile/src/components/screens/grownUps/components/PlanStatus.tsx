@@ -1,0 +1,43 @@
+import { graceEnd } from '@space-visitors/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDay } from '@/i18n/dates';
+import { now } from '@/services/clock';
+import { useEntitlement, useLastCheckFailed, usePlus } from '@/store/entitlement';
+import { useLanguage } from '@/store/language';
+import { Detail, Note } from './Section';
+
+export function PlanStatus(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const entitlement = useEntitlement();
+  const isPlus = usePlus();
+  const [opened] = useState(now);
+  const { plan, expiresAt, willRenew, legacyShield } = entitlement;
+  const graceUntil = graceEnd(entitlement, opened.at, useLastCheckFailed());
+  const ending = !isPlus ? 'ended' : willRenew ? 'renews' : 'ends';
+
+  return (
+    <>
+      <Detail
+        testID="plan-status"
+        label={t('grownUps.plus.plan')}
+        value={t(`grownUps.plus.status.${isPlus && plan ? plan : 'free'}`)}
+      />
+      {isPlus && graceUntil ? (
+        <Note testID="plan-grace">{t('grownUps.plus.grace', { date: formatDay(graceUntil, language) })}</Note>
+      ) : (
+        expiresAt && (
+          <Detail
+            testID={`plan-${ending}`}
+            label={t(`grownUps.plus.${ending}`)}
+            value={formatDay(expiresAt, language)}
+          />
+        )
+      )}
+      {legacyShield && (
+        <Detail testID="plan-legacy" label={t('grownUps.plus.legacy')} value={t('grownUps.plus.adds.shield')} />
+      )}
+    </>
+  );
+}

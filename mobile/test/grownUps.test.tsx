@@ -1,0 +1,149 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DEFAULT_SETTINGS, NO_ENTITLEMENT } from '@space-visitors/domain';
+import { File } from 'expo-file-system';
+import * as mail from 'expo-mail-composer';
+import * as notifications from 'expo-notifications';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { openBrowserAsync } from 'expo-web-browser';
+import { AppState, Platform } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
+import { entitlementService } from '@/services/entitlementService';
+import { entitlementPart } from '@/store/entitlement';
+import { settingsPart } from '@/store/settings';
+
+jest.requireMock('react-native-reanimated').useFrameCallback = () => ({ setActive() {} });
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
+
+const TIGER = '3485806';
+const appStateListeners = new Set();
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const scheduled = notifications.getAllScheduledNotificationsAsync;
+
+async function press(testID) {
+  fireEvent.press(await screen.findByTestId(testID));
+  await wait(600);
+}
+
+async function passGate() {
+  const question = await screen.findByTestId('gate-question');
+  const [teen, factor] = question.children.join('').split('×').map(Number);
+  for (const digit of String(teen * factor)) await press(`gate-key-${digit}`);
+  await press('gate-submit');
+}
+
+async function launchAt(initialUrl) {
+  renderRouter('./src/app', { initialUrl });
+  await passGate();
+}
+
+async function leaveFor(ms) {
+  for (const state of ['background', 'active']) {
+    await act(async () => appStateListeners.forEach((listener) => listener(state)));
+    await wait(ms);
+  }
+}
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  global.fetch = () => Promise.reject(new Error('offline'));
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  await Promise.all([settingsPart.load(), entitlementPart.load()]);
+  await settingsPart.update(() => ({ ...DEFAULT_SETTINGS, language: 'en' }));
+});
+
+test('8. Postcard', async () => {
+  await launchAt(`/grown-ups/postcard/${TIGER}`);
+  fireEvent.changeText(await screen.findByTestId('postcard-message'), '<i>Hello</i> & love 🐯');
+  await press('postcard-send');
+  expect(captureRef.mock.calls[0][0].props.testID).toBe('postcard-card');
+  expect(mail.composeAsync).toHaveBeenCalledWith({
+    subject: expect.stringMatching(/^A space postcard: \w+ the Tiger$/),
+    body: '<i>Hello</i> & love 🐯',
+    isHtml: false,
+    attachments: [expect.stringMatching(/^file:.*space-postcard\.png$/)],
+  });
+  expect(screen.getByTestId('postcard-note')).not.toHaveTextContent(/sent/i);
+  expect(JSON.stringify(AsyncStorage.setItem.mock.calls)).not.toContain('Hello');
+
+  const picture = new File(mail.composeAsync.mock.calls[0][0].attachments[0]);
+  expect(await picture.base64()).toBe(await captureRef());
+  await press('back');
+  expect(picture.exists).toBe(false);
+});
+
+test('with no mail account, the postcard says so and keeps the draft', async () => {
+  mail.isAvailableAsync.mockResolvedValueOnce(false);
+  await launchAt(`/grown-ups/postcard/${TIGER}`);
+  fireEvent.changeText(await screen.findByTestId('postcard-message'), 'Keep me');
+  await press('postcard-send');
+  expect(screen.getByTestId('postcard-note')).toHaveTextContent(/no mail account/);
+  expect(mail.composeAsync).not.toHaveBeenCalled();
+  expect(screen.getByTestId('postcard-message')).toHaveDisplayValue('Keep me');
+});
+
+test('12. Reminders denied', async () => {
+  notifications.requestPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await launchAt('/grown-ups');
+  await press('reminder-switch');
+  expect(screen.getByTestId('reminder-switch')).not.toBeChecked();
+  expect(screen.getByTestId('reminder-note')).toHaveTextContent(/Allow notifications in your device settings/);
+  expect(await scheduled()).toEqual([]);
+  const [asked] = notifications.requestPermissionsAsync.mock.invocationCallOrder;
+  const channelsBefore = notifications.setNotificationChannelAsync.mock.invocationCallOrder.filter((at) => at < asked);
+  expect(channelsBefore).toHaveLength(Platform.OS === 'android' ? 1 : 0);
+});
+
+test('there is one reminder, however the time and language change and the app restarts', async () => {
+  await launchAt('/grown-ups');
+  await press('reminder-switch');
+  for (const step of ['hour-later', 'hour-later', 'minutes-earlier'])
+    fireEvent.press(screen.getByTestId(`reminder-${step}`));
+  await press('language-de');
+  const reminder = expect.objectContaining({
+    content: { title: 'Besuch aus dem All', body: expect.stringContaining('Geschichte') },
+    trigger: expect.objectContaining({ type: 'daily', hour: 19, minute: 55 }),
+  });
+  expect(await scheduled()).toEqual([reminder]);
+
+  screen.unmount();
+  await launchAt('/grown-ups');
+  expect(await scheduled()).toEqual([reminder]);
+  await press('reminder-switch');
+  expect(await scheduled()).toEqual([]);
+});
+
+test('a permission taken back in the device settings turns the reminder off', async () => {
+  await launchAt('/grown-ups');
+  await press('reminder-switch');
+  await wait(5000);
+  notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await leaveFor(1000);
+  await passGate();
+  expect(screen.getByTestId('reminder-switch')).not.toBeChecked();
+  expect(screen.getByTestId('reminder-note')).toHaveTextContent(/device settings/);
+  expect(await scheduled()).toEqual([]);
+});
+
+test('the pass outlasts a short visit to NASA’s page, but not a long one', async () => {
+  await launchAt(`/grown-ups/facts/${TIGER}`);
+  expect(await screen.findByTestId('facts-practice')).toBeTruthy();
+  await press('nasa-link');
+  expect(openBrowserAsync.mock.calls[0][0]).toBe(`https://ssd.jpl.nasa.gov/tools/sbdb_lookup.html#/?sstr=${TIGER}`);
+  await leaveFor(60_000);
+  await press('nasa-link');
+  await leaveFor(11 * 60_000);
+  expect(screen.queryByTestId('facts-screen')).toBeNull();
+  expect(screen.getByTestId('gate-question')).toBeTruthy();
+});
+
+test('Restore brings back a plan that the app’s cache has lost', async () => {
+  await launchAt('/grown-ups');
+  await entitlementService.purchase('yearly');
+  await entitlementPart.update(() => NO_ENTITLEMENT);
+  expect(screen.getByTestId('plan-status')).toHaveTextContent('Free');
+  await press('plan-restore');
+  expect(screen.getByTestId('plan-status')).toHaveTextContent('Plus, yearly');
+});
