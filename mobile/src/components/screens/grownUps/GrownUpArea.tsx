@@ -4,12 +4,19 @@ import { endPass, useHasPass } from '@/store/gate';
 
 const endPassOnLeaving = (): (() => void) => endPass;
 
+// Around each screen and not the Stack: until that has mounted, the router knows only the start of a link's path.
+function Guard({ children }: { children: ReactElement }): ReactElement {
+  const next = usePathname();
+  return useHasPass() ? children : <Redirect href={{ pathname: '/gate', params: { next } }} />;
+}
+
 /** The layout of every route under `/grown-ups`: without a pass, none of them is drawn. */
 export function GrownUpArea(): ReactElement {
-  const hasPass = useHasPass();
-  const path = usePathname();
   useFocusEffect(endPassOnLeaving);
-
-  if (!hasPass) return <Redirect href={{ pathname: '/gate', params: { next: path } }} />;
-  return <Stack screenOptions={{ headerShown: false, animation: 'none' }} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false, animation: 'none' }}
+      screenLayout={({ children }) => <Guard>{children}</Guard>}
+    />
+  );
 }
