@@ -18,6 +18,13 @@ const ALWAYS = '0123456789.,()BESbswy';
 
 // Official designations, such as "465633 (2009 JR5)", and named ones.
 const DESIGNATIONS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz-/';
+// Locale data differs between Node and devices: some write these halves of the day where others write AM and PM.
+const DAY_HALVES: Partial<Record<Language, string>> = {
+  ja: '午前午後',
+  ko: '오전오후',
+  'zh-Hans': '上午下午',
+  tr: 'ÖS',
+};
 // Every month, each at two hours of the day twelve apart.
 const SAMPLE_TIMES = Array.from({ length: 24 }, (_, i) => new Date(2001, i % 12, 15, i).toISOString());
 
@@ -40,7 +47,9 @@ export function charactersFor(language: Language, role: FontRole): string[] {
     ...chapters.map((chapter) => chapter.title[language]),
     // The Parent Gate writes its sum in this font in every language.
     language === 'en' && role === 'title' ? '×=?' : '',
-    ...(role === 'body' ? [DESIGNATIONS, ...SAMPLE_TIMES.map((at) => formatDayAndTime(at, language))] : []),
+    ...(role === 'body'
+      ? [DESIGNATIONS, DAY_HALVES[language] ?? '', ...SAMPLE_TIMES.map((at) => formatDayAndTime(at, language))]
+      : []),
     ...(role === 'body' ? chapters.flatMap((chapter) => chapter.pages.map((page) => page.text[language])) : []),
   ];
   return [...new Set(texts.join('').replace(/[\s\u200B]/g, ''))];

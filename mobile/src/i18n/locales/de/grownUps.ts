@@ -41,9 +41,9 @@ export const grownUps: Translation<typeof english> = {
         later: 'Fünf Minuten später',
       },
       denied:
-        'Mitteilungen sind für diese App aus. Erlauben Sie sie in den Geräteeinstellungen und schalten Sie die Erinnerung dann wieder ein.',
+        'Mitteilungen sind für diese App aus. Erlauben Sie sie in den Einstellungen des Geräts und schalten Sie die Erinnerung dann wieder ein.',
       needsPhone:
-        'Erinnerungen brauchen die Handy-App. Schalten Sie sie dort ein und erlauben Sie Mitteilungen in den Geräteeinstellungen.',
+        'Erinnerungen brauchen die Handy-App. Schalten Sie sie dort ein und erlauben Sie Mitteilungen in den Einstellungen des Geräts.',
       failed: 'Die Erinnerung ließ sich nicht einrichten. Bitte versuchen Sie es erneut.',
       message: 'Zeit für eine Geschichte. Wer fliegt heute vorbei?',
     },

@@ -4,7 +4,7 @@ import type { grownUps as english } from '../en/grownUps';
 export const grownUps: Translation<typeof english> = {
   gate: {
     title: 'おとなの ひとへ',
-    prompt: '保護者の方が答えを入力してください。',
+    prompt: '保護者の方がお答えください。',
     missed_other: 'ちがいます。新しい問題です。あと{{count}}回。',
     erase: '1文字消す',
     submit: '答えを確認',

@@ -38,6 +38,7 @@ export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
     <GrownUpPage
       testID="facts-screen"
       title={t('grownUps.facts.title')}
+      brief
       first={
         <PaperCard style={styles.card}>
           <View style={styles.visitor}>

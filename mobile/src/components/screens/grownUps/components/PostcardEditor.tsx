@@ -47,6 +47,7 @@ export function PostcardEditor({ visitor }: { visitor: Visitor }): ReactElement 
     <GrownUpPage
       testID="postcard-screen"
       title={t('grownUps.postcard.title')}
+      brief
       // The field comes first, where no keyboard covers it.
       first={
         <PaperCard>
