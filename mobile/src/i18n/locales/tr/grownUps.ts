@@ -5,10 +5,12 @@ export const grownUps: Translation<typeof english> = {
   gate: {
     title: 'Büyükler için',
     prompt: 'Büyükler, devam etmek için bu işlemi çözün.',
+    missed_one: 'Olmadı. İşte yeni bir soru. {{count}} hakkınız kaldı.',
     missed_other: 'Olmadı. İşte yeni bir soru. {{count}} hakkınız kaldı.',
     erase: 'Son rakamı sil',
     submit: 'Yanıtı kontrol et',
     locked: 'Bu kapı bir dakika kapalı',
+    opensIn_one: '{{count}} saniye sonra açılacak.',
     opensIn_other: '{{count}} saniye sonra açılacak.',
   },
   grownUps: {
