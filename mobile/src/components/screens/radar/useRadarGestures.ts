@@ -73,9 +73,9 @@ export function useRadarGestures(
     .onUpdate(({ scale }) => zoom.set(Math.max(1, Math.min(MOST_ZOOM, zoomAtStart.get() * scale))));
 
   // The visitor is chosen as the first finger lands, so neither the drift nor a second finger changes who is met.
+  // Moving loses the race to the drag or the pinch. A `maxDistance` would, on the web, also fail any two-finger tap.
   const tap = Gesture.Tap()
     .withTestId('radar-tap')
-    .maxDistance(DRAG_DP)
     .maxDuration(LONGEST_TAP_MS)
     .onBegin((event) => touched.set(nearestOrbit(orbits, fromMiddle(event), view(), tokenSize)))
     .onEnd((_event, isTap) => {

@@ -33,6 +33,8 @@ export function VisitorChip({ visitor, shape, onGreet }: VisitorChipProps): Reac
       repeatable
       ignoresDrags
       onPress={() => onGreet(visitor)}
+      // A browser makes no click of two fingers. A finger that scrolled is cancelled, and never comes up.
+      onPointerUp={({ nativeEvent }) => nativeEvent.isPrimary === false && onGreet(visitor)}
       style={[styles.chip, styles[shape], isCloserThanMoon(visitor.lunarDist) && styles.close]}
     >
       <VisitorBadge visitor={visitor} size={FACE_SIZES[shape]} {...marks} />
