@@ -19,6 +19,7 @@ export * from './reading';
 export * from './sampleSky';
 export * from './settings';
 export * from './shelf';
+export * from './shield';
 export * from './shownSky';
 export * from './sky';
 export * from './visitor';

@@ -2,7 +2,12 @@ import * as v from 'valibot';
 import { IsoTimeSchema } from './dates';
 import { VisitorSchema, visitorFromFlyby, type Visitor } from './visitor';
 
-const KindSchema = v.picklist(['visitor', 'fact', 'sticker']);
+export const JOURNAL_KINDS = ['visitor', 'fact', 'sticker'] as const;
+export type JournalKind = (typeof JOURNAL_KINDS)[number];
+const KindSchema = v.picklist(JOURNAL_KINDS);
+
+export const DECORATIONS = ['heart', 'crown', 'bow', 'flower', 'rainbow', 'balloon'] as const;
+export type Decoration = (typeof DECORATIONS)[number];
 
 export const JournalEntrySchema = v.object({
   id: v.string(),
@@ -77,4 +82,30 @@ export function journalMonth(entry: JournalEntry): string {
 export function withoutRepeats(entries: readonly JournalEntry[]): JournalEntry[] {
   const seen = new Set<string>();
   return entries.filter(({ kind, refId }) => !seen.has(`${kind}:${refId}`) && seen.add(`${kind}:${refId}`));
+}
+
+/** One kind of entry, newest first, but with followed visitors ahead of the rest. `entries` come oldest first. */
+export function journalPage(
+  entries: readonly JournalEntry[],
+  kind: JournalKind,
+  followedAt: Readonly<Record<string, unknown>>,
+): JournalEntry[] {
+  const page = entries.filter((entry) => entry.kind === kind).reverse();
+  const leads = ({ refId }: JournalEntry): boolean => kind === 'visitor' && Object.hasOwn(followedAt, refId);
+  return [...page.filter(leads), ...page.filter((entry) => !leads(entry))];
+}
+
+export function decorationOf({ decorationId }: JournalEntry): Decoration | undefined {
+  return DECORATIONS.find((decoration) => decoration === decorationId);
+}
+
+/** Puts a decoration on an entry, or takes it off if it is there. An entry that is not among `entries` yet joins them. */
+export function toggleDecoration(
+  entries: readonly JournalEntry[],
+  target: JournalEntry,
+  decoration: Decoration,
+): JournalEntry[] {
+  return withoutRepeats([...entries, target]).map((entry) =>
+    entry.id === target.id ? { ...entry, decorationId: entry.decorationId === decoration ? null : decoration } : entry,
+  );
 }

@@ -3,12 +3,15 @@ import {
   journalMonth,
   JournalRowSchema,
   rowOfEntry,
+  toggleDecoration,
   withoutRepeats,
+  type Decoration,
   type JournalEntry,
   type JournalRow,
 } from '@space-visitors/domain';
 import * as v from 'valibot';
 import { create } from 'zustand';
+import { isPlusNow } from './entitlement';
 import { progressPart, useProgress } from './progress';
 import { createSavedPart, type SavedPart } from './save/savedPart';
 import { listRecords } from './save/savedText';
@@ -65,6 +68,12 @@ export async function changeJournalMonth(
 ): Promise<boolean> {
   const piece = await openPiece(month);
   return piece.update(() => change(entriesOf(piece)).map(rowOfEntry));
+}
+
+/** Needs Plus. What was placed stays without it. */
+export async function decorateEntry(entry: JournalEntry, decoration: Decoration): Promise<void> {
+  if (!isPlusNow()) return;
+  await changeJournalMonth(journalMonth(entry), (entries) => toggleDecoration(entries, entry, decoration));
 }
 
 /** Moves waiting entries to their pieces. An entry stops waiting only once its piece is stored, so this is safe to cut short. */

@@ -16,13 +16,22 @@ import { progressPart } from './progress';
 import { flushSave, rereadKey } from './save/savedPart';
 import { NewerSaveError } from './save/savedText';
 import { settingsPart, useSettings } from './settings';
+import { giveOwedStickers, shieldPart } from './shield';
 import { noteConnection, refreshSky, savedSkyPart } from './sky';
 import { checkDate, useToday } from './today';
 
 // Polled, because a timer set for midnight is wrong as soon as the clock or the time zone changes.
 const CLOCK_CHECK_MS = 1000;
 
-const PARTS_READ_AT_LAUNCH = [settingsPart, progressPart, entitlementPart, savedSkyPart, downloadsPart, bookmarksPart];
+const PARTS_READ_AT_LAUNCH = [
+  settingsPart,
+  progressPart,
+  entitlementPart,
+  savedSkyPart,
+  downloadsPart,
+  bookmarksPart,
+  shieldPart,
+];
 
 export type LaunchState = 'reading' | 'ready' | 'unreadable' | 'newer-save';
 export const useLaunch = create<LaunchState>(() => 'reading');
@@ -56,7 +65,14 @@ async function takeUpWrite(key: string): Promise<void> {
 
 /** Keeps a launched app in step with the clock, the network and the device. Gives the way to stop. */
 export function keepUpToDate(): () => void {
-  void Promise.allSettled([flushSave(), reconcileDownloads(), fileJournalEntries(), loadVoices(), fetchTheRest()]);
+  void Promise.allSettled([
+    flushSave(),
+    reconcileDownloads(),
+    fileJournalEntries(),
+    giveOwedStickers(),
+    loadVoices(),
+    fetchTheRest(),
+  ]);
   const clock = setInterval(checkClock, CLOCK_CHECK_MS);
   const stoppers = [
     () => clearInterval(clock),

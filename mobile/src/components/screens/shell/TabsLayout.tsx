@@ -8,6 +8,7 @@ export function TabsLayout(): ReactElement {
       <Tabs.Screen name="radar" />
       <Tabs.Screen name="library" />
       <Tabs.Screen name="play" />
+      <Tabs.Screen name="journal" />
     </Tabs>
   );
 }

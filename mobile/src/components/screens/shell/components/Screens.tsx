@@ -16,8 +16,9 @@ export function Screens(): ReactElement {
       }}
     >
       <Stack.Screen name="index" />
-      {/* iOS's swipe to go back would fight the swipe that turns back a page. */}
+      {/* iOS's swipe to go back would fight the swipe that turns back a page, and the drag of the shield. */}
       <Stack.Screen name="read/[animal]/[index]" options={{ gestureEnabled: false }} />
+      <Stack.Screen name="shield" options={{ gestureEnabled: false }} />
     </Stack>
   );
 }

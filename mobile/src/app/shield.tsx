@@ -1,0 +1,1 @@
+export { ShieldScreen as default } from '@/components/screens/shield/ShieldScreen';

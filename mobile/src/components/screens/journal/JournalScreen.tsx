@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { HeroCard } from '@/components/common/HeroCard';
+import { NightSky } from '@/components/common/NightSky';
+import { TabHeader } from '@/components/common/TabHeader';
+import { NotYet } from '../game/components/NotYet';
+import { OpenJournal } from './components/OpenJournal';
+import { useJournalEntries } from './useJournalEntries';
+
+export function JournalScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { entries, hasFailed, retry } = useJournalEntries();
+  const [asksGrownUp, setAsksGrownUp] = useState(false);
+
+  if (asksGrownUp) {
+    return (
+      <NotYet
+        testID="ask-grown-up"
+        animal="rabbit"
+        icon="lock"
+        title={t('games.askGrownUp')}
+        message={t('journal.lockedNote')}
+      >
+        <ChunkyButton
+          testID="to-journal"
+          icon="star"
+          label={t('missions.toJournal')}
+          onPress={() => setAsksGrownUp(false)}
+        />
+      </NotYet>
+    );
+  }
+  return (
+    <NightSky testID="journal-screen">
+      <TabHeader title={t('tabs.journal')} />
+      {entries && <OpenJournal entries={entries} onLocked={() => setAsksGrownUp(true)} />}
+      {!entries && hasFailed && (
+        <HeroCard animal="bear" title={t('journal.unreadable')}>
+          <ChunkyButton testID="journal-retry" icon="retry" label={t('common.tryAgain')} onPress={retry} />
+        </HeroCard>
+      )}
+    </NightSky>
+  );
+}

@@ -1,0 +1,70 @@
+import { DECORATIONS, type Decoration } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { Drawing } from '@/components/common/Drawing';
+import { Tap } from '@/components/common/Tap';
+import { COLOURS, COLUMN, GAP, OUTLINE, TOUCH } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { decorationSvg } from '../decorationArt';
+
+interface DecorationTrayProps {
+  picked: Decoration;
+  onPick: (decoration: Decoration) => void;
+  onDone: () => void;
+}
+
+export function DecorationTray({ picked, onPick, onDone }: DecorationTrayProps): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('journal.howToDecorate'));
+  return (
+    <View testID="decoration-tray" style={styles.tray}>
+      <View style={styles.row}>
+        <AppText size={16} maxScale={1.3} style={styles.words}>
+          {t('journal.howToDecorate')}
+        </AppText>
+        <ChunkyButton testID="decorate-done" icon="check" textSize={18} label={t('journal.done')} onPress={onDone} />
+      </View>
+      <View role="radiogroup" aria-label={t('journal.decorate')} style={[styles.row, styles.choices]}>
+        {DECORATIONS.map((decoration) => (
+          <Tap
+            key={decoration}
+            testID={`decoration-${decoration}`}
+            role="radio"
+            aria-checked={decoration === picked}
+            label={t(`journal.decorations.${decoration}`)}
+            repeatable
+            onPress={() => onPick(decoration)}
+            style={[styles.choice, decoration === picked && styles.picked]}
+          >
+            <Drawing svg={decorationSvg(decoration)} size={42} />
+          </Tap>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN,
+    gap: 4,
+    paddingVertical: 6,
+    paddingHorizontal: 8,
+    borderTopLeftRadius: 22,
+    borderTopRightRadius: 22,
+    borderWidth: OUTLINE,
+    borderBottomWidth: 0,
+    borderColor: COLOURS.ink,
+    backgroundColor: COLOURS.paperShade,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, paddingHorizontal: GAP / 2 },
+  choices: { flexWrap: 'wrap', justifyContent: 'space-around' },
+  choice: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: 16 },
+  picked: { borderWidth: OUTLINE, borderColor: COLOURS.ink, backgroundColor: COLOURS.white },
+});

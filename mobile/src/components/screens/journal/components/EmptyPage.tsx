@@ -1,0 +1,36 @@
+import type { JournalKind } from '@space-visitors/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/common/AppText';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { LivelyHero } from '@/components/common/LivelyHero';
+import { PaperCard } from '@/components/common/PaperCard';
+import { ScrollingColumn } from '@/components/common/ScrollingColumn';
+import { useScreenShape } from '@/hooks/useScreenShape';
+
+const WAYS_TO_FILL = {
+  visitor: { host: 'rabbit', icon: 'radar', label: 'common.toRadar', href: '/radar' },
+  fact: { host: 'elephant', icon: 'rocket', label: 'missions.toMissions', href: '/missions' },
+  sticker: { host: 'dino', icon: 'shield', label: 'shield.name', href: '/shield' },
+} as const;
+
+export function EmptyPage({ kind }: { kind: JournalKind }): ReactElement {
+  const { t } = useTranslation();
+  const { height, isTablet } = useScreenShape();
+  const { host, icon, label, href } = WAYS_TO_FILL[kind];
+  return (
+    <ScrollingColumn centred clears="none" maxWidth={isTablet ? 460 : 350}>
+      <LivelyHero animal={host} size={Math.round(height * 0.21)} style={{ alignSelf: 'center' }} />
+      <PaperCard testID="journal-empty">
+        <AppText role="heading" font="title" size={isTablet ? 30 : 23} centred maxScale={1.5}>
+          {t(`journal.empty.${kind}.title`)}
+        </AppText>
+        <AppText size={isTablet ? 21 : 17} centred>
+          {t(`journal.empty.${kind}.note`)}
+        </AppText>
+        <ChunkyButton testID="journal-fill" icon={icon} label={t(label)} onPress={() => router.navigate(href)} />
+      </PaperCard>
+    </ScrollingColumn>
+  );
+}

@@ -1,0 +1,69 @@
+import type { Decoration, JournalEntry, JournalKind } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP, TOUCH } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { FactCard } from './FactCard';
+import { StickerCard } from './StickerCard';
+import { VISITOR_CARD_HEIGHT, VisitorCard } from './VisitorCard';
+
+const PAGES = {
+  visitor: { Card: VisitorCard, leastWidth: 160 },
+  fact: { Card: FactCard, leastWidth: 340 },
+  sticker: { Card: StickerCard, leastWidth: 160 },
+};
+const VISITOR_ROW_HEIGHT = VISITOR_CARD_HEIGHT + GAP;
+
+function placeOfVisitorRow(_rows: unknown, index: number): { length: number; offset: number; index: number } {
+  return { length: VISITOR_ROW_HEIGHT, offset: VISITOR_ROW_HEIGHT * index, index };
+}
+
+interface EntryListProps {
+  kind: JournalKind;
+  entries: JournalEntry[];
+  /** While the child is decorating: what a tap on a card places. */
+  decoration: Decoration | undefined;
+}
+
+/** Mounts only the rows near the screen. Visitors' rows, which have no end, are all one height, so none is measured. */
+export function EntryList({ kind, entries, decoration }: EntryListProps): ReactElement {
+  const { width, height, isTablet } = useScreenShape();
+  const insets = useSafeAreaInsets();
+  const { Card, leastWidth } = PAGES[kind];
+  const room = width - insets.left - insets.right - GAP;
+  const columns = Math.max(1, Math.floor(room / (leastWidth * (isTablet ? 1.1 : 1) + GAP)));
+  const cell = { width: `${100 / columns}%` } as const;
+
+  return (
+    <FlatList
+      // A list cannot change its number of columns.
+      key={columns}
+      testID="journal-list"
+      // A browser's keyboard can then scroll a page that has no buttons.
+      focusable
+      data={entries}
+      numColumns={columns}
+      keyExtractor={(entry) => entry.id}
+      renderItem={({ item }) => (
+        <View style={[styles.cell, cell]}>
+          <Card entry={item} decoration={decoration} />
+        </View>
+      )}
+      getItemLayout={kind === 'visitor' ? placeOfVisitorRow : undefined}
+      initialNumToRender={kind === 'visitor' ? Math.ceil(height / VISITOR_ROW_HEIGHT) : entries.length}
+      maxToRenderPerBatch={2}
+      windowSize={5}
+      contentContainerStyle={[
+        styles.content,
+        { paddingLeft: insets.left + GAP / 2, paddingRight: insets.right + GAP / 2 },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row scrolls clear of the Decorate button.
+  content: { paddingBottom: TOUCH + 2 * GAP },
+  cell: { padding: GAP / 2 },
+});

@@ -1,0 +1,38 @@
+import { MISSIONS } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Drawing } from '@/components/common/Drawing';
+import { SpeakerButton } from '@/components/common/SpeakerButton';
+import { COLOURS, GAP } from '@/constants/theme';
+import { GAME_ART } from '../../game/gameArt';
+import { MISSION_ART } from '../../missions/missionLooks';
+import { EntryCard, type EntryProps } from './EntryCard';
+
+export function FactCard({ entry, decoration }: EntryProps): ReactElement | null {
+  const { t } = useTranslation();
+  const mission = MISSIONS.find(({ id }) => id === entry.refId);
+  if (!mission) return null;
+  const fact = t(`missions.facts.${mission.id}`);
+  return (
+    <EntryCard entry={entry} decoration={decoration} label={fact} style={styles.card}>
+      <View style={styles.pictures}>
+        <Drawing svg={GAME_ART[MISSION_ART[mission.id]]} size={60} />
+        {!decoration && <SpeakerButton text={fact} />}
+      </View>
+      <View style={styles.words}>
+        <AppText font="title" size={16} colour={COLOURS.softInk} maxScale={1.5}>
+          {t(`missions.themes.${mission.theme}`)}
+        </AppText>
+        <AppText>{fact}</AppText>
+      </View>
+    </EntryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: GAP, padding: GAP },
+  pictures: { alignItems: 'center', gap: 4 },
+  words: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { ANIMALS, bookStickerId, heroFullName, SHIELD_LEVELS } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Sticker } from '@/components/common/Sticker';
+import { GAP } from '@/constants/theme';
+import { useLanguage } from '@/store/language';
+import { LevelSticker } from '../../shield/components/LevelSticker';
+import { EntryCard, type EntryProps } from './EntryCard';
+
+const STICKER_SIZE = 88;
+
+/** For an Earth Shield level or a finished book. */
+export function StickerCard({ entry, decoration }: EntryProps): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const level = SHIELD_LEVELS.find(({ stickerId }) => stickerId === entry.refId);
+  const hero = ANIMALS.find((animal) => bookStickerId(animal) === entry.refId);
+  const name = level ? t('shield.level', { number: level.number }) : hero && heroFullName(hero, language);
+  if (!name) return null;
+  return (
+    <EntryCard entry={entry} decoration={decoration} label={name} style={styles.card}>
+      {level && <LevelSticker level={level} size={STICKER_SIZE} />}
+      {hero && <Sticker animal={hero} icon="book" size={STICKER_SIZE} />}
+      <AppText font="title" size={17} centred maxScale={1.5}>
+        {name}
+      </AppText>
+    </EntryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: GAP, paddingTop: GAP + 2, paddingBottom: 8, paddingHorizontal: 4 },
+});

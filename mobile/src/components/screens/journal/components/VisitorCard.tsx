@@ -1,0 +1,58 @@
+import { childName, isFollowed } from '@space-visitors/domain';
+import { HERO_COLOURS } from '@space-visitors/stories/heroes';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { COLOURS, OUTLINE } from '@/constants/theme';
+import { moonsAwayText } from '@/i18n/phrases';
+import { useLanguage } from '@/store/language';
+import { useProgress } from '@/store/progress';
+import { EntryCard, type EntryProps } from './EntryCard';
+
+/** Fits two lines of name at the largest text size. */
+export const VISITOR_CARD_HEIGHT = 156;
+
+/** Opens the visitor as it was. Only the Radar catches. */
+export function VisitorCard({ entry, decoration }: EntryProps): ReactElement | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isStarred = useProgress((progress) => isFollowed(progress, entry.refId));
+  const { visitor } = entry;
+  if (!visitor) return null;
+  const name = childName(visitor, language);
+  return (
+    <EntryCard
+      entry={entry}
+      decoration={decoration}
+      label={[name, moonsAwayText(t, visitor.lunarDist), isStarred && t('radar.followed')].filter(Boolean).join(', ')}
+      onOpen={() => router.push(`/visitor/${visitor.id}`)}
+      style={styles.card}
+    >
+      <View style={[styles.portrait, { backgroundColor: HERO_COLOURS[visitor.animal].tint }]}>
+        <VisitorBadge visitor={visitor} size={76} isStarred={isStarred} />
+      </View>
+      <View style={styles.caption}>
+        <AppText font="title" size={17} centred maxScale={1.25}>
+          {name}
+        </AppText>
+      </View>
+    </EntryCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { height: VISITOR_CARD_HEIGHT, alignItems: 'stretch' },
+  portrait: {
+    alignItems: 'center',
+    paddingTop: 9,
+    paddingBottom: 5,
+    borderTopLeftRadius: 15,
+    borderTopRightRadius: 15,
+    borderBottomWidth: OUTLINE,
+    borderColor: COLOURS.ink,
+  },
+  caption: { flex: 1, justifyContent: 'center', paddingHorizontal: 4 },
+});

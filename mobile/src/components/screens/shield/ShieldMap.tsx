@@ -1,0 +1,75 @@
+import { levelToPlay, nudgedSoFar, SHIELD_LEVELS, type ShieldLevel } from '@space-visitors/domain';
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { Icon } from '@/components/common/Icon';
+import { PaperCard } from '@/components/common/PaperCard';
+import { COLOURS } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { useShield } from '@/store/shield';
+import { LevelSticker } from './components/LevelSticker';
+import { LevelTrail } from './components/LevelTrail';
+import { MapNote } from './components/MapNote';
+import { useShieldIsOpen } from './useShieldIsOpen';
+
+function play({ number }: ShieldLevel): void {
+  router.push(`/shield?level=${number}`);
+}
+
+/** Earth Shield's card on the Play tab. */
+export function ShieldMap(): ReactElement {
+  const { t } = useTranslation();
+  const { isTablet } = useScreenShape();
+  const isOpen = useShieldIsOpen();
+  // The tab stays mounted under the game, which has a button and a notice of the same names.
+  const isFocused = useIsFocused();
+  const levelsWon = useShield((record) => record.levelsWon);
+  const level = levelToPlay(levelsWon);
+  const isUnderWay = useShield((record) => nudgedSoFar(record, level) > 0);
+  const hasAll = levelsWon === SHIELD_LEVELS.length;
+  const pictureSize = isTablet ? 68 : 52;
+
+  return (
+    <PaperCard testID="shield-map" style={styles.card}>
+      <View style={styles.heading}>
+        <Icon name="shield" size={isTablet ? 40 : 32} />
+        <AppText role="heading" font="title" size={isTablet ? 28 : 22} maxScale={1.5} style={styles.title}>
+          {t('shield.name')}
+        </AppText>
+      </View>
+      <LevelTrail levelsWon={levelsWon} onPlay={play} />
+      <MapNote
+        testID="shield-reward"
+        picture={<LevelSticker level={level} size={pictureSize} />}
+        title={t(hasAll ? 'shield.allStickers' : 'shield.nextSticker')}
+        note={hasAll ? t('shield.replay') : t('shield.howToEarn', { number: level.number })}
+      />
+      {isOpen ? (
+        <ChunkyButton
+          testID={isFocused ? 'shield-play' : undefined}
+          icon="play"
+          label={t(isUnderWay ? 'shield.keepGoing' : 'shield.play')}
+          onPress={() => play(level)}
+        />
+      ) : (
+        <MapNote
+          testID={isFocused ? 'shield-tomorrow' : undefined}
+          picture={<Icon name="moon" size={pictureSize} />}
+          title={t('shield.tomorrow')}
+          note={t('shield.tomorrowNote')}
+          style={styles.tomorrow}
+        />
+      )}
+    </PaperCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 8 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1 },
+  tomorrow: { borderRadius: 16, backgroundColor: COLOURS.mist },
+});

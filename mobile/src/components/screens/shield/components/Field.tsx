@@ -1,0 +1,65 @@
+import type { Flight, ShieldLevel, Visitor } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Drawing } from '@/components/common/Drawing';
+import { EARTH } from '@/constants/art/space';
+import { COLOURS, OUTLINE } from '@/constants/theme';
+import { xOfLane, type FieldLayout } from '../fieldLayout';
+import type { Steering } from '../useSteering';
+import { Flyer } from './Flyer';
+import { Shield } from './Shield';
+
+interface FieldProps {
+  level: ShieldLevel;
+  layout: FieldLayout;
+  cast: Visitor[];
+  flights: Flight[];
+  steering: Steering;
+}
+
+/** A touch anywhere sends the shield there, so the child's hand need not cover it. */
+export function Field({ level, layout, cast, flights, steering: { drawnAt, steer } }: FieldProps): ReactElement {
+  const { width, stageLeft, stageWidth, earthSize, earthTop, visitorSize, lineY } = layout;
+  const drag = Gesture.Pan()
+    .withTestId('shield-drag')
+    .minDistance(4)
+    .onBegin(({ x }) => steer((x - stageLeft) / stageWidth, true))
+    .onUpdate(({ x }) => steer((x - stageLeft) / stageWidth, false));
+  const next = flights.find((flight) => flight.leg === 'coming');
+  const ring = { width: visitorSize, height: visitorSize, borderRadius: visitorSize / 2, top: lineY - visitorSize / 2 };
+
+  return (
+    <GestureDetector gesture={drag}>
+      <View collapsable={false} style={styles.field}>
+        <Drawing
+          svg={EARTH}
+          size={earthSize}
+          style={{ position: 'absolute', top: earthTop, left: (width - earthSize) / 2 }}
+        />
+        {next && (
+          <View
+            testID="shield-target"
+            style={[styles.target, ring, { left: xOfLane(next.lane, layout) - visitorSize / 2 }]}
+          />
+        )}
+        <Shield level={level} layout={layout} at={drawnAt} />
+        {flights.map((flight) => (
+          <Flyer key={flight.id} flight={flight} visitor={cast[flight.guest]!} sway={level.sway} layout={layout} />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { position: 'absolute', inset: 0 },
+  target: {
+    position: 'absolute',
+    borderWidth: OUTLINE,
+    borderStyle: 'dashed',
+    borderColor: COLOURS.white,
+    backgroundColor: '#FFFFFF26',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,45 @@
+import type { Flight, Visitor } from '@space-visitors/domain';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { OWN_LAYER } from '@/constants/layers';
+import { placeOnLeg, type FieldLayout } from '../fieldLayout';
+
+interface FlyerProps {
+  flight: Flight;
+  visitor: Visitor;
+  sway: number;
+  layout: FieldLayout;
+}
+
+/** Draws a flight. The rules keep their own time, and never ask where it has got to. */
+export function Flyer({ flight: { from, lane, leg, legMs }, visitor, sway, layout }: FlyerProps): ReactElement {
+  // From 0 to 1 on the way in, and on to 2 on the way out.
+  const travelled = useSharedValue(0);
+  useEffect(() => {
+    const legsDone = leg === 'coming' ? 0 : 1;
+    travelled.set(legsDone);
+    // The flight is the game itself, so reduce-motion slows it and must not skip it.
+    travelled.set(
+      withTiming(legsDone + 1, { duration: legMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+    );
+  }, [leg, legMs, travelled]);
+
+  const fly = useAnimatedStyle(() => {
+    const along = travelled.get();
+    const isOut = along > 1;
+    const { x, y } = placeOnLeg({ from, lane, leg: isOut ? leg : 'coming' }, sway, isOut ? along - 1 : along, layout);
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  const size = layout.visitorSize;
+  return (
+    <Animated.View testID={`flyer-${leg}`} style={[styles.flyer, OWN_LAYER, { left: -size / 2, top: -size / 2 }, fly]}>
+      <VisitorBadge visitor={visitor} size={size} isStarred={leg === 'nudged'} markSize={size * 0.55} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flyer: { position: 'absolute', pointerEvents: 'none' },
+});

@@ -1,0 +1,9 @@
+import type { ShieldLevel } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { Sticker } from '@/components/common/Sticker';
+import { lookOf } from '../levelLooks';
+
+export function LevelSticker({ level, size }: { level: ShieldLevel; size: number }): ReactElement {
+  const { host, icon, colour } = lookOf(level);
+  return <Sticker animal={host} icon={icon} colour={colour} size={size} />;
+}

@@ -1,0 +1,113 @@
+import { levelState, SHIELD_LEVELS, type LevelState, type ShieldLevel } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon } from '@/components/common/Icon';
+import { NightSky } from '@/components/common/NightSky';
+import { Tap } from '@/components/common/Tap';
+import { CHUNKY, COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { lookOf } from '../levelLooks';
+import { LevelSticker } from './LevelSticker';
+
+const STATE_WORDS = { won: 'done', next: 'available', locked: 'locked' } as const;
+const PATH_WIDTH = 6;
+
+interface StopProps {
+  level: ShieldLevel;
+  state: LevelState;
+  size: number;
+  onPlay: (level: ShieldLevel) => void;
+}
+
+function Stop({ level, state, size, onPlay }: StopProps): ReactElement {
+  const { t } = useTranslation();
+  const { sky, colour } = lookOf(level);
+  const isLocked = state === 'locked';
+  const side = size * (isLocked ? 0.78 : 1);
+  const disc = { width: side, height: side, borderRadius: side / 2 };
+  return (
+    <Tap
+      testID={`shield-level-${level.number}`}
+      label={`${t('shield.level', { number: level.number })}, ${t(`missions.states.${STATE_WORDS[state]}`)}`}
+      disabled={isLocked}
+      onPress={() => onPlay(level)}
+      style={[styles.centre, { width: size, height: size }]}
+    >
+      {state === 'won' ? (
+        <LevelSticker level={level} size={size * 0.86} />
+      ) : (
+        <View
+          style={[
+            styles.centre,
+            disc,
+            isLocked ? { borderWidth: OUTLINE, borderColor: colour, backgroundColor: sky[0] } : styles.next,
+          ]}
+        >
+          <AppText font="title" size={side * 0.44} colour={isLocked ? COLOURS.paper : COLOURS.ink} maxScale={1.2}>
+            {String(level.number)}
+          </AppText>
+          <Icon name={isLocked ? 'lock' : 'play'} size={side * 0.42} style={styles.mark} />
+        </View>
+      )}
+    </Tap>
+  );
+}
+
+/** The twelve levels on a path that winds to and fro. A level that is won shows its sticker. */
+export function LevelTrail({ levelsWon, onPlay }: Pick<StopProps, 'onPlay'> & { levelsWon: number }): ReactElement {
+  const { isTablet, isWide } = useScreenShape();
+  const size = isTablet ? 76 : TOUCH;
+  const columns = isTablet && !isWide ? 6 : 4;
+  const rows = Array.from({ length: SHIELD_LEVELS.length / columns }, (_, row) =>
+    SHIELD_LEVELS.slice(row * columns, (row + 1) * columns),
+  );
+  const rowHeight = size + (isTablet ? 18 : 6);
+  return (
+    <View style={{ height: rows.length * rowHeight + 14 }}>
+      <NightSky style={styles.trail}>
+        {rows.map((levels, row) => {
+          const goesLeft = row % 2 === 1;
+          const inset = (size - PATH_WIDTH) / 2;
+          return (
+            <View
+              key={row}
+              style={[styles.row, { height: rowHeight, flexDirection: goesLeft ? 'row-reverse' : 'row' }]}
+            >
+              <View style={[styles.path, { left: inset, right: inset, height: PATH_WIDTH }]} />
+              {row < rows.length - 1 && (
+                <View style={[styles.path, styles.turn, { [goesLeft ? 'left' : 'right']: inset, height: rowHeight }]} />
+              )}
+              {levels.map((level) => (
+                <Stop
+                  key={level.number}
+                  level={level}
+                  state={levelState(levelsWon, level)}
+                  size={size}
+                  onPlay={onPlay}
+                />
+              ))}
+            </View>
+          );
+        })}
+      </NightSky>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  trail: {
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: 16,
+    borderWidth: OUTLINE,
+    borderColor: COLOURS.ink,
+  },
+  row: { alignItems: 'center', justifyContent: 'space-between' },
+  path: { position: 'absolute', backgroundColor: '#8577D6' },
+  turn: { top: '50%', width: PATH_WIDTH },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  next: { ...CHUNKY, borderBottomWidth: 6, backgroundColor: COLOURS.gold },
+  mark: { position: 'absolute', right: -9, bottom: -8 },
+});

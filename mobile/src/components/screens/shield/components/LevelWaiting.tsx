@@ -1,0 +1,36 @@
+import { nudgedSoFar, type ShieldLevel } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { HeroCard } from '@/components/common/HeroCard';
+import { NightSky } from '@/components/common/NightSky';
+import { SpeakerButton } from '@/components/common/SpeakerButton';
+import { useShield } from '@/store/shield';
+import { PickGameButton } from '../../game/components/PickGameButton';
+import { lookOf } from '../levelLooks';
+import { LevelProgress } from './LevelProgress';
+
+/** Before a level, and while it is paused. */
+export function LevelWaiting({ level, onPlay }: { level: ShieldLevel; onPlay: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const nudged = useShield((record) => nudgedSoFar(record, level));
+  return (
+    <NightSky testID="shield-waiting">
+      <HeroCard
+        animal={lookOf(level).host}
+        title={t('shield.level', { number: level.number })}
+        message={t('shield.instruction')}
+        corner={<SpeakerButton text={t('shield.instruction')} />}
+      >
+        <LevelProgress level={level} nudged={nudged} />
+        <ChunkyButton
+          testID="shield-play"
+          icon="play"
+          label={t(nudged > 0 ? 'shield.keepGoing' : 'shield.play')}
+          onPress={onPlay}
+        />
+        <PickGameButton tone="white" />
+      </HeroCard>
+    </NightSky>
+  );
+}

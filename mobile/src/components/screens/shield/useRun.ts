@@ -1,0 +1,62 @@
+import {
+  nextEventAt,
+  nudgedSoFar,
+  playEvent,
+  startRun,
+  type ShieldLevel,
+  type ShieldRun,
+} from '@space-visitors/domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useMotion } from '@/hooks/useMotion';
+import { watchForeground } from '@/services/foreground';
+import { lightBump } from '@/services/haptics';
+import { meterShield, saveNudges, useShield } from '@/store/shield';
+import { playSound } from '@/store/sounds';
+
+export interface RunEndings {
+  /** The app left the foreground, or the free minute is over. */
+  onStop: () => void;
+  onWin: () => void;
+}
+
+/** Plays a level from where it was left, on timers of its own. It renders at each event, and never for a frame. */
+export function useRun(level: ShieldLevel, whereIsShield: () => number, { onStop, onWin }: RunEndings): ShieldRun {
+  const { slowdown } = useMotion();
+  const [run, setRun] = useState(() => startRun(level, nudgedSoFar(useShield.getState(), level), slowdown));
+  const [startedAt] = useState(() => performance.now());
+  const isWon = run.nudged === level.visitors;
+  const stop = useEffectEvent(onStop);
+
+  const play = useEffectEvent(() => {
+    const next = playEvent(run, whereIsShield());
+    if (next.nudged > run.nudged) {
+      void saveNudges(level, next.nudged);
+      playSound('chime');
+      lightBump();
+    }
+    if (nextEventAt(next) === null) onWin();
+    else setRun(next);
+  });
+
+  useEffect(() => {
+    const timer = setTimeout(() => play(), startedAt + nextEventAt(run)! - performance.now());
+    return () => clearTimeout(timer);
+  }, [run, startedAt]);
+
+  useEffect(() => {
+    if (isWon) return;
+    const stopMeter = meterShield(() => stop());
+    const stopWatching = watchForeground((isInForeground) => {
+      if (isInForeground) return;
+      // At once: a phone may freeze the app before it renders, and the meter would count the time away.
+      stopMeter();
+      stop();
+    });
+    return () => {
+      stopMeter();
+      stopWatching();
+    };
+  }, [isWon]);
+
+  return run;
+}

@@ -1,0 +1,13 @@
+import { freeSecondsLeft, isShieldUnlimited } from '@space-visitors/domain';
+import { useEntitlement, usePlus } from '@/store/entitlement';
+import { useShield } from '@/store/shield';
+import { useToday } from '@/store/today';
+
+/** False once a free child's minute is spent. */
+export function useShieldIsOpen(): boolean {
+  const today = useToday();
+  const plus = usePlus();
+  const isUnlimited = useEntitlement((entitlement) => isShieldUnlimited(entitlement, plus));
+  const hasSeconds = useShield((record) => freeSecondsLeft(record, today) > 0);
+  return isUnlimited || hasSeconds;
+}

@@ -1,0 +1,39 @@
+import type { Translation } from '../../translation';
+import type { journal as english } from '../en/journal';
+
+export const journal: Translation<typeof english> = {
+  journal: {
+    pages: {
+      visitor: 'Besucher',
+      fact: 'Wissen',
+      sticker: 'Sticker',
+    },
+    empty: {
+      visitor: {
+        title: 'Noch keine Besucher',
+        note: 'Tippe im Radar einen Besucher an. Dann bleibt er hier.',
+      },
+      fact: {
+        title: 'Noch nichts entdeckt',
+        note: 'Schaffe eine Mission und lerne etwas Neues.',
+      },
+      sticker: {
+        title: 'Noch keine Sticker',
+        note: 'Schaffe ein Erdschild-Level oder lies ein Buch zu Ende.',
+      },
+    },
+    unreadable: 'Dein Tagebuch geht gerade nicht auf.',
+    decorate: 'Verzieren',
+    done: 'Fertig',
+    howToDecorate: 'Such dir etwas aus und tippe eine Karte an.',
+    lockedNote: 'Besucher, Wissen und Sticker kannst du weiter sammeln!',
+    decorations: {
+      heart: 'Herz',
+      crown: 'Krone',
+      bow: 'Schleife',
+      flower: 'Blume',
+      rainbow: 'Regenbogen',
+      balloon: 'Ballon',
+    },
+  },
+};

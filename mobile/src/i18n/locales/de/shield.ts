@@ -1,0 +1,26 @@
+import type { Translation } from '../../translation';
+import type { shield as english } from '../en/shield';
+
+export const shield: Translation<typeof english> = {
+  shield: {
+    name: 'Erdschild',
+    level: 'Level {{number}}',
+    play: 'Spielen',
+    keepGoing: 'Weiterspielen',
+    pause: 'Pause',
+    nextLevel: 'Nächstes Level',
+    nextSticker: 'Nächster Sticker',
+    howToEarn: 'Schaffe Level {{number}} und er gehört dir!',
+    allStickers: 'Du hast alle Sticker!',
+    replay: 'Tippe einen an und spiel noch mal.',
+    instruction: 'Schieb den Schild unter jeden Besucher!',
+    missed: 'Guter Versuch! Er kommt gleich wieder.',
+    count: '{{done}} von {{all}} sicher vorbei',
+    won: 'Level {{number}} geschafft!',
+    wonAgain: 'Alle sind sicher vorbeigeflogen!',
+    tomorrow: 'Komm morgen wieder',
+    tomorrowNote: 'Dein Schild ruht sich aus. Andere Spiele warten schon!',
+    left: 'Schild nach links',
+    right: 'Schild nach rechts',
+  },
+};

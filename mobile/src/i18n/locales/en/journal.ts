@@ -1,0 +1,36 @@
+export const journal = {
+  journal: {
+    pages: {
+      visitor: 'Visitors',
+      fact: 'Facts',
+      sticker: 'Stickers',
+    },
+    empty: {
+      visitor: {
+        title: 'No visitors yet',
+        note: 'Tap a visitor on the Radar to keep it here.',
+      },
+      fact: {
+        title: 'No facts yet',
+        note: 'Finish a mission to learn one.',
+      },
+      sticker: {
+        title: 'No stickers yet',
+        note: 'Win an Earth Shield level or finish a book to get one.',
+      },
+    },
+    unreadable: 'We can’t open your Journal just now.',
+    decorate: 'Decorate',
+    done: 'Done',
+    howToDecorate: 'Pick one, then tap a card.',
+    lockedNote: 'You can still collect visitors, facts and stickers!',
+    decorations: {
+      heart: 'Heart',
+      crown: 'Crown',
+      bow: 'Bow',
+      flower: 'Flower',
+      rainbow: 'Rainbow',
+      balloon: 'Balloon',
+    },
+  },
+};

@@ -1,0 +1,23 @@
+export const shield = {
+  shield: {
+    name: 'Earth Shield',
+    level: 'Level {{number}}',
+    play: 'Play',
+    keepGoing: 'Keep going',
+    pause: 'Pause',
+    nextLevel: 'Next level',
+    nextSticker: 'Next sticker',
+    howToEarn: 'Win level {{number}} to get it!',
+    allStickers: 'You have every sticker!',
+    replay: 'Tap one to play its level again.',
+    instruction: 'Slide the shield under each visitor!',
+    missed: 'Good try! It will come around again.',
+    count: '{{done}} of {{all}} safely past',
+    won: 'Level {{number}} done!',
+    wonAgain: 'Everyone flew safely past!',
+    tomorrow: 'Come back tomorrow',
+    tomorrowNote: 'Your shield is resting. Other games are ready to play!',
+    left: 'Move the shield left',
+    right: 'Move the shield right',
+  },
+};

@@ -1,0 +1,39 @@
+import type { Translation } from '../../translation';
+import type { journal as english } from '../en/journal';
+
+export const journal: Translation<typeof english> = {
+  journal: {
+    pages: {
+      visitor: 'Visitantes',
+      fact: 'Datos',
+      sticker: 'Pegatinas',
+    },
+    empty: {
+      visitor: {
+        title: 'Aún no hay visitantes',
+        note: 'Toca a un visitante en el radar para guardarlo aquí.',
+      },
+      fact: {
+        title: 'Aún no hay datos',
+        note: 'Termina una misión para aprender uno.',
+      },
+      sticker: {
+        title: 'Aún no hay pegatinas',
+        note: 'Supera un nivel del Escudo de la Tierra o termina un libro.',
+      },
+    },
+    unreadable: 'Ahora no podemos abrir tu diario.',
+    decorate: 'Decorar',
+    done: 'Listo',
+    howToDecorate: 'Elige un adorno y toca una tarjeta.',
+    lockedNote: '¡Puedes seguir juntando visitantes, datos y pegatinas!',
+    decorations: {
+      heart: 'Corazón',
+      crown: 'Corona',
+      bow: 'Lazo',
+      flower: 'Flor',
+      rainbow: 'Arcoíris',
+      balloon: 'Globo',
+    },
+  },
+};

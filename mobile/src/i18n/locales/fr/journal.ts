@@ -1,0 +1,39 @@
+import type { Translation } from '../../translation';
+import type { journal as english } from '../en/journal';
+
+export const journal: Translation<typeof english> = {
+  journal: {
+    pages: {
+      visitor: 'Visiteurs',
+      fact: 'Découvertes',
+      sticker: 'Autocollants',
+    },
+    empty: {
+      visitor: {
+        title: 'Pas encore de visiteur',
+        note: 'Touche un visiteur sur le radar pour le garder ici.',
+      },
+      fact: {
+        title: 'Pas encore de découverte',
+        note: 'Termine une mission pour en faire une.',
+      },
+      sticker: {
+        title: 'Pas encore d’autocollant',
+        note: 'Réussis un niveau du Bouclier de la Terre ou finis un livre.',
+      },
+    },
+    unreadable: 'Ton journal ne s’ouvre pas pour le moment.',
+    decorate: 'Décorer',
+    done: 'Fini',
+    howToDecorate: 'Choisis un décor, puis touche une carte.',
+    lockedNote: 'Tu peux toujours collectionner visiteurs, découvertes et autocollants !',
+    decorations: {
+      heart: 'Cœur',
+      crown: 'Couronne',
+      bow: 'Nœud',
+      flower: 'Fleur',
+      rainbow: 'Arc-en-ciel',
+      balloon: 'Ballon',
+    },
+  },
+};

@@ -1,0 +1,39 @@
+import type { Translation } from '../../translation';
+import type { journal as english } from '../en/journal';
+
+export const journal: Translation<typeof english> = {
+  journal: {
+    pages: {
+      visitor: 'おきゃくさん',
+      fact: 'はっけん',
+      sticker: 'シール',
+    },
+    empty: {
+      visitor: {
+        title: 'おきゃくさんは まだ いないよ',
+        note: 'レーダーで タッチすると ここに のこるよ。',
+      },
+      fact: {
+        title: 'はっけんは まだ ないよ',
+        note: 'ミッションを クリアして みつけよう。',
+      },
+      sticker: {
+        title: 'シールは まだ ないよ',
+        note: 'アースシールドを クリアしたり ほんを よみおえたり すると もらえるよ。',
+      },
+    },
+    unreadable: 'いまは にっきを ひらけないよ。',
+    decorate: 'かざる',
+    done: 'できた',
+    howToDecorate: 'かざりを えらんで カードを タッチしよう。',
+    lockedNote: 'おきゃくさんや はっけんや シールは あつめられるよ！',
+    decorations: {
+      heart: 'ハート',
+      crown: 'おうかん',
+      bow: 'リボン',
+      flower: 'おはな',
+      rainbow: 'にじ',
+      balloon: 'ふうせん',
+    },
+  },
+};

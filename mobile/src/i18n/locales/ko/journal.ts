@@ -1,0 +1,39 @@
+import type { Translation } from '../../translation';
+import type { journal as english } from '../en/journal';
+
+export const journal: Translation<typeof english> = {
+  journal: {
+    pages: {
+      visitor: '손님',
+      fact: '배운 것',
+      sticker: '스티커',
+    },
+    empty: {
+      visitor: {
+        title: '아직 손님이 없어요',
+        note: '레이더에서 손님을 누르면 여기에 남아요.',
+      },
+      fact: {
+        title: '아직 배운 것이 없어요',
+        note: '임무를 마치고 하나 배워 봐요.',
+      },
+      sticker: {
+        title: '아직 스티커가 없어요',
+        note: '지구 방패 한 단계를 마치거나 책을 다 읽으면 받아요.',
+      },
+    },
+    unreadable: '지금은 일기를 열 수 없어요.',
+    decorate: '꾸미기',
+    done: '다 했어요',
+    howToDecorate: '하나 고르고 카드를 눌러요.',
+    lockedNote: '손님과 배운 것, 스티커는 계속 모을 수 있어요!',
+    decorations: {
+      heart: '하트',
+      crown: '왕관',
+      bow: '리본',
+      flower: '꽃',
+      rainbow: '무지개',
+      balloon: '풍선',
+    },
+  },
+};

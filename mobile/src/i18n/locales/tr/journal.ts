@@ -1,0 +1,39 @@
+import type { Translation } from '../../translation';
+import type { journal as english } from '../en/journal';
+
+export const journal: Translation<typeof english> = {
+  journal: {
+    pages: {
+      visitor: 'Misafirler',
+      fact: 'Bilgiler',
+      sticker: 'Çıkartmalar',
+    },
+    empty: {
+      visitor: {
+        title: 'Henüz misafir yok',
+        note: 'Radar’da bir misafire dokun, burada kalsın.',
+      },
+      fact: {
+        title: 'Henüz bilgi yok',
+        note: 'Bir görevi bitir, yeni bir şey öğren.',
+      },
+      sticker: {
+        title: 'Henüz çıkartma yok',
+        note: 'Dünya Kalkanı’nda bir seviyeyi ya da bir kitabı bitir.',
+      },
+    },
+    unreadable: 'Günlüğünü şu anda açamıyoruz.',
+    decorate: 'Süsle',
+    done: 'Bitti',
+    howToDecorate: 'Birini seç, sonra bir karta dokun.',
+    lockedNote: 'Yine de misafir, bilgi ve çıkartma toplayabilirsin!',
+    decorations: {
+      heart: 'Kalp',
+      crown: 'Taç',
+      bow: 'Fiyonk',
+      flower: 'Çiçek',
+      rainbow: 'Gökkuşağı',
+      balloon: 'Balon',
+    },
+  },
+};
