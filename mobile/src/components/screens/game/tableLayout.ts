@@ -6,12 +6,14 @@ import type { ScreenShape } from '@/hooks/useScreenShape';
 export const BOARD = { width: 336, height: 204 };
 export const CARD_GAP = 8;
 
-const SMALL_PHONE_HEIGHT = 640;
+/** The height that a table needs at `unit` 1, with its board above its cards or beside them. */
+const TABLE_HEIGHT = { stacked: 640, sideBySide: 520 };
 const LARGEST_UNIT = 1.9;
 
 export function tableUnit({ width, height, isWide }: ScreenShape): number {
   const room = isWide ? (width - 5 * GAP) / 2 : width - 2 * GAP;
-  return Math.min(room / BOARD.width, Math.max(1, height / SMALL_PHONE_HEIGHT), LARGEST_UNIT);
+  const needed = isWide ? TABLE_HEIGHT.sideBySide : TABLE_HEIGHT.stacked;
+  return Math.min(room / BOARD.width, Math.max(1, height / needed), LARGEST_UNIT);
 }
 
 /** Three or four to a row. Two cards keep the width of three. */

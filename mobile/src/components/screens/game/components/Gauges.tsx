@@ -18,7 +18,7 @@ export function SizeSteps({ step, height }: { step: number; height: number }): R
 export function FigureBar({ share, height }: { share: number; height: number }): ReactElement {
   return (
     <View style={[styles.track, { height }]}>
-      <View style={[styles.bar, styles.reached, { width: `${10 + share * 90}%` }]} />
+      <View style={[styles.bar, styles.reached, { width: `${share * 100}%`, minWidth: height / 2 }]} />
     </View>
   );
 }

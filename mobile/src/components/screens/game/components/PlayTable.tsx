@@ -43,7 +43,7 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
   const { art, instruction } = TASKS[round.task];
   const unit = tableUnit(shape);
   const scale = shape.isTablet ? 1.4 : 1;
-  const column = { width: BOARD.width * unit, alignSelf: 'center' } as const;
+  const column = { width: BOARD.width * unit * (shape.isWide ? 1.4 : 1), alignSelf: 'center' } as const;
   const roundsWon = roundIndex + (isSolved(round, attempt) ? 1 : 0);
 
   return (

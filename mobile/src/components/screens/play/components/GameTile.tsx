@@ -22,7 +22,7 @@ export function GameTile({ id, testID }: { id: GameId; testID: string }): ReactE
   const isOpen = isGameOpen(id, usePlus());
   const { art, host } = GAME_LOOKS[id];
   const name = t(`games.names.${id}`);
-  const size = isTablet ? 76 : 62;
+  const size = isTablet ? 68 : 62;
 
   return (
     <Tap
