@@ -7,6 +7,7 @@ import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { TabHeader } from '@/components/common/TabHeader';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { ShieldMap } from '../shield/ShieldMap';
 import { GameShelf } from './components/GameShelf';
 import { MissionsLink } from './components/MissionsLink';
 
@@ -25,6 +26,7 @@ export function PlayScreen(): ReactElement {
         style={isSideBySide && styles.sideBySide}
       >
         <View style={[styles.part, isSideBySide && styles.narrowPart]}>
+          <ShieldMap />
           <MissionsLink />
         </View>
         <View style={[styles.part, isSideBySide && styles.widePart]}>

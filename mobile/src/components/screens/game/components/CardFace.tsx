@@ -89,8 +89,8 @@ export function CardFace({ card, room, full }: FaceProps): ReactElement {
         <>
           <Drawing svg={hopArt(card.figure)} size={room * 0.8} />
           <View style={styles.caption}>
-            <Icon name="plus" size={room * 0.24} />
-            <Figure text={String(card.figure)} size={room * 0.34} />
+            <Icon name="plus" size={room * 0.2} />
+            <Figure text={String(card.figure)} size={room * 0.28} />
           </View>
         </>
       );
