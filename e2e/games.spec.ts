@@ -83,7 +83,7 @@ for (const theme of MISSION_THEMES) {
     await expect(page.getByTestId('mission-complete')).toContainText(FACTS[theme]);
     await tap(page, 'mission-journal');
     await expect(page).toHaveURL(/\/journal/);
-    await expect(page.getByText(FACTS[theme])).toBeInViewport();
+    await expect(page.getByTestId(`entry-${theme}-1`).getByText(FACTS[theme])).toBeInViewport();
 
     await page.goto(`${stack.url}/mission/${theme}-2`);
     await expect(page.getByTestId('mission-tomorrow')).toContainText('New mission tomorrow');

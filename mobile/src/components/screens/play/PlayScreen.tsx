@@ -25,12 +25,12 @@ export function PlayScreen(): ReactElement {
         maxWidth={isSideBySide ? 1156 : isTablet ? 760 : undefined}
         style={isSideBySide && styles.sideBySide}
       >
-        <View style={[styles.part, isSideBySide && styles.narrowPart]}>
+        <View style={isSideBySide && styles.narrowPart}>
           <ShieldMap />
-          <MissionsLink />
         </View>
         <View style={[styles.part, isSideBySide && styles.widePart]}>
           <GameShelf title={t('games.title')} games={FREE_GAMES} columns={columns} testIDPrefix="free-game" />
+          <MissionsLink />
           <GameShelf title={t('games.more')} games={PLUS_GAMES} columns={columns} testIDPrefix="plus-game" />
         </View>
       </ScrollingColumn>
