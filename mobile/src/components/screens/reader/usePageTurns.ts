@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { Easing, useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { Place } from '@/components/common/placedProps';
 import { useMotion } from '@/hooks/useMotion';
 
 const TURN_MS = 320;
@@ -12,7 +12,7 @@ const FLICK_DP_A_SECOND = 500;
 interface PageTurns {
   swipe: PanGesture;
   /** Slides the strip on which the sheets lie side by side. */
-  strip: AnimatedStyle<ViewStyle>;
+  strip: () => Place;
 }
 
 export function usePageTurns(at: number, last: number, width: number, onTurn: (to: number) => void): PageTurns {
@@ -41,6 +41,9 @@ export function usePageTurns(at: number, last: number, width: number, onTurn: (t
       if (to !== at) scheduleOnRN(onTurn, to);
     });
 
-  const strip = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
+  const strip = (): Place => {
+    'worklet';
+    return { x: -position.get() * width, y: 0, scale: 1 };
+  };
   return { swipe, strip };
 }

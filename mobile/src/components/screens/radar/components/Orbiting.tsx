@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { OWN_LAYER } from '@/constants/layers';
+import { Placed } from '@/components/common/Placed';
+import type { Place } from '@/components/common/placedProps';
 import { MOST_ZOOM, placeOnScreen } from '../radarView';
 import type { Orbit } from '../spreadAngles';
 import type { RadarMotion } from '../useRadarMotion';
@@ -22,17 +22,18 @@ export function Orbiting({
   children,
   ...props
 }: OrbitingProps): ReactElement {
-  const ride = useAnimatedStyle(() => {
+  const ride = (): Place => {
+    'worklet';
     const { x, y } = placeOnScreen({ radius, angle }, { spin: spin.get(), zoom: zoom.get(), side });
-    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom.get() / MOST_ZOOM }] };
-  });
+    return { x, y, scale: zoom.get() / MOST_ZOOM };
+  };
   const drawn = size * MOST_ZOOM;
   return (
-    <Animated.View style={[styles.rider, OWN_LAYER, { width: drawn, height: drawn, margin: -drawn / 2 }, ride]}>
+    <Placed place={ride} style={[styles.rider, { width: drawn, height: drawn, margin: -drawn / 2 }]}>
       <View {...props} style={[styles.content, { borderRadius: drawn / 2 }]}>
         {children}
       </View>
-    </Animated.View>
+    </Placed>
   );
 }
 

@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
 import { BackButton } from '@/components/common/BackButton';
 import { Covered } from '@/components/common/Covered';
+import { Placed } from '@/components/common/Placed';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
-import { OWN_LAYER } from '@/constants/layers';
 import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
@@ -75,13 +74,13 @@ export function OpenBook({ chapter }: { chapter: ChapterPackage }): ReactElement
     <View testID="reader" style={styles.book}>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <View collapsable={false} style={styles.book}>
-          <Animated.View style={[styles.strip, OWN_LAYER, { width: width * (last + 1) }, strip]}>
+          <Placed place={strip} style={[styles.strip, { width: width * (last + 1) }]}>
             {nearby.map((number) => (
               <Covered key={number} isCovered={number !== at} style={[styles.slot, { left: number * width, width }]}>
                 {sheet(number)}
               </Covered>
             ))}
-          </Animated.View>
+          </Placed>
         </View>
       </GestureDetector>
       <ReaderBar>

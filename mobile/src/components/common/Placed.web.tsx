@@ -1,0 +1,39 @@
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import type { Place, PlacedProps } from './placedProps';
+
+const waiting = new Map<HTMLElement, Place>();
+
+function move({ x, y, scale }: Place, element: HTMLElement): void {
+  element.style.transform = `translate3d(${x.toFixed(2)}px,${y.toFixed(2)}px,0) scale(${scale.toFixed(4)})`;
+}
+
+function moveAll(): void {
+  waiting.forEach(move);
+  waiting.clear();
+}
+
+// A touch handler measures the page, so a write between two fingers' events would restyle it twice in a frame.
+function moveThisFrame(place: Place, element: HTMLElement): void {
+  if (waiting.size === 0) requestAnimationFrame(moveAll);
+  waiting.set(element, place);
+}
+
+/** Writes the transform itself: Reanimated's styles cost too much of a slow browser's frame for thirty visitors. */
+export function Placed({ place, style, children }: PlacedProps): ReactElement {
+  const view = useRef<View & HTMLElement>(null);
+  useLayoutEffect(() => move(place(), view.current!), [place]);
+  useAnimatedReaction(place, (next) => {
+    if (view.current) moveThisFrame(next, view.current);
+  });
+  return (
+    <View ref={view} style={[styles.ownLayer, style]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ownLayer: { willChange: 'transform' } as ViewStyle,
+});
