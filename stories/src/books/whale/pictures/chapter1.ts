@@ -156,10 +156,10 @@ const runawayBall = picture(
 
 const bigAsEver = picture(
   starscape('amber', 7),
-  sun({ x: 130, y: 140, r: 14 }),
-  speedLines({ x: 70, y: 380, spread: 160 }),
-  oona({ x: 195, y: 390, size: 220, pose: 'fly', mood: 'laughing', rider: { mood: 'proud' } }),
-  bouncingBall(435, 320, 96),
+  sun({ x: 330, y: 110, r: 14 }),
+  speedLines({ x: 50, y: 370, spread: 180 }),
+  oona({ x: 215, y: 370, size: 280, pose: 'fly', mood: 'laughing', rider: { mood: 'proud' } }),
+  bouncingBall(466, 335, 54),
 );
 
 const firstPing = picture(

@@ -64,30 +64,46 @@ const giveItBack = picture(
 
 const contest = picture(
   neptuneClouds('stormy', 470, 33),
-  gale({ x: 140, y: 160, scale: 0.75, rotate: -14 }),
-  gale({ x: 125, y: 440, scale: 0.85, rotate: 8, mood: 'grumpy' }),
+  gale({ x: 120, y: 315, scale: 0.95 }),
   song(
     [
-      [330, 210],
-      [300, 130],
-      [400, 100],
-      [490, 130],
+      [150, 215],
+      [140, 150],
+      [215, 100],
     ],
-    1,
+    0.9,
+    COLOURS.ice,
   ),
   song(
     [
-      [310, 440],
-      [310, 505],
-      [440, 510],
+      [150, 410],
+      [140, 470],
+      [225, 505],
     ],
-    1.3,
+    1.4,
+    COLOURS.ice,
+  ),
+  song(
+    [
+      [370, 200],
+      [370, 155],
+      [450, 140],
+    ],
+    0.8,
+  ),
+  song(
+    [
+      [350, 430],
+      [375, 475],
+      [460, 480],
+    ],
+    1.1,
     COLOURS.orange,
   ),
   oona({
-    x: 385,
+    x: 390,
     y: 325,
-    size: 205,
+    size: 195,
     flip: true,
     pose: 'cheer',
     mood: 'singing',

@@ -21,7 +21,7 @@ import {
 import type { ChapterPictures } from '../../book';
 import { oona } from '../cast/oona';
 import { cover, farSun, starscape } from '../scenery/outerSpace';
-import { iceMountain, plain, plainsEdge, pluto } from '../scenery/pluto';
+import { iceMountain, plain, plainFromAbove, pluto } from '../scenery/pluto';
 import { ball } from '../scenery/props';
 
 const landing = picture(
@@ -67,19 +67,22 @@ const searching = picture(
 );
 
 const alongTheEdge = picture(
-  plainsEdge(),
-  dottedTrail('M10 110Q70 350 310 505L370 440', COLOURS.violet, 9),
-  shadow(365, 385, 220),
-  speedLines({ x: 235, y: 340, rotate: -35, length: 70, colour: COLOURS.violet }),
+  plainFromAbove(),
+  dottedTrail(
+    'M300 190C200 60 30 130 70 270Q120 410 300 510Q340 488 372 462M300 190C400 60 570 130 530 270',
+    COLOURS.violet,
+    9,
+  ),
+  shadow(400, 420, 170),
   oona({
-    x: 360,
-    y: 270,
-    size: 185,
-    tilt: -22,
+    x: 395,
+    y: 330,
+    size: 145,
+    tilt: -14,
     pose: 'run',
-    mood: 'curious',
+    mood: 'sad',
     look: 'down',
-    rider: { mood: 'excited' },
+    rider: { mood: 'thinking', look: [-1, 0] },
   }),
 );
 
@@ -136,16 +139,16 @@ const notGoingAnywhere = picture(
   starscape('rose', 48),
   glow(300, 300, 320, COLOURS.pink),
   oona({
-    x: 185,
-    y: 420,
-    size: 440,
+    x: 245,
+    y: 430,
+    size: 360,
     pose: 'hold',
     mood: 'proud',
     pinging: true,
     tilt: 8,
     rider: { mood: 'calm', blushing: true },
   }),
-  hearts({ x: 470, y: 190, scale: 1.2 }),
+  hearts({ x: 465, y: 205, scale: 1.2 }),
 );
 
 export const pictures: ChapterPictures = {

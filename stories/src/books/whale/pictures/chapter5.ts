@@ -34,10 +34,11 @@ import { lighthouse, openSea, waves } from '../scenery/sea';
 const atLast = picture(
   starscape('deep', 51),
   milkyWay({ y: 280 }),
-  farSun(100, 190, 14),
-  glow(410, 220, 190, COLOURS.gold, 0.4),
-  voyager({ x: 410, y: 190, scale: 0.62, rotate: -18, mood: 'calm' }),
-  oona({ x: 185, y: 430, size: 200, view: 'back', tilt: 8, pinging: true }),
+  farSun(130, 150, 14),
+  glow(410, 230, 190, COLOURS.gold, 0.4),
+  dottedTrail('M170 158L320 192', COLOURS.gold),
+  voyager({ x: 400, y: 215, scale: 0.62, rotate: -62, mood: 'calm' }),
+  oona({ x: 195, y: 435, size: 190, view: 'back', tilt: 8, pinging: true }),
   ball(370, 480, 34),
 );
 

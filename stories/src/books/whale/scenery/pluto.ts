@@ -48,15 +48,18 @@ export function plain(horizon: number, seed: Seed, ice = '#E4DAF0'): Fragment {
   ];
 }
 
-/** So close above the plain that only its pointed end shows. */
-export function plainsEdge(): Fragment {
-  const cell = stroke('M0 0l44-22l46 20v44l-46 22l-44-20ZM90-2l40-20M44 64v36', '#D5C3DE', 4);
+/** The plain from above, so that the reader sees the heart before Oona does. */
+export function plainFromAbove(): Fragment {
   return [
     sky([TAN, RUST]),
-    [crater(70, 500, 34, TAN, 0.8), crater(560, 420, 24, TAN, 0.8)],
-    ink.path('M-30 150Q40 390 310 550Q560 360 630 110V-10H-30Z', linear(['#E4DAF0', ICE])),
-    times(4, (i) => place(cell, { x: 50 + i * 135, y: 50 + (i % 2) * 50 })),
-    iceMountain({ x: 60, y: 420, scale: 0.42, outline: true }),
-    iceMountain({ x: 490, y: 540, scale: 0.5, outline: true }),
+    [crater(70, 510, 34, TAN, 0.8), crater(550, 470, 24, TAN, 0.8)],
+    ink.path(
+      'M300 110C170-50-70 70 10 290Q80 460 300 565Q520 460 590 290C670 70 430-50 300 110Z',
+      linear(['#E4DAF0', ICE]),
+    ),
+    stroke('M130 230l50-14l56 16l14 40l-44 22m44-22l40 4M190 370l44-8l36 28M390 190l46-10l34 20', '#D5C3DE', 4),
+    iceMountain({ x: 300, y: 76, scale: 0.3, outline: true }),
+    iceMountain({ x: 140, y: 580, scale: 0.42, outline: true }),
+    iceMountain({ x: 480, y: 585, scale: 0.5, outline: true }),
   ];
 }
