@@ -11,15 +11,15 @@ export const journal: Translation<typeof english> = {
     empty: {
       visitor: {
         title: 'Noch keine Besucher',
-        note: 'Tippe im Radar einen Besucher an. Dann bleibt er hier.',
+        note: 'Tippe auf dem Radar einen Besucher an. Dann bleibt er hier.',
       },
       fact: {
         title: 'Noch nichts entdeckt',
-        note: 'Schaffe eine Mission und lerne etwas Neues.',
+        note: 'Schaff eine Mission und lern etwas Neues.',
       },
       sticker: {
         title: 'Noch keine Sticker',
-        note: 'Schaffe ein Erdschild-Level oder lies ein Buch zu Ende.',
+        note: 'Schaff ein Erdschild-Level oder lies ein Buch zu Ende.',
       },
     },
     unreadable: 'Dein Tagebuch geht gerade nicht auf.',

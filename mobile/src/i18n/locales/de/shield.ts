@@ -10,7 +10,7 @@ export const shield: Translation<typeof english> = {
     pause: 'Pause',
     nextLevel: 'Nächstes Level',
     nextSticker: 'Nächster Sticker',
-    howToEarn: 'Schaffe Level {{number}} und er gehört dir!',
+    howToEarn: 'Schaff Level {{number}}, dann gehört er dir!',
     allStickers: 'Du hast alle Sticker!',
     replay: 'Tippe einen an und spiel noch mal.',
     instruction: 'Schieb den Schild unter jeden Besucher!',

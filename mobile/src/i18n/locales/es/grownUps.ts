@@ -4,12 +4,12 @@ import type { grownUps as english } from '../en/grownUps';
 export const grownUps: Translation<typeof english> = {
   gate: {
     title: 'Para adultos',
-    prompt: 'Adultos: resuelvan esto para continuar.',
+    prompt: 'Solo adultos: resuelve esto para continuar.',
     missed_one: 'No es correcto. Aquí va otra. Queda {{count}} intento.',
     missed_other: 'No es correcto. Aquí va otra. Quedan {{count}} intentos.',
     erase: 'Borrar el último dígito',
     submit: 'Comprobar la respuesta',
-    locked: 'Esta puerta se cierra un minuto',
+    locked: 'Esta puerta estará cerrada un minuto',
     opensIn_one: 'Se abre en {{count}} segundo.',
     opensIn_other: 'Se abre en {{count}} segundos.',
   },
@@ -21,7 +21,7 @@ export const grownUps: Translation<typeof english> = {
       sound: 'Sonidos',
       soundHint: 'Clics y campanitas suaves',
       calm: 'Movimiento tranquilo',
-      calmHint: 'Media velocidad, y el Radar se detiene al soltarlo',
+      calmHint: 'Media velocidad, y el radar se detiene al soltarlo',
       calmByDevice: 'Este dispositivo reduce el movimiento, así que la app siempre va tranquila.',
     },
     reminders: {
@@ -54,7 +54,7 @@ export const grownUps: Translation<typeof english> = {
         shield: 'Escudo de la Tierra sin límite',
         missions: 'Las doce misiones, sin esperas',
         games: 'Cuatro juegos más',
-        decorations: 'Adornos para el Diario',
+        decorations: 'Adornos para el diario',
       },
       noPayment: 'Esta versión no cobra nada. Al elegir un plan, Plus se activa gratis en este dispositivo.',
       plan: 'Tu plan',
@@ -93,7 +93,7 @@ export const grownUps: Translation<typeof english> = {
     about: {
       title: 'Acerca de',
       stored:
-        'El progreso, el Diario, los ajustes, tu plan y los capítulos descargados se guardan en este dispositivo. La app solo pide a su servidor el cielo del día y los capítulos.',
+        'El progreso, el diario, los ajustes, tu plan y los capítulos descargados se guardan en este dispositivo. La app solo pide a su servidor el cielo del día y los capítulos.',
       untracked: 'No se rastrea nada. No hay cuentas, anuncios ni analíticas.',
       credit:
         'Los datos de asteroides provienen del Near Earth Object Web Service (NeoWs) de la NASA. La NASA no respalda esta app.',
@@ -133,7 +133,7 @@ export const grownUps: Translation<typeof english> = {
       browserHint: 'Un navegador no puede adjuntar a un correo, así que la postal se comparte o se guarda como imagen.',
       openMail: 'Adjuntar a un correo',
       shareOrSave: 'Compartir o guardar',
-      handedOver: 'La postal pasó a la otra app. Comprueba allí si salió.',
+      handedOver: 'La postal pasó a la otra app. Comprueba allí si se envió.',
       saved: 'Busca la imagen en tus descargas y adjúntala a un correo.',
       cancelled: 'Cancelado. Tu mensaje sigue aquí.',
       noMail:

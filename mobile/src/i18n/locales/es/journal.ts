@@ -5,7 +5,7 @@ export const journal: Translation<typeof english> = {
   journal: {
     pages: {
       visitor: 'Visitantes',
-      fact: 'Datos',
+      fact: 'Curiosidades',
       sticker: 'Pegatinas',
     },
     empty: {
@@ -14,8 +14,8 @@ export const journal: Translation<typeof english> = {
         note: 'Toca a un visitante en el radar para guardarlo aquí.',
       },
       fact: {
-        title: 'Aún no hay datos',
-        note: 'Termina una misión para aprender uno.',
+        title: 'Aún no hay curiosidades',
+        note: 'Termina una misión para descubrir una.',
       },
       sticker: {
         title: 'Aún no hay pegatinas',
@@ -26,7 +26,7 @@ export const journal: Translation<typeof english> = {
     decorate: 'Decorar',
     done: 'Listo',
     howToDecorate: 'Elige un adorno y toca una tarjeta.',
-    lockedNote: '¡Puedes seguir juntando visitantes, datos y pegatinas!',
+    lockedNote: '¡Puedes seguir juntando visitantes, curiosidades y pegatinas!',
     decorations: {
       heart: 'Corazón',
       crown: 'Corona',

@@ -9,7 +9,7 @@ export const grownUps: Translation<typeof english> = {
     missed_other: 'Pas tout à fait. Voici un autre calcul. Encore {{count}} essais.',
     erase: 'Effacer le dernier chiffre',
     submit: 'Valider la réponse',
-    locked: 'Cette porte est fermée une minute',
+    locked: 'Cette porte est fermée pour une minute',
     opensIn_one: 'Elle se rouvre dans {{count}} seconde.',
     opensIn_other: 'Elle se rouvre dans {{count}} secondes.',
   },
@@ -21,7 +21,7 @@ export const grownUps: Translation<typeof english> = {
       sound: 'Sons',
       soundHint: 'Petits clics et carillons',
       calm: 'Mouvement calme',
-      calmHint: 'Vitesse réduite de moitié, et le Radar s’arrête dès qu’on le lâche',
+      calmHint: 'Vitesse réduite de moitié, et le radar s’arrête dès qu’on le lâche',
       calmByDevice: 'Cet appareil réduit les animations\u00A0: l’appli reste calme dans tous les cas.',
     },
     reminders: {
@@ -54,10 +54,10 @@ export const grownUps: Translation<typeof english> = {
         shield: 'Bouclier de la Terre illimité',
         missions: 'Les douze missions, sans attendre',
         games: 'Quatre jeux de plus',
-        decorations: 'Des décorations pour le Journal',
+        decorations: 'Des décorations pour le journal',
       },
       noPayment:
-        'Cette version ne prend aucun paiement. Choisir une formule active Plus gratuitement sur cet appareil.',
+        'Cette version ne demande aucun paiement. Choisir une formule active Plus gratuitement sur cet appareil.',
       plan: 'Votre formule',
       status: {
         free: 'Gratuite',
@@ -80,7 +80,7 @@ export const grownUps: Translation<typeof english> = {
       started: 'Plus est activé. Rien n’a été facturé.',
       changed: 'Votre abonnement a été modifié.',
       restored: 'Vos achats sont restaurés.',
-      nothingToRestore: 'Aucun achat en cours à restaurer.',
+      nothingToRestore: 'Aucun achat actif à restaurer.',
       unreachable: 'La boutique est injoignable, rien n’a changé. Veuillez réessayer.',
     },
     downloads: {
@@ -94,7 +94,7 @@ export const grownUps: Translation<typeof english> = {
     about: {
       title: 'À propos',
       stored:
-        'La progression, le Journal, les réglages, votre formule et les chapitres téléchargés sont enregistrés sur cet appareil. L’appli ne demande à son serveur que le ciel du jour et les chapitres.',
+        'La progression, le journal, les réglages, votre formule et les chapitres téléchargés sont enregistrés sur cet appareil. L’appli ne demande à son serveur que le ciel du jour et les chapitres.',
       untracked: 'Aucun suivi\u00A0: ni compte, ni publicité, ni mesure d’audience.',
       credit:
         'Les données sur les astéroïdes proviennent du Near Earth Object Web Service (NeoWs) de la NASA. La NASA ne cautionne pas cette appli.',
@@ -128,14 +128,14 @@ export const grownUps: Translation<typeof english> = {
       make: 'Créer une carte postale',
       message: 'Votre message',
       count: '{{used}} sur {{limit}}',
-      greeting: 'Bonjour de l’espace\u00A0!',
+      greeting: 'Un bonjour de l’espace\u00A0!',
       subject: 'Une carte de l’espace\u00A0: {{name}}',
       mailHint: 'La carte est jointe à un nouvel e-mail. L’appli n’enregistre pas votre message.',
       browserHint:
         'Un navigateur ne peut rien joindre à un e-mail\u00A0: la carte est partagée ou enregistrée en image.',
       openMail: 'Joindre à un e-mail',
       shareOrSave: 'Partager ou enregistrer',
-      handedOver: 'La carte a été confiée à l’autre appli. Vérifiez-y si elle est partie.',
+      handedOver: 'La carte a été transmise à l’autre appli. Vérifiez dans celle-ci qu’elle est bien partie.',
       saved: 'Retrouvez l’image dans vos téléchargements et joignez-la à un e-mail.',
       cancelled: 'Annulé. Votre message est toujours là.',
       noMail:

@@ -25,7 +25,7 @@ export const journal: Translation<typeof english> = {
     unreadable: 'Ton journal ne s’ouvre pas pour le moment.',
     decorate: 'Décorer',
     done: 'Fini',
-    howToDecorate: 'Choisis un décor, puis touche une carte.',
+    howToDecorate: 'Choisis une décoration, puis touche une carte.',
     lockedNote: 'Tu peux toujours collectionner visiteurs, découvertes et autocollants !',
     decorations: {
       heart: 'Cœur',

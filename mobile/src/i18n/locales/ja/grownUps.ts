@@ -5,7 +5,7 @@ export const grownUps: Translation<typeof english> = {
   gate: {
     title: 'おとなの ひとへ',
     prompt: '保護者の方がお答えください。',
-    missed_other: 'ちがいます。新しい問題です。あと{{count}}回。',
+    missed_other: '不正解です。新しい問題をどうぞ（あと{{count}}回）。',
     erase: '1文字消す',
     submit: '答えを確認',
     locked: 'この とびらは すこし おやすみ',
@@ -104,7 +104,7 @@ export const grownUps: Translation<typeof english> = {
       distance: '最接近距離',
       lunar: '月までの距離を1として',
       speed: '速度',
-      approach: '最接近日時（現地時間）',
+      approach: '最接近日時（端末の時刻）',
       hazard: '潜在的に危険な小惑星',
       yes: '該当',
       no: '非該当',

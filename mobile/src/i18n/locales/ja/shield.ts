@@ -15,7 +15,7 @@ export const shield: Translation<typeof english> = {
     replay: 'タッチすると もういちど あそべるよ。',
     instruction: 'おきゃくさんの したに シールドを うごかそう！',
     missed: 'おしい！ ぐるっと まわって また くるよ。',
-    count: '{{all}}の うち {{done}} とおったよ',
+    count: 'とおった かずは {{done}}、 ぜんぶで {{all}}',
     won: 'レベル {{number}} クリア！',
     wonAgain: 'みんな ぶじに とおったよ！',
     tomorrow: 'また あした きてね',

@@ -23,7 +23,7 @@ export const games: Translation<typeof english> = {
     rounds: '별 {{all}}개 중 {{done}}개',
     right: '맞았어요!',
     cheers: {
-      goodTry: '좋은 도전이에요!',
+      goodTry: '아까워요!',
       keepGoing: '할 수 있어요!',
     },
     tasks: {
@@ -122,7 +122,7 @@ export const games: Translation<typeof english> = {
       'speed-1': '손님들은 대부분 자동차보다 수백 배 빨라요.',
       'speed-2': '느린 손님도 비행기보다 빨라요.',
       'speed-3': '크다고 빠른 건 아니에요. 생쥐 손님이 고래 손님보다 빠를 수도 있어요!',
-      'speed-4': '지구도 빨라요! 자동차의 1000배쯤 빠르기로 해 둘레를 돌아요.',
+      'speed-4': '지구도 빨라요! 자동차보다 1000배쯤 빠르게 해 둘레를 돌아요.',
     },
   },
 };

@@ -48,7 +48,7 @@ export const grownUps: Translation<typeof english> = {
       adds: {
         stories: '매일 주인공마다 새 이야기',
         shield: '지구 방패 무제한',
-        missions: '기다림 없이 미션 12개 모두',
+        missions: '기다림 없이 임무 12개 모두',
         games: '추가 게임 4개',
         decorations: '일기 꾸미기',
       },
@@ -104,7 +104,7 @@ export const grownUps: Translation<typeof english> = {
       distance: '최근접 거리',
       lunar: '달까지 거리 기준',
       speed: '속도',
-      approach: '최근접 시각 (현지 시간)',
+      approach: '최근접 시각 (기기 시간 기준)',
       hazard: '잠재적 위험 소행성',
       yes: '해당',
       no: '해당 없음',

@@ -14,7 +14,7 @@ export const shield: Translation<typeof english> = {
     allStickers: '스티커를 다 모았어요!',
     replay: '스티커를 누르면 또 할 수 있어요.',
     instruction: '방패를 손님 아래로 옮겨요!',
-    missed: '좋은 도전이에요! 빙 돌아서 다시 와요.',
+    missed: '괜찮아요! 빙 돌아서 다시 와요.',
     count: '{{all}}명 중 {{done}}명이 지나갔어요',
     won: '{{number}}단계 성공!',
     wonAgain: '모두 안전하게 지나갔어요!',

@@ -9,7 +9,7 @@ export const grownUps: Translation<typeof english> = {
     missed_other: 'Olmadı. İşte yeni bir soru. {{count}} hakkınız kaldı.',
     erase: 'Son rakamı sil',
     submit: 'Yanıtı kontrol et',
-    locked: 'Bu kapı bir dakika kapalı',
+    locked: 'Bu kapı bir dakikalığına kapalı',
     opensIn_one: '{{count}} saniye sonra açılacak.',
     opensIn_other: '{{count}} saniye sonra açılacak.',
   },
@@ -26,7 +26,7 @@ export const grownUps: Translation<typeof english> = {
     },
     reminders: {
       title: 'Öykü hatırlatıcısı',
-      daily: 'Günlük hatırlatıcı',
+      daily: 'Her gün hatırlat',
       hint: 'Bu cihazda günde bir bildirim',
       phoneOnly: 'Yalnızca telefon uygulamasında',
       time: 'Saat',
@@ -40,7 +40,8 @@ export const grownUps: Translation<typeof english> = {
         earlier: 'Beş dakika önce',
         later: 'Beş dakika sonra',
       },
-      denied: 'Bu uygulamanın bildirimleri kapalı. Cihaz ayarlarından bildirimlere izin verip yeniden açın.',
+      denied:
+        'Bu uygulamanın bildirimleri kapalı. Cihaz ayarlarından bildirimlere izin verip hatırlatıcıyı yeniden açın.',
       needsPhone:
         'Hatırlatıcılar için telefon uygulaması gerekir. Oradan açın ve cihaz ayarlarından bildirimlere izin verin.',
       failed: 'Hatırlatıcı kurulamadı. Lütfen yeniden deneyin.',
@@ -53,7 +54,7 @@ export const grownUps: Translation<typeof english> = {
         shield: 'Sınırsız Dünya Kalkanı',
         missions: 'Beklemeden on iki görevin tümü',
         games: 'Dört oyun daha',
-        decorations: 'Günlük süsleri',
+        decorations: 'Günlük için süsler',
       },
       noPayment: 'Bu sürüm ödeme almaz. Bir plan seçmek Plus’ı bu cihazda ücretsiz açar.',
       plan: 'Planınız',
@@ -73,7 +74,7 @@ export const grownUps: Translation<typeof english> = {
       },
       manage: 'Aboneliği yönet',
       renew: 'Otomatik yenile',
-      renewHint: 'Plus bitince açılan bölümler kalır',
+      renewHint: 'Plus bitse de açılmış bölümler kalır',
       restore: 'Satın alınanları geri yükle',
       started: 'Plus açıldı. Ücret alınmadı.',
       changed: 'Aboneliğiniz güncellendi.',
@@ -83,7 +84,7 @@ export const grownUps: Translation<typeof english> = {
     },
     downloads: {
       title: 'İndirilen bölümler',
-      none: 'Henüz yok. İlk bölümler uygulamayla gelir. Sonrakiler ilk açılışta iner ve çevrimdışı da çalışır.',
+      none: 'Henüz yok. İlk bölümler uygulamayla gelir. Sonrakiler ilk açılışta indirilir ve çevrimdışı da çalışır.',
       kept: 'Bunlar da ilk bölümler gibi internetsiz açılır.',
       total: 'Toplam',
       kilobytes: '{{size, number}}\u00A0kB',
@@ -92,7 +93,7 @@ export const grownUps: Translation<typeof english> = {
     about: {
       title: 'Hakkında',
       stored:
-        'İlerleme, Günlük, ayarlar, planınız ve indirilen bölümler bu cihazda saklanır. Uygulama sunucusundan yalnızca günün gökyüzünü ve bölümleri ister.',
+        'İlerleme, Günlük, ayarlar, planınız ve indirilen bölümler bu cihazda saklanır. Uygulama, sunucusundan yalnızca günün gökyüzünü ve bölümleri ister.',
       untracked: 'Hiçbir şey izlenmez. Hesap, reklam ya da analiz yoktur.',
       credit:
         'Asteroit verileri NASA’nın Near Earth Object Web Service (NeoWs) hizmetinden gelir. Bu uygulama NASA tarafından onaylanmış değildir.',
@@ -101,14 +102,14 @@ export const grownUps: Translation<typeof english> = {
     },
     facts: {
       title: 'Büyüklere bilgiler',
-      practice: 'Alıştırma verisi: geçmişten gerçek bir geçiş, gerçek tarihiyle.',
+      practice: 'Örnek veri: geçmişten gerçek bir geçiş, gerçek tarihiyle.',
       designation: 'Resmî adı',
       diameter: 'Çap',
       distance: 'Geçiş uzaklığı',
       lunar: 'Ay uzaklığı olarak',
       speed: 'Hız',
       approach: 'En yakın geçiş, yerel saatinizle',
-      hazard: 'Potansiyel tehlikeli',
+      hazard: 'Potansiyel olarak tehlikeli',
       yes: 'Evet',
       no: 'Hayır',
       hazardMeaning:

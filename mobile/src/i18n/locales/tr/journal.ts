@@ -19,7 +19,7 @@ export const journal: Translation<typeof english> = {
       },
       sticker: {
         title: 'Henüz çıkartma yok',
-        note: 'Dünya Kalkanı’nda bir seviyeyi ya da bir kitabı bitir.',
+        note: 'Bir kitabı ya da Dünya Kalkanı’nda bir seviyeyi bitir.',
       },
     },
     unreadable: 'Günlüğünü şu anda açamıyoruz.',

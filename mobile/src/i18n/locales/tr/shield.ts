@@ -14,7 +14,7 @@ export const shield: Translation<typeof english> = {
     allStickers: 'Bütün çıkartmalar sende!',
     replay: 'Yine oynamak için birine dokun.',
     instruction: 'Kalkanı her misafirin altına kaydır!',
-    missed: 'İyi denemeydi! Dönüp yine gelecek.',
+    missed: 'Az kaldı! Dönüp yine gelecek.',
     count: '{{all}} misafirden {{done}} tanesi güvenle geçti',
     won: 'Seviye {{number}} tamam!',
     wonAgain: 'Herkes güvenle geçti!',

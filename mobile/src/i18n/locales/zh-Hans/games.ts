@@ -20,10 +20,10 @@ export const games: Translation<typeof english> = {
     pickGame: '选个游戏',
     playAgain: '再玩一次',
     won: '你做到啦！',
-    rounds: '{{all}}颗星里有{{done}}颗',
+    rounds: '得到{{done}}颗星，共{{all}}颗',
     right: '答对啦！',
     cheers: {
-      goodTry: '试得好！',
+      goodTry: '差一点点！',
       keepGoing: '你一定行！',
     },
     tasks: {
@@ -74,7 +74,7 @@ export const games: Translation<typeof english> = {
       outside: '外面',
     },
     carsLegend: '速度是汽车的几倍',
-    toGo: '还差{{moons}}',
+    toGo: '还要跳{{moons}}',
   },
   missions: {
     title: '探索任务',
@@ -116,7 +116,7 @@ export const games: Translation<typeof english> = {
       'size-3': '同一种动物的访客，大小也差不多。',
       'size-4': '太空石头有大有小，小的比大的多得多。',
       'distance-1': '月亮数越少，访客离地球越近。',
-      'distance-2': '有的访客比100个月亮还远。太阳就更远啦！',
+      'distance-2': '有的访客离我们100多个月亮远。太阳就更远啦！',
       'distance-3': '只有很少的访客比月亮还近。它们也会安全地飞过。',
       'distance-4': '太空真大！地球和月亮之间能放下大约30个地球。',
       'speed-1': '大多数访客的速度是汽车的几百倍。',

@@ -14,7 +14,7 @@ export const shield: Translation<typeof english> = {
     allStickers: '贴纸全都集齐啦！',
     replay: '点一张贴纸，再玩那一关。',
     instruction: '把护盾移到访客的下面！',
-    missed: '试得好！它绕一圈还会再来。',
+    missed: '没关系！它绕一圈还会再来。',
     count: '{{done}}位安全飞过，共{{all}}位',
     won: '第{{number}}关完成啦！',
     wonAgain: '大家都安全飞过啦！',
