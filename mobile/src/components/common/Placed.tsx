@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import type { PlacedProps } from './placedProps';
 
 /** A view that follows a finger or a game clock without rendering. */
 export function Placed({ place, style, children }: PlacedProps): ReactElement {
+  // A style watches only the shared values that it names itself, not those of a worklet that it calls.
+  const placed = useDerivedValue(place);
   const moved = useAnimatedStyle(() => {
-    const { x, y, scale } = place();
+    const { x, y, scale } = placed.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   return <Animated.View style={[style, moved]}>{children}</Animated.View>;
