@@ -4,7 +4,7 @@ const app = require('./app.json');
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 
 const config = getDefaultConfig(__dirname);
-config.resolver.assetExts.push('woff2');
+config.resolver.assetExts.push('woff2', 'txt');
 
 // Both are written into the code, and Metro's cache would not notice a change to either.
 config.cacheVersion = JSON.stringify([apiUrl, app]);

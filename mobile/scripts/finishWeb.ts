@@ -9,7 +9,7 @@ writeFileSync(page, readFileSync(page, 'utf8').replace('<body>', `<body>${firstP
 
 // The backend sends these as they are, and compresses nothing per request.
 for (const name of readdirSync(dist, { recursive: true, encoding: 'utf8' }).filter((file) =>
-  /\.(js|html)$/.test(file),
+  /\.(js|html|txt)$/.test(file),
 )) {
   const bytes = readFileSync(join(dist, name));
   writeFileSync(join(dist, `${name}.br`), brotliCompressSync(bytes));

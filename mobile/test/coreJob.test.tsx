@@ -3,17 +3,6 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 // The router's test kit swaps in Reanimated's own mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useFrameCallback = () => ({ setActive() {} });
 
-// Jest cannot run `import()`, so the bundled books arrive through `require`.
-jest.mock('@/store/books', () => {
-  const books = jest.requireActual('@/store/books');
-  const { firstChapters } = jest.requireActual('@/services/bundledBooks');
-  return {
-    ...books,
-    openChapter: async (ref, options) =>
-      ref.index === 1 ? firstChapters[ref.animal] : books.openChapter(ref, options),
-  };
-});
-
 async function press(testID) {
   await act(() => jest.advanceTimersByTimeAsync(900));
   fireEvent.press(await screen.findByTestId(testID));

@@ -11,6 +11,8 @@ import {
   type Downloads,
 } from '@space-visitors/domain';
 import { create } from 'zustand';
+import { readBundledBooks } from '@/services/bundledBooks';
+import type { BundledBooks } from '@/services/bundledBooksTypes';
 import { chapterFileSize, listChapterFiles } from '@/services/chapterFiles';
 import { chapterFileName, downloadChapter, readDownloadedChapter, type DownloadOptions } from '@/services/chapters';
 import { createSavedPart } from './save/savedPart';
@@ -23,10 +25,18 @@ export const bookmarksPart = createSavedPart('bookmarks', BookmarksSchema, {});
 /** Titles and covers. Empty for the first moments after launch. */
 export const useCatalogue = create<Catalogue>(() => ({}));
 
-export async function loadBundledBooks(): Promise<typeof import('@/services/bundledBooks')> {
-  const books = await import('@/services/bundledBooks');
-  useCatalogue.setState(books.catalogue, true);
-  return books;
+let bundledBooks: Promise<BundledBooks> | undefined;
+
+/** Reads them once. A failed try is forgotten, so that the next call tries again. */
+export function loadBundledBooks(): Promise<BundledBooks> {
+  if (!bundledBooks) {
+    bundledBooks = readBundledBooks();
+    bundledBooks.then(
+      ({ catalogue }) => useCatalogue.setState(catalogue, true),
+      () => (bundledBooks = undefined),
+    );
+  }
+  return bundledBooks;
 }
 
 /** From the bundle, else from the device, else from the backend. */

@@ -39,7 +39,7 @@ export const useLaunch = create<LaunchState>(() => 'reading');
 /** Reads the save. No screen shows, and so nothing is written, until all of it has been read. */
 export async function readSave(): Promise<void> {
   // Asked for at once, so that a browser which loses the network straight after loading has the first chapters.
-  loadBundledBooks().catch(() => {});
+  void loadBundledBooks();
   const results = await Promise.allSettled(PARTS_READ_AT_LAUNCH.map((part) => part.load()));
   const errors = results.flatMap((result) => (result.status === 'rejected' ? [result.reason as unknown] : []));
   if (errors.length === 0) void refreshSky();
