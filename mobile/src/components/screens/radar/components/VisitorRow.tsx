@@ -28,7 +28,8 @@ export function VisitorRow({ visitors, onGreet }: VisitorRowProps): ReactElement
       keyExtractor={(visitor) => visitor.id}
       renderItem={({ item }) => <VisitorChip visitor={item} shape={shape} onGreet={onGreet} />}
       horizontal={!isWide}
-      initialNumToRender={12}
+      initialNumToRender={isWide ? 10 : 5}
+      windowSize={5}
       showsHorizontalScrollIndicator={false}
       onTouchStart={() => holdSky('row', true)}
       onTouchEnd={release}
