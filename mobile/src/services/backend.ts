@@ -21,6 +21,12 @@ interface Limits {
   onProgress?: (fraction: number) => void;
 }
 
+function failOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The request was given up')));
+  });
+}
+
 /** The app's only network call. On phones `fetch` is Expo's, which streams like a browser's. */
 export async function fetchText(path: string, { maxBytes, totalMs, signal, onProgress }: Limits): Promise<string> {
   const request = new AbortController();
@@ -32,7 +38,7 @@ export async function fetchText(path: string, { maxBytes, totalMs, signal, onPro
     const response = await fetch(API_URL + path, {
       signal: request.signal,
       credentials: 'omit',
-      // The app keeps its own copies, and a bad answer must not be replayed from an HTTP cache on retry.
+      // The app keeps its own copies, and a browser must not replay a bad answer on retry.
       cache: 'no-store',
       // A hotel's sign-in page would lead the app to a host that is not ours.
       redirect: 'error',
@@ -42,10 +48,13 @@ export async function fetchText(path: string, { maxBytes, totalMs, signal, onPro
     }
     const expectedBytes = Number(response.headers.get('x-uncompressed-length')) || maxBytes;
     const reader = response.body.getReader();
+    // On iOS, a read that starts after the connection has dropped never settles, not even when aborted.
+    const givenUp = failOnAbort(request.signal);
+    const read = (): ReturnType<typeof reader.read> => Promise.race([reader.read(), givenUp]);
     const decoder = new TextDecoder();
     let text = '';
     let bytes = 0;
-    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+    for (let chunk = await read(); !chunk.done; chunk = await read()) {
       bytes += chunk.value.length;
       if (bytes > maxBytes) throw new Error(`The answer is over ${maxBytes} bytes`);
       text += decoder.decode(chunk.value, { stream: true });
