@@ -10,11 +10,15 @@ jest.mock('@react-native-community/netinfo', () => ({
   },
 }));
 jest.mock('expo-audio', () => ({
-  setAudioModeAsync: async () => {},
-  createAudioPlayer: () => ({ seekTo: async () => {}, play() {} }),
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play() {} })),
 }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => bytes.map(() => Math.random() * 256) }));
-jest.mock('expo-speech', () => ({ getAvailableVoicesAsync: async () => [] }));
+jest.mock('expo-speech', () => ({
+  VoiceQuality: { Enhanced: 'Enhanced' },
+  getAvailableVoicesAsync: jest.fn(async () => []),
+  speak: jest.fn(),
+}));
 // Notifications are allowed when asked for. What is scheduled can be read back.
 jest.mock('expo-notifications', () => {
   const scheduled = [];

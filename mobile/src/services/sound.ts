@@ -9,11 +9,16 @@ const players = new Map<string, AudioPlayer>();
 export async function prepareSounds(): Promise<void> {
   await setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
   for (const [name, file] of Object.entries(SOUND_FILES)) {
-    if (!players.has(name)) players.set(name, createAudioPlayer(file));
+    // iOS would otherwise start and stop its audio session round every tap.
+    if (!players.has(name)) players.set(name, createAudioPlayer(file, { keepAudioSessionActive: true }));
   }
 }
 
 export function startSound(name: SoundName): void {
   const player = players.get(name);
-  void player?.seekTo(0).then(() => player.play());
+  // iOS refuses to play during a call.
+  player
+    ?.seekTo(0)
+    .then(() => player.play())
+    .catch(() => {});
 }

@@ -1,13 +1,20 @@
 import { languageOfTag, type Language } from '@space-visitors/domain';
+import { getLocales } from 'expo-localization';
 import * as Speech from 'expo-speech';
 
-export type Voice = Pick<Speech.Voice, 'identifier' | 'language' | 'quality'> & { localService?: boolean };
+export type Voice = Pick<Speech.Voice, 'identifier' | 'language' | 'quality'> & {
+  localService?: boolean;
+  isOfDeviceRegion: boolean;
+};
 
 const STORY_PACE = 0.9;
+const USUAL_ACCENTS = /^(en[-_]US|fr[-_]FR|de[-_]DE|es[-_]ES|zh[-_]CN)/i;
 
 /** In a browser with no voices this never settles, so nothing may wait for it. */
-export function listVoices(): Promise<Voice[]> {
-  return Speech.getAvailableVoicesAsync();
+export async function listVoices(): Promise<Voice[]> {
+  const voices = await Speech.getAvailableVoicesAsync();
+  const region = getLocales()[0].regionCode;
+  return voices.map((voice) => ({ ...voice, isOfDeviceRegion: voice.language.split(/[-_]/)[1] === region }));
 }
 
 /** Browsers say which voices are local. Android's engine marks the others in their names; iOS has none. */
@@ -20,11 +27,15 @@ function speaks(voice: Voice, language: Language): boolean {
   return languageOfTag(voice.language) === language && !isCantonese;
 }
 
+/** The accent comes first: Android lists every region's voices, and seldom has the other regions' installed. */
 function merit(voice: Voice): number {
   // Apple lists robots and novelties such as "Bubbles" among its voices.
-  const isNovelty = /eloquence|speech\.synthesis\.voice/.test(voice.identifier);
-  const isTaiwanese = /^zh[-_]TW/i.test(voice.language);
-  return (voice.quality === Speech.VoiceQuality.Enhanced ? 1 : 0) - (isTaiwanese ? 2 : 0) - (isNovelty ? 4 : 0);
+  if (/eloquence|speech\.synthesis\.voice/.test(voice.identifier)) return -1;
+  const accent = voice.isOfDeviceRegion ? 2 : USUAL_ACCENTS.test(voice.language) ? 1 : 0;
+  const isEnhanced = voice.quality === Speech.VoiceQuality.Enhanced;
+  // Android's unmarked voices leave it to the engine whether to use the network.
+  const isMarkedLocal = voice.identifier.endsWith('-local');
+  return accent * 4 + (isMarkedLocal ? 2 : 0) + (isEnhanced ? 1 : 0);
 }
 
 export function bestVoice(voices: readonly Voice[], language: Language): Voice | undefined {
@@ -44,6 +55,8 @@ export function startSpeaking(text: string, voice: Voice, { onWord, onEnd }: Spe
     voice: voice.identifier,
     language: voice.language,
     rate: STORY_PACE,
+    // The app's session on iOS is the sound effects', which the silent switch mutes. A reading was asked for.
+    useApplicationAudioSession: false,
     onBoundary: ({ charIndex }: { charIndex: number }) => onWord(charIndex),
     onDone: () => onEnd(true),
     onStopped: () => onEnd(false),
