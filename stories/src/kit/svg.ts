@@ -39,8 +39,13 @@ export function place(fragment: Fragment, { x = 0, y = 0, scale = 1, rotate, fli
   ]
     .filter(Boolean)
     .join(' ');
-  if (!transform && opacity === undefined) return join(fragment);
-  return tag('g', { transform: transform || undefined, opacity }, join(fragment));
+  const content = join(fragment);
+  // Android gives each see-through group a bitmap as large as the picture, so a lone shape fades by itself.
+  if (opacity !== undefined && /^<[^<]*\/>$/.test(content) && !content.includes(' opacity=')) {
+    return place(content.replace(/\/>$/, ` opacity="${opacity}"/>`), { x, y, scale, rotate, flip });
+  }
+  if (!transform && opacity === undefined) return content;
+  return tag('g', { transform: transform || undefined, opacity }, content);
 }
 
 /** Moves the camera: the point x,y of a scene comes to the middle of the picture, `scale` times as large. */
