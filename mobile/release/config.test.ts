@@ -4,24 +4,41 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { EXPO_ENV } from '../../scripts/run';
-import { dependencies } from '../package.json';
 
 const app = join(__dirname, '..');
-const config = JSON.parse(execSync('npx expo config --type introspect --json', { cwd: app, env: EXPO_ENV }).toString());
-const { ios, android } = config._internal.modResults;
+const jsonFrom = (command) => JSON.parse(execSync(`npx ${command} --json`, { cwd: app, env: EXPO_ENV }).toString());
+const { ios, android } = jsonFrom('expo config --type introspect')._internal.modResults;
 const { manifest } = android.manifest;
 
-function permissionsOfLibrary(name) {
-  const folder = require.resolve.paths(name).find((modules) => existsSync(join(modules, name)));
-  const file = join(folder, name, 'android/src/main/AndroidManifest.xml');
-  const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
-  return [...text.matchAll(/<uses-permission\s+android:name="([^"]+)"/g)].map((match) => match[1]);
+// Every library that a build links, those that only another library depends on included.
+const expoModules = jsonFrom('expo-modules-autolinking resolve --platform android').modules;
+const otherModules = jsonFrom('expo-modules-autolinking react-native-config --platform android').dependencies;
+const libraryFolders = [
+  ...expoModules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
+  ...Object.values(otherModules).map(({ platforms }) => platforms.android.sourceDir),
+];
+
+function foundInLibraries(file, pattern) {
+  const paths = libraryFolders.map((folder) => join(folder, file)).filter(existsSync);
+  return paths.flatMap((path) => [...readFileSync(path, 'utf8').matchAll(pattern)].map((match) => match[1]));
 }
 
+// Gradle fetches these, so their manifests are not in node_modules. This is one permission of each that is not needed.
+const FETCHED_BY_GRADLE = {
+  'com.android.installreferrer': 'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'com.google.firebase': 'com.google.android.c2dm.permission.RECEIVE',
+  'me.leolin': 'com.sec.android.provider.badge.permission.WRITE',
+};
+
+const listed = manifest['uses-permission'].map(({ $ }) => ({ name: $['android:name'], blocked: $['tools:node'] }));
+const blocked = listed.filter((entry) => entry.blocked === 'remove').map((entry) => entry.name);
+
 test('Android asks for nothing beyond the allow-list, the libraries’ own manifests included', () => {
-  const listed = manifest['uses-permission'].map(({ $ }) => ({ name: $['android:name'], blocked: $['tools:node'] }));
-  const blocked = listed.filter((entry) => entry.blocked === 'remove').map((entry) => entry.name);
-  const asked = [...listed.map((entry) => entry.name), ...Object.keys(dependencies).flatMap(permissionsOfLibrary)];
+  const asked = [
+    ...listed.map((entry) => entry.name),
+    ...foundInLibraries('src/main/AndroidManifest.xml', /<uses-permission[^>]*?android:name="([^"]+)"/g),
+    ...Object.values(FETCHED_BY_GRADLE),
+  ];
   assert.deepEqual(
     [...new Set(asked)].filter((name) => !blocked.includes(name)).sort(),
     [
@@ -33,13 +50,40 @@ test('Android asks for nothing beyond the allow-list, the libraries’ own manif
       'VIBRATE',
     ].map((name) => `android.permission.${name}`),
   );
-  assert.ok(blocked.includes('com.google.android.c2dm.permission.RECEIVE'), 'push is blocked');
+});
+
+test('Gradle fetches no library from a maker whose permissions have not been looked at', () => {
+  const makers = ['build.gradle', 'build.gradle.kts'].flatMap((file) =>
+    foundInLibraries(file, /^\s*(?:implementation|api)[\s(]+['"]([\w.-]+):/gm),
+  );
+  const plainCode =
+    /^(androidx\.|org\.(jetbrains|brotli)|com\.(facebook|squareup|google\.(android\.material|code\.gson))|commons-|io\.github\.lukmccall\.pika)/;
+  assert.deepEqual(
+    [...new Set(makers)].filter((maker) => !plainCode.test(maker)).sort(),
+    Object.keys(FETCHED_BY_GRADLE),
+  );
+});
+
+test('Firebase has no project, and may not fetch a push token by itself', () => {
+  assert.doesNotMatch(readFileSync(join(app, 'app.json'), 'utf8'), /googleServicesFile/);
+  const settings = manifest.application[0]['meta-data'].map(({ $ }) => `${$['android:name']}=${$['android:value']}`);
+  assert.ok(settings.includes('firebase_messaging_auto_init_enabled=false'));
+});
+
+test('a phone set to a right-to-left language does not mirror the Reader’s pages or the shield’s lanes', () => {
+  const setting = android.strings.resources.string.find(({ $ }) => $.name === 'ExpoLocalization_supportsRTL');
+  assert.equal(setting._, 'false');
+  assert.equal(ios.infoPlist.ExpoLocalization_supportsRTL, false);
 });
 
 test('Android allows no plain HTTP and runs no service of its own', () => {
   const [application] = manifest.application;
   assert.equal(application.$['android:usesCleartextTraffic'], undefined);
   assert.deepEqual(application.service ?? [], []);
+  assert.deepEqual(
+    foundInLibraries('src/main/AndroidManifest.xml', /(usesCleartextTraffic|foregroundServiceType)/g),
+    [],
+  );
 });
 
 test('iOS asks for no permission, entitlement or background mode, and allows plain HTTP only nearby', () => {
