@@ -28,7 +28,3 @@ export function sizeRank(animal: AnimalType): number {
 export function sizeNeighbours(animal: AnimalType): { smaller?: AnimalType; larger?: AnimalType } {
   return { smaller: ANIMALS[sizeRank(animal) - 1], larger: ANIMALS[sizeRank(animal) + 1] };
 }
-
-export function perAnimal<T>(make: (animal: AnimalType) => T): Record<AnimalType, T> {
-  return Object.fromEntries(ANIMALS.map((animal) => [animal, make(animal)])) as Record<AnimalType, T>;
-}

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { DAY_MS, IsoTimeSchema, type IsoTime } from './dates';
 
-export const GRACE_MS = 3 * DAY_MS;
+const GRACE_MS = 3 * DAY_MS;
 
 export const PLANS = ['monthly', 'yearly'] as const;
 export type Plan = (typeof PLANS)[number];

@@ -2,7 +2,7 @@ import type { IsoTime } from './dates';
 import type { Settings } from './settings';
 
 export const GATE_TRIES = 3;
-export const GATE_LOCK_MS = 60_000;
+const GATE_LOCK_MS = 60_000;
 export const GATE_ANSWER_DIGITS = 3;
 
 export type GateQuestion = readonly [teen: number, factor: number];

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { IsoTimeSchema } from './dates';
-import { VisitorSchema, visitorFromFlyby, type Visitor } from './visitor';
+import { FlybyRowSchema, rowOfVisitor, visitorOfRow } from './flybyRow';
+import { VisitorSchema } from './visitor';
 
 export const JOURNAL_KINDS = ['visitor', 'fact', 'sticker'] as const;
 export type JournalKind = (typeof JOURNAL_KINDS)[number];
@@ -20,20 +21,6 @@ export const JournalEntrySchema = v.object({
 });
 export type JournalEntry = v.InferOutput<typeof JournalEntrySchema>;
 
-const figures = VisitorSchema.entries;
-const FlybyRowSchema = v.tuple([
-  figures.id,
-  figures.designation,
-  figures.diameterMinM,
-  figures.diameterMaxM,
-  figures.approachAt,
-  figures.missKm,
-  figures.speedKmh,
-  figures.hazardous,
-  figures.source,
-]);
-type FlybyRow = v.InferOutput<typeof FlybyRowSchema>;
-
 /** An entry as it is stored: no field names, and nothing that can be worked out again. */
 export const JournalRowSchema = v.tuple([
   v.string(),
@@ -51,26 +38,6 @@ export function rowOfEntry({ id, kind, refId, addedAt, decorationId, visitor }: 
 
 export function entryOfRow([id, kind, refId, addedAt, decorationId, flyby]: JournalRow): JournalEntry {
   return { id, kind, refId, addedAt, decorationId, ...(flyby && { visitor: visitorOfRow(flyby) }) };
-}
-
-function rowOfVisitor(visitor: Visitor): FlybyRow {
-  const { id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source } = visitor;
-  return [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source];
-}
-
-function visitorOfRow(row: FlybyRow): Visitor {
-  const [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source] = row;
-  return visitorFromFlyby({
-    id,
-    designation,
-    diameterMinM,
-    diameterMaxM,
-    approachAt,
-    missKm,
-    speedKmh,
-    hazardous,
-    source,
-  });
 }
 
 /** `YYYY-MM`: the piece of the Journal that holds the entry. */

@@ -5,7 +5,7 @@ import type { Progress } from './progress';
 import type { ShownSky } from './shownSky';
 
 /** Past six days, a weekday's name no longer says which week is meant. */
-export const NAMEABLE_DAYS = 6;
+const NAMEABLE_DAYS = 6;
 
 export interface Visit {
   animal: AnimalType;

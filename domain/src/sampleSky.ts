@@ -1,4 +1,5 @@
-import { visitorFromFlyby, type Visitor } from './visitor';
+import { visitorOfRow } from './flybyRow';
+import type { Visitor } from './visitor';
 
 type Row = [id: string, name: string, minM: number, maxM: number, at: string, km: number, kmh: number, pha: boolean];
 
@@ -19,17 +20,4 @@ const FLYBYS: Row[] = [
 ];
 
 /** The practice sky, nearest first. */
-export const SAMPLE_VISITORS: readonly Visitor[] = FLYBYS.map(
-  ([id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous]) =>
-    visitorFromFlyby({
-      id,
-      designation,
-      diameterMinM,
-      diameterMaxM,
-      approachAt,
-      missKm,
-      speedKmh,
-      hazardous,
-      source: 'sample',
-    }),
-);
+export const SAMPLE_VISITORS: readonly Visitor[] = FLYBYS.map((row) => visitorOfRow([...row, 'sample']));

@@ -4,15 +4,14 @@ import { HOUR_MS, IsoDateSchema, IsoTimeSchema, type IsoDate, type IsoTime, type
 import { SourceSchema, VisitorIdSchema, VisitorSchema } from './visitor';
 
 export const MAX_VISITORS_A_DAY = 500;
-export const SKY_FRESH_MS = 6 * HOUR_MS;
+const SKY_FRESH_MS = 6 * HOUR_MS;
 
-export const SkyDaySchema = v.object({
+const SkyDaySchema = v.object({
   date: IsoDateSchema,
   visitorIds: v.pipe(v.array(VisitorIdSchema), v.maxLength(MAX_VISITORS_A_DAY)),
   fetchedAt: IsoTimeSchema,
   source: SourceSchema,
 });
-export type SkyDay = v.InferOutput<typeof SkyDaySchema>;
 
 /** The body of `GET /sky`. */
 export const SkySchema = v.object({

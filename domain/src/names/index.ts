@@ -12,7 +12,7 @@ import { tr } from './tr';
 import { zhHans } from './zh-Hans';
 
 export const NAME_LISTS: Record<Language, NameList> = { en, tr, ja, ko, 'zh-Hans': zhHans, fr, de, es };
-export const NICKNAME_COUNT = 96;
+const NICKNAME_COUNT = 96;
 
 /** "Pebble". */
 export function nickname(visitorId: string, language: Language): string {

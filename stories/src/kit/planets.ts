@@ -10,7 +10,7 @@ import { join, place, type Fragment, type Placement } from './svg';
 type Band = readonly [top: number, colour: string];
 
 /** Cloud bands for a sphere's `surface`, listed from north (-100) to south (100). */
-export function bands(list: readonly Band[], ripple = 4): string {
+function bands(list: readonly Band[], ripple = 4): string {
   return join(
     list.map(([top, colour], i) => {
       const wave = i % 2 ? ripple : -ripple;

@@ -55,7 +55,7 @@ export function oddAsteroid(shape: keyof typeof SHAPES, at: Placement = {}): str
   return place([surface, ink.path(d, 'none', { width: 4.5 / Math.max(at.scale ?? 1, 0.8) })], at);
 }
 
-export const PARENT_ROCK = '#C08A78';
+const PARENT_ROCK = '#C08A78';
 
 export function parentAsteroid(x: number, y: number, r: number): string {
   return asteroid({ x, y, r, colour: PARENT_ROCK, seed: 'parent', lumpiness: 0.22 });
