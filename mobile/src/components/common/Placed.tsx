@@ -3,12 +3,16 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import type { PlacedProps } from './placedProps';
 
 /** A view that follows a finger or a game clock without rendering. */
-export function Placed({ place, style, children }: PlacedProps): ReactElement {
+export function Placed({ place, style, testID, children }: PlacedProps): ReactElement {
   // A style watches only the shared values that it names itself, not those of a worklet that it calls.
   const placed = useDerivedValue(place);
   const moved = useAnimatedStyle(() => {
     const { x, y, scale } = placed.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  return <Animated.View style={[style, moved]}>{children}</Animated.View>;
+  return (
+    <Animated.View testID={testID} style={[style, moved]}>
+      {children}
+    </Animated.View>
+  );
 }

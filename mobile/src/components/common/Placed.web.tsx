@@ -21,14 +21,14 @@ function moveThisFrame(place: Place, element: HTMLElement): void {
 }
 
 /** Writes the transform itself: Reanimated's styles cost too much of a slow browser's frame for thirty visitors. */
-export function Placed({ place, style, children }: PlacedProps): ReactElement {
+export function Placed({ place, style, testID, children }: PlacedProps): ReactElement {
   const view = useRef<View & HTMLElement>(null);
   useLayoutEffect(() => move(place(), view.current!), [place]);
   useAnimatedReaction(place, (next) => {
     if (view.current) moveThisFrame(next, view.current);
   });
   return (
-    <View ref={view} style={[styles.ownLayer, style]}>
+    <View ref={view} testID={testID} style={[styles.ownLayer, style]}>
       {children}
     </View>
   );

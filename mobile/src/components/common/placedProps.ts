@@ -11,5 +11,6 @@ export interface PlacedProps {
   /** A worklet that reads shared values. It runs again whenever one of them changes. */
   place: () => Place;
   style?: StyleProp<ViewStyle>;
+  testID?: string;
   children?: ReactNode;
 }

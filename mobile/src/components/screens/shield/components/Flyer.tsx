@@ -1,9 +1,10 @@
 import type { Flight, Visitor } from '@space-visitors/domain';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Placed } from '@/components/common/Placed';
+import type { Place } from '@/components/common/placedProps';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
-import { OWN_LAYER } from '@/constants/layers';
 import { placeOnLeg, type FieldLayout } from '../fieldLayout';
 
 interface FlyerProps {
@@ -26,17 +27,18 @@ export function Flyer({ flight: { from, lane, leg, legMs }, visitor, sway, layou
     );
   }, [leg, legMs, travelled]);
 
-  const fly = useAnimatedStyle(() => {
+  const fly = (): Place => {
+    'worklet';
     const along = travelled.get();
     const isOut = along > 1;
     const { x, y } = placeOnLeg({ from, lane, leg: isOut ? leg : 'coming' }, sway, isOut ? along - 1 : along, layout);
-    return { transform: [{ translateX: x }, { translateY: y }] };
-  });
+    return { x, y, scale: 1 };
+  };
   const size = layout.visitorSize;
   return (
-    <Animated.View testID={`flyer-${leg}`} style={[styles.flyer, OWN_LAYER, { left: -size / 2, top: -size / 2 }, fly]}>
+    <Placed testID={`flyer-${leg}`} place={fly} style={[styles.flyer, { left: -size / 2, top: -size / 2 }]}>
       <VisitorBadge visitor={visitor} size={size} isStarred={leg === 'nudged'} markSize={size * 0.55} />
-    </Animated.View>
+    </Placed>
   );
 }
 
