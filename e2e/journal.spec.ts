@@ -1,0 +1,98 @@
+import { expect } from '@playwright/test';
+import { saved, tap, test } from './app';
+import { grant } from './plans';
+import { journalRecords, seed } from './seeds';
+
+const KEEPSAKES = [
+  ['sticker', 'book-fox'],
+  ['sticker', 'shield-3'],
+  ['fact', 'size-1'],
+];
+const cards = (page) => page.getByTestId(/^entry-/);
+
+test('an empty page says how to fill it, and leads there', async ({ page, stack }) => {
+  for (const [kind, url] of Object.entries({ visitors: /radar$/, facts: /missions$/, stickers: /shield$/ })) {
+    await page.goto(`${stack.url}/journal`);
+    await tap(page, `journal-${kind}`);
+    await expect(page.getByTestId('journal-empty')).toContainText(`No ${kind} yet`);
+    await tap(page, 'journal-fill');
+    await expect(page).toHaveURL(url);
+  }
+});
+
+test('it keeps visitors, facts and stickers, the followed first, and opening one catches nothing', async ({
+  page,
+  stack,
+}) => {
+  await seed(page, journalRecords(3, KEEPSAKES));
+  await page.goto(`${stack.url}/journal`);
+  await expect(cards(page).first()).toHaveAttribute('data-testid', 'entry-v2');
+  await tap(page, 'entry-v0');
+  await expect(page.getByTestId('visitor-screen')).toContainText('flying on around the Sun');
+  await page.getByRole('button', { name: 'Follow' }).click();
+  await tap(page, 'back');
+  await expect(cards(page).first()).toHaveAttribute('data-testid', 'entry-v0');
+  await expect(cards(page).first()).toHaveAccessibleName(/You follow this visitor/);
+  await expect(cards(page)).toHaveCount(3);
+  const progress = await saved(page, 'progress');
+  expect([progress.metAt, progress.unlockedAt]).toEqual([{}, {}]);
+
+  await tap(page, 'journal-facts');
+  await expect(cards(page)).toContainText(['as big as a mountain']);
+  await tap(page, 'journal-stickers');
+  await expect(cards(page)).toHaveText(['Level 3', 'Juno the Fox']);
+});
+
+test('decorations need Plus, and stay after it lapses', async ({ page, stack }) => {
+  const expiresAt = Date.now() + 3_600_000;
+  await grant(page, { plus: true, expiresAt });
+  await seed(page, journalRecords(2, KEEPSAKES));
+  await page.goto(`${stack.url}/journal`);
+  await tap(page, 'decorate', 'entry-v1', 'decoration-crown', 'entry-v0');
+  await expect(page.getByTestId('entry-v1')).toHaveAccessibleName(/Heart$/);
+  await tap(page, 'entry-v1', 'entry-v1', 'journal-stickers', 'decoration-bow', 'entry-book-fox');
+  await expect(page.getByTestId('placed-bow')).toBeVisible();
+
+  await page.clock.setFixedTime(expiresAt + 1000);
+  await expect(page.getByTestId('decoration-tray')).toHaveCount(0);
+  await page.reload();
+  await expect(page.getByTestId('entry-v0')).toHaveAccessibleName(/Crown$/);
+  await expect(page.getByTestId(/^placed-/)).toHaveCount(1);
+  await tap(page, 'decorate');
+  await expect(page.getByTestId('ask-grown-up')).toContainText('Ask a grown-up');
+  await tap(page, 'to-journal', 'journal-stickers');
+  await expect(page.getByTestId('placed-bow')).toBeVisible();
+});
+
+test('with 5,000 entries, only the rows near the screen are mounted, from top to bottom', async ({ page, stack }) => {
+  await seed(page, journalRecords(5000));
+  await page.goto(`${stack.url}/journal`);
+  await expect(page.getByTestId('journal-visitors')).toHaveAccessibleName('Visitors, 5,000');
+  for (const [fraction, id] of [
+    [0, 'v4999'],
+    [0.5, 'v2499'],
+    [1, 'v0'],
+  ]) {
+    await page
+      .getByTestId('journal-list')
+      .evaluate((list, to) => (list.scrollTop = (list.scrollHeight - list.clientHeight) * to), fraction);
+    await expect(page.getByTestId(`entry-${id}`)).toBeInViewport();
+    expect(await cards(page).count()).toBeLessThan(60);
+  }
+});
+
+test('a Journal that cannot be read says so, and opens on another try', async ({ page, stack }) => {
+  await seed(page, journalRecords(1));
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.includes('journal/') && !window.isMended) throw new Error('The disk cannot be read');
+      return getItem.call(this, key);
+    };
+  });
+  await page.goto(`${stack.url}/journal`);
+  await page.getByTestId('journal-retry').waitFor();
+  await page.evaluate(() => (window.isMended = true));
+  await tap(page, 'journal-retry');
+  await expect(page.getByTestId('entry-v0')).toBeVisible();
+});

@@ -1,0 +1,23 @@
+import { rowOfEntry, SAMPLE_VISITORS } from '@space-visitors/domain';
+
+/** Stores saved records by name before the app loads. A reload keeps whatever the app has changed since. */
+export async function seed(page, records) {
+  await page.addInitScript((records) => {
+    for (const [name, data] of Object.entries(records)) {
+      localStorage[`space-visitors/${name}`] ??= JSON.stringify({ format: 1, data });
+    }
+  }, records);
+}
+
+/** A Journal's monthly records: the given `[kind, refId]` entries, then visitors `v0`, `v1` and so on, ten a day. */
+export function journalRecords(visitorCount, others = []) {
+  const records = {};
+  const subjects = [...others, ...Array.from({ length: visitorCount }, (_, i) => ['visitor', `v${i}`])];
+  subjects.forEach(([kind, refId], i) => {
+    const addedAt = new Date(Date.parse('2025-01-01') + i * 8_640_000).toISOString();
+    const visitor = kind === 'visitor' ? { ...SAMPLE_VISITORS[i % SAMPLE_VISITORS.length], id: refId } : undefined;
+    const row = rowOfEntry({ id: `entry-${i}`, kind, refId, addedAt, decorationId: null, visitor });
+    (records[`journal/${addedAt.slice(0, 7)}`] ??= []).push(row);
+  });
+  return records;
+}
