@@ -14,6 +14,9 @@ import { useSky } from '@/store/sky';
 import { playSound } from '@/store/sounds';
 import { pauseTaps } from '@/store/tapPause';
 
+/** Long enough to catch a double tap, and short enough for a child who counts hops aloud. */
+const BETWEEN_HOPS_MS = 350;
+
 export interface Play {
   round: GameRound;
   roundIndex: number;
@@ -41,6 +44,7 @@ export function usePlay(id: GameId | MissionId, onLastSolved?: () => void): Play
     if (after.found.length > attempt.found.length) playSound('chime');
     // Cards take quick taps, but a child's second tap must not wipe a hint or land on Next.
     if (after.missed.length > 0 || isSolved(round, after)) pauseTaps();
+    else if (round.mechanic === 'hops') pauseTaps(BETWEEN_HOPS_MS);
     if (isLast && isSolved(round, after)) onLastSolved?.();
   }
 
