@@ -53,6 +53,40 @@ for (const [shelf, games] of Object.entries({ free: FREE_GAMES, plus: PLUS_GAMES
   });
 }
 
+test('a double tap makes one hop', async ({ page, stack }) => {
+  await grant(page, { plus: true });
+  await page.goto(`${stack.url}/game/moon-hops`);
+  const goal = parseInt(await page.getByTestId('hops-to-go').innerText());
+  await page.getByTestId('card-0').dblclick();
+  await expect(page.getByTestId('hops-to-go')).toHaveText(new RegExp(`^${goal - 1} Moons? to go`));
+});
+
+for (const [width, height] of [
+  [844, 390],
+  [1280, 720],
+]) {
+  test(`at ${width}×${height} the tallest rounds fit without scrolling`, async ({ page, stack }) => {
+    await page.setViewportSize({ width, height });
+    for (const [game, roundsBefore] of Object.entries({ 'size-stack': 0, 'flyby-snap': 0, 'space-memory': 2 })) {
+      await page.goto(`${stack.url}/game/${game}`);
+      for (let round = 0; round < roundsBefore; round++) {
+        await solveRound(page);
+        await tap(page, 'next-round');
+      }
+      await expect(page.getByTestId('round-stars')).toHaveAccessibleName(new RegExp(`^${roundsBefore} of`));
+      const hiddenHeights = await page
+        .getByTestId('game-screen')
+        .locator('div')
+        .evaluateAll((views) =>
+          views
+            .filter((view) => getComputedStyle(view).overflowY === 'auto')
+            .map((view) => view.scrollHeight - view.clientHeight),
+        );
+      expect(hiddenHeights, game).toEqual([0]);
+    }
+  });
+}
+
 test('a lock says "Ask a grown-up" with no price, from a tile or a link', async ({ page, stack }) => {
   await openPlay(page, stack);
   for (const [i, game] of PLUS_GAMES.entries()) {
@@ -99,16 +133,22 @@ for (const theme of MISSION_THEMES) {
     await expect(page.getByTestId(`mission-${theme}-2`)).toContainText('Ready');
   });
 
-  test(`with Plus, all four ${theme} missions are done in a day`, async ({ page, stack }) => {
+  test(`with Plus, all four ${theme} missions are done in a day, and each leads to its fact`, async ({
+    page,
+    stack,
+  }) => {
     await grant(page, { plus: true });
     await openPlay(page, stack);
-    await tap(page, 'open-missions');
     for (const order of [1, 2, 3, 4]) {
-      await tap(page, `mission-${theme}-${order}`);
+      await tap(page, 'open-missions', `mission-${theme}-${order}`);
       await playToTheEnd(page, 3);
-      await tap(page, 'to-missions');
+      const celebration = await page.getByTestId('mission-complete').innerText();
+      await tap(page, 'mission-journal');
+      const entry = page.getByTestId(`entry-${theme}-${order}`);
+      await expect(entry).toBeInViewport();
+      await expect(entry).toContainText(celebration.split('\n')[1]);
+      await tap(page, 'tab-play');
     }
-    await tap(page, 'back');
     await expect(page.getByTestId('open-missions')).toContainText('4 of 12 done');
   });
 }

@@ -1,4 +1,5 @@
 import type { GameRound } from '@space-visitors/domain';
+import type { EdgeInsets } from 'react-native-safe-area-context';
 import { GAP } from '@/constants/theme';
 import type { ScreenShape } from '@/hooks/useScreenShape';
 
@@ -6,14 +7,26 @@ import type { ScreenShape } from '@/hooks/useScreenShape';
 export const BOARD = { width: 336, height: 204 };
 export const CARD_GAP = 8;
 
-/** The height that a table needs at `unit` 1, with its board above its cards or beside them. */
-const TABLE_HEIGHT = { stacked: 640, sideBySide: 520 };
-const LARGEST_UNIT = 1.9;
+/** Memory's three rows, the tallest that cards get. */
+const TALLEST_GRID = 286;
+/** What an upright table needs at `unit` 1. */
+const UPRIGHT_HEIGHT = 640;
+/** The heights that do not grow with `unit`. Each counts the header and the margins. */
+const FIXED_HEIGHT = { bothTabletLines: 350, onePhoneLine: 178, noLine: 94 };
+/** The smallest still leaves a card wider than a touch target. */
+const [SMALLEST_UNIT, LARGEST_UNIT] = [0.8, 1.9];
 
-export function tableUnit({ width, height, isWide }: ScreenShape): number {
-  const room = isWide ? (width - 5 * GAP) / 2 : width - 2 * GAP;
-  const needed = isWide ? TABLE_HEIGHT.sideBySide : TABLE_HEIGHT.stacked;
-  return Math.min(room / BOARD.width, Math.max(1, height / needed), LARGEST_UNIT);
+function unitForHeight(height: number, { isWide, isTablet }: ScreenShape): number {
+  if (!isWide) return Math.max(1, height / UPRIGHT_HEIGHT);
+  if (isTablet) return (height - FIXED_HEIGHT.bothTabletLines) / TALLEST_GRID;
+  return Math.min((height - FIXED_HEIGHT.onePhoneLine) / BOARD.height, (height - FIXED_HEIGHT.noLine) / TALLEST_GRID);
+}
+
+export function tableUnit(shape: ScreenShape, insets: EdgeInsets): number {
+  const width = shape.width - insets.left - insets.right;
+  const room = shape.isWide ? (width - 5 * GAP) / 2 : width - 2 * GAP;
+  const byHeight = unitForHeight(shape.height - insets.top - insets.bottom, shape);
+  return Math.min(room / BOARD.width, Math.max(SMALLEST_UNIT, byHeight), LARGEST_UNIT);
 }
 
 /** Three or four to a row. Two cards keep the width of three. */
@@ -22,8 +35,9 @@ export function cardWidth(cardCount: number, unit: number): number {
   return Math.floor(((BOARD.width - CARD_GAP * (columns - 1)) * unit) / columns);
 }
 
-/** The figure that fills a bar in this round. */
-export function fullBar(round: GameRound): number {
+/** The figure that fills a bar in this round. A lone figure gets no bar, since it would always be full. */
+export function fullBar(round: GameRound): number | undefined {
   const cards = [...round.cards, ...('clues' in round ? round.clues : [])];
-  return Math.max(1, ...cards.map((card) => ('figure' in card ? card.figure : 0)));
+  const figures = cards.flatMap((card) => ('figure' in card ? [card.figure] : []));
+  return figures.length > 1 ? Math.max(...figures) : undefined;
 }

@@ -26,9 +26,8 @@ function Scene({ round, attempt, host, unit }: BoardProps): ReactElement {
   return <SpotlightBoard answer={answer} size={BOARD.height * 0.8 * unit} />;
 }
 
-/** What is looked at, beside the cards that are tapped. Pairs need the whole table for their cards. */
-export function Board(props: BoardProps): ReactElement | null {
-  if (props.round.mechanic === 'pairs') return null;
+/** What is looked at, beside the cards that are tapped. */
+export function Board(props: BoardProps): ReactElement {
   return (
     <View style={[styles.board, { width: BOARD.width * props.unit }]}>
       <Scene {...props} />

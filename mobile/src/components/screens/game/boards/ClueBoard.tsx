@@ -15,7 +15,7 @@ import { BOARD, cardWidth, fullBar } from '../tableLayout';
 
 const ROW_GAP = 3;
 
-function Clue({ card, width, full }: { card: GameCard; width: number; full: number }): ReactElement {
+function Clue({ card, width, full }: { card: GameCard; width: number; full?: number }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { paper, room } = cardShape(width);

@@ -20,7 +20,7 @@ interface FaceProps<Card = GameCard> {
   /** The width inside the card. Everything on it is a share of this. */
   room: number;
   /** The figure that fills a bar. */
-  full: number;
+  full?: number;
 }
 
 function Figure({ text, size }: { text: string; size: number }): ReactElement {
@@ -29,6 +29,10 @@ function Figure({ text, size }: { text: string; size: number }): ReactElement {
       {text}
     </AppText>
   );
+}
+
+function Bar({ figure, room, full }: Omit<FaceProps, 'card'> & { figure: number }): ReactElement | null {
+  return full === undefined ? null : <FigureBar share={figure / full} height={room * 0.14} />;
 }
 
 function VisitorFace({ card: { visitor, measure, figure }, room, full }: FaceProps<VisitorCard>): ReactElement {
@@ -47,14 +51,16 @@ function VisitorFace({ card: { visitor, measure, figure }, room, full }: FacePro
     <>
       <VisitorBadge visitor={visitor} size={room * 0.66} />
       <View style={styles.caption}>
-        {measure === 'speed' && <Drawing svg={CAR} style={{ width: room * 0.42, height: room * 0.2 }} />}
         {measure === 'speed' ? (
-          <Figure text={String(figure)} size={room * 0.24} />
+          <>
+            <Drawing svg={CAR} style={{ width: room * (figure < 1000 ? 0.42 : 0.3), height: room * 0.2 }} />
+            <Figure text={String(figure)} size={room * 0.24} />
+          </>
         ) : (
           <Figure text={moonsText(t, figure)} size={room * (figure === 0 ? 0.155 : 0.19)} />
         )}
       </View>
-      <FigureBar share={figure / full} height={room * 0.14} />
+      <Bar figure={figure} room={room} full={full} />
     </>
   );
 }
@@ -73,7 +79,7 @@ export function CardFace({ card, room, full }: FaceProps): ReactElement {
         <>
           <Drawing svg={CAR} style={{ width: room, height: room * 0.5 }} />
           <Figure text={String(card.figure)} size={room * 0.34} />
-          <FigureBar share={card.figure / full} height={room * 0.14} />
+          <Bar figure={card.figure} room={room} full={full} />
         </>
       );
     case 'stars':

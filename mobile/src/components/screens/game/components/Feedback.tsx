@@ -23,7 +23,14 @@ function WellDone({ onNext, scale }: { onNext: () => void; scale: number }): Rea
           {t('games.right')}
         </AppText>
       </Moving>
-      <ChunkyButton testID="next-round" icon="play" label={t('common.next')} onPress={onNext} style={styles.half} />
+      <ChunkyButton
+        testID="next-round"
+        icon="play"
+        label={t('common.next')}
+        textSize={22 * scale}
+        onPress={onNext}
+        style={styles.half}
+      />
     </View>
   );
 }
