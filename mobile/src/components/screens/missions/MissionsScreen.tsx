@@ -26,7 +26,7 @@ export function MissionsScreen(): ReactElement {
           <ThemeList
             key={theme}
             theme={theme}
-            columns={isTablet && !isWide ? 2 : 1}
+            columns={(isTablet || isWide) && !isSideBySide ? 2 : 1}
             large={isTablet}
             style={isSideBySide && styles.third}
           />

@@ -10,28 +10,31 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 import { ShieldMap } from '../shield/ShieldMap';
 import { GameShelf } from './components/GameShelf';
 import { MissionsLink } from './components/MissionsLink';
+import { HALVES_GAP, playLayout } from './playLayout';
 
 export function PlayScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isWide } = useScreenShape();
-  const columns = isTablet ? 4 : 2;
-  const isSideBySide = isTablet && isWide;
+  const shape = useScreenShape();
+  const { maxWidth, isSideBySide, gamesShare } = playLayout(shape);
+  // A sideways phone stacks its games two abreast, so Missions moves over to even out the halves.
+  const hasMissionsFirst = isSideBySide && !shape.isTablet;
   return (
     <NightSky testID="play-screen">
       <TabHeader title={t('tabs.play')} />
       <ScrollingColumn
-        centred={isTablet}
+        centred={shape.isTablet}
         clears="none"
-        maxWidth={isSideBySide ? 1156 : isTablet ? 760 : undefined}
-        style={isSideBySide && styles.sideBySide}
+        maxWidth={maxWidth}
+        style={isSideBySide && [styles.sideBySide, shape.isTablet && styles.level]}
       >
-        <View style={isSideBySide && styles.narrowPart}>
+        <View style={[styles.part, isSideBySide && { flex: 1 - gamesShare }]}>
           <ShieldMap />
+          {hasMissionsFirst && <MissionsLink />}
         </View>
-        <View style={[styles.part, isSideBySide && styles.widePart]}>
-          <GameShelf title={t('games.title')} games={FREE_GAMES} columns={columns} testIDPrefix="free-game" />
-          <MissionsLink />
-          <GameShelf title={t('games.more')} games={PLUS_GAMES} columns={columns} testIDPrefix="plus-game" />
+        <View style={[styles.part, isSideBySide && { flex: gamesShare }]}>
+          <GameShelf title={t('games.title')} games={FREE_GAMES} testIDPrefix="free-game" />
+          {!hasMissionsFirst && <MissionsLink />}
+          <GameShelf title={t('games.more')} games={PLUS_GAMES} testIDPrefix="plus-game" />
         </View>
       </ScrollingColumn>
     </NightSky>
@@ -39,8 +42,7 @@ export function PlayScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 2 * GAP },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: HALVES_GAP },
+  level: { alignItems: 'center' },
   part: { gap: GAP },
-  narrowPart: { flex: 2 },
-  widePart: { flex: 3 },
 });

@@ -22,15 +22,16 @@ interface GrownUpPageProps {
 export function GrownUpPage({ testID, title, brief = false, first, second }: GrownUpPageProps): ReactElement {
   const { width, isWide, isTablet } = useScreenShape();
   const hasRoom = width >= TWO_COLUMNS_FROM && (isWide || !brief);
+  const isCentred = brief && isTablet;
   const column = [styles.column, hasRoom && styles.fill];
   return (
     <NightSky testID={testID}>
       <ScreenHeader title={title} left={<BackButton />} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollingColumn
-          centred={brief && isTablet}
+          centred={isCentred}
           maxWidth={hasRoom ? 1000 : undefined}
-          style={hasRoom && [styles.sideBySide, brief && styles.level]}
+          style={hasRoom && [styles.sideBySide, isCentred && styles.level]}
         >
           <View style={column}>{first}</View>
           <View style={column}>{second}</View>

@@ -45,6 +45,10 @@ export function Subscription(): ReactElement {
     void ask(restorePurchases, () =>
       isPlusNow() || useEntitlement.getState().legacyShield ? 'restored' : 'nothingToRestore',
     );
+  function toggleManaging(): void {
+    setResult(undefined);
+    setIsManaging(!isManaging);
+  }
   const offered = isPlus ? PLANS.filter((plan) => isManaging && plan !== currentPlan) : PLANS;
 
   return (
@@ -69,7 +73,7 @@ export function Subscription(): ReactElement {
           textSize={BUTTON_TEXT}
           label={t('grownUps.plus.manage')}
           aria-expanded={isManaging}
-          onPress={() => setIsManaging(!isManaging)}
+          onPress={toggleManaging}
         />
       )}
       {isPlus && isManaging && (

@@ -1,25 +1,27 @@
 import type { GameId } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import { playLayout, TILE_GAP } from '../playLayout';
 import { GameTile } from './GameTile';
 import { SkyHeading } from './SkyHeading';
 
 interface GameShelfProps {
   title: string;
   games: readonly GameId[];
-  columns: 2 | 4;
   /** A tile's testID is this and its place, from 1. */
   testIDPrefix: string;
 }
 
-export function GameShelf({ title, games, columns, testIDPrefix }: GameShelfProps): ReactElement {
+export function GameShelf({ title, games, testIDPrefix }: GameShelfProps): ReactElement {
+  const { columns, pictureSize } = playLayout(useScreenShape());
   return (
     <View style={styles.shelf}>
       <SkyHeading text={title} />
       {Array.from({ length: games.length / columns }, (_, row) => (
         <View key={row} style={styles.row}>
           {games.slice(row * columns, (row + 1) * columns).map((id) => (
-            <GameTile key={id} id={id} testID={`${testIDPrefix}-${games.indexOf(id) + 1}`} />
+            <GameTile key={id} id={id} size={pictureSize} testID={`${testIDPrefix}-${games.indexOf(id) + 1}`} />
           ))}
         </View>
       ))}
@@ -29,5 +31,5 @@ export function GameShelf({ title, games, columns, testIDPrefix }: GameShelfProp
 
 const styles = StyleSheet.create({
   shelf: { gap: 8 },
-  row: { flexDirection: 'row', gap: 10 },
+  row: { flexDirection: 'row', gap: TILE_GAP },
 });

@@ -16,13 +16,12 @@ import { usePlus } from '@/store/entitlement';
 import { GAME_ART } from '../../game/gameArt';
 import { GAME_LOOKS } from '../../game/gameLooks';
 
-export function GameTile({ id, testID }: { id: GameId; testID: string }): ReactElement {
+export function GameTile({ id, size, testID }: { id: GameId; size: number; testID: string }): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useScreenShape();
   const isOpen = isGameOpen(id, usePlus());
   const { art, host } = GAME_LOOKS[id];
   const name = t(`games.names.${id}`);
-  const size = isTablet ? 68 : 62;
 
   return (
     <Tap
