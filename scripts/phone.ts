@@ -4,7 +4,9 @@ import { join } from 'node:path';
 import { EXPO_ENV, ROOT } from './run';
 
 const addresses = Object.values(networkInterfaces()).flat();
-const host = process.env.HOST ?? addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
+// A phone needs an address that it can dial, which 0.0.0.0 is not.
+const chosen = process.env.HOST === '0.0.0.0' ? undefined : process.env.HOST;
+const host = chosen || addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)?.address;
 if (!host) throw new Error('This computer is on no network that a phone could share. Join one, or set HOST.');
 
 const port = process.env.PORT ?? '8000';
@@ -20,5 +22,10 @@ const children = [
 ];
 
 const stopBoth = (): void => children.forEach((child) => child.kill());
-for (const child of children) child.on('exit', stopBoth);
+for (const child of children) {
+  child.on('exit', (code) => {
+    if (code) process.exitCode = code;
+    stopBoth();
+  });
+}
 process.on('SIGTERM', stopBoth);
