@@ -9,6 +9,10 @@ test('French punctuation is tied to its word', () => {
   );
 });
 
+test('no French or German line starts with an ellipsis', () => {
+  for (const language of ['fr', 'de']) assert.equal(typeset('3 … 2 …', language), '3\u00A0… 2\u00A0…');
+});
+
 test('Chinese may break at each typed space, but shows no gap', () => {
   assert.equal(typeset('你好， 小 月亮！', 'zh-Hans'), '你好，\u200B小\u200B月亮！');
 });
