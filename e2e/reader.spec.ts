@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { ANIMALS, chapterKey, chaptersOf, LANGUAGES } from '@space-visitors/domain';
+import catalogue from '@space-visitors/stories/packed/catalogue.json';
 import { tap, test, unlock } from './app';
 
 for (const fault of ['cut-off', 'stall', 'not-found', 'html-200', 'oversized']) {
@@ -49,9 +50,15 @@ for (const locale of LANGUAGES) {
         window.setTimeout = (run, ms) => later(run, ms === 500 ? 0 : ms);
       });
       const clipped = [];
+      await page.goto(stack.url);
+      await page.getByTestId('start').waitFor();
       for (const { animal, index } of chapters) {
-        await page.goto(`${stack.url}/read/${animal}/${index}`);
-        await page.getByTestId('reader-text').waitFor();
+        // Follows the link as Forward does, which spares forty launches.
+        await page.evaluate((path) => {
+          history.pushState({}, '', path);
+          dispatchEvent(new PopStateEvent('popstate'));
+        }, `/read/${animal}/${index}`);
+        await expect(page.getByTestId('reader-text')).toHaveText(catalogue[`${animal}-${index}`].title[locale]);
         const sheets = await page.evaluate(async () => {
           const find = (id) => document.querySelector(`[data-testid=${id}]`);
           const seen = [];
