@@ -17,6 +17,8 @@ test('with no network, a child catches a hero in the practice sky, reads, and fi
   fireEvent(screen.getByTestId('radar-box'), 'layout', { nativeEvent: { layout: { width: 360, height: 400 } } });
   expect(screen.getAllByTestId(/^visitor-\d+$/)).toHaveLength(12);
 
+  fireEvent(screen.getByTestId('visitor-row'), 'layout', { nativeEvent: { layout: { width: 360, height: 90 } } });
+  fireEvent(screen.getByTestId('visitor-row'), 'contentSizeChange', 1000, 90);
   await press('row-3485806');
   expect(await screen.findByText('A new chapter for Tavi the Tiger')).toBeTruthy();
   await press('say-hello');
