@@ -81,6 +81,7 @@ const dust = (count, seed = 1) => picture(dots(scatter({ count, seed }), '#FFFFF
 for (const [svg, fault] of [
   [dot, 'is not a 600 by 600'],
   [dust(5000), 'over the limit of 45000'],
+  [picture('<g opacity="0.5"/>'.repeat(5)), '5 groups with opacity'],
   [picture('<text/>'), 'element <text>'],
   [picture('<g style="fill:red"/>'), 'attribute style'],
   [picture(flat.circle(NaN, 0, 9)), 'NaN'],

@@ -3,6 +3,8 @@ import { referencedIds, SIZE } from '../kit';
 import { countFault } from './checkText';
 
 const MAX_BYTES = { page: 45_000, cover: 12_000 };
+// Android keeps a bitmap the size of the picture for each.
+const MAX_FADED_GROUPS = 4;
 
 const ELEMENTS = new Set(
   'svg g defs path rect circle ellipse line polyline polygon linearGradient radialGradient stop clipPath'.split(' '),
@@ -59,6 +61,7 @@ export function pictureFaults(svg: string, kind: keyof typeof MAX_BYTES): string
   const ids = captured(svg, /\sid="([^"]*)"/g);
   const faults = [
     ...countFault(Buffer.byteLength(svg), MAX_BYTES[kind], 'bytes'),
+    ...countFault(captured(svg, /<g\b[^>]*\s(opacity)=/g).length, MAX_FADED_GROUPS, 'groups with opacity'),
     ...captured(svg, /<([^\s/>]+)/g).flatMap((name) => (ELEMENTS.has(name) ? [] : `uses the element <${name}>`)),
     ...captured(svg, /\s([\w:-]+)=/g).flatMap((name) => (ATTRIBUTES.has(name) ? [] : `uses the attribute ${name}`)),
     ...referencedIds(svg).flatMap((id) => (ids.includes(id) ? [] : `refers to #${id}, which it does not define`)),
