@@ -29,14 +29,14 @@ export function VisitorBadge({
   const halo = {
     borderRadius: size / 2,
     borderWidth: size * 0.035,
-    borderColor: `${accent}B0`,
+    borderColor: accent,
     backgroundColor: `${accent}40`,
   };
   const out = -markSize * 0.22;
   return (
     <View style={[styles.badge, { width: size, height: size }]}>
       <View style={[StyleSheet.absoluteFill, halo]} />
-      <HeroFace animal={visitor.animal} size={size * 0.94} />
+      <HeroFace animal={visitor.animal} size={size} />
       {isStarred && <Icon name="star" size={markSize} style={{ position: 'absolute', top: out, right: out }} />}
       {hasStory && <Icon name="book" size={markSize} style={{ position: 'absolute', bottom: out, right: out }} />}
     </View>

@@ -1,4 +1,5 @@
 import { ANIMALS, isCloserThanMoon, nearestFirst, sizeRank, type Visitor } from '@space-visitors/domain';
+import { evenOut } from './evenOut';
 import { radarScale, type RadarScale, type ScaleShape } from './radarScale';
 import { distanceBetween, GOLDEN_ANGLE, spreadAngles, type Orbit } from './spreadAngles';
 
@@ -10,6 +11,8 @@ const PHONE_SIDE = 360;
 const EARTH_RADIUS = 25;
 const RING_MOONS = [1, 10, 100];
 const ROOM_FOR_A_LABEL = 17;
+/** The least distance between two tokens' centres, in tokens. */
+const AIR = 1.02;
 const FIRST_ANGLE = -0.9;
 
 export interface Token extends Orbit {
@@ -35,39 +38,55 @@ function visitorsToDraw(visitors: readonly Visitor[]): Visitor[] {
   return nearestFirst([...new Set([...oneOfEach, ...sorted])].slice(0, MOST_ON_RADAR));
 }
 
-function tokenSizes(count: number): { best: number; least: number } {
-  if (count <= 4) return { best: 84, least: 56 };
-  if (count <= 12) return { best: 68, least: 56 };
-  return count <= 23 ? { best: 56, least: 40 } : { best: 44, least: 28 };
+function tokenSizes(count: number): number[] {
+  if (count <= 4) return [80, 68, 56];
+  if (count <= 12) return [62, 56];
+  return count <= 23 ? [56, 52, 48, 44, 40] : [44, 40, 36, 32, 28];
 }
 
-/** The natural shape first, then ever stronger ones. The last puts everybody near the rim, where all must fit. */
-function scaleShapes(hasCloseVisitor: boolean): ScaleShape[] {
-  const moonShare = hasCloseVisitor ? 0.2 : 0;
-  const bent = [1.6, 2.4, 3.6, 1, 0.6].map((bend) => ({ bend, moonShare }));
-  return [...bent, ...[0.4, 0.6, 0.8, 1].map((share) => ({ bend: 1, moonShare: share }))];
+/**
+ * What to try, best first: each size on a scale that still looks natural, then ever stronger scales. The last puts
+ * everybody near the rim, where all must fit.
+ */
+function attempts(visitors: Visitor[]): { size: number; shape: ScaleShape }[] {
+  const sizes = tokenSizes(visitors.length);
+  const moonShare = visitors.some((visitor) => isCloserThanMoon(visitor.lunarDist)) ? 0.2 : 0;
+  const natural = [1.4, 1, 2].map((bend) => ({ bend, moonShare }));
+  const strong = [
+    ...[2.8, 3.6, 0.6].map((bend) => ({ bend, moonShare })),
+    ...[0.4, 0.6, 0.8, 1].map((share) => ({ bend: 1, moonShare: share })),
+  ];
+  return [
+    ...sizes.flatMap((size) => natural.map((shape) => ({ size, shape }))),
+    ...strong.flatMap((shape) => sizes.slice(-2).map((size) => ({ size, shape }))),
+  ];
 }
 
-function fit(visitors: Visitor[], side: number): { size: number; scale: RadarScale; orbits: Orbit[] } {
-  const zoom = side / PHONE_SIDE;
-  const { best, least } = tokenSizes(visitors.length);
+function fit(visitors: Visitor[]): { size: number; scale: RadarScale; orbits: Orbit[] } {
   const farthest = Math.max(100, ...visitors.map((visitor) => visitor.lunarDist));
-  const shapes = scaleShapes(visitors.some((visitor) => isCloserThanMoon(visitor.lunarDist)));
-
-  for (const shape of shapes) {
-    for (let phoneSize = best; phoneSize >= least; phoneSize -= 4) {
-      const size = phoneSize * zoom;
-      const scale = radarScale(EARTH_RADIUS * zoom + size * 0.36, (side - size) / 2, farthest, shape);
-      const radii = visitors.map((visitor) => scale(visitor.lunarDist));
-      // The least size may touch its neighbours; a larger one is worth having only with air around it.
-      for (const air of phoneSize === least ? [1.42, 1.2, 1.1, 1.02] : [1.2, 1.1]) {
-        const orbits =
-          spreadAngles(radii, size * air, FIRST_ANGLE, GOLDEN_ANGLE) ?? spreadAngles(radii, size * air, FIRST_ANGLE, 0);
-        if (orbits) return { size, scale, orbits };
-      }
-    }
+  for (const { size, shape } of attempts(visitors)) {
+    const scale = radarScale(EARTH_RADIUS + size * 0.44, (PHONE_SIDE - size * 1.08) / 2, farthest, shape);
+    const radii = visitors.map((visitor) => scale(visitor.lunarDist));
+    const orbits =
+      spreadAngles(radii, size * AIR, FIRST_ANGLE, GOLDEN_ANGLE) ?? spreadAngles(radii, size * AIR, FIRST_ANGLE, 0);
+    if (orbits) return { size, scale, orbits };
   }
   throw new Error(`${visitors.length} visitors do not fit on the Radar`);
+}
+
+function labelledRings(scale: RadarScale): RadarLayout['rings'] {
+  const rings: RadarLayout['rings'] = [];
+  for (const moons of RING_MOONS) {
+    if (scale(moons) - (rings.at(-1)?.radius ?? 0) >= ROOM_FOR_A_LABEL) rings.push({ moons, radius: scale(moons) });
+  }
+  return rings;
+}
+
+/** Each label is at the top of its ring. The Moon's is in words, so it has two ends to keep clear. */
+function labelSpots(rings: RadarLayout['rings']): Orbit[] {
+  return rings.flatMap(({ moons, radius }) =>
+    (moons === 1 ? [-16, 16] : [0]).map((x) => ({ radius: Math.hypot(x, radius), angle: Math.atan2(-radius, x) })),
+  );
 }
 
 /** The Moon goes where its ring is emptiest, in the half away from the ring's label. */
@@ -80,21 +99,21 @@ function placeMoon(radius: number, orbits: Orbit[]): Orbit {
 
 export function layOutRadar(sky: readonly Visitor[], side: number): RadarLayout {
   const visitors = visitorsToDraw(sky);
-  const { size, scale, orbits } = fit(visitors, side);
-  const rings: RadarLayout['rings'] = [];
-  for (const moons of RING_MOONS) {
-    if (scale(moons) - (rings.at(-1)?.radius ?? 0) >= ROOM_FOR_A_LABEL) rings.push({ moons, radius: scale(moons) });
-  }
+  const { size, scale, orbits: packed } = fit(visitors);
+  const rings = labelledRings(scale);
+  const orbits = evenOut(packed, size * AIR, labelSpots(rings));
+  const zoom = side / PHONE_SIDE;
+  const zoomed = <T extends { radius: number }>(round: T): T => ({ ...round, radius: round.radius * zoom });
   return {
     side,
-    tokenSize: size,
+    tokenSize: size * zoom,
     tokens: visitors.map((visitor, i) => ({
-      ...orbits[i]!,
+      ...zoomed(orbits[i]!),
       visitor,
-      artSize: size * (0.66 + 0.05 * sizeRank(visitor.animal)),
+      artSize: size * zoom * (0.79 + 0.03 * sizeRank(visitor.animal)),
     })),
-    rings,
-    earthSize: 2 * EARTH_RADIUS * (side / PHONE_SIDE),
-    moon: placeMoon(scale(1), orbits),
+    rings: rings.map(zoomed),
+    earthSize: 2 * EARTH_RADIUS * zoom,
+    moon: zoomed(placeMoon(scale(1), orbits)),
   };
 }

@@ -19,7 +19,7 @@ interface RadarDishProps {
   isShowing: boolean;
 }
 
-/** What zooms but does not spin: the rings, their labels and the beam. */
+/** What zooms but does not spin: the rings, their labels and the beam. Only the Moon's ring names the unit. */
 export function RadarDish({ layout: { side, rings }, motion: { zoom }, isShowing }: RadarDishProps): ReactElement {
   const { t } = useTranslation();
   const zoomed = (): Place => {
@@ -37,7 +37,7 @@ export function RadarDish({ layout: { side, rings }, motion: { zoom }, isShowing
       {rings.map(({ moons, radius }) => (
         <View key={moons} aria-hidden style={[styles.label, { top: side / 2 - radius - labelSize * 0.66 }]}>
           <AppText size={labelSize} colour={moons === 1 ? COLOURS.gold : COLOURS.starlight} maxScale={1}>
-            {t('distance.moons', { count: moons })}
+            {moons === 1 ? t('distance.moons', { count: moons }) : String(moons)}
           </AppText>
         </View>
       ))}
