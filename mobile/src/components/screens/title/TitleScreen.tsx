@@ -8,6 +8,7 @@ import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { NightSky } from '@/components/common/NightSky';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { onTwoLines } from '@/i18n/onTwoLines';
 import { TitlePicture } from './components/TitlePicture';
 
 export function TitleScreen(): ReactElement {
@@ -30,7 +31,7 @@ export function TitleScreen(): ReactElement {
         maxScale={1}
         style={[styles.name, { maxWidth: nameSize * 6.1 }]}
       >
-        {t('title.name')}
+        {isWide ? t('title.name') : onTwoLines(t('title.name'))}
       </AppText>
       <ChunkyButton
         testID="start"

@@ -126,7 +126,7 @@ export const core: Translation<typeof english> = {
   reader: {
     downloading: 'Deine Geschichte kommt',
     downloaded: 'Deine Geschichte ist da',
-    offline: 'Dafür brauchst du Internet. Versuch es später',
+    offline: 'Dafür brauchst du Internet. Versuch es später.',
     previousPage: 'Vorige Seite',
     nextPage: 'Nächste Seite',
     page: 'Seite {{page}} von {{pages}}',

@@ -35,8 +35,8 @@ export const core: Translation<typeof english> = {
     sunday: 'pazar günü',
   },
   distance: {
-    moons_one: '{{count, number}} Ay adımı',
-    moons_other: '{{count, number}} Ay adımı',
+    moons_one: '{{count, number}} Ay\u00A0adımı',
+    moons_other: '{{count, number}} Ay\u00A0adımı',
     moonsAway_one: '{{count, number}} Ay adımı uzakta',
     moonsAway_other: '{{count, number}} Ay adımı uzakta',
     closer: 'Ay’dan daha yakın',

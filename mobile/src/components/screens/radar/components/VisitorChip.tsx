@@ -7,6 +7,7 @@ import { PAPER } from '@/components/common/PaperCard';
 import { Tap } from '@/components/common/Tap';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { COLOURS, TOUCH } from '@/constants/theme';
+import { onTwoLines } from '@/i18n/onTwoLines';
 import { moonsText } from '@/i18n/phrases';
 import { useLanguage } from '@/store/language';
 import { useVisitorMarks } from '../useVisitorMarks';
@@ -26,6 +27,7 @@ export function VisitorChip({ visitor, shape, onGreet }: VisitorChipProps): Reac
   const { t } = useTranslation();
   const language = useLanguage();
   const { label, ...marks } = useVisitorMarks(visitor);
+  const distance = moonsText(t, visitor.lunarDist);
   return (
     <Tap
       testID={`row-${visitor.id}`}
@@ -45,7 +47,7 @@ export function VisitorChip({ visitor, shape, onGreet }: VisitorChipProps): Reac
           </AppText>
         )}
         <AppText size={shape === 'named' ? 17 : 15} maxScale={1.3}>
-          {moonsText(t, visitor.lunarDist)}
+          {shape === 'slim' ? onTwoLines(distance) : distance}
         </AppText>
       </View>
     </Tap>
