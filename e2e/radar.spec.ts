@@ -46,3 +46,11 @@ test('a hotel’s page in place of the sky leaves the saved sky alone', async ({
   await expect(page.getByTestId('practice-badge')).toContainText('from yesterday');
   await expect(page.getByTestId('row-1')).toHaveText('44.8 Moons');
 });
+
+test('once the day’s story is found, the book of a hero on the practice sky says to wait', async ({ page, stack }) => {
+  stack.failSky('unavailable');
+  await openRadar(page, stack);
+  await page.getByTestId(/^row-/).first().click();
+  await tap(page, 'say-hello', 'back', 'tab-library', 'hero-whale');
+  await expect(page.getByTestId('whereabouts')).toHaveText('New story tomorrow');
+});

@@ -16,5 +16,7 @@ export function useWhereabouts(animal: AnimalType): string | undefined {
   if (outcome.kind === 'unlocked' && isOnRadar(sky, animal))
     return t('library.hereNow', { animal: t(`animals.${animal}`) });
   const visit = nextVisit(sky, animal, today);
-  return visit && visitText(t, visit, today);
+  if (visit) return visitText(t, visit, today);
+  // The hero is in plain sight, so say why catching it now opens nothing.
+  return isOnRadar(sky, animal) ? t('catch.tomorrow') : undefined;
 }
