@@ -43,6 +43,8 @@ export const TOUCH = 56;
 export const GAP = 12;
 /** The widest that a column of cards grows on a tablet. */
 export const COLUMN = 560;
+/** The list of visitors beside the Radar. */
+export const LIST_WIDTH = 330;
 
 /** The ink outline and thick lower edge of every card and button. */
 export const CHUNKY = { borderColor: COLOURS.ink, borderWidth: OUTLINE, borderBottomWidth: LIP } as const;

@@ -7,9 +7,13 @@ export interface ScreenShape {
   /** Wider than tall: things sit side by side. */
   isWide: boolean;
   isShort: boolean;
+  /** A phone on its side, where height is scarce. */
+  isSideways: boolean;
 }
 
 export function useScreenShape(): ScreenShape {
   const { width, height } = useWindowDimensions();
-  return { width, height, isTablet: Math.min(width, height) >= 600, isWide: width > height, isShort: height < 700 };
+  const isTablet = Math.min(width, height) >= 600;
+  const isWide = width > height;
+  return { width, height, isTablet, isWide, isShort: height < 700, isSideways: isWide && !isTablet };
 }

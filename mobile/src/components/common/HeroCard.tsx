@@ -2,7 +2,7 @@ import type { AnimalType } from '@space-visitors/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { POP_IN, PULSE } from '@/constants/keyframes';
-import { GAP } from '@/constants/theme';
+import { GAP, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { AppText } from './AppText';
@@ -28,29 +28,39 @@ export interface HeroCardProps {
   children?: ReactNode;
 }
 
-/** A message on a paper card, with a hero breaking its top edge. A screen reader announces it. */
+/** A message on a paper card, with a hero breaking its top edge, or beside it on a phone held sideways. A screen reader announces it. */
 export function HeroCard({ animal, title, message, twinkles, corner, silent, children }: HeroCardProps): ReactElement {
-  const { height, isTablet } = useScreenShape();
-  const heroSize = Math.round(Math.min(height * 0.29, isTablet ? 320 : 240));
+  const { width, height, isTablet, isSideways } = useScreenShape();
+  const heroSize = Math.round(isSideways ? width * 0.23 : Math.min(height * 0.29, isTablet ? 320 : 240));
+  const overlap = isSideways ? 0 : heroSize * OVERLAP;
   useAnnouncement(silent ? undefined : [title, message].filter(Boolean).join(' '));
 
   return (
-    <ScrollingColumn centred clears="both" maxWidth={isTablet ? 460 : 350}>
-      <Moving keyframes={POP_IN} ms={420} once>
-        <View style={[styles.stage, { marginBottom: -heroSize * OVERLAP }]}>
+    <ScrollingColumn centred clears="both" maxWidth={isSideways ? 720 : isTablet ? 480 : 350}>
+      <Moving keyframes={POP_IN} ms={420} once style={isSideways && styles.sideBySide}>
+        <View style={[styles.stage, { marginBottom: -overlap }]}>
           {twinkles && (
-            <Moving keyframes={PULSE} ms={1800} style={styles.lowTwinkle}>
+            <Moving
+              keyframes={PULSE}
+              ms={1800}
+              style={[styles.twinkle, { top: heroSize * 0.45, left: -heroSize * (isSideways ? 0.04 : 0.22) }]}
+            >
               <Icon name={twinkles} size={heroSize * 0.22} />
             </Moving>
           )}
           <LivelyHero animal={animal} size={heroSize} />
           {twinkles && (
-            <Moving keyframes={PULSE} ms={1800} phase={0.5} style={styles.highTwinkle}>
+            <Moving
+              keyframes={PULSE}
+              ms={1800}
+              phase={0.5}
+              style={[styles.twinkle, { top: heroSize * 0.08, right: isSideways ? 0 : -heroSize * 0.18 }]}
+            >
               <Icon name="star" size={heroSize * 0.18} />
             </Moving>
           )}
         </View>
-        <PaperCard style={[styles.card, { paddingTop: heroSize * OVERLAP + 6 }]}>
+        <PaperCard style={[styles.card, isSideways ? styles.cardBeside : { paddingTop: overlap + 6 }]}>
           <View style={styles.words}>
             <AppText role="heading" font="title" size={isTablet ? 32 : 26} centred maxScale={1.5}>
               {title}
@@ -62,7 +72,7 @@ export function HeroCard({ animal, title, message, twinkles, corner, silent, chi
             )}
           </View>
           {children}
-          <View style={styles.corner}>{corner}</View>
+          <View style={[styles.corner, isSideways ? styles.onSideEdge : styles.onTopEdge]}>{corner}</View>
         </PaperCard>
       </Moving>
     </ScrollingColumn>
@@ -70,10 +80,14 @@ export function HeroCard({ animal, title, message, twinkles, corner, silent, chi
 }
 
 const styles = StyleSheet.create({
-  stage: { flexDirection: 'row', justifyContent: 'center', zIndex: 1, pointerEvents: 'none' },
-  lowTwinkle: { alignSelf: 'center', marginTop: 24 },
-  highTwinkle: { alignSelf: 'flex-start', marginTop: 24 },
+  // The margin leaves room for the corner, and for the Reader's own button.
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: GAP, marginRight: TOUCH + 6 },
+  stage: { alignSelf: 'center', zIndex: 1, pointerEvents: 'none' },
+  twinkle: { position: 'absolute' },
   card: { paddingHorizontal: 18, paddingBottom: 18, gap: GAP, borderRadius: 24 },
+  cardBeside: { flex: 1, paddingBottom: GAP, gap: 8 },
   words: { gap: 4 },
-  corner: { position: 'absolute', top: -24, right: 10 },
+  corner: { position: 'absolute' },
+  onTopEdge: { top: -24, right: 10 },
+  onSideEdge: { top: 6, right: 12 - TOUCH },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLOURS, GAP, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
@@ -10,11 +10,12 @@ export interface ScreenHeaderProps {
   titleTestID?: string;
   left?: ReactNode;
   right?: ReactNode;
+  style?: StyleProp<ViewStyle>;
   /** Under the title. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, titleTestID, left, right, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, titleTestID, left, right, style, children }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isTablet, isShort } = useScreenShape();
   const padding = isShort ? 3 : 10;
@@ -25,7 +26,7 @@ export function ScreenHeader({ title, titleTestID, left, right, children }: Scre
     paddingRight: insets.right + GAP,
   };
   return (
-    <View style={[styles.header, edges]}>
+    <View style={[styles.header, edges, style]}>
       {left}
       <View style={[styles.words, !left && styles.indented]}>
         <AppText

@@ -8,7 +8,7 @@ interface ScrollingColumnProps {
   /** Sits in the middle while it fits. */
   centred?: boolean;
   /** Keeps clear of the status bar and the home bar, where no header or tab bar does. */
-  clears?: 'both' | 'bottom' | 'none';
+  clears?: 'both' | 'top' | 'bottom' | 'none';
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -23,8 +23,8 @@ export function ScrollingColumn({
 }: ScrollingColumnProps): ReactElement {
   const insets = useSafeAreaInsets();
   const edges = {
-    paddingTop: GAP + 4 + (clears === 'both' ? insets.top : 0),
-    paddingBottom: GAP + (clears === 'none' ? 0 : insets.bottom),
+    paddingTop: GAP + 4 + (clears === 'both' || clears === 'top' ? insets.top : 0),
+    paddingBottom: GAP + (clears === 'both' || clears === 'bottom' ? insets.bottom : 0),
     paddingLeft: GAP + insets.left,
     paddingRight: GAP + insets.right,
   };

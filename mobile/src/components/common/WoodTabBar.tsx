@@ -16,10 +16,16 @@ const TAB_ICONS = { radar: 'radar', library: 'book', play: 'shield', journal: 's
 
 export function WoodTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isShort } = useScreenShape();
+  const { isTablet, isShort, isWide } = useScreenShape();
   const padding = isShort ? 4 : 8;
+  const edges = {
+    paddingTop: padding,
+    paddingBottom: Math.max(insets.bottom, padding),
+    paddingLeft: Math.max(insets.left, 6),
+    paddingRight: Math.max(insets.right, 6),
+  };
   return (
-    <View role="tablist" style={[styles.bar, { paddingTop: padding, paddingBottom: insets.bottom + padding }]}>
+    <View role="tablist" style={[styles.bar, edges]}>
       <View style={styles.grain} />
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof TAB_ICONS;
@@ -33,12 +39,17 @@ export function WoodTabBar({ state, navigation, insets }: BottomTabBarProps): Re
             label={t(`tabs.${name}`)}
             repeatable
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isTablet && styles.tabletTab, isSelected && styles.selected]}
+            style={[
+              styles.tab,
+              (isTablet || isWide) && styles.inARow,
+              isTablet && styles.tabletTab,
+              isSelected && styles.selected,
+            ]}
           >
             <Icon name={TAB_ICONS[name]} size={isTablet ? 34 : 27} />
             <AppText
               font="title"
-              size={isTablet ? 20 : 14}
+              size={isTablet ? 20 : isWide ? 17 : 14}
               colour={isSelected ? COLOURS.ink : COLOURS.paper}
               centred
               maxScale={1.1}
@@ -57,7 +68,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     gap: 5,
-    paddingHorizontal: 6,
     backgroundColor: COLOURS.wood,
     borderTopWidth: OUTLINE,
     borderColor: COLOURS.ink,
@@ -74,6 +84,7 @@ const styles = StyleSheet.create({
     borderColor: COLOURS.woodDark,
     backgroundColor: COLOURS.woodDark,
   },
-  tabletTab: { flexDirection: 'row', gap: 8, minHeight: TOUCH + 8 },
+  inARow: { flexDirection: 'row', gap: 8 },
+  tabletTab: { minHeight: TOUCH + 8 },
   selected: { backgroundColor: COLOURS.gold, borderColor: COLOURS.ink },
 });

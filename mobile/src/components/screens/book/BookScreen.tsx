@@ -18,14 +18,18 @@ import { ChapterRow } from './components/ChapterRow';
 export function BookScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isWide, isTablet } = useScreenShape();
+  const { isWide, isTablet, isSideways } = useScreenShape();
   const { animal } = useLocalSearchParams();
   if (!v.is(AnimalSchema, animal)) return <WayBack title={t('lost.page')} />;
 
   return (
     <NightSky testID="book-screen">
       <ScreenHeader title={heroFullName(animal, language)} left={<BackButton />} />
-      <ScrollingColumn centred={isTablet} maxWidth={isWide ? 1040 : 640} style={isWide && styles.sideBySide}>
+      <ScrollingColumn
+        centred={isTablet}
+        maxWidth={isWide ? 1040 : 640}
+        style={[isWide && styles.sideBySide, isSideways && styles.fromTheTop]}
+      >
         <View style={isWide && styles.status}>
           <BookStatus animal={animal} />
         </View>
@@ -41,6 +45,7 @@ export function BookScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 3 * GAP },
+  fromTheTop: { alignItems: 'flex-start', gap: GAP },
   status: { flex: 2 },
   chapters: { gap: 8 },
   wideChapters: { flex: 3 },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '@/components/common/Covered';
 import { NightSky } from '@/components/common/NightSky';
+import { GAP, LIST_WIDTH } from '@/constants/theme';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { greet } from '@/store/catching';
@@ -18,8 +19,8 @@ import { RadarSky } from './components/RadarSky';
 import { VisitorRow } from './components/VisitorRow';
 
 const NOBODY: Visitor[] = [];
-/** What the header, the who-is-coming line, the slim row and the tab bar take between them. */
-const FURNITURE_HEIGHT = 236;
+/** What the header, the who-is-coming line, the row and the tab bar take between them. */
+const FURNITURE_HEIGHT = { short: 236, tall: 300 };
 
 async function meet(visitor: Visitor): Promise<void> {
   if (!claimTap() || !(await greet(visitor))) return;
@@ -33,26 +34,36 @@ export function RadarScreen(): ReactElement {
   const isFocused = useIsFocused();
   const showsGuide = !useSettings((settings) => settings.guideSeen);
   const insets = useSafeAreaInsets();
-  const { width, height, isWide } = useScreenShape();
+  const { width, height, isWide, isShort, isSideways } = useScreenShape();
   const [box, measure] = useBoxSize();
   const visitors = sky?.visitors ?? NOBODY;
   // The Radar keeps the screen's full width, so the line is the first thing to go.
-  const hasRoomForLine = isWide || height - insets.top - insets.bottom >= Math.min(width, 480) + FURNITURE_HEIGHT;
+  const spareHeight = height - insets.top - insets.bottom - FURNITURE_HEIGHT[isShort ? 'short' : 'tall'];
+  const hasRoomForLine = isWide ? !isSideways : spareHeight >= Math.min(width, 480);
+  const row = <VisitorRow visitors={visitors} onGreet={meet} />;
 
   return (
     <NightSky testID="radar-screen">
       <Covered isCovered={showsGuide}>
-        <RadarHeader sky={sky} />
+        {!isSideways && <RadarHeader sky={sky} />}
         <View
           style={[styles.fill, isWide && styles.sideBySide, { paddingLeft: insets.left, paddingRight: insets.right }]}
         >
-          <View style={styles.fill}>
+          <View style={[styles.fill, isSideways && { marginTop: insets.top }]}>
             {sky && hasRoomForLine && <ComingLine sky={sky} />}
             <View testID="radar-box" style={styles.fill} onLayout={measure}>
               {box && <RadarSky visitors={visitors} box={box} isShowing={isFocused} onGreet={meet} />}
             </View>
           </View>
-          <VisitorRow visitors={visitors} onGreet={meet} />
+          {isSideways ? (
+            // The header moves over the list, which leaves the Radar the whole height.
+            <View style={{ width: LIST_WIDTH + insets.right, marginRight: -insets.right }}>
+              <RadarHeader sky={sky} style={styles.headerOverList} />
+              {row}
+            </View>
+          ) : (
+            row
+          )}
         </View>
       </Covered>
       {showsGuide && <FirstRunGuide />}
@@ -63,4 +74,5 @@ export function RadarScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
+  headerOverList: { paddingLeft: GAP, borderBottomRightRadius: 0 },
 });

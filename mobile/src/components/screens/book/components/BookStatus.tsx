@@ -14,9 +14,9 @@ import { useProgress } from '@/store/progress';
 /** The hero, and how to get the next chapter. */
 export function BookStatus({ animal }: { animal: AnimalType }): ReactElement {
   const { t } = useTranslation();
-  const { height, isWide, isTablet } = useScreenShape();
+  const { height, isWide, isTablet, isSideways } = useScreenShape();
   const progress = useProgress();
-  const size = Math.round(height * (isWide ? 0.4 : isTablet ? 0.2 : 0.15));
+  const size = Math.round(height * (isSideways ? 0.3 : isWide ? 0.4 : isTablet ? 0.2 : 0.14));
   const isFinished = isBookFinished(progress, animal);
   const allOpen = isFinished ? t('reader.bookFinished') : t('library.allOpen');
 
@@ -26,7 +26,9 @@ export function BookStatus({ animal }: { animal: AnimalType }): ReactElement {
         {hasMet(progress, animal) ? (
           <LivelyHero animal={animal} size={size} />
         ) : (
-          <HeroFace animal={animal} size={size * 0.8} silhouette />
+          <View style={[styles.unmet, { padding: size * 0.08 }]}>
+            <HeroFace animal={animal} size={size * 0.68} silhouette />
+          </View>
         )}
         <AppText size={isTablet ? 24 : 17} colour={COLOURS.paper} centred={isWide} style={styles.words}>
           {nextLockedChapter(progress, animal) ? t(`library.lookFor.${animal}`) : allOpen}
@@ -39,8 +41,10 @@ export function BookStatus({ animal }: { animal: AnimalType }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  status: { gap: 8 },
+  // Plain, so that no star shines through the words.
+  status: { gap: 8, padding: GAP - 2, borderRadius: 24, backgroundColor: COLOURS.header },
+  unmet: { borderRadius: 999, backgroundColor: COLOURS.mist },
   hero: { alignItems: 'center', gap: GAP },
-  beside: { flexDirection: 'row', justifyContent: 'center', paddingRight: 8 },
+  beside: { flexDirection: 'row', justifyContent: 'center' },
   words: { flexShrink: 1 },
 });

@@ -13,16 +13,22 @@ import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useLanguage } from '@/store/language';
 import { useProgress } from '@/store/progress';
 
+/** A tile's height without its face: borders, name and slots. */
+const FRAME = { small: 73, large: 92 };
+const FACE = { least: 62, most: 180 };
+
 interface HeroTileProps {
   animal: AnimalType;
-  faceSize: number;
+  /** The room there is. A tile is taller if its face would be too small. */
+  height: number;
   large: boolean;
 }
 
-export function HeroTile({ animal, faceSize, large }: HeroTileProps): ReactElement {
+export function HeroTile({ animal, height, large }: HeroTileProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const progress = useProgress();
+  const faceSize = Math.max(FACE.least, Math.min(FACE.most, Math.floor(height - FRAME[large ? 'large' : 'small'])));
   const isMet = hasMet(progress, animal);
   const states = chapterStates(progress, animal);
   const summary = t('library.summary', {
@@ -52,6 +58,6 @@ export function HeroTile({ animal, faceSize, large }: HeroTileProps): ReactEleme
 
 const styles = StyleSheet.create({
   tile: { ...PAPER, flex: 1, borderRadius: 18, overflow: 'hidden' },
-  portrait: { alignItems: 'center', paddingVertical: 4, borderBottomWidth: OUTLINE, borderColor: COLOURS.ink },
+  portrait: { alignItems: 'center', paddingVertical: 1, borderBottomWidth: OUTLINE, borderColor: COLOURS.ink },
   caption: { paddingTop: 3, paddingBottom: 7, gap: 2 },
 });

@@ -31,41 +31,41 @@ function Example({ animal, size, hasStory }: { animal: AnimalType; size: number;
   );
 }
 
-export function GuidePicture({ step }: { step: GuideStep }): ReactElement {
+export function GuidePicture({ step, unit }: { step: GuideStep; unit: number }): ReactElement {
   return (
-    <NightSky style={styles.frame}>
+    <NightSky style={[styles.frame, { height: 186 * unit }]}>
       {step === 'visitors' && (
         <>
           <Moving keyframes={FLOAT} ms={3600}>
-            <Drawing svg={ROCK} size={84} />
+            <Drawing svg={ROCK} size={84 * unit} />
           </Moving>
-          <Icon name="play" size={36} />
+          <Icon name="play" size={36 * unit} />
           <Moving keyframes={FLOAT} ms={3600} phase={0.4}>
-            <Example animal="fox" size={104} />
+            <Example animal="fox" size={104 * unit} />
           </Moving>
         </>
       )}
       {step === 'spin' && (
-        <View style={styles.dish}>
+        <View style={[styles.dish, { width: 170 * unit, height: 170 * unit }]}>
           <Drawing svg={RINGS} style={StyleSheet.absoluteFill} />
-          <Drawing svg={EARTH} size={40} />
-          <Drawing svg={MOON} size={18} style={[styles.placed, { left: 100, top: 52 }]} />
-          <View style={[styles.placed, { left: 8, top: 32 }]}>
-            <Example animal="tiger" size={46} />
+          <Drawing svg={EARTH} size={40 * unit} />
+          <Drawing svg={MOON} size={18 * unit} style={[styles.placed, { left: 100 * unit, top: 52 * unit }]} />
+          <View style={[styles.placed, { left: 8 * unit, top: 32 * unit }]}>
+            <Example animal="tiger" size={46 * unit} />
           </View>
-          <View style={[styles.placed, { left: 124, top: 70 }]}>
-            <Example animal="rabbit" size={42} />
+          <View style={[styles.placed, { left: 124 * unit, top: 70 * unit }]}>
+            <Example animal="rabbit" size={42 * unit} />
           </View>
           <Moving keyframes={SWIPE} ms={2400} style={[styles.placed, { bottom: 2 }]}>
-            <Icon name="hand" size={54} />
+            <Icon name="hand" size={54 * unit} />
           </Moving>
         </View>
       )}
       {step === 'tap' && (
         <View>
-          <Example animal="bear" size={116} hasStory />
+          <Example animal="bear" size={116 * unit} hasStory />
           <Moving keyframes={PULSE} ms={1200} style={[styles.placed, { left: -18, bottom: -22 }]}>
-            <Icon name="hand" size={60} />
+            <Icon name="hand" size={60 * unit} />
           </Moving>
         </View>
       )}
@@ -77,7 +77,6 @@ const styles = StyleSheet.create({
   frame: {
     flex: 0,
     flexBasis: 'auto',
-    height: 186,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -86,6 +85,6 @@ const styles = StyleSheet.create({
     borderWidth: OUTLINE,
     borderColor: COLOURS.ink,
   },
-  dish: { width: 170, height: 170, alignItems: 'center', justifyContent: 'center' },
+  dish: { alignItems: 'center', justifyContent: 'center' },
   placed: { position: 'absolute' },
 });

@@ -1,6 +1,7 @@
 import type { ChapterRef } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { Icon } from '@/components/common/Icon';
@@ -21,11 +22,8 @@ export function ChapterLoader({ chapter }: { chapter: ChapterRef }): ReactElemen
   const hasFailed = load.status === 'failed';
   return (
     <NightSky testID={hasFailed ? 'reader-offline' : 'reader-downloading'}>
-      <HeroCard
-        animal={chapter.animal}
-        title={t(hasFailed ? 'reader.offline' : 'reader.downloading')}
-        corner={hasFailed && <Icon name="noInternet" size={56} />}
-      >
+      <HeroCard animal={chapter.animal} title={t(hasFailed ? 'reader.offline' : 'reader.downloading')}>
+        {hasFailed && <Icon name="noInternet" size={52} style={styles.picture} />}
         {hasFailed ? (
           <ChunkyButton
             testID="reader-retry"
@@ -42,3 +40,7 @@ export function ChapterLoader({ chapter }: { chapter: ChapterRef }): ReactElemen
     </NightSky>
   );
 }
+
+const styles = StyleSheet.create({
+  picture: { alignSelf: 'center', marginVertical: -6 },
+});

@@ -10,6 +10,7 @@ import { HeroWhereabouts } from '@/components/common/HeroWhereabouts';
 import { NightSky } from '@/components/common/NightSky';
 import { Sticker } from '@/components/common/Sticker';
 import { chapterHref, goToRadar } from '@/hooks/navigation';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { useProgress } from '@/store/progress';
 import type { Ending } from '../useEnding';
 import { CONTROLS_HEIGHT } from './Sheet';
@@ -23,8 +24,9 @@ export function EndingSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const progress = useProgress();
+  const { isSideways } = useScreenShape();
   return (
-    <NightSky testID="reader-ending" style={styles.sheet}>
+    <NightSky testID="reader-ending" style={!isSideways && styles.aboveControls}>
       <HeroCard animal={animal} title={title} message={message} twinkles="star" silent>
         {after.kind === 'book-finished' ? (
           <View testID="book-sticker" style={styles.sticker}>
@@ -59,6 +61,6 @@ export function EndingSheet({
 }
 
 const styles = StyleSheet.create({
-  sheet: { paddingBottom: CONTROLS_HEIGHT - 12 },
+  aboveControls: { paddingBottom: CONTROLS_HEIGHT - 12 },
   sticker: { alignItems: 'center', paddingVertical: 4 },
 });

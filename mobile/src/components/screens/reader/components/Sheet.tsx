@@ -10,9 +10,12 @@ export const CONTROLS_HEIGHT = 74;
 /** Pictures keep what matters in their middle three quarters, so that is the most they may be cropped. */
 const MOST_CROP = 4 / 3;
 const CORNER = 26;
+const GUTTER = 14;
+/** What a facing page needs for its words and controls. */
+const FACING_WIDTH = 370;
 
 export function pictureWidthWhenWide(width: number, height: number): number {
-  return Math.min(height * MOST_CROP, Math.max(width * 0.5, Math.min(width * 0.6, height)));
+  return Math.min(height * MOST_CROP, width - FACING_WIDTH, Math.max(width * 0.5, Math.min(width * 0.6, height)));
 }
 
 /** One page: the picture over its words, or on a wide screen a spread with the words on the facing page. */
@@ -22,7 +25,10 @@ export function Sheet({ picture, children }: { picture: string; children: ReactN
   const pictureBox = isWide
     ? { width: pictureWidthWhenWide(width, height) }
     : { flexGrow: 1000, minHeight: width / MOST_CROP, maxHeight: width * MOST_CROP };
-  const margins = { paddingHorizontal: isTablet ? 44 : 18, paddingTop: isWide ? insets.top + 72 : isTablet ? 28 : 14 };
+  const side = isTablet ? 44 : 18;
+  const margins = isWide
+    ? { paddingLeft: side + GUTTER, paddingRight: Math.max(side, insets.right), paddingTop: insets.top + 72 }
+    : { paddingHorizontal: side, paddingTop: isTablet ? 28 : 14 };
 
   return (
     <View style={[styles.sheet, isWide && styles.spread]}>
@@ -54,7 +60,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CORNER,
     borderTopRightRadius: CORNER,
   },
-  facing: { flexBasis: 0, borderLeftWidth: OUTLINE, boxShadow: `inset 14px 0 0 ${COLOURS.paperShade}` },
+  facing: { flexBasis: 0, borderLeftWidth: OUTLINE, boxShadow: `inset ${GUTTER}px 0 0 ${COLOURS.paperShade}` },
   // Tall letters reach below their line, so the last line needs room under it.
   words: { flexGrow: 1, justifyContent: 'center', gap: 4, paddingBottom: 8 },
 });

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
-import { TOUCH } from '@/constants/theme';
 import { chapterHref } from '@/hooks/navigation';
 import { useProgress } from '@/store/progress';
 import { takeStep } from '@/store/steps';
@@ -32,15 +31,6 @@ export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement 
         onPress={() => router.push(chapterHref(chapterToRead(progress, visitor.animal)))}
         style={styles.action}
       />
-      <ChunkyButton
-        testID="visitor-grown-up"
-        icon="gear"
-        tone="white"
-        label={t('gate.title')}
-        textSize={17}
-        onPress={() => router.push({ pathname: '/gate', params: { next: `/grown-ups/facts/${visitor.id}` } })}
-        style={styles.grownUp}
-      />
     </View>
   );
 }
@@ -48,5 +38,4 @@ export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   action: { flexGrow: 1, minWidth: 130 },
-  grownUp: { width: '100%', minHeight: TOUCH },
 });
