@@ -195,7 +195,7 @@ for (const locale of LANGUAGES) {
         }
       });
       await openRadar(page, stack);
-      await expect(page.getByTestId('row-1')).toHaveText(ONE_AND_A_HALF_MOONS[locale] ?? /^(?!.*Moon).*1[.,]5/);
+      await expect(page.getByTestId('row-1')).toHaveText(ONE_AND_A_HALF_MOONS[locale] ?? /^(?!.*Moon).*1[.,]5/s);
       await tap(page, 'row-1', 'say-hello');
       await expect(page.getByTestId('visitor-name')).toHaveText(childName({ id: '1', animal: 'tiger' }, locale));
       await tap(page, 'visitor-read');

@@ -11,9 +11,14 @@ test('a drag spins the Radar and never catches, and a tap still finds its visito
   await token.hover();
   const before = await token.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(before.x + 100, before.y + 140, { steps: 10 });
+  // At a right angle to the line from Earth, wherever the visitor starts.
+  const radar = await page.getByTestId('radar').boundingBox();
+  const [x, y] = [before.x + before.width / 2, before.y + before.height / 2];
+  const [outX, outY] = [x - radar.x - radar.width / 2, y - radar.y - radar.height / 2];
+  await page.mouse.move(x - 2 * outY, y + 2 * outX, { steps: 10 });
   await page.mouse.up();
-  await expect.poll(async () => (await token.boundingBox()).y - before.y).toBeGreaterThan(20);
+  const moved = (after) => Math.hypot(after.x - before.x, after.y - before.y);
+  await expect.poll(async () => moved(await token.boundingBox())).toBeGreaterThan(20);
   await expect(page).toHaveURL(/radar$/);
   await tap(page, 'zoom-in');
   await expect.poll(async () => (await token.boundingBox()).width).toBeCloseTo(before.width * 1.5, 0);
