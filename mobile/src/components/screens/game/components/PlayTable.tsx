@@ -38,7 +38,7 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
   const { art, instruction } = TASKS[round.task];
   const unit = tableUnit(shape, insets);
   const scale = shape.isTablet ? 1.4 : 1;
-  const Table = shape.isWide && !shape.isTablet ? SidewaysPhoneTable : TallTable;
+  const Table = shape.isSideways ? SidewaysPhoneTable : TallTable;
   const roundsWon = roundIndex + (isSolved(round, attempt) ? 1 : 0);
 
   return (
