@@ -73,8 +73,9 @@ test('once the minute is spent, neither a link nor the map starts a level until 
   await seed(page, { shield: { secondsUsed: { [TODAY]: 60 } } });
   await page.clock.setFixedTime(NOON);
   await page.goto(`${stack.url}/shield?level=1`);
-  await expect(page.getByTestId('shield-tomorrow')).toBeVisible();
-  await tap(page, 'pick-game');
+  await tap(page, 'shield-other-game');
+  await expect(page.getByTestId('game-screen')).toContainText('Space Memory');
+  await tap(page, 'back', 'tab-play');
   await expect(page.getByTestId('shield-map').getByTestId('shield-tomorrow')).toContainText('Come back tomorrow');
   await expect(page.getByTestId('shield-play')).toHaveCount(0);
 
@@ -175,4 +176,17 @@ test('the shield follows a drag, a tap and the arrow buttons, with reduce-motion
 
   const isOnTheWay = (flyers) => flyers.some((flyer) => Math.abs(flyer.getBoundingClientRect().y - 220) < 60);
   await expect.poll(() => page.getByTestId('flyer-coming').evaluateAll(isOnTheWay), { intervals: [200] }).toBe(true);
+});
+
+test('on a phone held sideways, the next reward is in view and the hint leaves the lanes clear', async ({
+  page,
+  stack,
+}) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto(`${stack.url}/play`);
+  for (const id of ['shield-reward', 'shield-play']) await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  await tap(page, 'shield-play');
+  const hint = await page.getByTestId(/^(instruction|hint)$/).boundingBox();
+  const field = await page.getByTestId('shield-field').boundingBox();
+  expect(hint.x + hint.width).toBeLessThan((field.width - field.height) / 2);
 });

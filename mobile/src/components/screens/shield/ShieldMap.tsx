@@ -22,7 +22,7 @@ function play({ number }: ShieldLevel): void {
 /** Earth Shield's card on the Play tab. */
 export function ShieldMap(): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useScreenShape();
+  const { isTablet, isSideways } = useScreenShape();
   const isOpen = useShieldIsOpen();
   // The tab stays mounted under the game, which has a button and a notice of the same names.
   const isFocused = useIsFocused();
@@ -31,6 +31,8 @@ export function ShieldMap(): ReactElement {
   const isUnderWay = useShield((record) => nudgedSoFar(record, level) > 0);
   const hasAll = levelsWon === SHIELD_LEVELS.length;
   const pictureSize = isTablet ? 68 : 52;
+  // On a phone held sideways it comes last, or it would push the reward and the button out of view.
+  const trail = <LevelTrail levelsWon={levelsWon} onPlay={play} />;
 
   return (
     <PaperCard testID="shield-map" style={styles.card}>
@@ -40,7 +42,7 @@ export function ShieldMap(): ReactElement {
           {t('shield.name')}
         </AppText>
       </View>
-      <LevelTrail levelsWon={levelsWon} onPlay={play} />
+      {!isSideways && trail}
       <MapNote
         testID="shield-reward"
         picture={<LevelSticker level={level} size={pictureSize} />}
@@ -63,6 +65,7 @@ export function ShieldMap(): ReactElement {
           style={styles.tomorrow}
         />
       )}
+      {isSideways && trail}
     </PaperCard>
   );
 }

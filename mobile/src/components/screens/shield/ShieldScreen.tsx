@@ -1,21 +1,17 @@
 import { levelToPlay, SHIELD_LEVELS } from '@space-visitors/domain';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShield } from '@/store/shield';
-import { NotYet } from '../game/components/NotYet';
-import { PickGameButton } from '../game/components/PickGameButton';
+import { ComeBackTomorrow } from './components/ComeBackTomorrow';
 import { LevelInPlay } from './components/LevelInPlay';
 import { LevelWaiting } from './components/LevelWaiting';
 import { LevelWon } from './components/LevelWon';
-import { lookOf } from './levelLooks';
 import { useShieldIsOpen } from './useShieldIsOpen';
 
 type Stage = 'waiting' | 'playing' | 'won';
 
 /** `/shield?level=3` starts at once. A bare link waits for a tap, so that it spends none of the free minute. */
 export function ShieldScreen(): ReactElement {
-  const { t } = useTranslation();
   const asked = useLocalSearchParams().level;
   const isOpen = useShieldIsOpen();
   const isFocused = useIsFocused();
@@ -44,15 +40,5 @@ export function ShieldScreen(): ReactElement {
     );
   }
   if (isOpen) return <LevelWaiting level={level} onPlay={() => start(level.number)} />;
-  return (
-    <NotYet
-      testID="shield-tomorrow"
-      animal={lookOf(level).host}
-      icon="moon"
-      title={t('shield.tomorrow')}
-      message={t('shield.tomorrowNote')}
-    >
-      <PickGameButton />
-    </NotYet>
-  );
+  return <ComeBackTomorrow level={level} />;
 }

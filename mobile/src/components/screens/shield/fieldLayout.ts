@@ -14,14 +14,16 @@ export interface FieldLayout {
 
 /** Enough for Earth's smile. */
 const EARTH_SHOWING = 0.78;
+/** Keeps a face clear on a phone held sideways. */
+const LEAST_VISITOR_SIZE = 50;
 
 export function layOutField(width: number, height: number, bottomInset: number): FieldLayout {
   const stageWidth = Math.min(width, height);
-  const visitorSize = Math.round(Math.min(stageWidth * 0.17, height * 0.125));
+  const visitorSize = Math.round(Math.min(stageWidth * 0.17, Math.max(LEAST_VISITOR_SIZE, height * 0.125)));
   const earthSize = Math.round(Math.min(stageWidth * 0.58, height * 0.3));
   const earthTop = height - bottomInset - earthSize * EARTH_SHOWING;
   const stageLeft = (width - stageWidth) / 2;
-  return { width, stageLeft, stageWidth, visitorSize, lineY: earthTop - visitorSize * 1.35, earthSize, earthTop };
+  return { width, stageLeft, stageWidth, visitorSize, lineY: earthTop - visitorSize * 1.55, earthSize, earthTop };
 }
 
 export function xOfLane(lane: number, { stageLeft, stageWidth }: FieldLayout): number {

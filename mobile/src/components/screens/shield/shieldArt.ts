@@ -1,18 +1,20 @@
 import { inkedSvg, twinkle } from '@/constants/art/svg';
 import { COLOURS } from '@/constants/theme';
 
-const { white } = COLOURS;
+const { coral, white } = COLOURS;
 
 /** Width over height. */
-export const SHIELD_SHAPE = 160 / 48;
+export const SHIELD_SHAPE = 160 / 58;
 
+/** A dome that wears the game's own badge, so that a child knows it for the shield. */
 export function shieldSvg(colour: string): string {
   return inkedSvg(
     160,
-    48,
-    `<path d="M7 27Q80-18 153 27c6 6 0 19-10 15Q80 20 17 42c-10 4-16-9-10-15z" fill="${colour}"/>` +
-      `<path d="M24 25q16-8 34-11" stroke="${white}" stroke-width="4" opacity=".8"/>` +
-      `<path d="${twinkle(80, 18, 11)}" fill="${white}" stroke-width="2"/>`,
+    58,
+    `<path d="M4 46C20-10 140-10 156 46c1 5-3 7-7 6Q80 34 11 52c-4 1-8-1-7-6z" fill="${colour}"/>` +
+      `<path d="M19 37q10-16 32-22" stroke="${white}" stroke-width="4" opacity=".8"/>` +
+      `<path d="M80 11l19 6v14c0 11-8 19-19 24c-11-5-19-13-19-24v-14z" fill="${coral}"/>` +
+      `<path d="${twinkle(80, 31, 12)}" fill="${white}" stroke="none"/>`,
   );
 }
 

@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Drawing } from '@/components/common/Drawing';
+import { Icon } from '@/components/common/Icon';
+import { Moving } from '@/components/common/Moving';
 import { EARTH } from '@/constants/art/space';
+import { PULSE } from '@/constants/keyframes';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { xOfLane, type FieldLayout } from '../fieldLayout';
 import type { Steering } from '../useSteering';
@@ -16,11 +19,14 @@ interface FieldProps {
   cast: Visitor[];
   flights: Flight[];
   steering: Steering;
+  /** Shows a child who cannot read the hint where to touch. */
+  showsHand: boolean;
 }
 
 /** A touch anywhere sends the shield there, so the child's hand need not cover it. */
-export function Field({ level, layout, cast, flights, steering: { drawnAt, steer } }: FieldProps): ReactElement {
+export function Field({ level, layout, cast, flights, steering, showsHand }: FieldProps): ReactElement {
   const { width, stageLeft, stageWidth, earthSize, earthTop, visitorSize, lineY } = layout;
+  const { drawnAt, steer } = steering;
   const drag = Gesture.Pan()
     .withTestId('shield-drag')
     .minDistance(4)
@@ -41,7 +47,13 @@ export function Field({ level, layout, cast, flights, steering: { drawnAt, steer
           <View
             testID="shield-target"
             style={[styles.target, ring, { left: xOfLane(next.lane, layout) - visitorSize / 2 }]}
-          />
+          >
+            {showsHand && (
+              <Moving keyframes={PULSE} ms={900}>
+                <Icon name="hand" size={visitorSize * 0.66} />
+              </Moving>
+            )}
+          </View>
         )}
         <Shield level={level} layout={layout} at={drawnAt} />
         {flights.map((flight) => (
@@ -56,6 +68,8 @@ const styles = StyleSheet.create({
   field: { position: 'absolute', inset: 0 },
   target: {
     position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
     borderWidth: OUTLINE,
     borderStyle: 'dashed',
     borderColor: COLOURS.white,

@@ -1,0 +1,32 @@
+import type { GameId, ShieldLevel } from '@space-visitors/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { NotYet } from '../../game/components/NotYet';
+import { PickGameButton } from '../../game/components/PickGameButton';
+import { lookOf } from '../levelLooks';
+
+/** Free, and needs no reading. It is one tap away because on a phone the Play tab's games lie under the level map. */
+const OFFERED_GAME: GameId = 'space-memory';
+
+export function ComeBackTomorrow({ level }: { level: ShieldLevel }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NotYet
+      testID="shield-tomorrow"
+      animal={lookOf(level).host}
+      icon="moon"
+      title={t('shield.tomorrow')}
+      message={t('shield.tomorrowNote')}
+    >
+      <ChunkyButton
+        testID="shield-other-game"
+        icon="play"
+        label={t(`games.names.${OFFERED_GAME}`)}
+        onPress={() => router.replace(`/game/${OFFERED_GAME}`)}
+      />
+      <PickGameButton tone="white" />
+    </NotYet>
+  );
+}
