@@ -60,7 +60,7 @@ test('decorations need Plus, and stay after it lapses', async ({ page, stack }) 
   await expect(page.getByTestId(/^placed-/)).toHaveCount(1);
   await tap(page, 'decorate');
   await expect(page.getByTestId('ask-grown-up')).toContainText('Ask a grown-up');
-  await tap(page, 'to-journal', 'journal-stickers');
+  await tap(page, 'to-journal', 'decorate', 'tab-library', 'tab-journal', 'journal-stickers');
   await expect(page.getByTestId('placed-bow')).toBeVisible();
 });
 
@@ -95,4 +95,13 @@ test('a Journal that cannot be read says so, and opens on another try', async ({
   await page.evaluate(() => (window.isMended = true));
   await tap(page, 'journal-retry');
   await expect(page.getByTestId('entry-v0')).toBeVisible();
+});
+
+test('on a phone held sideways, a whole card shows above the decorations', async ({ page, stack }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await grant(page, { plus: true });
+  await seed(page, journalRecords(9));
+  await page.goto(`${stack.url}/journal`);
+  await tap(page, 'decorate');
+  for (const id of ['decoration-tray', 'entry-v8']) await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
 });

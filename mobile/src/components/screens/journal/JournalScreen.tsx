@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
@@ -12,6 +13,8 @@ export function JournalScreen(): ReactElement {
   const { t } = useTranslation();
   const { entries, hasFailed, retry } = useJournalEntries();
   const [asksGrownUp, setAsksGrownUp] = useState(false);
+  // The tab stays mounted, and should open on the Journal again.
+  useFocusEffect(useCallback(() => () => setAsksGrownUp(false), []));
 
   if (asksGrownUp) {
     return (

@@ -8,6 +8,7 @@ import { Drawing } from '@/components/common/Drawing';
 import { Tap } from '@/components/common/Tap';
 import { COLOURS, COLUMN, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { decorationSvg } from '../decorationArt';
 
 interface DecorationTrayProps {
@@ -18,13 +19,16 @@ interface DecorationTrayProps {
 
 export function DecorationTray({ picked, onPick, onDone }: DecorationTrayProps): ReactElement {
   const { t } = useTranslation();
+  const { isSideways } = useScreenShape();
   useAnnouncement(t('journal.howToDecorate'));
   return (
-    <View testID="decoration-tray" style={styles.tray}>
+    <View testID="decoration-tray" style={[styles.tray, isSideways && styles.oneRow]}>
       <View style={styles.row}>
-        <AppText size={16} maxScale={1.3} style={styles.words}>
-          {t('journal.howToDecorate')}
-        </AppText>
+        {!isSideways && (
+          <AppText size={16} maxScale={1.3} style={styles.words}>
+            {t('journal.howToDecorate')}
+          </AppText>
+        )}
         <ChunkyButton testID="decorate-done" icon="check" textSize={18} label={t('journal.done')} onPress={onDone} />
       </View>
       <View role="radiogroup" aria-label={t('journal.decorate')} style={[styles.row, styles.choices]}>
@@ -62,9 +66,10 @@ const styles = StyleSheet.create({
     borderColor: COLOURS.ink,
     backgroundColor: COLOURS.paperShade,
   },
+  oneRow: { flexDirection: 'row-reverse', justifyContent: 'space-around' },
   row: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, paddingHorizontal: GAP / 2 },
-  choices: { flexWrap: 'wrap', justifyContent: 'space-around' },
+  choices: { flexShrink: 1, flexWrap: 'wrap', justifyContent: 'space-around' },
   choice: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: 16 },
   picked: { borderWidth: OUTLINE, borderColor: COLOURS.ink, backgroundColor: COLOURS.white },
 });

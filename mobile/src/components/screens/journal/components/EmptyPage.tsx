@@ -2,6 +2,7 @@ import type { JournalKind } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { LivelyHero } from '@/components/common/LivelyHero';
@@ -17,12 +18,17 @@ const WAYS_TO_FILL = {
 
 export function EmptyPage({ kind }: { kind: JournalKind }): ReactElement {
   const { t } = useTranslation();
-  const { height, isTablet } = useScreenShape();
+  const { height, isTablet, isSideways } = useScreenShape();
   const { host, icon, label, href } = WAYS_TO_FILL[kind];
   return (
-    <ScrollingColumn centred clears="none" maxWidth={isTablet ? 460 : 350}>
-      <LivelyHero animal={host} size={Math.round(height * 0.21)} style={{ alignSelf: 'center' }} />
-      <PaperCard testID="journal-empty">
+    <ScrollingColumn
+      centred
+      clears="none"
+      maxWidth={isTablet || isSideways ? 460 : 350}
+      style={isSideways && styles.sideBySide}
+    >
+      <LivelyHero animal={host} size={Math.round(height * (isSideways ? 0.33 : 0.21))} style={styles.host} />
+      <PaperCard testID="journal-empty" style={isSideways && styles.rest}>
         <AppText role="heading" font="title" size={isTablet ? 30 : 23} centred maxScale={1.5}>
           {t(`journal.empty.${kind}.title`)}
         </AppText>
@@ -34,3 +40,9 @@ export function EmptyPage({ kind }: { kind: JournalKind }): ReactElement {
     </ScrollingColumn>
   );
 }
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  host: { alignSelf: 'center' },
+  rest: { flex: 1 },
+});

@@ -1,7 +1,6 @@
 import type { Decoration, JournalEntry, JournalKind } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { FactCard } from './FactCard';
@@ -10,7 +9,7 @@ import { VISITOR_CARD_HEIGHT, VisitorCard } from './VisitorCard';
 
 const PAGES = {
   visitor: { Card: VisitorCard, leastWidth: 160 },
-  fact: { Card: FactCard, leastWidth: 340 },
+  fact: { Card: FactCard, leastWidth: 330 },
   sticker: { Card: StickerCard, leastWidth: 160 },
 };
 const VISITOR_ROW_HEIGHT = VISITOR_CARD_HEIGHT + GAP;
@@ -22,17 +21,16 @@ function placeOfVisitorRow(_rows: unknown, index: number): { length: number; off
 interface EntryListProps {
   kind: JournalKind;
   entries: JournalEntry[];
+  width: number;
   /** While the child is decorating: what a tap on a card places. */
   decoration: Decoration | undefined;
 }
 
 /** Mounts only the rows near the screen. Visitors' rows, which have no end, are all one height, so none is measured. */
-export function EntryList({ kind, entries, decoration }: EntryListProps): ReactElement {
-  const { width, height, isTablet } = useScreenShape();
-  const insets = useSafeAreaInsets();
+export function EntryList({ kind, entries, width, decoration }: EntryListProps): ReactElement {
+  const { height, isTablet } = useScreenShape();
   const { Card, leastWidth } = PAGES[kind];
-  const room = width - insets.left - insets.right - GAP;
-  const columns = Math.max(1, Math.floor(room / (leastWidth * (isTablet ? 1.1 : 1) + GAP)));
+  const columns = Math.max(1, Math.floor((width - GAP) / (leastWidth * (isTablet ? 1.1 : 1) + GAP)));
   const cell = { width: `${100 / columns}%` } as const;
 
   return (
@@ -54,16 +52,13 @@ export function EntryList({ kind, entries, decoration }: EntryListProps): ReactE
       initialNumToRender={kind === 'visitor' ? Math.ceil(height / VISITOR_ROW_HEIGHT) : entries.length}
       maxToRenderPerBatch={2}
       windowSize={5}
-      contentContainerStyle={[
-        styles.content,
-        { paddingLeft: insets.left + GAP / 2, paddingRight: insets.right + GAP / 2 },
-      ]}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
   // The last row scrolls clear of the Decorate button.
-  content: { paddingBottom: TOUCH + 2 * GAP },
+  content: { paddingHorizontal: GAP / 2, paddingBottom: TOUCH + 2 * GAP },
   cell: { padding: GAP / 2 },
 });

@@ -1,15 +1,15 @@
 import { DECORATIONS, journalPage, type Decoration, type JournalEntry, type JournalKind } from '@space-visitors/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ChunkyButton } from '@/components/common/ChunkyButton';
-import { GAP } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { usePlus } from '@/store/entitlement';
 import { useProgress } from '@/store/progress';
+import { DecorateButton } from './DecorateButton';
 import { DecorationTray } from './DecorationTray';
 import { EmptyPage } from './EmptyPage';
 import { EntryList } from './EntryList';
-import { PageTabs } from './PageTabs';
+import { PageTabs, SIDE_TABS_WIDTH } from './PageTabs';
 
 interface OpenJournalProps {
   entries: JournalEntry[];
@@ -19,7 +19,8 @@ interface OpenJournalProps {
 
 /** Lies open at its newest entry, until the child turns to another page. */
 export function OpenJournal({ entries, onLocked }: OpenJournalProps): ReactElement {
-  const { t } = useTranslation();
+  const { width, isSideways } = useScreenShape();
+  const insets = useSafeAreaInsets();
   const plus = usePlus();
   const followedAt = useProgress((progress) => progress.followedAt);
   const [turned, setTurned] = useState<{ to: JournalKind; newestId?: string }>();
@@ -29,34 +30,35 @@ export function OpenJournal({ entries, onLocked }: OpenJournalProps): ReactEleme
   const kind = turned && turned.newestId === newest?.id ? turned.to : (newest?.kind ?? 'visitor');
   const page = journalPage(entries, kind, followedAt);
   const decoration = plus ? picked : undefined;
+  const edges = { paddingLeft: insets.left, paddingRight: insets.right };
+  const pageWidth = width - insets.left - insets.right - (isSideways ? SIDE_TABS_WIDTH : 0);
 
   return (
-    <>
+    <View style={[styles.fill, edges, isSideways && styles.sideBySide]}>
       <PageTabs entries={entries} open={kind} onOpen={(to) => setTurned({ to, newestId: newest?.id })} />
       {page.length === 0 ? (
         <EmptyPage kind={kind} />
       ) : (
-        <>
-          <EntryList key={`${kind}/${newest?.id}`} kind={kind} entries={page} decoration={decoration} />
+        <View style={styles.fill}>
+          <EntryList
+            key={`${kind}/${newest?.id}`}
+            kind={kind}
+            entries={page}
+            width={pageWidth}
+            decoration={decoration}
+          />
           {decoration ? (
             <DecorationTray picked={decoration} onPick={setPicked} onDone={() => setPicked(undefined)} />
           ) : (
-            <ChunkyButton
-              testID="decorate"
-              icon={plus ? 'brush' : 'lock'}
-              tone={plus ? 'green' : 'white'}
-              textSize={18}
-              label={t('journal.decorate')}
-              onPress={plus ? () => setPicked(DECORATIONS[0]) : onLocked}
-              style={styles.decorate}
-            />
+            <DecorateButton isLocked={!plus} onPress={plus ? () => setPicked(DECORATIONS[0]) : onLocked} />
           )}
-        </>
+        </View>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  decorate: { position: 'absolute', right: GAP, bottom: 8 },
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
 });

@@ -12,6 +12,8 @@ import { formatNumber } from '@/i18n/numbers';
 import { useLanguage } from '@/store/language';
 
 const ICONS = { visitor: 'radar', fact: 'bulb', sticker: 'shield' } as const;
+/** On a phone held sideways the tabs stand beside the page. */
+export const SIDE_TABS_WIDTH = 124;
 
 interface PageTabsProps {
   entries: JournalEntry[];
@@ -22,9 +24,9 @@ interface PageTabsProps {
 export function PageTabs({ entries, open, onOpen }: PageTabsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isTablet } = useScreenShape();
+  const { isTablet, isSideways } = useScreenShape();
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" style={[styles.tabs, isSideways ? styles.down : styles.across]}>
       {JOURNAL_KINDS.map((kind) => {
         const count = formatNumber(entries.filter((entry) => entry.kind === kind).length, language);
         const isOpen = kind === open;
@@ -57,7 +59,9 @@ export function PageTabs({ entries, open, onOpen }: PageTabsProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', justifyContent: 'center', gap: 6, padding: GAP, paddingBottom: 6 },
+  tabs: { justifyContent: 'center', gap: 6, padding: GAP, paddingBottom: 6 },
+  across: { flexDirection: 'row' },
+  down: { width: SIDE_TABS_WIDTH, paddingRight: 0 },
   tab: {
     ...PAPER,
     flex: 1,
