@@ -27,3 +27,8 @@ export const FONTS: Record<Language, Record<FontRole, FontFamily>> = {
   ko: { title: 'Jua_400Regular', button: 'Jua_400Regular', body: 'Jua_400Regular' },
   'zh-Hans': { title: 'ZCOOLKuaiLe_400Regular', button: 'ZCOOLKuaiLe_400Regular', body: 'NotoSansSC_500Medium' },
 };
+
+/** ZCOOL KuaiLe's 5 has a tail that reads as a decimal point, so Chinese figures are set in the reading font. */
+export function fontFor(text: string, language: Language, role: FontRole): FontFamily {
+  return FONTS[language][language === 'zh-Hans' && /\d/.test(text) ? 'body' : role];
+}

@@ -1,7 +1,7 @@
 import type { Language } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { FONTS, type FontRole } from '@/constants/fonts';
+import { fontFor, type FontRole } from '@/constants/fonts';
 import { COLOURS } from '@/constants/theme';
 import { useLanguage } from '@/store/language';
 import { joinWords, textSize, WHOLE_WORDS_STYLE } from './textPlatform';
@@ -57,7 +57,7 @@ export function AppText({
       maxFontSizeMultiplier={maxScale}
       style={[
         textSize(size, Math.round(size * LINE_HEIGHT[font]), maxScale),
-        { fontFamily: FONTS[language][font], color: colour },
+        { fontFamily: fontFor(text, language, font), color: colour },
         keepsWords && WHOLE_WORDS_STYLE,
         centred && styles.centred,
         shadow && [styles.shadow, { textShadowOffset: { width: 0, height: Math.max(2, size / 12) } }],
