@@ -40,7 +40,7 @@ export const core: Translation<typeof english> = {
     closer: 'つきより ちかい',
   },
   radar: {
-    today_other: 'きょうの おきゃくさん {{count, number}}',
+    today_other: 'きょうの おきゃくさん\u00A0{{count, number}}',
     visitors_other: 'おきゃくさん {{count, number}}',
     looking: 'さがして いるよ',
     practice: 'れんしゅうの そら',
