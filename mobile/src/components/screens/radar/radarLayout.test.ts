@@ -10,12 +10,14 @@ const skyAt = (distances) =>
   distances.map((lunarDist, i) => ({ ...SAMPLE_VISITORS[i % 12], id: `${i}`, lunarDist, missKm: lunarDist * 384_400 }));
 const USUAL_DAY = skyAt([5.9, 6.7, 7.1, 10.6, 24, 39, 52, 66, 81, 97, 120, 143, 164, 173, 190]);
 
-test('a usual day has thumb-sized tokens, and opens with every ring’s label in view', () => {
-  const { tokens, tokenSize, rings } = layOutRadar(USUAL_DAY, 360);
-  assert.equal(tokenSize, 56);
-  assert.equal(rings.length, 3);
-  for (const { radius } of rings) {
-    assert.ok(tokens.every((token) => distanceBetween(token, { radius, angle: -Math.PI / 2 }) > tokenSize * 0.7));
+test('a usual day and the practice sky have thumb-sized tokens, and open with every ring’s label in view', () => {
+  for (const sky of [USUAL_DAY, SAMPLE_VISITORS]) {
+    const { tokens, tokenSize, rings } = layOutRadar(sky, 360);
+    assert.equal(tokenSize, 56);
+    assert.equal(rings.length, 3);
+    for (const { radius } of rings) {
+      assert.ok(tokens.every((token) => distanceBetween(token, { radius, angle: -Math.PI / 2 }) > tokenSize * 0.7));
+    }
   }
 });
 

@@ -40,7 +40,8 @@ function visitorsToDraw(visitors: readonly Visitor[]): Visitor[] {
 
 function tokenSizes(count: number): number[] {
   if (count <= 4) return [80, 68, 56];
-  if (count <= 12) return [62, 56];
+  if (count <= 9) return [62, 56];
+  if (count <= 12) return [56];
   return count <= 23 ? [56, 52, 48, 44, 40] : [44, 40, 36, 32, 28];
 }
 
