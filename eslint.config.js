@@ -18,5 +18,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  // Metro takes assets by `require`, and tests load modules by name.
+  { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ]);

@@ -18,5 +18,5 @@ export function Drawing({ svg, size, crop = false, style }: DrawingProps): React
 }
 
 const styles = StyleSheet.create({
-  box: { pointerEvents: 'none', overflow: 'hidden' },
+  box: { pointerEvents: 'none' },
 });

@@ -2,7 +2,7 @@ import { nearestFirst, type Visitor } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { GAP } from '@/constants/theme';
+import { GAP, LIST_WIDTH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { holdSky } from '@/store/sky';
 import { VisitorChip, type ChipShape } from './VisitorChip';
@@ -42,6 +42,6 @@ export function VisitorRow({ visitors, onGreet }: VisitorRowProps): ReactElement
 
 const styles = StyleSheet.create({
   under: { flexGrow: 0, flexShrink: 0 },
-  beside: { flexGrow: 0, width: 330 },
+  beside: { flexGrow: 0, width: LIST_WIDTH },
   chips: { gap: 8, padding: GAP },
 });
