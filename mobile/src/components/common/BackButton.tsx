@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '@/hooks/navigation';
 import { RoundButton } from './RoundButton';
 
-export function BackButton({ onPress = goBack }: { onPress?: () => void }): ReactElement {
+interface BackButtonProps {
+  /** `close` is for a screen on which the arrow already means the page before. */
+  icon?: 'back' | 'close';
+  onPress?: () => void;
+}
+
+export function BackButton({ icon = 'back', onPress = goBack }: BackButtonProps): ReactElement {
   const { t } = useTranslation();
-  return <RoundButton testID="back" icon="back" label={t('common.back')} onPress={onPress} />;
+  return <RoundButton testID="back" icon={icon} label={t('common.back')} onPress={onPress} />;
 }

@@ -59,7 +59,7 @@ export function OpenBook({ chapter }: { chapter: ChapterPackage }): ReactElement
         </View>
       </GestureDetector>
       <ReaderBar>
-        <BackButton />
+        <BackButton icon="close" />
         <SpeakerButton text={text} staysOn />
       </ReaderBar>
       <ReaderControls at={at} pageCount={pages.length} onTurn={turnTo} />
