@@ -5,7 +5,7 @@ export const grownUps: Translation<typeof english> = {
   gate: {
     title: 'おとなの ひとへ',
     prompt: '保護者の方がお答えください。',
-    missed_other: '不正解です。新しい問題をどうぞ（あと{{count}}回）。',
+    missed_other: '不正解です。 新しい問題をどうぞ。 あと{{count}}回です。',
     erase: '1文字消す',
     submit: '答えを確認',
     locked: 'この とびらは すこし おやすみ',
