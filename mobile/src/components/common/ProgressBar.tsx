@@ -23,7 +23,7 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.filled, { width: `${percent}%` }]} />
+      {percent > 0 && <View style={[styles.filled, { width: `${percent}%` }]} />}
     </View>
   );
 }
