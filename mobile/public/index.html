@@ -19,6 +19,14 @@
       #root {
         display: flex;
       }
+      /* Light inside dark, so that it shows on the sky and on paper. Drawn inwards, so that no list cuts it off. */
+      #root :focus-visible {
+        outline: 3px solid #fff;
+        outline-offset: -3px;
+        box-shadow:
+          0 0 0 3px #241c66,
+          inset 0 0 0 4px #241c66;
+      }
       #announcements {
         position: absolute;
         top: 0;

@@ -1,10 +1,21 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Covered } from '@/components/common/Covered';
 import { WoodTabBar } from '@/components/common/WoodTabBar';
+
+/** A browser keeps the other tabs drawn under the open one, where the Tab key would still find them. */
+function TabPage({ children }: { children: ReactNode }): ReactElement {
+  return <Covered isCovered={!useIsFocused()}>{children}</Covered>;
+}
 
 export function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <WoodTabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      tabBar={(props) => <WoodTabBar {...props} />}
+    >
       <Tabs.Screen name="radar" />
       <Tabs.Screen name="library" />
       <Tabs.Screen name="play" />

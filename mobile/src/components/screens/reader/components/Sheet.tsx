@@ -40,7 +40,8 @@ export function Sheet({ picture, children }: { picture: string; children: ReactN
           { paddingBottom: CONTROLS_HEIGHT + insets.bottom },
         ]}
       >
-        <ScrollView testID="sheet-words" contentContainerStyle={[styles.words, margins]}>
+        {/* Focusable, so that a keyboard can scroll large text. */}
+        <ScrollView testID="sheet-words" focusable contentContainerStyle={[styles.words, margins]}>
           {children}
         </ScrollView>
       </View>
