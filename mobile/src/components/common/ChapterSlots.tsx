@@ -1,8 +1,9 @@
 import type { ChapterState } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { numeralSvg } from '@/constants/art/numerals';
 import { COLOURS } from '@/constants/theme';
-import { AppText } from './AppText';
+import { Drawing } from './Drawing';
 import { Icon } from './Icon';
 
 /** A tick when read, its number when ready, and an empty dashed ring when locked. */
@@ -18,11 +19,7 @@ export function ChapterSlot({
   return (
     <View style={[styles.slot, styles[state], { width: size, height: size, borderRadius: size / 2 }]}>
       {state === 'read' && <Icon name="check" size={size * 0.62} />}
-      {state === 'unlocked' && (
-        <AppText font="title" size={size * 0.58} maxScale={1}>
-          {String(index)}
-        </AppText>
-      )}
+      {state === 'unlocked' && <Drawing svg={numeralSvg(index)} size={size * 0.84} />}
     </View>
   );
 }
