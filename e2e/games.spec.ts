@@ -3,6 +3,7 @@ import { FREE_GAMES, MISSION_THEMES, PLUS_GAMES } from '@space-visitors/domain';
 import { openRadar, tap, test } from './app';
 import { grant } from './plans';
 import { cardLabels, leastFirst, playToTheEnd, solveRound } from './player';
+import { journalRecords, seed } from './seeds';
 
 async function openPlay(page, stack) {
   await openRadar(page, stack);
@@ -105,6 +106,22 @@ test('a link to no game or mission shows the way back', async ({ page, stack }) 
   for (const path of ['game/constructor', 'game/size-1', 'mission/size-5']) {
     await page.goto(`${stack.url}/${path}`);
     await expect(page.getByTestId('way-back')).toBeVisible();
+  }
+});
+
+test('a replayed mission opens the Journal at its facts, though a visitor is newer', async ({ page, stack }) => {
+  await seed(page, {
+    ...journalRecords(1, [['fact', 'size-1']]),
+    progress: { missionDoneAt: { 'size-1': '2025-01-01T00:00:00.000Z' } },
+  });
+  await page.goto(`${stack.url}/journal`);
+  for (let replay = 0; replay < 2; replay++) {
+    await expect(page.getByTestId('entry-v0')).toBeVisible();
+    await tap(page, 'tab-play', 'open-missions', 'mission-size-1');
+    await playToTheEnd(page, 3);
+    await tap(page, 'mission-journal');
+    await expect(page.getByTestId('entry-size-1')).toBeInViewport();
+    await tap(page, 'journal-visitors');
   }
 });
 

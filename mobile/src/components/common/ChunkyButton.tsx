@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/art/icons';
 import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useTextScale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
@@ -21,20 +22,22 @@ interface ChunkyButtonProps extends Omit<TapProps, 'children'> {
 
 export function ChunkyButton({ icon, tone = 'green', textSize = 22, style, ...tap }: ChunkyButtonProps): ReactElement {
   const { face, lip, text } = TONES[tone];
+  const hasLargeText = useLargeText();
   return (
-    <Tap {...tap} style={[styles.button, { backgroundColor: face }, tap.disabled && styles.disabled, style]}>
+    <Tap
+      {...tap}
+      style={[
+        styles.button,
+        hasLargeText && styles.wraps,
+        { backgroundColor: face },
+        tap.disabled && styles.disabled,
+        style,
+      ]}
+    >
       <View style={styles.gloss} />
       <View style={[styles.lip, { backgroundColor: lip }]} />
       <Icon name={icon} size={textSize * 1.3} />
-      <AppText
-        font="button"
-        size={textSize}
-        colour={text}
-        shadow={tone === 'green'}
-        centred
-        maxScale={1.6}
-        style={styles.label}
-      >
+      <AppText font="button" size={textSize} colour={text} shadow={tone === 'green'} centred style={styles.label}>
         {tap.label}
       </AppText>
     </Tap>
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     backgroundColor: '#FFFFFF40',
   },
   lip: { position: 'absolute', bottom: 0, left: 0, right: 0, height: 5 },
-  label: { flexShrink: 1 },
+  wraps: { flexWrap: 'wrap', alignContent: 'center', rowGap: 0, paddingTop: 9, paddingHorizontal: 6 },
+  label: { maxWidth: '100%', flexShrink: 1 },
   disabled: { opacity: 0.55 },
 });

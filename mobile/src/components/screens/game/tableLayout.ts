@@ -1,4 +1,4 @@
-import type { GameRound } from '@space-visitors/domain';
+import type { GameCard, GameRound } from '@space-visitors/domain';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { GAP } from '@/constants/theme';
 import type { ScreenShape } from '@/hooks/useScreenShape';
@@ -29,9 +29,13 @@ export function tableUnit(shape: ScreenShape, insets: EdgeInsets): number {
   return Math.min(room / BOARD.width, Math.max(SMALLEST_UNIT, byHeight), LARGEST_UNIT);
 }
 
-/** Three or four to a row. Two cards keep the width of three. */
-export function cardWidth(cardCount: number, unit: number): number {
-  const columns = cardCount % 4 === 0 ? 4 : 3;
+function hasWords(card: GameCard): boolean {
+  return card.kind === 'visitor' ? card.measure !== 'size' : ['cars', 'hop', 'ring'].includes(card.kind);
+}
+
+/** Three or four to a row; two cards keep the width of three. Words grow with their card, so large text has two. */
+export function cardWidth({ cards }: GameRound, unit: number, hasLargeText: boolean): number {
+  const columns = hasLargeText && cards.some(hasWords) ? 2 : cards.length % 4 === 0 ? 4 : 3;
   return Math.floor(((BOARD.width - CARD_GAP * (columns - 1)) * unit) / columns);
 }
 

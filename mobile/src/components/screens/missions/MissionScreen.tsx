@@ -70,7 +70,7 @@ function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
         testID="mission-journal"
         icon="star"
         label={t('missions.toJournal')}
-        onPress={() => router.dismissTo('/journal')}
+        onPress={() => router.dismissTo('/journal?page=fact')}
       />
       <MissionsButton tone="white" />
     </Celebration>

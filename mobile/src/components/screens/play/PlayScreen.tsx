@@ -7,6 +7,7 @@ import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { TabHeader } from '@/components/common/TabHeader';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { ShieldMap } from '../shield/ShieldMap';
 import { GameShelf } from './components/GameShelf';
 import { MissionsLink } from './components/MissionsLink';
@@ -15,7 +16,7 @@ import { HALVES_GAP, playLayout } from './playLayout';
 export function PlayScreen(): ReactElement {
   const { t } = useTranslation();
   const shape = useScreenShape();
-  const { maxWidth, isSideBySide, gamesShare } = playLayout(shape);
+  const { maxWidth, isSideBySide, gamesShare } = playLayout(shape, useLargeText());
   // A sideways phone stacks its games two abreast, so Missions moves over to even out the halves.
   const hasMissionsFirst = isSideBySide && !shape.isTablet;
   return (

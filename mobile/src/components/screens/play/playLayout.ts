@@ -15,15 +15,15 @@ export interface PlayLayout {
   isSideBySide: boolean;
   /** The part of the width that the games take. */
   gamesShare: number;
-  columns: 2 | 4;
+  columns: number;
   pictureSize: number;
 }
 
-export function playLayout({ width, isTablet, isWide }: ScreenShape): PlayLayout {
+export function playLayout({ width, isTablet, isWide }: ScreenShape, hasLargeText: boolean): PlayLayout {
   const isSideBySide = isWide && width >= SIDE_BY_SIDE_FROM;
   const maxWidth = isSideBySide ? 1156 : isTablet ? 760 : COLUMN;
   const gamesShare = isSideBySide ? (isTablet ? 0.6 : 0.5) : 1;
-  const columns = isTablet ? 4 : 2;
+  const columns = (isTablet ? 4 : 2) / (hasLargeText ? 2 : 1);
   const shelf = (Math.min(width - 2 * GAP, maxWidth) - (isSideBySide ? HALVES_GAP : 0)) * gamesShare;
   const tile = (shelf - TILE_GAP * (columns - 1)) / columns;
   const pictureSize = Math.min(isTablet ? 68 : 62, Math.floor((tile - TILE_TRIM) / 2));

@@ -11,6 +11,7 @@ import { PAPER } from '@/components/common/PaperCard';
 import { Tap } from '@/components/common/Tap';
 import { COLOURS, GAP, OUTLINE } from '@/constants/theme';
 import { chapterHref } from '@/hooks/navigation';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useCatalogue } from '@/store/books';
 import { useLanguage } from '@/store/language';
 import { useProgress } from '@/store/progress';
@@ -24,6 +25,7 @@ export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boo
   const number = t('library.chapter', { index: chapter.index });
   const title = listing?.title[language] ?? '';
   const isLocked = state === 'locked';
+  const isStacked = useLargeText() && !large;
   const side = large ? 112 : 80;
 
   return (
@@ -31,43 +33,48 @@ export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boo
       testID={`chapter-${chapterKey(chapter)}`}
       label={[number, title, t(`library.state.${state}`)].join(', ')}
       onPress={() => router.push(chapterHref(chapter))}
-      style={[styles.row, isLocked && styles.locked]}
+      style={[styles.card, !isStacked && styles.row, isLocked && styles.locked]}
     >
-      <View style={[styles.cover, { width: side, minHeight: side }]}>
+      <View
+        style={[
+          styles.cover,
+          { minHeight: side },
+          isStacked ? styles.coverOver : [styles.coverBeside, { width: side }],
+        ]}
+      >
         {listing && <Drawing svg={listing.cover} crop style={[StyleSheet.absoluteFill, isLocked && styles.dimmed]} />}
         {isLocked && <Icon name="lock" size={side * 0.45} />}
       </View>
-      <View style={styles.words}>
+      <View style={isStacked ? styles.wordsUnder : styles.words}>
         <AppText size={large ? 18 : 14} colour={COLOURS.softInk}>
           {number}
         </AppText>
-        <AppText font="title" size={large ? 26 : 19} maxScale={1.5}>
+        <AppText font="title" size={large ? 26 : 19}>
           {title}
         </AppText>
       </View>
-      <ChapterSlot index={chapter.index} state={state} size={large ? 46 : 34} />
+      <View style={isStacked && styles.corner}>
+        <ChapterSlot index={chapter.index} state={state} size={large ? 46 : 34} />
+      </View>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    ...PAPER,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP - 2,
-    paddingRight: GAP - 2,
-    overflow: 'hidden',
-  },
+  card: { ...PAPER, overflow: 'hidden' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP - 2, paddingRight: GAP - 2 },
   locked: { backgroundColor: COLOURS.mist },
   cover: {
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: COLOURS.skyTop,
-    borderRightWidth: OUTLINE,
     borderColor: COLOURS.ink,
   },
+  coverBeside: { borderRightWidth: OUTLINE },
+  coverOver: { borderBottomWidth: OUTLINE },
+  corner: { position: 'absolute', top: 92, right: GAP },
   dimmed: { opacity: 0.35 },
   words: { flex: 1, paddingVertical: 4 },
+  wordsUnder: { padding: GAP },
 });

@@ -6,6 +6,7 @@ import { Drawing } from '@/components/common/Drawing';
 import { Moving } from '@/components/common/Moving';
 import { FLOAT } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useLanguage } from '@/store/language';
 import { cardWords } from '../cardWords';
 import { CardFace } from '../components/CardFace';
@@ -36,12 +37,13 @@ interface ClueBoardProps {
 
 /** One visitor to compare the cards with, or a row that ends in a gap for the answer. */
 export function ClueBoard({ round, clues, answer, unit }: ClueBoardProps): ReactElement {
+  const hasLargeText = useLargeText();
   const full = fullBar(round);
   if (clues.length === 1) {
     // As wide as the cards, so that its bar and theirs have one scale.
     return (
       <Moving keyframes={FLOAT} ms={4200}>
-        <Clue card={clues[0]!} width={cardWidth(round.cards.length, unit)} full={full} />
+        <Clue card={clues[0]!} width={cardWidth(round, unit, hasLargeText)} full={full} />
       </Moving>
     );
   }

@@ -8,6 +8,7 @@ import { HeroFace } from '@/components/common/HeroFace';
 import { Icon } from '@/components/common/Icon';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { CAR } from '@/constants/art/space';
+import { useTextScale } from '@/hooks/useTextScale';
 import { moonsText } from '@/i18n/phrases';
 import { GAME_ART, hopArt } from '../gameArt';
 import { FigureBar, SizeSteps } from './Gauges';
@@ -24,9 +25,11 @@ interface FaceProps<Card = GameCard> {
 }
 
 function Figure({ text, size }: { text: string; size: number }): ReactElement {
+  // Enlarged, two words that are kept together are wider than the card.
+  const words = useTextScale() > 1 ? text.replaceAll('\u00A0', ' ') : text;
   return (
     <AppText font="title" size={size} centred maxScale={1.3} style={styles.figure}>
-      {text}
+      {words}
     </AppText>
   );
 }

@@ -11,6 +11,7 @@ import { CAR } from '@/constants/art/space';
 import { PULSE } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useLanguage } from '@/store/language';
 import { cardWords } from '../cardWords';
 import { BOARD, CARD_GAP, cardWidth, fullBar } from '../tableLayout';
@@ -30,7 +31,7 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
   const { t } = useTranslation();
   const language = useLanguage();
   const card = round.cards[index]!;
-  const { paper, room } = cardShape(cardWidth(round.cards.length, unit));
+  const { paper, room } = cardShape(cardWidth(round, unit, useLargeText()));
   const isFound = isUsedUp(round, attempt, index);
   const isHeld = attempt.held === index;
   // A missed pair stays up until the next tap, so that no timer hurries the child.

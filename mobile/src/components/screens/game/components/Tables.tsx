@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { BOARD } from '../tableLayout';
 
 /** Kept free while it is empty, so that the cards do not move when a hint appears. */
@@ -22,10 +23,12 @@ interface TableProps {
 
 /** The instruction at the top and the feedback at the foot, with the board and the cards between them. */
 export function TallTable({ unit, scale, instruction, board, cards, feedback }: TableProps): ReactElement {
-  const { width, isWide, isShort } = useScreenShape();
+  const { width, isWide, isShort, isTablet } = useScreenShape();
   const insets = useSafeAreaInsets();
   const line = { width: BOARD.width * unit * (isWide ? 1.8 : 1), alignSelf: 'center' } as const;
-  const foot = { minHeight: FEEDBACK_HEIGHT * scale, marginBottom: insets.bottom + (isShort ? 4 : GAP) };
+  // Large text scrolls the cards, which then need the room more.
+  const minHeight = useLargeText() && !isTablet ? 0 : FEEDBACK_HEIGHT * scale;
+  const foot = { minHeight, marginBottom: insets.bottom + (isShort ? 4 : GAP) };
   return (
     <>
       <ScrollingColumn clears="none" maxWidth={width} style={styles.table}>

@@ -6,12 +6,14 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useLanguage } from '@/store/language';
 import { changeSettings } from '@/store/settings';
 import { Section } from './Section';
 
 export function Languages(): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useLargeText();
   const current = useLanguage();
   return (
     <Section icon="globe" title={t('grownUps.language')}>
@@ -28,12 +30,10 @@ export function Languages(): ReactElement {
               label={name}
               accessibilityLanguage={language}
               onPress={() => void changeSettings({ language })}
-              style={[styles.choice, isChosen && styles.chosen]}
+              style={[styles.choice, hasLargeText && styles.wide, isChosen && styles.chosen]}
             >
               {isChosen && <Icon name="check" size={22} />}
-              <AppText language={language} maxScale={1.4}>
-                {name}
-              </AppText>
+              <AppText language={language}>{name}</AppText>
             </Tap>
           );
         })}
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: 16,
     backgroundColor: COLOURS.white,
   },
+  wide: { flexBasis: '100%' },
   chosen: { backgroundColor: COLOURS.gold },
 });

@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Tap } from '@/components/common/Tap';
 import { COLOURS, GAP, OUTLINE, TOUCH } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useTextScale';
 import { Caption } from './Section';
 
 interface SwitchRowProps {
@@ -16,6 +17,7 @@ interface SwitchRowProps {
 
 /** The whole row is the switch. */
 export function SwitchRow({ testID, label, hint, isOn, onChange }: SwitchRowProps): ReactElement {
+  const hasLargeText = useLargeText();
   return (
     <Tap
       testID={testID}
@@ -24,9 +26,9 @@ export function SwitchRow({ testID, label, hint, isOn, onChange }: SwitchRowProp
       label={label}
       accessibilityHint={hint}
       onPress={() => onChange(!isOn)}
-      style={styles.row}
+      style={hasLargeText ? styles.stacked : styles.row}
     >
-      <View style={styles.words}>
+      <View style={!hasLargeText && styles.words}>
         <AppText>{label}</AppText>
         <Caption>{hint}</Caption>
       </View>
@@ -40,6 +42,7 @@ export function SwitchRow({ testID, label, hint, isOn, onChange }: SwitchRowProp
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: GAP },
+  stacked: { gap: GAP / 2 },
   words: { flex: 1 },
   track: {
     width: 66,

@@ -1,7 +1,7 @@
 import { DECORATIONS, type Decoration } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { Drawing } from '@/components/common/Drawing';
@@ -9,6 +9,7 @@ import { Tap } from '@/components/common/Tap';
 import { COLOURS, COLUMN, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { decorationSvg } from '../decorationArt';
 
 interface DecorationTrayProps {
@@ -19,17 +20,22 @@ interface DecorationTrayProps {
 
 export function DecorationTray({ picked, onPick, onDone }: DecorationTrayProps): ReactElement {
   const { t } = useTranslation();
+  const hasLargeText = useLargeText();
   const { isSideways } = useScreenShape();
   useAnnouncement(t('journal.howToDecorate'));
   return (
-    <View testID="decoration-tray" style={[styles.tray, isSideways && styles.oneRow]}>
-      <View style={styles.row}>
+    <ScrollView
+      testID="decoration-tray"
+      style={styles.tray}
+      contentContainerStyle={[styles.content, isSideways && styles.oneRow]}
+    >
+      <View style={!hasLargeText && styles.row}>
         {!isSideways && (
-          <AppText size={16} maxScale={1.3} style={styles.words}>
+          <AppText size={16} style={[styles.words, !hasLargeText && styles.beside]}>
             {t('journal.howToDecorate')}
           </AppText>
         )}
-        <ChunkyButton testID="decorate-done" icon="check" textSize={18} label={t('journal.done')} onPress={onDone} />
+        <ChunkyButton testID="decorate-done" icon="check" textSize={20} label={t('journal.done')} onPress={onDone} />
       </View>
       <View role="radiogroup" aria-label={t('journal.decorate')} style={[styles.row, styles.choices]}>
         {DECORATIONS.map((decoration) => (
@@ -47,7 +53,7 @@ export function DecorationTray({ picked, onPick, onDone }: DecorationTrayProps):
           </Tap>
         ))}
       </View>
-    </View>
+    </ScrollView>
   );
 }
 
@@ -56,9 +62,9 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: COLUMN,
-    gap: 4,
-    paddingVertical: 6,
-    paddingHorizontal: 8,
+    maxHeight: '65%',
+    flexGrow: 0,
+    flexShrink: 0,
     borderTopLeftRadius: 22,
     borderTopRightRadius: 22,
     borderWidth: OUTLINE,
@@ -66,9 +72,11 @@ const styles = StyleSheet.create({
     borderColor: COLOURS.ink,
     backgroundColor: COLOURS.paperShade,
   },
+  content: { gap: 4, paddingVertical: 6, paddingHorizontal: 8 },
   oneRow: { flexDirection: 'row-reverse', justifyContent: 'space-around' },
   row: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, paddingHorizontal: GAP / 2 },
+  beside: { flex: 1 },
+  words: { paddingHorizontal: GAP / 2 },
   choices: { flexShrink: 1, flexWrap: 'wrap', justifyContent: 'space-around' },
   choice: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: 16 },
   picked: { borderWidth: OUTLINE, borderColor: COLOURS.ink, backgroundColor: COLOURS.white },

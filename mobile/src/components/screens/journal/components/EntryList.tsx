@@ -3,20 +3,18 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { GAP, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTextScale } from '@/hooks/useTextScale';
 import { FactCard } from './FactCard';
 import { StickerCard } from './StickerCard';
-import { VISITOR_CARD_HEIGHT, VisitorCard } from './VisitorCard';
+import { useVisitorCardHeight, VisitorCard } from './VisitorCard';
 
 const PAGES = {
   visitor: { Card: VisitorCard, leastWidth: 160 },
   fact: { Card: FactCard, leastWidth: 330 },
   sticker: { Card: StickerCard, leastWidth: 160 },
 };
-const VISITOR_ROW_HEIGHT = VISITOR_CARD_HEIGHT + GAP;
-
-function placeOfVisitorRow(_rows: unknown, index: number): { length: number; offset: number; index: number } {
-  return { length: VISITOR_ROW_HEIGHT, offset: VISITOR_ROW_HEIGHT * index, index };
-}
+/** A card of the least width holds its words up to this text size, and widens beyond it. */
+const ROOMY_UP_TO = 1.25;
 
 interface EntryListProps {
   kind: JournalKind;
@@ -30,7 +28,9 @@ interface EntryListProps {
 export function EntryList({ kind, entries, width, decoration }: EntryListProps): ReactElement {
   const { height, isTablet } = useScreenShape();
   const { Card, leastWidth } = PAGES[kind];
-  const columns = Math.max(1, Math.floor((width - GAP) / (leastWidth * (isTablet ? 1.1 : 1) + GAP)));
+  const rowHeight = useVisitorCardHeight() + GAP;
+  const growth = Math.max(1, useTextScale() / ROOMY_UP_TO) * (isTablet ? 1.1 : 1);
+  const columns = Math.max(1, Math.floor((width - GAP) / (leastWidth * growth + GAP)));
   const cell = { width: `${100 / columns}%` } as const;
 
   return (
@@ -48,8 +48,10 @@ export function EntryList({ kind, entries, width, decoration }: EntryListProps):
           <Card entry={item} decoration={decoration} />
         </View>
       )}
-      getItemLayout={kind === 'visitor' ? placeOfVisitorRow : undefined}
-      initialNumToRender={kind === 'visitor' ? Math.ceil(height / VISITOR_ROW_HEIGHT) : entries.length}
+      getItemLayout={
+        kind === 'visitor' ? (_, index) => ({ length: rowHeight, offset: rowHeight * index, index }) : undefined
+      }
+      initialNumToRender={kind === 'visitor' ? Math.ceil(height / rowHeight) : entries.length}
       maxToRenderPerBatch={2}
       windowSize={5}
       contentContainerStyle={styles.content}

@@ -6,23 +6,25 @@ import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { COLOURS, GAP } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useTextScale';
 import { GAME_ART } from '../../game/gameArt';
 import { MISSION_ART } from '../../missions/missionLooks';
 import { EntryCard, type EntryProps } from './EntryCard';
 
 export function FactCard({ entry, decoration }: EntryProps): ReactElement | null {
   const { t } = useTranslation();
+  const hasLargeText = useLargeText();
   const mission = MISSIONS.find(({ id }) => id === entry.refId);
   if (!mission) return null;
   const fact = t(`missions.facts.${mission.id}`);
   return (
-    <EntryCard entry={entry} decoration={decoration} label={fact} style={styles.card}>
-      <View style={styles.pictures}>
+    <EntryCard entry={entry} decoration={decoration} label={fact} style={[styles.card, hasLargeText && styles.stacked]}>
+      <View style={[styles.pictures, hasLargeText && styles.inARow]}>
         <Drawing svg={GAME_ART[MISSION_ART[mission.id]]} size={60} />
         {!decoration && <SpeakerButton text={fact} />}
       </View>
-      <View style={styles.words}>
-        <AppText font="title" size={16} colour={COLOURS.softInk} maxScale={1.5}>
+      <View style={!hasLargeText && styles.words}>
+        <AppText font="title" size={16} colour={COLOURS.softInk}>
           {t(`missions.themes.${mission.theme}`)}
         </AppText>
         <AppText>{fact}</AppText>
@@ -34,5 +36,7 @@ export function FactCard({ entry, decoration }: EntryProps): ReactElement | null
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: GAP, padding: GAP },
   pictures: { alignItems: 'center', gap: 4 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+  inARow: { flexDirection: 'row', gap: GAP },
   words: { flex: 1 },
 });

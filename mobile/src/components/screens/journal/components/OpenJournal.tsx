@@ -1,4 +1,12 @@
-import { DECORATIONS, journalPage, type Decoration, type JournalEntry, type JournalKind } from '@space-visitors/domain';
+import {
+  DECORATIONS,
+  JOURNAL_KINDS,
+  journalPage,
+  type Decoration,
+  type JournalEntry,
+  type JournalKind,
+} from '@space-visitors/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,7 +17,7 @@ import { DecorateButton } from './DecorateButton';
 import { DecorationTray } from './DecorationTray';
 import { EmptyPage } from './EmptyPage';
 import { EntryList } from './EntryList';
-import { PageTabs, SIDE_TABS_WIDTH } from './PageTabs';
+import { PageTabs, useSideTabsWidth } from './PageTabs';
 
 interface OpenJournalProps {
   entries: JournalEntry[];
@@ -17,25 +25,33 @@ interface OpenJournalProps {
   onLocked: () => void;
 }
 
-/** Lies open at its newest entry, until the child turns to another page. */
+/** Lies open at the page that its link names, or else at its newest entry, until the child turns to another page. */
 export function OpenJournal({ entries, onLocked }: OpenJournalProps): ReactElement {
   const { width, isSideways } = useScreenShape();
   const insets = useSafeAreaInsets();
   const plus = usePlus();
   const followedAt = useProgress((progress) => progress.followedAt);
+  const linked = useLocalSearchParams().page;
+  const sideTabsWidth = useSideTabsWidth();
   const [turned, setTurned] = useState<{ to: JournalKind; newestId?: string }>();
   const [picked, setPicked] = useState<Decoration>();
 
   const newest = entries.at(-1);
-  const kind = turned && turned.newestId === newest?.id ? turned.to : (newest?.kind ?? 'visitor');
+  const lastOpen = turned && turned.newestId === newest?.id ? turned.to : newest?.kind;
+  const kind = JOURNAL_KINDS.find((known) => known === linked) ?? lastOpen ?? 'visitor';
   const page = journalPage(entries, kind, followedAt);
   const decoration = plus ? picked : undefined;
   const edges = { paddingLeft: insets.left, paddingRight: insets.right };
-  const pageWidth = width - insets.left - insets.right - (isSideways ? SIDE_TABS_WIDTH : 0);
+  const pageWidth = width - insets.left - insets.right - (isSideways ? sideTabsWidth : 0);
+
+  function turnTo(to: JournalKind): void {
+    if (linked) router.setParams({ page: undefined });
+    setTurned({ to, newestId: newest?.id });
+  }
 
   return (
     <View style={[styles.fill, edges, isSideways && styles.sideBySide]}>
-      <PageTabs entries={entries} open={kind} onOpen={(to) => setTurned({ to, newestId: newest?.id })} />
+      <PageTabs entries={entries} open={kind} onOpen={turnTo} />
       {page.length === 0 ? (
         <EmptyPage kind={kind} />
       ) : (

@@ -8,12 +8,16 @@ import { PAPER } from '@/components/common/PaperCard';
 import { Tap } from '@/components/common/Tap';
 import { COLOURS, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { formatNumber } from '@/i18n/numbers';
 import { useLanguage } from '@/store/language';
 
 const ICONS = { visitor: 'radar', fact: 'bulb', sticker: 'shield' } as const;
+
 /** On a phone held sideways the tabs stand beside the page. */
-export const SIDE_TABS_WIDTH = 124;
+export function useSideTabsWidth(): number {
+  return useLargeText() ? 200 : 124;
+}
 
 interface PageTabsProps {
   entries: JournalEntry[];
@@ -25,11 +29,15 @@ export function PageTabs({ entries, open, onOpen }: PageTabsProps): ReactElement
   const { t } = useTranslation();
   const language = useLanguage();
   const { isTablet, isSideways } = useScreenShape();
+  const sideWidth = useSideTabsWidth();
+  // Three large names do not fit across a phone, so only the open page's is written.
+  const isCrowded = useLargeText() && !isTablet;
   return (
-    <View role="tablist" style={[styles.tabs, isSideways ? styles.down : styles.across]}>
+    <View role="tablist" style={[styles.tabs, isSideways ? [styles.down, { width: sideWidth }] : styles.across]}>
       {JOURNAL_KINDS.map((kind) => {
         const count = formatNumber(entries.filter((entry) => entry.kind === kind).length, language);
         const isOpen = kind === open;
+        const isNamed = isOpen || !isCrowded;
         const colour = isOpen ? COLOURS.ink : COLOURS.paper;
         return (
           <Tap
@@ -40,17 +48,21 @@ export function PageTabs({ entries, open, onOpen }: PageTabsProps): ReactElement
             label={`${t(`journal.pages.${kind}`)}, ${count}`}
             repeatable
             onPress={() => onOpen(kind)}
-            style={[styles.tab, isOpen ? styles.open : styles.shut]}
+            style={[styles.tab, isOpen ? styles.open : styles.shut, isOpen && isCrowded && styles.roomy]}
           >
+            {isNamed && (
+              <AppText font="title" size={isTablet ? 20 : 14} colour={colour} centred>
+                {t(`journal.pages.${kind}`)}
+              </AppText>
+            )}
             <View style={styles.count}>
               <Icon name={ICONS[kind]} size={isTablet ? 32 : 24} />
-              <AppText font="title" size={isTablet ? 24 : 18} colour={colour} maxScale={1.3}>
-                {count}
-              </AppText>
+              {isNamed && (
+                <AppText font="title" size={isTablet ? 24 : 18} colour={colour}>
+                  {count}
+                </AppText>
+              )}
             </View>
-            <AppText font="title" size={isTablet ? 20 : 14} colour={colour} centred maxScale={1.15}>
-              {t(`journal.pages.${kind}`)}
-            </AppText>
           </Tap>
         );
       })}
@@ -61,10 +73,12 @@ export function PageTabs({ entries, open, onOpen }: PageTabsProps): ReactElement
 const styles = StyleSheet.create({
   tabs: { justifyContent: 'center', gap: 6, padding: GAP, paddingBottom: 6 },
   across: { flexDirection: 'row' },
-  down: { width: SIDE_TABS_WIDTH, paddingRight: 0 },
+  down: { paddingRight: 0 },
   tab: {
     ...PAPER,
     flex: 1,
+    // The name is read first, and drawn under the count.
+    flexDirection: 'column-reverse',
     maxWidth: 220,
     minHeight: TOUCH,
     alignItems: 'center',
@@ -73,6 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: 16,
   },
   open: { backgroundColor: COLOURS.gold },
+  roomy: { flex: 3 },
   shut: { marginTop: 4, borderBottomWidth: OUTLINE, backgroundColor: COLOURS.header },
   count: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });

@@ -23,7 +23,7 @@ export function StickerCard({ entry, decoration }: EntryProps): ReactElement | n
     <EntryCard entry={entry} decoration={decoration} label={name} style={styles.card}>
       {level && <LevelSticker level={level} size={STICKER_SIZE} />}
       {hero && <Sticker animal={hero} icon="book" size={STICKER_SIZE} />}
-      <AppText font="title" size={17} centred maxScale={1.5}>
+      <AppText font="title" size={17} centred>
         {name}
       </AppText>
     </EntryCard>

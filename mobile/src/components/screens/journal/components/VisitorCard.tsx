@@ -7,19 +7,23 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { COLOURS, OUTLINE } from '@/constants/theme';
+import { useTextScale } from '@/hooks/useTextScale';
 import { moonsAwayText } from '@/i18n/phrases';
 import { useLanguage } from '@/store/language';
 import { useProgress } from '@/store/progress';
 import { EntryCard, type EntryProps } from './EntryCard';
 
-/** Fits two lines of name at the largest text size. */
-export const VISITOR_CARD_HEIGHT = 156;
+/** Fits two lines of name. */
+export function useVisitorCardHeight(): number {
+  return Math.max(156, Math.ceil(106 + 40 * useTextScale()));
+}
 
 /** Opens the visitor as it was. Only the Radar catches. */
 export function VisitorCard({ entry, decoration }: EntryProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const isStarred = useProgress((progress) => isFollowed(progress, entry.refId));
+  const height = useVisitorCardHeight();
   const { visitor } = entry;
   if (!visitor) return null;
   const name = childName(visitor, language);
@@ -29,13 +33,13 @@ export function VisitorCard({ entry, decoration }: EntryProps): ReactElement | n
       decoration={decoration}
       label={[name, moonsAwayText(t, visitor.lunarDist), isStarred && t('radar.followed')].filter(Boolean).join(', ')}
       onOpen={() => router.push(`/visitor/${visitor.id}`)}
-      style={styles.card}
+      style={[styles.card, { height }]}
     >
       <View style={[styles.portrait, { backgroundColor: HERO_COLOURS[visitor.animal].tint }]}>
         <VisitorBadge visitor={visitor} size={76} isStarred={isStarred} />
       </View>
       <View style={styles.caption}>
-        <AppText font="title" size={17} centred maxScale={1.25}>
+        <AppText font="title" size={17} centred>
           {name}
         </AppText>
       </View>
@@ -44,7 +48,7 @@ export function VisitorCard({ entry, decoration }: EntryProps): ReactElement | n
 }
 
 const styles = StyleSheet.create({
-  card: { height: VISITOR_CARD_HEIGHT, alignItems: 'stretch' },
+  card: { alignItems: 'stretch' },
   portrait: {
     alignItems: 'center',
     paddingTop: 9,

@@ -6,6 +6,7 @@ import { PAPER } from '@/components/common/PaperCard';
 import { Tap, type TapProps } from '@/components/common/Tap';
 import type { IconName } from '@/constants/art/icons';
 import { COLOURS, GAP } from '@/constants/theme';
+import { useLargeText } from '@/hooks/useTextScale';
 
 interface PictureRowProps extends Pick<TapProps, 'testID' | 'onPress' | 'style'> {
   picture: ReactNode;
@@ -26,22 +27,23 @@ export function PictureRow({
   style,
   ...tap
 }: PictureRowProps): ReactElement {
+  const hasLargeText = useLargeText();
   return (
     <Tap
       {...tap}
       label={`${title}, ${note}`}
-      style={[styles.row, large && styles.large, { backgroundColor: colour }, style]}
+      style={[styles.row, large && styles.large, hasLargeText && styles.stacked, { backgroundColor: colour }, style]}
     >
       {picture}
-      <View style={styles.words}>
-        <AppText font="title" size={large ? 23 : 19} maxScale={1.5}>
+      <View style={hasLargeText ? styles.wordsUnder : styles.words}>
+        <AppText font="title" size={large ? 23 : 19}>
           {title}
         </AppText>
-        <AppText size={large ? 18 : 15} colour={COLOURS.softInk} maxScale={1.5}>
+        <AppText size={large ? 18 : 15} colour={COLOURS.softInk}>
           {note}
         </AppText>
       </View>
-      <Icon name={icon} size={large ? 40 : 32} />
+      <Icon name={icon} size={large ? 40 : 32} style={hasLargeText && styles.corner} />
     </Tap>
   );
 }
@@ -50,4 +52,7 @@ const styles = StyleSheet.create({
   row: { ...PAPER, flexDirection: 'row', alignItems: 'center', gap: GAP, paddingVertical: 5, paddingHorizontal: 10 },
   large: { paddingVertical: GAP },
   words: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: 4, paddingVertical: 10 },
+  wordsUnder: { alignSelf: 'stretch' },
+  corner: { position: 'absolute', top: GAP, right: GAP },
 });

@@ -2,6 +2,7 @@ import type { GameId } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { playLayout, TILE_GAP } from '../playLayout';
 import { GameTile } from './GameTile';
 import { SkyHeading } from './SkyHeading';
@@ -14,7 +15,7 @@ interface GameShelfProps {
 }
 
 export function GameShelf({ title, games, testIDPrefix }: GameShelfProps): ReactElement {
-  const { columns, pictureSize } = playLayout(useScreenShape());
+  const { columns, pictureSize } = playLayout(useScreenShape(), useLargeText());
   return (
     <View style={styles.shelf}>
       <SkyHeading text={title} />

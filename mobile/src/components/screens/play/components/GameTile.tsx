@@ -35,7 +35,7 @@ export function GameTile({ id, size, testID }: { id: GameId; size: number; testI
         <Drawing svg={GAME_ART[art]} size={size} />
       </View>
       <View style={styles.caption}>
-        <AppText font="title" size={isTablet ? 20 : 17} centred maxScale={1.4}>
+        <AppText font="title" size={isTablet ? 20 : 17} centred>
           {name}
         </AppText>
       </View>

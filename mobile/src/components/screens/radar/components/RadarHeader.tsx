@@ -34,7 +34,6 @@ export function RadarHeader({ sky, style }: { sky: ShownSky | null; style?: Styl
           text={badge}
           colour={COLOURS.paper}
           size={14}
-          maxScale={1.3}
         />
       )}
     </TabHeader>

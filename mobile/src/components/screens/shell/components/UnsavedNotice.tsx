@@ -12,7 +12,7 @@ export function UnsavedNotice(): ReactElement | null {
   if (useUnsavedParts((parts) => parts.length === 0)) return null;
   return (
     <View testID="unsaved-notice" role="alert" style={[styles.notice, { paddingBottom: insets.bottom + 4 }]}>
-      <AppText size={14} centred maxScale={1.4}>
+      <AppText size={14} centred>
         {t('save.failing')}
       </AppText>
     </View>

@@ -22,6 +22,7 @@ export function LevelHint({ isMissed }: { isMissed: boolean }): ReactElement {
           picture={<Icon name={isMissed ? 'retry' : 'hand'} size={isSideways ? 28 : 40} />}
           text={t(isMissed ? 'shield.missed' : 'shield.instruction')}
           size={isTablet ? 22 : 17}
+          maxScale={isSideways ? 1.3 : undefined}
         />
       </View>
     </View>

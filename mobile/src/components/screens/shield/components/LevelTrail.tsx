@@ -45,7 +45,7 @@ function Stop({ level, state, size, onPlay }: StopProps): ReactElement {
             isLocked ? { borderWidth: OUTLINE, borderColor: colour, backgroundColor: sky[0] } : styles.next,
           ]}
         >
-          <AppText font="title" size={side * 0.44} colour={isLocked ? COLOURS.paper : COLOURS.ink} maxScale={1.2}>
+          <AppText font="title" size={side * 0.46} colour={isLocked ? COLOURS.paper : COLOURS.ink} maxScale={1.4}>
             {String(level.number)}
           </AppText>
           <Icon name={isLocked ? 'lock' : 'play'} size={side * 0.42} style={styles.mark} />

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 
 interface MapNoteProps extends ViewProps {
   picture: ReactNode;
@@ -12,11 +13,12 @@ interface MapNoteProps extends ViewProps {
 
 export function MapNote({ picture, title, note, style, ...props }: MapNoteProps): ReactElement {
   const { isTablet } = useScreenShape();
+  const hasLargeText = useLargeText();
   return (
-    <View {...props} style={[styles.note, style]}>
+    <View {...props} style={[styles.note, !hasLargeText && styles.row, style]}>
       {picture}
-      <View style={styles.words}>
-        <AppText font="title" size={isTablet ? 22 : 18} maxScale={1.5}>
+      <View style={!hasLargeText && styles.words}>
+        <AppText font="title" size={isTablet ? 22 : 18}>
           {title}
         </AppText>
         <AppText size={isTablet ? 18 : 15} colour={COLOURS.softInk}>
@@ -28,6 +30,7 @@ export function MapNote({ picture, title, note, style, ...props }: MapNoteProps)
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 6 },
+  note: { gap: 8, padding: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   words: { flex: 1 },
 });

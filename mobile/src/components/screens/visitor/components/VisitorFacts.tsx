@@ -9,6 +9,7 @@ import { PaperCard } from '@/components/common/PaperCard';
 import { CAR } from '@/constants/art/space';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import type { VisitorWords } from '../visitorWords';
 import { DistancePicture, SizePicture } from './FactPictures';
 
@@ -23,10 +24,11 @@ function FactCard({
   unit: number;
   children: ReactNode;
 }): ReactElement {
+  const hasLargeText = useLargeText();
   return (
     <PaperCard style={styles.card}>
       <View style={{ width: PICTURE_WIDTH * unit }}>{picture}</View>
-      <View style={styles.words}>{children}</View>
+      <View style={hasLargeText ? styles.wordsUnder : styles.words}>{children}</View>
     </PaperCard>
   );
 }
@@ -43,7 +45,7 @@ export function VisitorFacts({ visitor, words }: { visitor: Visitor; words: Visi
         </AppText>
       </FactCard>
       <FactCard unit={unit} picture={<DistancePicture visitor={visitor} unit={unit} />}>
-        <AppText testID="visitor-distance" font="title" size={bold} maxScale={1.6}>
+        <AppText testID="visitor-distance" font="title" size={bold}>
           {words.distance}
         </AppText>
         <AppText size={Math.round(14 * unit)} colour={COLOURS.softInk}>
@@ -51,7 +53,7 @@ export function VisitorFacts({ visitor, words }: { visitor: Visitor; words: Visi
         </AppText>
       </FactCard>
       <FactCard unit={unit} picture={<Drawing svg={CAR} style={{ height: 46 * unit }} />}>
-        <AppText testID="visitor-speed" font="title" size={bold} maxScale={1.6}>
+        <AppText testID="visitor-speed" font="title" size={bold}>
           {words.speed}
         </AppText>
       </FactCard>
@@ -78,6 +80,7 @@ const styles = StyleSheet.create({
   facts: { gap: 8 },
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP, paddingVertical: 7 },
   words: { flex: 1, minWidth: 120 },
+  wordsUnder: { width: '100%' },
   gentle: { paddingVertical: 9, gap: 5 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: 10 },
 });

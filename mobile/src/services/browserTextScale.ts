@@ -1,0 +1,2 @@
+/** A phone reports its text size as the window's `fontScale`. */
+export const browserTextScale: number = 1;
