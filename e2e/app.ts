@@ -1,5 +1,6 @@
 import { test as base } from '@playwright/test';
 import { startTestStack, type TestStack, type TestStackOptions } from '../backend/standin';
+import { seed } from './seeds';
 
 export const test = base.extend<{ stackOptions: TestStackOptions; stack: TestStack }>({
   stackOptions: [{}, { option: true }],
@@ -27,10 +28,25 @@ export async function openRadar(page, stack) {
 
 export async function unlock(page, keys) {
   const unlockedAt = Object.fromEntries(keys.map((key) => [key, '2026-01-01T00:00:00Z']));
-  await page.addInitScript(
-    (data) => (localStorage['space-visitors/progress'] ??= JSON.stringify({ format: 1, data })),
-    { unlockedAt },
-  );
+  await seed(page, { progress: { unlockedAt } });
+}
+
+/** Ends the half-second pause after each tap at once. */
+export async function skipTapPauses(page) {
+  await page.addInitScript(() => {
+    const later = window.setTimeout;
+    window.setTimeout = (run, ms) => later(run, ms === 500 ? 0 : ms);
+  });
+}
+
+/** A voice that gets as far as the first word. Without one, the app shows no speaker buttons. */
+export async function giveVoice(page, lang) {
+  await page.addInitScript((lang) => {
+    window.SpeechSynthesisUtterance = class {};
+    const voices = [{ voiceURI: 'local', lang, localService: true }];
+    const speak = (utterance) => utterance.onboundary({ charIndex: 0 });
+    Object.defineProperty(window, 'speechSynthesis', { value: { getVoices: () => voices, cancel() {}, speak } });
+  }, lang);
 }
 
 /** The data of one record of the save, or undefined if there is none. */

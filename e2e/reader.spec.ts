@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { ANIMALS, chapterKey, chaptersOf, LANGUAGES } from '@space-visitors/domain';
 import catalogue from '@space-visitors/stories/packed/catalogue.json';
-import { tap, test, unlock } from './app';
+import { giveVoice, skipTapPauses, tap, test, unlock } from './app';
 
 for (const fault of ['cut-off', 'stall', 'not-found', 'html-200', 'oversized']) {
   test(`a download that meets ${fault} says so, and works on retry`, async ({ page, stack }) => {
@@ -16,12 +16,7 @@ for (const fault of ['cut-off', 'stall', 'not-found', 'html-200', 'oversized']) 
 }
 
 test('a swipe turns the page, which is remembered and read aloud word by word', async ({ page, stack }) => {
-  await page.addInitScript(() => {
-    window.SpeechSynthesisUtterance = class {};
-    const voices = [{ voiceURI: 'local', lang: 'en-US', localService: true }];
-    const speak = (utterance) => utterance.onboundary({ charIndex: 0 });
-    Object.defineProperty(window, 'speechSynthesis', { value: { getVoices: () => voices, cancel() {}, speak } });
-  });
+  await giveVoice(page, 'en-US');
   await page.goto(`${stack.url}/read/whale/1`);
   await page.getByTestId('reader-text').waitFor();
   await page.mouse.move(300, 250);
@@ -44,11 +39,7 @@ for (const locale of LANGUAGES) {
       test.setTimeout(400_000);
       await page.emulateMedia({ reducedMotion: 'reduce' });
       await unlock(page, chapters.map(chapterKey));
-      // Ends the half-second pause after each tap at once.
-      await page.addInitScript(() => {
-        const later = window.setTimeout;
-        window.setTimeout = (run, ms) => later(run, ms === 500 ? 0 : ms);
-      });
+      await skipTapPauses(page);
       const clipped = [];
       await page.goto(stack.url);
       await page.getByTestId('start').waitFor();

@@ -1,0 +1,102 @@
+import { expect } from '@playwright/test';
+import { tap, test } from './app';
+import { answerGate } from './gate';
+import { grant } from './plans';
+import { cardLabels } from './player';
+import { journalRecords, seed } from './seeds';
+
+/** One walk through the app. Each stop is a route, the testID that shows it is open, and the steps that lead there. */
+export const ROUTES = [
+  ['/', 'start'],
+  ['/radar', 'guide', 'start'],
+  ['/radar', 'radar-screen', 'guide-skip'],
+  ['/visitor/[id]', 'catch-moment', 'row-2'],
+  ['/visitor/[id]', 'visitor-name', 'say-hello', 'follow'],
+  ['/gate', 'gate-question', 'visitor-grown-up'],
+  ['/grown-ups/facts/[id]', 'facts-screen', answerGate],
+  ['/grown-ups/postcard/[id]', 'postcard-card', 'to-postcard'],
+  ['/journal', 'entry-2', 'back', 'back', 'back', 'tab-journal'],
+  ['/grown-ups', 'grown-ups-screen', 'gear', answerGate],
+  ['/play', 'shield-map', 'back', 'tab-play'],
+  ['/shield', 'flyer-coming', 'shield-play'],
+  ['/game/[id]', 'game-screen', 'back', 'free-game-1'],
+  ['/missions', 'missions-screen', 'back', 'open-missions'],
+  ['/mission/[id]', 'instruction', 'mission-size-1'],
+  ['/library', 'library-screen', 'back', 'back', 'tab-library'],
+  ['/book/[animal]', 'book-screen', 'hero-fox'],
+  ['/read/[animal]/[index]', 'reader-text', 'chapter-fox-1'],
+];
+
+const loseTheBackend = (page) => page.route(/\/(sky|chapters)\b/, (route) => route.abort());
+const stallDownloads = (page) => page.route(/\/chapters\//, () => {});
+const missTheGate = (page) => answerGate(page, 1);
+
+async function readToTheEnd(page) {
+  while (await page.getByTestId('reader-next').count()) await tap(page, 'reader-next');
+}
+
+/** In any language, a size card's label differs from its neighbours' by one figure. */
+async function tapBySize(page, ...places) {
+  await page.getByTestId('card-0').waitFor();
+  const sizes = (await cardLabels(page)).map((label) => Number(label.replace(/\D/g, '')));
+  const smallestFirst = [...sizes.keys()].sort((a, b) => sizes[a] - sizes[b]);
+  await tap(page, ...places.map((place) => `card-${smallestFirst[place]}`));
+}
+
+/** Starts again as a family with Plus, a full Journal, no sky and one visitor to go in Earth Shield. */
+async function comeBackWithPlus(page) {
+  await page.evaluate(() => localStorage.clear());
+  await grant(page, { plus: true });
+  await seed(page, {
+    ...journalRecords(4, [
+      ['fact', 'distance-3'],
+      ['sticker', 'book-elephant'],
+    ]),
+    settings: { guideSeen: true },
+    shield: { nudged: { 1: 7 } },
+  });
+  await page.goto(new URL('/radar', page.url()).href);
+}
+
+async function winTheLevel(page) {
+  await expect(async () => {
+    const ring = await page.evaluate(() =>
+      document.querySelector('[data-testid=shield-target]')?.getBoundingClientRect().toJSON(),
+    );
+    if (ring) await page.mouse.click(ring.x + ring.width / 2, ring.y + ring.height / 2);
+    expect(await page.getByTestId('shield-won').count()).toBe(1);
+  }).toPass({ intervals: [500] });
+}
+
+/** Goes on from the end of `ROUTES`, to what the routes show only at times. */
+export const STATES = [
+  ['/read/[animal]/[index]', 'reader-previous', 'reader-next'],
+  ['/read/[animal]/[index]', 'read-on', readToTheEnd],
+  ['/read/[animal]/[index]', 'reader-downloading', stallDownloads, 'read-on'],
+  ['/read/[animal]/[index]', 'reader-offline', 'reader-leave', loseTheBackend, 'chapter-fox-2'],
+  ['/visitor/[id]', 'story-tomorrow', 'reader-leave', 'back', 'tab-radar', 'row-1'],
+  ['/journal', 'journal-empty', 'say-hello', 'back', 'tab-journal', 'journal-facts'],
+  ['/gate', 'gate-locked', 'gear', missTheGate, missTheGate, missTheGate],
+  ['/game/[id]', 'ask-grown-up', 'back', 'tab-play', 'plus-game-1'],
+  ['/game/[id]', 'hint', 'pick-game', 'free-game-4', (page) => tapBySize(page, 0)],
+  ['/game/[id]', 'next-round', (page) => tapBySize(page, 2, 1, 0)],
+  ['/radar', 'practice-badge', comeBackWithPlus],
+  ['/journal', 'entry-distance-3', 'tab-journal', 'journal-facts'],
+  ['/journal', 'decoration-tray', 'journal-stickers', 'decorate'],
+  ['/game/[id]', 'clue', 'tab-play', 'free-game-2'],
+  ['/game/[id]', 'card-5', 'back', 'free-game-3'],
+  ['/game/[id]', 'card-2', 'back', 'plus-game-1'],
+  ['/game/[id]', 'hop-goal', 'back', 'plus-game-2'],
+  ['/shield', 'shield-won', 'back', 'shield-play', winTheLevel],
+];
+
+export async function takeTour(page, stops, lookAround = async (_stop) => {}) {
+  for (const [route, shown, ...steps] of stops) {
+    await test.step(`${route} ${shown}`, async () => {
+      for (const step of steps) await (typeof step === 'string' ? tap(page, step) : step(page));
+      await expect(page.getByTestId(shown).last()).toBeVisible();
+      await expect(page).toHaveURL(new RegExp(`${route.replace(/\[\w+]/g, '[^/]+')}(\\?|$)`));
+      await lookAround(`${route} ${shown}`);
+    });
+  }
+}
