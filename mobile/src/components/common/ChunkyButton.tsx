@@ -5,7 +5,7 @@ import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Tap, type TapProps } from './Tap';
+import { Squashy, type SquashyProps } from './Squashy';
 
 const TONES = {
   green: { face: COLOURS.green, lip: COLOURS.greenLip, text: COLOURS.white },
@@ -13,7 +13,7 @@ const TONES = {
   gold: { face: COLOURS.gold, lip: '#E8B341', text: COLOURS.ink },
 };
 
-interface ChunkyButtonProps extends Omit<TapProps, 'children'> {
+interface ChunkyButtonProps extends Omit<SquashyProps, 'children'> {
   icon: IconName;
   /** Green for the main choice, white for the second, gold for one that is switched on. */
   tone?: keyof typeof TONES;
@@ -24,7 +24,7 @@ export function ChunkyButton({ icon, tone = 'green', textSize = 22, style, ...ta
   const { face, lip, text } = TONES[tone];
   const hasLargeText = useLargeText();
   return (
-    <Tap
+    <Squashy
       {...tap}
       style={[
         styles.button,
@@ -40,7 +40,7 @@ export function ChunkyButton({ icon, tone = 'green', textSize = 22, style, ...ta
       <AppText font="button" size={textSize} colour={text} shadow={tone === 'green'} centred style={styles.label}>
         {tap.label}
       </AppText>
-    </Tap>
+    </Squashy>
   );
 }
 

@@ -3,18 +3,18 @@ import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/art/icons';
 import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
 import { Icon } from './Icon';
-import { Tap, type TapProps } from './Tap';
+import { Squashy, type SquashyProps } from './Squashy';
 
-interface RoundButtonProps extends Omit<TapProps, 'children'> {
+interface RoundButtonProps extends Omit<SquashyProps, 'children'> {
   icon: IconName;
   gold?: boolean;
 }
 
 export function RoundButton({ icon, gold = false, style, ...tap }: RoundButtonProps): ReactElement {
   return (
-    <Tap {...tap} style={[styles.button, gold && styles.gold, tap.disabled && styles.disabled, style]}>
+    <Squashy {...tap} style={[styles.button, gold && styles.gold, tap.disabled && styles.disabled, style]}>
       <Icon name={icon} />
-    </Tap>
+    </Squashy>
   );
 }
 

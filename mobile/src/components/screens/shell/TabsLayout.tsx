@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Covered } from '@/components/common/Covered';
-import { WoodTabBar } from '@/components/common/WoodTabBar';
+import { PlankTabs } from '@/components/common/PlankTabs';
 
 /** A browser keeps the other tabs drawn under the open one, where the Tab key would still find them. */
 function TabPage({ children }: { children: ReactNode }): ReactElement {
@@ -14,7 +14,7 @@ export function TabsLayout(): ReactElement {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
-      tabBar={(props) => <WoodTabBar {...props} />}
+      tabBar={(props) => <PlankTabs {...props} />}
     >
       <Tabs.Screen name="radar" />
       <Tabs.Screen name="library" />

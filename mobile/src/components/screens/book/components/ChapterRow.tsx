@@ -8,7 +8,7 @@ import { ChapterSlot } from '@/components/common/ChapterSlots';
 import { Drawing } from '@/components/common/Drawing';
 import { Icon } from '@/components/common/Icon';
 import { PAPER } from '@/components/common/PaperCard';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, GAP, OUTLINE } from '@/constants/theme';
 import { chapterHref } from '@/hooks/navigation';
 import { useLargeText } from '@/hooks/useTextScale';
@@ -29,7 +29,7 @@ export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boo
   const side = large ? 112 : 80;
 
   return (
-    <Tap
+    <Squashy
       testID={`chapter-${chapterKey(chapter)}`}
       label={[number, title, t(`library.state.${state}`)].join(', ')}
       onPress={() => router.push(chapterHref(chapter))}
@@ -56,7 +56,7 @@ export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boo
       <View style={isStacked && styles.corner}>
         <ChapterSlot index={chapter.index} state={state} size={large ? 46 : 34} />
       </View>
-    </Tap>
+    </Squashy>
   );
 }
 

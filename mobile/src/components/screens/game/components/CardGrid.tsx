@@ -6,7 +6,7 @@ import { Drawing } from '@/components/common/Drawing';
 import { Icon } from '@/components/common/Icon';
 import { Moving } from '@/components/common/Moving';
 import { Pill } from '@/components/common/Pill';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { CAR } from '@/constants/art/space';
 import { PULSE } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
@@ -40,7 +40,7 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
   useAnnouncement(isHeld || attempt.found.at(-1) === index ? label : undefined);
 
   return (
-    <Tap
+    <Squashy
       testID={`card-${index}`}
       label={label}
       repeatable
@@ -65,7 +65,7 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
           </View>
         </Moving>
       )}
-    </Tap>
+    </Squashy>
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { PAPER } from '@/components/common/PaperCard';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 
@@ -19,17 +19,24 @@ export function Keypad({ isEmpty, onDigit, onErase, onSubmit }: KeypadProps): Re
   const { t } = useTranslation();
   const key = [styles.key, { minHeight: useScreenShape().isTablet ? 88 : 66 }];
   const digitKey = (digit: string): ReactElement => (
-    <Tap key={digit} testID={`gate-key-${digit}`} label={digit} repeatable onPress={() => onDigit(digit)} style={key}>
+    <Squashy
+      key={digit}
+      testID={`gate-key-${digit}`}
+      label={digit}
+      repeatable
+      onPress={() => onDigit(digit)}
+      style={key}
+    >
       <AppText font="title" size={30} maxScale={1.3}>
         {digit}
       </AppText>
-    </Tap>
+    </Squashy>
   );
 
   return (
     <View style={styles.keypad}>
       {[...'123456789'].map(digitKey)}
-      <Tap
+      <Squashy
         testID="gate-erase"
         label={t('gate.erase')}
         repeatable
@@ -38,9 +45,9 @@ export function Keypad({ isEmpty, onDigit, onErase, onSubmit }: KeypadProps): Re
         style={[key, styles.erase, isEmpty && styles.disabled]}
       >
         <Icon name="erase" size={36} />
-      </Tap>
+      </Squashy>
       {digitKey('0')}
-      <Tap
+      <Squashy
         testID="gate-submit"
         label={t('gate.submit')}
         disabled={isEmpty}
@@ -48,7 +55,7 @@ export function Keypad({ isEmpty, onDigit, onErase, onSubmit }: KeypadProps): Re
         style={[key, styles.submit, isEmpty && styles.disabled]}
       >
         <Icon name="check" size={36} />
-      </Tap>
+      </Squashy>
     </View>
   );
 }

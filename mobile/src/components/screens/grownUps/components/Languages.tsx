@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
 import { useLanguage } from '@/store/language';
@@ -22,7 +22,7 @@ export function Languages(): ReactElement {
           const name = t('languageName', { lng: language });
           const isChosen = language === current;
           return (
-            <Tap
+            <Squashy
               key={language}
               testID={`language-${language}`}
               role="radio"
@@ -34,7 +34,7 @@ export function Languages(): ReactElement {
             >
               {isChosen && <Icon name="check" size={22} />}
               <AppText language={language}>{name}</AppText>
-            </Tap>
+            </Squashy>
           );
         })}
       </View>

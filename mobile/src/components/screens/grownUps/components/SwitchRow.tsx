@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
 import { Caption } from './Section';
@@ -19,7 +19,7 @@ interface SwitchRowProps {
 export function SwitchRow({ testID, label, hint, isOn, onChange }: SwitchRowProps): ReactElement {
   const hasLargeText = useLargeText();
   return (
-    <Tap
+    <Squashy
       testID={testID}
       role="switch"
       aria-checked={isOn}
@@ -36,7 +36,7 @@ export function SwitchRow({ testID, label, hint, isOn, onChange }: SwitchRowProp
         <View style={styles.knob} />
         {isOn && <Icon name="check" size={22} />}
       </View>
-    </Tap>
+    </Squashy>
   );
 }
 

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { Drawing } from '@/components/common/Drawing';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, COLUMN, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
@@ -39,7 +39,7 @@ export function DecorationTray({ picked, onPick, onDone }: DecorationTrayProps):
       </View>
       <View role="radiogroup" aria-label={t('journal.decorate')} style={[styles.row, styles.choices]}>
         {DECORATIONS.map((decoration) => (
-          <Tap
+          <Squashy
             key={decoration}
             testID={`decoration-${decoration}`}
             role="radio"
@@ -50,7 +50,7 @@ export function DecorationTray({ picked, onPick, onDone }: DecorationTrayProps):
             style={[styles.choice, decoration === picked && styles.picked]}
           >
             <Drawing svg={decorationSvg(decoration)} size={42} />
-          </Tap>
+          </Squashy>
         ))}
       </View>
     </ScrollView>

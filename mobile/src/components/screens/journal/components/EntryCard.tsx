@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { PAPER } from '@/components/common/PaperCard';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { decorateEntry } from '@/store/journal';
 import { decorationSvg } from '../decorationArt';
 
@@ -40,9 +40,9 @@ export function EntryCard({ entry, decoration, label, onOpen, style, children }:
   );
   if (!onPress) return <View {...card}>{content}</View>;
   return (
-    <Tap {...card} label={[label, placedName].filter(Boolean).join(', ')} onPress={onPress}>
+    <Squashy {...card} label={[label, placedName].filter(Boolean).join(', ')} onPress={onPress}>
       {content}
-    </Tap>
+    </Squashy>
   );
 }
 

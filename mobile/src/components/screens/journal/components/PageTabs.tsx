@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { PAPER } from '@/components/common/PaperCard';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
@@ -40,7 +40,7 @@ export function PageTabs({ entries, open, onOpen }: PageTabsProps): ReactElement
         const isNamed = isOpen || !isCrowded;
         const colour = isOpen ? COLOURS.ink : COLOURS.paper;
         return (
-          <Tap
+          <Squashy
             key={kind}
             testID={`journal-${kind}s`}
             role="tab"
@@ -63,7 +63,7 @@ export function PageTabs({ entries, open, onOpen }: PageTabsProps): ReactElement
                 </AppText>
               )}
             </View>
-          </Tap>
+          </Squashy>
         );
       })}
     </View>

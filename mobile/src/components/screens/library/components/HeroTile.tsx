@@ -8,7 +8,7 @@ import { AppText } from '@/components/common/AppText';
 import { ChapterSlots } from '@/components/common/ChapterSlots';
 import { HeroFace } from '@/components/common/HeroFace';
 import { PAPER } from '@/components/common/PaperCard';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useLanguage } from '@/store/language';
 import { useProgress } from '@/store/progress';
@@ -37,7 +37,7 @@ export function HeroTile({ animal, height, large }: HeroTileProps): ReactElement
   });
 
   return (
-    <Tap
+    <Squashy
       testID={`hero-${animal}`}
       label={[heroFullName(animal, language), !isMet && t('library.notMet'), summary].filter(Boolean).join(', ')}
       onPress={() => router.push(`/book/${animal}`)}
@@ -52,7 +52,7 @@ export function HeroTile({ animal, height, large }: HeroTileProps): ReactElement
         </AppText>
         <ChapterSlots states={states} size={large ? 34 : 23} />
       </View>
-    </Tap>
+    </Squashy>
   );
 }
 

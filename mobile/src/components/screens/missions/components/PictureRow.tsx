@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { PAPER } from '@/components/common/PaperCard';
-import { Tap, type TapProps } from '@/components/common/Tap';
+import { Squashy, type SquashyProps } from '@/components/common/Squashy';
 import type { IconName } from '@/constants/art/icons';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
 
-interface PictureRowProps extends Pick<TapProps, 'testID' | 'onPress' | 'style'> {
+interface PictureRowProps extends Pick<SquashyProps, 'testID' | 'onPress' | 'style'> {
   picture: ReactNode;
   title: string;
   note: string;
@@ -29,7 +29,7 @@ export function PictureRow({
 }: PictureRowProps): ReactElement {
   const hasLargeText = useLargeText();
   return (
-    <Tap
+    <Squashy
       {...tap}
       label={`${title}, ${note}`}
       style={[styles.row, large && styles.large, hasLargeText && styles.stacked, { backgroundColor: colour }, style]}
@@ -44,7 +44,7 @@ export function PictureRow({
         </AppText>
       </View>
       <Icon name={icon} size={large ? 40 : 32} style={hasLargeText && styles.corner} />
-    </Tap>
+    </Squashy>
   );
 }
 

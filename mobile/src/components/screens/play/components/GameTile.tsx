@@ -9,7 +9,7 @@ import { Drawing } from '@/components/common/Drawing';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Icon } from '@/components/common/Icon';
 import { PAPER } from '@/components/common/PaperCard';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { usePlus } from '@/store/entitlement';
@@ -24,7 +24,7 @@ export function GameTile({ id, size, testID }: { id: GameId; size: number; testI
   const name = t(`games.names.${id}`);
 
   return (
-    <Tap
+    <Squashy
       testID={testID}
       label={isOpen ? name : `${name}, ${t('games.askGrownUp')}`}
       onPress={() => router.push(`/game/${id}`)}
@@ -39,7 +39,7 @@ export function GameTile({ id, size, testID }: { id: GameId; size: number; testI
           {name}
         </AppText>
       </View>
-    </Tap>
+    </Squashy>
   );
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PAPER } from '@/components/common/PaperCard';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { onTwoLines } from '@/i18n/onTwoLines';
@@ -29,7 +29,7 @@ export function VisitorChip({ visitor, shape, onGreet }: VisitorChipProps): Reac
   const { label, ...marks } = useVisitorMarks(visitor);
   const distance = moonsText(t, visitor.lunarDist);
   return (
-    <Tap
+    <Squashy
       testID={`row-${visitor.id}`}
       label={label}
       repeatable
@@ -50,7 +50,7 @@ export function VisitorChip({ visitor, shape, onGreet }: VisitorChipProps): Reac
           {shape === 'slim' ? onTwoLines(distance) : distance}
         </AppText>
       </View>
-    </Tap>
+    </Squashy>
   );
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { NightSky } from '@/components/common/NightSky';
-import { Tap } from '@/components/common/Tap';
+import { Squashy } from '@/components/common/Squashy';
 import { CHUNKY, COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { lookOf } from '../levelLooks';
@@ -28,7 +28,7 @@ function Stop({ level, state, size, onPlay }: StopProps): ReactElement {
   const side = size * (isLocked ? 0.78 : 1);
   const disc = { width: side, height: side, borderRadius: side / 2 };
   return (
-    <Tap
+    <Squashy
       testID={`shield-level-${level.number}`}
       label={`${t('shield.level', { number: level.number })}, ${t(`missions.states.${STATE_WORDS[state]}`)}`}
       disabled={isLocked}
@@ -51,7 +51,7 @@ function Stop({ level, state, size, onPlay }: StopProps): ReactElement {
           <Icon name={isLocked ? 'lock' : 'play'} size={side * 0.42} style={styles.mark} />
         </View>
       )}
-    </Tap>
+    </Squashy>
   );
 }
 

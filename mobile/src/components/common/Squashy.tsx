@@ -13,7 +13,7 @@ import { claimTap } from '@/store/tapPause';
 
 const DRAG_DP = 16;
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface SquashyProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   /** What a screen reader says. */
   label: string;
   onPress: () => void;
@@ -26,7 +26,7 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children' | 'o
 }
 
 /** Everything tappable: it squashes, clicks and bumps. */
-export function Tap({
+export function Squashy({
   label,
   onPress,
   repeatable,
@@ -34,7 +34,7 @@ export function Tap({
   style,
   role = 'button',
   ...props
-}: TapProps): ReactElement {
+}: SquashyProps): ReactElement {
   const touchedAt = useRef<{ x: number; y: number } | null>(null);
 
   function press(event?: GestureResponderEvent): void {

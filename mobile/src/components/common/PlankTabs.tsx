@@ -7,14 +7,14 @@ import { COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Tap } from './Tap';
+import { Squashy } from './Squashy';
 
 const TAB_ICONS = { radar: 'radar', library: 'book', play: 'shield', journal: 'star' } satisfies Record<
   string,
   IconName
 >;
 
-export function WoodTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function PlankTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { isTablet, isShort, isWide } = useScreenShape();
   const padding = isShort ? 4 : 8;
@@ -31,7 +31,7 @@ export function WoodTabBar({ state, navigation, insets }: BottomTabBarProps): Re
         const name = route.name as keyof typeof TAB_ICONS;
         const isSelected = index === state.index;
         return (
-          <Tap
+          <Squashy
             key={route.key}
             testID={`tab-${name}`}
             role="tab"
@@ -56,7 +56,7 @@ export function WoodTabBar({ state, navigation, insets }: BottomTabBarProps): Re
             >
               {t(`tabs.${name}`)}
             </AppText>
-          </Tap>
+          </Squashy>
         );
       })}
     </View>
