@@ -1,6 +1,5 @@
 import { watchForeground } from '@/services/foreground';
 import { watchConnection } from '@/services/network';
-import { preparePostcards } from '@/services/postcard';
 import { checkEntitlement, useLastCheckFailed } from './entitlement';
 import { notePassForeground } from './gate';
 import { useLanguage } from './language';
@@ -8,7 +7,7 @@ import { syncReminder } from './reminders';
 
 /** Keeps the plan, the reminder and the gate's pass in step with the device. Gives the way to stop. */
 export function watchGrownUpChoices(): () => void {
-  void Promise.allSettled([checkEntitlement(), syncReminder(), preparePostcards()]);
+  void Promise.allSettled([checkEntitlement(), syncReminder()]);
   const stoppers = [
     useLanguage.subscribe(() => void syncReminder()),
     watchConnection((isOnline) => isOnline && useLastCheckFailed.getState() && void checkEntitlement()),

@@ -4,6 +4,7 @@ import { loadFonts } from '@/services/fonts';
 import { watchForeground } from '@/services/foreground';
 import { watchConnection } from '@/services/network';
 import { watchOtherWindows } from '@/services/otherWindows';
+import { preparePostcards } from '@/services/postcard';
 import { prepareSounds } from '@/services/sound';
 import { bookmarksPart, downloadsPart, loadBundledBooks, reconcileDownloads } from './books';
 import { checkPlus, entitlementPart } from './entitlement';
@@ -72,6 +73,8 @@ export function keepUpToDate(): () => void {
     giveOwedStickers(),
     loadVoices(),
     fetchTheRest(),
+    // On a slow connection, a child's books come first.
+    loadBundledBooks().finally(preparePostcards),
   ]);
   const clock = setInterval(checkClock, CLOCK_CHECK_MS);
   const stoppers = [

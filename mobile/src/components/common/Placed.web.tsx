@@ -6,7 +6,9 @@ import type { Place, PlacedProps } from './placedProps';
 const waiting = new Map<HTMLElement, Place>();
 
 function move({ x, y, scale }: Place, element: HTMLElement): void {
-  element.style.transform = `translate3d(${x.toFixed(2)}px,${y.toFixed(2)}px,0) scale(${scale.toFixed(4)})`;
+  const factor = scale.toFixed(4);
+  // Chromium parses the 3D forms on a fast path.
+  element.style.transform = `translate3d(${x.toFixed(2)}px,${y.toFixed(2)}px,0) scale3d(${factor},${factor},1)`;
 }
 
 function moveAll(): void {

@@ -9,6 +9,7 @@ import { holdSky } from '@/store/sky';
 import type { RadarLayout } from './radarLayout';
 import { MOST_ZOOM, nearestOrbit, turnFor, type Point, type RadarView } from './radarView';
 import type { RadarMotion } from './useRadarMotion';
+import { useUnsharedMoves } from './useUnsharedMoves';
 
 const DRAG_DP = 12;
 // Small children press and hold.
@@ -36,6 +37,7 @@ export function useRadarGestures(
     (held) => scheduleOnRN(holdSkyUnderFinger, held),
   );
   useEffect(() => () => holdSkyUnderFinger(false), []);
+  useUnsharedMoves(isHeld);
 
   const greetToken = (index: number): void => {
     const token = layout.tokens[index];
@@ -51,7 +53,6 @@ export function useRadarGestures(
   };
 
   const drag = Gesture.Pan()
-    .withTestId('radar-drag')
     .minDistance(DRAG_DP)
     .averageTouches(true)
     .onBegin(() => {
@@ -75,7 +76,6 @@ export function useRadarGestures(
   // The visitor is chosen as the first finger lands, so neither the drift nor a second finger changes who is met.
   // Moving loses the race to the drag or the pinch. A `maxDistance` would, on the web, also fail any two-finger tap.
   const tap = Gesture.Tap()
-    .withTestId('radar-tap')
     .maxDuration(LONGEST_TAP_MS)
     .onBegin((event) => touched.set(nearestOrbit(orbits, fromMiddle(event), view(), tokenSize)))
     .onEnd((_event, isTap) => {

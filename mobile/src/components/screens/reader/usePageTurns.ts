@@ -26,7 +26,6 @@ export function usePageTurns(at: number, last: number, width: number, onTurn: (t
   );
 
   const swipe = Gesture.Pan()
-    .withTestId('page-swipe')
     .activeOffsetX([-12, 12])
     .failOffsetY([-24, 24])
     .onUpdate(({ translationX }) => {

@@ -28,7 +28,6 @@ export function Field({ level, layout, cast, flights, steering, showsHand }: Fie
   const { width, stageLeft, stageWidth, earthSize, earthTop, visitorSize, lineY } = layout;
   const { drawnAt, steer } = steering;
   const drag = Gesture.Pan()
-    .withTestId('shield-drag')
     .minDistance(4)
     .onBegin(({ x }) => steer((x - stageLeft) / stageWidth, true))
     .onUpdate(({ x }) => steer((x - stageLeft) / stageWidth, false));
