@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useId, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Covered } from '@/components/common/Covered';
 import { NightSky } from '@/components/common/NightSky';
@@ -17,6 +17,8 @@ export function VisitorScreen(): ReactElement {
   const lookup = useVisitor(id);
   const outcome = useGreeting((greeting) => (greeting?.visitorId === id ? greeting.outcome : undefined));
   const hasMoment = outcome !== undefined && outcome.kind !== 'book-complete';
+  // The celebration does not wait for the page that it covers.
+  const isPageDue = useDeferredValue(true, !hasMoment);
 
   const holder = useId();
   useEffect(() => {
@@ -36,7 +38,7 @@ export function VisitorScreen(): ReactElement {
   return (
     <NightSky testID="visitor-screen">
       <Covered isCovered={hasMoment}>
-        <VisitorPage visitor={lookup.visitor} isOnRadar={lookup.isOnRadar} />
+        {isPageDue && <VisitorPage visitor={lookup.visitor} isOnRadar={lookup.isOnRadar} />}
       </Covered>
       {hasMoment && <CatchMoment animal={lookup.visitor.animal} outcome={outcome} />}
     </NightSky>
