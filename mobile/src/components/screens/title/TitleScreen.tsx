@@ -15,7 +15,7 @@ export function TitleScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height, isWide, isTablet } = useScreenShape();
-  const nameSize = Math.round(Math.min(width * 0.15, height * (isWide ? 0.125 : 0.082)));
+  const nameSize = Math.round(Math.min(width * 0.15, height * (isWide ? 0.11 : 0.082)));
   const edges = { paddingTop: Math.max(insets.top + 8, height * 0.055), paddingBottom: insets.bottom + height * 0.055 };
 
   return (

@@ -30,7 +30,7 @@ export const games: Translation<typeof english> = {
       biggest: 'Wer ist am größten?',
       smallest: 'Wer ist am kleinsten?',
       sameSize: 'Wer ist genauso groß?',
-      stack: 'Bau einen Turm! Tippe zuerst den Größten an.',
+      stack: 'Bau einen Turm! Der Größte zuerst.',
       nearest: 'Wer ist der Erde am nächsten?',
       farthest: 'Wer ist am weitesten weg?',
       ring: 'Im Mondring oder außerhalb?',

@@ -94,7 +94,7 @@ export const core: Translation<typeof english> = {
       buses: '{{name}}は バス {{amount, number}}だいぶん くらいの ながさ。',
       fields: '{{name}}は サッカーコート {{amount, number}}こぶん くらいの ながさ。',
       hoursToMoon: '{{name}}なら つきまで {{amount, number}}じかん くらい。',
-      minutesRoundEarth: '{{name}}なら ちきゅう いっしゅう なんぷん？ こたえは {{amount, number}}くらい。',
+      minutesRoundEarth: '{{name}}なら {{amount, number}}分くらいで ちきゅうを ひとまわり できるよ。',
       lightSeconds: 'ひかりが {{name}}に とどくまで {{amount, number}}びょう くらい。',
     },
     circlesSun: '{{name}}も たいようの まわりを まわるよ。',
