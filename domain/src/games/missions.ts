@@ -20,10 +20,6 @@ export const MISSIONS: readonly Mission[] = MISSION_THEMES.flatMap((theme) =>
   ORDERS.map((order): Mission => ({ id: `${theme}-${order}`, theme, order })),
 );
 
-export function isMissionId(id: unknown): id is MissionId {
-  return MISSIONS.some((mission) => mission.id === id);
-}
-
 /** `tomorrow` is next in its theme, but waits for the daily quota; `locked` waits for the mission before it. */
 export type MissionState = 'done' | 'available' | 'tomorrow' | 'locked';
 

@@ -3,7 +3,7 @@ import { IsoDateSchema, type IsoDate } from '../dates';
 import type { Entitlement } from '../entitlement';
 import { SHIELD_LEVELS, type ShieldLevel } from './levels';
 
-export const FREE_SHIELD_SECONDS = 60;
+const FREE_SHIELD_SECONDS = 60;
 
 const upTo = (most: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(most));

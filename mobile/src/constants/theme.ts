@@ -37,7 +37,7 @@ export const ACCENTS = [
 ] as const;
 
 export const OUTLINE = 3;
-export const LIP = 7;
+const LIP = 7;
 /** The least that anything tappable measures, outside the Radar. */
 export const TOUCH = 56;
 export const GAP = 12;

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 
-export function weekdayKey(date: IsoDate): (typeof WEEKDAYS)[number] {
+function weekdayKey(date: IsoDate): (typeof WEEKDAYS)[number] {
   return WEEKDAYS[weekdayOf(date)]!;
 }
 

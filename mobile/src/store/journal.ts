@@ -62,7 +62,7 @@ export async function loadJournal(): Promise<void> {
 }
 
 /** Changes one month's entries. Gives false if the change is not stored yet. */
-export async function changeJournalMonth(
+async function changeJournalMonth(
   month: string,
   change: (entries: JournalEntry[]) => JournalEntry[],
 ): Promise<boolean> {

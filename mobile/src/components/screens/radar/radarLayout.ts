@@ -4,7 +4,7 @@ import { radarScale, type RadarScale, type ScaleShape } from './radarScale';
 import { distanceBetween, GOLDEN_ANGLE, spreadAngles, type Orbit } from './spreadAngles';
 
 /** The busiest day on record. Past it, the rest are in the visitor row only. */
-export const MOST_ON_RADAR = 31;
+const MOST_ON_RADAR = 31;
 
 // Sizes are for a Radar 360 dp across, and grow with it.
 const PHONE_SIDE = 360;
