@@ -59,3 +59,15 @@ test('once the day’s story is found, the book of a hero on the practice sky sa
   await tap(page, 'say-hello', 'back', 'tab-library', 'hero-whale');
   await expect(page.getByTestId('whereabouts')).toHaveText('New story tomorrow');
 });
+
+test('the day’s catch takes the book off every visitor, and midnight puts it back', async ({ page, stack }) => {
+  await page.clock.install();
+  await openRadar(page, stack);
+  const withStory = page.getByTestId(/^(visitor|row)-[12]$/).and(page.getByLabel('Has a new story'));
+  await expect(withStory).toHaveCount(4);
+  await tap(page, 'row-1', 'say-hello', 'back');
+  await expect(page.getByTestId('row-2')).toBeVisible();
+  await expect(withStory).toHaveCount(0);
+  await page.clock.fastForward('24:00:00');
+  await expect(withStory).toHaveCount(4);
+});

@@ -16,6 +16,7 @@ import { ComingLine } from './components/ComingLine';
 import { FirstRunGuide } from './components/FirstRunGuide';
 import { RadarHeader } from './components/RadarHeader';
 import { RadarSky } from './components/RadarSky';
+import { StoryBringers } from './components/StoryBringers';
 import { VisitorRow } from './components/VisitorRow';
 
 const NOBODY: Visitor[] = [];
@@ -43,31 +44,33 @@ export function RadarScreen(): ReactElement {
   const row = <VisitorRow visitors={visitors} onGreet={meet} />;
 
   return (
-    <NightSky testID="radar-screen">
-      <Covered isCovered={showsGuide}>
-        {!isSideways && <RadarHeader sky={sky} />}
-        <View
-          style={[styles.fill, isWide && styles.sideBySide, { paddingLeft: insets.left, paddingRight: insets.right }]}
-        >
-          <View style={[styles.fill, isSideways && { marginTop: insets.top }]}>
-            {sky && hasRoomForLine && <ComingLine sky={sky} />}
-            <View testID="radar-box" style={styles.fill} onLayout={measure}>
-              {box && <RadarSky visitors={visitors} box={box} isShowing={isFocused} onGreet={meet} />}
+    <StoryBringers>
+      <NightSky testID="radar-screen">
+        <Covered isCovered={showsGuide}>
+          {!isSideways && <RadarHeader sky={sky} />}
+          <View
+            style={[styles.fill, isWide && styles.sideBySide, { paddingLeft: insets.left, paddingRight: insets.right }]}
+          >
+            <View style={[styles.fill, isSideways && { marginTop: insets.top }]}>
+              {sky && hasRoomForLine && <ComingLine sky={sky} />}
+              <View testID="radar-box" style={styles.fill} onLayout={measure}>
+                {box && <RadarSky visitors={visitors} box={box} isShowing={isFocused} onGreet={meet} />}
+              </View>
             </View>
+            {isSideways ? (
+              // The header moves over the list, which leaves the Radar the whole height.
+              <View style={{ width: LIST_WIDTH + insets.right, marginRight: -insets.right }}>
+                <RadarHeader sky={sky} style={styles.headerOverList} />
+                {row}
+              </View>
+            ) : (
+              row
+            )}
           </View>
-          {isSideways ? (
-            // The header moves over the list, which leaves the Radar the whole height.
-            <View style={{ width: LIST_WIDTH + insets.right, marginRight: -insets.right }}>
-              <RadarHeader sky={sky} style={styles.headerOverList} />
-              {row}
-            </View>
-          ) : (
-            row
-          )}
-        </View>
-      </Covered>
-      {showsGuide && <FirstRunGuide />}
-    </NightSky>
+        </Covered>
+        {showsGuide && <FirstRunGuide />}
+      </NightSky>
+    </StoryBringers>
   );
 }
 

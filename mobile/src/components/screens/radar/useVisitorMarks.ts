@@ -1,10 +1,9 @@
-import { catchOutcome, childName, isFollowed, type Visitor } from '@space-visitors/domain';
+import { childName, isFollowed, type Visitor } from '@space-visitors/domain';
 import { useTranslation } from 'react-i18next';
 import { moonsAwayText } from '@/i18n/phrases';
-import { usePlus } from '@/store/entitlement';
 import { useLanguage } from '@/store/language';
 import { useProgress } from '@/store/progress';
-import { useToday } from '@/store/today';
+import { useBringsStory } from './components/StoryBringers';
 
 export interface VisitorMarks {
   isStarred: boolean;
@@ -17,10 +16,8 @@ export interface VisitorMarks {
 export function useVisitorMarks(visitor: Visitor): VisitorMarks {
   const { t } = useTranslation();
   const language = useLanguage();
-  const today = useToday();
-  const plus = usePlus();
   const isStarred = useProgress((progress) => isFollowed(progress, visitor.id));
-  const hasStory = useProgress((progress) => catchOutcome(progress, visitor.animal, today, plus).kind === 'unlocked');
+  const hasStory = useBringsStory(visitor.animal);
   const words = [
     childName(visitor, language),
     moonsAwayText(t, visitor.lunarDist),
