@@ -1,7 +1,11 @@
+import { books } from './books';
 import { core } from './core';
+import { family } from './family';
 import { games } from './games';
 import { grownUps } from './grownUps';
 import { journal } from './journal';
+import { radar } from './radar';
 import { shield } from './shield';
+import { visitor } from './visitor';
 
-export const de = { ...core, ...games, ...grownUps, ...journal, ...shield };
+export const de = { ...books, ...core, ...family, ...games, ...grownUps, ...journal, ...radar, ...shield, ...visitor };

@@ -1,0 +1,33 @@
+export const books = {
+  library: {
+    chapter: 'Chapter {{index}}',
+    state: { locked: 'Locked', unlocked: 'Ready to read', read: 'Finished' },
+    notMet: 'Not met yet',
+    summary: '{{unlocked}} of 5 chapters open, {{read}} finished',
+    lookFor: {
+      mouse: 'Catch a mouse on the Radar to open the next chapter.',
+      rabbit: 'Catch a rabbit on the Radar to open the next chapter.',
+      fox: 'Catch a fox on the Radar to open the next chapter.',
+      tiger: 'Catch a tiger on the Radar to open the next chapter.',
+      bear: 'Catch a bear on the Radar to open the next chapter.',
+      elephant: 'Catch an elephant on the Radar to open the next chapter.',
+      dino: 'Catch a dino on the Radar to open the next chapter.',
+      whale: 'Catch a whale on the Radar to open the next chapter.',
+    },
+    hereNow: '{{animal}} is on the Radar now!',
+    allOpen: 'You found all five chapters!',
+  },
+  reader: {
+    downloading: 'Your story is on its way',
+    downloaded: 'Your story is ready',
+    offline: 'Needs internet — try later',
+    previousPage: 'Previous page',
+    nextPage: 'Next page',
+    page: 'Page {{page}} of {{pages}}',
+    theEnd: 'You finished the chapter!',
+    readOn: 'Read chapter {{index}}',
+    bookFinished: 'You finished the whole book!',
+    sticker: 'This sticker is in your Journal now!',
+    toLibrary: 'Go to the Library',
+  },
+};

@@ -1,0 +1,26 @@
+export const radar = {
+  radar: {
+    today_one: '{{count, number}} visitor today',
+    today_other: '{{count, number}} visitors today',
+    visitors_one: '{{count, number}} visitor',
+    visitors_other: '{{count, number}} visitors',
+    looking: 'Looking for visitors',
+    practice: 'Practice sky',
+    savedToday: 'from today',
+    savedYesterday: 'from yesterday',
+    savedOn: 'from {{month}}/{{day}}',
+    comes: '{{animal}} comes {{when}}!',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    list: 'Visitors, nearest first',
+    followed: 'You follow this visitor',
+    hasStory: 'Has a new story',
+  },
+  guide: {
+    visitors: 'Real space rocks fly safely past Earth every day. Here they look like animals!',
+    spin: 'Drag the sky to spin it. We count how far away each visitor is in Moons.',
+    tap: 'Tap a visitor to say hello. One with a book has a new story for you!',
+    skip: 'Skip',
+    done: 'Let’s go!',
+  },
+};
