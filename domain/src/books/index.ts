@@ -1,0 +1,4 @@
+export * from './catching';
+export * from './chapters';
+export * from './reading';
+export * from './shelf';

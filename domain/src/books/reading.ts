@@ -1,0 +1,35 @@
+import type { AnimalType } from '../visitors/animals';
+import { chapterKey, chaptersOf, type ChapterRef } from './chapters';
+import { addToJournal, chapterState, chapterStates, type Progress, type Stamp } from '../explorer/progress';
+
+/** The lowest unread chapter that is unlocked, else the newest. */
+export function chapterToRead(progress: Progress, animal: AnimalType): ChapterRef {
+  const open = chaptersOf(animal).filter((chapter) => chapterState(progress, chapter) !== 'locked');
+  return open.find((chapter) => chapterState(progress, chapter) === 'unlocked') ?? open[open.length - 1]!;
+}
+
+export function isBookFinished(progress: Progress, animal: AnimalType): boolean {
+  return chapterStates(progress, animal).every((state) => state === 'read');
+}
+
+export function bookStickerId(animal: AnimalType): string {
+  return `book-${animal}`;
+}
+
+export function markRead(before: Progress, chapter: ChapterRef, stamp: Stamp): Progress {
+  if (chapterState(before, chapter) !== 'unlocked') return before;
+  const progress = { ...before, readAt: { ...before.readAt, [chapterKey(chapter)]: stamp.at } };
+  if (!isBookFinished(progress, chapter.animal)) return progress;
+  return addToJournal(progress, { kind: 'sticker', refId: bookStickerId(chapter.animal) }, stamp);
+}
+
+export type AfterChapter = { kind: 'read-on'; chapter: ChapterRef } | { kind: 'find-hero' } | { kind: 'book-finished' };
+
+/** Where a chapter's last page leads. */
+export function afterChapter(progress: Progress, { animal, index }: ChapterRef): AfterChapter {
+  const next = chaptersOf(animal)[index];
+  if (next)
+    return chapterState(progress, next) === 'locked' ? { kind: 'find-hero' } : { kind: 'read-on', chapter: next };
+  if (isBookFinished(progress, animal)) return { kind: 'book-finished' };
+  return { kind: 'read-on', chapter: chapterToRead(progress, animal) };
+}

@@ -1,0 +1,4 @@
+export * from './nextVisit';
+export * from './sampleSky';
+export * from './shownSky';
+export * from './sky';

@@ -1,0 +1,29 @@
+import * as v from 'valibot';
+import { AnimalSchema } from '../visitors/animals';
+import { HOUR_MS, IsoDateSchema, IsoTimeSchema, type IsoDate, type IsoTime, type Moment } from '../common/dates';
+import { SourceSchema, VisitorIdSchema, VisitorSchema } from '../visitors/visitor';
+
+export const MAX_VISITORS_A_DAY = 500;
+const SKY_FRESH_MS = 6 * HOUR_MS;
+
+const SkyDaySchema = v.object({
+  date: IsoDateSchema,
+  visitorIds: v.pipe(v.array(VisitorIdSchema), v.maxLength(MAX_VISITORS_A_DAY)),
+  fetchedAt: IsoTimeSchema,
+  source: SourceSchema,
+});
+
+/** The body of `GET /sky`. */
+export const SkySchema = v.object({
+  day: SkyDaySchema,
+  visitors: v.pipe(v.array(VisitorSchema), v.maxLength(MAX_VISITORS_A_DAY)),
+  coming: v.pipe(v.array(v.object({ date: IsoDateSchema, animals: v.array(AnimalSchema) })), v.maxLength(31)),
+});
+export type Sky = v.InferOutput<typeof SkySchema>;
+
+/** An answer dated in the future came from a clock that has since been corrected, so it is stale. */
+export function isFresh(answer: { date: IsoDate; fetchedAt: IsoTime } | undefined, now: Moment): boolean {
+  if (answer?.date !== now.date) return false;
+  const age = Date.parse(now.at) - Date.parse(answer.fetchedAt);
+  return age >= 0 && age <= SKY_FRESH_MS;
+}

@@ -1,0 +1,5 @@
+export * from './animals';
+export * from './gentleFacts';
+export * from './measures';
+export * from './names';
+export * from './visitor';

@@ -1,0 +1,20 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { forAll } from '../../test/arbitraries';
+import { isCloserThanMoon, moonsAway, timesFasterThanCar } from './measures';
+
+test('Moons and cars are rounded before they are judged', () => {
+  assert.deepEqual(
+    [0.94, 0.96].map((moons) => isCloserThanMoon(moonsAway(moons * 384_400))),
+    [true, false],
+  );
+  assert.deepEqual([31_249, 31_250].map(timesFasterThanCar), [312, 313]);
+});
+
+test('a distance in Moons is the nearest tenth, and prints with one decimal at most', () => {
+  forAll(fc.nat(80_000_000), (km) => {
+    assert.ok(Math.abs(moonsAway(km) - km / 384_400) <= 0.05 + 1e-9);
+    assert.match(String(moonsAway(km)), /^\d+(\.\d)?$/);
+  });
+});
