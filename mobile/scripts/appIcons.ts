@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { renderAsync } from '@resvg/resvg-js';
 import { heroFace, heroSilhouette } from '@space-visitors/stories/heroes';
 import { EARTH } from '../src/constants/art/space';
-import { flatSvg, twinkle } from '../src/constants/art/svg';
+import { flatSvg, twinkle } from '@space-visitors/stories/svg';
 import { COLOURS } from '../src/constants/theme';
 
 const SIDE = 1024;

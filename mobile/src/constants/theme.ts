@@ -1,4 +1,4 @@
-import { INK } from '@space-visitors/stories/heroes';
+import { INK } from '@space-visitors/stories/svg';
 
 export const COLOURS = {
   ink: INK,

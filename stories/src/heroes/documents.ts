@@ -1,15 +1,15 @@
 import type { AnimalType } from '@space-visitors/domain';
 import { CHARACTERS } from './characters';
 import { HEAD_SIDE, hero, heroHead } from './fragments';
-import { inked, place, squareDocument } from './rig/pen';
-import type { Mood, Pose } from './rig/types';
+import { inked, place, flatSvg } from '../svg';
+import type { Character, Mood, Pose } from './rig/types';
 
 const PORTRAIT_SIDE = 200;
 const MIDDLE = PORTRAIT_SIDE / 2;
 
 /** A square SVG document that the head fills. */
 export function heroFace(animal: AnimalType, mood?: Mood): string {
-  return squareDocument(HEAD_SIDE, heroHead(animal, { x: HEAD_SIDE / 2, y: HEAD_SIDE / 2, size: HEAD_SIDE, mood }));
+  return flatSvg(HEAD_SIDE, HEAD_SIDE, heroHead(animal, { x: HEAD_SIDE / 2, y: HEAD_SIDE / 2, size: HEAD_SIDE, mood }));
 }
 
 /** The shape of `heroFace` in one flat colour, which should be opaque. */
@@ -20,7 +20,8 @@ export function heroSilhouette(animal: AnimalType, colour: string): string {
 /** A square SVG document of the whole figure. */
 export function heroPortrait(animal: AnimalType, acting: { pose?: Pose; mood?: Mood } = {}): string {
   const { height, x } = CHARACTERS[animal].portrait;
-  return squareDocument(
+  return flatSvg(
+    PORTRAIT_SIDE,
     PORTRAIT_SIDE,
     hero(animal, { ...acting, x: x * PORTRAIT_SIDE, y: MIDDLE, size: height * PORTRAIT_SIDE }),
   );
@@ -39,20 +40,25 @@ export interface HeroLayers {
 }
 
 export function heroLayers(animal: AnimalType): HeroLayers {
-  const { top, ground, outline, portrait, figure } = CHARACTERS[animal];
+  return layersOf(CHARACTERS[animal]);
+}
+
+export function layersOf({ top, ground, outline, portrait, figure }: Character, middle = 0.5): HeroLayers {
   const drawn = figure({ pose: 'wave', mood: 'happy', look: 'ahead', view: 'front', helmet: false });
   const unit = portrait.height / (ground - top);
   const centre = (top + ground) / 2;
   const layer = (content: string): string =>
-    squareDocument(
+    flatSvg(
+      PORTRAIT_SIDE,
       PORTRAIT_SIDE,
       place(inked(content, outline), {
-        at: [portrait.x * PORTRAIT_SIDE, MIDDLE],
+        x: portrait.x * PORTRAIT_SIDE,
+        y: middle * PORTRAIT_SIDE,
         scale: unit * PORTRAIT_SIDE,
         pivot: [0, centre],
       }),
     );
-  const fraction = (fromCentre: number): number => 0.5 + fromCentre * unit;
+  const fraction = (fromCentre: number): number => middle + fromCentre * unit;
   return {
     behind: layer(drawn.behind),
     wavingArm: layer(drawn.leadingArm),

@@ -1,7 +1,7 @@
 import type { AnimalType } from '@space-visitors/domain';
 import { CHARACTERS } from './characters';
-import { inked, place } from './rig/pen';
-import type { Look, Mood, Pose, View } from './rig/types';
+import { inked, place } from '../svg';
+import type { Character, Look, Mood, Pose, View } from './rig/types';
 
 export const HEAD_SIDE = 120;
 
@@ -41,21 +41,26 @@ const FLIPPED_LOOK: Partial<Record<Look, Look>> = { left: 'right', right: 'left'
  * sleeping. A hero is about 0.6 of `size` wide, up to 1 with arms and tail out; the whale is about 1.3.
  */
 export function hero(animal: AnimalType, options: HeroOptions): string {
+  return drawCharacter(CHARACTERS[animal], options);
+}
+
+export function drawCharacter({ top, ground, outline, figure }: Character, options: HeroOptions): string {
   const { x, y, size, pose = 'stand', look = 'ahead', view = 'front', helmet = false, flip, tilt, holding } = options;
   const { mood = pose === 'sleep' ? 'asleep' : 'happy' } = options;
-  const { top, ground, outline, figure } = CHARACTERS[animal];
   const scale = size / (ground - top);
   const drawn = figure({ pose, mood, view, helmet, look: (flip && FLIPPED_LOOK[look]) || look });
   const body = inked(drawn.behind + drawn.leadingArm + drawn.body + drawn.eyes + drawn.front, outline);
-  const held = holding ? place(holding, { at: drawn.grip, turn: -drawn.lean, scale: 1 / scale }) : '';
+  const held = holding
+    ? place(holding, { x: drawn.grip[0], y: drawn.grip[1], rotate: -drawn.lean, scale: 1 / scale })
+    : '';
   const whole = view === 'back' ? held + body : body + (held && held + inked(drawn.fingers, outline));
-  const posed = place(whole, { at: [0, drawn.drop], turn: drawn.lean, pivot: [0, (top + ground) / 2] });
-  return place(posed, { at: [x, y], turn: tilt, scale, flip });
+  const posed = place(whole, { y: drawn.drop, rotate: drawn.lean, pivot: [0, (top + ground) / 2] });
+  return place(posed, { x: x, y: y, rotate: tilt, scale, flip });
 }
 
 /** A head alone as an SVG fragment, about as wide as `size`, for close-ups and portholes. The whale comes whole. */
 export function heroHead(animal: AnimalType, options: HeroHeadOptions): string {
   const { x, y, size, mood = 'happy', look = 'ahead', helmet = false, tilt } = options;
   const head = inked(CHARACTERS[animal].head({ mood, look, helmet, view: 'front' }));
-  return place(head, { at: [x, y], turn: tilt, scale: size / HEAD_SIDE, pivot: [0, HEAD_SIDE / 2] });
+  return place(head, { x: x, y: y, rotate: tilt, scale: size / HEAD_SIDE, pivot: [0, HEAD_SIDE / 2] });
 }

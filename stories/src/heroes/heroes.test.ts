@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { Resvg } from '@resvg/resvg-js';
 import { ANIMALS } from '@space-visitors/domain';
 import { MOODS, POSES, hero, heroFace, heroLayers, heroPortrait, heroSilhouette } from './index';
-import { squareDocument } from './rig/pen';
+import { flatSvg } from '../svg';
 
 const SIDE = 100;
 
@@ -46,7 +46,7 @@ for (const animal of ANIMALS) {
 
   test(`${animal}: stands on the ground at the height asked for, seen from either side`, () => {
     for (const view of ['front', 'back']) {
-      const rows = inkedPoints(squareDocument(SIDE, hero(animal, { x: 50, y: 50, size: 60, view }))).map(({ y }) => y);
+      const rows = inkedPoints(flatSvg(SIDE, SIDE, hero(animal, { x: 50, y: 50, size: 60, view }))).map(({ y }) => y);
       assert.ok(
         Math.abs(rows[0] - 20) <= 2 && Math.abs(rows.at(-1) - 80) <= 2,
         `${view}: ${rows[0]} to ${rows.at(-1)}`,
@@ -57,12 +57,12 @@ for (const animal of ANIMALS) {
   test(`${animal}: the layers stack into the waving portrait, and the arm has room to swing`, () => {
     const { behind, wavingArm, body, eyes, shoulder, eyeLine } = heroLayers(animal);
     const side = sideOf(body);
-    const stacked = squareDocument(side, [behind, wavingArm, body, eyes].map(contentOf).join(''));
+    const stacked = flatSvg(side, side, [behind, wavingArm, body, eyes].map(contentOf).join(''));
     const portrait = render(heroPortrait(animal, { pose: 'wave' }));
     assert.ok(render(stacked).every((value, index) => Math.abs(value - portrait[index]) < 70));
     for (const angle of [-18, 18]) {
       const turn = `rotate(${angle} ${shoulder.x * side} ${shoulder.y * side})`;
-      assertInside(squareDocument(side, `<g transform="${turn}">${contentOf(wavingArm)}</g>`), `arm at ${angle}`);
+      assertInside(flatSvg(side, side, `<g transform="${turn}">${contentOf(wavingArm)}</g>`), `arm at ${angle}`);
     }
     const eyeRows = inkedPoints(eyes).map(({ y }) => y);
     assert.ok(eyeRows[0] < eyeLine * SIDE && eyeLine * SIDE < eyeRows.at(-1));
@@ -77,8 +77,8 @@ test('a held thing keeps its size and changes sides with a flip', () => {
   const holding = '<rect x="-10" y="-10" width="20" height="20" fill="#000"/>';
   const held = (flip) => {
     const options = { x: 50, y: 50, size: 60, pose: 'point', flip };
-    const bare = new Set(inkedPoints(squareDocument(SIDE, hero('fox', options))).map(keyOf));
-    return inkedPoints(squareDocument(SIDE, hero('fox', { ...options, holding }))).filter(
+    const bare = new Set(inkedPoints(flatSvg(SIDE, SIDE, hero('fox', options))).map(keyOf));
+    return inkedPoints(flatSvg(SIDE, SIDE, hero('fox', { ...options, holding }))).filter(
       (point) => !bare.has(keyOf(point)),
     );
   };

@@ -3,5 +3,6 @@ export { hero, heroHead, type HeroHeadOptions, type HeroOptions } from './fragme
 /** For the app: whole square SVG documents. */
 export { heroFace, heroLayers, heroPortrait, heroSilhouette, type HeroLayers } from './documents';
 export { HERO_COLOURS } from './characters';
-export { INK } from './rig/pen';
+export * from './visitors/documents';
+export { visitorColour, type Someone } from './visitors/look';
 export { MOODS, POSES, type Look, type Mood, type Pose, type View } from './rig/types';

@@ -1,5 +1,5 @@
 import { COLOURS } from './colours';
-import { times, type Point } from './geometry';
+import { times, type Point } from '../svg/geometry';
 import { ink } from './shapes';
 import { join, place, type Fragment } from './svg';
 

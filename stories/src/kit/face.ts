@@ -1,5 +1,5 @@
 import { COLOURS, INK } from './colours';
-import type { Point } from './geometry';
+import type { Point } from '../svg/geometry';
 import { flat, ink, stroke } from './shapes';
 import { place, type Placement } from './svg';
 

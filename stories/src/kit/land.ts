@@ -1,5 +1,5 @@
 import { COLOURS, darken, INK, lighten, mix } from './colours';
-import { blobPath, curveThrough, polar, randomFrom, times, type Point, type Seed } from './geometry';
+import { blobPath, curveThrough, polar, randomFrom, times, type Point, type Seed } from '../svg/geometry';
 import { clip, linear } from './paint';
 import { flat, ink, stroke, tube } from './shapes';
 import { scatter, type Scatter } from './skies';

@@ -1,5 +1,5 @@
 import { COLOURS } from './colours';
-import { cycle, polar, starPath, times } from './geometry';
+import { cycle, polar, starPath, times } from '../svg/geometry';
 import { flat, ink, stroke, tube } from './shapes';
 import { scatter, type Scatter } from './skies';
 import { join, place, type Placement } from './svg';

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { polar } from './geometry';
+import { polar } from '../svg/geometry';
 import { join, tag, type Fragment } from './svg';
 
 /** A colour, or a colour with its position (0 to 1) and opacity. Plain colours are spread evenly. */

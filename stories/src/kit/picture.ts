@@ -1,3 +1,4 @@
+import { flatSvg } from '../svg';
 import { definitionOf } from './paint';
 import { join, SIZE, tag, type Fragment } from './svg';
 
@@ -20,8 +21,8 @@ export function picture(...fragments: Fragment[]): string {
   const markup = join(fragments);
   const definitions = new Set([...definitionsFor(markup), ...(markup.match(INLINE_DEFINITION) ?? [])]);
   const body = markup.replace(INLINE_DEFINITION, '').replace(/<defs>\s*<\/defs>/g, '');
-  return tag('svg', { xmlns: 'http://www.w3.org/2000/svg', viewBox: `0 0 ${SIZE} ${SIZE}` }, [
-    definitions.size > 0 && tag('defs', {}, [...definitions]),
-    body,
-  ]).replace(LONG_DECIMAL, (decimal) => String(+Number(decimal).toFixed(3)));
+  return flatSvg(SIZE, SIZE, [definitions.size > 0 && tag('defs', {}, [...definitions]), body]).replace(
+    LONG_DECIMAL,
+    (decimal) => String(+Number(decimal).toFixed(3)),
+  );
 }

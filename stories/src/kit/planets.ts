@@ -1,5 +1,5 @@
 import { COLOURS, darken, INK, lighten } from './colours';
-import { polar, times } from './geometry';
+import { polar, times } from '../svg/geometry';
 import { crater } from './land';
 import { fade, glow, radial } from './paint';
 import { dots, flat, ink, stroke } from './shapes';

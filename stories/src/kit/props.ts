@@ -1,5 +1,5 @@
 import { COLOURS, darken, INK, lighten } from './colours';
-import { polar, times } from './geometry';
+import { polar, times } from '../svg/geometry';
 import { clip, glow, linear } from './paint';
 import { dots, flat, ink, stroke, tube } from './shapes';
 import { space } from './skies';

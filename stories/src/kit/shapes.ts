@@ -1,5 +1,5 @@
 import { INK } from './colours';
-import { outlineOf, type Point } from './geometry';
+import { outlineOf, type Point } from '../svg/geometry';
 import { tag } from './svg';
 
 export interface Style {

@@ -1,5 +1,5 @@
 import { COLOURS } from './colours';
-import { cycle, randomFrom, starPath, times, type Area, type Point, type Seed } from './geometry';
+import { cycle, randomFrom, starPath, times, type Area, type Point, type Seed } from '../svg/geometry';
 import { haze, linear, type Stop } from './paint';
 import { dots, flat, ink } from './shapes';
 import { join, place, SIZE, type Placement } from './svg';

@@ -1,42 +1,31 @@
-import { accentIndex, type Visitor } from '@space-visitors/domain';
+import { visitorRider, type Mood, type Someone } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ACCENTS } from '@/constants/theme';
-import { HeroFace } from './HeroFace';
+import { Drawing } from './Drawing';
 import { Icon } from './Icon';
 
-export function accentOf(visitor: Visitor): string {
-  return ACCENTS[accentIndex(visitor.id, ACCENTS.length)]!;
-}
-
 interface VisitorBadgeProps {
-  visitor: Visitor;
+  visitor: Someone;
   size: number;
+  mood?: Mood;
   isStarred?: boolean;
   hasStory?: boolean;
   markSize?: number;
 }
 
-/** A visitor's face on a halo of its own colour, with a star if it is followed and a book if it has a story. */
+/** A visitor riding its rock, with a star if it is followed and a book if it has a story. */
 export function VisitorBadge({
   visitor,
   size,
+  mood,
   isStarred,
   hasStory,
   markSize = size * 0.42,
 }: VisitorBadgeProps): ReactElement {
-  const accent = accentOf(visitor);
-  const halo = {
-    borderRadius: size / 2,
-    borderWidth: size * 0.035,
-    borderColor: accent,
-    backgroundColor: `${accent}40`,
-  };
   const out = -markSize * 0.22;
   return (
     <View style={[styles.badge, { width: size, height: size }]}>
-      <View style={[StyleSheet.absoluteFill, halo]} />
-      <HeroFace animal={visitor.animal} size={size} />
+      <Drawing svg={visitorRider(visitor, mood)} size={size} />
       {isStarred && <Icon name="star" size={markSize} style={{ position: 'absolute', top: out, right: out }} />}
       {hasStory && <Icon name="book" size={markSize} style={{ position: 'absolute', bottom: out, right: out }} />}
     </View>

@@ -1,5 +1,5 @@
 import { COLOURS } from '../theme';
-import { inkedSvg } from './svg';
+import { inkedSvg } from '@space-visitors/stories/svg';
 
 const { ink, gold, paper, white, coral, water, land } = COLOURS;
 const STAR = 'M24 5l5.8 12.2l13.2 1.7l-9.7 9.2l2.5 13.2l-11.8-6.5l-11.8 6.5l2.5-13.2l-9.7-9.2l13.2-1.7z';

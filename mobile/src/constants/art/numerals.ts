@@ -1,4 +1,4 @@
-import { inkedSvg } from './svg';
+import { inkedSvg } from '@space-visitors/stories/svg';
 
 const STROKES = [
   'M19 18l7-5v22',

@@ -1,6 +1,6 @@
 import { seededRandom } from '@space-visitors/domain';
 import { COLOURS } from '../theme';
-import { flatSvg, inkedSvg, twinkle } from './svg';
+import { flatSvg, inkedSvg, twinkle } from '@space-visitors/stories/svg';
 
 const { ink, water, land, paper, gold, white, coral } = COLOURS;
 

@@ -1,25 +1,25 @@
 import { drawFace } from '../rig/face';
 import { NO_BUBBLE, bubble } from '../rig/helmet';
-import { OUTLINE, line, oval, patch, place, shape, type Point } from '../rig/pen';
-import type { Acting, Character, FaceLayout, Figure, Pose } from '../rig/types';
+import { OUTLINE, line, oval, patch, place, shape, type Point } from '../../svg';
+import type { Acting, Character, Coat, FaceLayout, Figure, Pose } from '../rig/types';
 
-const SKIN = '#5C86F2';
-const FIN = '#4C72DE';
-const FRECKLES = '#A9C4FF';
 const FINE_OUTLINE = 2.6;
 const BODY =
   'M12 34C-12 34-22 54-30 60c-5 3-9-2-8-10c8-2 13-9 11-18c-7 0-12 3-14 8c-3-5-9-7-15-5c-1 8 3 14 8 16c-3 32 20 54 58 54c28 0 45-12 45-33c0-22-19-38-43-38z';
 const JETS = 'M14 32c0-10 4-16 12-16M14 32c0-12-5-19-13-18M14 30V10';
 const SPOUT = line(JETS, 8) + line(JETS, 4, '#8FE3FF');
-const BELLY =
-  patch('M53 82C34 93 0 94-31 90c10 10 24 15 41 15c23 0 38-8 43-23z', '#E4EEFF') +
-  line('M-6 96q4 4 9 6M8 96q2 4 6 6M22 95q1 4 3 6', 1.2, FRECKLES);
+const belly = (coat: Coat): string =>
+  patch('M53 82C34 93 0 94-31 90c10 10 24 15 41 15c23 0 38-8 43-23z', coat.pale) +
+  line('M-6 96q4 4 9 6M8 96q2 4 6 6M22 95q1 4 3 6', 1.2, coat.trim);
 /** From behind she is a dome with her flukes raised in the middle. */
-const REAR =
-  place(SPOUT, { at: [4, 0] }) +
-  shape('M16 34c27 0 42 18 42 39s-17 32-42 32s-42-11-42-32s15-39 42-39z', SKIN) +
-  patch(oval(30, 45, 2.2) + oval(38, 50, 1.6) + oval(0, 46, 1.6), FRECKLES) +
-  shape('M2 98c7-4 8-12 6-18c-12 1-21-7-22-18c11-3 20 0 25 6c4-7 13-11 24-9c0 11-6 18-15 20c2 7 5 14 12 18', FIN);
+const rear = (coat: Coat): string =>
+  place(SPOUT, { x: 4, y: 0 }) +
+  shape('M16 34c27 0 42 18 42 39s-17 32-42 32s-42-11-42-32s15-39 42-39z', coat.fur) +
+  patch(oval(30, 45, 2.2) + oval(38, 50, 1.6) + oval(0, 46, 1.6), coat.trim) +
+  shape(
+    'M2 98c7-4 8-12 6-18c-12 1-21-7-22-18c11-3 20 0 25 6c4-7 13-11 24-9c0 11-6 18-15 20c2 7 5 14 12 18',
+    coat.shade,
+  );
 const GLASS = bubble(oval(6, 60, 73, 62), 'M-38 20q9-8 20-12');
 const FACE: FaceLayout = { eyes: [20, 0], cheeks: [30, 13], mouth: [0, 10], mouthScale: 1.15 };
 const FACE_AT: Point = [21, 65];
@@ -49,28 +49,32 @@ const SWIMS: Record<Pose, readonly [number, number, number]> = {
   fly: [-10, 170, -14],
 };
 
-function fin(root: Point, angle: number): string {
-  return place(shape('M0-6c10-5 23-2 28 4C23 8 9 9 0 6', FIN), { at: root, turn: angle });
+function fin(coat: Coat, root: Point, angle: number): string {
+  return place(shape('M0-6c10-5 23-2 28 4C23 8 9 9 0 6', coat.shade), { x: root[0], y: root[1], rotate: angle });
 }
 
 function drawBody(
+  coat: Coat,
   { mood, look, view }: Omit<Acting, 'pose'>,
   outline: number,
   faceScale: number,
 ): { body: string; eyes: string } {
-  const freckles = patch(oval(-4, 46, 2.2) + oval(-11, 52, 1.6) + oval(3, 41, 1.4), FRECKLES);
-  const skin = SPOUT + patch(BODY, SKIN) + BELLY + freckles + line(BODY, outline);
-  if (view === 'back') return { body: REAR, eyes: '' };
-  const { features, eyes } = drawFace(FACE, mood, look);
-  const onFace = (content: string): string => place(content, { at: FACE_AT, scale: faceScale });
-  return { body: skin + onFace(features), eyes: onFace(eyes) };
+  const freckles = patch(oval(-4, 46, 2.2) + oval(-11, 52, 1.6) + oval(3, 41, 1.4), coat.trim);
+  const skin = SPOUT + patch(BODY, coat.fur) + belly(coat) + freckles + line(BODY, outline);
+  if (view === 'back') return { body: rear(coat), eyes: '' };
+  const { features, eyes } = drawFace(FACE, mood, look, coat.marking);
+  const onFace = (content: string): string => place(content, { x: FACE_AT[0], y: FACE_AT[1], scale: faceScale });
+  return {
+    body: skin + onFace(features) + place(coat.hat, { x: 35, y: 43, rotate: 27, scale: 0.85 }),
+    eyes: onFace(eyes),
+  };
 }
 
-function drawFigure(acting: Acting): Figure {
+function drawFigure(coat: Coat, acting: Acting): Figure {
   const [leadingAngle, trailingAngle, lean] = SWIMS[acting.pose];
-  const { body, eyes } = drawBody(acting, FINE_OUTLINE, 0.72);
-  const leading = fin(LEADING_ROOT, leadingAngle);
-  const trailing = fin(TRAILING_ROOT, trailingAngle);
+  const { body, eyes } = drawBody(coat, acting, FINE_OUTLINE, 0.72);
+  const leading = fin(coat, LEADING_ROOT, leadingAngle);
+  const trailing = fin(coat, TRAILING_ROOT, trailingAngle);
   const fromBehind = acting.view === 'back';
   const clasped = acting.pose === 'hold' && !fromBehind;
   const { tint, rim } = acting.helmet ? GLASS : NO_BUBBLE;
@@ -80,7 +84,7 @@ function drawFigure(acting: Acting): Figure {
     LEADING_ROOT[1] + FIN_LENGTH * Math.sin(radians),
   ];
   return {
-    behind: tint + (fromBehind ? fin(REAR_ROOT, 180 - SWIMS.stand[0]) : ''),
+    behind: tint + (fromBehind ? fin(coat, REAR_ROOT, 180 - SWIMS.stand[0]) : ''),
     leadingArm: clasped ? '' : leading,
     body: fromBehind ? body : body + trailing,
     eyes,
@@ -95,16 +99,15 @@ function drawFigure(acting: Acting): Figure {
 }
 
 /** Oona: no suit. She acts with her fins and the lean of her body, and her head is all of her. */
-export const whale: Character = {
-  colours: { suit: SKIN, tint: '#CDF1FB' },
+export const whale = (coat: Coat): Character => ({
   top: 7,
   ground: 106,
   outline: FINE_OUTLINE,
   portrait: { height: 0.66, x: 0.44 },
-  figure: drawFigure,
+  figure: (acting) => drawFigure(coat, acting),
   head: (acting) => {
-    const { body, eyes } = drawBody(acting, OUTLINE, 0.8);
-    const whole = body + eyes + fin(TRAILING_ROOT, 120);
+    const { body, eyes } = drawBody(coat, acting, OUTLINE, 0.8);
+    const whole = body + eyes + fin(coat, TRAILING_ROOT, 120);
     return acting.helmet ? GLASS.tint + whole + GLASS.rim : whole;
   },
-};
+});

@@ -1,5 +1,5 @@
-import { INK, WHITE, line, oval, ovalPair, patch, place, shape, type Point } from './pen';
-import type { FaceLayout, Look, Mood } from './types';
+import { INK, WHITE, line, oval, ovalPair, patch, place, shape, type Point } from '../../svg';
+import type { Coat, FaceLayout, Look, Mood } from './types';
 
 const THROAT = '#8A2F55';
 const TONGUE = '#FF8FA8';
@@ -98,28 +98,34 @@ const GAZE: Record<Look, Point> = { ahead: [0, 0], left: [-7, 0], right: [7, 0],
 function drawMouth({ mouth: at, mouthScale, splitLip, smile, teeth = '' }: FaceLayout, { mouth }: Expression): string {
   const ownSmile = smile ?? (splitLip ? SPLIT_SMILE : MOUTHS.smile);
   const lips = mouth === 'smile' ? ownSmile : MOUTHS[mouth] + (mouth === 'laugh' ? teeth : '');
-  return place((splitLip ? line('M0-4v4', FEATURE_LINE) : '') + lips, { at, scale: mouthScale });
+  return place((splitLip ? line('M0-4v4', FEATURE_LINE) : '') + lips, { x: at[0], y: at[1], scale: mouthScale });
 }
 
 /** The eyes come apart from the other features so that they can blink. */
-export function drawFace(layout: FaceLayout, mood: Mood, look: Look): { features: string; eyes: string } {
+export function drawFace(
+  layout: FaceLayout,
+  mood: Mood,
+  look: Look,
+  marking?: Coat['marking'],
+): { features: string; eyes: string } {
   const expression = EXPRESSIONS[mood];
   const { eyes, brows, flushed, tear } = expression;
   const [gap, eyeLine] = layout.eyes;
   const [dx, dy] = GAZE[look];
   const features = [
+    place(marking?.(gap), { y: eyeLine }),
     layout.muzzle,
     flushed
       ? patch(ovalPair(...layout.cheeks, 8.5, 6), BLUSH, 0.95)
       : patch(ovalPair(...layout.cheeks, 6, 4), BLUSH, 0.65),
-    brows && place(line(pair(gap, BROWS[brows]), FEATURE_LINE), { at: [0, eyeLine] }),
+    brows && place(line(pair(gap, BROWS[brows]), FEATURE_LINE), { y: eyeLine }),
     tear && shape(`M${-gap - 5} ${eyeLine + 8}c-9 12 9 12 0 0z`, '#8FE3FF', 1.5),
     drawMouth(layout, expression),
     layout.nose,
   ];
   return {
-    features: place(features.filter(Boolean).join(''), { at: [dx, dy] }),
-    eyes: place(EYES[eyes](gap), { at: [dx, eyeLine + dy] }),
+    features: place(features.filter(Boolean).join(''), { x: dx, y: dy }),
+    eyes: place(EYES[eyes](gap), { x: dx, y: eyeLine + dy }),
   };
 }
 

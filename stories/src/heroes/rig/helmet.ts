@@ -1,4 +1,4 @@
-import { WHITE, line, patch } from './pen';
+import { WHITE, line, patch } from '../../svg';
 
 const GLASS = '#CFF1FF';
 

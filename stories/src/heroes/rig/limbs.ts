@@ -1,6 +1,6 @@
-import { OUTLINE, line, oval, place, round, shape, type Point } from './pen';
+import { OUTLINE, line, oval, place, round, shape, type Point } from '../../svg';
 import { STANDARD_LEG, type Arm, type Leg } from './poses';
-import type { SuitedParts } from './types';
+import type { Dressed } from './types';
 
 export const JACKET = '#F7F5FF';
 export const SHOULDER_Y = 18;
@@ -24,7 +24,7 @@ function sleeve(path: string, width: number, colour: string): string {
   return `<path d="${path}" stroke-width="${width + 2 * OUTLINE}" stroke-linecap="butt"/>${line(path, width, colour)}`;
 }
 
-export function drawArm({ build, colours }: SuitedParts, { bend, across, pointing }: Arm, side: Side): DrawnArm {
+export function drawArm({ build, coat }: Dressed, { bend, across, pointing }: Arm, side: Side): DrawnArm {
   const [cx, cy, x, y] = bend;
   const reach = across ? x - build.chest : x;
   const hand: Point = [side * (build.chest + reach), SHOULDER_Y + y];
@@ -35,9 +35,10 @@ export function drawArm({ build, colours }: SuitedParts, { bend, across, pointin
   const heading = (Math.atan2(y - cy, reach - cx) * 180) / Math.PI;
   return {
     sleeve: sleeve(path, build.limb, JACKET),
-    glove: place(shape(mitten + CUFF, colours.suit, 3), {
-      at: hand,
-      turn: side * heading,
+    glove: place(shape(mitten + CUFF, coat.suit, 3), {
+      x: hand[0],
+      y: hand[1],
+      rotate: side * heading,
       scale: 0.55 + build.limb / 22,
       flip: side < 0,
     }),
@@ -46,19 +47,19 @@ export function drawArm({ build, colours }: SuitedParts, { bend, across, pointin
 }
 
 /** Lies under the jacket and rounds off the outline of both sleeves. */
-export function shoulderCaps({ build }: SuitedParts): string {
+export function shoulderCaps({ build }: Dressed): string {
   const radius = build.limb / 2 + OUTLINE / 2;
   return shape(oval(-build.chest, SHOULDER_Y, radius) + oval(build.chest, SHOULDER_Y, radius), JACKET);
 }
 
-export function drawLeg({ build, colours, foot }: SuitedParts, { bend, dip = 0, inward }: Leg, side: Side): string {
+export function drawLeg({ build, coat, foot }: Dressed, { bend, dip = 0, inward }: Leg, side: Side): string {
   const [cx, cy, x, y] = bend;
   const stretch = build.legs / STANDARD_LEG;
   const hip: Point = [side * Math.round(build.belly * 0.48), build.torso - HIP_INSET];
   const path = `M${hip[0]} ${hip[1]}q${side * cx} ${round(cy * stretch)} ${side * x} ${round(y * stretch)}`;
   const toes = inward ? -side : side;
   return (
-    sleeve(path, build.limb + 1, colours.suit) +
-    place(foot, { at: [hip[0] + side * x, hip[1] + y * stretch], turn: toes * dip, flip: toes < 0 })
+    sleeve(path, build.limb + 1, coat.suit) +
+    place(foot, { x: hip[0] + side * x, y: hip[1] + y * stretch, rotate: toes * dip, flip: toes < 0 })
   );
 }

@@ -1,4 +1,4 @@
-import type { Point } from './pen';
+import type { Placement, Point } from '../../svg';
 
 export const POSES = [
   'stand',
@@ -67,8 +67,25 @@ export interface Figure {
   drop: number;
 }
 
+/** What tells one animal from another of its kind. */
+export interface Coat {
+  fur: string;
+  /** The muzzle or belly. */
+  pale: string;
+  /** Spots, flippers and the backs of ears. */
+  shade: string;
+  /** Inner ears, a tiger's stripes, a dino's crest. */
+  trim: string;
+  suit: string;
+  /** Drawn under the features, around the point between the eyes, which are `gap` to each side. */
+  marking?: (gap: number) => string;
+  /** Drawn around the middle of its brim. */
+  hat?: string;
+  /** Worn on the chest in place of the hero's own things. */
+  emblem?: string;
+}
+
 export interface Character {
-  colours: { suit: string; tint: string };
   /** The standing figure's extent, in its own units. */
   top: number;
   ground: number;
@@ -109,7 +126,6 @@ export interface Build {
 
 /** The parts of a hero who wears a space suit. */
 export interface SuitedParts {
-  colours: Character['colours'];
   /** Head parts fill x -60..60 and y 0..120, with the chin near y 106. */
   crown: number;
   ears: string;
@@ -119,6 +135,7 @@ export interface SuitedParts {
   mask?: string;
   face: FaceLayout;
   nape?: string;
+  hatSeat: Placement;
   build: Build;
   /** Drawn from the neck. */
   outfit: string;
@@ -126,4 +143,8 @@ export interface SuitedParts {
   tail: string;
   /** Drawn from the ankle, toes to the right, sole at y 10. */
   foot: string;
+}
+
+export interface Dressed extends SuitedParts {
+  coat: Coat;
 }

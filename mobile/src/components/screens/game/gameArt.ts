@@ -1,4 +1,4 @@
-import { inkedSvg } from '@/constants/art/svg';
+import { inkedSvg } from '@space-visitors/stories/svg';
 import { COLOURS } from '@/constants/theme';
 
 const { ink, gold, white, mist, coral, water, land, header, paper, shadowGrey } = COLOURS;

@@ -1,5 +1,5 @@
 import type { Decoration } from '@space-visitors/domain';
-import { inkedSvg } from '@/constants/art/svg';
+import { inkedSvg } from '@space-visitors/stories/svg';
 import { ACCENTS, COLOURS } from '@/constants/theme';
 
 const { coral, gold, water, white } = COLOURS;

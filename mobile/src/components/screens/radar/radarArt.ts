@@ -1,4 +1,4 @@
-import { flatSvg } from '@/constants/art/svg';
+import { flatSvg } from '@space-visitors/stories/svg';
 import { COLOURS } from '@/constants/theme';
 import type { RadarLayout } from './radarLayout';
 

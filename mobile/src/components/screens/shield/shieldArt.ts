@@ -1,4 +1,4 @@
-import { inkedSvg, twinkle } from '@/constants/art/svg';
+import { inkedSvg, twinkle } from '@space-visitors/stories/svg';
 import { COLOURS } from '@/constants/theme';
 
 const { coral, white } = COLOURS;

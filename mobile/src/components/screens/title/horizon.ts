@@ -1,4 +1,4 @@
-import { inkedSvg } from '../../../constants/art/svg';
+import { inkedSvg } from '@space-visitors/stories/svg';
 import { COLOURS } from '../../../constants/theme';
 
 /** The top of Earth, twice as wide as it is tall. */

@@ -1,4 +1,4 @@
-import { GOLD, INK, WHITE, inked, line, oval, patch, shape, tube } from '../../../heroes/rig/pen';
+import { GOLD, INK, WHITE, inked, line, oval, patch, shape, tube } from '../../../svg';
 import { place, type Placement, type Point } from '../../../kit';
 import { underGlass } from './helmet';
 

@@ -1,4 +1,4 @@
-import { PINK, ROSE, WHITE, inked, line, mirrored, oval, patch, shape, tube } from '../../../heroes/rig/pen';
+import { PINK, ROSE, WHITE, inked, line, mirrored, oval, patch, shape, tube } from '../../../svg';
 import { place, type Placement } from '../../../kit';
 
 const FUR = '#E2DCEB';

@@ -1,4 +1,4 @@
-import { INK, WHITE, inked, line, oval, patch, shape, tube } from '../../../heroes/rig/pen';
+import { INK, WHITE, inked, line, oval, patch, shape, tube } from '../../../svg';
 import { place, type Placement } from '../../../kit';
 import { underGlass } from './helmet';
 

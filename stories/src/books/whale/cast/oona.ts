@@ -1,5 +1,5 @@
 import { hero, type HeroOptions } from '../../../heroes';
-import { whale } from '../../../heroes/animals/whale';
+import { CHARACTERS } from '../../../heroes/characters';
 import { COLOURS, glow, ink, place, soundWaves, stroke, tube } from '../../../kit';
 import { cloudBeard } from '../scenery/props';
 import { barnaby, type BarnabyOptions } from './barnaby';
@@ -10,6 +10,8 @@ export interface OonaOptions extends HeroOptions {
   pinging?: boolean;
   bearded?: boolean;
 }
+
+const { whale } = CHARACTERS;
 
 function radio(pinging?: boolean): string {
   const parts = [

@@ -1,9 +1,10 @@
 import type { VisitorCard } from '@space-visitors/domain';
+import { visitorColour } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Moving } from '@/components/common/Moving';
-import { accentOf, VisitorBadge } from '@/components/common/VisitorBadge';
+import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { COLOURS } from '@/constants/theme';
 import { GAME_ART } from '../gameArt';
 import { BOARD } from '../tableLayout';
@@ -30,7 +31,7 @@ export function RaceBoard({ racers, hasRun, unit }: RaceBoardProps): ReactElemen
         const run = { from: { transform: [{ translateX: -flown }] }, to: { transform: [{ translateX: 0 }] } };
         return (
           <View key={lane} style={styles.lane}>
-            <View style={[styles.line, { borderColor: accentOf(visitor), right: FLAG * unit }]} />
+            <View style={[styles.line, { borderColor: visitorColour(visitor), right: FLAG * unit }]} />
             {hasRun ? (
               <Moving keyframes={run} ms={RACE_MS} steady once style={{ marginLeft: flown }}>
                 {racer}

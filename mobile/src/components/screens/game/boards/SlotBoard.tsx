@@ -1,13 +1,13 @@
 import type { Attempt, RoundOf } from '@space-visitors/domain';
+import { visitorColour } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Moving } from '@/components/common/Moving';
-import { accentOf } from '@/components/common/VisitorBadge';
 import { EARTH, MOON } from '@/constants/art/space';
-import { flatSvg } from '@/constants/art/svg';
+import { flatSvg } from '@space-visitors/stories/svg';
 import { POP_IN } from '@/constants/keyframes';
 import { CHUNKY, COLOURS, OUTLINE } from '@/constants/theme';
 import { QUESTION_MARK } from '../gameArt';
@@ -63,7 +63,7 @@ export function SlotBoard({ round, attempt, unit }: SlotBoardProps): ReactElemen
         const visitor = round.cards[attempt.found[place] ?? -1]?.visitor;
         const side = Math.min(slot.width, slot.height) - 10 * unit;
         if (visitor) {
-          const look = [styles.placed, styles.slot, slot, styles.filled, { backgroundColor: accentOf(visitor) }];
+          const look = [styles.placed, styles.slot, slot, styles.filled, { backgroundColor: visitorColour(visitor) }];
           return (
             <Moving key={place} keyframes={POP_IN} ms={320} once style={look}>
               <HeroFace animal={visitor.animal} size={side} />

@@ -1,11 +1,10 @@
 import { childName, type Visitor } from '@space-visitors/domain';
-import { heroPortrait } from '@space-visitors/stories/heroes';
+import { visitorColour, visitorPortrait } from '@space-visitors/stories/heroes';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
-import { accentOf } from '@/components/common/VisitorBadge';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { moonsAwayText } from '@/i18n/phrases';
@@ -30,8 +29,8 @@ export function PostcardPicture({ visitor, message, ref }: PostcardPictureProps)
   return (
     <View ref={ref} testID="postcard-card" collapsable={false} style={styles.card}>
       <View style={styles.sky}>
-        <View style={[styles.halo, { backgroundColor: `${accentOf(visitor)}38` }]}>
-          <Drawing svg={sized(heroPortrait(visitor.animal), heroSize)} size={heroSize} />
+        <View style={[styles.halo, { backgroundColor: `${visitorColour(visitor)}38` }]}>
+          <Drawing svg={sized(visitorPortrait(visitor), heroSize)} size={heroSize} />
         </View>
         <View style={styles.words}>
           <AppText size={14} colour={COLOURS.starlight} maxScale={1.3}>

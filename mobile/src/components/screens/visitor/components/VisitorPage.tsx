@@ -1,4 +1,5 @@
 import { childName, type Visitor } from '@space-visitors/domain';
+import { visitorColour } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,6 @@ import { LivelyHero } from '@/components/common/LivelyHero';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
-import { accentOf } from '@/components/common/VisitorBadge';
 import { COLOURS, GAP, OUTLINE } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLanguage } from '@/store/language';
@@ -23,7 +23,7 @@ export function VisitorPage({ visitor, isOnRadar }: { visitor: Visitor; isOnRada
   const name = childName(visitor, language);
   const words = visitorWords(t, language, visitor, isOnRadar);
   const heroSize = Math.round(height * (isWide ? 0.46 : isTablet ? 0.3 : 0.205));
-  const halo = { width: heroSize * 0.94, height: heroSize * 0.94, borderColor: accentOf(visitor) };
+  const halo = { width: heroSize * 0.94, height: heroSize * 0.94, borderColor: visitorColour(visitor) };
   // On a short screen the buttons come before the facts, so that a child need not scroll to find Read.
   const actionsFirst = isShort || isWide;
 

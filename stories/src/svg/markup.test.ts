@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { place } from './svg';
+import { place } from './markup';
 
 const dot = '<circle r="1"/>';
 

@@ -12,6 +12,10 @@ export interface Area {
   height?: number;
 }
 
+export function round(value: number, places = 1): number {
+  return Number(value.toFixed(places));
+}
+
 export function randomFrom(seed: Seed): Between {
   const random = seededRandom(String(seed));
   return (low, high) => low + random() * (high - low);
@@ -32,8 +36,9 @@ export function polar(degrees: number, distance: number, centre: Point = [0, 0])
   return [centre[0] + Math.cos(radians) * distance, centre[1] + Math.sin(radians) * distance];
 }
 
-function spell([x, y]: Point): string {
-  return `${+x.toFixed(1)} ${+y.toFixed(1)}`;
+/** A point as path data. */
+export function spell([x, y]: Point): string {
+  return `${round(x)} ${round(y)}`;
 }
 
 /** Path data joining the points with straight lines, closed. */

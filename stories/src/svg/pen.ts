@@ -1,21 +1,17 @@
-/** The colour of every outline. */
-export const INK = '#1B1449';
-export const WHITE = '#FFF';
-export const CREAM = '#FFF6E6';
-export const GOLD = '#FFD66E';
-export const PINK = '#FFB8CB';
-export const ROSE = '#F2688C';
+import { INK } from './colours';
+import { round } from './geometry';
+import { flatSvg } from './markup';
+
 export const OUTLINE = 4;
-
-export type Point = readonly [x: number, y: number];
-
-export function round(value: number, places = 1): number {
-  return Number(value.toFixed(places));
-}
 
 /** Sets the outline that everything inside inherits. */
 export function inked(content: string, width = OUTLINE): string {
   return `<g fill="none" stroke="${INK}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round">${content}</g>`;
+}
+
+/** A document whose shapes have the ink outline unless they say otherwise. */
+export function inkedSvg(width: number, height: number, content: string, strokeWidth = 3.5): string {
+  return flatSvg(width, height, inked(content, strokeWidth));
 }
 
 /** A filled path with an outline. */
@@ -46,30 +42,7 @@ export function ovalPair(x: number, y: number, rx: number, ry = rx): string {
   return oval(-x, y, rx, ry) + oval(x, y, rx, ry);
 }
 
-export interface Placement {
-  at?: Point;
-  turn?: number;
-  scale?: number;
-  flip?: boolean;
-  /** The point of the content that lands on `at`. */
-  pivot?: Point;
-}
-
-export function place(content: string, { at = [0, 0], turn, scale = 1, flip, pivot = [0, 0] }: Placement): string {
-  const shift = (x: number, y: number): string => (x || y ? `translate(${round(x)} ${round(y)})` : '');
-  const steps = [
-    shift(...at),
-    turn ? `rotate(${round(turn)})` : '',
-    flip || scale !== 1 ? `scale(${round(flip ? -scale : scale, 3)} ${round(scale, 3)})` : '',
-    shift(-pivot[0], -pivot[1]),
-  ].filter(Boolean);
-  return content && steps.length ? `<g transform="${steps.join(' ')}">${content}</g>` : content;
-}
-
-export function mirrored(content: string): string {
-  return content + place(content, { flip: true });
-}
-
-export function squareDocument(side: number, content: string): string {
-  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${side} ${side}">${content}</svg>`;
+/** The path of a four-pointed twinkle. */
+export function twinkle(x: number, y: number, r: number): string {
+  return `M${x} ${y - r}Q${x} ${y} ${x + r} ${y}Q${x} ${y} ${x} ${y + r}Q${x} ${y} ${x - r} ${y}Q${x} ${y} ${x} ${y - r}z`;
 }
