@@ -12,6 +12,13 @@ module.exports = {
         `^mobile/src/(${APP_LAYERS.slice(0, i + 1).join('|')})/`,
       ),
     ),
+    {
+      name: 'no-screen-uses-another',
+      severity: 'error',
+      from: { path: '^mobile/src/components/screens/([^/]+)/' },
+      to: { path: '^mobile/src/components/screens/', pathNot: '^mobile/src/components/screens/$1/' },
+    },
+    { name: 'no-circles', severity: 'error', from: {}, to: { circular: true } },
     forbid('domain-stands-alone', '^domain/', '^(stories|backend|mobile)/'),
     forbid('stories-use-only-domain', '^stories/', '^(backend|mobile)/'),
     forbid('backend-never-uses-app', '^backend/', '^mobile/'),

@@ -4,12 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Celebration } from '@/components/common/Celebration';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { NotYet } from '@/components/common/NotYet';
+import { PickGameButton } from '@/components/common/PickGameButton';
+import { PlayTable } from '@/components/common/table/PlayTable';
 import { WayBack } from '@/components/common/WayBack';
+import { GAME_LOOKS } from '@/constants/gameLooks';
 import { usePlus } from '@/store/entitlement';
-import { NotYet } from './components/NotYet';
-import { PickGameButton } from './components/PickGameButton';
-import { PlayTable } from './components/PlayTable';
-import { GAME_LOOKS } from './gameLooks';
 
 export function GameScreen(): ReactElement {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { NightSky } from '@/components/common/NightSky';
+import { NotYet } from '@/components/common/NotYet';
 import { TabHeader } from '@/components/common/TabHeader';
-import { NotYet } from '../game/components/NotYet';
 import { OpenJournal } from './components/OpenJournal';
 import { useJournalEntries } from './useJournalEntries';
 

@@ -4,13 +4,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Celebration } from '@/components/common/Celebration';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { NotYet } from '@/components/common/NotYet';
+import { PickGameButton } from '@/components/common/PickGameButton';
+import { PlayTable } from '@/components/common/table/PlayTable';
 import { WayBack } from '@/components/common/WayBack';
+import { THEME_HOSTS } from '@/constants/missionLooks';
 import { isPlusNow } from '@/store/entitlement';
 import { takeStep } from '@/store/steps';
-import { NotYet } from '../game/components/NotYet';
-import { PickGameButton } from '../game/components/PickGameButton';
-import { PlayTable } from '../game/components/PlayTable';
-import { THEME_HOSTS } from './missionLooks';
 import { useMissionState } from './useMissionState';
 
 function MissionsButton({ tone }: { tone?: 'white' }): ReactElement {

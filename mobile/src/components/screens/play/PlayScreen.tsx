@@ -8,9 +8,9 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
-import { ShieldMap } from '../shield/ShieldMap';
 import { GameShelf } from './components/GameShelf';
 import { MissionsLink } from './components/MissionsLink';
+import { ShieldMap } from './components/ShieldMap';
 import { HALVES_GAP, playLayout } from './playLayout';
 
 export function PlayScreen(): ReactElement {

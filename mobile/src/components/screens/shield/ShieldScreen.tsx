@@ -1,12 +1,12 @@
 import { levelToPlay, SHIELD_LEVELS } from '@space-visitors/domain';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useShieldIsOpen } from '@/hooks/useShieldIsOpen';
 import { useShield } from '@/store/shield';
 import { ComeBackTomorrow } from './components/ComeBackTomorrow';
 import { LevelInPlay } from './components/LevelInPlay';
 import { LevelWaiting } from './components/LevelWaiting';
 import { LevelWon } from './components/LevelWon';
-import { useShieldIsOpen } from './useShieldIsOpen';
 
 type Stage = 'waiting' | 'playing' | 'won';
 

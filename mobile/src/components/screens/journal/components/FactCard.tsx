@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
+import { GAME_ART } from '@/constants/art/games';
+import { MISSION_ART } from '@/constants/missionLooks';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
-import { GAME_ART } from '../../game/gameArt';
-import { MISSION_ART } from '../../missions/missionLooks';
 import { EntryCard, type EntryProps } from './EntryCard';
 
 export function FactCard({ entry, decoration }: EntryProps): ReactElement | null {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { LevelSticker } from '@/components/common/LevelSticker';
 import { Sticker } from '@/components/common/Sticker';
 import { GAP } from '@/constants/theme';
 import { useLanguage } from '@/store/language';
-import { LevelSticker } from '../../shield/components/LevelSticker';
 import { EntryCard, type EntryProps } from './EntryCard';
 
 const STICKER_SIZE = 88;

@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
+import { PictureRow } from '@/components/common/PictureRow';
+import { GAME_ART } from '@/constants/art/games';
+import { MISSION_ART, STATE_ICONS } from '@/constants/missionLooks';
 import { COLOURS } from '@/constants/theme';
-import { GAME_ART } from '../../game/gameArt';
-import { MISSION_ART, STATE_ICONS } from '../missionLooks';
 import { useMissionState } from '../useMissionState';
-import { PictureRow } from './PictureRow';
 
 const STATE_COLOURS: Record<MissionState, string> = {
   done: COLOURS.paper,

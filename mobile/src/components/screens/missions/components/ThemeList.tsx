@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { HeroFace } from '@/components/common/HeroFace';
-import { SkyHeading } from '../../play/components/SkyHeading';
-import { THEME_HOSTS } from '../missionLooks';
+import { SkyHeading } from '@/components/common/SkyHeading';
+import { THEME_HOSTS } from '@/constants/missionLooks';
 import { MissionRow } from './MissionRow';
 
 interface ThemeListProps {

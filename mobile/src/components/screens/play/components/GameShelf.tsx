@@ -1,11 +1,11 @@
 import type { GameId } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { SkyHeading } from '@/components/common/SkyHeading';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
 import { playLayout, TILE_GAP } from '../playLayout';
 import { GameTile } from './GameTile';
-import { SkyHeading } from './SkyHeading';
 
 interface GameShelfProps {
   title: string;

@@ -10,11 +10,11 @@ import { HeroFace } from '@/components/common/HeroFace';
 import { Icon } from '@/components/common/Icon';
 import { PAPER } from '@/components/common/PaperCard';
 import { Squashy } from '@/components/common/Squashy';
+import { GAME_ART } from '@/constants/art/games';
+import { GAME_LOOKS } from '@/constants/gameLooks';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { usePlus } from '@/store/entitlement';
-import { GAME_ART } from '../../game/gameArt';
-import { GAME_LOOKS } from '../../game/gameLooks';
 
 export function GameTile({ id, size, testID }: { id: GameId; size: number; testID: string }): ReactElement {
   const { t } = useTranslation();

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
+import { PictureRow } from '@/components/common/PictureRow';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useProgress } from '@/store/progress';
-import { PictureRow } from '../../missions/components/PictureRow';
 
 export function MissionsLink(): ReactElement {
   const { t } = useTranslation();

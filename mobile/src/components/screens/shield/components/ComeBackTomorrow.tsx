@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
-import { NotYet } from '../../game/components/NotYet';
-import { PickGameButton } from '../../game/components/PickGameButton';
-import { lookOf } from '../levelLooks';
+import { NotYet } from '@/components/common/NotYet';
+import { PickGameButton } from '@/components/common/PickGameButton';
+import { lookOf } from '@/constants/levelLooks';
 
 /** Free, and needs no reading. It is one tap away because on a phone the Play tab's games lie under the level map. */
 const OFFERED_GAME: GameId = 'space-memory';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
+import { SpokenLine } from '@/components/common/SpokenLine';
 import { COLUMN, GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { SpokenLine } from '../../game/components/SpokenLine';
 
 const SIDEWAYS_WIDTH = 220;
 

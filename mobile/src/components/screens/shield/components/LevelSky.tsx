@@ -4,8 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { STARFIELD } from '@/constants/art/space';
+import { lookOf } from '@/constants/levelLooks';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { lookOf } from '../levelLooks';
 import { planetSvg } from '../shieldArt';
 
 /** Each level has its own colours, and a far planet. */

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { NightSky } from '@/components/common/NightSky';
+import { PickGameButton } from '@/components/common/PickGameButton';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
+import { lookOf } from '@/constants/levelLooks';
 import { useShield } from '@/store/shield';
-import { PickGameButton } from '../../game/components/PickGameButton';
-import { lookOf } from '../levelLooks';
 import { LevelProgress } from './LevelProgress';
 
 /** Before a level, and while it is paused. */

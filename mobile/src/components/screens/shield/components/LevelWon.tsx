@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Celebration } from '@/components/common/Celebration';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
-import { PickGameButton } from '../../game/components/PickGameButton';
-import { lookOf } from '../levelLooks';
-import { LevelSticker } from './LevelSticker';
+import { LevelSticker } from '@/components/common/LevelSticker';
+import { PickGameButton } from '@/components/common/PickGameButton';
+import { lookOf } from '@/constants/levelLooks';
 
 interface LevelWonProps {
   level: ShieldLevel;

@@ -5,8 +5,8 @@ import type { SharedValue } from 'react-native-reanimated';
 import { Drawing } from '@/components/common/Drawing';
 import { Placed } from '@/components/common/Placed';
 import type { Place } from '@/components/common/placedProps';
+import { lookOf } from '@/constants/levelLooks';
 import { xOfLane, type FieldLayout } from '../fieldLayout';
-import { lookOf } from '../levelLooks';
 import { SHIELD_SHAPE, shieldSvg } from '../shieldArt';
 
 interface ShieldProps {

@@ -13,10 +13,10 @@ import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLargeText } from '@/hooks/useTextScale';
 import { useLanguage } from '@/store/language';
-import { cardWords } from '../cardWords';
-import { BOARD, CARD_GAP, cardWidth, fullBar } from '../tableLayout';
 import { CardFace } from './CardFace';
 import { cardShape } from './cardShape';
+import { cardWords } from './cardWords';
+import { BOARD, CARD_GAP, cardWidth, fullBar } from './tableLayout';
 
 const FOUND_PAPER = '#D9F3CB';
 

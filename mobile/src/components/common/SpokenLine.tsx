@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
-import { PaperCard } from '@/components/common/PaperCard';
-import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLargeText } from '@/hooks/useTextScale';
+import { AppText } from './AppText';
+import { PaperCard } from './PaperCard';
+import { SpeakerButton } from './SpeakerButton';
 
 interface SpokenLineProps {
   picture: ReactNode;

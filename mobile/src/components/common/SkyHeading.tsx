@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { AppText } from './AppText';
 
 /** A heading over a group of cards, straight on the sky. */
 export function SkyHeading({ text, picture }: { text: string; picture?: ReactNode }): ReactElement {

@@ -6,12 +6,12 @@ import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Moving } from '@/components/common/Moving';
+import { SpokenLine } from '@/components/common/SpokenLine';
 import { POP_IN } from '@/constants/keyframes';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { TASKS } from '../tasks';
-import type { Play } from '../usePlay';
-import { SpokenLine } from './SpokenLine';
+import { TASKS } from './tasks';
+import type { Play } from './usePlay';
 
 function WellDone({ onNext, scale }: { onNext: () => void; scale: number }): ReactElement {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
-import { BOARD } from '../tableLayout';
+import { BOARD } from './tableLayout';
 
 /** Kept free while it is empty, so that the cards do not move when a hint appears. */
 const FEEDBACK_HEIGHT = 84;

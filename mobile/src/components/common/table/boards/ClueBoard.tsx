@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Moving } from '@/components/common/Moving';
+import { QUESTION_MARK } from '@/constants/art/games';
 import { FLOAT } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
 import { useLanguage } from '@/store/language';
+import { CardFace } from '../CardFace';
+import { cardShape } from '../cardShape';
 import { cardWords } from '../cardWords';
-import { CardFace } from '../components/CardFace';
-import { cardShape } from '../components/cardShape';
-import { QUESTION_MARK } from '../gameArt';
 import { BOARD, cardWidth, fullBar } from '../tableLayout';
 
 const ROW_GAP = 3;

@@ -1,5 +1,5 @@
 import { inkedSvg } from '@space-visitors/stories/svg';
-import { COLOURS } from '@/constants/theme';
+import { COLOURS } from '../theme';
 
 const { ink, gold, white, mist, coral, water, land, header, paper, shadowGrey } = COLOURS;
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { HeroCard, type HeroCardProps } from '@/components/common/HeroCard';
-import { Icon } from '@/components/common/Icon';
-import { NightSky } from '@/components/common/NightSky';
-import { SpeakerButton } from '@/components/common/SpeakerButton';
+import { HeroCard, type HeroCardProps } from './HeroCard';
+import { Icon } from './Icon';
+import { NightSky } from './NightSky';
+import { SpeakerButton } from './SpeakerButton';
 
 interface NotYetProps extends Pick<HeroCardProps, 'animal' | 'title' | 'children'> {
   message: string;

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { LevelSticker } from '@/components/common/LevelSticker';
 import { NightSky } from '@/components/common/NightSky';
 import { Squashy } from '@/components/common/Squashy';
+import { lookOf } from '@/constants/levelLooks';
 import { CHUNKY, COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { lookOf } from '../levelLooks';
-import { LevelSticker } from './LevelSticker';
 
 const STATE_WORDS = { won: 'done', next: 'available', locked: 'locked' } as const;
 const PATH_WIDTH = 6;

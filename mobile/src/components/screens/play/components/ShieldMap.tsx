@@ -6,14 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { Icon } from '@/components/common/Icon';
+import { LevelSticker } from '@/components/common/LevelSticker';
 import { PaperCard } from '@/components/common/PaperCard';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useShieldIsOpen } from '@/hooks/useShieldIsOpen';
 import { useShield } from '@/store/shield';
-import { LevelSticker } from './components/LevelSticker';
-import { LevelTrail } from './components/LevelTrail';
-import { MapNote } from './components/MapNote';
-import { useShieldIsOpen } from './useShieldIsOpen';
+import { LevelTrail } from './LevelTrail';
+import { MapNote } from './MapNote';
 
 function play({ number }: ShieldLevel): void {
   router.push(`/shield?level=${number}`);

@@ -1,5 +1,5 @@
 import type { AnimalType, GameId } from '@space-visitors/domain';
-import type { GameArt } from './gameArt';
+import type { GameArt } from './art/games';
 
 /** Each game has a picture, and a hero who hosts it. */
 export const GAME_LOOKS: Record<GameId, { art: GameArt; host: AnimalType }> = {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { LivelyHero } from '@/components/common/LivelyHero';
 import { Moving } from '@/components/common/Moving';
+import { QUESTION_MARK } from '@/constants/art/games';
 import { POP_IN } from '@/constants/keyframes';
 import { COLOURS, OUTLINE } from '@/constants/theme';
-import { QUESTION_MARK } from '../gameArt';
 
 /** Empty until the answer steps into it, since anyone shown here sooner would be taken for the answer. */
 export function SpotlightBoard({ answer, size }: { answer: GameCard | undefined; size: number }): ReactElement {

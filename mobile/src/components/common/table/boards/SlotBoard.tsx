@@ -1,16 +1,16 @@
 import type { Attempt, RoundOf } from '@space-visitors/domain';
 import { visitorColour } from '@space-visitors/stories/heroes';
+import { flatSvg } from '@space-visitors/stories/svg';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Moving } from '@/components/common/Moving';
+import { QUESTION_MARK } from '@/constants/art/games';
 import { EARTH, MOON } from '@/constants/art/space';
-import { flatSvg } from '@space-visitors/stories/svg';
 import { POP_IN } from '@/constants/keyframes';
 import { CHUNKY, COLOURS, OUTLINE } from '@/constants/theme';
-import { QUESTION_MARK } from '../gameArt';
 import { BOARD } from '../tableLayout';
 import { EARTH_ON_MAP, MAP_ORBITS, scaled, slotsFor } from './slots';
 

@@ -7,10 +7,10 @@ import { Drawing } from '@/components/common/Drawing';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Icon } from '@/components/common/Icon';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { GAME_ART, hopArt } from '@/constants/art/games';
 import { CAR } from '@/constants/art/space';
 import { useTextScale } from '@/hooks/useTextScale';
 import { moonsText } from '@/i18n/phrases';
-import { GAME_ART, hopArt } from '../gameArt';
 import { FigureBar, SizeSteps } from './Gauges';
 
 // Of the card's width, mouse to whale. Most real visitors are small, so the small ones differ most.

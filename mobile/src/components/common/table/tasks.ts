@@ -1,6 +1,6 @@
 import type { GameTask } from '@space-visitors/domain';
+import type { GameArt } from '@/constants/art/games';
 import type { games } from '@/i18n/locales/en/games';
-import type { GameArt } from './gameArt';
 
 type Words = typeof games.games;
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { ChunkyButton } from './ChunkyButton';
 
 export function PickGameButton({ tone }: { tone?: 'white' }): ReactElement {
   const { t } = useTranslation();

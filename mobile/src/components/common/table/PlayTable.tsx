@@ -7,17 +7,17 @@ import { Covered } from '@/components/common/Covered';
 import { Drawing } from '@/components/common/Drawing';
 import { NightSky } from '@/components/common/NightSky';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { SpokenLine } from '@/components/common/SpokenLine';
+import { GAME_ART } from '@/constants/art/games';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { Board } from '../boards/Board';
-import { GAME_ART } from '../gameArt';
-import { tableUnit } from '../tableLayout';
-import { TASKS } from '../tasks';
-import { usePlay } from '../usePlay';
+import { Board } from './boards/Board';
 import { CardGrid } from './CardGrid';
 import { Feedback } from './Feedback';
-import { SpokenLine } from './SpokenLine';
 import { StarRow } from './StarRow';
+import { tableUnit } from './tableLayout';
 import { SidewaysPhoneTable, TallTable } from './Tables';
+import { TASKS } from './tasks';
+import { usePlay } from './usePlay';
 
 interface PlayTableProps {
   id: GameId | MissionId;

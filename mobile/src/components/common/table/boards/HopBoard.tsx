@@ -13,7 +13,7 @@ import { POP_IN } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { moonsAwayText, moonsText } from '@/i18n/phrases';
-import { FigureBar } from '../components/Gauges';
+import { FigureBar } from '../Gauges';
 import { BOARD } from '../tableLayout';
 
 const [END, HOPPER] = [62, 50];

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
-import { Icon } from '@/components/common/Icon';
-import { PAPER } from '@/components/common/PaperCard';
-import { Squashy, type SquashyProps } from '@/components/common/Squashy';
 import type { IconName } from '@/constants/art/icons';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { PAPER } from './PaperCard';
+import { Squashy, type SquashyProps } from './Squashy';
 
 interface PictureRowProps extends Pick<SquashyProps, 'testID' | 'onPress' | 'style'> {
   picture: ReactNode;

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Moving } from '@/components/common/Moving';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { GAME_ART } from '@/constants/art/games';
 import { COLOURS } from '@/constants/theme';
-import { GAME_ART } from '../gameArt';
 import { BOARD } from '../tableLayout';
 
 const RACE_MS = 2200;

@@ -1,7 +1,7 @@
 import type { ShieldLevel } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { Sticker } from '@/components/common/Sticker';
-import { lookOf } from '../levelLooks';
+import { lookOf } from '@/constants/levelLooks';
+import { Sticker } from './Sticker';
 
 export function LevelSticker({ level, size }: { level: ShieldLevel; size: number }): ReactElement {
   const { host, icon, colour } = lookOf(level);

@@ -1,5 +1,5 @@
 import type { AnimalType, ShieldLevel } from '@space-visitors/domain';
-import type { IconName } from '@/constants/art/icons';
+import type { IconName } from './art/icons';
 
 export interface LevelLook {
   /** Top and bottom. */

@@ -1,6 +1,6 @@
 import type { AnimalType, MissionId, MissionState, MissionTheme } from '@space-visitors/domain';
-import type { IconName } from '@/constants/art/icons';
-import type { GameArt } from '../game/gameArt';
+import type { GameArt } from './art/games';
+import type { IconName } from './art/icons';
 
 export const THEME_HOSTS: Record<MissionTheme, AnimalType> = { size: 'elephant', distance: 'fox', speed: 'tiger' };
 
