@@ -1,4 +1,13 @@
-import { daysBetween, isCloserThanMoon, weekdayOf, type IsoDate, type Visit } from '@space-visitors/domain';
+import {
+  countedLength,
+  daysBetween,
+  isCloserThanMoon,
+  timesFasterThanCar,
+  weekdayOf,
+  type IsoDate,
+  type Visit,
+  type Visitor,
+} from '@space-visitors/domain';
 import type { TFunction } from 'i18next';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
@@ -9,12 +18,31 @@ function weekdayKey(date: IsoDate): (typeof WEEKDAYS)[number] {
 
 /** "44.8 Moons away", or "Closer than the Moon". */
 export function moonsAwayText(t: TFunction, lunarDist: number): string {
+  // Some languages say "N times as far as the Moon", which has no form for one.
+  if (lunarDist === 1) return t('distance.oneMoonAway');
   return isCloserThanMoon(lunarDist) ? t('distance.closer') : t('distance.moonsAway', { count: lunarDist });
 }
 
 /** "44.8 Moons", or "Closer than the Moon". */
 export function moonsText(t: TFunction, lunarDist: number): string {
+  if (lunarDist === 1) return t('distance.oneMoon');
   return isCloserThanMoon(lunarDist) ? t('distance.closer') : t('distance.moons', { count: lunarDist });
+}
+
+/** "Passed by 44.8 Moons away", or "Came closer than the Moon". */
+export function passedText(t: TFunction, lunarDist: number): string {
+  return isCloserThanMoon(lunarDist) ? t('distance.cameCloser') : t('distance.came', { count: lunarDist });
+}
+
+/** "13 buses long". */
+export function lengthText(t: TFunction, visitor: Visitor): string {
+  const { unit, count } = countedLength(visitor);
+  return t(`length.${unit}`, { count });
+}
+
+/** "655 times as fast as a car". */
+export function speedText(t: TFunction, { speedKmh }: Visitor): string {
+  return t('visitor.speed', { count: timesFasterThanCar(speedKmh) });
 }
 
 /** "Whale comes on Friday!" */
