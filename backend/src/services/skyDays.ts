@@ -42,7 +42,7 @@ export function skyOf(days: Days, date: IsoDate, fetchedAt: IsoTime): Sky {
       .sort()
       .map((later) => {
         const present = new Set(visitorsOn(later).map(({ animal }) => animal));
-        return { date: later, animals: ANIMALS.filter((animal) => present.has(animal)) };
+        return { date: later, animals: ANIMALS.filter((animal) => present.has(animal)), visitors: visitorsOn(later) };
       }),
   };
 }

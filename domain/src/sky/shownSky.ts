@@ -18,6 +18,8 @@ export interface ShownSky {
   /** The day that the visitors flew past, or null for the sample sky. */
   date: IsoDate | null;
   isPractice: boolean;
+  /** This is an earlier day's sky, shown while today's visitors are on their way. */
+  isAwaitingToday?: boolean;
 }
 
 /** Live, then saved, then the sample. Null while the very first answer is awaited. */

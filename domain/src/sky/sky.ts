@@ -13,11 +13,20 @@ const SkyDaySchema = v.object({
   source: SourceSchema,
 });
 
+const VisitorsSchema = v.pipe(v.array(VisitorSchema), v.maxLength(MAX_VISITORS_A_DAY));
+
+const ComingDaySchema = v.object({
+  date: IsoDateSchema,
+  animals: v.array(AnimalSchema),
+  // A sky from version 1.0 has only the animals.
+  visitors: v.optional(VisitorsSchema, []),
+});
+
 /** The body of `GET /sky`. */
 export const SkySchema = v.object({
   day: SkyDaySchema,
-  visitors: v.pipe(v.array(VisitorSchema), v.maxLength(MAX_VISITORS_A_DAY)),
-  coming: v.pipe(v.array(v.object({ date: IsoDateSchema, animals: v.array(AnimalSchema) })), v.maxLength(31)),
+  visitors: VisitorsSchema,
+  coming: v.pipe(v.array(ComingDaySchema), v.maxLength(31)),
 });
 export type Sky = v.InferOutput<typeof SkySchema>;
 

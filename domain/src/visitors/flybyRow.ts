@@ -1,10 +1,10 @@
 import * as v from 'valibot';
+import { ElementsSchema, PathSchema } from './path';
 import { VisitorSchema, visitorFromFlyby, type Visitor } from './visitor';
 
 const figures = VisitorSchema.entries;
 
-/** A visitor at its smallest: the figures from which the rest follows. */
-export const FlybyRowSchema = v.tuple([
+const PASS_COLUMNS = [
   figures.id,
   figures.designation,
   figures.diameterMinM,
@@ -14,16 +14,34 @@ export const FlybyRowSchema = v.tuple([
   figures.speedKmh,
   figures.hazardous,
   figures.source,
-]);
+] as const;
+
+const ORBIT_COLUMNS = [
+  v.nullable(figures.firstObservedOn.wrapped),
+  v.nullable(figures.periodDays.wrapped),
+  v.nullable(v.tuple([PathSchema.entries.bearing, v.picklist([0, 1]), v.nullable(ElementsSchema)])),
+] as const;
+
+/** A visitor at its smallest: the figures from which the rest follows. With nothing known of its orbit, it stops short. */
+export const FlybyRowSchema = v.union([v.tuple([...PASS_COLUMNS, ...ORBIT_COLUMNS]), v.tuple(PASS_COLUMNS)]);
 export type FlybyRow = v.InferOutput<typeof FlybyRowSchema>;
 
 export function rowOfVisitor(visitor: Visitor): FlybyRow {
   const { id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source } = visitor;
-  return [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source];
+  const { firstObservedOn = null, periodDays = null, path } = visitor;
+  const pass = [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source] as const;
+  if (!firstObservedOn && !periodDays && !path) return [...pass];
+  return [
+    ...pass,
+    firstObservedOn,
+    periodDays,
+    path ? [path.bearing, path.clockwise ? 1 : 0, path.orbit ?? null] : null,
+  ];
 }
 
 export function visitorOfRow(row: FlybyRow): Visitor {
-  const [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source] = row;
+  const [id, designation, diameterMinM, diameterMaxM, approachAt, missKm, speedKmh, hazardous, source, ...rest] = row;
+  const [firstObservedOn, periodDays, path] = rest;
   return visitorFromFlyby({
     id,
     designation,
@@ -34,5 +52,8 @@ export function visitorOfRow(row: FlybyRow): Visitor {
     speedKmh,
     hazardous,
     source,
+    ...(firstObservedOn && { firstObservedOn }),
+    ...(periodDays && { periodDays }),
+    ...(path && { path: { bearing: path[0], clockwise: path[1] === 1, ...(path[2] && { orbit: path[2] }) } }),
   });
 }

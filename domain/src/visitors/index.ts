@@ -2,4 +2,5 @@ export * from './animals';
 export * from './gentleFacts';
 export * from './measures';
 export * from './names';
+export * from './path';
 export * from './visitor';

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { AnimalSchema, animalForDiameter } from './animals';
-import { IsoTimeSchema } from '../common/dates';
+import { IsoDateSchema, IsoTimeSchema } from '../common/dates';
 import { meanDiameter, moonsAway } from './measures';
 import { childName } from './names';
+import { PathSchema } from './path';
 
 const Positive = v.pipe(v.number(), v.finite(), v.gtValue(0));
 
@@ -23,6 +24,11 @@ export const VisitorSchema = v.object({
   hazardous: v.boolean(),
   infoUrl: v.pipe(v.string(), v.maxLength(300), v.regex(/^https:\/\/([a-z0-9-]+\.)*nasa\.gov\/\S*$/)),
   source: SourceSchema,
+  /** NASA's figure. It can be later than the pass. */
+  firstObservedOn: v.optional(IsoDateSchema),
+  /** NASA's figure for one trip round the Sun. */
+  periodDays: v.optional(Positive),
+  path: v.optional(PathSchema),
 });
 export type Visitor = v.InferOutput<typeof VisitorSchema>;
 
