@@ -1,13 +1,36 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { PageSound } from '@space-visitors/domain';
 
 const RATE = 22_050;
 
-/** A soft bell: its pitch in hertz, when it starts and how long it rings in seconds, and how loud it is. */
-type Note = [hertz: number, start: number, length: number, volume: number];
+/** A soft bell: its pitch in hertz, when it starts and how long it rings in seconds, how loud it is, and its last pitch. */
+type Note = [hertz: number, start: number, length: number, volume: number, slidesTo?: number];
+
+// Quieter than the rest, as they play under a reading voice.
+const PAGE_NOTES: Record<PageSound, Note[]> = {
+  pop: [[420, 0, 0.1, 0.1, 900]],
+  boing: [
+    [180, 0, 0.2, 0.11, 420],
+    [360, 0.12, 0.3, 0.06, 280],
+  ],
+  whoosh: [
+    [260, 0, 0.6, 0.05, 700],
+    [390, 0.08, 0.6, 0.03, 1050],
+  ],
+  twinkle: [1319, 1568, 2093].map((hertz, i) => [hertz, i * 0.09, 0.4, 0.045]),
+  giggle: [880, 830, 784, 740].map((hertz, i) => [hertz, i * 0.1, 0.1, 0.07, hertz * 1.2]),
+  hum: [
+    [262, 0, 0.9, 0.08, 294],
+    [392, 0.05, 0.8, 0.03, 440],
+  ],
+  bump: [[220, 0, 0.22, 0.14, 110]],
+  patter: [330, 392, 330, 392].map((hertz, i) => [hertz, i * 0.14, 0.06, 0.08]),
+};
 
 // None is for a wrong answer, which gets the same soft click as any tap.
 const SOUNDS: Record<string, Note[]> = {
+  ...PAGE_NOTES,
   tap: [[660, 0, 0.07, 0.14]],
   page: [
     [392, 0, 0.12, 0.08],
@@ -29,10 +52,10 @@ const SOUNDS: Record<string, Note[]> = {
   ],
 };
 
-function level([hertz, start, length, volume]: Note, seconds: number): number {
+function level([hertz, start, length, volume, slidesTo = hertz]: Note, seconds: number): number {
   const age = seconds - start;
   if (age < 0 || age > length) return 0;
-  const phase = 2 * Math.PI * hertz * age;
+  const phase = 2 * Math.PI * (hertz + ((slidesTo - hertz) * age) / (2 * length)) * age;
   return volume * Math.min(1, age / 0.008) * (1 - age / length) ** 3 * (Math.sin(phase) + 0.2 * Math.sin(2 * phase));
 }
 

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { AnimalSchema, type AnimalType } from '../visitors/animals';
 import { LanguageSchema, TextsSchema, type Texts } from '../family/languages';
+import { SceneSchema } from './scene';
 
 export const CHAPTER_INDEXES = [1, 2, 3, 4, 5] as const;
 export const ChapterIndexSchema = v.picklist(CHAPTER_INDEXES);
@@ -40,7 +41,11 @@ export const ChapterPackageSchema = v.object({
   index: ChapterIndexSchema,
   lang: LanguageSchema,
   title: TextsSchema,
-  pages: v.pipe(v.array(v.object({ picture: PictureSchema, text: TextsSchema })), v.minLength(1), v.maxLength(16)),
+  pages: v.pipe(
+    v.array(v.object({ picture: PictureSchema, scene: SceneSchema, text: TextsSchema })),
+    v.minLength(1),
+    v.maxLength(16),
+  ),
 });
 export type ChapterPackage = v.InferOutput<typeof ChapterPackageSchema>;
 

@@ -1,4 +1,7 @@
 export * from './catching';
 export * from './chapters';
+export * from './motions';
 export * from './reading';
+export * from './scene';
+export * from './scenePictures';
 export * from './shelf';

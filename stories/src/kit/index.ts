@@ -1,3 +1,4 @@
+export * from './actor';
 export * from './bubbles';
 export * from './colours';
 export * from './face';

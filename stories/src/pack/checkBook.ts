@@ -1,11 +1,14 @@
 import { gzipSync } from 'node:zlib';
 import { CHAPTER_INDEXES, LANGUAGES, type Language } from '@space-visitors/domain';
 import type { Book, ChapterPictures } from '../books/book';
+import { unmarked } from '../kit';
 import { pictureFaults } from './checkPicture';
+import { sceneFaults } from './checkScene';
 import { countFault, textFaults } from './checkText';
+import { cutScene } from './cutScene';
 
 const PAGES = { fewest: 6, most: 8 };
-const MAX_GZIPPED_CHAPTER_BYTES = 60_000;
+const MAX_GZIPPED_CHAPTER_BYTES = 80_000;
 
 function at(where: string, faults: string[]): string[] {
   return faults.map((fault) => `${where}: ${fault}`);
@@ -50,23 +53,25 @@ export function chapterPictureFaults(
     const where = `chapter ${index}, ${page === 0 ? 'cover' : `page ${page}`}`;
     const first = seen.get(svg);
     if (!first) seen.set(svg, where);
-    return at(
-      `pictures, ${where}`,
-      first ? [`is the same picture as ${first}`] : pictureFaults(svg, page === 0 ? 'cover' : 'page'),
-    );
+    if (first) return at(`pictures, ${where}`, [`is the same picture as ${first}`]);
+    const faults = pictureFaults(unmarked(svg), page === 0 ? 'cover' : 'page');
+    return at(`pictures, ${where}`, page === 0 || faults.length > 0 ? faults : sceneFaults(cutScene(svg)));
   });
 }
 
 function artFaults({ pictures, words }: Book): string[] {
   const seen = new Map<string, string>();
   const chapters = pictures.flatMap((art, chapter) => {
-    const download = gzipSync(JSON.stringify([art.pages, LANGUAGES.map((language) => words[language]?.[chapter])]));
+    const faults = chapterPictureFaults(art, chapter + 1, seen);
+    // A broken picture cannot be cut.
+    const pages = faults.length > 0 ? art.pages.map(unmarked) : art.pages.map(cutScene);
+    const download = gzipSync(JSON.stringify([pages, LANGUAGES.map((language) => words[language]?.[chapter])]));
     return [
       ...at(`pictures, chapter ${chapter + 1}`, [
         ...pageCountFaults(art.pages.length, words.en[chapter]?.pages.length),
         ...countFault(download.length, MAX_GZIPPED_CHAPTER_BYTES, 'bytes gzipped'),
       ]),
-      ...chapterPictureFaults(art, chapter + 1, seen),
+      ...faults,
     ];
   });
   return [...at('pictures', chapterCountFaults(pictures)), ...chapters];

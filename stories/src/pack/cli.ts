@@ -23,7 +23,7 @@ const sheet: Command = async (name, chapter) => {
   const only = parseChapterRef(animal, chapter);
   if (chapter && !only) throw new Error(`Name one of these chapters: ${CHAPTER_INDEXES.join(', ')}`);
   // Imported here so that checking and packing never wait for Playwright to load.
-  const { chapterSheet, overviewSheet, saveSheets } = await import('./contactSheet');
+  const { chapterSheet, motionSheet, overviewSheet, saveSheets } = await import('./contactSheet');
   const sheets = new Map<string, string>();
   const words = await loadEnglishWords(animal);
   const drawn: DrawnChapter[] = [];
@@ -35,6 +35,7 @@ const sheet: Command = async (name, chapter) => {
     drawn.push(found);
     faults.push(...chapterPictureFaults(pictures, index));
     sheets.set(sheetPath(`${animal}-${index}`), chapterSheet(found));
+    sheets.set(sheetPath(`${animal}-${index}-motion`), motionSheet(found));
   }
   if (drawn.length === 0) return [`src/books/${animal}/pictures has no chapter${chapter ?? ''} file`];
   if (!only) sheets.set(sheetPath(animal), overviewSheet(drawn));

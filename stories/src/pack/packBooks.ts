@@ -13,7 +13,9 @@ import {
 } from '@space-visitors/domain';
 import * as v from 'valibot';
 import type { Book, ChapterWords } from '../books/book';
+import { unmarked } from '../kit';
 import { checkBook } from './checkBook';
+import { cutScene } from './cutScene';
 import { typeset } from './typeset';
 
 // An untouched file keeps bundlers' caches warm.
@@ -30,7 +32,10 @@ function toPackage(book: Book, ref: ChapterRef, pictures: string[]): ChapterPack
       const chapter = book.words[language]?.[ref.index - 1];
       return typeset((chapter && pick(chapter)) ?? '', language);
     });
-  const pages = pictures.map((picture, page) => ({ picture, text: texts((chapter) => chapter.pages[page]) }));
+  const pages = pictures.map((drawing, page) => ({
+    ...cutScene(drawing),
+    text: texts((chapter) => chapter.pages[page]),
+  }));
   return { format: 1, ...ref, lang: 'en', title: texts((chapter) => chapter.title), pages };
 }
 
@@ -51,7 +56,7 @@ export async function packBooks(
         const { success, output, issues } = v.safeParse(ChapterPackageSchema, toPackage(book, ref, pages));
         if (success) {
           writeIfChanged(join(folder, 'chapters', `${chapterKey(ref)}.json`), output);
-          catalogue[chapterKey(ref)] = { title: output.title, cover };
+          catalogue[chapterKey(ref)] = { title: output.title, cover: unmarked(cover) };
         } else {
           faults.push(
             `${animal}, chapter ${ref.index}: not packed, as ${v.getDotPath(issues[0])} is missing or invalid`,

@@ -4,9 +4,13 @@ import { SvgXml } from 'react-native-svg';
 import type { DrawingProps } from './drawingProps';
 
 /** A picture beside words that say the same, so screen readers skip it. */
-export function Drawing({ svg, size, crop = false, style }: DrawingProps): ReactElement {
+export function Drawing({ svg, size, crop = false, onDrawn, style }: DrawingProps): ReactElement {
   return (
-    <View aria-hidden style={[styles.box, size !== undefined && { width: size, height: size }, style]}>
+    <View
+      aria-hidden
+      onLayout={onDrawn}
+      style={[styles.box, size !== undefined && { width: size, height: size }, style]}
+    >
       <SvgXml xml={svg} width="100%" height="100%" preserveAspectRatio={crop ? 'xMidYMid slice' : 'xMidYMid meet'} />
     </View>
   );

@@ -4,7 +4,8 @@ import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
 import { useMotion } from '@/hooks/useMotion';
 
 interface MovingProps {
-  keyframes: CSSAnimationKeyframes;
+  /** Without any it rests, and it starts afresh when they come. */
+  keyframes: CSSAnimationKeyframes | undefined;
   ms: number;
   /** How far into the loop to start, from 0 to 1, so that neighbours do not move in step. */
   phase?: number;
@@ -22,14 +23,15 @@ export function Moving({ keyframes, ms, phase = 0, steady, once, paused, style, 
     <Animated.View
       style={[
         style,
-        !isStill && {
-          animationName: keyframes,
-          animationDuration: ms * slowdown,
-          animationDelay: -Math.round(phase * ms * slowdown),
-          animationTimingFunction: steady ? 'linear' : 'ease-in-out',
-          animationIterationCount: once ? 1 : 'infinite',
-          animationPlayState: paused ? 'paused' : 'running',
-        },
+        keyframes &&
+          !isStill && {
+            animationName: keyframes,
+            animationDuration: ms * slowdown,
+            animationDelay: -Math.round(phase * ms * slowdown),
+            animationTimingFunction: steady ? 'linear' : 'ease-in-out',
+            animationIterationCount: once ? 1 : 'infinite',
+            animationPlayState: paused ? 'paused' : 'running',
+          },
       ]}
     >
       {children}

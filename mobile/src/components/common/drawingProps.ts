@@ -7,5 +7,7 @@ export interface DrawingProps {
   size?: number;
   /** Fills the box and crops what is over, where the default fits inside it. */
   crop?: boolean;
+  /** Called once it can be seen. A browser takes a moment. */
+  onDrawn?: () => void;
   style?: StyleProp<ViewStyle>;
 }
