@@ -1,6 +1,7 @@
 import type { AnimalType } from '../visitors/animals';
 import { chapterKey, chaptersOf, type ChapterRef } from './chapters';
 import type { IsoDate } from '../common/dates';
+import { noteCaught } from '../explorer/dailyCatches';
 import { chapterState, keepVisitor, quotaOn, spendQuota, type Progress, type Stamp } from '../explorer/progress';
 import type { Visitor } from '../visitors/visitor';
 
@@ -27,7 +28,8 @@ export function catchVisitor(
 ): { progress: Progress; outcome: CatchOutcome } {
   const { animal } = visitor;
   const outcome = catchOutcome(before, animal, stamp.date, plus);
-  const met = keepVisitor({ ...before, metAt: { [animal]: stamp.at, ...before.metAt } }, visitor, stamp);
+  const caught = noteCaught(before, [visitor.id], stamp.date);
+  const met = keepVisitor({ ...caught, metAt: { [animal]: stamp.at, ...before.metAt } }, visitor, stamp);
   if (outcome.kind !== 'unlocked') return { progress: met, outcome };
 
   const unlocked = { ...met, unlockedAt: { ...met.unlockedAt, [chapterKey(outcome.chapter)]: stamp.at } };

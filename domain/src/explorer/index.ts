@@ -1,2 +1,3 @@
+export * from './dailyCatches';
 export * from './journal';
 export * from './progress';

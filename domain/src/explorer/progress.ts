@@ -23,6 +23,8 @@ export const ProgressSchema = v.object({
   /** By local date, and only for dates on which something was spent. A date seen twice finds its own record. */
   quotas: v.record(IsoDateSchema, DailyQuotaSchema),
   followedAt: v.record(VisitorIdSchema, IsoTimeSchema),
+  /** Who was caught on the last date that anyone was. */
+  caught: v.optional(v.object({ date: IsoDateSchema, visitorIds: v.array(VisitorIdSchema) })),
   /** By mission id. */
   missionDoneAt: v.optional(v.record(v.string(), IsoTimeSchema), {}),
   /** Journal entries on their way to their month's piece, so that they are written with the step that earned them. */
