@@ -11,8 +11,8 @@ const middleOf = async (locator) => {
 async function expectOneCatchAndOneScreen(page) {
   await tap(page, 'say-hello');
   await expect(page.getByTestId('visitor-screen')).toHaveCount(1);
-  const { metAt, unlockedAt } = await saved(page, 'progress');
-  expect([metAt, unlockedAt].map((table) => Object.keys(table).length)).toEqual([1, 1]);
+  const { heroCaughtAt, unlockedAt } = await saved(page, 'progress');
+  expect([heroCaughtAt, unlockedAt].map((table) => Object.keys(table).length)).toEqual([1, 1]);
   await tap(page, 'back');
   await expect(page).toHaveURL(/radar$/);
   await expect(page.getByTestId('visitor-screen')).toHaveCount(0);

@@ -35,7 +35,7 @@ test('it keeps visitors, facts and stickers, the followed first, and opening one
   await expect(cards(page).first()).toHaveAccessibleName(/You follow this visitor/);
   await expect(cards(page)).toHaveCount(3);
   const progress = await saved(page, 'progress');
-  expect([progress.metAt, progress.unlockedAt]).toEqual([{}, {}]);
+  expect([progress.heroCaughtAt, progress.unlockedAt]).toEqual([{}, {}]);
 
   await tap(page, 'journal-facts');
   await expect(cards(page)).toContainText(['as big as a mountain']);

@@ -138,6 +138,6 @@ test('two tabs share one story a day, and an old tab stops at a newer version’
   await tap(other, 'row-1', 'say-hello');
   await tap(page, 'row-2');
   await expect(page.getByTestId('story-tomorrow')).toBeVisible();
-  await other.evaluate((key) => (localStorage[key] = '{"format":2}'), PROGRESS);
+  await other.evaluate((key) => (localStorage[key] = '{"format":99}'), PROGRESS);
   await expect(page.getByTestId('save-trouble')).toContainText('update the app');
 });

@@ -4,7 +4,7 @@ import { rowOfEntry, SAMPLE_VISITORS } from '@space-visitors/domain';
 export async function seed(page, records) {
   await page.addInitScript((records) => {
     for (const [name, data] of Object.entries(records)) {
-      localStorage[`space-visitors/${name}`] ??= JSON.stringify({ format: 1, data });
+      localStorage[`space-visitors/${name}`] ??= JSON.stringify({ format: 2, data });
     }
   }, records);
 }

@@ -52,7 +52,7 @@ async function comeBackWithPlus(page) {
       ['fact', 'distance-3'],
       ['sticker', 'book-elephant'],
     ]),
-    settings: { guideSeen: true },
+    preferences: { guideSeen: true },
     shield: { nudged: { 1: 7 } },
   });
   await page.goto(new URL('/radar', page.url()).href);

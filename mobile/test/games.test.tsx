@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { useProgress } from '@/store/progress';
+import { useProgress } from '@/store';
 
 // The router's test kit swaps in Reanimated's own mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useFrameCallback = () => ({ setActive() {} });

@@ -28,6 +28,6 @@ test('storage that is read 2 s late, while the sky and the store answer at once,
   await pass(1000);
   expect(await screen.findByLabelText('Juno the Fox, 2 of 5 chapters open, 1 finished')).toBeTruthy();
   const { data } = JSON.parse(await getItem('space-visitors/progress'));
-  expect(data).toMatchObject({ ...savedData('progress'), unfiled: [] });
+  expect(data).toMatchObject({ ...savedData('progress'), pendingEntries: [] });
   expect(JSON.parse(await getItem('space-visitors/sky')).data.day.date).not.toBe(sky.day.date);
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
-import { useShield } from '@/store/shield';
+import { useShield } from '@/store';
 
 const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 const secondsUsed = () => Object.values(useShield.getState().secondsUsed);

@@ -28,11 +28,15 @@ export function catchVisitor(
 ): { progress: Progress; outcome: CatchOutcome } {
   const { animal } = visitor;
   const outcome = catchOutcome(before, animal, stamp.date, plus);
-  const caught = noteCaught(before, [visitor.id], stamp.date);
-  const met = keepVisitor({ ...caught, metAt: { [animal]: stamp.at, ...before.metAt } }, visitor, stamp);
-  if (outcome.kind !== 'unlocked') return { progress: met, outcome };
+  const noted = noteCaught(before, [visitor.id], stamp.date);
+  const caught = keepVisitor(
+    { ...noted, heroCaughtAt: { [animal]: stamp.at, ...before.heroCaughtAt } },
+    visitor,
+    stamp,
+  );
+  if (outcome.kind !== 'unlocked') return { progress: caught, outcome };
 
-  const unlocked = { ...met, unlockedAt: { ...met.unlockedAt, [chapterKey(outcome.chapter)]: stamp.at } };
+  const unlocked = { ...caught, unlockedAt: { ...caught.unlockedAt, [chapterKey(outcome.chapter)]: stamp.at } };
   const storyHeroes = [...quotaOn(before, stamp.date).storyHeroes, animal];
   return { progress: spendQuota(unlocked, stamp.date, { storyHeroes }), outcome };
 }

@@ -32,7 +32,7 @@ test('Read opens the lowest unread open chapter, else the newest', () => {
 
 test('the fifth chapter read, in any order, earns the book’s sticker once', () => {
   forAll(anyReading, (read) => {
-    const stickers = book(5, read).unfiled.filter(({ kind }) => kind === 'sticker');
+    const stickers = book(5, read).pendingEntries.filter(({ kind }) => kind === 'sticker');
     assert.deepEqual(
       stickers.map(({ refId }) => refId),
       new Set(read).size === 5 ? ['book-fox'] : [],

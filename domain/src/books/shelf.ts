@@ -6,3 +6,4 @@ export type Downloads = v.InferOutput<typeof DownloadsSchema>;
 
 /** The page that a child stopped at, by `chapterKey`. */
 export const BookmarksSchema = v.record(v.string(), v.pipe(v.number(), v.integer(), v.minValue(0)));
+export type Bookmarks = v.InferOutput<typeof BookmarksSchema>;

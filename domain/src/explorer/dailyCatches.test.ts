@@ -31,7 +31,7 @@ test('the Journal gives today’s catches, and neither yesterday’s nor a visit
   const caught = caughtOnDay(caughtOnDay(NEW_PROGRESS, 'fox', 0), 'bear', 1);
   const progress = toggleFollow(caught, sample('whale'), stampOn(1));
   assert.deepEqual(
-    caughtInJournal(progress, progress.unfiled, (at) => at === stampOn(1).at),
+    caughtInJournal(progress, progress.pendingEntries, (at) => at === stampOn(1).at),
     [sample('bear').id],
   );
 });

@@ -1,3 +1,4 @@
 export * from './dailyCatches';
 export * from './journal';
 export * from './progress';
+export * from './preferences';

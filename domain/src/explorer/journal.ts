@@ -40,7 +40,7 @@ export function entryOfRow([id, kind, refId, addedAt, decorationId, flyby]: Jour
   return { id, kind, refId, addedAt, decorationId, ...(flyby && { visitor: visitorOfRow(flyby) }) };
 }
 
-/** `YYYY-MM`: the piece of the Journal that holds the entry. */
+/** `YYYY-MM`: the month whose record holds the entry. */
 export function journalMonth(entry: JournalEntry): string {
   return entry.addedAt.slice(0, 7);
 }

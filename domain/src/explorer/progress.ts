@@ -14,9 +14,9 @@ const DailyQuotaSchema = v.object({
 });
 export type DailyQuota = v.InferOutput<typeof DailyQuotaSchema>;
 
-/** One record, so that every step of play is one write. */
+/** One record, so that a catch is one write. */
 export const ProgressSchema = v.object({
-  metAt: v.record(AnimalSchema, IsoTimeSchema),
+  heroCaughtAt: v.record(AnimalSchema, IsoTimeSchema),
   /** By `chapterKey`. Separate from `readAt`, so that either can vouch for the other if one is damaged. */
   unlockedAt: v.record(v.string(), IsoTimeSchema),
   readAt: v.record(v.string(), IsoTimeSchema),
@@ -27,19 +27,19 @@ export const ProgressSchema = v.object({
   caught: v.optional(v.object({ date: IsoDateSchema, visitorIds: v.array(VisitorIdSchema) })),
   /** By mission id. */
   missionDoneAt: v.optional(v.record(v.string(), IsoTimeSchema), {}),
-  /** Journal entries on their way to their month's piece, so that they are written with the step that earned them. */
-  unfiled: v.array(JournalEntrySchema),
+  /** Journal entries on their way to their month's record, so that they are written with whatever earned them. */
+  pendingEntries: v.array(JournalEntrySchema),
 });
 export type Progress = v.InferOutput<typeof ProgressSchema>;
 
 export const NEW_PROGRESS: Progress = {
-  metAt: {},
+  heroCaughtAt: {},
   unlockedAt: {},
   readAt: {},
   quotas: {},
   followedAt: {},
   missionDoneAt: {},
-  unfiled: [],
+  pendingEntries: [],
 };
 
 /** What a rule needs from outside to add a Journal entry. */
@@ -58,8 +58,8 @@ export function chapterStates(progress: Progress, animal: AnimalType): ChapterSt
   return chaptersOf(animal).map((chapter) => chapterState(progress, chapter));
 }
 
-export function hasMet(progress: Progress, animal: AnimalType): boolean {
-  return animal in progress.metAt;
+export function hasCaught(progress: Progress, animal: AnimalType): boolean {
+  return animal in progress.heroCaughtAt;
 }
 
 export function quotaOn(progress: Progress, date: IsoDate): DailyQuota {
@@ -91,5 +91,5 @@ export function addToJournal(
   stamp: Stamp,
 ): Progress {
   const entry = { id: stamp.entryId, addedAt: stamp.at, decorationId: null, ...subject };
-  return { ...progress, unfiled: withoutRepeats([...progress.unfiled, entry]) };
+  return { ...progress, pendingEntries: withoutRepeats([...progress.pendingEntries, entry]) };
 }

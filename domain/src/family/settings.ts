@@ -12,7 +12,8 @@ export const SettingsSchema = v.object({
   gateFailUntil: v.nullable(IsoTimeSchema),
   /** Wrong answers since the gate last opened or locked. */
   gateMisses: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
-  guideSeen: v.boolean(),
+  /** Over the words of a Chinese story. */
+  pinyinOn: v.optional(v.boolean(), true),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -24,7 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
   reminderTime: '18:00',
   gateFailUntil: null,
   gateMisses: 0,
-  guideSeen: false,
+  pinyinOn: true,
 };
 
 /** The hour and minute of an `HH:mm` time. */

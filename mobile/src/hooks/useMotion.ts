@@ -1,5 +1,5 @@
+import { useSettings } from '@/store';
 import { useDeviceReducesMotion } from '@/store/motion';
-import { useSettings } from '@/store/settings';
 
 export interface Motion {
   /** No inertia. */

@@ -1,7 +1,5 @@
 import { freeSecondsLeft, isShieldUnlimited } from '@space-visitors/domain';
-import { useEntitlement, usePlus } from '@/store/entitlement';
-import { useShield } from '@/store/shield';
-import { useToday } from '@/store/today';
+import { useEntitlement, usePlus, useShield, useToday } from '@/store';
 
 /** False once a free child's minute is spent. */
 export function useShieldIsOpen(): boolean {

@@ -1,7 +1,6 @@
 import { SAMPLE_VISITORS, type Visitor } from '@space-visitors/domain';
 import { useEffect, useState } from 'react';
-import { loadJournal, useJournal } from '@/store/journal';
-import { useSky } from '@/store/sky';
+import { explorer, useJournal, useSky } from '@/store';
 
 export type VisitorLookup =
   { status: 'looking' } | { status: 'unknown' } | { status: 'found'; visitor: Visitor; isOnRadar: boolean };
@@ -16,7 +15,7 @@ export function useVisitor(id: string | undefined): VisitorLookup {
   const needsJournal = !onRadar;
   useEffect(() => {
     const done = (): void => setHasSearched(true);
-    if (needsJournal) loadJournal().then(done, done);
+    if (needsJournal) explorer().loadJournal().then(done, done);
   }, [needsJournal]);
 
   const visitor = onRadar ?? met ?? SAMPLE_VISITORS.find((sample) => sample.id === id);

@@ -1,10 +1,7 @@
 import { catchOutcome, isOnRadar, nextVisit, type AnimalType } from '@space-visitors/domain';
 import { useTranslation } from 'react-i18next';
 import { visitText } from '@/i18n/phrases';
-import { usePlus } from '@/store/entitlement';
-import { useProgress } from '@/store/progress';
-import { useSky } from '@/store/sky';
-import { useToday } from '@/store/today';
+import { usePlus, useProgress, useSky, useToday } from '@/store';
 
 /** When a hero's next chapter can be caught, if that is known. */
 export function useWhereabouts(animal: AnimalType): string | undefined {

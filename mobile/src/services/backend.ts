@@ -1,3 +1,5 @@
+import { clock, type Clock } from './clock';
+
 // Empty on the web, where the backend also serves the app.
 const API_URL = (process.env.EXPO_PUBLIC_API_URL ?? '').replace(/\/+$/, '');
 
@@ -27,12 +29,17 @@ function failOnAbort(signal: AbortSignal): Promise<never> {
   });
 }
 
-/** The app's only network call. On phones `fetch` is Expo's, which streams like a browser's. */
-export async function fetchText(path: string, { maxBytes, totalMs, signal, onProgress }: Limits): Promise<string> {
+export type FetchText = (path: string, limits: Limits) => Promise<string>;
+
+export async function fetchTextWith(
+  { fetch, after }: { fetch: typeof globalThis.fetch; after: Clock['after'] },
+  path: string,
+  { maxBytes, totalMs, signal, onProgress }: Limits,
+): Promise<string> {
   const request = new AbortController();
   const abort = (): void => request.abort();
-  const deadline = setTimeout(abort, totalMs);
-  let silence = setTimeout(abort, PATIENCE_MS);
+  const cancelDeadline = after(totalMs, abort);
+  let cancelSilence = after(PATIENCE_MS, abort);
   signal?.addEventListener('abort', abort);
   try {
     const response = await fetch(API_URL + path, {
@@ -59,16 +66,19 @@ export async function fetchText(path: string, { maxBytes, totalMs, signal, onPro
       if (bytes > maxBytes) throw new Error(`The answer is over ${maxBytes} bytes`);
       text += decoder.decode(chunk.value, { stream: true });
       onProgress?.(Math.min(1, bytes / expectedBytes));
-      clearTimeout(silence);
-      silence = setTimeout(abort, PATIENCE_MS);
+      cancelSilence();
+      cancelSilence = after(PATIENCE_MS, abort);
     }
     return text;
   } catch (error) {
     abort();
     throw error;
   } finally {
-    clearTimeout(deadline);
-    clearTimeout(silence);
+    cancelDeadline();
+    cancelSilence();
     signal?.removeEventListener('abort', abort);
   }
 }
+
+/** The app's only network call. On phones `fetch` is Expo's, which streams like a browser's. */
+export const fetchText: FetchText = (path, limits) => fetchTextWith({ fetch, after: clock.after }, path, limits);

@@ -1,10 +1,10 @@
 import { SkySchema, type IsoDate, type Sky } from '@space-visitors/domain';
 import * as v from 'valibot';
-import { fetchText, PATIENCE_MS } from './backend';
+import { PATIENCE_MS, type FetchText } from './backend';
 
 const MAX_SKY_BYTES = 500_000;
 
-export async function fetchSky(date: IsoDate): Promise<Sky> {
+export async function fetchSky(fetchText: FetchText, date: IsoDate): Promise<Sky> {
   const text = await fetchText(`/sky?date=${date}`, { maxBytes: MAX_SKY_BYTES, totalMs: PATIENCE_MS });
   const sky = v.parse(SkySchema, JSON.parse(text));
   // A cache in between that ignores the query would pass off one day's sky as every day's.

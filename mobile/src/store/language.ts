@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { i18n } from '@/i18n';
 import { loadFonts } from '@/services/fonts';
 import { labelPage } from '@/services/pageLanguage';
-import { useSettings } from './settings';
+import { useSettings } from './index';
 
 /** The language on screen. It changes only once that language's fonts are ready. */
 export const useLanguage = create<Language>(() => 'en');

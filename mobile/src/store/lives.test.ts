@@ -87,7 +87,7 @@ async function live(seed, tally) {
       tally.killedMidStep++;
       return relaunch();
     }
-    assert.equal(phone.app.useGreeting.getState().outcome.kind, expected);
+    assert.equal(phone.app.useCatch.getState().outcome.kind, expected);
     tally[expected]++;
     if (phone.app.useUnsavedParts.getState().length === 0) unsure = unsure.slice(-1);
   }

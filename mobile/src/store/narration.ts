@@ -46,5 +46,3 @@ export function narrate(owner: string, text: string, onFinished: () => void): vo
     },
   });
 }
-
-useLanguage.subscribe(stopNarration);

@@ -2,8 +2,7 @@ import { create } from 'zustand';
 import { i18n } from '@/i18n';
 import { createQueue } from '@/services/queue';
 import { askToRemind, CAN_REMIND, mayRemind, setReminder } from '@/services/reminders';
-import { runErrand } from './gate';
-import { changeSettings, useSettings } from './settings';
+import { stores, useSettings } from './index';
 
 export type ReminderTrouble = 'denied' | 'needsPhone' | 'failed';
 
@@ -14,7 +13,7 @@ const inTurn = createQueue();
 
 function revert(trouble: ReminderTrouble): void {
   useReminderTrouble.setState(CAN_REMIND ? trouble : 'needsPhone', true);
-  void changeSettings({ reminderOn: false });
+  void stores.changeSettings({ reminderOn: false });
 }
 
 async function schedule(): Promise<void> {
@@ -45,14 +44,14 @@ export function syncReminder(): Promise<void> {
 
 export function switchReminder(isOn: boolean): Promise<void> {
   useReminderTrouble.setState(null, true);
-  void changeSettings({ reminderOn: isOn });
+  void stores.changeSettings({ reminderOn: isOn });
   return attempt(async () => {
-    if (isOn && !(await runErrand(() => askToRemind(i18n.t('grownUps.reminders.title'))))) revert('denied');
+    if (isOn && !(await stores.openOutside(() => askToRemind(i18n.t('grownUps.reminders.title'))))) revert('denied');
     await schedule();
   });
 }
 
 export function setReminderTime(reminderTime: string): Promise<void> {
-  void changeSettings({ reminderTime });
+  void stores.changeSettings({ reminderTime });
   return syncReminder();
 }

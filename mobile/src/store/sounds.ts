@@ -1,5 +1,5 @@
 import { startSound, type SoundName } from '@/services/sound';
-import { useSettings } from './settings';
+import { useSettings } from './index';
 
 export function playSound(name: SoundName): void {
   if (useSettings.getState().soundOn) startSound(name);

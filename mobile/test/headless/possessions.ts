@@ -13,7 +13,7 @@ export async function possessions(app) {
     chapters: TO_CATCH.filter((chapter) => chapterState(progress, chapter) !== 'locked')
       .map(chapterKey)
       .sort(),
-    heroes: Object.keys(progress.metAt).sort(),
+    heroes: Object.keys(progress.heroCaughtAt).sort(),
     follows: Object.keys(progress.followedAt).sort(),
     journal: entries.map(({ refId }) => refId).sort(),
   };

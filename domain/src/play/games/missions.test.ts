@@ -28,7 +28,7 @@ test('whatever the clock and the plan do, missions come in order, one a theme a 
       if (isNext && mayPlay) done.push({ ...mission, date });
       progress = rules.finishMission(progress, mission, { date, at: `${date}T10:00:00Z`, entryId: 'a' }, plus);
       assert.deepEqual(
-        progress.unfiled.map(({ kind, refId }) => [kind, refId]),
+        progress.pendingEntries.map(({ kind, refId }) => [kind, refId]),
         done.map(({ id }) => ['fact', id]),
       );
     }
@@ -40,7 +40,14 @@ test('whatever the clock and the plan do, missions come in order, one a theme a 
 test('a save from before missions opens whole, and its spent story stays spent after a mission', () => {
   const [date, at] = ['2027-01-01', '2027-01-01T10:00:00Z'];
   const quotas = { [date]: { storyHeroes: ['fox'] } };
-  const saved = { metAt: { fox: at }, unlockedAt: { 'fox-2': at }, readAt: {}, quotas, followedAt: {}, unfiled: [] };
+  const saved = {
+    heroCaughtAt: { fox: at },
+    unlockedAt: { 'fox-2': at },
+    readAt: {},
+    quotas,
+    followedAt: {},
+    pendingEntries: [],
+  };
   const progress = rules.finishMission(
     v.parse(rules.ProgressSchema, saved),
     MISSIONS[0],

@@ -46,7 +46,7 @@ test('a child with a format 1 save plays on: the day’s story is spent, and the
 
   const fox = sample('fox');
   await app.greet(fox);
-  assert.equal(app.useGreeting.getState().outcome.kind, 'tomorrow');
+  assert.equal(app.useCatch.getState().outcome.kind, 'tomorrow');
   await phone.wait(24 * 3_600_000);
   await app.greet(fox);
   assert.deepEqual(await possessions(await phone.launch()), {

@@ -48,7 +48,7 @@ test('killed after any single write of a catch, the app has all of it or none, a
 
 test('a catch is on the disk before it is celebrated', async () => {
   const phone = await usedPhone();
-  phone.app.useGreeting.subscribe(() => phone.kill());
+  phone.app.useCatch.subscribe(() => phone.kill());
   void phone.app.greet(tiger);
   await phone.wait();
   assert.equal(phone.isRunning, false);

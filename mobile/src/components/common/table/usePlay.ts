@@ -10,7 +10,7 @@ import {
 } from '@space-visitors/domain';
 import { useState } from 'react';
 import { newId } from '@/services/ids';
-import { useSky } from '@/store/sky';
+import { useSky } from '@/store';
 import { playSound } from '@/store/sounds';
 import { pauseTaps } from '@/store/tapPause';
 

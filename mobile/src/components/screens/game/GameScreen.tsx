@@ -9,7 +9,7 @@ import { PickGameButton } from '@/components/common/PickGameButton';
 import { PlayTable } from '@/components/common/table/PlayTable';
 import { WayBack } from '@/components/common/WayBack';
 import { GAME_LOOKS } from '@/constants/gameLooks';
-import { usePlus } from '@/store/entitlement';
+import { usePlus } from '@/store';
 
 export function GameScreen(): ReactElement {
   const { t } = useTranslation();

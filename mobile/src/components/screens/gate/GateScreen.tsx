@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackButton } from '@/components/common/BackButton';
 import { NightSky } from '@/components/common/NightSky';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { useSettings } from '@/store/settings';
+import { useSettings } from '@/store';
 import { GateLocked } from './components/GateLocked';
 import { GateQuiz } from './components/GateQuiz';
 

@@ -1,8 +1,8 @@
 import { Redirect, Stack, useFocusEffect, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { endPass, useHasPass } from '@/store/gate';
+import { stores, useHasPass } from '@/store';
 
-const endPassOnLeaving = (): (() => void) => endPass;
+const endPassOnLeaving = (): (() => void) => stores.endPass;
 
 // Around each screen and not the Stack: until that has mounted, the router knows only the start of a link's path.
 function Guard({ children }: { children: ReactElement }): ReactElement {

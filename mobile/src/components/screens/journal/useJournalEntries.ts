@@ -1,6 +1,6 @@
 import type { JournalEntry } from '@space-visitors/domain';
 import { useEffect, useState } from 'react';
-import { loadJournal, useJournal } from '@/store/journal';
+import { explorer, useJournal } from '@/store';
 
 export interface JournalReading {
   /** Null until they have been read. */
@@ -13,7 +13,10 @@ export function useJournalEntries(): JournalReading {
   const entries = useJournal();
   const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => {
-    if (!hasFailed) loadJournal().catch(() => setHasFailed(true));
+    if (!hasFailed)
+      explorer()
+        .loadJournal()
+        .catch(() => setHasFailed(true));
   }, [hasFailed]);
   return { entries, hasFailed, retry: () => setHasFailed(false) };
 }

@@ -1,4 +1,4 @@
-import { finishMission, MISSIONS, type Mission } from '@space-visitors/domain';
+import { MISSIONS, type Mission } from '@space-visitors/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +9,7 @@ import { PickGameButton } from '@/components/common/PickGameButton';
 import { PlayTable } from '@/components/common/table/PlayTable';
 import { WayBack } from '@/components/common/WayBack';
 import { THEME_HOSTS } from '@/constants/missionLooks';
-import { isPlusNow } from '@/store/entitlement';
-import { takeStep } from '@/store/steps';
+import { explorer } from '@/store';
 import { useMissionState } from './useMissionState';
 
 function MissionsButton({ tone }: { tone?: 'white' }): ReactElement {
@@ -81,7 +80,7 @@ function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
       title={t(`missions.names.${mission.id}`)}
       host={host}
       ending={ending}
-      onLastSolved={() => void takeStep((progress, stamp) => finishMission(progress, mission, stamp, isPlusNow()))}
+      onLastSolved={() => void explorer().finishMission(mission)}
     />
   );
 }

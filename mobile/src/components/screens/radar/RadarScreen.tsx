@@ -8,9 +8,7 @@ import { NightSky } from '@/components/common/NightSky';
 import { GAP, LIST_WIDTH } from '@/constants/theme';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { greet } from '@/store/catching';
-import { useSettings } from '@/store/settings';
-import { useSky } from '@/store/sky';
+import { explorer, usePreferences, useSky } from '@/store';
 import { claimTap, pauseTaps } from '@/store/tapPause';
 import { ComingLine } from './components/ComingLine';
 import { FirstRunGuide } from './components/FirstRunGuide';
@@ -24,7 +22,7 @@ const NOBODY: Visitor[] = [];
 const FURNITURE_HEIGHT = { short: 236, tall: 300 };
 
 async function meet(visitor: Visitor): Promise<void> {
-  if (!claimTap() || !(await greet(visitor))) return;
+  if (!claimTap() || !(await explorer().catchVisitor(visitor))) return;
   // On a slow disk the first pause is over by now, and the Radar takes taps until the Visitor has covered it.
   pauseTaps();
   router.push(`/visitor/${visitor.id}`);
@@ -33,7 +31,7 @@ async function meet(visitor: Visitor): Promise<void> {
 export function RadarScreen(): ReactElement {
   const sky = useSky();
   const isFocused = useIsFocused();
-  const showsGuide = !useSettings((settings) => settings.guideSeen);
+  const showsGuide = !usePreferences((preferences) => preferences.guideSeen);
   const insets = useSafeAreaInsets();
   const { width, height, isWide, isShort, isSideways } = useScreenShape();
   const [box, measure] = useBoxSize();

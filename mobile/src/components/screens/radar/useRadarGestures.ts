@@ -5,7 +5,7 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { BoxSize } from '@/hooks/useBoxSize';
 import { useMotion } from '@/hooks/useMotion';
-import { holdSky } from '@/store/sky';
+import { stores } from '@/store';
 import type { RadarLayout } from './radarLayout';
 import { MOST_ZOOM, nearestOrbit, turnFor, type Point, type RadarView } from './radarView';
 import type { RadarMotion } from './useRadarMotion';
@@ -17,7 +17,7 @@ const LONGEST_TAP_MS = 3000;
 const FASTEST_COAST = 7;
 
 function holdSkyUnderFinger(isHeld: boolean): void {
-  holdSky('finger', isHeld);
+  stores.holdSky('finger', isHeld);
 }
 
 export function useRadarGestures(

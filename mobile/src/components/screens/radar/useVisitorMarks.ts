@@ -1,8 +1,8 @@
 import { childName, isFollowed, type Visitor } from '@space-visitors/domain';
 import { useTranslation } from 'react-i18next';
 import { moonsAwayText } from '@/i18n/phrases';
+import { useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
-import { useProgress } from '@/store/progress';
 import { useBringsStory } from './components/StoryBringers';
 
 export interface VisitorMarks {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BackButton } from '@/components/common/BackButton';
 import { HeroWhereabouts } from '@/components/common/HeroWhereabouts';
 import { WayBack } from '@/components/common/WayBack';
-import { useProgress } from '@/store/progress';
+import { useProgress } from '@/store';
 import { ChapterLoader } from './components/ChapterLoader';
 import { ReaderBar } from './components/ReaderBar';
 

@@ -1,6 +1,6 @@
 import type { ChapterPackage, ChapterRef } from '@space-visitors/domain';
 import { useEffect, useState } from 'react';
-import { openChapter } from '@/store/books';
+import { stores } from '@/store';
 import { useLanguage } from '@/store/language';
 
 export type ChapterLoad =
@@ -22,10 +22,12 @@ export function useChapter({ animal, index }: ChapterRef): ChapterLoad {
       wasDownloaded = true;
       show({ status: 'downloading', fraction });
     };
-    openChapter({ animal, index }, { language: useLanguage.getState(), signal: leaving.signal, onProgress }).then(
-      (chapter) => show({ status: 'ready', chapter, wasDownloaded }),
-      () => show({ status: 'failed', retry: () => setAttempt(attempt + 1) }),
-    );
+    stores
+      .openChapter({ animal, index }, { language: useLanguage.getState(), signal: leaving.signal, onProgress })
+      .then(
+        (chapter) => show({ status: 'ready', chapter, wasDownloaded }),
+        () => show({ status: 'failed', retry: () => setAttempt(attempt + 1) }),
+      );
     return () => leaving.abort();
   }, [animal, index, attempt]);
 

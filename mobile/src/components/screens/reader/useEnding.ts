@@ -1,7 +1,7 @@
 import { afterChapter, type AfterChapter, type ChapterRef } from '@space-visitors/domain';
 import { useTranslation } from 'react-i18next';
 import { useWhereabouts } from '@/hooks/useWhereabouts';
-import { useProgress } from '@/store/progress';
+import { useProgress } from '@/store';
 
 export interface Ending {
   after: AfterChapter;

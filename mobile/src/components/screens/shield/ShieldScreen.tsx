@@ -2,7 +2,7 @@ import { levelToPlay, SHIELD_LEVELS } from '@space-visitors/domain';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useShieldIsOpen } from '@/hooks/useShieldIsOpen';
-import { useShield } from '@/store/shield';
+import { useShield } from '@/store';
 import { ComeBackTomorrow } from './components/ComeBackTomorrow';
 import { LevelInPlay } from './components/LevelInPlay';
 import { LevelWaiting } from './components/LevelWaiting';

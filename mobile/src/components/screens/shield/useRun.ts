@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useMotion } from '@/hooks/useMotion';
 import { watchForeground } from '@/services/foreground';
 import { lightBump } from '@/services/haptics';
-import { meterShield, saveNudges, useShield } from '@/store/shield';
+import { explorer, useShield } from '@/store';
 import { playSound } from '@/store/sounds';
 
 export interface RunEndings {
@@ -30,7 +30,7 @@ export function useRun(level: ShieldLevel, whereIsShield: () => number, { onStop
   const play = useEffectEvent(() => {
     const next = playEvent(run, whereIsShield());
     if (next.nudged > run.nudged) {
-      void saveNudges(level, next.nudged);
+      void explorer().saveNudges(level, next.nudged);
       playSound('chime');
       lightBump();
     }
@@ -45,7 +45,7 @@ export function useRun(level: ShieldLevel, whereIsShield: () => number, { onStop
 
   useEffect(() => {
     if (isWon) return;
-    const stopMeter = meterShield(() => stop());
+    const stopMeter = explorer().meterShield(() => stop());
     const stopWatching = watchForeground((isInForeground) => {
       if (isInForeground) return;
       // At once: a phone may freeze the app before it renders, and the meter would count the time away.

@@ -5,8 +5,7 @@ import { Covered } from '@/components/common/Covered';
 import { NightSky } from '@/components/common/NightSky';
 import { WayBack } from '@/components/common/WayBack';
 import { useVisitor } from '@/hooks/useVisitor';
-import { endGreeting, useGreeting } from '@/store/catching';
-import { holdSky } from '@/store/sky';
+import { explorer, stores, useCatch } from '@/store';
 import { playSound } from '@/store/sounds';
 import { CatchMoment } from './components/CatchMoment';
 import { VisitorPage } from './components/VisitorPage';
@@ -15,17 +14,17 @@ export function VisitorScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const lookup = useVisitor(id);
-  const outcome = useGreeting((greeting) => (greeting?.visitorId === id ? greeting.outcome : undefined));
+  const outcome = useCatch((caught) => (caught?.visitorId === id ? caught.outcome : undefined));
   const hasMoment = outcome !== undefined && outcome.kind !== 'book-complete';
   // The celebration does not wait for the page that it covers.
   const isPageDue = useDeferredValue(true, !hasMoment);
 
   const holder = useId();
   useEffect(() => {
-    holdSky(holder, true);
+    stores.holdSky(holder, true);
     return () => {
-      holdSky(holder, false);
-      endGreeting();
+      stores.holdSky(holder, false);
+      explorer().endCatch();
     };
   }, [holder]);
 

@@ -1,4 +1,4 @@
-import { hasMet, isBookFinished, nextLockedChapter, type AnimalType } from '@space-visitors/domain';
+import { hasCaught, isBookFinished, nextLockedChapter, type AnimalType } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,7 @@ import { LivelyHero } from '@/components/common/LivelyHero';
 import { Sticker } from '@/components/common/Sticker';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { useProgress } from '@/store/progress';
+import { useProgress } from '@/store';
 
 /** The hero, and how to get the next chapter. */
 export function BookStatus({ animal }: { animal: AnimalType }): ReactElement {
@@ -23,7 +23,7 @@ export function BookStatus({ animal }: { animal: AnimalType }): ReactElement {
   return (
     <View style={styles.status}>
       <View style={[styles.hero, !isWide && styles.beside]}>
-        {hasMet(progress, animal) ? (
+        {hasCaught(progress, animal) ? (
           <LivelyHero animal={animal} size={size} />
         ) : (
           <View style={[styles.unmet, { padding: size * 0.08 }]}>

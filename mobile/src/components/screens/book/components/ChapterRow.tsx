@@ -12,9 +12,8 @@ import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, GAP, OUTLINE } from '@/constants/theme';
 import { chapterHref } from '@/hooks/navigation';
 import { useLargeText } from '@/hooks/useTextScale';
-import { useCatalogue } from '@/store/books';
+import { useCatalogue, useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
-import { useProgress } from '@/store/progress';
 
 /** A locked chapter opens too: the Reader then says which animal to look for. */
 export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boolean }): ReactElement {

@@ -9,20 +9,20 @@ import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { GAP } from '@/constants/theme';
 import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { gateLockSeconds, settleGateLock } from '@/store/gate';
+import { stores } from '@/store';
 
 const TICK_MS = 250;
 
 /** Counts the lock down, and clears it at the end. */
 export function GateLocked(): ReactElement | null {
   const { t } = useTranslation();
-  const [seconds, setSeconds] = useState(gateLockSeconds);
+  const [seconds, setSeconds] = useState(stores.gateLockSeconds);
   useAnnouncement(seconds > 0 ? t('gate.locked') : undefined);
   useEffect(() => {
-    settleGateLock();
+    stores.settleGateLock();
     const clock = setInterval(() => {
-      settleGateLock();
-      setSeconds(gateLockSeconds());
+      stores.settleGateLock();
+      setSeconds(stores.gateLockSeconds());
     }, TICK_MS);
     return () => clearInterval(clock);
   }, []);

@@ -9,8 +9,7 @@ import { FONTS } from '@/constants/fonts';
 import { COLOURS, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { submitGateAnswer } from '@/store/gate';
-import { useSettings } from '@/store/settings';
+import { stores, useSettings } from '@/store';
 import { Keypad } from './Keypad';
 
 export function GateQuiz({ onPass }: { onPass: () => void }): ReactElement {
@@ -25,7 +24,7 @@ export function GateQuiz({ onPass }: { onPass: () => void }): ReactElement {
   useAnnouncement(answer || `${prompt} ${sum}`);
 
   function submit(): void {
-    if (submitGateAnswer(question, Number(answer))) return onPass();
+    if (stores.submitGateAnswer(question, Number(answer))) return onPass();
     setQuestion(gateQuestion(Math.random(), question));
     setAnswer('');
   }

@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { formatDayAndTime } from '@/i18n/dates';
+import { useSavedSky } from '@/store';
 import { useLanguage } from '@/store/language';
-import { savedSkyPart } from '@/store/sky';
 import { Caption, Detail, Section } from './Section';
-
-const useSavedSky = savedSkyPart.useValue;
 
 export function About(): ReactElement {
   const { t } = useTranslation();

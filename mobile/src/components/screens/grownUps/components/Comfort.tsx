@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMotion } from '@/hooks/useMotion';
-import { changeSettings, useSettings } from '@/store/settings';
+import { stores, useSettings } from '@/store';
 import { Caption, Section } from './Section';
 import { SwitchRow } from './SwitchRow';
 
@@ -16,14 +16,14 @@ export function Comfort(): ReactElement {
         label={t('grownUps.comfort.sound')}
         hint={t('grownUps.comfort.soundHint')}
         isOn={soundOn}
-        onChange={(isOn) => void changeSettings({ soundOn: isOn })}
+        onChange={(isOn) => void stores.changeSettings({ soundOn: isOn })}
       />
       <SwitchRow
         testID="calm-switch"
         label={t('grownUps.comfort.calm')}
         hint={t('grownUps.comfort.calmHint')}
         isOn={calmMotion}
-        onChange={(isOn) => void changeSettings({ calmMotion: isOn })}
+        onChange={(isOn) => void stores.changeSettings({ calmMotion: isOn })}
       />
       {isStill && <Caption testID="calm-by-device">{t('grownUps.comfort.calmByDevice')}</Caption>}
     </Section>

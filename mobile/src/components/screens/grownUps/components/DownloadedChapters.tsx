@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { HeroFace } from '@/components/common/HeroFace';
-import { useCatalogue, useDownloads } from '@/store/books';
+import { useCatalogue, useDownloads } from '@/store';
 import { useLanguage } from '@/store/language';
 import { Caption, Detail, Section } from './Section';
 

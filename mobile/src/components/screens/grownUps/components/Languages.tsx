@@ -7,8 +7,8 @@ import { Icon } from '@/components/common/Icon';
 import { Squashy } from '@/components/common/Squashy';
 import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
+import { stores } from '@/store';
 import { useLanguage } from '@/store/language';
-import { changeSettings } from '@/store/settings';
 import { Section } from './Section';
 
 export function Languages(): ReactElement {
@@ -29,7 +29,7 @@ export function Languages(): ReactElement {
               aria-checked={isChosen}
               label={name}
               accessibilityLanguage={language}
-              onPress={() => void changeSettings({ language })}
+              onPress={() => void stores.changeSettings({ language })}
               style={[styles.choice, hasLargeText && styles.wide, isChosen && styles.chosen]}
             >
               {isChosen && <Icon name="check" size={22} />}

@@ -10,7 +10,7 @@ import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { GAP } from '@/constants/theme';
 import { formatDayAndTime } from '@/i18n/dates';
 import { openWebPage } from '@/services/browser';
-import { runErrand } from '@/store/gate';
+import { stores } from '@/store';
 import { useLanguage } from '@/store/language';
 import { GrownUpPage } from './GrownUpPage';
 import { Caption, Detail, Note } from './Section';
@@ -31,7 +31,7 @@ export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
 
   function openNasaPage(): void {
     setLinkFailed(false);
-    runErrand(() => openWebPage(visitor.infoUrl)).catch(() => setLinkFailed(true));
+    stores.openOutside(() => openWebPage(visitor.infoUrl)).catch(() => setLinkFailed(true));
   }
 
   return (

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '@/i18n/dates';
 import { now } from '@/services/clock';
-import { useEntitlement, useLastCheckFailed, usePlus } from '@/store/entitlement';
+import { useEntitlement, useLastCheckFailed, usePlus } from '@/store';
 import { useLanguage } from '@/store/language';
 import { Detail, Note } from './Section';
 

@@ -10,7 +10,7 @@ import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CAN_ATTACH_TO_MAIL, discardPostcard, handOverPostcard } from '@/services/postcard';
 import type { PostcardOutcome } from '@/services/postcardTypes';
-import { runErrand } from '@/store/gate';
+import { stores } from '@/store';
 import { useLanguage } from '@/store/language';
 import { editDraft, useDrafts } from '@/store/postcard';
 import { GrownUpPage } from './GrownUpPage';
@@ -39,7 +39,7 @@ export function PostcardEditor({ visitor }: { visitor: Visitor }): ReactElement 
     Keyboard.dismiss();
     setOutcome(undefined);
     setIsBusy(true);
-    setOutcome(await runErrand(() => handOverPostcard(postcard)).catch(() => 'failed' as const));
+    setOutcome(await stores.openOutside(() => handOverPostcard(postcard)).catch(() => 'failed' as const));
     setIsBusy(false);
   }
 

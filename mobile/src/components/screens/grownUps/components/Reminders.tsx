@@ -7,9 +7,9 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { formatClockTime } from '@/i18n/dates';
 import { announce } from '@/services/announce';
 import { CAN_REMIND } from '@/services/reminders';
+import { useSettings } from '@/store';
 import { useLanguage } from '@/store/language';
 import { setReminderTime, switchReminder, useReminderTrouble } from '@/store/reminders';
-import { useSettings } from '@/store/settings';
 import { Detail, Note, Section } from './Section';
 import { SwitchRow } from './SwitchRow';
 

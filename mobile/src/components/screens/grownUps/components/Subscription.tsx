@@ -5,14 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { Icon } from '@/components/common/Icon';
-import {
-  isPlusNow,
-  manageSubscription,
-  purchase,
-  restorePurchases,
-  useEntitlement,
-  usePlus,
-} from '@/store/entitlement';
+import { stores, useEntitlement, usePlus } from '@/store';
 import { PlanStatus } from './PlanStatus';
 import { Caption, Note, Section } from './Section';
 import { SwitchRow } from './SwitchRow';
@@ -38,12 +31,12 @@ export function Subscription(): ReactElement {
   }
   const choose = (plan: Plan): void =>
     void ask(
-      () => purchase(plan),
+      () => stores.purchase(plan),
       () => (isPlus ? 'changed' : 'started'),
     );
   const restore = (): void =>
-    void ask(restorePurchases, () =>
-      isPlusNow() || useEntitlement.getState().legacyShield ? 'restored' : 'nothingToRestore',
+    void ask(stores.restorePurchases, () =>
+      stores.isPlusNow() || useEntitlement.getState().legacyShield ? 'restored' : 'nothingToRestore',
     );
   function toggleManaging(): void {
     setResult(undefined);
@@ -82,7 +75,7 @@ export function Subscription(): ReactElement {
           label={t('grownUps.plus.renew')}
           hint={t('grownUps.plus.renewHint')}
           isOn={willRenew}
-          onChange={() => void ask(manageSubscription, () => 'changed')}
+          onChange={() => void ask(stores.manageSubscription, () => 'changed')}
         />
       )}
       {offered.map((plan) => (

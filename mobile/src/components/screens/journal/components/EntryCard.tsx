@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { PAPER } from '@/components/common/PaperCard';
 import { Squashy } from '@/components/common/Squashy';
-import { decorateEntry } from '@/store/journal';
+import { explorer } from '@/store';
 import { decorationSvg } from '../decorationArt';
 
 export interface EntryProps {
@@ -25,7 +25,7 @@ interface EntryCardProps extends EntryProps {
 export function EntryCard({ entry, decoration, label, onOpen, style, children }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const placed = decorationOf(entry);
-  const onPress = decoration ? () => void decorateEntry(entry, decoration) : onOpen;
+  const onPress = decoration ? () => void explorer().decorateEntry(entry, decoration) : onOpen;
   const card = { testID: `entry-${entry.refId}`, style: [styles.card, style] };
   const placedName = placed && t(`journal.decorations.${placed}`);
   const content = (

@@ -9,8 +9,8 @@ import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useTextScale } from '@/hooks/useTextScale';
 import { moonsAwayText } from '@/i18n/phrases';
+import { useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
-import { useProgress } from '@/store/progress';
 import { EntryCard, type EntryProps } from './EntryCard';
 
 /** Fits two lines of name. */

@@ -1,4 +1,4 @@
-import { chapterStates, hasMet, heroFullName, heroName, type AnimalType } from '@space-visitors/domain';
+import { chapterStates, hasCaught, heroFullName, heroName, type AnimalType } from '@space-visitors/domain';
 import { HERO_COLOURS } from '@space-visitors/stories/heroes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -10,8 +10,8 @@ import { HeroFace } from '@/components/common/HeroFace';
 import { PAPER } from '@/components/common/PaperCard';
 import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, OUTLINE } from '@/constants/theme';
+import { useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
-import { useProgress } from '@/store/progress';
 
 /** A tile's height without its face: borders, name and slots. */
 const FRAME = { small: 73, large: 92 };
@@ -29,7 +29,7 @@ export function HeroTile({ animal, height, large }: HeroTileProps): ReactElement
   const language = useLanguage();
   const progress = useProgress();
   const faceSize = Math.max(FACE.least, Math.min(FACE.most, Math.floor(height - FRAME[large ? 'large' : 'small'])));
-  const isMet = hasMet(progress, animal);
+  const isMet = hasCaught(progress, animal);
   const states = chapterStates(progress, animal);
   const summary = t('library.summary', {
     unlocked: states.filter((state) => state !== 'locked').length,

@@ -14,7 +14,7 @@ import { GAME_ART } from '@/constants/art/games';
 import { GAME_LOOKS } from '@/constants/gameLooks';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { usePlus } from '@/store/entitlement';
+import { usePlus } from '@/store';
 
 export function GameTile({ id, size, testID }: { id: GameId; size: number; testID: string }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { Icon } from '@/components/common/Icon';
 import { PictureRow } from '@/components/common/PictureRow';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { useProgress } from '@/store/progress';
+import { useProgress } from '@/store';
 
 export function MissionsLink(): ReactElement {
   const { t } = useTranslation();

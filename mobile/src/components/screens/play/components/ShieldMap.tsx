@@ -11,7 +11,7 @@ import { PaperCard } from '@/components/common/PaperCard';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useShieldIsOpen } from '@/hooks/useShieldIsOpen';
-import { useShield } from '@/store/shield';
+import { useShield } from '@/store';
 import { LevelTrail } from './LevelTrail';
 import { MapNote } from './MapNote';
 

@@ -7,8 +7,7 @@ import { Pill } from '@/components/common/Pill';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { visitText } from '@/i18n/phrases';
-import { useProgress } from '@/store/progress';
-import { useToday } from '@/store/today';
+import { useProgress, useToday } from '@/store';
 
 export function ComingLine({ sky }: { sky: ShownSky }): ReactElement | null {
   const { t } = useTranslation();

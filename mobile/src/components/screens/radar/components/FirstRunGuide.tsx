@@ -10,7 +10,7 @@ import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { changeSettings } from '@/store/settings';
+import { explorer } from '@/store';
 import { GuidePicture, type GuideStep } from './GuidePicture';
 
 const STEPS: GuideStep[] = ['visitors', 'spin', 'tap'];
@@ -25,7 +25,7 @@ export function FirstRunGuide(): ReactElement {
   const step = STEPS[at]!;
   const text = t(`guide.${step}`);
   const isLast = at === STEPS.length - 1;
-  const finish = (): void => void changeSettings({ guideSeen: true });
+  const finish = (): void => explorer().finishGuide();
   useAnnouncement(text);
 
   return (

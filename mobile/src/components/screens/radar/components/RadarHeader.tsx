@@ -7,7 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { TabHeader } from '@/components/common/TabHeader';
 import { COLOURS } from '@/constants/theme';
-import { useToday } from '@/store/today';
+import { useToday } from '@/store';
 
 function savedDayText(t: TFunction, date: IsoDate, today: IsoDate): string {
   if (date === today) return t('radar.savedToday');

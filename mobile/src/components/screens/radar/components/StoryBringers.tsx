@@ -1,9 +1,7 @@
 import { ANIMALS, catchOutcome, type AnimalType } from '@space-visitors/domain';
 import { createContext, use, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { usePlus } from '@/store/entitlement';
-import { useProgress } from '@/store/progress';
-import { useToday } from '@/store/today';
+import { usePlus, useProgress, useToday } from '@/store';
 
 const Bringers = createContext<readonly AnimalType[]>([]);
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { GAP, LIST_WIDTH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { holdSky } from '@/store/sky';
+import { stores } from '@/store';
 import { VisitorChip, type ChipShape } from './VisitorChip';
 
 interface VisitorRowProps {
@@ -17,7 +17,7 @@ export function VisitorRow({ visitors, onGreet }: VisitorRowProps): ReactElement
   const { t } = useTranslation();
   const { isWide, isTablet, isShort } = useScreenShape();
   const shape: ChipShape = isWide || isTablet ? 'named' : isShort ? 'slim' : 'tile';
-  const release = (): void => holdSky('row', false);
+  const release = (): void => stores.holdSky('row', false);
   return (
     <FlatList
       key={String(isWide)}
@@ -31,7 +31,7 @@ export function VisitorRow({ visitors, onGreet }: VisitorRowProps): ReactElement
       initialNumToRender={isWide ? 10 : 5}
       windowSize={5}
       showsHorizontalScrollIndicator={false}
-      onTouchStart={() => holdSky('row', true)}
+      onTouchStart={() => stores.holdSky('row', true)}
       onTouchEnd={release}
       onTouchCancel={release}
       style={isWide ? styles.beside : styles.under}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { useCatalogue } from '@/store/books';
+import { useCatalogue } from '@/store';
 import { useLanguage } from '@/store/language';
 import { Sheet } from './Sheet';
 import { StoryText } from './StoryText';

@@ -11,7 +11,7 @@ import { NightSky } from '@/components/common/NightSky';
 import { Sticker } from '@/components/common/Sticker';
 import { chapterHref, goToRadar } from '@/hooks/navigation';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { useProgress } from '@/store/progress';
+import { useProgress } from '@/store';
 import type { Ending } from '../useEnding';
 import { CONTROLS_HEIGHT } from './Sheet';
 

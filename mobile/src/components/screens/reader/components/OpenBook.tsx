@@ -1,4 +1,4 @@
-import { markRead, type ChapterPackage } from '@space-visitors/domain';
+import { type ChapterPackage } from '@space-visitors/domain';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -9,10 +9,9 @@ import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { bookmarkOf, setBookmark } from '@/store/books';
+import { explorer } from '@/store';
 import { useLanguage } from '@/store/language';
 import { playSound } from '@/store/sounds';
-import { takeStep } from '@/store/steps';
 import { useDrawnSheets } from '../useDrawnSheets';
 import { useEnding } from '../useEnding';
 import { usePageTurns } from '../usePageTurns';
@@ -27,7 +26,7 @@ export function OpenBook({ chapter }: { chapter: ChapterPackage }): ReactElement
   const { width } = useScreenShape();
   const { animal, index, pages } = chapter;
   const ending = useEnding(chapter);
-  const [at, setAt] = useState(() => Math.min(bookmarkOf(chapter), pages.length - 1));
+  const [at, setAt] = useState(() => Math.min(explorer().bookmarkOf(chapter), pages.length - 1));
   const last = pages.length + 1;
   const text = [chapter.title[language], ...pages.map((page) => page.text[language]), ending.spoken][at]!;
   useAnnouncement(text);
@@ -35,8 +34,8 @@ export function OpenBook({ chapter }: { chapter: ChapterPackage }): ReactElement
   function turnTo(to: number): void {
     setAt(to);
     playSound(to === last ? 'cheer' : 'page');
-    setBookmark(chapter, to < pages.length ? to : 0);
-    if (to === pages.length) void takeStep((progress, stamp) => markRead(progress, { animal, index }, stamp));
+    explorer().setBookmark(chapter, to < pages.length ? to : 0);
+    if (to === pages.length) void explorer().markRead({ animal, index });
   }
   const { swipe, strip } = usePageTurns(at, last, width, turnTo);
   const drawn = useDrawnSheets(at, last);

@@ -2,11 +2,11 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { COLOURS } from '@/constants/theme';
 import { useMotion } from '@/hooks/useMotion';
-import { keepUpToDate } from '@/store/launch';
+import { watchDevice } from '@/store/watchDevice';
 
 export function Screens(): ReactElement {
   const { isStill } = useMotion();
-  useEffect(() => keepUpToDate(), []);
+  useEffect(() => watchDevice(), []);
   return (
     <Stack
       screenOptions={{

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { COLOURS, GAP } from '@/constants/theme';
-import { useUnsavedParts } from '@/store/save/savedPart';
+import { useUnsavedRecords } from '@/store';
 
 export function UnsavedNotice(): ReactElement | null {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (useUnsavedParts((parts) => parts.length === 0)) return null;
+  if (useUnsavedRecords((names) => names.length === 0)) return null;
   return (
     <View testID="unsaved-notice" role="alert" style={[styles.notice, { paddingBottom: insets.bottom + 4 }]}>
       <AppText size={14} centred>

@@ -8,7 +8,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBoxSize } from '@/hooks/useBoxSize';
-import { useSky } from '@/store/sky';
+import { useSky } from '@/store';
 import { layOutField } from '../fieldLayout';
 import { useRun, type RunEndings } from '../useRun';
 import { useSteering } from '../useSteering';

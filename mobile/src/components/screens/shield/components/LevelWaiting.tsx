@@ -7,7 +7,7 @@ import { NightSky } from '@/components/common/NightSky';
 import { PickGameButton } from '@/components/common/PickGameButton';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { lookOf } from '@/constants/levelLooks';
-import { useShield } from '@/store/shield';
+import { useShield } from '@/store';
 import { LevelProgress } from './LevelProgress';
 
 /** Before a level, and while it is paused. */

@@ -6,10 +6,8 @@ import { Celebration } from '@/components/common/Celebration';
 import { ChapterSlots } from '@/components/common/ChapterSlots';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { chapterHref } from '@/hooks/navigation';
-import { endGreeting } from '@/store/catching';
-import { usePlus } from '@/store/entitlement';
+import { explorer, usePlus, useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
-import { useProgress } from '@/store/progress';
 
 export function CatchMoment({ animal, outcome }: { animal: AnimalType; outcome: CatchOutcome }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +18,7 @@ export function CatchMoment({ animal, outcome }: { animal: AnimalType; outcome: 
 
   function read(): void {
     router.push(chapterHref(chapterToRead(progress, animal)));
-    endGreeting();
+    explorer().endCatch();
   }
 
   return (
@@ -42,7 +40,7 @@ export function CatchMoment({ animal, outcome }: { animal: AnimalType; outcome: 
         icon="hand"
         tone={isNew ? 'white' : 'green'}
         label={t('catch.sayHello')}
-        onPress={endGreeting}
+        onPress={explorer().endCatch}
       />
     </Celebration>
   );

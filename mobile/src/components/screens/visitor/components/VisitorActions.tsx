@@ -1,12 +1,11 @@
-import { chapterToRead, isFollowed, toggleFollow, type Visitor } from '@space-visitors/domain';
+import { chapterToRead, isFollowed, type Visitor } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { chapterHref } from '@/hooks/navigation';
-import { useProgress } from '@/store/progress';
-import { takeStep } from '@/store/steps';
+import { explorer, useProgress } from '@/store';
 
 export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement 
         tone={isStarred ? 'gold' : 'white'}
         label={t(isStarred ? 'visitor.unfollow' : 'visitor.follow')}
         textSize={20}
-        onPress={() => void takeStep((before, stamp) => toggleFollow(before, visitor, stamp))}
+        onPress={() => void explorer().toggleFollow(visitor)}
         style={styles.action}
       />
       <ChunkyButton

@@ -61,7 +61,7 @@ for (const [what, fault] of Object.entries(FAULTS)) {
     for (let day = 0; day < 7; day++) {
       assert.deepEqual(shown(phone), { ...LIVE, badge: true });
       await phone.app.greet(fox);
-      assert.equal(phone.app.useGreeting.getState().outcome.kind, day < 4 ? 'unlocked' : 'book-complete');
+      assert.equal(phone.app.useCatch.getState().outcome.kind, day < 4 ? 'unlocked' : 'book-complete');
       await phone.wait(DAY_MS);
     }
     assert.equal(phone.disk.get('space-visitors/sky'), savedSky);

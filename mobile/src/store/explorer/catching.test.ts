@@ -60,7 +60,7 @@ for (const [name, taps] of Object.entries(JOURNEYS)) {
         phone.time = Date.parse(time);
         if (restarts) await phone.launch();
         await phone.app.greet(sample(ANIMALS[i]));
-        assert.equal(phone.app.useGreeting.getState().outcome.kind, expected, time);
+        assert.equal(phone.app.useCatch.getState().outcome.kind, expected, time);
         if (expected === 'unlocked') chapters.push(`${ANIMALS[i]}-2`);
         assert.deepEqual((await possessions(phone.app)).chapters, chapters.sort());
       }

@@ -1,0 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { TextStorage } from './storageTypes';
+
+export const storage: TextStorage = {
+  read: (key) => AsyncStorage.getItem(key),
+  update: async (key, change) => AsyncStorage.setItem(key, change(await AsyncStorage.getItem(key))),
+  remove: (key) => AsyncStorage.removeItem(key),
+  keys: () => AsyncStorage.getAllKeys(),
+};

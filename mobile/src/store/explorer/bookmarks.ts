@@ -1,0 +1,17 @@
+import { chapterKey, type Bookmarks, type ChapterRef } from '@space-visitors/domain';
+import type { SavedRecord } from '../save/record';
+
+export interface BookmarksStore {
+  bookmarkOf: (chapter: ChapterRef) => number;
+  setBookmark: (chapter: ChapterRef, page: number) => void;
+}
+
+export function createBookmarks(bookmarks: SavedRecord<Bookmarks>): BookmarksStore {
+  const bookmarkOf = (chapter: ChapterRef): number => bookmarks.get()[chapterKey(chapter)] ?? 0;
+  return {
+    bookmarkOf,
+    setBookmark(chapter, page) {
+      if (page !== bookmarkOf(chapter)) void bookmarks.update((before) => ({ ...before, [chapterKey(chapter)]: page }));
+    },
+  };
+}

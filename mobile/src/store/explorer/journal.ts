@@ -1,0 +1,98 @@
+import {
+  entryOfRow,
+  journalMonth,
+  rowOfEntry,
+  toggleDecoration,
+  withoutRepeats,
+  type Decoration,
+  type JournalEntry,
+  type JournalRow,
+  type Progress,
+} from '@space-visitors/domain';
+import { create } from 'zustand';
+import type { SavedRecord, Store } from '../save/record';
+import { JOURNAL_MONTH } from '../save/records';
+import type { Folder } from '../save/save';
+
+const MONTHS = 'journal/';
+
+export interface JournalStore {
+  /** Oldest first. Null until `loadJournal` is done: launch does not wait for years of entries. */
+  useJournal: Store<JournalEntry[] | null>;
+  /** Rejects if a month cannot be read; calling again retries it. */
+  loadJournal: () => Promise<void>;
+  /** Needs Plus. What was placed stays without it. */
+  decorateEntry: (entry: JournalEntry, decoration: Decoration) => Promise<void>;
+  /** Moves pending entries to their months. One stays pending until its month is stored, so this is safe to cut short. */
+  filePendingEntries: () => Promise<void>;
+}
+
+export function createJournal(folder: Folder, progress: SavedRecord<Progress>, isPlusNow: () => boolean): JournalStore {
+  const useJournal = create<JournalEntry[] | null>(() => null);
+  const months = new Map<string, SavedRecord<JournalRow[]>>();
+  const entriesOfRows = new WeakMap<JournalRow[], JournalEntry[]>();
+
+  function entriesOf(rows: JournalRow[]): JournalEntry[] {
+    const entries = entriesOfRows.get(rows) ?? rows.map(entryOfRow);
+    entriesOfRows.set(rows, entries);
+    return entries;
+  }
+
+  function gather(): void {
+    const filed = [...months.keys()].sort().flatMap((month) => entriesOf(months.get(month)!.get()));
+    useJournal.setState(withoutRepeats([...filed, ...progress.get().pendingEntries]), true);
+  }
+
+  function regather(): void {
+    if (useJournal.getState()) gather();
+  }
+
+  progress.useValue.subscribe((after, before) => {
+    if (after.pendingEntries !== before.pendingEntries) regather();
+  });
+
+  async function openMonth(month: string): Promise<SavedRecord<JournalRow[]>> {
+    let record = months.get(month);
+    if (!record) {
+      record = folder.lazyRecord(MONTHS + month, JOURNAL_MONTH);
+      record.useValue.subscribe(regather);
+      months.set(month, record);
+    }
+    await record.load();
+    return record;
+  }
+
+  /** Gives false if the change is not stored yet. */
+  async function changeMonth(month: string, change: (entries: JournalEntry[]) => JournalEntry[]): Promise<boolean> {
+    return (await openMonth(month)).update((rows) => change(entriesOf(rows)).map(rowOfEntry));
+  }
+
+  return {
+    useJournal,
+    async loadJournal() {
+      await Promise.all((await folder.list(MONTHS)).map(openMonth));
+      gather();
+    },
+    async decorateEntry(entry, decoration) {
+      if (!isPlusNow()) return;
+      await changeMonth(journalMonth(entry), (entries) => toggleDecoration(entries, entry, decoration));
+    },
+    async filePendingEntries() {
+      // Filing first would let an entry outlive the catch that earned it.
+      if (!progress.isStored()) return;
+      const pending = progress.get().pendingEntries;
+      for (const month of new Set(pending.map(journalMonth))) {
+        const batch = pending.filter((entry) => journalMonth(entry) === month);
+        const isFiled = await changeMonth(month, (entries) => withoutRepeats([...entries, ...batch])).catch(
+          () => false,
+        );
+        if (!isFiled) continue;
+        const filedIds = new Set(batch.map((entry) => entry.id));
+        await progress.update((before) => ({
+          ...before,
+          pendingEntries: before.pendingEntries.filter((entry) => !filedIds.has(entry.id)),
+        }));
+      }
+    },
+  };
+}

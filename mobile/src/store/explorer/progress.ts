@@ -1,0 +1,75 @@
+import {
+  addToJournal,
+  catchVisitor,
+  finishMission,
+  markRead,
+  toggleFollow,
+  type CatchOutcome,
+  type ChapterRef,
+  type Mission,
+  type Progress,
+  type Stamp,
+  type Visitor,
+} from '@space-visitors/domain';
+import { create } from 'zustand';
+import type { Device } from '../device';
+import type { SavedRecord, Store } from '../save/record';
+
+export interface Catch {
+  visitorId: string;
+  outcome: CatchOutcome;
+}
+
+export interface ProgressStore {
+  useProgress: Store<Progress>;
+  /** The catch that the Visitor screen has yet to celebrate. It is not in the link, so no link can show one. */
+  useCatch: Store<Catch | null>;
+  /** Stores the catch before anything celebrates it. Gives false, and does nothing, while another is being stored. */
+  catchVisitor: (visitor: Visitor) => Promise<boolean>;
+  endCatch: () => void;
+  toggleFollow: (visitor: Visitor) => Promise<boolean>;
+  markRead: (chapter: ChapterRef) => Promise<boolean>;
+  finishMission: (mission: Mission) => Promise<boolean>;
+  giveSticker: (stickerId: string) => Promise<boolean>;
+}
+
+export function createProgress(
+  progress: SavedRecord<Progress>,
+  { clock, newId }: Device,
+  isPlusNow: () => boolean,
+  filePendingEntries: () => Promise<void>,
+): ProgressStore {
+  const useCatch = create<Catch | null>(() => null);
+  let isCatching = false;
+
+  /** Applies one rule, as one write. Gives false if that is not stored yet. */
+  async function apply(rule: (progress: Progress, stamp: Stamp, plus: boolean) => Progress): Promise<boolean> {
+    const stamp = { ...clock.now(), entryId: newId() };
+    const plus = isPlusNow();
+    const isStored = await progress.update((before) => rule(before, stamp, plus));
+    void filePendingEntries();
+    return isStored;
+  }
+
+  return {
+    useProgress: progress.useValue,
+    useCatch,
+    async catchVisitor(visitor) {
+      if (isCatching) return false;
+      isCatching = true;
+      let outcome: CatchOutcome | undefined;
+      await apply((before, stamp, plus) => {
+        const caught = catchVisitor(before, visitor, stamp, plus);
+        outcome ??= caught.outcome;
+        return caught.progress;
+      }).finally(() => (isCatching = false));
+      useCatch.setState({ visitorId: visitor.id, outcome: outcome! }, true);
+      return true;
+    },
+    endCatch: () => useCatch.setState(null, true),
+    toggleFollow: (visitor) => apply((before, stamp) => toggleFollow(before, visitor, stamp)),
+    markRead: (chapter) => apply((before, stamp) => markRead(before, chapter, stamp)),
+    finishMission: (mission) => apply((before, stamp, plus) => finishMission(before, mission, stamp, plus)),
+    giveSticker: (refId) => apply((before, stamp) => addToJournal(before, { kind: 'sticker', refId }, stamp)),
+  };
+}
