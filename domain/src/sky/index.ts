@@ -1,3 +1,4 @@
+export * from './distanceNow';
 export * from './ecliptic';
 export * from './nextVisit';
 export * from './orbit';

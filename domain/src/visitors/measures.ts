@@ -1,7 +1,7 @@
 export const MOON_DISTANCE_KM = 384_400;
 export const CAR_KMH = 100;
 
-/** The lengths that a rock is measured in: a child lying down, a city bus and a football field. */
+/** The lengths that a rock is measured in: a child with its arms spread, a city bus and a football field. */
 export const UNIT_METRES = { children: 1.2, buses: 12, fields: 105 } as const;
 export type LengthUnit = keyof typeof UNIT_METRES;
 

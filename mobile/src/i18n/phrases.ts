@@ -1,10 +1,13 @@
 import {
   countedLength,
   daysBetween,
+  distanceNow,
+  hasPassed,
   isCloserThanMoon,
   timesFasterThanCar,
   weekdayOf,
   type IsoDate,
+  type Moment,
   type Visit,
   type Visitor,
 } from '@space-visitors/domain';
@@ -32,6 +35,19 @@ export function moonsText(t: TFunction, lunarDist: number): string {
 /** "Passed by 44.8 Moons away", or "Came closer than the Moon". */
 export function passedText(t: TFunction, lunarDist: number): string {
   return isCloserThanMoon(lunarDist) ? t('distance.cameCloser') : t('distance.came', { count: lunarDist });
+}
+
+/** How close it comes, or came: "44.8 Moons away" on the day of its pass, and "Passed by 44.8 Moons away" after it. */
+export function closestText(t: TFunction, visitor: Visitor, now: Moment): string {
+  return (hasPassed(visitor, now) ? passedText : moonsAwayText)(t, visitor.lunarDist);
+}
+
+/** "About 340 Moons away now, and flying farther". Where that is not known, how close it came. */
+export function whereNowText(t: TFunction, visitor: Visitor, now: Moment): string {
+  const found = distanceNow(visitor, now);
+  if (!found) return closestText(t, visitor, now);
+  const distance = isCloserThanMoon(found.moons) ? t('distance.nowCloser') : t('distance.now', { count: found.moons });
+  return t(found.isComing ? 'distance.coming' : 'distance.going', { distance });
 }
 
 /** "13 buses long". */
