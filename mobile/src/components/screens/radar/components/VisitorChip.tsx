@@ -33,7 +33,6 @@ export function VisitorChip({ visitor, shape, onGreet }: VisitorChipProps): Reac
       testID={`row-${visitor.id}`}
       label={label}
       repeatable
-      ignoresDrags
       onPress={() => onGreet(visitor)}
       // A browser makes no click of two fingers. A finger that scrolled is cancelled, and never comes up.
       onPointerUp={({ nativeEvent }) => nativeEvent.isPrimary === false && onGreet(visitor)}

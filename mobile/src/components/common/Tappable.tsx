@@ -1,0 +1,24 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, type GestureResponderEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useFingers } from '@/hooks/useFingers';
+import type { TappableProps } from './tappableProps';
+
+/**
+ * A `Pressable` that any finger can tap. React Native gives all touches to one view at a time, and Android sends them
+ * to the first finger's. So touches come from the gesture, and `Pressable` serves screen readers and keyboards.
+ */
+export function Tappable({ onPress, style, ...props }: TappableProps): ReactElement {
+  const [isPressed, setPressed] = useState(false);
+  const fingers = useFingers({ onTap: () => onPress(), onPressedChange: setPressed });
+
+  function pressWithoutTouch(event?: GestureResponderEvent): void {
+    if (!event?.nativeEvent.changedTouches) onPress();
+  }
+
+  return (
+    <GestureDetector gesture={fingers.enabled(!props.disabled)}>
+      <Pressable {...props} android_disableSound onPress={pressWithoutTouch} style={style(isPressed)} />
+    </GestureDetector>
+  );
+}
