@@ -25,6 +25,7 @@ const DAY_HALVES: Partial<Record<Language, string>> = {
   'zh-Hans': '上午下午',
   tr: 'ÖS',
 };
+const PINYIN = 'abcdefghijklmnopqrstuvwxyzāáǎàēéěèīíǐìōóǒòūúǔùüǖǘǚǜńňǹ';
 // Every month, each at two hours of the day twelve apart.
 const SAMPLE_TIMES = Array.from({ length: 24 }, (_, i) => new Date(2001, i % 12, 15, i).toISOString());
 
@@ -47,6 +48,7 @@ export function charactersFor(language: Language, role: FontRole): string[] {
     ...chapters.map((chapter) => chapter.title[language]),
     // The Parent Gate writes its sum in this font in every language.
     language === 'en' && role === 'title' ? '×=?' : '',
+    language === 'zh-Hans' && role === 'body' ? PINYIN : '',
     ...(role === 'body'
       ? [DESIGNATIONS, DAY_HALVES[language] ?? '', ...SAMPLE_TIMES.map((at) => formatDayAndTime(at, language))]
       : []),

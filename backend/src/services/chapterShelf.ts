@@ -37,14 +37,17 @@ export class ChapterShelf {
     });
   }
 
-  /** The reply's JSON from `"title"` to its end. */
+  /** The reply's JSON after `lang`. */
   private async readContent(name: string): Promise<Buffer> {
     try {
       const file = this.dir
         ? path.join(this.dir, name)
         : require.resolve(`@space-visitors/stories/packed/chapters/${name}`);
-      const { title, pages } = v.parse(ChapterPackageSchema, JSON.parse(await readFile(file, 'utf8')));
-      return Buffer.from(JSON.stringify({ title, pages }).slice(1));
+      const { revision, title, titlePinyin, pages } = v.parse(
+        ChapterPackageSchema,
+        JSON.parse(await readFile(file, 'utf8')),
+      );
+      return Buffer.from(JSON.stringify({ revision, title, titlePinyin, pages }).slice(1));
     } catch (error) {
       const code = errorCode(error);
       if (code === 'ENOENT' || code === 'MODULE_NOT_FOUND') throw new MissingChapterError(name);

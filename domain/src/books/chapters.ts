@@ -34,20 +34,26 @@ export const MAX_CHAPTER_BYTES = 1_000_000;
 
 const PictureSchema = v.pipe(v.string(), v.regex(/^<svg[\s\S]*<\/svg>$/));
 
+/** A syllable for each character of the Chinese text, with spaces between. */
+const PinyinSchema = v.optional(v.string());
+
 /** The body of `GET /chapters/{animal}/{index}`, and the file that a device keeps. */
 export const ChapterPackageSchema = v.object({
   format: v.literal(1),
   animal: AnimalSchema,
   index: ChapterIndexSchema,
   lang: LanguageSchema,
+  /** Changes whenever the words or pictures do. The first release's files have none, and no pinyin. */
+  revision: v.optional(v.string()),
   title: TextsSchema,
+  titlePinyin: PinyinSchema,
   pages: v.pipe(
-    v.array(v.object({ picture: PictureSchema, scene: SceneSchema, text: TextsSchema })),
+    v.array(v.object({ picture: PictureSchema, scene: SceneSchema, text: TextsSchema, pinyin: PinyinSchema })),
     v.minLength(1),
     v.maxLength(16),
   ),
 });
 export type ChapterPackage = v.InferOutput<typeof ChapterPackageSchema>;
 
-/** Every chapter's title and small cover, by `chapterKey`. */
-export type Catalogue = Record<string, { title: Texts; cover: string }>;
+/** Every chapter's title, small cover, revision and size on a device, by `chapterKey`. */
+export type Catalogue = Record<string, { title: Texts; cover: string; revision: string; bytes: number }>;

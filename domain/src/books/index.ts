@@ -1,5 +1,6 @@
 export * from './catching';
 export * from './chapters';
+export * from './lines';
 export * from './motions';
 export * from './reading';
 export * from './scene';

@@ -28,6 +28,10 @@ for (const [what, language, text] of [
     'Pip jumped up. Boing! “Look! I can fly!” she said. “Wow,” said the Moon. “So high.”',
   ],
   ['a title before a name', 'en', 'Pip met Mrs. Owl at home. They sat down. They had tea.'],
+  ['a line for each speaker', 'en', '“Potato!” said Juno.\n“Star!” said Bolt.'],
+  ['one speaker who goes on', 'en', '“Aha!” said Juno. “A clue,” added Juno.\n“Beep.”'],
+  ['a line break in place of the space after punctuation', 'zh-Hans', '她 笑了。\n“你好！”'],
+  ['a pinned reading, which adds no length', 'zh-Hans', '月亮[liang]也 长[zhǎng]大了'],
   ['km inside a word', 'tr', 'Reçel dökmüş.'],
   ['a particle that stays with its quotation', 'ja', '「やあ」と いいました。'],
 ]) {
@@ -50,7 +54,13 @@ for (const [language, text, fault] of [
   ['zh-Hans', `${'月 '.repeat(70)}月`, '71 characters'],
   ['en', "It's round.", 'straight quote'],
   ['en', 'Up we go 🚀', 'emoji'],
-  ['en', 'Up\nwe go.', 'line break'],
+  ['en', 'Up. \nWe go.', 'stray space or line break'],
+  ['en', 'Up\twe go.', 'special space'],
+  ['en', Array(9).fill('“Up!”').join('\n'), '9 lines'],
+  ['zh-Hans', Array(6).fill('“好！”').join('\n'), '6 lines'],
+  ['de', 'W'.repeat(16), 'word too wide'],
+  ['zh-Hans', '长[dà]大', '长 lacks: dà'],
+  ['zh-Hans', '长[zhǎng 大', 'square bracket'],
   ['en', 'Up  we go.', 'stray space'],
   ['en', 'The rocket crashed.', 'frightening word'],
   ['es', 'Son mil kilómetros.', 'kilometres'],
@@ -72,6 +82,20 @@ for (const [language, text, fault] of [
   test(`words in ${language}: ${fault}`, () => {
     const faults = faultsAfter((book) => (book.words[language][1].pages[2] = text));
     assertFault(faults, `${language}, chapter 2, page 3`, fault);
+  });
+}
+
+for (const [language, text] of [
+  ['en', '“Potato!” said Juno. “Star!” cried Bolt.'],
+  ['de', '„Halt!“ „Geht nicht.“'],
+  ['ja', '「いも！」 「ほし！」'],
+]) {
+  test(`two speakers on one line in ${language}`, () => {
+    const faults = faultsAfter(({ words }) => {
+      words.en[0].pages[0] = '“Hello!”\n“Goodbye!”';
+      words[language][1].pages[2] = text;
+    });
+    assertFault(faults, `${language}, chapter 2, page 3`, 'two speakers');
   });
 }
 

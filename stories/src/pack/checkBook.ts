@@ -4,7 +4,7 @@ import type { Book, ChapterPictures } from '../books/book';
 import { unmarked } from '../kit';
 import { pictureFaults } from './checkPicture';
 import { sceneFaults } from './checkScene';
-import { countFault, textFaults } from './checkText';
+import { countFault, speakerFaults, textFaults } from './checkText';
 import { cutScene } from './cutScene';
 
 const PAGES = { fewest: 6, most: 8 };
@@ -26,6 +26,7 @@ function pageCountFaults(count: number, englishCount = count): string[] {
 }
 
 function wordFaults({ words }: Book, language: Language): string[] {
+  const marksSpeakers = words.en.some(({ pages }) => pages.some((text) => text.includes('\n')));
   const chapters = (words[language] ?? []).flatMap(({ title, pages }, chapter) => {
     const where = `${language}, chapter ${chapter + 1}`;
     const english = words.en[chapter]?.pages;
@@ -35,7 +36,9 @@ function wordFaults({ words }: Book, language: Language): string[] {
       ...pages.flatMap((text, page) =>
         at(
           `${where}, page ${page + 1}`,
-          language !== 'en' && text === english?.[page] ? ['is the English text'] : textFaults(text, language, 'page'),
+          language !== 'en' && text === english?.[page]
+            ? ['is the English text']
+            : [...textFaults(text, language, 'page'), ...(marksSpeakers ? speakerFaults(text, language) : [])],
         ),
       ),
     ];

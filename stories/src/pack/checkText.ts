@@ -1,4 +1,5 @@
-import type { Language } from '@space-visitors/domain';
+import { setText, SMALLEST_PAGE, type Language } from '@space-visitors/domain';
+import { pinFaults, pinyinOf, withoutPins } from './pinyin';
 import { typeset } from './typeset';
 
 interface Limits {
@@ -28,8 +29,9 @@ type Ban = readonly [pattern: RegExp, fault: string];
 const BANS: readonly Ban[] = [
   [/["']/, 'has a straight quote'],
   [/\p{Extended_Pictographic}/u, 'has an emoji'],
-  [/[^\S ]|\u200B/, 'has a line break or a special space'],
-  [/^ | $| {2}/, 'has a stray space'],
+  [/[^\S \n]|\u200B/, 'has a special space'],
+  [/^\s|\s$|\s{2}/, 'has a stray space or line break'],
+  [/[[\]]/, 'has a square bracket'],
   [/(?<!\p{L})km(?!\p{L})|kilom[eè]t|kilómet|キロメートル|킬로미터|公里|千米/iu, 'mentions kilometres'],
 ];
 
@@ -39,12 +41,12 @@ const LANGUAGE_BANS: Partial<Record<Language, readonly Ban[]>> = {
   ja: [
     [/\p{Script=Han}/u, 'has kanji'],
     // A particle may stay with its quotation, so that no line starts with one.
-    [/(?!」[とっをがはのにもで])[。、」][^ 。、」！？]/, 'needs a space after 。、」'],
+    [/(?!」[とっをがはのにもで])[。、」][^\s。、」！？]/, 'needs a space after 。、」'],
   ],
   ko: [[/[×…–À-ž]/, 'has a character that the Korean font lacks']],
   'zh-Hans': [
     [/[,.!?:;]/, 'has half-width punctuation'],
-    [/[，。！？：；、][^ ”’）！？]/, 'needs a space after punctuation'],
+    [/[，。！？：；、][^\s”’）！？]/, 'needs a space after punctuation'],
   ],
 };
 
@@ -62,7 +64,7 @@ function lineBreakFaults(text: string, language: Language): string[] {
   const closing = new RegExp(`^[,.!?:;)，。、！？：；）』${quotes[1]}]`);
   const opening = new RegExp(`[(（『¿¡${quotes[0]}]$`);
   return typeset(text, language)
-    .split(/[ \u200B]/)
+    .split(/[ \n\u200B]/)
     .flatMap((piece) => [
       ...(closing.test(piece) ? [`could start a line with closing punctuation: ${piece}`] : []),
       ...(opening.test(piece) ? [`could end a line with opening punctuation: ${piece}`] : []),
@@ -72,15 +74,36 @@ function lineBreakFaults(text: string, language: Language): string[] {
 
 /** Speech counts with its "said", and a one-word cry such as "Boing!" is not a sentence. */
 function countSentences(english: string): number {
-  const narration = english.replace(/“[^”]*”/g, 'speech').split(/(?<!\b(?:Mrs?|Ms|Dr))[.!?]+(?: |$)/);
-  return narration.filter((sentence) => !/^(?:speech ?)*$|^\S*$/.test(sentence)).length;
+  const narration = english.replace(/“[^”]*”/g, 'speech').split(/(?<!\b(?:Mrs?|Ms|Dr))[.!?]+(?:\s|$)/);
+  return narration.filter((sentence) => !/^(?:speech\s?)*$|^\S*$/.test(sentence)).length;
+}
+
+function fitFaults(typed: string, language: Language): string[] {
+  const { size, width, height } = SMALLEST_PAGE;
+  const pinyin = language === 'zh-Hans' ? pinyinOf(typed) : undefined;
+  const set = setText({ text: typeset(typed, language), language, pinyin }, width / size);
+  if (set.width * size > width) return ['has a word too wide for the smallest phone'];
+  return set.height * size > height ? [`takes ${set.lines.length} lines, too many for the smallest phone`] : [];
+}
+
+const NAMED_SPEAKER = /[,!?…]” (?:said|sang|[a-z]+ed) ((?:the )?[A-Z]\w+)/g;
+
+/** Finds only the certain cases: two speeches back to back, and in English two that name different speakers. */
+export function speakerFaults(text: string, language: Language): string[] {
+  const [opening, closing] = LIMITS[language].quotes;
+  return text.split('\n').flatMap((line) => {
+    const named = new Set(language === 'en' ? [...line.matchAll(NAMED_SPEAKER)].map(([, name]) => name) : []);
+    const isShared = named.size > 1 || line.includes(`${closing} ${opening}`);
+    return isShared ? [`has two speakers on one line: ${line}`] : [];
+  });
 }
 
 /** What is wrong with one title or page, as it is typed. */
-export function textFaults(text: string, language: Language, kind: 'title' | 'page'): string[] {
-  if (text.trim() === '') return ['is empty'];
+export function textFaults(typed: string, language: Language, kind: 'title' | 'page'): string[] {
+  if (typed.trim() === '') return ['is empty'];
+  const text = language === 'zh-Hans' ? withoutPins(typed) : typed;
   const limits = LIMITS[language];
-  const length = (language === 'zh-Hans' ? text.replaceAll(' ', '') : text).length;
+  const length = (language === 'zh-Hans' ? text.replace(/\s/g, '') : text).length;
   const banned = [...BANS, ...(LANGUAGE_BANS[language] ?? [])].flatMap(([pattern, fault]) => {
     const found = pattern.exec(text);
     return found ? [`${fault}: ${JSON.stringify(found[0])}`] : [];
@@ -88,7 +111,7 @@ export function textFaults(text: string, language: Language, kind: 'title' | 'pa
   const wordy =
     language === 'en'
       ? [
-          ...countFault(text.split(' ').length, MAX_ENGLISH_WORDS, 'words'),
+          ...countFault(text.split(/\s/).length, MAX_ENGLISH_WORDS, 'words'),
           ...countFault(countSentences(text), MAX_SENTENCES, 'sentences'),
         ]
       : [];
@@ -98,5 +121,7 @@ export function textFaults(text: string, language: Language, kind: 'title' | 'pa
     ...banned,
     ...quoteFaults(text, limits.quotes),
     ...lineBreakFaults(text, language),
+    ...(language === 'zh-Hans' ? pinFaults(typed) : []),
+    ...(kind === 'page' ? fitFaults(typed, language) : text.includes('\n') ? ['has a line break'] : []),
   ];
 }

@@ -4,6 +4,7 @@ import { chapterPictureFaults, checkBook } from './checkBook';
 import type { DrawnChapter } from './contactSheet';
 import { loadBook, loadEnglishWords, loadPictures, STORIES_ROOT } from './load';
 import { packBooks } from './packBooks';
+import { withVaryingReadings } from './pinyin';
 
 /** Does its work and returns the faults that it found. */
 type Command = (animal?: string, chapter?: string) => Promise<string[]>;
@@ -50,10 +51,21 @@ const check: Command = async (name) => {
   return faults;
 };
 
+const readings: Command = async (name) => {
+  const { words } = await loadBook(animalNamed(name));
+  const lines = words['zh-Hans'].flatMap(({ title, pages }, chapter) =>
+    [title, ...pages].map(
+      (text, page) => `${chapter + 1}.${page} ${withVaryingReadings(text).replaceAll('\n', ' / ')}`,
+    ),
+  );
+  console.log(lines.join('\n'));
+  return [];
+};
+
 const pack: Command = () => packBooks(ANIMALS, loadBook, join(STORIES_ROOT, 'packed'));
 
 async function run([name = '', ...rest]: string[]): Promise<string[]> {
-  const commands: Record<string, Command> = { sheet, check, pack };
+  const commands: Record<string, Command> = { sheet, check, readings, pack };
   return commands[name]?.(...rest) ?? [`Name one of these commands: ${Object.keys(commands).join(', ')}`];
 }
 

@@ -26,11 +26,18 @@ test('writes typeset chapters and their catalogue', async () => {
     book.pictures[1].pages,
   );
   assert.match(chapter.pages[0].text.fr, /^«\u00A0Bonjour/);
-  assert.deepEqual(read('catalogue.json')['fox-2'], { title: chapter.title, cover: book.pictures[1].cover });
+  assert.deepEqual(read('catalogue.json')['fox-2'], {
+    title: chapter.title,
+    cover: book.pictures[1].cover,
+    revision: chapter.revision,
+    bytes: statSync(join(folder, 'chapters/fox-2.json')).size,
+  });
+  assert.equal(chapter.pages[0].pinyin, 'tā shuō nǐ hǎo yuè liang');
 });
 
-test('rewrites only the files that changed', async () => {
+test('rewrites only the files that changed, and gives only those a new revision', async () => {
   await packFox();
+  const before = read('catalogue.json');
   const files = ['fox-1.json', 'fox-2.json'].map((name) => join(folder, 'chapters', name));
   files.forEach((file) => utimesSync(file, 0, 0));
   book.words.en[1].pages[0] = 'Something new.';
@@ -38,6 +45,11 @@ test('rewrites only the files that changed', async () => {
   assert.deepEqual(
     files.map((file) => statSync(file).mtimeMs > 0),
     [false, true],
+  );
+  const after = read('catalogue.json');
+  assert.deepEqual(
+    Object.keys(after).filter((key) => after[key].revision !== before[key].revision),
+    ['fox-2'],
   );
 });
 

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import {
@@ -16,6 +17,7 @@ import type { Book, ChapterWords } from '../books/book';
 import { unmarked } from '../kit';
 import { checkBook } from './checkBook';
 import { cutScene } from './cutScene';
+import { pinyinOf } from './pinyin';
 import { typeset } from './typeset';
 
 // An untouched file keeps bundlers' caches warm.
@@ -26,17 +28,21 @@ function writeIfChanged(path: string, value: unknown): void {
   writeFileSync(path, json);
 }
 
-function toPackage(book: Book, ref: ChapterRef, pictures: string[]): ChapterPackage {
+function toPackage(book: Book, ref: ChapterRef, pictures: string[]): ChapterPackage & { revision: string } {
   const texts = (pick: (chapter: ChapterWords) => string | undefined): Texts =>
     perLanguage((language) => {
       const chapter = book.words[language]?.[ref.index - 1];
       return typeset((chapter && pick(chapter)) ?? '', language);
     });
+  const chinese = book.words['zh-Hans']?.[ref.index - 1];
   const pages = pictures.map((drawing, page) => ({
     ...cutScene(drawing),
     text: texts((chapter) => chapter.pages[page]),
+    pinyin: pinyinOf(chinese?.pages[page] ?? ''),
   }));
-  return { format: 1, ...ref, lang: 'en', title: texts((chapter) => chapter.title), pages };
+  const content = { title: texts((chapter) => chapter.title), titlePinyin: pinyinOf(chinese?.title ?? ''), pages };
+  const revision = createHash('sha256').update(JSON.stringify(content)).digest('hex').slice(0, 12);
+  return { format: 1, ...ref, lang: 'en', revision, ...content };
 }
 
 /** Writes every chapter that the app would accept, and the catalogue of them, into `folder`. Returns the faults. */
@@ -53,10 +59,17 @@ export async function packBooks(
       faults.push(...checkBook(book).map((fault) => `${animal}, ${fault}`));
       for (const ref of chaptersOf(animal)) {
         const { cover = '', pages = [] } = book.pictures[ref.index - 1] ?? {};
-        const { success, output, issues } = v.safeParse(ChapterPackageSchema, toPackage(book, ref, pages));
+        const chapter = toPackage(book, ref, pages);
+        const { success, output, issues } = v.safeParse(ChapterPackageSchema, chapter);
         if (success) {
           writeIfChanged(join(folder, 'chapters', `${chapterKey(ref)}.json`), output);
-          catalogue[chapterKey(ref)] = { title: output.title, cover: unmarked(cover) };
+          const bytes = Buffer.byteLength(JSON.stringify(output));
+          catalogue[chapterKey(ref)] = {
+            title: output.title,
+            cover: unmarked(cover),
+            revision: chapter.revision,
+            bytes,
+          };
         } else {
           faults.push(
             `${animal}, chapter ${ref.index}: not packed, as ${v.getDotPath(issues[0])} is missing or invalid`,

@@ -1,0 +1,37 @@
+/**
+ * Where pinyin-pro's dictionary reading is not the one that a picture book means. Each pattern matches one character of
+ * the text as it is typed, spaces and all, and a later rule overrules an earlier one.
+ */
+export const USUAL_READINGS: readonly (readonly [pattern: RegExp, reading: string])[] = [
+  [/了/g, 'le'],
+  [/(?<=不|[不受]得)了|了(?=不起|解)/g, 'liǎo'],
+  [/着/g, 'zhe'],
+  [/(?<=睡|[睡找够抓捞][不得])着|着(?=急)/g, 'zháo'],
+  [/着(?=陆)/g, 'zhuó'],
+  [/得/g, 'de'],
+  [/(?<=^|[\s“我你就还])得/g, 'děi'],
+  [/得(?=意|到(?![了])|奖)/g, 'dé'],
+  [/(?<=[^\s“草雪平空土陆天满落大基])地(?=\s)/g, 'de'],
+  [/(?<![石王电原分男女])子(?![弹])/g, 'zi'],
+  [/(?<![女婴幼])儿(?![子童歌])/g, 'r'],
+  [/只/g, 'zhǐ'],
+  [/(?<=[一两三四五六七八九十百千万几每半单哪有] ?|[这那])只(?![是有要能好])/g, 'zhī'],
+  [/(?<=[船队班家校站])长|长(?=[大在着了得出满])/g, 'zhǎng'],
+  [/倒(?=[挂着立影退])/g, 'dào'],
+  [/(?<=地)方/g, 'fang'],
+  [/(?<=[尾嘴下])巴/g, 'ba'],
+  [/(?<=[月漂])亮/g, 'liang'],
+  [/(?<=屁)股/g, 'gu'],
+  [/(?<=[石枕舌骨木罐])头/g, 'tou'],
+  [/(?<=东)西/g, 'xi'],
+  [/(?<=告)诉/g, 'su'],
+  [/(?<=谢)谢/g, 'xie'],
+  [/(?<=星)星/g, 'xing'],
+  [/(?<=[早晚])上/g, 'shang'],
+  [/(?<=[对了])不(?=起)/g, 'bu'],
+  [/啊(?=哈)/g, 'ā'],
+  [/(?<=啊)哈/g, 'hā'],
+  [/谁/g, 'shéi'],
+  [/咳/g, 'ké'],
+  [/夹/g, 'jiā'],
+];
