@@ -7,13 +7,13 @@ import { Pill } from '@/components/common/Pill';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { visitText } from '@/i18n/phrases';
-import { useProgress, useToday } from '@/store';
+import { usePlus, useProgress, useToday } from '@/store';
 
 export function ComingLine({ sky }: { sky: ShownSky }): ReactElement | null {
   const { t } = useTranslation();
   const { isTablet, isShort } = useScreenShape();
   const today = useToday();
-  const visit = nextWantedVisit(sky, useProgress(), today);
+  const visit = nextWantedVisit(sky, useProgress(), today, usePlus());
   if (!visit) return null;
   return (
     <Pill
