@@ -2,6 +2,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import foxTwo from '@space-visitors/stories/packed/chapters/fox-2.json';
 import { Directory, File, Paths } from 'expo-file-system';
+import * as chapterFiles from '@/services/chapterFiles';
+import * as chapters from '@/services/chapters';
+import { clock } from '@/services/clock';
+import { storage } from '@/services/storage';
+import { createBooks } from '@/store/family/books';
+import { DOWNLOADS } from '@/store/save/records';
+import { createSave } from '@/store/save/save';
 import { reply } from './reply';
 
 const REF = { animal: 'fox', index: 2 };
@@ -18,13 +25,12 @@ const filesOnDisk = () =>
 const goOnline = () => (global.fetch = jest.fn(async () => reply(foxTwo)));
 const goOffline = () => (global.fetch = jest.fn(() => Promise.reject(new Error('offline'))));
 
-/** Starts the app's modules afresh. Storage and files stay, as on a phone. */
+/** Makes the store afresh. Storage and files stay, as on a phone. */
 async function launch() {
-  jest.resetModules();
-  jest.doMock('@react-native-async-storage/async-storage', () => AsyncStorage);
-  jest.doMock('expo-file-system', () => ({ Directory, File, Paths }));
-  const books = jest.requireActual('@/store/books');
-  await books.downloadsPart.load();
+  const device = { storage, clock, books: { ...chapterFiles, ...chapters } };
+  const downloads = createSave(device).folder('').record('downloads', DOWNLOADS);
+  const books = createBooks(downloads, device);
+  await downloads.load();
   await books.reconcileDownloads();
   return {
     recorded: books.useDownloads.getState,

@@ -8,8 +8,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { AppState, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { entitlementService } from '@/services/entitlementService';
-import { entitlementPart } from '@/store/entitlement';
-import { settingsPart } from '@/store/settings';
+import { stores } from '@/store';
 
 jest.requireMock('react-native-reanimated').useFrameCallback = () => ({ setActive() {} });
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
@@ -50,8 +49,8 @@ beforeEach(async () => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
-  await Promise.all([settingsPart.load(), entitlementPart.load()]);
-  await settingsPart.update(() => ({ ...DEFAULT_SETTINGS, language: 'en' }));
+  await stores.openSave();
+  await stores.changeSettings({ ...DEFAULT_SETTINGS, language: 'en' });
 });
 
 test('8. Postcard', async () => {
@@ -142,7 +141,7 @@ test('the pass outlasts a short visit to NASA’s page, but not a long one', asy
 test('Restore brings back a plan that the app’s cache has lost', async () => {
   await launchAt('/grown-ups');
   await entitlementService.purchase('yearly');
-  await entitlementPart.update(() => NO_ENTITLEMENT);
+  stores.useEntitlement.setState(NO_ENTITLEMENT, true);
   expect(screen.getByTestId('plan-status')).toHaveTextContent('Free');
   await press('plan-restore');
   expect(screen.getByTestId('plan-status')).toHaveTextContent('Plus, yearly');

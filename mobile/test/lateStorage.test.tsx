@@ -28,6 +28,8 @@ test('storage that is read 2 s late, while the sky and the store answer at once,
   await pass(1000);
   expect(await screen.findByLabelText('Juno the Fox, 2 of 5 chapters open, 1 finished')).toBeTruthy();
   const { data } = JSON.parse(await getItem('space-visitors/progress'));
-  expect(data).toMatchObject({ ...savedData('progress'), pendingEntries: [] });
+  const { metAt, unfiled, ...unchanged } = savedData('progress');
+  expect(data).toMatchObject({ ...unchanged, heroCaughtAt: metAt });
+  expect([unfiled.length, data.pendingEntries.length]).toEqual([1, 0]);
   expect(JSON.parse(await getItem('space-visitors/sky')).data.day.date).not.toBe(sky.day.date);
 });

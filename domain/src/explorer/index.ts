@@ -2,3 +2,4 @@ export * from './dailyCatches';
 export * from './journal';
 export * from './progress';
 export * from './preferences';
+export * from './recount';

@@ -29,6 +29,8 @@ export const ProgressSchema = v.object({
   missionDoneAt: v.optional(v.record(v.string(), IsoTimeSchema), {}),
   /** Journal entries on their way to their month's record, so that they are written with whatever earned them. */
   pendingEntries: v.array(JournalEntrySchema),
+  /** The Journal has entries that `recount` has not seen. */
+  needsRecount: v.optional(v.boolean(), false),
 });
 export type Progress = v.InferOutput<typeof ProgressSchema>;
 
@@ -40,6 +42,7 @@ export const NEW_PROGRESS: Progress = {
   followedAt: {},
   missionDoneAt: {},
   pendingEntries: [],
+  needsRecount: false,
 };
 
 /** What a rule needs from outside to add a Journal entry. */

@@ -1,12 +1,17 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
-import { loadApp } from './loadApp';
+import { NO_ENTITLEMENT } from '@space-visitors/domain';
+import { fetchTextWith } from '../../src/services/backend';
+import { momentOf } from '../../src/services/clock';
+import { createStores } from '../../src/store/createStores';
 
-const STORES = ['catching', 'entitlement', 'journal', 'progress', 'save/savedPart', 'sky', 'steps'];
 const never = () => new Promise(() => {});
 
 /** The app's real stores on a phone whose disk, clock, network and power a test controls. It draws nothing. */
 export class Phone {
   disk = new Map();
+  /** How many characters the disk holds. */
+  room = Infinity;
   /** The wall clock, in the zone that `process.env.TZ` names. Setting it moves no timer, as on a phone. */
   time = Date.parse('2027-01-06T10:00:00Z');
   /** Each is asked with the key, and makes that call throw by giving true. */
@@ -15,24 +20,26 @@ export class Phone {
   /** The app is killed when this many more writes have been made. */
   writesLeft = Infinity;
   fetch = () => Promise.reject(new Error('offline'));
-  /** Everything that the running app's stores export. */
+  /** What the app store says that the family has bought. */
+  plan = NO_ENTITLEMENT;
+  /** The running app's stores. */
   app;
 
   #uptime = 0;
   #timers = new Set();
   #run;
-  #Date = (() => {
-    const phone = this;
-    return class extends Date {
-      constructor(time = phone.time) {
-        super(time);
-      }
-      static now = () => phone.time;
-    };
-  })();
 
   get isRunning() {
     return this.#run !== undefined;
+  }
+
+  /** The explorer who is playing. */
+  get child() {
+    return this.app.useExplorer.getState();
+  }
+
+  get roomUsed() {
+    return [...this.disk].reduce((sum, [key, text]) => sum + key.length + text.length, 0);
   }
 
   kill() {
@@ -41,7 +48,7 @@ export class Phone {
     this.writesLeft = Infinity;
   }
 
-  /** Starts the app afresh. Gives its `require`. */
+  /** Makes the stores afresh, and opens nothing. */
   start() {
     this.kill();
     const run = (this.#run = {});
@@ -52,46 +59,34 @@ export class Phone {
         const result = this.#run === run && call(...args);
         return this.#run === run ? result : never();
       };
-    const storage = {
-      getAllKeys: whileRunning(() => [...this.disk.keys()]),
-      getItem: whileRunning((key) => {
-        if (this.failsToRead(key)) throw new Error('The disk cannot be read');
-        return this.disk.get(key) ?? null;
-      }),
-      setItem: whileRunning((key, text) => {
-        if (this.failsToWrite(key)) throw new Error('The disk is full');
-        this.disk.set(key, text);
-        if (--this.writesLeft === 0) this.kill();
-      }),
+    const after = (ms, fire) => {
+      const timer = { fire, at: this.#uptime + ms };
+      timers.add(timer);
+      return () => timers.delete(timer);
     };
-    const require = loadApp(
-      {
-        '@react-native-async-storage/async-storage': storage,
-        'expo-file-system': {},
-        'expo-crypto': { getRandomValues: (bytes) => bytes.map(() => Math.random() * 256) },
+    const fetch = whileRunning((...args) => this.fetch(...args));
+    this.app = createStores({
+      storage: {
+        keys: whileRunning(() => [...this.disk.keys()]),
+        read: whileRunning((key) => this.#read(key)),
+        update: whileRunning((key, change) => this.#write(key, change(this.#read(key)))),
+        remove: whileRunning((key) => this.#remove(key)),
       },
-      {
-        Date: this.#Date,
-        fetch: whileRunning((...args) => this.fetch(...args)),
-        setTimeout: (fire, ms) => {
-          const timer = { fire, at: this.#uptime + ms };
-          timers.add(timer);
-          return timer;
-        },
-        clearTimeout: (timer) => timers.delete(timer),
-      },
-    );
-    this.app = Object.assign({}, ...STORES.map((name) => require(`@/store/${name}`)));
-    return require;
+      clock: { now: () => momentOf(new Date(this.time)), uptime: () => this.#uptime, after },
+      fetchText: (path, limits) => fetchTextWith({ fetch, after }, path, limits),
+      newId: randomUUID,
+      purchases: { getEntitlement: whileRunning(() => this.plan) },
+      books: { listChapterFiles: never },
+    });
+    return this.app;
   }
 
-  /** Starts the app and does with the save what `store/launch.ts` does. */
+  /** Starts the app as its shell does. Rejects with the save's state if that is not `ready`. */
   async launch() {
-    this.start();
-    const { app } = this;
-    await Promise.all([app.progressPart, app.entitlementPart, app.savedSkyPart].map((part) => part.load()));
-    void app.flushSave();
-    void app.fileJournalEntries();
+    const app = this.start();
+    const state = await app.openSave();
+    if (state !== 'ready') throw new Error(state);
+    void app.catchUp();
     await this.wait();
     return app;
   }
@@ -109,5 +104,23 @@ export class Phone {
       this.#timers.delete(timer);
       timer.fire();
     }
+  }
+
+  #read(key) {
+    if (this.failsToRead(key)) throw new Error('The disk cannot be read');
+    return this.disk.get(key) ?? null;
+  }
+
+  #write(key, text) {
+    const growth = text.length - (this.disk.get(key)?.length ?? -key.length);
+    const isFull = this.room < Infinity && this.roomUsed + growth > this.room;
+    if (isFull || this.failsToWrite(key)) throw new Error('The disk is full');
+    this.disk.set(key, text);
+    if (--this.writesLeft === 0) this.kill();
+  }
+
+  #remove(key) {
+    if (this.failsToWrite(key)) throw new Error('The disk cannot be written');
+    if (this.disk.delete(key) && --this.writesLeft === 0) this.kill();
   }
 }

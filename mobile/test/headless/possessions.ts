@@ -5,10 +5,10 @@ const TO_CATCH = ANIMALS.flatMap(chaptersOf).filter((chapter) => !isBundled(chap
 export const sample = (animal) => SAMPLE_VISITORS.find((visitor) => visitor.animal === animal);
 
 /** All that a child would miss, each list sorted. */
-export async function possessions(app) {
-  await app.loadJournal();
-  const progress = app.useProgress.getState();
-  const entries = app.useJournal.getState().filter(({ kind }) => kind === 'visitor');
+export async function possessions(child) {
+  await child.loadJournal();
+  const progress = child.useProgress.getState();
+  const entries = child.useJournal.getState().filter(({ kind }) => kind === 'visitor');
   return {
     chapters: TO_CATCH.filter((chapter) => chapterState(progress, chapter) !== 'locked')
       .map(chapterKey)

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ANIMALS } from '@space-visitors/domain';
-import { Phone } from '../../test/headless/phone';
-import { possessions, sample } from '../../test/headless/possessions';
+import { Phone } from '../../../test/headless/phone';
+import { possessions, sample } from '../../../test/headless/possessions';
 
 const TOKYO = 'Asia/Tokyo';
 const LOS_ANGELES = 'America/Los_Angeles';
@@ -59,10 +59,10 @@ for (const [name, taps] of Object.entries(JOURNEYS)) {
         process.env.TZ = zone;
         phone.time = Date.parse(time);
         if (restarts) await phone.launch();
-        await phone.app.greet(sample(ANIMALS[i]));
-        assert.equal(phone.app.useCatch.getState().outcome.kind, expected, time);
+        await phone.child.catchVisitor(sample(ANIMALS[i]));
+        assert.equal(phone.child.useCatch.getState().outcome.kind, expected, time);
         if (expected === 'unlocked') chapters.push(`${ANIMALS[i]}-2`);
-        assert.deepEqual((await possessions(phone.app)).chapters, chapters.sort());
+        assert.deepEqual((await possessions(phone.child)).chapters, chapters.sort());
       }
     });
   }

@@ -19,7 +19,7 @@ export function createExplorer(save: Save, device: Device, plan: EntitlementStor
   const folder = save.folder('');
   const progressRecord = folder.record('progress', PROGRESS);
   const journal = createJournal(folder, progressRecord, plan.isPlusNow);
-  const progress = createProgress(progressRecord, device, plan.isPlusNow, journal.filePendingEntries);
+  const progress = createProgress(progressRecord, device, plan.isPlusNow, journal);
   const shield = createShield(folder.record('shield', SHIELD), device, plan, progress.giveSticker);
   return {
     ...progress,
@@ -29,6 +29,8 @@ export function createExplorer(save: Save, device: Device, plan: EntitlementStor
     ...createPreferences(folder.record('preferences', { ...PREFERENCES, movedFrom: 'settings' })),
     load: folder.load,
     async catchUp() {
+      await progress.recountJournal();
+      await progressRecord.flush();
       await journal.filePendingEntries();
       await shield.giveOwedStickers();
     },

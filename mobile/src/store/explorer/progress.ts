@@ -3,6 +3,7 @@ import {
   catchVisitor,
   finishMission,
   markRead,
+  recount,
   toggleFollow,
   type CatchOutcome,
   type ChapterRef,
@@ -12,8 +13,10 @@ import {
   type Visitor,
 } from '@space-visitors/domain';
 import { create } from 'zustand';
+import { momentOf } from '@/services/clock';
 import type { Device } from '../device';
 import type { SavedRecord, Store } from '../save/record';
+import type { JournalStore } from './journal';
 
 export interface Catch {
   visitorId: string;
@@ -31,13 +34,15 @@ export interface ProgressStore {
   markRead: (chapter: ChapterRef) => Promise<boolean>;
   finishMission: (mission: Mission) => Promise<boolean>;
   giveSticker: (stickerId: string) => Promise<boolean>;
+  /** Does nothing unless the progress asks for it. Never rejects: an unread Journal is tried again next time. */
+  recountJournal: () => Promise<void>;
 }
 
 export function createProgress(
   progress: SavedRecord<Progress>,
   { clock, newId }: Device,
   isPlusNow: () => boolean,
-  filePendingEntries: () => Promise<void>,
+  journal: JournalStore,
 ): ProgressStore {
   const useCatch = create<Catch | null>(() => null);
   let isCatching = false;
@@ -47,16 +52,27 @@ export function createProgress(
     const stamp = { ...clock.now(), entryId: newId() };
     const plus = isPlusNow();
     const isStored = await progress.update((before) => rule(before, stamp, plus));
-    void filePendingEntries();
+    void journal.filePendingEntries();
     return isStored;
+  }
+
+  async function recountJournal(): Promise<void> {
+    if (!progress.get().needsRecount) return;
+    await journal.loadJournal().catch(() => {});
+    const entries = journal.useJournal.getState();
+    if (!entries) return;
+    const { date } = clock.now();
+    void progress.update((before) => recount(before, entries, date, (at) => momentOf(new Date(at)).date));
   }
 
   return {
     useProgress: progress.useValue,
+    recountJournal,
     useCatch,
     async catchVisitor(visitor) {
       if (isCatching) return false;
       isCatching = true;
+      if (progress.get().needsRecount) await recountJournal();
       let outcome: CatchOutcome | undefined;
       await apply((before, stamp, plus) => {
         const caught = catchVisitor(before, visitor, stamp, plus);

@@ -1,22 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SHIELD_LEVELS } from '@space-visitors/domain';
-import { Phone } from '../../test/headless/phone';
+import { Phone } from '../../../test/headless/phone';
 
 const [FIRST] = SHIELD_LEVELS;
 
 async function launch(phone) {
-  const shield = phone.start()('@/store/shield');
-  await Promise.all([phone.app.progressPart.load(), shield.shieldPart.load()]);
-  void shield.giveOwedStickers();
-  await phone.wait();
-  return shield;
+  await phone.launch();
+  return phone.child;
 }
 
 async function winnings(phone) {
   const { useShield } = await launch(phone);
-  await phone.app.loadJournal();
-  return [useShield.getState().levelsWon, phone.app.useJournal.getState().map(({ refId }) => refId)];
+  await phone.child.loadJournal();
+  return [useShield.getState().levelsWon, phone.child.useJournal.getState().map(({ refId }) => refId)];
 }
 
 test('a won level has its sticker exactly once, whichever write the app is killed after', async () => {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY_MS, HOUR_MS, SAMPLE_VISITORS } from '@space-visitors/domain';
-import { Phone } from '../../test/headless/phone';
-import { sample } from '../../test/headless/possessions';
+import { Phone } from '../../../test/headless/phone';
+import { sample } from '../../../test/headless/possessions';
 
 process.env.TZ = 'UTC';
 const MINUTE_MS = 60_000;
@@ -20,9 +20,7 @@ async function launchOnline(phone = new Phone()) {
     const sky = { day: { ...day, fetchedAt: new Date(phone.time).toISOString() }, visitors, coming: [] };
     return phone.answer(sky, signal);
   };
-  const app = await phone.launch();
-  void app.refreshSky();
-  await phone.wait();
+  await phone.launch();
   return phone;
 }
 
@@ -60,8 +58,8 @@ for (const [what, fault] of Object.entries(FAULTS)) {
 
     for (let day = 0; day < 7; day++) {
       assert.deepEqual(shown(phone), { ...LIVE, badge: true });
-      await phone.app.greet(fox);
-      assert.equal(phone.app.useCatch.getState().outcome.kind, day < 4 ? 'unlocked' : 'book-complete');
+      await phone.child.catchVisitor(fox);
+      assert.equal(phone.child.useCatch.getState().outcome.kind, day < 4 ? 'unlocked' : 'book-complete');
       await phone.wait(DAY_MS);
     }
     assert.equal(phone.disk.get('space-visitors/sky'), savedSky);

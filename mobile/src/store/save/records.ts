@@ -42,7 +42,12 @@ export const PROGRESS: RecordKind<Progress> = {
   schema: ProgressSchema,
   initial: NEW_PROGRESS,
   migrations: {
-    2: ({ metAt, unfiled, ...rest }: Fields) => ({ ...rest, heroCaughtAt: metAt, pendingEntries: unfiled }),
+    2: ({ metAt, unfiled, ...rest }: Fields) => ({
+      ...rest,
+      heroCaughtAt: metAt,
+      pendingEntries: unfiled,
+      needsRecount: true,
+    }),
   },
 };
 
