@@ -26,6 +26,12 @@ const ANDROID = [
   ['en-us-x-iob-local', 'en-US', 'Enhanced'],
   ['ko-kr-x-ism-network', 'ko-KR', 'Enhanced'],
 ];
+const CHROME_ON_A_MAC = [
+  ['Albert', 'en-US'],
+  ['Eddy (Spanish (Spain))', 'es-ES'],
+  ['Mónica', 'es-ES'],
+  ['Samantha (English (United States))', 'en-US'],
+];
 
 async function chosenVoice(voices, regionCode, language) {
   getLocales.mockReturnValue([{ regionCode }]);
@@ -42,6 +48,8 @@ test.each([
   [null, 'fr', 'com.apple.voice.enhanced.fr-FR.Audrey', IPHONE],
   ['HK', 'zh-Hans', 'com.apple.voice.compact.zh-CN.Tingting', IPHONE],
   ['US', 'en', 'en-us-x-iob-local', ANDROID],
+  ['ES', 'es', 'Mónica', CHROME_ON_A_MAC],
+  ['US', 'en', 'Samantha (English (United States))', CHROME_ON_A_MAC],
   ['KR', 'ko', undefined, ANDROID],
 ])('in the region %s, %s is read by %s', async (region, language, identifier, voices) => {
   expect((await chosenVoice(voices, region, language))?.identifier).toBe(identifier);

@@ -1,35 +1,71 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useEffectEvent, useId } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useId, useRef } from 'react';
 import { bestVoice } from '@/services/speech';
+import { explorer, usePreferences } from '@/store';
 import { useLanguage } from '@/store/language';
 import { narrate, stopNarration, useNarration, useVoices } from '@/store/narration';
 
+/** A child who comes back to a screen sooner than this is not told the same thing again. */
+const STILL_REMEMBERED_MS = 60_000;
+
 export interface Narrator {
   hasVoice: boolean;
+  /** Read to me is on. */
   isOn: boolean;
-  toggle: () => void;
+  isSpeaking: boolean;
+  /** The voice has said all of the line, and nothing since. */
+  hasFinished: boolean;
+  /** Says the line, and switches Read to me on. */
+  switchOn: () => void;
+  switchOff: () => void;
 }
 
-function stopIfOwnedBy(owner: string): void {
-  if (useNarration.getState()?.owner === owner) stopNarration();
+/** Whether the device has a voice of its own for the language. */
+export function useHasVoice(): boolean {
+  const language = useLanguage();
+  return useVoices((voices) => bestVoice(voices, language) !== undefined);
+}
+
+function switchOff(): void {
+  stopNarration();
+  explorer().setReadToMe(false);
 }
 
 /**
- * Reads `text` aloud on request, and goes on to each new text until it is stopped or its screen is left.
- * With `staysOn`, reaching the end does not stop it, so that the next page is read when it is turned to.
+ * While Read to me is on, says `line` when its screen is arrived at and whenever it changes, and stops when the screen is
+ * left. A line that is under a dialog should be undefined meanwhile. With `onlyWhenAsked` it waits for `switchOn`.
  */
-export function useNarrator(text: string, staysOn = false): Narrator {
+export function useNarrator(line: string | undefined, onlyWhenAsked = false): Narrator {
   const owner = useId();
-  const language = useLanguage();
-  const hasVoice = useVoices((voices) => bestVoice(voices, language) !== undefined);
-  const isOn = useNarration((narration) => narration?.owner === owner);
-
-  const speak = (): void => narrate(owner, text, () => (staysOn ? undefined : stopNarration()));
-  const speakIfOn = useEffectEvent(() => {
-    if (useNarration.getState()?.owner === owner) speak();
+  const hasVoice = useHasVoice();
+  const isOn = usePreferences((preferences) => preferences.readToMe);
+  const text = useIsFocused() && hasVoice ? line : undefined;
+  const state = useNarration((narration) => {
+    if (narration?.owner !== owner || narration.text !== text) return 'silent';
+    return !narration.isFinished ? 'speaking' : narration.isPaused ? 'silent' : 'finished';
   });
-  useEffect(() => speakIfOn(), [text]);
-  useFocusEffect(useCallback(() => () => stopIfOwnedBy(owner), [owner]));
+  const last = useRef<{ text: string; leftAt: number }>(undefined);
 
-  return { hasVoice, isOn, toggle: isOn ? stopNarration : speak };
+  const arrive = useEffectEvent((arriving: string) => {
+    const isRemembered = last.current?.text === arriving && Date.now() - last.current.leftAt < STILL_REMEMBERED_MS;
+    if (isOn && !onlyWhenAsked && !isRemembered) narrate(owner, arriving);
+  });
+  useEffect(() => {
+    if (!text) return;
+    arrive(text);
+    return () => {
+      const narration = useNarration.getState();
+      if (narration?.owner === owner) stopNarration();
+      const wasHeard = narration?.owner === owner && narration.isFinished;
+      if (wasHeard) last.current = { text, leftAt: Date.now() };
+      else if (last.current?.text !== text) last.current = undefined;
+    };
+  }, [owner, text]);
+
+  function switchOn(): void {
+    if (text) narrate(owner, text);
+    explorer().setReadToMe(true);
+  }
+
+  return { hasVoice, isOn, isSpeaking: state === 'speaking', hasFinished: state === 'finished', switchOn, switchOff };
 }

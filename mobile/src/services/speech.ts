@@ -9,6 +9,10 @@ export type Voice = Pick<Speech.Voice, 'identifier' | 'language' | 'quality'> & 
 
 const STORY_PACE = 0.9;
 const USUAL_ACCENTS = /^(en[-_]US|fr[-_]FR|de[-_]DE|es[-_]ES|zh[-_]CN)/i;
+// Apple lists robots and novelties among its voices. Chrome gives their names in place of their ids.
+const ROBOT_IDS = /eloquence|speech\.synthesis\.voice|espeak/i;
+const ROBOT_NAMES =
+  /^(Eddy|Flo|Grandma|Grandpa|Jacques|Reed|Rocko|Sandy|Shelley|Albert|Bad News|Bahh|Bells|Boing|Bubbles|Cellos|Fred|Good News|Jester|Junior|Kathy|Organ|Ralph|Superstar|Trinoids|Whisper|Wobble|Zarvox)( ?[(（]|$)/;
 
 /** In a browser with no voices this never settles, so nothing may wait for it. */
 export async function listVoices(): Promise<Voice[]> {
@@ -29,8 +33,7 @@ function speaks(voice: Voice, language: Language): boolean {
 
 /** The accent comes first: Android lists every region's voices, and seldom has the other regions' installed. */
 function merit(voice: Voice): number {
-  // Apple lists robots and novelties such as "Bubbles" among its voices.
-  if (/eloquence|speech\.synthesis\.voice/.test(voice.identifier)) return -1;
+  if (ROBOT_IDS.test(voice.identifier) || ROBOT_NAMES.test(voice.identifier)) return -1;
   const accent = voice.isOfDeviceRegion ? 2 : USUAL_ACCENTS.test(voice.language) ? 1 : 0;
   const isEnhanced = voice.quality === Speech.VoiceQuality.Enhanced;
   // Android's unmarked voices leave it to the engine whether to use the network.

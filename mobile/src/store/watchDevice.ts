@@ -5,6 +5,7 @@ import { watchConnection } from '@/services/network';
 import { watchOtherWindows } from '@/services/otherWindows';
 import { preparePostcards } from '@/services/postcard';
 import { prepareSounds } from '@/services/sound';
+import { watchVoices } from '@/services/voiceChanges';
 import { stores, useLastCheckFailed, useSettings, useToday } from './index';
 import { applyLanguage, useLanguage } from './language';
 import { useLaunch } from './launch';
@@ -63,6 +64,7 @@ export function watchDevice(): () => void {
     () => clearInterval(clock),
     watchReduceMotion(),
     watchOtherWindows((key) => void stores.save.reread(key)),
+    watchVoices(() => void loadVoices()),
     watchConnection(onConnection),
     watchForeground(onForeground),
     stores.save.useIsNewer.subscribe(() => useLaunch.setState('newer-save', true)),

@@ -21,7 +21,7 @@ export function FactCard({ entry, decoration }: EntryProps): ReactElement | null
     <EntryCard entry={entry} decoration={decoration} label={fact} style={[styles.card, hasLargeText && styles.stacked]}>
       <View style={[styles.pictures, hasLargeText && styles.inARow]}>
         <Drawing svg={GAME_ART[MISSION_ART[mission.id]]} size={60} />
-        {!decoration && <SpeakerButton text={fact} />}
+        {!decoration && <SpeakerButton text={fact} onlyWhenAsked />}
       </View>
       <View style={!hasLargeText && styles.words}>
         <AppText font="title" size={16} colour={COLOURS.softInk}>

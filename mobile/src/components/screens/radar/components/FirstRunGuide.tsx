@@ -34,7 +34,7 @@ export function FirstRunGuide(): ReactElement {
         <PaperCard style={[styles.card, isSideways && styles.sideBySide]}>
           <View style={isSideways && styles.pictureBeside}>
             <GuidePicture step={step} unit={isSideways ? 0.85 : unit} />
-            <SpeakerButton text={text} staysOn style={styles.speaker} />
+            <SpeakerButton text={text} style={styles.speaker} />
           </View>
           <View style={[styles.words, isSideways && styles.wordsBeside]}>
             <View style={[styles.text, { minHeight: FOUR_LINES * unit }]}>

@@ -59,7 +59,7 @@ export function OpenBook({ chapter }: { chapter: ChapterPackage }): ReactElement
       </GestureDetector>
       <ReaderBar>
         <BackButton icon="close" />
-        <SpeakerButton text={text} staysOn />
+        <SpeakerButton text={text} />
       </ReaderBar>
       <ReaderControls at={at} pageCount={pages.length} onTurn={turnTo} />
     </View>
