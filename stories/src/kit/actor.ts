@@ -55,3 +55,16 @@ export function actor(name: string, drawing: Fragment, directions: Directions): 
   );
   return marked('actor', JSON.stringify(role), join(looks, drawing));
 }
+
+/** An actor that breathes, drawn from options. Its other looks are changes to those options, such as a mood. */
+export function character<Options>(
+  name: string,
+  draw: (options: Options) => Fragment,
+  options: NoInfer<Options>,
+  directions: Omit<Directions, 'before' | 'tapped'> &
+    Partial<Record<'before' | 'tapped', Partial<NoInfer<Options>>>> = {},
+): string {
+  const look = (changes?: Partial<Options>): Fragment => changes && draw({ ...options, ...changes });
+  const [before, tapped] = [look(directions.before), look(directions.tapped)];
+  return actor(name, draw(options), { idle: 'breathe', ...directions, before, tapped });
+}

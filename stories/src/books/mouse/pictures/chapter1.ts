@@ -1,4 +1,5 @@
 import {
+  actor,
   cloud,
   COLOURS,
   dottedTrail,
@@ -33,11 +34,24 @@ import { cheese, flowerpot, gardenMoon, lamp, pea, teacup } from '../scenery/pro
 
 const teacupBed = picture(
   garden(MIDNIGHT, 440),
-  gardenMoon(430, 160, 76, 0.5),
+  actor('moon', gardenMoon(430, 160, 76, 0.5), {
+    opens: { motion: 'glide', x: -40, y: 120 },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
   daisy({ x: 60, y: 560, scale: 1.35, rotate: 3 }),
   daisy({ x: 548, y: 600, scale: 1.05, flip: true, colour: COLOURS.pink }),
-  teacup({ x: 290, y: 525, scale: 1.1, sleeper: pip(-18, -62, 230, { pose: 'think', mood: 'shy', look: 'right' }) }),
-  ladybug({ x: 405, y: 392, scale: 0.8, rotate: 8 }),
+  teacup({
+    x: 290,
+    y: 525,
+    scale: 1.1,
+    sleeper: actor('pip', pip(-18, -62, 230, { pose: 'think', mood: 'shy', look: 'right' }), {
+      idle: 'breathe',
+      tap: 'wiggle',
+      tapped: pip(-18, -62, 230, { pose: 'think', mood: 'laughing', look: 'right' }),
+    }),
+  }),
+  actor('dot', ladybug({ x: 405, y: 392, scale: 0.8, rotate: 8 }), { tap: 'hop' }),
 );
 
 const thinningMoon = picture(

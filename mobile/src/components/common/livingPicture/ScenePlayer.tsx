@@ -1,0 +1,52 @@
+import { cutoutsOf, PICTURE_SIDE, type Cutout, type SceneLayer } from '@space-visitors/domain';
+import { useMemo, useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { BoxSize } from '@/hooks/useBoxSize';
+import { useFingers } from '@/hooks/useFingers';
+import { Answering, IsWaiting, SceneLayers, type Stage } from './SceneLayers';
+import { usePageActions } from './usePageActions';
+
+interface ScenePlayerProps {
+  picture: string;
+  scene: readonly SceneLayer[];
+  box: BoxSize;
+  hasStarted: boolean;
+  /** Called once every layer is drawn. */
+  onDrawn: () => void;
+}
+
+/** A page's layers, moving and answering taps. It is unseen until it starts. */
+export function ScenePlayer({ picture, scene, box, hasStarted, onDrawn }: ScenePlayerProps): ReactElement {
+  const side = Math.max(box.width, box.height);
+  const unit = side / PICTURE_SIDE;
+  const { answering, tapAt } = usePageActions(scene, hasStarted);
+  const fingers = useFingers({ onTap: ({ x, y }) => tapAt(x / unit, y / unit) });
+
+  const drawn = useRef(new Set<Cutout>());
+  const stage = useMemo<Stage>(
+    () => ({
+      picture,
+      unit,
+      onDrawn: (cutout) => drawn.current.add(cutout).size === cutoutsOf(scene).length && onDrawn(),
+    }),
+    [picture, unit, scene, onDrawn],
+  );
+
+  const square = { left: (box.width - side) / 2, top: (box.height - side) / 2, width: side, height: side };
+  return (
+    <GestureDetector gesture={fingers} touchAction="pan-y">
+      <View
+        testID={hasStarted ? 'living-page' : undefined}
+        collapsable={false}
+        style={[square, { position: 'absolute', opacity: hasStarted ? 1 : 0 }]}
+      >
+        <IsWaiting value={!hasStarted}>
+          <Answering value={answering}>
+            <SceneLayers layers={scene} stage={stage} />
+          </Answering>
+        </IsWaiting>
+      </View>
+    </GestureDetector>
+  );
+}
