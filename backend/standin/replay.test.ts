@@ -6,7 +6,7 @@ import { folderWith, TODAY } from '../test/harness';
 import { neowsObject } from './neowsShape';
 import { replayedDays } from './replay';
 
-const objects = (date, ids) => ids.map((id) => neowsObject({ id, metres: 50 }, date, 'REDACTED'));
+const objects = (date, ids) => ids.map((id) => neowsObject({ id, metres: 50, hasOrbit: false }, date, 'REDACTED'));
 const recording = (idsByDate) =>
   JSON.stringify({
     near_earth_objects: Object.fromEntries(Object.entries(idsByDate).map(([date, ids]) => [date, objects(date, ids)])),

@@ -40,13 +40,13 @@ export async function until(condition) {
 }
 
 /** The real server on the stand-in, with a clock that the test moves. */
-export async function startBackend(t, { days, fault = null, ...serverOptions } = {}) {
+export async function startBackend(t, { days, fault = null, faultScope, ...serverOptions } = {}) {
   let nowMs = NOON;
   let server;
   const now = () => nowMs;
   const logs = [];
   const standIn = await startStandIn({ days, now });
-  standIn.setFault(fault);
+  standIn.setFault(fault, faultScope);
   t.after(() => Promise.all([server?.close(), standIn.close()]));
   const dataDir = serverOptions.dataDir ?? (await folderWith(t));
   const settings = { host: '127.0.0.1', port: 0, nasaApiKey: KEY, neowsBaseUrl: standIn.url, dataDir };
@@ -70,15 +70,16 @@ export async function startBackend(t, { days, fault = null, ...serverOptions } =
     ask: (date = TODAY) => backend.get(`/sky?date=${date}`),
     sky: async (date = TODAY) => v.parse(SkySchema, await backend.json(`/sky?date=${date}`)),
     moveClock: (ms) => void (nowMs += ms),
-    /** Moves the clock, has a device ask, and waits for any NASA call that this starts. */
+    /** Moves the clock, has a device ask, and waits for any NASA call that this starts, and for its paths. */
     async advance(ms = 0) {
       nowMs += ms;
       await backend.ask(new Date(nowMs).toISOString().slice(0, 10));
-      await until(async () => (await backend.json('/health')).sky.nextCallInSeconds > 0);
+      await server.whenIdle();
     },
-    async restart(whileDown = async () => {}) {
+    async restart(whileDown = async () => {}, changedSettings = {}) {
       await server.close();
       await whileDown();
+      Object.assign(settings, changedSettings);
       server = await start();
     },
   };

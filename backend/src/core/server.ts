@@ -7,6 +7,7 @@ import { errorHandler, refuseBodies, MAX_HEADER_BYTES, refuseUnparsed } from '..
 import { healthRouter } from '../routers/health';
 import { skyRouter } from '../routers/sky';
 import { webAppRouter } from '../routers/webApp';
+import { markOfKey } from '../services/callSchedule';
 import { ChapterShelf } from '../services/chapterShelf';
 import { neowsClient } from '../services/neowsClient';
 import { SkyCache } from '../services/skyCache';
@@ -30,14 +31,20 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
+export interface RunningBackend extends RunningServer {
+  /** Settles when any NASA call in flight has ended, and its orbits have been traced. */
+  whenIdle(): Promise<void>;
+}
+
 const REQUEST_TIMEOUT_MS = 10_000;
 const SHUTDOWN_GRACE_MS = 2_000;
 
-export async function startServer(options: ServerOptions): Promise<RunningServer> {
+export async function startServer(options: ServerOptions): Promise<RunningBackend> {
   const { host, port, webDir = WEB_DIR, now = Date.now, log = consoleLog } = options;
   const sky = await SkyCache.open({
     file: new SkyFile(options.dataDir, log),
     fetchFeed: neowsClient({ baseUrl: options.neowsBaseUrl, apiKey: options.nasaApiKey, now }),
+    keyMark: markOfKey(options.nasaApiKey),
     waitMs: options.skyWaitMs,
     now,
     log,
@@ -67,6 +74,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
   return {
     url: `http://${host.includes(':') ? `[${host}]` : host}:${(app.server.address() as AddressInfo).port}`,
+    whenIdle: () => sky.whenIdle(),
     async close() {
       const cutSlowClients = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await sky.stop();

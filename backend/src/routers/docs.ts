@@ -41,8 +41,8 @@ function paths(): Record<string, object> {
   return {
     '/sky': {
       get: {
-        summary: "One day's visitors, nearest first, and the animals of the days after it",
-        parameters: [parameter('date', 'query', IsoDateSchema)],
+        summary: "One day's visitors, nearest first, and those of the days after it. With no date, UTC today's",
+        parameters: [parameter('date', 'query', v.optional(IsoDateSchema))],
         responses: {
           ...preparedAnswers('The sky. An empty day has no visitors', SkySchema),
           400: refusal('The date is not UTC yesterday, today or tomorrow'),
@@ -66,7 +66,10 @@ function paths(): Record<string, object> {
       },
     },
     '/health': {
-      get: { summary: "The backend's state and the sky's age", responses: { 200: answer('It is up', HealthSchema) } },
+      get: {
+        summary: "The backend's state, the sky's age, and how many visitors have a path",
+        responses: { 200: answer('It is up', HealthSchema) },
+      },
     },
   };
 }

@@ -8,12 +8,14 @@ test("health gives the sky's age, and turns degraded when a call fails", async (
   await backend.advance();
   await backend.advance(10 * MINUTE_MS);
   const sky = { fetchedAt: `${TODAY}T12:00:00.000Z`, ageSeconds: 600, failedCalls: 0, nextCallInSeconds: 3000 };
-  assert.deepEqual(await backend.json('/health'), { status: 'ok', sky });
+  const paths = { visitors: 72, withPath: 72, pending: 0 };
+  assert.deepEqual(await backend.json('/health'), { status: 'ok', sky, paths });
   backend.standIn.setFault('forbidden');
   await backend.advance(HOUR_MS);
   assert.deepEqual(await backend.json('/health'), {
     status: 'degraded',
     sky: { ...sky, ageSeconds: 4200, failedCalls: 1, nextCallInSeconds: 3600 },
+    paths,
   });
 });
 
@@ -23,5 +25,6 @@ test('with no sky, health is still 200, and is not cached', async (t) => {
   assert.deepEqual(JSON.parse(body), {
     status: 'degraded',
     sky: { fetchedAt: null, ageSeconds: null, failedCalls: 0, nextCallInSeconds: 0 },
+    paths: { visitors: 0, withPath: 0, pending: 0 },
   });
 });

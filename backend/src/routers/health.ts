@@ -10,6 +10,7 @@ export const HealthSchema = v.object({
     failedCalls: v.number(),
     nextCallInSeconds: v.number(),
   }),
+  paths: v.object({ visitors: v.number(), withPath: v.number(), pending: v.number() }),
 });
 
 /** Always 200: restarting the backend, as a failed check would, cannot mend NASA. */
@@ -17,6 +18,6 @@ export function healthRouter(app: FastifyInstance, cache: SkyCache): void {
   app.get('/health', (_request, reply): v.InferOutput<typeof HealthSchema> => {
     const { complete, ...sky } = cache.status();
     reply.header('cache-control', 'no-store');
-    return { status: complete && sky.failedCalls === 0 ? 'ok' : 'degraded', sky };
+    return { status: complete && sky.failedCalls === 0 ? 'ok' : 'degraded', sky, paths: cache.pathCounts() };
   });
 }

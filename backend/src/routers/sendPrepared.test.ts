@@ -15,7 +15,9 @@ const ENCODINGS = [
 
 async function start(t) {
   const chaptersDir = await folderWith(t, { 'fox-2.json': JSON.stringify(chapterFixture('fox', 2)) });
-  return startBackend(t, { chaptersDir });
+  const backend = await startBackend(t, { chaptersDir });
+  await backend.advance();
+  return backend;
 }
 
 for (const [route, seconds] of [

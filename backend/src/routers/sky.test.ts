@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR_MS } from '@space-visitors/domain';
+import { HOUR_MS, MAX_SKY_BYTES } from '@space-visitors/domain';
 import { startBackend, TODAY } from '../../test/harness';
 
-test('a day lists its visitors nearest first, and the animals of each later day', async (t) => {
+test('a day lists its visitors nearest first, and those of each later day', async (t) => {
   const days = {
     [TODAY]: [
       { id: 1, metres: 150, moons: 12.34, kmh: 40_000 },
@@ -47,7 +47,24 @@ test('only UTC yesterday, today and tomorrow can be asked for', async (t) => {
     assert.deepEqual([status, headers['cache-control']], [400, 'no-store'], date);
     assert.deepEqual(JSON.parse(body), { message: 'date must be one of 2027-03-09, 2027-03-10, 2027-03-11.' });
   }
-  assert.equal((await backend.get('/sky')).status, 400);
+});
+
+test("with no date, the sky is UTC today's", async (t) => {
+  const backend = await startBackend(t);
+  await backend.advance();
+  assert.deepEqual(await backend.json('/sky'), await backend.sky(TODAY));
+  backend.moveClock(12 * HOUR_MS);
+  assert.equal((await backend.json('/sky')).day.date, '2027-03-11');
+});
+
+test('in a week too large for a device, the last days list only their animals', async (t) => {
+  const days = Array.from({ length: 400 }, (_, id) => ({ id, metres: 30, hasOrbit: false }));
+  const { body } = await (await startBackend(t, { days })).ask();
+  assert.ok(body.length <= MAX_SKY_BYTES);
+  assert.deepEqual(
+    JSON.parse(body).coming.map(({ animals, visitors }) => `${animals} ${visitors.length}`),
+    [400, 400, 0, 0, 0, 0].map((count) => `rabbit ${count}`),
+  );
 });
 
 test('a refresh changes the ETag, so an old one gets the new sky', async (t) => {

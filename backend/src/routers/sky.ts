@@ -10,7 +10,9 @@ export function skyRouter(app: FastifyInstance, sky: SkyCache): void {
   const sendPrepared = preparedSender(SHARED_CACHE_SECONDS);
   app.get<{ Querystring: { date?: unknown } }>('/sky', async (request, reply) => {
     const dates = sky.dates();
-    const date = dates.find((served) => served === request.query.date);
+    const [, utcToday] = dates;
+    const { date: asked = utcToday } = request.query;
+    const date = dates.find((served) => served === asked);
     if (!date) return sendError(reply, 400, `date must be one of ${dates.join(', ')}.`);
     const body = await sky.bodyFor(date);
     if (body) return sendPrepared(reply, body);

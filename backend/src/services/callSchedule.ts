@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@space-visitors/domain';
 import * as v from 'valibot';
 
@@ -8,6 +9,9 @@ export const CallRecordSchema = v.object({
   atMs: v.pipe(v.number(), v.safeInteger()),
   waitMs: v.pipe(v.number(), v.minValue(0), v.maxValue(DAY_MS)),
   failures: v.pipe(v.number(), v.integer(), v.minValue(0)),
+  /** Set when a detailed call failed in a way that a plain one might not. */
+  isPlainNext: v.optional(v.boolean()),
+  keyMark: v.optional(v.string()),
 });
 export type CallRecord = v.InferOutput<typeof CallRecordSchema>;
 
@@ -31,4 +35,9 @@ export function postponed(call: CallRecord, untilMs: number): CallRecord {
 export function msUntilNextCall(last: CallRecord | null, nowMs: number): number {
   if (!last || last.atMs > nowMs + HOUR_MS) return 0;
   return Math.max(last.atMs + last.waitMs - nowMs, 0);
+}
+
+/** Tells one key from another, and is far too short to give either away. */
+export function markOfKey(apiKey: string): string {
+  return createHash('sha256').update(apiKey).digest('hex').slice(0, 8);
 }

@@ -8,7 +8,11 @@ import { KEY, NOON, TODAY } from '../../test/harness';
 import { MAX_FEED_BYTES, neowsClient } from './neowsClient';
 
 const call = (server, timeoutMs) =>
-  neowsClient({ baseUrl: server.url, apiKey: KEY, now: () => NOON, timeoutMs })(TODAY, TODAY);
+  neowsClient({ baseUrl: server.url, apiKey: KEY, now: () => NOON, timeoutMs })({
+    start: TODAY,
+    end: TODAY,
+    isDetailed: true,
+  });
 
 const CAUSES = {
   unavailable: /status 503/,

@@ -3,7 +3,7 @@ import type { IsoDate } from '@space-visitors/domain';
 import { errorCode } from '../core/log';
 import { parseFeed, type Feed } from './feed';
 
-/** Eight full days of 500 objects are about 5 MB. */
+/** A real detailed week is 0.3 MB, and eight plain days of 500 objects are about 5. */
 export const MAX_FEED_BYTES = 8_000_000;
 const TIMEOUT_MS = 30_000;
 
@@ -12,12 +12,21 @@ export class NeowsError extends Error {
   constructor(
     message: string,
     readonly retryAfterMs = 0,
+    /** NASA turned the caller away, so a lighter call would fare no better. */
+    readonly isRefusal = false,
   ) {
     super(message);
   }
 }
 
-export type FetchFeed = (start: IsoDate, end: IsoDate, cancel?: AbortSignal) => Promise<Feed>;
+export interface FeedQuery {
+  start: IsoDate;
+  end: IsoDate;
+  /** With each object's orbit. */
+  isDetailed: boolean;
+}
+
+export type FetchFeed = (query: FeedQuery, cancel?: AbortSignal) => Promise<Feed>;
 
 interface ClientOptions {
   baseUrl: string;
@@ -34,8 +43,10 @@ function retryAfterMs(header: string | null, nowMs: number): number {
 }
 
 function refusal({ status, headers }: Response, nowMs: number): NeowsError {
-  const hint = status === 401 || status === 403 ? ' (check NASA_API_KEY)' : '';
-  return new NeowsError(`status ${status}${hint}`, retryAfterMs(headers.get('retry-after'), nowMs));
+  const isBadKey = status === 401 || status === 403;
+  const waitMs = retryAfterMs(headers.get('retry-after'), nowMs);
+  const isRefusal = isBadKey || status === 429 || waitMs > 0;
+  return new NeowsError(`status ${status}${isBadKey ? ' (check NASA_API_KEY)' : ''}`, waitMs, isRefusal);
 }
 
 async function* withinLimit(body: Response['body']): AsyncGenerator<Uint8Array> {
@@ -48,8 +59,13 @@ async function* withinLimit(body: Response['body']): AsyncGenerator<Uint8Array> 
 }
 
 export function neowsClient({ baseUrl, apiKey, now, timeoutMs = TIMEOUT_MS }: ClientOptions): FetchFeed {
-  return async (start, end, cancel) => {
-    const query = new URLSearchParams({ start_date: start, end_date: end, api_key: apiKey });
+  return async ({ start, end, isDetailed }, cancel) => {
+    const query = new URLSearchParams({
+      start_date: start,
+      end_date: end,
+      ...(isDetailed && { detailed: 'true' }),
+      api_key: apiKey,
+    });
     const call = new AbortController();
     const timer = setTimeout(() => call.abort(new NeowsError(`no full reply in ${timeoutMs / 1000} s`)), timeoutMs);
     cancel?.addEventListener('abort', () => call.abort(), { signal: call.signal });

@@ -1,17 +1,18 @@
 import {
   addDays,
   ANIMALS,
+  MAX_SKY_BYTES,
   visitorFromFlyby,
-  type Flyby,
   type IsoDate,
   type IsoTime,
   type Sky,
+  type Visitor,
 } from '@space-visitors/domain';
-import type { Feed } from './feed';
+import type { Feed, Listing } from './feed';
 import { mergeDay } from './mergeDay';
 
 /** Every date of the last good call has an entry, so an empty day differs from one that was never fetched. */
-export type Days = Record<IsoDate, Flyby[]>;
+export type Days = Record<IsoDate, Listing[]>;
 
 /** At any instant, every local date on Earth is one of these three. */
 export function servedDates(utcToday: IsoDate): IsoDate[] {
@@ -31,18 +32,29 @@ export function refreshedDays(known: Days, feed: Feed, start: IsoDate, end: IsoD
   return days;
 }
 
+function visitorOf({ nasaOrbit: _orbit, isTraced: _isTraced, ...flyby }: Listing): Visitor {
+  return visitorFromFlyby(flyby);
+}
+
+/** Should the week be larger than a device accepts, its last days list only their animals. */
 export function skyOf(days: Days, date: IsoDate, fetchedAt: IsoTime): Sky {
-  const visitorsOn = (day: IsoDate): Sky['visitors'] => (days[day] ?? []).map(visitorFromFlyby);
+  const visitorsOn = (day: IsoDate): Visitor[] => (days[day] ?? []).map(visitorOf);
   const visitors = visitorsOn(date);
-  return {
+  const sky: Sky = {
     day: { date, visitorIds: visitors.map(({ id }) => id), fetchedAt, source: 'live' },
     visitors,
     coming: Object.keys(days)
       .filter((later) => later > date)
       .sort()
       .map((later) => {
-        const present = new Set(visitorsOn(later).map(({ animal }) => animal));
-        return { date: later, animals: ANIMALS.filter((animal) => present.has(animal)), visitors: visitorsOn(later) };
+        const coming = visitorsOn(later);
+        const animals = ANIMALS.filter((animal) => coming.some((visitor) => visitor.animal === animal));
+        return { date: later, animals, visitors: coming };
       }),
   };
+  for (const later of sky.coming.toReversed()) {
+    if (Buffer.byteLength(JSON.stringify(sky)) <= MAX_SKY_BYTES) break;
+    later.visitors = [];
+  }
+  return sky;
 }

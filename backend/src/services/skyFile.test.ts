@@ -39,7 +39,9 @@ test('with an unwritable data folder the sky is served from memory, and calls st
 });
 
 test('a process killed as it starts to write leaves a whole file', async (t) => {
-  const backend = await startBackend(t, { days: Array.from({ length: 300 }, (_, id) => ({ id, metres: 9 })) });
+  const backend = await startBackend(t, {
+    days: Array.from({ length: 300 }, (_, id) => ({ id, metres: 9, hasOrbit: false })),
+  });
   await backend.advance();
   const dataDir = path.dirname(backend.skyFile);
   const file = new SkyFile(dataDir, assert.fail);

@@ -5,12 +5,12 @@ import * as v from 'valibot';
 import writeFileAtomic from 'write-file-atomic';
 import { errorCode, type Log } from '../core/log';
 import { CallRecordSchema } from './callSchedule';
-import { FlybySchema } from './feed';
+import { ListingSchema } from './feed';
 
 const SavedSkySchema = v.object({
   format: v.literal(1),
   lastCall: v.nullable(CallRecordSchema),
-  fetched: v.nullable(v.object({ at: IsoTimeSchema, days: v.record(IsoDateSchema, v.array(FlybySchema)) })),
+  fetched: v.nullable(v.object({ at: IsoTimeSchema, days: v.record(IsoDateSchema, v.array(ListingSchema)) })),
 });
 export type SavedSky = v.InferOutput<typeof SavedSkySchema>;
 

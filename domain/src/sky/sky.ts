@@ -4,6 +4,8 @@ import { HOUR_MS, IsoDateSchema, IsoTimeSchema, type IsoDate, type IsoTime, type
 import { SourceSchema, VisitorIdSchema, VisitorSchema } from '../visitors/visitor';
 
 export const MAX_VISITORS_A_DAY = 500;
+/** The most that a device reads of a reply. A real week is about 60,000. */
+export const MAX_SKY_BYTES = 500_000;
 const SKY_FRESH_MS = 6 * HOUR_MS;
 
 const SkyDaySchema = v.object({
@@ -18,7 +20,7 @@ const VisitorsSchema = v.pipe(v.array(VisitorSchema), v.maxLength(MAX_VISITORS_A
 const ComingDaySchema = v.object({
   date: IsoDateSchema,
   animals: v.array(AnimalSchema),
-  // A sky from version 1.0 has only the animals.
+  // Version 1.0 sent only the animals, and so does a week too large for one reply.
   visitors: v.optional(VisitorsSchema, []),
 });
 

@@ -1,8 +1,6 @@
-import { SkySchema, type IsoDate, type Sky } from '@space-visitors/domain';
+import { MAX_SKY_BYTES, SkySchema, type IsoDate, type Sky } from '@space-visitors/domain';
 import * as v from 'valibot';
 import { PATIENCE_MS, type FetchText } from './backend';
-
-const MAX_SKY_BYTES = 500_000;
 
 export async function fetchSky(fetchText: FetchText, date: IsoDate): Promise<Sky> {
   const text = await fetchText(`/sky?date=${date}`, { maxBytes: MAX_SKY_BYTES, totalMs: PATIENCE_MS });
