@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
-import { DAY_MS } from '@space-visitors/domain';
+import { DAY_MS, DEFAULT_SETTINGS } from '@space-visitors/domain';
 import { openRadar, tap, test, unlock } from './app';
 import { answerGate } from './gate';
 import { grant, PURCHASES_KEY } from './plans';
+import { seed } from './seeds';
 
 const GROWN_UP_SCREENS = /^(grown-ups|facts|postcard)-screen$/;
 
@@ -145,6 +146,38 @@ test('leaving the app ends the pass and keeps the draft', async ({ page, stack }
   await expect(page.getByTestId('postcard-message')).toHaveValue('Love from us');
 });
 
+test('a full message keeps its caret, and a composition is cut only once it is over', async ({ page, stack }) => {
+  await openBehindGate(page, stack, '/grown-ups/postcard/1');
+  const field = page.getByTestId('postcard-message');
+  const [head, tail] = ['a'.repeat(10), 'z'.repeat(68)];
+  await field.fill(head + tail);
+  await field.evaluate((input) => input.setSelectionRange(10, 10));
+  const keyboard = await page.context().newCDPSession(page);
+  await keyboard.send('Input.imeSetComposition', { text: 'うちゅうせん', selectionStart: 6, selectionEnd: 6 });
+  await expect(field).toHaveValue(`${head}うちゅうせん${tail}`);
+  await keyboard.send('Input.insertText', { text: '宇宙船' });
+  await page.keyboard.type('xy');
+  await expect(field).toHaveValue(`${head}宇宙${tail}`);
+  await expect(page.getByTestId('postcard-count')).toHaveText('80 of 80');
+  expect(await field.evaluate((input) => input.selectionStart)).toBe(12);
+});
+
+test('the Chinese postcard never breaks a line inside 月亮', async ({ page, stack }) => {
+  await seed(page, { settings: { ...DEFAULT_SETTINGS, language: 'zh-Hans' } });
+  await openBehindGate(page, stack, '/grown-ups/postcard/1');
+  const distance = page.getByTestId('postcard-card').getByText('月亮');
+  const linesOfMoon = await distance.evaluate((line) => {
+    const [range, at] = [new Range(), line.textContent.indexOf('月亮')];
+    range.setStart(line.firstChild, at);
+    range.setEnd(line.firstChild, at + 2);
+    return [70, 80, 95, 110, 125].map((width) => {
+      line.style.width = `${width}px`;
+      return range.getClientRects().length;
+    });
+  });
+  expect(linesOfMoon).toEqual([1, 1, 1, 1, 1]);
+});
+
 test('a browser that can share files shares the postcard', async ({ page, stack }) => {
   await page.addInitScript(() => {
     navigator.canShare = () => true;
@@ -196,8 +229,12 @@ test('a plan is chosen, restored, changed and cancelled, with no payment', async
 
   await page.clock.setFixedTime('2027-02-07T12:00:00Z');
   await expect(page.getByTestId('plan-renews')).toHaveText('March 6, 2027');
-  await tap(page, 'plan-manage', 'plan-yearly', 'renew-switch');
-  await expect(page.getByTestId('plan-status')).toHaveText('Plus, yearly');
+  await tap(page, 'plan-manage', 'plan-yearly');
+  await expect(page.getByTestId('plan-status')).toHaveText('Plus, monthly');
+  await expect(page.getByTestId('plan-next')).toHaveText('Plus, yearly');
+  await expect(page.getByTestId('plan-manage')).toContainText('cancel');
+  await tap(page, 'renew-switch');
+  await expect(page.getByTestId('plan-note')).toContainText('cancelled');
   await expect(page.getByTestId('plan-ends')).toHaveText('March 6, 2027');
   await page.clock.setFixedTime('2027-03-06T12:00:00Z');
   await expect(page.getByTestId('plan-status')).toHaveText('Free');

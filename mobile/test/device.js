@@ -19,18 +19,18 @@ jest.mock('expo-speech', () => ({
   getAvailableVoicesAsync: jest.fn(async () => []),
   speak: jest.fn(),
 }));
-// Notifications are allowed when asked for. What is scheduled can be read back.
+// Notifications are allowed when asked for. A request replaces the one with its identifier, and can be read back.
 jest.mock('expo-notifications', () => {
-  const scheduled = [];
+  const scheduled = new Map();
   return {
     AndroidImportance: { DEFAULT: 5 },
     SchedulableTriggerInputTypes: { DAILY: 'daily' },
     setNotificationChannelAsync: jest.fn(async () => null),
     getPermissionsAsync: jest.fn(async () => ({ granted: true })),
     requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
-    scheduleNotificationAsync: jest.fn(async (request) => void scheduled.push(request)),
-    cancelAllScheduledNotificationsAsync: async () => void scheduled.splice(0),
-    getAllScheduledNotificationsAsync: async () => [...scheduled],
+    scheduleNotificationAsync: jest.fn(async (request) => void scheduled.set(request.identifier, request)),
+    cancelAllScheduledNotificationsAsync: jest.fn(async () => scheduled.clear()),
+    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
   };
 });
 jest.mock('expo-mail-composer', () => ({

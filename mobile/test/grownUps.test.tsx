@@ -126,6 +126,39 @@ test('a permission taken back in the device settings turns the reminder off', as
   expect(await scheduled()).toEqual([]);
 });
 
+test('the switch and the time show what is scheduled, whichever call to the device fails', async () => {
+  const failOnce = (call) => notifications[call].mockRejectedValueOnce(new Error('Refused'));
+  async function expectReminderAtSix() {
+    expect(screen.getByTestId('reminder-switch')).toBeChecked();
+    expect(screen.getByTestId('reminder-time')).toHaveTextContent(/^(6|18):00/);
+    expect(screen.getByTestId('reminder-note')).toHaveTextContent(/could not be changed/);
+    expect(await scheduled()).toMatchObject([{ trigger: { hour: 18 } }]);
+  }
+  await launchAt('/grown-ups');
+  await press('reminder-switch');
+  for (const [call, control] of [
+    ['getPermissionsAsync', 'reminder-hour-later'],
+    ['scheduleNotificationAsync', 'reminder-hour-later'],
+    ['cancelAllScheduledNotificationsAsync', 'reminder-switch'],
+  ]) {
+    failOnce(call);
+    await press(control);
+    await expectReminderAtSix();
+  }
+});
+
+test('a phone leaves a message as it is being typed, and sends none over the limit', async () => {
+  await launchAt(`/grown-ups/postcard/${TIGER}`);
+  const full = 'あ'.repeat(78);
+  fireEvent.changeText(await screen.findByTestId('postcard-message'), `${full}うちゅう`);
+  expect(screen.getByTestId('postcard-message')).toHaveDisplayValue(`${full}うちゅう`);
+  expect(screen.getByTestId('postcard-too-long')).toHaveTextContent(/80 characters/);
+  expect(screen.getByTestId('postcard-send')).toBeDisabled();
+  fireEvent.changeText(screen.getByTestId('postcard-message'), `${full}宇宙`);
+  await press('postcard-send');
+  expect(mail.composeAsync.mock.calls[0][0].body).toBe(`${full}宇宙`);
+});
+
 test('the pass outlasts a short visit to NASA’s page, but not a long one', async () => {
   await launchAt(`/grown-ups/facts/${TIGER}`);
   expect(await screen.findByTestId('facts-practice')).toBeTruthy();
@@ -145,4 +178,17 @@ test('Restore brings back a plan that the app’s cache has lost', async () => {
   expect(screen.getByTestId('plan-status')).toHaveTextContent('Free');
   await press('plan-restore');
   expect(screen.getByTestId('plan-status')).toHaveTextContent('Plus, yearly');
+});
+
+test('a change of plan is refused while the store’s record cannot be read, and the year stays', async () => {
+  const KEY = 'space-visitors-store/purchases';
+  await AsyncStorage.removeItem(KEY);
+  await stores.purchase('yearly');
+  const year = stores.useEntitlement.getState();
+
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Unreadable'));
+  await expect(entitlementService.purchase('monthly')).rejects.toThrow('Unreadable');
+  await AsyncStorage.setItem(KEY, '{"plus": tr');
+  expect(await stores.purchase('monthly')).toBe(false);
+  expect(stores.useEntitlement.getState()).toEqual(year);
 });

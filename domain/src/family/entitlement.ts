@@ -9,6 +9,8 @@ export type Plan = (typeof PLANS)[number];
 export const EntitlementSchema = v.object({
   plus: v.boolean(),
   plan: v.nullable(v.picklist(PLANS)),
+  /** The plan that takes over at the renewal, if it is another. */
+  nextPlan: v.optional(v.nullable(v.picklist(PLANS)), null),
   expiresAt: v.nullable(IsoTimeSchema),
   willRenew: v.optional(v.boolean(), false),
   legacyShield: v.boolean(),
@@ -19,21 +21,35 @@ export type Entitlement = v.InferOutput<typeof EntitlementSchema>;
 export const NO_ENTITLEMENT: Entitlement = {
   plus: false,
   plan: null,
+  nextPlan: null,
   expiresAt: null,
   willRenew: false,
   legacyShield: false,
   checkedAt: '1970-01-01T00:00:00.000Z',
 };
 
-/** Grace is for a store that cannot be asked. An expiry that the store could have renewed, and did not, is final. */
-export function hasPlus(entitlement: Entitlement, at: IsoTime, lastCheckFailed: boolean): boolean {
-  if (!entitlement.plus || entitlement.expiresAt === null) return false;
-  return Date.parse(at) < Date.parse(entitlement.expiresAt) + (lastCheckFailed ? GRACE_MS : 0);
+export function isPaidUp({ plus, expiresAt }: Entitlement, at: IsoTime): boolean {
+  return plus && expiresAt !== null && Date.parse(at) < Date.parse(expiresAt);
 }
 
-/** The end of the grace, while Plus rests on nothing else. */
+/** The plan has run out since the store last spoke, so only the store knows whether it has renewed. */
+export function isCheckDue(entitlement: Entitlement, at: IsoTime): boolean {
+  return isPaidUp(entitlement, entitlement.checkedAt) && !isPaidUp(entitlement, at);
+}
+
+/**
+ * Grace is for a store that cannot be asked, or has yet to confirm a renewal. An expiry that the store could have
+ * renewed, and did not, is final.
+ */
+export function hasPlus(entitlement: Entitlement, at: IsoTime, lastCheckFailed: boolean): boolean {
+  if (!entitlement.plus || entitlement.expiresAt === null) return false;
+  const hasGrace = lastCheckFailed || (entitlement.willRenew && isCheckDue(entitlement, at));
+  return Date.parse(at) < Date.parse(entitlement.expiresAt) + (hasGrace ? GRACE_MS : 0);
+}
+
+/** The end of the grace, while Plus rests on nothing else after a failed check. */
 export function graceEnd(entitlement: Entitlement, at: IsoTime, lastCheckFailed: boolean): IsoTime | null {
-  const isInGrace = hasPlus(entitlement, at, lastCheckFailed) && !hasPlus(entitlement, at, false);
+  const isInGrace = lastCheckFailed && hasPlus(entitlement, at, true) && !isPaidUp(entitlement, at);
   return isInGrace ? new Date(Date.parse(entitlement.expiresAt!) + GRACE_MS).toISOString() : null;
 }
 

@@ -3,10 +3,11 @@ import type { Settings } from './settings';
 
 export const GATE_TRIES = 3;
 const GATE_LOCK_MS = 60_000;
+const MISSES_KEPT_MS = 10 * 60_000;
 export const GATE_ANSWER_DIGITS = 3;
 
 export type GateQuestion = readonly [teen: number, factor: number];
-export type GateRecord = Pick<Settings, 'gateMisses' | 'gateFailUntil'>;
+export type GateRecord = Pick<Settings, 'gateMisses' | 'gateMissedAt' | 'gateFailUntil'>;
 
 /** Beyond the times tables, which are schoolwork at this age. */
 const QUESTIONS = [12, 13, 14, 15, 16, 17, 18, 19].flatMap((teen) =>
@@ -26,8 +27,16 @@ export function gateLockLeftMs({ gateFailUntil }: GateRecord, at: IsoTime): numb
   return Math.min(Math.max(leftMs, 0), GATE_LOCK_MS);
 }
 
+/** Misses count only while someone keeps trying, so a grown-up does not inherit last week's. */
+export function recentGateMisses({ gateMisses, gateMissedAt }: GateRecord, at: IsoTime): number {
+  const isRecent = gateMissedAt !== null && Math.abs(Date.parse(at) - Date.parse(gateMissedAt)) < MISSES_KEPT_MS;
+  return isRecent ? gateMisses : 0;
+}
+
+const OPEN_GATE: GateRecord = { gateMisses: 0, gateMissedAt: null, gateFailUntil: null };
+
 function lockedFrom(at: IsoTime): GateRecord {
-  return { gateMisses: 0, gateFailUntil: new Date(Date.parse(at) + GATE_LOCK_MS).toISOString() };
+  return { ...OPEN_GATE, gateFailUntil: new Date(Date.parse(at) + GATE_LOCK_MS).toISOString() };
 }
 
 /** Clears a lock that has run out, and shortens one that a clock set back has stretched past a minute. */
@@ -45,9 +54,12 @@ export function answerGate(
   at: IsoTime,
 ): { isPassed: boolean; gate: GateRecord } {
   if (gateLockLeftMs(gate, at) > 0) return { isPassed: false, gate };
-  const isPassed = answer === productOf(question);
-  const gateMisses = isPassed ? 0 : gate.gateMisses + 1;
-  return { isPassed, gate: gateMisses < GATE_TRIES ? { gateMisses, gateFailUntil: null } : lockedFrom(at) };
+  if (answer === productOf(question)) return { isPassed: true, gate: OPEN_GATE };
+  const gateMisses = recentGateMisses(gate, at) + 1;
+  return {
+    isPassed: false,
+    gate: gateMisses < GATE_TRIES ? { ...OPEN_GATE, gateMisses, gateMissedAt: at } : lockedFrom(at),
+  };
 }
 
 /** Where a pass leads. A link can ask for a grown-up screen and nothing else. */

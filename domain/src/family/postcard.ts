@@ -6,14 +6,9 @@ export function plainLine(text: string): string {
 }
 
 /**
- * An edit of a postcard's message, within the limit. Both versions are lists of visible characters. What does not fit
- * is cut from the new part, so typing into the middle of a full message never pushes out its end.
+ * What may stay before the caret of a message that is over the limit. Both sides are lists of visible characters. The
+ * cut is made where the writer is, so typing into the middle of a full message never pushes out its end.
  */
-export function fitMessage(before: readonly string[], edited: readonly string[]): readonly string[] {
-  if (edited.length <= POSTCARD_MESSAGE_LIMIT) return edited;
-  let head = 0;
-  while (head < before.length && before[head] === edited[head]) head++;
-  let tail = 0;
-  while (head + tail < before.length && before[before.length - 1 - tail] === edited[edited.length - 1 - tail]) tail++;
-  return [...edited.slice(0, POSTCARD_MESSAGE_LIMIT - tail), ...edited.slice(edited.length - tail)];
+export function fitBeforeCaret(before: readonly string[], after: readonly string[]): string {
+  return before.slice(0, Math.max(0, POSTCARD_MESSAGE_LIMIT - after.length)).join('');
 }

@@ -14,6 +14,7 @@ export const SettingsSchema = v.object({
   gateMisses: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
   /** Over the words of a Chinese story. */
   pinyinOn: v.optional(v.boolean(), true),
+  gateMissedAt: v.optional(v.nullable(IsoTimeSchema), null),
 });
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
@@ -26,6 +27,7 @@ export const DEFAULT_SETTINGS: Settings = {
   gateFailUntil: null,
   gateMisses: 0,
   pinyinOn: true,
+  gateMissedAt: null,
 };
 
 /** The hour and minute of an `HH:mm` time. */

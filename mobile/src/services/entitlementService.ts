@@ -23,9 +23,12 @@ export interface EntitlementService {
 // Outside the app's save, as a real store's record would be.
 const PURCHASES_KEY = 'space-visitors-store/purchases';
 
-async function readPurchases(): Promise<Entitlement> {
-  const text = await AsyncStorage.getItem(PURCHASES_KEY);
+async function parsePurchases(text: string | null): Promise<Entitlement> {
   return text === null ? NO_ENTITLEMENT : v.parse(EntitlementSchema, JSON.parse(text));
+}
+
+async function readPurchases(): Promise<Entitlement> {
+  return parsePurchases(await AsyncStorage.getItem(PURCHASES_KEY));
 }
 
 async function writePurchases(record: Entitlement): Promise<Entitlement> {
@@ -42,8 +45,8 @@ export const entitlementService: EntitlementService = {
   getEntitlement,
   restore: getEntitlement,
   async purchase(plan) {
-    // A damaged record must not bar a new plan for ever.
-    const record = await readPurchases().catch(() => NO_ENTITLEMENT);
+    // A damaged record must not bar a new plan for ever, but one that cannot be read just now may be whole.
+    const record = await parsePurchases(await AsyncStorage.getItem(PURCHASES_KEY)).catch(() => NO_ENTITLEMENT);
     return writePurchases(purchasePlan(record, plan, now().at));
   },
   async manage() {

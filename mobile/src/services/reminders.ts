@@ -39,10 +39,9 @@ export async function mayRemind(): Promise<boolean> {
   return (await getPermissionsAsync()).granted;
 }
 
-/** Replaces whatever was scheduled. The reminder is the app's only notification. */
+/** One call changes the schedule, so a failure leaves it as it was: a request replaces the one with its identifier. */
 export async function setReminder(reminder: Reminder | null): Promise<void> {
-  await cancelAllScheduledNotificationsAsync();
-  if (!reminder) return;
+  if (!reminder) return cancelAllScheduledNotificationsAsync();
   const { time, title, body, channelName } = reminder;
   await nameChannel(channelName);
   await scheduleNotificationAsync({

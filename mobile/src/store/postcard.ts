@@ -1,14 +1,12 @@
-import { fitMessage, plainLine } from '@space-visitors/domain';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { plainLine } from '@space-visitors/domain';
 import { create } from 'zustand';
 
 /**
- * Each visitor's message, as visible characters. It lives only in memory, and here rather than in the screen so that
- * leaving to set up a mail account does not lose it.
+ * Each visitor's message. It lives only in memory, and here rather than in the screen so that leaving to set up a mail
+ * account does not lose it. It may be over the limit: rewriting a field's text would move its caret and end a composition.
  */
-export const useDrafts = create<Record<string, readonly string[]>>(() => ({}));
+export const useDrafts = create<Record<string, string>>(() => ({}));
 
 export function editDraft(visitorId: string, text: string): void {
-  const edited = [...splitGraphemes(plainLine(text))];
-  useDrafts.setState((drafts) => ({ [visitorId]: fitMessage(drafts[visitorId] ?? [], edited) }));
+  useDrafts.setState({ [visitorId]: plainLine(text) });
 }

@@ -1,4 +1,4 @@
-import { hasPlus, withStoreAnswer, type Entitlement, type Plan } from '@space-visitors/domain';
+import { hasPlus, isCheckDue, withStoreAnswer, type Entitlement, type Plan } from '@space-visitors/domain';
 import { create } from 'zustand';
 import { createQueue } from '@/services/queue';
 import type { Device } from '../device';
@@ -57,14 +57,21 @@ export function createEntitlement(
     if (!(await askStore(() => purchases.getEntitlement()))) useLastCheckFailed.setState(true, true);
   }
 
+  let wasCheckDue = false;
+
   function checkPlus(): void {
-    const hadPlus = usePlus.getState();
     showPlus();
-    if (hadPlus && !usePlus.getState()) void checkEntitlement();
+    const isDue = isCheckDue(useEntitlement.getState(), clock.now().at);
+    if (isDue && !wasCheckDue) void checkEntitlement();
+    wasCheckDue = isDue;
   }
 
   function purchase(plan: Plan): Promise<boolean> {
-    return askStore(() => purchases.purchase(plan));
+    return askStore(async () => {
+      // A store that cannot find the running plan would start the new one today, in its place.
+      if (isPlusNow()) await purchases.getEntitlement();
+      return purchases.purchase(plan);
+    });
   }
 
   function restorePurchases(): Promise<boolean> {

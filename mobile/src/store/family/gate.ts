@@ -15,7 +15,10 @@ export interface GateStore {
   gateLockSeconds: () => number;
   /** Brings the stored lock in line with the clock. */
   settleGateLock: () => void;
-  /** Opens something outside the app (a permission dialog, the mail composer, a browser) without ending the pass. */
+  /**
+   * Opens something outside the app (a permission dialog, the mail composer, a file picker), and keeps the pass
+   * for as long as that is open, up to ten minutes.
+   */
   openOutside: <T>(open: () => Promise<T>) => Promise<T>;
   /** Leaving the app ends the pass, unless by `openOutside`. After a long absence, a child may be holding the phone. */
   notePassForeground: (isInForeground: boolean) => void;
@@ -50,10 +53,16 @@ export function createGate(settings: SavedRecord<Settings>, { clock }: Device): 
 
   async function openOutside<T>(open: () => Promise<T>): Promise<T> {
     openCount++;
+    const openedAt = nowMs();
+    // An iPhone shows these as sheets over the app, which never leaves the foreground.
+    const cancelLimit = clock.after(LONGEST_ABSENCE_MS, endPass);
     try {
       return await open();
     } finally {
       openCount--;
+      cancelLimit();
+      // Timers stand still while the device sleeps.
+      if (nowMs() - openedAt > LONGEST_ABSENCE_MS) endPass();
       handoverEndsAt = nowMs() + HANDOVER_MS;
     }
   }

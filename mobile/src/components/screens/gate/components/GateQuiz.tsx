@@ -1,4 +1,4 @@
-import { GATE_ANSWER_DIGITS, GATE_TRIES, gateQuestion } from '@space-visitors/domain';
+import { GATE_ANSWER_DIGITS, GATE_TRIES, gateQuestion, recentGateMisses } from '@space-visitors/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,7 @@ import { FONTS } from '@/constants/fonts';
 import { COLOURS, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { now } from '@/services/clock';
 import { stores, useSettings } from '@/store';
 import { Keypad } from './Keypad';
 
@@ -17,7 +18,7 @@ export function GateQuiz({ onPass }: { onPass: () => void }): ReactElement {
   const { isWide, isTablet } = useScreenShape();
   const [question, setQuestion] = useState(() => gateQuestion(Math.random()));
   const [answer, setAnswer] = useState('');
-  const misses = useSettings((settings) => settings.gateMisses);
+  const misses = useSettings((settings) => recentGateMisses(settings, now().at));
   const sum = question.join(' × ');
   const prompt = misses > 0 ? t('gate.missed', { count: GATE_TRIES - misses }) : t('gate.prompt');
   const figures = { font: 'title', size: isTablet ? 48 : 36, maxScale: 1.3 } as const;

@@ -13,7 +13,7 @@ export function PlanStatus(): ReactElement {
   const entitlement = useEntitlement();
   const isPlus = usePlus();
   const [opened] = useState(now);
-  const { plan, expiresAt, willRenew, legacyShield } = entitlement;
+  const { plan, nextPlan, expiresAt, willRenew, legacyShield } = entitlement;
   const graceUntil = graceEnd(entitlement, opened.at, useLastCheckFailed());
   const ending = !isPlus ? 'ended' : willRenew ? 'renews' : 'ends';
 
@@ -34,6 +34,9 @@ export function PlanStatus(): ReactElement {
             value={formatDay(expiresAt, language)}
           />
         )
+      )}
+      {isPlus && nextPlan && (
+        <Detail testID="plan-next" label={t('grownUps.plus.nextPlan')} value={t(`grownUps.plus.status.${nextPlan}`)} />
       )}
       {legacyShield && (
         <Detail testID="plan-legacy" label={t('grownUps.plus.legacy')} value={t('grownUps.plus.adds.shield')} />

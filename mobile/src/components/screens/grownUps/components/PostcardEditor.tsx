@@ -2,6 +2,7 @@ import { childName, POSTCARD_MESSAGE_LIMIT, type Visitor } from '@space-visitors
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { PaperCard } from '@/components/common/PaperCard';
@@ -13,6 +14,7 @@ import type { PostcardOutcome } from '@/services/postcardTypes';
 import { stores } from '@/store';
 import { useLanguage } from '@/store/language';
 import { editDraft, useDrafts } from '@/store/postcard';
+import { useCutToLimit } from '../useCutToLimit';
 import { GrownUpPage } from './GrownUpPage';
 import { PostcardPicture } from './PostcardPicture';
 import { Caption, Note } from './Section';
@@ -23,13 +25,17 @@ const MOST_CODE_UNITS = POSTCARD_MESSAGE_LIMIT * 16;
 export function PostcardEditor({ visitor }: { visitor: Visitor }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const characters = useDrafts((drafts) => drafts[visitor.id]) ?? [];
-  const message = characters.join('');
+  const message = useDrafts((drafts) => drafts[visitor.id]) ?? '';
+  const used = countGraphemes(message);
+  const isTooLong = used > POSTCARD_MESSAGE_LIMIT;
+  const edit = (text: string): void => editDraft(visitor.id, text);
+  const field = useRef<TextInput>(null);
+  useCutToLimit(field, edit);
   const card = useRef<View>(null);
   const [isBusy, setIsBusy] = useState(false);
   const [outcome, setOutcome] = useState<PostcardOutcome | 'failed'>();
-  const count = t('grownUps.postcard.count', { used: characters.length, limit: POSTCARD_MESSAGE_LIMIT });
-  useAnnouncement(characters.length === POSTCARD_MESSAGE_LIMIT ? count : undefined);
+  const count = t('grownUps.postcard.count', { used, limit: POSTCARD_MESSAGE_LIMIT });
+  useAnnouncement(used === POSTCARD_MESSAGE_LIMIT ? count : undefined);
   useEffect(() => () => void discardPostcard().catch(() => {}), []);
 
   async function handOver(): Promise<void> {
@@ -56,10 +62,11 @@ export function PostcardEditor({ visitor }: { visitor: Visitor }): ReactElement 
             <Caption testID="postcard-count">{count}</Caption>
           </View>
           <TextInput
+            ref={field}
             testID="postcard-message"
             aria-label={t('grownUps.postcard.message')}
             value={message}
-            onChangeText={(text) => editDraft(visitor.id, text)}
+            onChangeText={edit}
             maxLength={MOST_CODE_UNITS}
             maxFontSizeMultiplier={2}
             multiline
@@ -68,6 +75,9 @@ export function PostcardEditor({ visitor }: { visitor: Visitor }): ReactElement 
             autoComplete="off"
             style={[styles.field, textSize(17, 22, 2)]}
           />
+          {isTooLong && (
+            <Note testID="postcard-too-long">{t('grownUps.postcard.tooLong', { limit: POSTCARD_MESSAGE_LIMIT })}</Note>
+          )}
           <Caption>{t(CAN_ATTACH_TO_MAIL ? 'grownUps.postcard.mailHint' : 'grownUps.postcard.browserHint')}</Caption>
         </PaperCard>
       }
@@ -80,7 +90,7 @@ export function PostcardEditor({ visitor }: { visitor: Visitor }): ReactElement 
             icon="mail"
             textSize={20}
             label={t(CAN_ATTACH_TO_MAIL ? 'grownUps.postcard.openMail' : 'grownUps.postcard.shareOrSave')}
-            disabled={isBusy}
+            disabled={isBusy || isTooLong}
             onPress={() => void handOver()}
           />
         </>

@@ -25,7 +25,8 @@ interface PostcardPictureProps {
 export function PostcardPicture({ visitor, message, ref }: PostcardPictureProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const heroSize = useScreenShape().isTablet ? 170 : 128;
+  const { isTablet, width } = useScreenShape();
+  const heroSize = isTablet ? 170 : Math.min(128, Math.round(width * 0.3));
   return (
     <View ref={ref} testID="postcard-card" collapsable={false} style={styles.card}>
       <View style={styles.sky}>

@@ -13,12 +13,12 @@ import { SwitchRow } from './SwitchRow';
 const BENEFITS = ['stories', 'shield', 'missions', 'games', 'decorations'] as const;
 const BUTTON_TEXT = 18;
 
-type Result = 'started' | 'changed' | 'restored' | 'nothingToRestore' | 'unreachable';
+type Result = 'started' | 'changed' | 'cancelled' | 'restored' | 'nothingToRestore' | 'unreachable';
 
 export function Subscription(): ReactElement {
   const { t } = useTranslation();
   const isPlus = usePlus();
-  const { plan: currentPlan, willRenew } = useEntitlement();
+  const { plan: currentPlan, nextPlan, willRenew } = useEntitlement();
   const [isManaging, setIsManaging] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const [result, setResult] = useState<Result>();
@@ -42,7 +42,7 @@ export function Subscription(): ReactElement {
     setResult(undefined);
     setIsManaging(!isManaging);
   }
-  const offered = isPlus ? PLANS.filter((plan) => isManaging && plan !== currentPlan) : PLANS;
+  const offered = isPlus ? PLANS.filter((plan) => isManaging && plan !== (nextPlan ?? currentPlan)) : PLANS;
 
   return (
     <Section testID="subscription" icon="star" title={t('grownUps.plus.title')}>
@@ -75,7 +75,7 @@ export function Subscription(): ReactElement {
           label={t('grownUps.plus.renew')}
           hint={t('grownUps.plus.renewHint')}
           isOn={willRenew}
-          onChange={() => void ask(stores.manageSubscription, () => 'changed')}
+          onChange={() => void ask(stores.manageSubscription, () => (willRenew ? 'cancelled' : 'changed'))}
         />
       )}
       {offered.map((plan) => (
