@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
+import { NEW_SHIELD_RECORD } from '@space-visitors/domain';
 import { saved, tap, test } from './app';
+import { handOn } from './hand';
 import { grant } from './plans';
 import { seed } from './seeds';
 
@@ -125,16 +127,63 @@ test('the minute waits while the game is paused or in the background', async ({ 
   await openShield(page, stack);
   for (const [stop, used] of [
     [() => tap(page, 'shield-pause'), 3],
-    [() => hide(true), 6],
+    [() => hide(true), 5],
   ]) {
     await startLevel(page);
-    await pass(page, 2.5);
+    await page.clock.runFor(2300);
     await stop();
     await expect(page.getByTestId('shield-waiting')).toBeVisible();
     await page.clock.fastForward(300_000);
     await hide(false);
     expect((await saved(page, 'shield')).secondsUsed).toEqual({ [TODAY]: used });
   }
+});
+
+test('a pause keeps each visitor where it was, and one after the last nudge shows the win', async ({ page, stack }) => {
+  await seed(page, { shield: { ...NEW_SHIELD_RECORD, nudged: { 1: 7 } } });
+  await openShield(page, stack);
+  await startLevel(page);
+  await page.clock.runFor(4000);
+  const before = await middleOf(page.getByTestId('flyer-coming'));
+  await tap(page, 'shield-pause');
+  await expect(page.getByTestId('shield-waiting')).toContainText(/pretend.*Real visitors pass safely/s);
+  await startLevel(page);
+  const after = await middleOf(page.getByTestId('flyer-coming'));
+  expect(Math.hypot(after[0] - before[0], after[1] - before[1])).toBeLessThan(15);
+
+  await followTheRing(page, async () => (await saved(page, 'shield')).levelsWon === 1);
+  await tap(page, 'shield-pause');
+  await expect(page.getByTestId('shield-won')).toContainText('Level 1 done!');
+});
+
+test('"Next level" does not start with too little time for one visitor', async ({ page, stack }) => {
+  await seed(page, { shield: { ...NEW_SHIELD_RECORD, nudged: { 1: 7 }, secondsUsed: { [TODAY]: 50 } } });
+  await openShield(page, stack);
+  await startLevel(page);
+  await followTheRing(page, () => page.getByTestId('shield-won').isVisible());
+  expect((await saved(page, 'shield')).secondsUsed[TODAY]).toBeLessThan(60);
+  await page.clock.runFor(1000);
+  await tap(page, 'shield-play');
+  await expect(page.getByTestId('shield-tomorrow')).toBeVisible();
+});
+
+test.describe(() => {
+  test.use({ hasTouch: true });
+  test('a thumb that holds the device takes no part in steering', async ({ page, stack }) => {
+    await grant(page, { legacyShield: true });
+    await page.goto(`${stack.url}/shield?level=1`);
+    const shieldX = async () => Math.round((await middleOf(page.getByTestId('shield')))[0]);
+    await expect.poll(shieldX).toBe(180);
+    const hand = await handOn(page);
+    const thumb = await hand.hold();
+    await hand.drag({ x: 180, y: 400 }, { x: 290, y: 400 });
+    await expect.poll(shieldX).toBe(290);
+    await hand.tap({ x: 120, y: 400 });
+    await expect.poll(shieldX).toBe(120);
+    await thumb.lift();
+    await hand.tap('shield-right');
+    await expect.poll(shieldX).toBe(188);
+  });
 });
 
 test('a missed visitor comes round again, and the won level puts its sticker in the Journal', async ({

@@ -15,8 +15,6 @@ export interface ShieldLevel {
   approachMs: number;
   /** How far to either side of its middle the shield still nudges. */
   reach: number;
-  /** How far a visitor weaves on the way. */
-  sway: number;
 }
 
 const LEVEL_COUNT = 12;
@@ -34,7 +32,6 @@ export const SHIELD_LEVELS: readonly ShieldLevel[] = Array.from({ length: LEVEL_
     gapMs: Math.round((LEVEL_MS - LEAD_IN_MS - approachMs) / (visitors - 1)),
     approachMs,
     reach: 0.22 - step * 0.006,
-    sway: Math.max(0, step - 2) * 0.016,
   };
 });
 

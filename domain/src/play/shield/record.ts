@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { IsoDateSchema, type IsoDate } from '../../common/dates';
 import type { Entitlement } from '../../family/entitlement';
-import { SHIELD_LEVELS, type ShieldLevel } from './levels';
+import { LEAD_IN_MS, SHIELD_LEVELS, type ShieldLevel } from './levels';
 
 const FREE_SHIELD_SECONDS = 60;
 
@@ -27,6 +27,11 @@ export function isShieldUnlimited({ legacyShield }: Entitlement, plus: boolean):
 
 export function freeSecondsLeft(record: ShieldRecord, date: IsoDate): number {
   return FREE_SHIELD_SECONDS - (record.secondsUsed[date] ?? 0);
+}
+
+/** What is left of the free minute is worth starting on only if the slowest level's first visitor would arrive. */
+export function hasTimeForVisitor(record: ShieldRecord, date: IsoDate, slowdown: number): boolean {
+  return freeSecondsLeft(record, date) * 1000 > LEAD_IN_MS + SHIELD_LEVELS[0]!.approachMs * slowdown;
 }
 
 /** Every plan's first minute is counted, so a plan that lapses brings no second one that day. */

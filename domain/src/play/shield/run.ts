@@ -9,15 +9,13 @@ export interface Flight {
   id: number;
   /** Its place in the level's cast. */
   guest: number;
-  /** Where it sets off, and where it crosses the shield's line. */
-  from: number;
   lane: number;
   leg: 'coming' | 'nudged' | 'missed';
   legMs: number;
   legEndsAt: number;
 }
 
-/** One go at a level. It changes only at events, and its times are milliseconds since it began. */
+/** One go at a level. It changes only at events, and its times are milliseconds since it began or was resumed. */
 export interface ShieldRun {
   level: ShieldLevel;
   /** Calm motion: visitors fly slower but set off as often, so a level takes little more of the free minute. */
@@ -34,6 +32,17 @@ export interface ShieldRun {
 export function startRun(level: ShieldLevel, nudged: number, slowdown: number): ShieldRun {
   const waiting = Array.from({ length: level.visitors - nudged }, (_, i) => nudged + i);
   return { level, slowdown, nudged, waiting, flights: [], launches: 0, nextLaunchAt: LEAD_IN_MS, lastArrival: null };
+}
+
+/** The run as it stands at `ms`, with its clock set back to 0: everyone flies on from where they had got to. */
+export function pauseRun(run: ShieldRun, ms: number): ShieldRun {
+  const flights = run.flights.map((flight) => ({ ...flight, legEndsAt: flight.legEndsAt - ms }));
+  return { ...run, flights, nextLaunchAt: run.nextLaunchAt - ms };
+}
+
+/** How much of its leg a flight had behind it when the run's clock started, from 0 to 1. */
+export function flownAtStart({ legMs, legEndsAt }: Flight): number {
+  return Math.min(1, Math.max(0, 1 - legEndsAt / legMs));
 }
 
 /** Null once everyone has been nudged past and has flown off. */
@@ -59,12 +68,10 @@ function covers({ reach }: ShieldLevel, shieldAt: number, lane: number): boolean
 function launch(run: ShieldRun, at: number, shieldAt: number): ShieldRun {
   const { level, launches, waiting } = run;
   const random = seededRandom(`${level.number}/${run.nudged}/${launches}`);
-  const pick = (lanes: readonly number[]): number => lanes[Math.floor(random() * lanes.length)]!;
-  const open = SHIELD_LANES.filter((lane) => !covers(level, shieldAt, lane));
-  const lane = pick(open.filter((other) => other !== run.flights.at(-1)?.lane));
-  const from = level.number === 1 ? lane : pick(SHIELD_LANES);
+  const open = SHIELD_LANES.filter((lane) => !covers(level, shieldAt, lane) && lane !== run.flights.at(-1)?.lane);
+  const lane = open[Math.floor(random() * open.length)]!;
   const legMs = level.approachMs * run.slowdown;
-  const flight: Flight = { id: launches, guest: waiting[0]!, from, lane, leg: 'coming', legMs, legEndsAt: at + legMs };
+  const flight: Flight = { id: launches, guest: waiting[0]!, lane, leg: 'coming', legMs, legEndsAt: at + legMs };
   return {
     ...run,
     waiting: waiting.slice(1),

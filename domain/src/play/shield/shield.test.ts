@@ -3,8 +3,16 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { SAMPLE_VISITORS } from '../../sky/sampleSky';
 import { SHIELD_LEVELS, shieldCast } from './levels';
-import { freeSecondsLeft, levelToPlay, NEW_SHIELD_RECORD, nudgedSoFar, recordNudges, spendSeconds } from './record';
-import { nextEventAt, playEvent, startRun } from './run';
+import {
+  freeSecondsLeft,
+  hasTimeForVisitor,
+  levelToPlay,
+  NEW_SHIELD_RECORD,
+  nudgedSoFar,
+  recordNudges,
+  spendSeconds,
+} from './record';
+import { flownAtStart, nextEventAt, pauseRun, playEvent, startRun } from './run';
 
 const SEEDED = { seed: 6, numRuns: 300 };
 const anyLevel = fc.constantFrom(...SHIELD_LEVELS);
@@ -77,6 +85,31 @@ test('however the shield is waved about, nobody is lost and the level can still 
     }),
     SEEDED,
   );
+});
+
+test('a pause at any moment keeps everyone in the sky, and adds no time to the level', () => {
+  const steer = (run) => run.flights.find((flight) => flight.leg === 'coming')?.lane ?? 0.5;
+  fc.assert(
+    fc.property(anyLevel, fc.integer({ min: 0, max: 25_000 }), (level, ms) => {
+      let run = startRun(level, 0, 1);
+      const unbroken = play(run, steer);
+      while (nextEventAt(run) <= ms) run = playEvent(run, steer(run));
+      const paused = pauseRun(run, ms);
+      assert.deepEqual(
+        paused.flights.map((flight) => Math.round(flownAtStart(flight) * flight.legMs)),
+        run.flights.map(({ legMs, legEndsAt }) => ms - (legEndsAt - legMs)),
+      );
+      assert.equal(ms + play(paused, steer).ms, unbroken.ms);
+    }),
+    SEEDED,
+  );
+});
+
+test('a level begins only with time for a visitor to arrive, with calm motion too', () => {
+  const date = '2027-01-06';
+  const begins = (left, slowdown) =>
+    hasTimeForVisitor(spendSeconds(NEW_SHIELD_RECORD, date, 60 - left), date, slowdown);
+  assert.deepEqual([begins(6, 1), begins(5, 1), begins(10, 2), begins(9, 2)], [true, false, true, false]);
 });
 
 test('any sky fills a level, with its own visitors first', () => {

@@ -37,3 +37,21 @@ test('a sticker that could not be written is given at the next launch', async ()
   phone.failsToWrite = () => false;
   assert.deepEqual(await winnings(phone), [1, ['shield-1']]);
 });
+
+test('pauses cost none of the free minute', async () => {
+  const phone = new Phone();
+  const { meterShield } = await launch(phone);
+  let isOver = false;
+  for (let spell = 0; spell < 46; spell++) {
+    const pause = meterShield(() => (isOver = true));
+    await phone.wait(1300);
+    pause();
+    await phone.wait(5000);
+    pause();
+  }
+  meterShield(() => (isOver = true));
+  await phone.wait(199);
+  assert.equal(isOver, false);
+  await phone.wait(1);
+  assert.equal(isOver, true);
+});

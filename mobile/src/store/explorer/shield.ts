@@ -20,7 +20,7 @@ export interface ShieldStore {
   saveNudges: (level: ShieldLevel, nudged: number) => Promise<void>;
   /**
    * Counts seconds of play until it is stopped, or until the free minute is over. Each is saved as it begins, so ending
-   * the app gains none. Gives the way to stop.
+   * the app gains none, and the rest of one that a pause cut short is played first. Gives the way to stop.
    */
   meterShield: (onMinuteOver: () => void) => () => void;
 }
@@ -43,10 +43,14 @@ export function createShield(
     await giveOwedStickers();
   }
 
+  let prepaidMs = 0;
+
   function meterShield(onMinuteOver: () => void): () => void {
-    const startedAt = clock.uptime();
+    const startedAt = clock.uptime() + prepaidMs;
     let paid = 0;
     let cancel: (() => void) | undefined;
+
+    const unplayedMs = (): number => startedAt + paid * SECOND_MS - clock.uptime();
 
     function pay(): void {
       const owed = Math.max(1, Math.ceil((clock.uptime() - startedAt + 1) / SECOND_MS) - paid);
@@ -55,12 +59,19 @@ export function createShield(
         isShieldUnlimited(useEntitlement.getState(), isPlusNow()) || freeSecondsLeft(shield.get(), date) >= owed;
       void shield.update((record) => spendSeconds(record, date, owed));
       paid += owed;
-      if (canPay) cancel = clock.after(startedAt + paid * SECOND_MS - clock.uptime(), pay);
-      else onMinuteOver();
+      cancel = canPay ? clock.after(unplayedMs(), pay) : undefined;
+      if (!canPay) onMinuteOver();
     }
 
-    pay();
-    return () => cancel?.();
+    if (prepaidMs > 0) cancel = clock.after(prepaidMs, pay);
+    else pay();
+    prepaidMs = 0;
+    return () => {
+      if (!cancel) return;
+      cancel();
+      cancel = undefined;
+      prepaidMs = Math.max(0, unplayedMs());
+    };
   }
 
   return { useShield: shield.useValue, giveOwedStickers, saveNudges, meterShield };

@@ -1,4 +1,4 @@
-import { levelToPlay, SHIELD_LEVELS } from '@space-visitors/domain';
+import { levelToPlay, SHIELD_LEVELS, type ShieldRun } from '@space-visitors/domain';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useShieldIsOpen } from '@/hooks/useShieldIsOpen';
@@ -7,13 +7,16 @@ import { ComeBackTomorrow } from './components/ComeBackTomorrow';
 import { LevelInPlay } from './components/LevelInPlay';
 import { LevelWaiting } from './components/LevelWaiting';
 import { LevelWon } from './components/LevelWon';
+import { useSteering } from './useSteering';
 
 type Stage = 'waiting' | 'playing' | 'won';
 
 /** `/shield?level=3` starts at once. A bare link waits for a tap, so that it spends none of the free minute. */
 export function ShieldScreen(): ReactElement {
   const asked = useLocalSearchParams().level;
-  const isOpen = useShieldIsOpen();
+  const [paused, setPaused] = useState<ShieldRun>();
+  const isOpen = useShieldIsOpen(paused !== undefined);
+  const steering = useSteering();
   const isFocused = useIsFocused();
   const [levelsWonBefore, setLevelsWonBefore] = useState(() => useShield.getState().levelsWon);
   const [level, setLevel] = useState(() => levelToPlay(levelsWonBefore, Number(asked)));
@@ -26,8 +29,21 @@ export function ShieldScreen(): ReactElement {
     setStage(isOpen ? 'playing' : 'waiting');
   }
 
+  function stop(next: Stage, run?: ShieldRun): void {
+    setPaused(run);
+    setStage(next);
+  }
+
   if (stage === 'playing' && isFocused) {
-    return <LevelInPlay level={level} onStop={() => setStage('waiting')} onWin={() => setStage('won')} />;
+    return (
+      <LevelInPlay
+        level={level}
+        steering={steering}
+        paused={paused}
+        onPause={(run) => stop('waiting', run)}
+        onWin={() => stop('won')}
+      />
+    );
   }
   if (stage === 'won') {
     return (
@@ -39,6 +55,6 @@ export function ShieldScreen(): ReactElement {
       />
     );
   }
-  if (isOpen) return <LevelWaiting level={level} onPlay={() => start(level.number)} />;
+  if (isOpen) return <LevelWaiting level={level} isPaused={paused !== undefined} onPlay={() => start(level.number)} />;
   return <ComeBackTomorrow level={level} />;
 }

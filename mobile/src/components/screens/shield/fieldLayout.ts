@@ -2,6 +2,7 @@ import type { Flight } from '@space-visitors/domain';
 
 export interface FieldLayout {
   width: number;
+  height: number;
   /** The lanes' part of the field. On a wide screen it is narrower, so that a drag stays short. */
   stageLeft: number;
   stageWidth: number;
@@ -16,6 +17,10 @@ export interface FieldLayout {
 const EARTH_SHOWING = 0.78;
 /** Keeps a face clear on a phone held sideways. */
 const LEAST_VISITOR_SIZE = 50;
+/** From a visitor's middle to Earth's edge as it passes, in visitors' sizes. */
+const BERTH = 0.9;
+/** From straight down, in radians: nobody seems to be falling. */
+const LEAST_SLANT = 0.45;
 
 export function layOutField(width: number, height: number, bottomInset: number): FieldLayout {
   const stageWidth = Math.min(width, height);
@@ -23,7 +28,16 @@ export function layOutField(width: number, height: number, bottomInset: number):
   const earthSize = Math.round(Math.min(stageWidth * 0.58, height * 0.3));
   const earthTop = height - bottomInset - earthSize * EARTH_SHOWING;
   const stageLeft = (width - stageWidth) / 2;
-  return { width, stageLeft, stageWidth, visitorSize, lineY: earthTop - visitorSize * 1.55, earthSize, earthTop };
+  return {
+    width,
+    height,
+    stageLeft,
+    stageWidth,
+    visitorSize,
+    lineY: earthTop - visitorSize * 1.55,
+    earthSize,
+    earthTop,
+  };
 }
 
 export function xOfLane(lane: number, { stageLeft, stageWidth }: FieldLayout): number {
@@ -38,35 +52,32 @@ function curve(a: number, b: number, c: number, d: number, t: number): number {
 }
 
 /**
- * Where a visitor is, from 0 to 1 of the way along its leg. A nudged one hops off the shield and out by the nearer
- * side. A missed one turns round above Earth, and leaves by the top.
+ * Where a visitor is, from 0 to 1 of the way along its leg. It crosses the sky on a straight line that goes by Earth
+ * on the side of its lane. A nudged one hops off the shield and out by that side, and a missed one just flies on.
  */
 export function placeOnLeg(
-  { from, lane, leg }: Pick<Flight, 'from' | 'lane' | 'leg'>,
-  sway: number,
+  { id, lane, leg }: Pick<Flight, 'id' | 'lane' | 'leg'>,
   along: number,
   layout: FieldLayout,
 ): { x: number; y: number } {
   'worklet';
-  const { width, visitorSize: size, lineY } = layout;
-  if (leg === 'coming') {
-    const weave = sway * Math.sin(along * 2 * Math.PI) * (1 - along);
-    const across = lane + (from - lane) * (1 - along) ** 2 + weave;
-    return { x: xOfLane(across, layout), y: -size / 2 + (lineY + size / 2) * along };
-  }
+  const { width, height, visitorSize: size, lineY, earthSize, earthTop } = layout;
   const x = xOfLane(lane, layout);
-  const side = lane < 0.5 ? -1 : 1;
+  const side = Math.sign(lane - 0.5) || (id % 2 === 0 ? 1 : -1);
+  const [aside, above] = [Math.abs(x - width / 2), earthTop + earthSize / 2 - lineY];
+  // To where a visitor is out of sight, on the side that it leaves by and on the side that it comes from.
+  const [ahead, behind] = [(width + size) / 2 - aside + 1, (width + size) / 2 + aside + 1];
   if (leg === 'nudged') {
-    const exit = width / 2 + side * (width / 2 + size);
     return {
-      x: x + (exit - x) * along,
-      y: curve(lineY, lineY - size * 2, lineY - size * 1.6, lineY + size * 0.6, along),
+      x: x + side * ahead * along,
+      y: curve(lineY, lineY - size * 2, lineY - size * 2.4, lineY - size * 1.6, along),
     };
   }
-  const turn = Math.min(1, along * 2.5);
-  const climb = Math.max(0, along - 0.4) / 0.6;
-  return {
-    x: x - side * size * (0.6 * (1 - Math.cos(turn * Math.PI)) + climb),
-    y: lineY + size * 0.65 * Math.sin(turn * Math.PI) - (lineY + size) * climb * (0.4 + 0.6 * climb),
-  };
+  const grazing = Math.asin((earthSize / 2 + size * BERTH) / Math.hypot(aside, above)) - Math.atan2(aside, above);
+  const slope = Math.tan(Math.max(LEAST_SLANT, grazing));
+  const drop =
+    leg === 'coming'
+      ? (along - 1) * Math.min(behind / slope, lineY + size / 2 + 1)
+      : along * Math.min(ahead / slope, height - lineY + size / 2 + 1);
+  return { x: x + side * drop * slope, y: lineY + drop };
 }

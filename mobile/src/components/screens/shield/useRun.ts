@@ -1,6 +1,7 @@
 import {
   nextEventAt,
   nudgedSoFar,
+  pauseRun,
   playEvent,
   startRun,
   type ShieldLevel,
@@ -13,19 +14,29 @@ import { lightBump } from '@/services/haptics';
 import { explorer, useShield } from '@/store';
 import { playSound } from '@/store/sounds';
 
-export interface RunEndings {
-  /** The app left the foreground, or the free minute is over. */
-  onStop: () => void;
+export interface RunOptions {
+  /** The run to carry on with, if one was paused. */
+  paused?: ShieldRun;
+  /** The child paused, the app left the foreground, or the free minute is over. */
+  onPause: (run: ShieldRun) => void;
   onWin: () => void;
 }
 
 /** Plays a level from where it was left, on timers of its own. It renders at each event, and never for a frame. */
-export function useRun(level: ShieldLevel, whereIsShield: () => number, { onStop, onWin }: RunEndings): ShieldRun {
+export function useRun(
+  level: ShieldLevel,
+  whereIsShield: () => number,
+  { paused, onPause, onWin }: RunOptions,
+): { run: ShieldRun; pause: () => void } {
   const { slowdown } = useMotion();
-  const [run, setRun] = useState(() => startRun(level, nudgedSoFar(useShield.getState(), level), slowdown));
+  const [run, setRun] = useState(() => {
+    const nudged = nudgedSoFar(useShield.getState(), level);
+    return paused?.nudged === nudged ? paused : startRun(level, nudged, slowdown);
+  });
   const [startedAt] = useState(() => performance.now());
   const isWon = run.nudged === level.visitors;
-  const stop = useEffectEvent(onStop);
+  const pause = (): void => (isWon ? onWin() : onPause(pauseRun(run, performance.now() - startedAt)));
+  const stop = useEffectEvent(pause);
 
   const play = useEffectEvent(() => {
     const next = playEvent(run, whereIsShield());
@@ -58,5 +69,5 @@ export function useRun(level: ShieldLevel, whereIsShield: () => number, { onStop
     };
   }, [isWon]);
 
-  return run;
+  return { run, pause };
 }

@@ -1,17 +1,21 @@
 import type { Flight, ShieldLevel, Visitor } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Drawing } from '@/components/common/Drawing';
 import { Icon } from '@/components/common/Icon';
 import { Moving } from '@/components/common/Moving';
 import { EARTH } from '@/constants/art/space';
 import { PULSE } from '@/constants/keyframes';
 import { COLOURS, OUTLINE } from '@/constants/theme';
+import { useFingers } from '@/hooks/useFingers';
 import { xOfLane, type FieldLayout } from '../fieldLayout';
 import type { Steering } from '../useSteering';
 import { Flyer } from './Flyer';
 import { Shield } from './Shield';
+
+/** A finger that lands this near a side may be holding the device, so it steers only once it taps or drags. */
+const GRIP = 28;
 
 interface FieldProps {
   level: ShieldLevel;
@@ -27,15 +31,26 @@ interface FieldProps {
 export function Field({ level, layout, cast, flights, steering, showsHand }: FieldProps): ReactElement {
   const { width, stageLeft, stageWidth, earthSize, earthTop, visitorSize, lineY } = layout;
   const { drawnAt, steer } = steering;
-  const drag = Gesture.Pan()
-    .minDistance(4)
-    .onBegin(({ x }) => steer((x - stageLeft) / stageWidth, true))
-    .onUpdate(({ x }) => steer((x - stageLeft) / stageWidth, false));
+  const steerTo = (x: number, glides: boolean): void => {
+    'worklet';
+    steer((x - stageLeft) / stageWidth, glides);
+  };
+  const fingers = useFingers({
+    onDown: ({ x }) => {
+      'worklet';
+      if (x > GRIP && x < width - GRIP) steerTo(x, true);
+    },
+    onDrag: ({ x }) => {
+      'worklet';
+      steerTo(x, false);
+    },
+    onTap: ({ x }) => steerTo(x, true),
+  });
   const next = flights.find((flight) => flight.leg === 'coming');
   const ring = { width: visitorSize, height: visitorSize, borderRadius: visitorSize / 2, top: lineY - visitorSize / 2 };
 
   return (
-    <GestureDetector gesture={drag}>
+    <GestureDetector gesture={fingers}>
       <View collapsable={false} style={styles.field}>
         <Drawing
           svg={EARTH}
@@ -56,7 +71,7 @@ export function Field({ level, layout, cast, flights, steering, showsHand }: Fie
         )}
         <Shield level={level} layout={layout} at={drawnAt} />
         {flights.map((flight) => (
-          <Flyer key={flight.id} flight={flight} visitor={cast[flight.guest]!} sway={level.sway} layout={layout} />
+          <Flyer key={flight.id} flight={flight} visitor={cast[flight.guest]!} layout={layout} />
         ))}
       </View>
     </GestureDetector>

@@ -1,4 +1,4 @@
-import type { Flight, Visitor } from '@space-visitors/domain';
+import { flownAtStart, type Flight, type Visitor } from '@space-visitors/domain';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,28 +10,33 @@ import { placeOnLeg, type FieldLayout } from '../fieldLayout';
 interface FlyerProps {
   flight: Flight;
   visitor: Visitor;
-  sway: number;
   layout: FieldLayout;
 }
 
 /** Draws a flight. The rules keep their own time, and never ask where it has got to. */
-export function Flyer({ flight: { from, lane, leg, legMs }, visitor, sway, layout }: FlyerProps): ReactElement {
+export function Flyer({ flight, visitor, layout }: FlyerProps): ReactElement {
+  const { id, lane, leg, legMs } = flight;
+  const legsDone = leg === 'coming' ? 0 : 1;
+  const flown = flownAtStart(flight);
   // From 0 to 1 on the way in, and on to 2 on the way out.
-  const travelled = useSharedValue(0);
+  const travelled = useSharedValue(legsDone + flown);
   useEffect(() => {
-    const legsDone = leg === 'coming' ? 0 : 1;
-    travelled.set(legsDone);
+    travelled.set(legsDone + flown);
     // The flight is the game itself, so reduce-motion slows it and must not skip it.
     travelled.set(
-      withTiming(legsDone + 1, { duration: legMs, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+      withTiming(legsDone + 1, {
+        duration: legMs * (1 - flown),
+        easing: Easing.linear,
+        reduceMotion: ReduceMotion.Never,
+      }),
     );
-  }, [leg, legMs, travelled]);
+  }, [legsDone, flown, legMs, travelled]);
 
   const fly = (): Place => {
     'worklet';
     const along = travelled.get();
     const isOut = along > 1;
-    const { x, y } = placeOnLeg({ from, lane, leg: isOut ? leg : 'coming' }, sway, isOut ? along - 1 : along, layout);
+    const { x, y } = placeOnLeg({ id, lane, leg: isOut ? leg : 'coming' }, isOut ? along - 1 : along, layout);
     return { x, y, scale: 1 };
   };
   const size = layout.visitorSize;

@@ -10,22 +10,27 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useSky } from '@/store';
 import { layOutField } from '../fieldLayout';
-import { useRun, type RunEndings } from '../useRun';
-import { useSteering } from '../useSteering';
+import { useRun, type RunOptions } from '../useRun';
+import type { Steering } from '../useSteering';
 import { Field } from './Field';
 import { LevelHint } from './LevelHint';
 import { LevelProgress } from './LevelProgress';
 import { LevelSky } from './LevelSky';
 import { StepButtons } from './StepButtons';
 
+interface LevelInPlayProps extends RunOptions {
+  level: ShieldLevel;
+  steering: Steering;
+}
+
 /** A level runs for as long as this is mounted. */
-export function LevelInPlay({ level, ...endings }: RunEndings & { level: ShieldLevel }): ReactElement {
+export function LevelInPlay({ level, steering, ...options }: LevelInPlayProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [box, measure] = useBoxSize();
   const [cast] = useState(() => shieldCast(level, useSky.getState()?.visitors ?? []));
-  const steering = useSteering();
-  const { flights, nudged, lastArrival } = useRun(level, () => steering.aim.get(), endings);
+  const { run, pause } = useRun(level, () => steering.aim.get(), options);
+  const { flights, nudged, lastArrival } = run;
   const needsHelp = lastArrival !== 'nudged';
   useAnnouncement(lastArrival === 'nudged' ? t('shield.count', { done: nudged, all: level.visitors }) : undefined);
 
@@ -34,7 +39,7 @@ export function LevelInPlay({ level, ...endings }: RunEndings & { level: ShieldL
       <ScreenHeader
         title={t('shield.level', { number: level.number })}
         left={<BackButton />}
-        right={<RoundButton testID="shield-pause" icon="pause" label={t('shield.pause')} onPress={endings.onStop} />}
+        right={<RoundButton testID="shield-pause" icon="pause" label={t('shield.pause')} onPress={pause} />}
       >
         <LevelProgress level={level} nudged={nudged} />
       </ScreenHeader>

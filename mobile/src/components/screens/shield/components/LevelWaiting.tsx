@@ -10,23 +10,30 @@ import { lookOf } from '@/constants/levelLooks';
 import { useShield } from '@/store';
 import { LevelProgress } from './LevelProgress';
 
+interface LevelWaitingProps {
+  level: ShieldLevel;
+  isPaused: boolean;
+  onPlay: () => void;
+}
+
 /** Before a level, and while it is paused. */
-export function LevelWaiting({ level, onPlay }: { level: ShieldLevel; onPlay: () => void }): ReactElement {
+export function LevelWaiting({ level, isPaused, onPlay }: LevelWaitingProps): ReactElement {
   const { t } = useTranslation();
   const nudged = useShield((record) => nudgedSoFar(record, level));
+  const message = `${t('shield.instruction')}\n${t('shield.real')}`;
   return (
     <NightSky testID="shield-waiting">
       <HeroCard
         animal={lookOf(level).host}
         title={t('shield.level', { number: level.number })}
-        message={t('shield.instruction')}
-        corner={<SpeakerButton text={t('shield.instruction')} />}
+        message={message}
+        corner={<SpeakerButton text={message} />}
       >
         <LevelProgress level={level} nudged={nudged} />
         <ChunkyButton
           testID="shield-play"
           icon="play"
-          label={t(nudged > 0 ? 'shield.keepGoing' : 'shield.play')}
+          label={t(isPaused || nudged > 0 ? 'shield.keepGoing' : 'shield.play')}
           onPress={onPlay}
         />
         <PickGameButton tone="white" />
