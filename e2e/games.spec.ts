@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import { FREE_GAMES, MISSION_THEMES, PLUS_GAMES } from '@space-visitors/domain';
-import { openRadar, tap, test } from './app';
+import { FREE_GAMES, MISSION_THEMES, NEW_SHIELD_RECORD, PLUS_GAMES } from '@space-visitors/domain';
+import { giveVoice, openRadar, tap, test } from './app';
 import { grant } from './plans';
 import { cardLabels, leastFirst, playToTheEnd, solveRound } from './player';
 import { journalRecords, seed } from './seeds';
@@ -87,6 +87,70 @@ for (const [width, height] of [
     }
   });
 }
+
+test('at 320×568, Play shows the next reward and its first games', async ({ page, stack }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await seed(page, { shield: { ...NEW_SHIELD_RECORD, levelsWon: 8, stickersGiven: 8 } });
+  await page.goto(`${stack.url}/play`);
+  for (const id of ['shield-level-9', 'shield-reward', 'shield-play']) {
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  }
+  await expect(page.getByTestId('free-game-1')).toBeInViewport({ ratio: 0.5 });
+});
+
+test('the Distance Map is framed, and the helping hand covers nothing on its card', async ({ page, stack }) => {
+  await page.goto(`${stack.url}/game/distance-map`);
+  await expect(page.getByTestId('map-window')).toHaveCSS('border-top-width', '3px');
+  const [nearest, middle, farthest] = leastFirst(await cardLabels(page));
+  await tap(page, `card-${middle}`, `card-${farthest}`);
+  const card = await page.getByTestId(`card-${nearest}`).boundingBox();
+  const hand = await page.getByTestId('helping-hand').boundingBox();
+  // The card's own edge and padding are 10 dp.
+  expect(hand.y).toBeGreaterThan(card.y + card.height - 12);
+  await expect(page.getByTestId('helping-hand')).toBeInViewport({ ratio: 1 });
+});
+
+test('a game in play outlasts the end of Plus, and the next go does not', async ({ page, stack }) => {
+  await grant(page, { plus: true, expiresAt: '2027-01-06T12:00:00Z' });
+  await page.clock.setFixedTime('2027-01-06T11:59:00Z');
+  await page.goto(`${stack.url}/game/speed-race`);
+  await expect(page.getByTestId('instruction')).toBeVisible();
+  await page.clock.setFixedTime('2027-01-06T12:01:00Z');
+  await playToTheEnd(page, 5);
+  await tap(page, 'play-again');
+  await expect(page.getByTestId('ask-grown-up')).toBeVisible();
+});
+
+test('a mission finished after midnight leaves the new day’s turn', async ({ page, stack }) => {
+  await page.clock.setFixedTime('2027-01-06T23:59:00Z');
+  await page.goto(`${stack.url}/mission/size-1`);
+  await expect(page.getByTestId('instruction')).toBeVisible();
+  await page.clock.setFixedTime('2027-01-07T00:01:00Z');
+  await playToTheEnd(page, 3);
+  await tap(page, 'to-missions');
+  await expect(page.getByTestId('mission-size-2')).toContainText('Ready');
+});
+
+test('with Read to me on, Play, a game, the missions and Earth Shield each say their line', async ({ page, stack }) => {
+  await giveVoice(page, 'en-US');
+  await page.goto(`${stack.url}/play`);
+  await page.evaluate(() => {
+    window.said = [];
+    speechSynthesis.speak = ({ text }) => window.said.push(text);
+  });
+  const expectLine = (line) => expect.poll(() => page.evaluate(() => window.said.at(-1))).toMatch(line);
+  await tap(page, 'speaker');
+  await expectLine(/^What shall we play/);
+  for (const [button, line] of [
+    ['free-game-4', /^Stack them/],
+    ['open-missions', /^Pick a mission/],
+    ['shield-play', /^Let’s pretend/],
+  ]) {
+    await tap(page, button);
+    await expectLine(line);
+    await tap(page, 'back');
+  }
+});
 
 test('a lock says "Ask a grown-up" with no price, from a tile or a link', async ({ page, stack }) => {
   await openPlay(page, stack);

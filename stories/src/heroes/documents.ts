@@ -12,9 +12,13 @@ export function heroFace(animal: AnimalType, mood?: Mood): string {
   return flatSvg(HEAD_SIDE, HEAD_SIDE, heroHead(animal, { x: HEAD_SIDE / 2, y: HEAD_SIDE / 2, size: HEAD_SIDE, mood }));
 }
 
-/** The shape of `heroFace` in one flat colour, which should be opaque. */
+/** The shape of a drawing in one flat colour, which should be opaque. */
+export function silhouetteOf(svg: string, colour: string): string {
+  return svg.replace(/#[0-9A-F]+/gi, colour);
+}
+
 export function heroSilhouette(animal: AnimalType, colour: string): string {
-  return heroFace(animal).replace(/#[0-9A-F]+/g, colour);
+  return silhouetteOf(heroFace(animal), colour);
 }
 
 /** A square SVG document of the whole figure. */

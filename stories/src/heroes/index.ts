@@ -1,7 +1,7 @@
 /** For the books: fragments to place in a picture. Their options are described in fragments.ts. */
 export { hero, heroHead, type HeroHeadOptions, type HeroOptions } from './fragments';
 /** For the app: whole square SVG documents. */
-export { heroFace, heroLayers, heroPortrait, heroSilhouette, type HeroLayers } from './documents';
+export { heroFace, heroLayers, heroPortrait, heroSilhouette, silhouetteOf, type HeroLayers } from './documents';
 export { HERO_COLOURS } from './characters';
 export * from './visitors/documents';
 export { visitorColour, type Someone } from './visitors/look';

@@ -1,16 +1,18 @@
 import type { Random } from '../../common/hash';
 import { SAMPLE_VISITORS } from '../../sky/sampleSky';
 import type { Visitor } from '../../visitors/visitor';
-import { shownFigure, type Measure, type VisitorCard } from './round';
+import { shownFigure, type GameCard, type Measure, type VisitorCard } from './round';
 
 /** What rounds are dealt from. */
 export interface Deck {
   today: readonly Visitor[];
   random: Random;
+  /** The card that each earlier round turned on, oldest first. */
+  answers?: readonly GameCard[];
 }
 
-/** Two distances or speeds in one round differ by this factor at least, so that their bars differ too. */
-const CLEAR_GAP = 1.15;
+/** The least gap between two distances or speeds, as a share of the round's longest bar. */
+const CLEAR_GAP = 0.15;
 
 export function shuffled<T>(items: readonly T[], random: Random): T[] {
   return items
@@ -19,9 +21,18 @@ export function shuffled<T>(items: readonly T[], random: Random): T[] {
     .map(({ item }) => item);
 }
 
-/** Today's visitors in a new order, then the sample sky's to top them up. */
-export function candidates({ today, random }: Deck): Visitor[] {
-  return [...shuffled(today, random), ...shuffled(SAMPLE_VISITORS, random)];
+/** A card that shows a distance or a speed stands for one visitor, and any other for a whole kind of animal. */
+function standsFor(card: GameCard, visitor: Visitor): boolean {
+  if (!('visitor' in card)) return false;
+  const showsFigure = card.kind === 'visitor' && card.measure !== 'size';
+  return showsFigure ? card.visitor.id === visitor.id : card.visitor.animal === visitor.animal;
+}
+
+/** Today's visitors in a new order, then the sample sky's to top them up, and last whoever has been an answer. */
+export function candidates({ today, random, answers = [] }: Deck): Visitor[] {
+  const lastAnswered = (visitor: Visitor): number => answers.findLastIndex((card) => standsFor(card, visitor));
+  const pool = [...shuffled(today, random), ...shuffled(SAMPLE_VISITORS, random)];
+  return pool.sort((a, b) => lastAnswered(a) - lastAnswered(b));
 }
 
 /** The first `count` of the pool that are each apart from all taken before. */
@@ -41,16 +52,26 @@ export function visitorCard(visitor: Visitor, measure: Measure): VisitorCard {
   return { kind: 'visitor', visitor, measure, figure: shownFigure(visitor, measure) };
 }
 
-/**
- * Cards of different animals with clearly different figures, least first. The sample sky has eight sizes. By distance
- * or speed one card rules out five of its twelve at most (two by animal, three by figure), so three are always found.
- */
+const byFigure = (a: VisitorCard, b: VisitorCard): number => a.figure - b.figure;
+
+/** Takes cards that are in rising order. */
+function areEasyToCompare(cards: VisitorCard[]): boolean {
+  const { measure, figure: most } = cards.at(-1)!;
+  const leastGap = measure === 'size' ? 1 : Math.max(1, most * CLEAR_GAP);
+  const animals = new Set(cards.map(({ visitor }) => visitor.animal));
+  return animals.size === cards.length && cards.slice(1).every((card, i) => card.figure - cards[i]!.figure >= leastGap);
+}
+
+/** Cards of different animals with clearly different figures, least first, from as early in the pool as can be. */
 export function risingCards(deck: Deck, measure: Measure, count = 3): VisitorCard[] {
-  const areApart = (a: Visitor, b: Visitor): boolean => {
-    const figures = [shownFigure(a, measure), shownFigure(b, measure)];
-    return differInAnimal(a, b) && (measure === 'size' || Math.max(...figures) > Math.min(...figures) * CLEAR_GAP);
-  };
-  return firstApart(candidates(deck), count, areApart)
-    .map((visitor) => visitorCard(visitor, measure))
-    .sort((a, b) => a.figure - b.figure);
+  // One far visitor can shrink two bars that were clear without it, so every hand so far stays in the running.
+  const hands: VisitorCard[][] = [[]];
+  for (const visitor of candidates(deck)) {
+    const card = visitorCard(visitor, measure);
+    const grown = hands.map((hand) => [...hand, card].sort(byFigure)).filter(areEasyToCompare);
+    const full = grown.find((hand) => hand.length === count);
+    if (full) return full;
+    hands.push(...grown);
+  }
+  throw new Error(`The sample sky has no ${count} visitors of clearly different ${measure}`);
 }

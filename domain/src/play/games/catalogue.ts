@@ -2,7 +2,7 @@ import { seededRandom } from '../../common/hash';
 import type { Visitor } from '../../visitors/visitor';
 import type { Deck } from './casting';
 import type { MissionId } from './missions';
-import type { GameRound } from './round';
+import type { GameCard, GameRound } from './round';
 import * as deal from './rounds';
 
 export const FREE_GAMES = ['distance-map', 'flyby-snap', 'space-memory', 'size-stack'] as const;
@@ -22,19 +22,34 @@ type Dealer = (deck: Deck) => GameRound[];
 const GAME_ROUNDS = 5;
 const MISSION_ROUNDS = 3;
 
-function times(count: number, round: (deck: Deck) => GameRound): Dealer {
-  return (deck) => Array.from({ length: count }, () => round(deck));
+/** The card that a round turns on: the first to tap, or the clue where that is no visitor. */
+function keyCard(round: GameRound): GameCard {
+  const first = round.cards['answer' in round ? round.answer[0]! : 0]!;
+  return 'visitor' in first || !('clues' in round) ? first : round.clues[0]!;
+}
+
+/** A round for each step. Whoever decided one sits out the rest, so even a small sky brings new cards and answers. */
+function eachOf<Step>(steps: readonly Step[], dealRound: (deck: Deck, step: Step) => GameRound): Dealer {
+  return (deck) =>
+    steps.reduce<GameRound[]>(
+      (rounds, step) => [...rounds, dealRound({ ...deck, answers: rounds.map(keyCard) }, step)],
+      [],
+    );
+}
+
+function times(count: number, dealRound: (deck: Deck) => GameRound): Dealer {
+  return eachOf(Array.from({ length: count }), dealRound);
 }
 
 const DEALERS: Record<GameId | MissionId, Dealer> = {
   'distance-map': times(GAME_ROUNDS, (deck) => deal.orderRound(deck, 'map')),
   'flyby-snap': times(GAME_ROUNDS, deal.snapRound),
-  'space-memory': (deck) => [3, 4, 6].map((pairs) => deal.memoryRound(deck, pairs)),
-  'size-stack': (deck) => [3, 3, 4, 4, 4].map((count) => deal.orderRound(deck, 'stack', count)),
+  'space-memory': eachOf([3, 4, 6], deal.memoryRound),
+  'size-stack': eachOf([3, 3, 4, 4, 4], (deck, count) => deal.orderRound(deck, 'stack', count)),
 
   'speed-race': times(GAME_ROUNDS, deal.raceRound),
   'moon-hops': (deck) => deal.hopRounds(deck, GAME_ROUNDS),
-  'shadow-match': (deck) => [3, 3, 4, 4, 4].map((pairs) => deal.shadowRound(deck, pairs)),
+  'shadow-match': eachOf([3, 3, 4, 4, 4], deal.shadowRound),
   'star-patterns': (deck) => [
     deal.repeatingRound(deck, 2),
     deal.starRound(deck, 1),
@@ -55,7 +70,7 @@ const DEALERS: Record<GameId | MissionId, Dealer> = {
 
   'speed-1': times(MISSION_ROUNDS, (deck) => deal.extremeRound(deck, 'fastest')),
   'speed-2': times(MISSION_ROUNDS, (deck) => deal.extremeRound(deck, 'slowest')),
-  'speed-3': (deck) => (['faster', 'slower', 'faster'] as const).map((task) => deal.fasterOrSlowerRound(deck, task)),
+  'speed-3': eachOf(['faster', 'slower', 'faster'] as const, deal.fasterOrSlowerRound),
   'speed-4': times(MISSION_ROUNDS, (deck) => deal.orderRound(deck, 'podium')),
 };
 

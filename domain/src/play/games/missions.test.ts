@@ -26,7 +26,12 @@ test('whatever the clock and the plan do, missions come in order, one a theme a 
       );
 
       if (isNext && mayPlay) done.push({ ...mission, date });
-      progress = rules.finishMission(progress, mission, { date, at: `${date}T10:00:00Z`, entryId: 'a' }, plus);
+      progress = rules.finishMission(
+        progress,
+        mission,
+        { date, at: `${date}T10:00:00Z`, entryId: 'a' },
+        { date, plus },
+      );
       assert.deepEqual(
         progress.pendingEntries.map(({ kind, refId }) => [kind, refId]),
         done.map(({ id }) => ['fact', id]),
@@ -52,8 +57,16 @@ test('a save from before missions opens whole, and its spent story stays spent a
     v.parse(rules.ProgressSchema, saved),
     MISSIONS[0],
     { date, at, entryId: 'a' },
-    false,
+    { date, plus: false },
   );
   assert.deepEqual(progress.unlockedAt, saved.unlockedAt);
   assert.deepEqual(progress.quotas[date], { storyHeroes: ['fox'], missionsDone: { size: 1, distance: 0, speed: 0 } });
+});
+
+test('a mission finished after midnight spends the turn of the day that it began on', () => {
+  const [begun, date] = ['2027-01-01', '2027-01-02'];
+  const stamp = { date, at: `${date}T00:01:00Z`, entryId: 'a' };
+  const progress = rules.finishMission(rules.NEW_PROGRESS, MISSIONS[0], stamp, { date: begun, plus: false });
+  const states = [begun, date].map((day) => rules.missionState(progress, MISSIONS[1], day, false));
+  assert.deepEqual(states, ['tomorrow', 'available']);
 });

@@ -34,12 +34,23 @@ export function missionState(progress: Progress, mission: Mission, date: IsoDate
   return plus || quotaOn(progress, date).missionsDone[mission.theme] === 0 ? 'available' : 'tomorrow';
 }
 
+/** The day and the plan that a mission was begun under. They hold to its end, though midnight passes or Plus ends. */
+export interface MissionTerms {
+  date: IsoDate;
+  plus: boolean;
+}
+
 /** A new mission spends its theme's quota and adds its fact to the Journal. A replay changes nothing. */
-export function finishMission(progress: Progress, mission: Mission, stamp: Stamp, plus: boolean): Progress {
-  if (missionState(progress, mission, stamp.date, plus) !== 'available') return progress;
-  const { missionsDone } = quotaOn(progress, stamp.date);
+export function finishMission(
+  progress: Progress,
+  mission: Mission,
+  stamp: Stamp,
+  { date, plus }: MissionTerms,
+): Progress {
+  if (missionState(progress, mission, date, plus) !== 'available') return progress;
+  const { missionsDone } = quotaOn(progress, date);
   const done = { ...progress, missionDoneAt: { ...progress.missionDoneAt, [mission.id]: stamp.at } };
-  const spent = spendQuota(done, stamp.date, {
+  const spent = spendQuota(done, date, {
     missionsDone: { ...missionsDone, [mission.theme]: missionsDone[mission.theme] + 1 },
   });
   return addToJournal(spent, { kind: 'fact', refId: mission.id }, stamp);

@@ -137,11 +137,47 @@ test('a Plus game has five rounds and a mission three, each with a choice to mak
 });
 
 test('today’s visitors are dealt before any from the sample sky', () => {
-  const today = [1, 3, 9].map((i) => ({ ...SAMPLE_VISITORS[i], id: String(i), source: 'live' }));
+  const today = ['mouse', 'fox', 'bear'].map((animal, i) => ({
+    ...SAMPLE_VISITORS[0],
+    id: String(i),
+    animal,
+    lunarDist: 10 + 20 * i,
+    speedKmh: 20_000 * (i + 1),
+  }));
   for (const id of ['distance-map', 'speed-race', 'size-4']) {
-    const cards = rules.dealRounds(id, today, 'seed').flatMap((round) => round.cards);
+    const [{ cards }] = rules.dealRounds(id, today, 'seed');
     assert.deepEqual(new Set(cards.map((card) => card.visitor)), new Set(today));
   }
+});
+
+test('however small the sky, no round repeats another’s cards, and no visitor is the answer twice', () => {
+  const holds = fc.property(skies, fc.string(), (sky, seed) => {
+    for (const id of EVERYTHING) {
+      const rounds = rules.dealRounds(id, sky, seed);
+      const hands = rounds.map(({ goal, clues = [], cards }) =>
+        String([...(goal ? [goal] : []), ...clues, ...cards].map((card) => `${card.visitor?.id} ${seen(card)}`).sort()),
+      );
+      if (id !== 'star-patterns') assert.equal(new Set(hands).size, rounds.length, id);
+      const answers = rounds.map(({ cards, answer }) => cards[answer?.[0]]).filter((card) => card?.kind === 'visitor');
+      const winners = answers.map(({ visitor, measure }) => (measure === 'size' ? visitor.animal : visitor.id));
+      assert.equal(new Set(winners).size, answers.length, id);
+    }
+  });
+  fc.assert(holds, { seed: 3, numRuns: 150 });
+});
+
+test('any two bars that a hint points to differ by 15% of the longest', () => {
+  const holds = fc.property(skies, fc.string(), (sky, seed) => {
+    for (const { cards, clues = [] } of EVERYTHING.flatMap((id) => rules.dealRounds(id, sky, seed))) {
+      const hasBar = (card) => card.kind === 'cars' || ['distance', 'speed'].includes(card.measure);
+      const bars = [...cards, ...(cards[0].kind === 'cars' ? [] : clues)]
+        .filter(hasBar)
+        .map(seen)
+        .sort((a, b) => a - b);
+      bars.slice(1).forEach((bar, i) => assert.ok(bar - bars[i] >= 0.15 * bars.at(-1), String(bars)));
+    }
+  });
+  fc.assert(holds, { seed: 4, numRuns: 100 });
 });
 
 test('a slip takes nothing away, and a child who taps anything and follows the hand always finishes', () => {

@@ -8,6 +8,7 @@ import {
   type CatchOutcome,
   type ChapterRef,
   type Mission,
+  type MissionTerms,
   type Progress,
   type Stamp,
   type Visitor,
@@ -32,7 +33,7 @@ export interface ProgressStore {
   endCatch: () => void;
   toggleFollow: (visitor: Visitor) => Promise<boolean>;
   markRead: (chapter: ChapterRef) => Promise<boolean>;
-  finishMission: (mission: Mission) => Promise<boolean>;
+  finishMission: (mission: Mission, terms: MissionTerms) => Promise<boolean>;
   giveSticker: (stickerId: string) => Promise<boolean>;
   /** Does nothing unless the progress asks for it. Never rejects: an unread Journal is tried again next time. */
   recountJournal: () => Promise<void>;
@@ -85,7 +86,7 @@ export function createProgress(
     endCatch: () => useCatch.setState(null, true),
     toggleFollow: (visitor) => apply((before, stamp) => toggleFollow(before, visitor, stamp)),
     markRead: (chapter) => apply((before, stamp) => markRead(before, chapter, stamp)),
-    finishMission: (mission) => apply((before, stamp, plus) => finishMission(before, mission, stamp, plus)),
+    finishMission: (mission, terms) => apply((before, stamp) => finishMission(before, mission, stamp, terms)),
     giveSticker: (refId) => apply((before, stamp) => addToJournal(before, { kind: 'sticker', refId }, stamp)),
   };
 }

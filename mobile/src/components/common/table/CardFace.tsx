@@ -1,14 +1,16 @@
 import { type GameCard, type VisitorCard } from '@space-visitors/domain';
+import { silhouetteOf, visitorFace } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
-import { HeroFace } from '@/components/common/HeroFace';
 import { Icon } from '@/components/common/Icon';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { VisitorFace } from '@/components/common/VisitorFace';
 import { GAME_ART, hopArt } from '@/constants/art/games';
 import { CAR } from '@/constants/art/space';
+import { COLOURS } from '@/constants/theme';
 import { useTextScale } from '@/hooks/useTextScale';
 import { moonsText } from '@/i18n/phrases';
 import { FigureBar, SizeSteps } from './Gauges';
@@ -38,13 +40,13 @@ function Bar({ figure, room, full }: Omit<FaceProps, 'card'> & { figure: number 
   return full === undefined ? null : <FigureBar share={figure / full} height={room * 0.14} />;
 }
 
-function VisitorFace({ card: { visitor, measure, figure }, room, full }: FaceProps<VisitorCard>): ReactElement {
+function MeasuredVisitor({ card: { visitor, measure, figure }, room, full }: FaceProps<VisitorCard>): ReactElement {
   const { t } = useTranslation();
   if (measure === 'size') {
     return (
       <>
         <View style={[styles.ground, { height: room }]}>
-          <HeroFace animal={visitor.animal} size={room * FACE_SHARES[figure - 1]!} />
+          <VisitorFace visitor={visitor} size={room * FACE_SHARES[figure - 1]!} />
         </View>
         <SizeSteps step={figure} height={room * 0.3} />
       </>
@@ -73,10 +75,11 @@ export function CardFace({ card, room, full }: FaceProps): ReactElement {
   const { t } = useTranslation();
   switch (card.kind) {
     case 'visitor':
-      return <VisitorFace card={card} room={room} full={full} />;
+      return <MeasuredVisitor card={card} room={room} full={full} />;
     case 'face':
+      return <VisitorFace visitor={card.visitor} size={room} />;
     case 'shadow':
-      return <HeroFace animal={card.visitor.animal} size={room} silhouette={card.kind === 'shadow'} />;
+      return <Drawing svg={silhouetteOf(visitorFace(card.visitor), COLOURS.shadowGrey)} size={room} />;
     case 'cars':
       return (
         <>

@@ -19,6 +19,8 @@ import { cardWords } from './cardWords';
 import { BOARD, CARD_GAP, cardWidth, fullBar } from './tableLayout';
 
 const FOUND_PAPER = '#D9F3CB';
+/** The helping hand points up from under its card. Only its fingertip overlaps, and only the card's edge. */
+const [HAND, FINGERTIP] = [36, 2];
 
 interface CardGridProps {
   round: GameRound;
@@ -33,6 +35,7 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
   const card = round.cards[index]!;
   const { paper, room } = cardShape(cardWidth(round, unit, useLargeText()));
   const isFound = isUsedUp(round, attempt, index);
+  const isPointed = pointedCard(round, attempt) === index;
   const isHeld = attempt.held === index;
   // A missed pair stays up until the next tap, so that no timer hurries the child.
   const isFaceDown = round.task === 'memory' && !isFound && !isHeld && !attempt.missed.includes(index);
@@ -46,7 +49,13 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
       repeatable
       disabled={isFound || isSolved(round, attempt)}
       onPress={() => onTap(index)}
-      style={[paper, isFaceDown && styles.faceDown, isFound && styles.found, isHeld && styles.held]}
+      style={[
+        paper,
+        isFaceDown && styles.faceDown,
+        isFound && styles.found,
+        isHeld && styles.held,
+        isPointed && styles.pointed,
+      ]}
     >
       {isFaceDown ? (
         <Icon name="rocket" size={room * 0.7} />
@@ -58,10 +67,10 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
           <Icon name="check" size={20 * unit} />
         </View>
       )}
-      {pointedCard(round, attempt) === index && (
-        <Moving keyframes={PULSE} ms={1200} style={styles.hand}>
+      {isPointed && (
+        <Moving keyframes={PULSE} ms={1200} style={[styles.hand, { bottom: -HAND * unit + FINGERTIP }]}>
           <View testID="helping-hand">
-            <Icon name="hand" size={40 * unit} />
+            <Icon name="hand" size={HAND * unit} />
           </View>
         </Moving>
       )}
@@ -112,5 +121,6 @@ const styles = StyleSheet.create({
     borderColor: COLOURS.ink,
     backgroundColor: COLOURS.green,
   },
-  hand: { position: 'absolute', top: -14, right: -6 },
+  hand: { position: 'absolute', pointerEvents: 'none' },
+  pointed: { zIndex: 1, backgroundColor: COLOURS.gold },
 });

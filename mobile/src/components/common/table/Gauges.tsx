@@ -14,11 +14,11 @@ export function SizeSteps({ step, height }: { step: number; height: number }): R
   );
 }
 
-/** Lets a child compare figures that are too big to read yet. `share` is from 0 to 1. */
+/** Lets a child compare figures that are too big to read yet. `share`, from 0 to 1, is added to a stub. */
 export function FigureBar({ share, height }: { share: number; height: number }): ReactElement {
   return (
     <View style={[styles.track, { height }]}>
-      <View style={[styles.bar, styles.reached, { width: `${share * 100}%`, minWidth: height / 2 }]} />
+      <View style={[styles.bar, styles.reached, { width: height / 2, flexGrow: share }]} />
     </View>
   );
 }

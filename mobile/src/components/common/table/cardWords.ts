@@ -1,6 +1,6 @@
 import { ANIMALS, childName, type GameCard, type Language, type VisitorCard } from '@space-visitors/domain';
 import type { TFunction } from 'i18next';
-import { moonsAwayText, moonsText } from '@/i18n/phrases';
+import { moonsAwayText } from '@/i18n/phrases';
 
 function figureWords(t: TFunction, { measure, figure }: VisitorCard): string {
   if (measure === 'size') return t('games.cards.size', { step: figure, steps: ANIMALS.length });
@@ -21,7 +21,7 @@ export function cardWords(t: TFunction, language: Language, card: GameCard): str
     case 'stars':
       return t('games.cards.stars', { count: card.figure });
     case 'hop':
-      return t('games.cards.hop', { moons: moonsText(t, card.figure) });
+      return t('games.cards.hop', { count: card.figure });
     case 'ring':
       return t(`games.cards.${card.side}`);
   }

@@ -1,4 +1,4 @@
-import { isGameId, isGameOpen } from '@space-visitors/domain';
+import { isGameId, isGameOpen, type GameId } from '@space-visitors/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,17 +9,14 @@ import { PickGameButton } from '@/components/common/PickGameButton';
 import { PlayTable } from '@/components/common/table/PlayTable';
 import { WayBack } from '@/components/common/WayBack';
 import { GAME_LOOKS } from '@/constants/gameLooks';
+import { useOnceGranted } from '@/hooks/useOnceGranted';
 import { usePlus } from '@/store';
 
-export function GameScreen(): ReactElement {
+function GameInPlay({ id, onReplay }: { id: GameId; onReplay: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams();
-  const plus = usePlus();
-  const [replays, setReplays] = useState(0);
-  if (!isGameId(id)) return <WayBack title={t('lost.page')} />;
-
+  const isOpen = useOnceGranted(isGameOpen(id, usePlus()) || null);
   const { host } = GAME_LOOKS[id];
-  if (!isGameOpen(id, plus)) {
+  if (!isOpen) {
     return (
       <NotYet
         testID="ask-grown-up"
@@ -35,14 +32,17 @@ export function GameScreen(): ReactElement {
 
   const ending = (
     <Celebration testID="game-won" animal={host} title={t('games.won')}>
-      <ChunkyButton
-        testID="play-again"
-        icon="play"
-        label={t('games.playAgain')}
-        onPress={() => setReplays(replays + 1)}
-      />
+      <ChunkyButton testID="play-again" icon="play" label={t('games.playAgain')} onPress={onReplay} />
       <PickGameButton tone="white" />
     </Celebration>
   );
-  return <PlayTable key={`${id} ${replays}`} id={id} title={t(`games.names.${id}`)} host={host} ending={ending} />;
+  return <PlayTable id={id} title={t(`games.names.${id}`)} host={host} ending={ending} />;
+}
+
+export function GameScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const [replays, setReplays] = useState(0);
+  if (!isGameId(id)) return <WayBack title={t('lost.page')} />;
+  return <GameInPlay key={`${id} ${replays}`} id={id} onReplay={() => setReplays(replays + 1)} />;
 }

@@ -9,7 +9,8 @@ import { PickGameButton } from '@/components/common/PickGameButton';
 import { PlayTable } from '@/components/common/table/PlayTable';
 import { WayBack } from '@/components/common/WayBack';
 import { THEME_HOSTS } from '@/constants/missionLooks';
-import { explorer } from '@/store';
+import { useOnceGranted } from '@/hooks/useOnceGranted';
+import { explorer, usePlus, useToday } from '@/store';
 import { useMissionState } from './useMissionState';
 
 function MissionsButton({ tone }: { tone?: 'white' }): ReactElement {
@@ -28,9 +29,11 @@ function MissionsButton({ tone }: { tone?: 'white' }): ReactElement {
 function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
   const { t } = useTranslation();
   const state = useMissionState(mission);
+  const today = { date: useToday(), plus: usePlus() };
+  const terms = useOnceGranted(state === 'available' || state === 'done' ? today : null);
   const host = THEME_HOSTS[mission.theme];
 
-  if (state === 'locked') {
+  if (!terms && state === 'locked') {
     return (
       <NotYet
         testID="mission-locked"
@@ -43,7 +46,7 @@ function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
       </NotYet>
     );
   }
-  if (state === 'tomorrow') {
+  if (!terms) {
     return (
       <NotYet
         testID="mission-tomorrow"
@@ -80,7 +83,7 @@ function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
       title={t(`missions.names.${mission.id}`)}
       host={host}
       ending={ending}
-      onLastSolved={() => void explorer().finishMission(mission)}
+      onLastSolved={() => void explorer().finishMission(mission, terms)}
     />
   );
 }

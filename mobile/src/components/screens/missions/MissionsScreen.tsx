@@ -6,6 +6,7 @@ import { BackButton } from '@/components/common/BackButton';
 import { NightSky } from '@/components/common/NightSky';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollingColumn } from '@/components/common/ScrollingColumn';
+import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { ThemeList } from './components/ThemeList';
@@ -16,7 +17,11 @@ export function MissionsScreen(): ReactElement {
   const isSideBySide = isTablet && isWide;
   return (
     <NightSky testID="missions-screen">
-      <ScreenHeader title={t('missions.title')} left={<BackButton />} />
+      <ScreenHeader
+        title={t('missions.title')}
+        left={<BackButton />}
+        right={<SpeakerButton text={t('missions.line')} />}
+      />
       <ScrollingColumn
         centred={isTablet}
         maxWidth={isSideBySide ? 1120 : 740}

@@ -21,7 +21,7 @@ export function PlayScreen(): ReactElement {
   const hasMissionsFirst = isSideBySide && !shape.isTablet;
   return (
     <NightSky testID="play-screen">
-      <TabHeader title={t('tabs.play')} />
+      <TabHeader title={t('tabs.play')} line={t('games.line')} />
       <ScrollingColumn
         centred={shape.isTablet}
         clears="none"

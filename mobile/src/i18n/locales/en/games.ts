@@ -1,6 +1,7 @@
 export const games = {
   games: {
     title: 'Games',
+    line: 'What shall we play? Tap a picture!',
     more: 'More games',
     names: {
       'distance-map': 'Space Distance Map',
@@ -30,7 +31,7 @@ export const games = {
       stack: 'Stack them! Tap the biggest first.',
       nearest: 'Who is nearest to Earth?',
       farthest: 'Who is farthest from Earth?',
-      ring: 'Inside or outside the Moon’s ring?',
+      ring: 'Inside or outside the Moon’s path?',
       map: 'Fill the map! Tap the nearest first.',
       fastest: 'Who is the fastest?',
       slowest: 'Who is the slowest?',
@@ -67,16 +68,19 @@ export const games = {
       shadow: 'Shadow: {{animal}}',
       stars_one: '{{count, number}} star',
       stars_other: '{{count, number}} stars',
-      hop: 'Hop {{moons}}',
+      hop_one: 'Hop {{count, number}} Moon',
+      hop_other: 'Hop {{count, number}} Moons',
       inside: 'Inside',
       outside: 'Outside',
     },
     carsLegend: 'How many times as fast as a car',
-    toGo: '{{moons}} to go',
+    toGo_one: '{{count, number}} Moon to go',
+    toGo_other: '{{count, number}} Moons to go',
   },
   missions: {
     title: 'Missions',
     count: '{{done}} of {{all}} done',
+    line: 'Pick a mission. The gold ones are new!',
     states: {
       done: 'Done',
       available: 'Ready',
@@ -96,7 +100,7 @@ export const games = {
       'size-4': 'Big to small',
       'distance-1': 'The nearest',
       'distance-2': 'The farthest',
-      'distance-3': 'The Moon’s ring',
+      'distance-3': 'The Moon’s path',
       'distance-4': 'Near to far',
       'speed-1': 'The fastest',
       'speed-2': 'The slowest',
@@ -111,7 +115,7 @@ export const games = {
     facts: {
       'size-1': 'A whale visitor is the biggest kind. It is as big as a mountain!',
       'size-2': 'A mouse visitor is the smallest kind. Some are no bigger than a car.',
-      'size-3': 'A visitor’s animal shows its size, so two foxes are close in size.',
+      'size-3': 'A visitor’s animal shows its size, so two fox visitors are close in size.',
       'size-4': 'Space rocks come in all sizes. There are many more small ones than big ones.',
       'distance-1': 'The fewer Moons away a visitor is, the nearer it is to Earth.',
       'distance-2': 'Some visitors pass more than 100 Moons away. The Sun is even farther!',

@@ -30,7 +30,7 @@ export const books: Translation<typeof english> = {
     theEnd: '¡Terminaste el capítulo!',
     readOn: 'Leer el capítulo {{index}}',
     bookFinished: '¡Terminaste todo el libro!',
-    sticker: '¡Esta pegatina ya está en tu diario!',
+    sticker: '¡Esta calcomanía ya está en tu diario!',
     toLibrary: 'Ir a los libros',
   },
 };

@@ -6,7 +6,7 @@ export const journal: Translation<typeof english> = {
     pages: {
       visitor: 'Visitantes',
       fact: 'Curiosidades',
-      sticker: 'Pegatinas',
+      sticker: 'Calcomanías',
     },
     empty: {
       visitor: {
@@ -18,7 +18,7 @@ export const journal: Translation<typeof english> = {
         note: 'Termina una misión para descubrir una.',
       },
       sticker: {
-        title: 'Aún no hay pegatinas',
+        title: 'Aún no hay calcomanías',
         note: 'Supera un nivel del Escudo de la Tierra o termina un libro.',
       },
     },
@@ -26,7 +26,7 @@ export const journal: Translation<typeof english> = {
     decorate: 'Decorar',
     done: 'Listo',
     howToDecorate: 'Elige un adorno y toca una tarjeta.',
-    lockedNote: '¡Puedes seguir juntando visitantes, curiosidades y pegatinas!',
+    lockedNote: '¡Puedes seguir juntando visitantes, curiosidades y calcomanías!',
     decorations: {
       heart: 'Corazón',
       crown: 'Corona',

@@ -4,6 +4,7 @@ import type { games as english } from '../en/games';
 export const games: Translation<typeof english> = {
   games: {
     title: 'Petits jeux',
+    line: 'À quoi on joue\u00A0? Touche une image\u00A0!',
     more: 'Encore des jeux',
     names: {
       'distance-map': 'Carte des distances',
@@ -33,7 +34,7 @@ export const games: Translation<typeof english> = {
       stack: 'Fais une tour ! Touche d’abord le plus grand.',
       nearest: 'Qui est le plus près de la Terre ?',
       farthest: 'Qui est le plus loin de la Terre ?',
-      ring: 'Dans le cercle de la Lune, ou dehors ?',
+      ring: 'À l’intérieur du chemin de la Lune, ou dehors\u00A0?',
       map: 'Remplis la carte ! Touche d’abord le plus proche.',
       fastest: 'Qui est le plus rapide ?',
       slowest: 'Qui est le plus lent ?',
@@ -70,16 +71,19 @@ export const games: Translation<typeof english> = {
       shadow: 'Ombre : {{animal}}',
       stars_one: '{{count, number}} étoile',
       stars_other: '{{count, number}} étoiles',
-      hop: 'Sauter {{moons}}',
+      hop_one: 'Sauter {{count, number}} Lune',
+      hop_other: 'Sauter {{count, number}} Lunes',
       inside: 'Dedans',
       outside: 'Dehors',
     },
     carsLegend: 'Combien de fois plus vite qu’une voiture',
-    toGo: 'Encore {{moons}}',
+    toGo_one: 'Encore {{count, number}} Lune',
+    toGo_other: 'Encore {{count, number}} Lunes',
   },
   missions: {
     title: 'Missions',
     count: '{{done}} sur {{all}}',
+    line: 'Choisis une mission. Les dorées sont nouvelles\u00A0!',
     states: {
       done: 'Gagné',
       available: 'À toi de jouer',
@@ -99,7 +103,7 @@ export const games: Translation<typeof english> = {
       'size-4': 'Du grand au petit',
       'distance-1': 'Le plus proche',
       'distance-2': 'Le plus lointain',
-      'distance-3': 'Le cercle de la Lune',
+      'distance-3': 'Le chemin de la Lune',
       'distance-4': 'Du proche au lointain',
       'speed-1': 'Le plus rapide',
       'speed-2': 'Le plus lent',
@@ -114,7 +118,7 @@ export const games: Translation<typeof english> = {
     facts: {
       'size-1': 'La baleine est le plus grand des visiteurs. Elle est grande comme une montagne !',
       'size-2': 'La souris est le plus petit des visiteurs. Certaines ont la taille d’une voiture.',
-      'size-3': 'L’animal montre la taille. Deux renards ont donc à peu près la même taille.',
+      'size-3': 'L’animal montre la taille. Deux visiteurs renards ont donc à peu près la même taille.',
       'size-4': 'Il y a des rochers de l’espace de toutes les tailles, et bien plus de petits que de grands.',
       'distance-1': 'Moins il y a de Lunes, plus le visiteur est près de la Terre.',
       'distance-2': 'Certains visiteurs passent à plus de 100 Lunes. Le Soleil est encore plus loin !',

@@ -4,6 +4,7 @@ import type { games as english } from '../en/games';
 export const games: Translation<typeof english> = {
   games: {
     title: 'Oyunlar',
+    line: 'Ne oynayalım? Bir resme dokun!',
     more: 'Başka oyunlar',
     names: {
       'distance-map': 'Uzaklık Haritası',
@@ -33,7 +34,7 @@ export const games: Translation<typeof english> = {
       stack: 'Kule yap! Önce en büyüğe dokun.',
       nearest: 'Dünya’ya en yakın hangisi?',
       farthest: 'Dünya’ya en uzak hangisi?',
-      ring: 'Ay halkasının içinde mi, dışında mı?',
+      ring: 'Ay’ın yolunun içinde mi, dışında mı?',
       map: 'Haritayı doldur! Önce en yakına dokun.',
       fastest: 'En hızlı hangisi?',
       slowest: 'En yavaş hangisi?',
@@ -70,16 +71,19 @@ export const games: Translation<typeof english> = {
       shadow: 'Gölge: {{animal}}',
       stars_one: '{{count, number}} yıldız',
       stars_other: '{{count, number}} yıldız',
-      hop: '{{moons}} zıpla',
+      hop_one: '{{count, number}} Ay adımı zıpla',
+      hop_other: '{{count, number}} Ay adımı zıpla',
       inside: 'İçinde',
       outside: 'Dışında',
     },
     carsLegend: 'Arabadan kaç kat hızlı',
-    toGo: '{{moons}} kaldı',
+    toGo_one: '{{count, number}} Ay adımı kaldı',
+    toGo_other: '{{count, number}} Ay adımı kaldı',
   },
   missions: {
     title: 'Görevler',
     count: '{{done}}/{{all}} tamam',
+    line: 'Bir görev seç. Sarı olanlar yeni!',
     states: {
       done: 'Tamam',
       available: 'Hazır',
@@ -99,7 +103,7 @@ export const games: Translation<typeof english> = {
       'size-4': 'Büyükten küçüğe',
       'distance-1': 'En yakın',
       'distance-2': 'En uzak',
-      'distance-3': 'Ay halkası',
+      'distance-3': 'Ay’ın yolu',
       'distance-4': 'Yakından uzağa',
       'speed-1': 'En hızlı',
       'speed-2': 'En yavaş',

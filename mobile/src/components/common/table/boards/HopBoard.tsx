@@ -30,7 +30,7 @@ export function HopBoard({ round, attempt, host, unit }: HopBoardProps): ReactEl
   const { t } = useTranslation();
   const { visitor, figure: goal } = round.goal;
   const hopped = moonsHopped(round, attempt);
-  const toGo = hopped < goal ? t('games.toGo', { moons: moonsText(t, goal - hopped) }) : moonsText(t, goal);
+  const toGo = hopped < goal ? t('games.toGo', { count: goal - hopped }) : moonsText(t, goal);
   const path = (BOARD.width - 2 * END) * unit;
   useAnnouncement(hopped < goal ? toGo : undefined);
 

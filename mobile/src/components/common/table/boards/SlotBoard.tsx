@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
-import { HeroFace } from '@/components/common/HeroFace';
 import { Moving } from '@/components/common/Moving';
+import { VisitorFace } from '@/components/common/VisitorFace';
 import { QUESTION_MARK } from '@/constants/art/games';
 import { EARTH, MOON } from '@/constants/art/space';
 import { POP_IN } from '@/constants/keyframes';
@@ -14,6 +14,7 @@ import { CHUNKY, COLOURS, OUTLINE } from '@/constants/theme';
 import { BOARD } from '../tableLayout';
 import { EARTH_ON_MAP, MAP_ORBITS, scaled, slotsFor } from './slots';
 
+/** A framed window on the sky, so that the orbits pass behind its edge and do not just stop. */
 const ORBITS = flatSvg(
   BOARD.width,
   BOARD.height,
@@ -27,10 +28,12 @@ const ORBITS = flatSvg(
 /** The Moon keeps its true place in the order: before the first orbit, or after it if that visitor is closer. */
 function MapBackdrop({ hasCloseVisitor, unit }: { hasCloseVisitor: boolean; unit: number }): ReactElement {
   const { x, y, size } = EARTH_ON_MAP;
-  const moon = { left: hasCloseVisitor ? 144 : 52, top: hasCloseVisitor ? 34 : 50, width: 24, height: 24 };
+  const moon = { left: hasCloseVisitor ? 144 : 58, top: hasCloseVisitor ? 34 : 50, width: 24, height: 24 };
   return (
     <>
-      <Drawing svg={ORBITS} style={[StyleSheet.absoluteFill, styles.map]} />
+      <View testID="map-window" style={[StyleSheet.absoluteFill, styles.map]}>
+        <Drawing svg={ORBITS} style={StyleSheet.absoluteFill} />
+      </View>
       <Drawing
         svg={EARTH}
         size={size * unit}
@@ -66,7 +69,7 @@ export function SlotBoard({ round, attempt, unit }: SlotBoardProps): ReactElemen
           const look = [styles.placed, styles.slot, slot, styles.filled, { backgroundColor: visitorColour(visitor) }];
           return (
             <Moving key={place} keyframes={POP_IN} ms={320} once style={look}>
-              <HeroFace animal={visitor.animal} size={side} />
+              <VisitorFace visitor={visitor} size={side} />
             </Moving>
           );
         }
@@ -88,7 +91,13 @@ export function SlotBoard({ round, attempt, unit }: SlotBoardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  map: { borderRadius: 20 },
+  map: {
+    overflow: 'hidden',
+    borderRadius: 20,
+    borderWidth: OUTLINE,
+    borderColor: COLOURS.ink,
+    backgroundColor: COLOURS.skyTop,
+  },
   placed: { position: 'absolute' },
   slot: { alignItems: 'center', justifyContent: 'center' },
   filled: { ...CHUNKY, borderBottomWidth: 5 },

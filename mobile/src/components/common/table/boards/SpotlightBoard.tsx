@@ -2,7 +2,7 @@ import type { GameCard } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
-import { LivelyHero } from '@/components/common/LivelyHero';
+import { LivelyVisitor } from '@/components/common/LivelyVisitor';
 import { Moving } from '@/components/common/Moving';
 import { QUESTION_MARK } from '@/constants/art/games';
 import { POP_IN } from '@/constants/keyframes';
@@ -14,7 +14,7 @@ export function SpotlightBoard({ answer, size }: { answer: GameCard | undefined;
     <View style={[styles.spotlight, { width: size, height: size, borderRadius: size / 2 }]}>
       {answer?.kind === 'visitor' ? (
         <Moving keyframes={POP_IN} ms={420} once>
-          <LivelyHero animal={answer.visitor.animal} size={size} />
+          <LivelyVisitor visitor={answer.visitor} size={size} />
         </Moving>
       ) : (
         <Drawing svg={QUESTION_MARK} size={size * 0.5} />

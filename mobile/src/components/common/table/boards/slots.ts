@@ -21,8 +21,8 @@ function podiumSlot(place: number): Slot {
   return { left: 18 + place * 100, top: 170 - height, width: 100, height, borderRadius: 14 };
 }
 
-export const EARTH_ON_MAP = { x: 30, y: BOARD.height / 2, size: 60 };
-export const MAP_ORBITS = [88, 180, 272];
+export const EARTH_ON_MAP = { x: 36, y: BOARD.height / 2, size: 56 };
+export const MAP_ORBITS = [80, 169, 258];
 const ORBIT_SLOT = 66;
 
 function orbitSlot(place: number): Slot {

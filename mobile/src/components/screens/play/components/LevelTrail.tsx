@@ -1,7 +1,7 @@
 import { levelState, SHIELD_LEVELS, type LevelState, type ShieldLevel } from '@space-visitors/domain';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { LevelSticker } from '@/components/common/LevelSticker';
@@ -13,6 +13,10 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 
 const STATE_WORDS = { won: 'done', next: 'available', locked: 'locked' } as const;
 const PATH_WIDTH = 6;
+/** On a lower screen, three rows of levels would push every game out of view. */
+const LEAST_HEIGHT_TO_WIND = 640;
+/** From stop to stop in a single row. One is then cut by the edge, which shows that the row slides. */
+const STRIDE = TOUCH + 8;
 
 interface StopProps {
   level: ShieldLevel;
@@ -55,55 +59,59 @@ function Stop({ level, state, size, onPlay }: StopProps): ReactElement {
   );
 }
 
-/** The twelve levels on a path that winds to and fro. A level that is won shows its sticker. */
+/**
+ * The twelve levels on a path that winds to and fro. A level that is won shows its sticker.
+ * On a short screen it is one row that slides, and opens at the next level.
+ */
 export function LevelTrail({ levelsWon, onPlay }: Pick<StopProps, 'onPlay'> & { levelsWon: number }): ReactElement {
-  const { isTablet, isWide } = useScreenShape();
+  const { isTablet, isWide, height } = useScreenShape();
+  const slider = useRef<ScrollView>(null);
+  const isOneRow = !isTablet && height < LEAST_HEIGHT_TO_WIND && !isWide;
   const size = isTablet ? 76 : TOUCH;
-  const columns = isTablet && !isWide ? 6 : 4;
+  const columns = isOneRow ? SHIELD_LEVELS.length : isTablet && !isWide ? 6 : 4;
   const rows = Array.from({ length: SHIELD_LEVELS.length / columns }, (_, row) =>
     SHIELD_LEVELS.slice(row * columns, (row + 1) * columns),
   );
   const rowHeight = size + (isTablet ? 18 : 6);
+  const trail = rows.map((levels, row) => {
+    const goesLeft = row % 2 === 1;
+    const inset = (size - PATH_WIDTH) / 2;
+    return (
+      <View key={row} style={[styles.row, { height: rowHeight, flexDirection: goesLeft ? 'row-reverse' : 'row' }]}>
+        <View style={[styles.path, { left: inset, right: inset, height: PATH_WIDTH }]} />
+        {row < rows.length - 1 && (
+          <View style={[styles.path, styles.turn, { [goesLeft ? 'left' : 'right']: inset, height: rowHeight }]} />
+        )}
+        {levels.map((level) => (
+          <Stop key={level.number} level={level} state={levelState(levelsWon, level)} size={size} onPlay={onPlay} />
+        ))}
+      </View>
+    );
+  });
   return (
     <View style={{ height: rows.length * rowHeight + 14 }}>
-      <NightSky style={styles.trail}>
-        {rows.map((levels, row) => {
-          const goesLeft = row % 2 === 1;
-          const inset = (size - PATH_WIDTH) / 2;
-          return (
-            <View
-              key={row}
-              style={[styles.row, { height: rowHeight, flexDirection: goesLeft ? 'row-reverse' : 'row' }]}
-            >
-              <View style={[styles.path, { left: inset, right: inset, height: PATH_WIDTH }]} />
-              {row < rows.length - 1 && (
-                <View style={[styles.path, styles.turn, { [goesLeft ? 'left' : 'right']: inset, height: rowHeight }]} />
-              )}
-              {levels.map((level) => (
-                <Stop
-                  key={level.number}
-                  level={level}
-                  state={levelState(levelsWon, level)}
-                  size={size}
-                  onPlay={onPlay}
-                />
-              ))}
-            </View>
-          );
-        })}
+      <NightSky style={styles.sky}>
+        {isOneRow ? (
+          <ScrollView
+            ref={slider}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={[styles.trail, { width: columns * STRIDE + 16 }]}
+            onLayout={() => slider.current?.scrollTo({ x: (levelsWon - 1) * STRIDE, animated: false })}
+          >
+            {trail}
+          </ScrollView>
+        ) : (
+          <View style={styles.trail}>{trail}</View>
+        )}
       </NightSky>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  trail: {
-    justifyContent: 'center',
-    paddingHorizontal: 12,
-    borderRadius: 16,
-    borderWidth: OUTLINE,
-    borderColor: COLOURS.ink,
-  },
+  sky: { borderRadius: 16, borderWidth: OUTLINE, borderColor: COLOURS.ink },
+  trail: { flexGrow: 1, flexDirection: 'column', justifyContent: 'center', paddingHorizontal: 12 },
   row: { alignItems: 'center', justifyContent: 'space-between' },
   path: { position: 'absolute', backgroundColor: '#8577D6' },
   turn: { top: '50%', width: PATH_WIDTH },
