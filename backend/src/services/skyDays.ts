@@ -1,6 +1,6 @@
 import {
   addDays,
-  ANIMALS,
+  animalsAmong,
   MAX_SKY_BYTES,
   visitorFromFlyby,
   type IsoDate,
@@ -46,11 +46,8 @@ export function skyOf(days: Days, date: IsoDate, fetchedAt: IsoTime): Sky {
     coming: Object.keys(days)
       .filter((later) => later > date)
       .sort()
-      .map((later) => {
-        const coming = visitorsOn(later);
-        const animals = ANIMALS.filter((animal) => coming.some((visitor) => visitor.animal === animal));
-        return { date: later, animals, visitors: coming };
-      }),
+      .map((later) => ({ date: later, visitors: visitorsOn(later) }))
+      .map((later) => ({ date: later.date, animals: animalsAmong(later.visitors), visitors: later.visitors })),
   };
   for (const later of sky.coming.toReversed()) {
     if (Buffer.byteLength(JSON.stringify(sky)) <= MAX_SKY_BYTES) break;

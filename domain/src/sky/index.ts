@@ -1,5 +1,6 @@
 export * from './distanceNow';
 export * from './ecliptic';
+export * from './keptSky';
 export * from './nextVisit';
 export * from './orbit';
 export * from './sampleSky';

@@ -1,32 +1,46 @@
 import type { IsoDate } from '../common/dates';
-import { SAMPLE_VISITORS } from './sampleSky';
-import type { Sky } from './sky';
 import type { Visitor } from '../visitors/visitor';
+import { keptDays, type KeptSky } from './keptSky';
+import { SAMPLE_VISITORS } from './sampleSky';
+import type { ComingDay } from './sky';
 
 export interface SkyKnowledge {
-  /** The last sky with visitors in it. */
-  saved: Sky | null;
-  /** The last answer, if it had no visitors. */
-  emptyDay: Sky | null;
+  kept: KeptSky | null;
+  today: IsoDate;
   /** The device is offline, or the last refresh failed. */
   isCutOff: boolean;
 }
 
 export interface ShownSky {
   visitors: readonly Visitor[];
-  coming: Sky['coming'];
+  /** The later days, in order. One whose visitors were not sent has only its animals. */
+  coming: ComingDay[];
   /** The day that the visitors flew past, or null for the sample sky. */
   date: IsoDate | null;
   isPractice: boolean;
-  /** This is an earlier day's sky, shown while today's visitors are on their way. */
-  isAwaitingToday?: boolean;
+  /** This is another day's sky, shown while today's visitors are on their way. */
+  isAwaitingToday: boolean;
 }
 
-/** Live, then saved, then the sample. Null while the very first answer is awaited. */
-export function skyToShow({ saved, emptyDay, isCutOff }: SkyKnowledge): ShownSky | null {
-  if (saved && !emptyDay) {
-    return { visitors: saved.visitors, coming: saved.coming, date: saved.day.date, isPractice: isCutOff };
+/** The kept day for today, else the last one with visitors, else the sample. Null while the sample can be waited out. */
+export function skyToShow({ kept, today, isCutOff }: SkyKnowledge): ShownSky | null {
+  const days = kept ? keptDays(kept) : [];
+  const full = days.filter(({ visitors }) => visitors.length > 0);
+  const day = full.filter(({ date }) => date <= today).at(-1) ?? full[0];
+  const isEmptyToday = days.some(({ date, animals }) => date === today && animals.length === 0);
+  const coming = days.filter(({ date }) => date > today);
+
+  if (!day && !isEmptyToday && !isCutOff) return null;
+  if (!day || isEmptyToday) {
+    return { visitors: SAMPLE_VISITORS, coming, date: null, isPractice: true, isAwaitingToday: false };
   }
-  if (!emptyDay && !isCutOff) return null;
-  return { visitors: SAMPLE_VISITORS, coming: emptyDay?.coming ?? [], date: null, isPractice: true };
+  // A clock that was wrong may have been put right since, so only a new answer can say which day is today's.
+  const isTodays = day.date === today && (kept?.wrongClock?.date ?? today) === today;
+  return {
+    visitors: day.visitors,
+    coming,
+    date: day.date,
+    isPractice: isCutOff,
+    isAwaitingToday: !isCutOff && !isTodays,
+  };
 }

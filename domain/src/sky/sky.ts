@@ -17,12 +17,13 @@ const SkyDaySchema = v.object({
 
 const VisitorsSchema = v.pipe(v.array(VisitorSchema), v.maxLength(MAX_VISITORS_A_DAY));
 
-const ComingDaySchema = v.object({
+export const ComingDaySchema = v.object({
   date: IsoDateSchema,
   animals: v.array(AnimalSchema),
   // Version 1.0 sent only the animals, and so does a week too large for one reply.
   visitors: v.optional(VisitorsSchema, []),
 });
+export type ComingDay = v.InferOutput<typeof ComingDaySchema>;
 
 /** The body of `GET /sky`. */
 export const SkySchema = v.object({

@@ -28,3 +28,8 @@ export function sizeRank(animal: AnimalType): number {
 export function sizeNeighbours(animal: AnimalType): { smaller?: AnimalType; larger?: AnimalType } {
   return { smaller: ANIMALS[sizeRank(animal) - 1], larger: ANIMALS[sizeRank(animal) + 1] };
 }
+
+/** Each kind once, smallest first. */
+export function animalsAmong(visitors: readonly { animal: AnimalType }[]): AnimalType[] {
+  return ANIMALS.filter((animal) => visitors.some((visitor) => visitor.animal === animal));
+}

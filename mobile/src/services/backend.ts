@@ -8,7 +8,7 @@ export const PATIENCE_MS = 8000;
 
 export class BackendRefusal extends Error {
   constructor(
-    status: number,
+    readonly status: number,
     readonly retryAfterMs: number,
   ) {
     super(`The backend answered ${status}`);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS, SAMPLE_VISITORS } from '@space-visitors/domain';
+import { addDays, DAY_MS, HOUR_MS, SAMPLE_VISITORS } from '@space-visitors/domain';
+import format1 from '../../../test/fixtures/saveFormat1.json';
 import { Phone } from '../../../test/headless/phone';
 import { sample } from '../../../test/headless/possessions';
 
@@ -8,7 +9,10 @@ process.env.TZ = 'UTC';
 const MINUTE_MS = 60_000;
 const [fox, whale] = ['fox', 'whale'].map((animal) => ({ ...sample(animal), source: 'live' }));
 
-/** `phone.answer` makes the backend's reply from the healthy one, and `phone.asked` lists when it was asked. */
+/**
+ * `phone.answer` makes the backend's reply from the healthy one, and `phone.asked` lists when it was asked.
+ * `phone.later` has one visitor for each later day. With `phone.trueDate`, the backend refuses any other date.
+ */
 async function launchOnline(phone = new Phone()) {
   phone.asked = [];
   phone.visitors ??= [fox];
@@ -16,8 +20,15 @@ async function launchOnline(phone = new Phone()) {
   phone.fetch = async (url, { signal }) => {
     phone.asked.push(phone.time);
     const { visitors } = phone;
-    const day = { date: url.slice(-10), visitorIds: visitors.map(({ id }) => id), source: 'live' };
-    const sky = { day: { ...day, fetchedAt: new Date(phone.time).toISOString() }, visitors, coming: [] };
+    const date = url.split('?date=')[1] ?? phone.trueDate;
+    if (date !== (phone.trueDate ?? date)) return new Response('', { status: 400 });
+    const coming = (phone.later ?? []).map((visitor, i) => ({
+      date: addDays(date, i + 1),
+      animals: [visitor.animal],
+      visitors: [visitor],
+    }));
+    const day = { date, visitorIds: visitors.map(({ id }) => id), source: 'live' };
+    const sky = { day: { ...day, fetchedAt: new Date(phone.time).toISOString() }, visitors, coming };
     return phone.answer(sky, signal);
   };
   await phone.launch();
@@ -113,15 +124,83 @@ test('an empty day shows the sample sky, and the saved one is still there for th
   assert.deepEqual(shown(phone), { ...LIVE, badge: true });
 });
 
-test('a held sky does not swap until every holder lets go', async () => {
+const NEXT_DAY = { ids: [whale.id], date: '2027-01-07', badge: false };
+
+test('a kept sky does not swap until every screen and finger lets go', async () => {
   const phone = await launchOnline();
-  for (const holder of ['finger', 'visitor']) phone.app.holdSky(holder, true);
+  const release = phone.app.keepSky();
   phone.visitors = [whale];
   await phone.wait(DAY_MS);
-  phone.app.holdSky('finger', false);
+  phone.app.holdSky('finger', true);
+  release();
   assert.deepEqual(shown(phone), LIVE);
-  phone.app.holdSky('visitor', false);
-  assert.deepEqual(shown(phone), { ids: [whale.id], date: '2027-01-07', badge: false });
+  phone.app.holdSky('finger', false);
+  assert.deepEqual(shown(phone), NEXT_DAY);
+});
+
+test('a finger that is never reported lifted lets go 10 s after it last landed', async () => {
+  const phone = await launchOnline();
+  phone.app.holdSky('row', true);
+  phone.visitors = [whale];
+  phone.time += DAY_MS;
+  await phone.app.refreshSky();
+  await phone.wait(6000);
+  phone.app.holdSky('row', true);
+  await phone.wait(9999);
+  assert.deepEqual(shown(phone), LIVE);
+  await phone.wait(1);
+  assert.deepEqual(shown(phone), NEXT_DAY);
+});
+
+test('with no network for a week, each launch brings that day’s own visitors', async () => {
+  const later = ['mouse', 'bear', 'dino', 'tiger', 'rabbit', 'whale'].map(sample);
+  const phone = await launchOnline(Object.assign(new Phone(), { later }));
+  phone.answer = FAULTS['is down'];
+  for (const [i, visitor] of [...later, whale].entries()) {
+    phone.time += DAY_MS;
+    await launchOnline(phone);
+    assert.deepEqual(shown(phone), { ids: [visitor.id], date: addDays(LIVE.date, Math.min(i + 1, 6)), badge: true });
+  }
+});
+
+test('while a slow refresh runs after midnight, yesterday’s sky is marked until today’s comes', async () => {
+  const phone = await launchOnline();
+  let arrive;
+  phone.answer = (sky) => new Promise((resolve) => (arrive = () => resolve(Response.json(sky))));
+  phone.visitors = [whale];
+  phone.time += DAY_MS;
+  void phone.app.refreshSky();
+  await phone.wait(5000);
+  assert.deepEqual([shown(phone), phone.app.useSky.getState().isAwaitingToday], [LIVE, true]);
+  arrive();
+  await phone.wait();
+  assert.deepEqual([shown(phone), phone.app.useSky.getState().isAwaitingToday], [NEXT_DAY, false]);
+});
+
+test('a device three days out gets a live sky, asks no more often, and is cleared once corrected', async () => {
+  const phone = await launchOnline(Object.assign(new Phone(), { trueDate: '2027-01-03' }));
+  assert.deepEqual(shown(phone), LIVE);
+  assert.equal(phone.app.useSavedSky.getState().wrongClock.date, LIVE.date);
+  await launchOnline(phone);
+  await phone.wait(5 * HOUR_MS);
+  assert.deepEqual([phone.asked, shown(phone)], [[], LIVE]);
+
+  phone.time -= 3 * DAY_MS;
+  await phone.app.refreshSky();
+  assert.deepEqual(shown(phone), { ...LIVE, date: '2027-01-03' });
+  assert.equal(phone.app.useSavedSky.getState().wrongClock, undefined);
+});
+
+test('a sky saved by version 1.0 opens, with who is coming', async () => {
+  const phone = Object.assign(new Phone(), { time: Date.parse('2026-12-01T10:00:00Z'), answer: FAULTS['is down'] });
+  phone.disk.set('space-visitors/sky', format1['space-visitors/sky']);
+  const { data } = JSON.parse(format1['space-visitors/sky']);
+  const { visitors, coming } = (await launchOnline(phone)).app.useSky.getState();
+  assert.deepEqual(visitors, data.visitors);
+  assert.deepEqual(
+    coming,
+    data.coming.map((day) => ({ ...day, visitors: [] })),
+  );
 });
 
 test('going offline shows the badge, and reconnecting asks at once', async () => {

@@ -5,6 +5,7 @@ import {
   DownloadsSchema,
   EntitlementSchema,
   JournalRowSchema,
+  KeptSkySchema,
   NEW_PROGRESS,
   NEW_SHIELD_RECORD,
   NO_ENTITLEMENT,
@@ -12,16 +13,15 @@ import {
   ProgressSchema,
   SettingsSchema,
   ShieldRecordSchema,
-  SkySchema,
   type Bookmarks,
   type Downloads,
   type Entitlement,
   type JournalRow,
+  type KeptSky,
   type Preferences,
   type Progress,
   type Settings,
   type ShieldRecord,
-  type Sky,
 } from '@space-visitors/domain';
 import * as v from 'valibot';
 import type { RecordKind } from './format';
@@ -34,7 +34,7 @@ export const SETTINGS: RecordKind<Settings> = { schema: SettingsSchema, initial:
 
 export const ENTITLEMENT: RecordKind<Entitlement> = { schema: EntitlementSchema, initial: NO_ENTITLEMENT };
 
-export const SKY: RecordKind<Sky | null> = { schema: v.nullable(SkySchema), initial: null, isCache: true };
+export const SKY: RecordKind<KeptSky | null> = { schema: v.nullable(KeptSkySchema), initial: null, isCache: true };
 
 export const DOWNLOADS: RecordKind<Downloads> = { schema: DownloadsSchema, initial: {} };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { About } from './components/About';
+import { ClockNote } from './components/ClockNote';
 import { Comfort } from './components/Comfort';
 import { DownloadedChapters } from './components/DownloadedChapters';
 import { GrownUpPage } from './components/GrownUpPage';
@@ -16,6 +17,7 @@ export function GrownUpsScreen(): ReactElement {
       title={t('grownUps.title')}
       first={
         <>
+          <ClockNote />
           <Languages />
           <Comfort />
           <Reminders />

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useEffect, useId, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Covered } from '@/components/common/Covered';
 import { NightSky } from '@/components/common/NightSky';
@@ -19,14 +19,8 @@ export function VisitorScreen(): ReactElement {
   // The celebration does not wait for the page that it covers.
   const isPageDue = useDeferredValue(true, !hasMoment);
 
-  const holder = useId();
-  useEffect(() => {
-    stores.holdSky(holder, true);
-    return () => {
-      stores.holdSky(holder, false);
-      explorer().endCatch();
-    };
-  }, [holder]);
+  useEffect(() => stores.keepSky(), []);
+  useEffect(() => () => explorer().endCatch(), []);
 
   useEffect(() => {
     if (outcome?.kind === 'book-complete') playSound('hello');

@@ -16,6 +16,8 @@ export const grownUps: Translation<typeof english> = {
   grownUps: {
     title: 'Erwachsene',
     language: 'Sprache',
+    wrongClock:
+      'Das Datum dieses Geräts scheint falsch zu sein. Das Radar zeigt trotzdem die echten Besucher von heute, aber Tage und Uhrzeiten können abweichen. Bitte korrigieren Sie das Datum in den Einstellungen des Geräts.',
     comfort: {
       title: 'Ton und Bewegung',
       sound: 'Töne',

@@ -13,6 +13,8 @@ export const grownUps = {
   grownUps: {
     title: 'Grown-ups',
     language: 'Language',
+    wrongClock:
+      'This device’s date looks wrong. The Radar still shows today’s real visitors, but days and times may be off. Please correct the date in the device’s settings.',
     comfort: {
       title: 'Sound and motion',
       sound: 'Sounds',

@@ -16,6 +16,8 @@ export const grownUps: Translation<typeof english> = {
   grownUps: {
     title: 'Adultos',
     language: 'Idioma',
+    wrongClock:
+      'La fecha de este dispositivo parece incorrecta. El Radar sigue mostrando a los visitantes reales de hoy, pero los días y las horas pueden no coincidir. Corrige la fecha en los ajustes del dispositivo.',
     comfort: {
       title: 'Sonido y movimiento',
       sound: 'Sonidos',

@@ -16,6 +16,8 @@ export const grownUps: Translation<typeof english> = {
   grownUps: {
     title: 'Espace adultes',
     language: 'Langue',
+    wrongClock:
+      'La date de cet appareil semble incorrecte. Le Radar montre quand même les vrais visiteurs du jour, mais les jours et les heures peuvent être décalés. Corrigez la date dans les réglages de l’appareil.',
     comfort: {
       title: 'Son et mouvement',
       sound: 'Sons',

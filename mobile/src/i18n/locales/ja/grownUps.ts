@@ -14,6 +14,8 @@ export const grownUps: Translation<typeof english> = {
   grownUps: {
     title: '保護者メニュー',
     language: '言語',
+    wrongClock:
+      'この端末の日付がずれているようです。レーダーには今日の実際の小惑星を表示していますが、曜日や時刻が合わないことがあります。端末の設定で日付を直してください。',
     comfort: {
       title: '音と動き',
       sound: '効果音',

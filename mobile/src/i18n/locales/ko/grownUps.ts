@@ -14,6 +14,8 @@ export const grownUps: Translation<typeof english> = {
   grownUps: {
     title: '보호자 메뉴',
     language: '언어',
+    wrongClock:
+      '이 기기의 날짜가 맞지 않는 것 같습니다. 레이더에는 오늘의 실제 소행성이 표시되지만 요일과 시간이 다를 수 있습니다. 기기 설정에서 날짜를 고쳐 주세요.',
     comfort: {
       title: '소리와 움직임',
       sound: '효과음',

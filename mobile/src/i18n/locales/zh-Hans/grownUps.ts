@@ -14,6 +14,7 @@ export const grownUps: Translation<typeof english> = {
   grownUps: {
     title: '家长中心',
     language: '语言',
+    wrongClock: '本设备的日期似乎不对。雷达仍会显示今天真实的小行星，但日期和时间可能有偏差。请在设备设置中更正日期。',
     comfort: {
       title: '声音与动画',
       sound: '音效',
