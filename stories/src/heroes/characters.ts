@@ -7,7 +7,7 @@ import { fox } from './animals/fox';
 import { mouse } from './animals/mouse';
 import { rabbit } from './animals/rabbit';
 import { tiger } from './animals/tiger';
-import { whale } from './animals/whale';
+import { whale } from './whale/whale';
 import { suited } from './rig/suited';
 import type { Character, Coat } from './rig/types';
 

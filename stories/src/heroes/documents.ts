@@ -1,15 +1,19 @@
 import type { AnimalType } from '@space-visitors/domain';
 import { CHARACTERS } from './characters';
-import { HEAD_SIDE, hero, heroHead } from './fragments';
+import { HEAD_SIDE, drawCharacter, drawHeadOf } from './fragments';
 import { inked, place, flatSvg } from '../svg';
-import type { Character, Mood, Pose } from './rig/types';
+import type { Character, FrontPose, Mood } from './rig/types';
 
 const PORTRAIT_SIDE = 200;
 const MIDDLE = PORTRAIT_SIDE / 2;
 
 /** A square SVG document that the head fills. */
 export function heroFace(animal: AnimalType, mood?: Mood): string {
-  return flatSvg(HEAD_SIDE, HEAD_SIDE, heroHead(animal, { x: HEAD_SIDE / 2, y: HEAD_SIDE / 2, size: HEAD_SIDE, mood }));
+  return flatSvg(
+    HEAD_SIDE,
+    HEAD_SIDE,
+    drawHeadOf(CHARACTERS[animal], { x: HEAD_SIDE / 2, y: HEAD_SIDE / 2, size: HEAD_SIDE, mood }),
+  );
 }
 
 /** The shape of a drawing in one flat colour, which should be opaque. */
@@ -22,12 +26,12 @@ export function heroSilhouette(animal: AnimalType, colour: string): string {
 }
 
 /** A square SVG document of the whole figure. */
-export function heroPortrait(animal: AnimalType, acting: { pose?: Pose; mood?: Mood } = {}): string {
+export function heroPortrait(animal: AnimalType, acting: { pose?: FrontPose; mood?: Mood } = {}): string {
   const { height, x } = CHARACTERS[animal].portrait;
   return flatSvg(
     PORTRAIT_SIDE,
     PORTRAIT_SIDE,
-    hero(animal, { ...acting, x: x * PORTRAIT_SIDE, y: MIDDLE, size: height * PORTRAIT_SIDE }),
+    drawCharacter(CHARACTERS[animal], { ...acting, x: x * PORTRAIT_SIDE, y: MIDDLE, size: height * PORTRAIT_SIDE }),
   );
 }
 
@@ -48,7 +52,7 @@ export function heroLayers(animal: AnimalType): HeroLayers {
 }
 
 export function layersOf({ top, ground, outline, portrait, figure }: Character, middle = 0.5): HeroLayers {
-  const drawn = figure({ pose: 'wave', mood: 'happy', look: 'ahead', view: 'front', helmet: false });
+  const drawn = figure({ pose: 'wave', mood: 'happy', look: 'ahead', helmet: false });
   const unit = portrait.height / (ground - top);
   const centre = (top + ground) / 2;
   const layer = (content: string): string =>
@@ -66,7 +70,7 @@ export function layersOf({ top, ground, outline, portrait, figure }: Character, 
   return {
     behind: layer(drawn.behind),
     wavingArm: layer(drawn.leadingArm),
-    body: layer(drawn.body),
+    body: layer(drawn.collar + drawn.body),
     eyes: layer(drawn.eyes),
     shoulder: { x: portrait.x + drawn.shoulder[0] * unit, y: fraction(drawn.shoulder[1] - centre) },
     eyeLine: fraction(drawn.eyeLine - centre),

@@ -1,6 +1,6 @@
 import { place, type Fragment } from '../svg';
 
-export { join, place, tag, type Fragment, type Placement } from '../svg';
+export { join, place, tag, toLocal, toPlaced, type Fragment, type Placement } from '../svg';
 
 /** The side of every picture. */
 export const SIZE = 600;

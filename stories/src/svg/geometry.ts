@@ -36,6 +36,15 @@ export function polar(degrees: number, distance: number, centre: Point = [0, 0])
   return [centre[0] + Math.cos(radians) * distance, centre[1] + Math.sin(radians) * distance];
 }
 
+/** The direction from one point to another, in `polar`'s degrees. */
+export function angleTo(from: Point, to: Point): number {
+  return (Math.atan2(to[1] - from[1], to[0] - from[0]) * 180) / Math.PI;
+}
+
+export function distanceTo(from: Point, to: Point): number {
+  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+}
+
 /** A point as path data. */
 export function spell([x, y]: Point): string {
   return `${round(x)} ${round(y)}`;

@@ -1,4 +1,4 @@
-import { round, type Point } from './geometry';
+import { polar, round, type Point } from './geometry';
 
 /** SVG markup. Lists are joined and `false` is skipped, so `awake && eyes` and `items.map(draw)` both work. */
 export type Fragment = string | false | undefined | readonly Fragment[];
@@ -50,6 +50,26 @@ export function place(
   }
   if (!transform && opacity === undefined) return content;
   return tag('g', { transform: transform || undefined, opacity }, content);
+}
+
+function turned([x, y]: Point, degrees: number): Point {
+  const [cos, sin] = polar(degrees, 1);
+  return [x * cos - y * sin, x * sin + y * cos];
+}
+
+/** Where `place` puts a point of its fragment. */
+export function toPlaced(
+  point: Point,
+  { x = 0, y = 0, scale = 1, rotate = 0, flip, pivot = [0, 0] }: Placement,
+): Point {
+  const [dx, dy] = turned([(point[0] - pivot[0]) * (flip ? -scale : scale), (point[1] - pivot[1]) * scale], rotate);
+  return [x + dx, y + dy];
+}
+
+/** The point of a fragment that `place` puts on `point`. */
+export function toLocal(point: Point, { x = 0, y = 0, scale = 1, rotate = 0, flip, pivot = [0, 0] }: Placement): Point {
+  const [dx, dy] = turned([point[0] - x, point[1] - y], -rotate);
+  return [pivot[0] + dx / (flip ? -scale : scale), pivot[1] + dy / scale];
 }
 
 export function mirrored(fragment: string): string {

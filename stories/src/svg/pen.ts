@@ -46,3 +46,8 @@ export function ovalPair(x: number, y: number, rx: number, ry = rx): string {
 export function twinkle(x: number, y: number, r: number): string {
   return `M${x} ${y - r}Q${x} ${y} ${x + r} ${y}Q${x} ${y} ${x} ${y + r}Q${x} ${y} ${x - r} ${y}Q${x} ${y} ${x} ${y - r}z`;
 }
+
+/** A filled path whose markings lie under its outline. */
+export function marked(path: string, fill: string, markings: string, width = OUTLINE): string {
+  return patch(path, fill) + markings + line(path, width);
+}

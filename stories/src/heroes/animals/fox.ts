@@ -1,12 +1,12 @@
-import { buttonNose } from '../rig/face';
-import { GOLD, INK, line, oval, patch, shape } from '../../svg';
+import { buttonNose } from '../rig/features';
+import { GOLD, INK, line, marked, oval, patch, shape } from '../../svg';
 import type { Coat, SuitedParts } from '../rig/types';
 
 const SKULL = 'M0 30c22 0 36 12 42 32l10 12l-8 3l3 7c-12 14-30 23-47 23s-35-9-47-23l3-7l-8-3l10-12c6-20 20-32 42-32z';
 const TAIL = 'M0 4c-34 12-62-12-56-54c28 2 36 28 54 38q10 8 2 16z';
 
 /** Juno: a brush of a tail and a detective's badge. */
-export const fox = ({ fur, pale, trim }: Coat): SuitedParts => ({
+export const fox = ({ fur, pale, shade, trim }: Coat): SuitedParts => ({
   crown: 10,
   ears: shape('M-38 58c-6-16-6-34-2-46c14 3 27 13 33 24zM38 58c6-16 6-34 2-46c-14 3-27 13-33 24z', fur),
   innerEars: patch('M-33 46c-2-8-2-16-1-23c7 3 12 8 16 14zM33 46c2-8 2-16 1-23c-7 3-12 8-16 14z', trim),
@@ -21,6 +21,42 @@ export const fox = ({ fur, pale, trim }: Coat): SuitedParts => ({
     mouthScale: 0.95,
     splitLip: true,
     nose: buttonNose(78, 5.5, INK),
+  },
+  turned: {
+    threeQuarter: {
+      head:
+        shape('M-38 58c-6-16-7-34-3-46c14 3 28 12 35 23zM35 56c5-15 4-33-1-45c-12 4-22 12-28 23z', fur) +
+        patch('M-32 46c-2-8-3-16-2-23c7 3 13 8 17 13zM31 44c1-7 1-15-1-21c-5 3-9 7-12 12z', trim) +
+        marked(
+          'M0 30C21 30 34 42 39 60C41 69 48 73 54 77C54 94 28 107 2 107C-17 107-35 98-47 84L-44 77L-52 74L-42 62C-36 42-22 30 0 30z',
+          fur,
+          patch('M-50 73C-28 65 0 70 18 79Q36 84 53 77C54 94 28 107 2 107C-17 107-35 98-47 84l3-7z', pale),
+        ),
+      face: {
+        middle: 8,
+        eyes: [15, 61],
+        cheeks: [-16, 82],
+        mouth: [23, 87],
+        mouthScale: 0.88,
+        splitLip: true,
+        nose: buttonNose(77, 6.5, INK, 26),
+      },
+    },
+    side: {
+      head:
+        shape('M0 36C4 24 12 15 21 11C26 22 27 38 24 50z', shade) +
+        marked(
+          'M-4 30C16 30 27 42 31 58C33 68 44 72 57 73C59 80 54 86 47 90C40 99 26 107 0 107C-18 107-34 98-45 86L-41 79L-50 75L-41 63C-37 43-25 30-4 30z',
+          fur,
+          patch(
+            'M-48 75C-28 66-4 70 12 77C26 83 44 81 57 76Q56 85 47 90C40 99 26 107 0 107C-18 107-34 98-45 86l4-7z',
+            pale,
+          ),
+        ) +
+        shape('M-33 48C-35 35-31 20-23 10C-11 16-3 26 0 38', fur) +
+        patch('M-25 44c-1-8 0-16 4-22c6 5 11 11 13 17z', trim),
+      face: { middle: 14, eyes: [0, 62], cheeks: [-2, 84], mouth: [46, 90], nose: patch(oval(55, 74, 6, 5.5), INK) },
+    },
   },
   hatSeat: { y: 35, scale: 0.95 },
   build: { chest: 20, belly: 25, torso: 58, legs: 25, limb: 12 },

@@ -1,9 +1,14 @@
-import { SPLIT_SMILE, buttonNose } from '../rig/face';
-import { GOLD, ROSE, WHITE, line, patch, shape } from '../../svg';
+import { SIDE_MOUTHS, SPLIT_SMILE, buttonNose } from '../rig/features';
+import { GOLD, ROSE, WHITE, line, oval, patch, shape } from '../../svg';
 import type { Coat, SuitedParts } from '../rig/types';
 
+const BUCK_TEETH = {
+  smile: shape('M-5 4v5q0 2 2 2h6q2 0 2-2V4L0 1z', WHITE, 2) + SPLIT_SMILE,
+  teeth: patch('M-4 2.5v4h8v-4z', WHITE),
+};
+
 /** Kiko: long legs, running shoes and a lightning bolt. */
-export const rabbit = ({ fur, trim, suit }: Coat): SuitedParts => ({
+export const rabbit = ({ fur, shade, trim, suit }: Coat): SuitedParts => ({
   crown: 2,
   ears: shape(
     'M-22 56c-12-22-12-50 2-52s18 26 16 48zM5 52c-1-18 3-40 17-42c12-2 26 12 22 20c-3 5-12 0-15-3c0 10-3 21-7 29z',
@@ -18,8 +23,50 @@ export const rabbit = ({ fur, trim, suit }: Coat): SuitedParts => ({
     mouthScale: 0.9,
     splitLip: true,
     nose: buttonNose(79, 4.5, ROSE),
-    smile: shape('M-5 4v5q0 2 2 2h6q2 0 2-2V4L0 1z', WHITE, 2) + SPLIT_SMILE,
-    teeth: patch('M-4 2.5v4h8v-4z', WHITE),
+    ...BUCK_TEETH,
+  },
+  turned: {
+    threeQuarter: {
+      head:
+        shape(
+          'M-25 58C-39 36-41 7-27 4S-6 30-7 52zM1 52c-2-18 1-40 15-42c12-2 26 12 22 20c-3 5-12 0-15-3c1 10-1 21-5 29z',
+          fur,
+        ) +
+        patch('M-19 46c-8-14-10-32-6-33s11 17 12 32zM9 46c-1-10 1-24 7-27c3 6 1 20-2 28z', trim) +
+        shape(
+          'M0 42C22 42 35 56 37 73C42 78 43 84 41 90C38 103 20 108 0 108C-22 108-39 98-39 79C-39 59-24 42 0 42z',
+          fur,
+        ),
+      face: {
+        middle: 8,
+        eyes: [14.5, 71],
+        cheeks: [-15, 86],
+        mouth: [18, 89],
+        mouthScale: 0.85,
+        splitLip: true,
+        nose: buttonNose(80, 4.5, ROSE, 19),
+        ...BUCK_TEETH,
+      },
+    },
+    side: {
+      head:
+        shape('M-2 50C-8 30-8 8 6 6C18 4 28 14 25 22C22 26 15 22 13 19C15 30 14 42 12 52z', shade) +
+        shape(
+          'M-2 42C20 42 32 54 37 68C40 74 48 75 49 82C50 86 48 89 46 91C42 101 28 108 0 108C-24 108-39 98-39 79C-39 59-25 42-2 42z',
+          fur,
+        ) +
+        shape('M-21 55C-36 38-42 9-29 4C-15 2-3 28-4 50', fur) +
+        patch('M-15 47C-25 35-31 17-27 13C-20 14-11 32-10 46z', trim),
+      face: {
+        middle: 17,
+        eyes: [0, 71],
+        cheeks: [6, 87],
+        mouth: [45, 91],
+        mouthScale: 0.9,
+        nose: shape(oval(47, 78, 4, 3.5), ROSE, 2),
+        smile: shape('M-11 2v7h7V1', WHITE, 2) + SIDE_MOUTHS.smile,
+      },
+    },
   },
   hatSeat: { x: -22, y: 53, rotate: -32, scale: 0.88 },
   build: { chest: 19, belly: 23, torso: 56, legs: 28, limb: 11 },

@@ -1,9 +1,9 @@
-import { buttonNose } from '../rig/face';
-import { GOLD, ROSE, line, oval, ovalPair, patch, shape, tube } from '../../svg';
+import { buttonNose } from '../rig/features';
+import { GOLD, ROSE, line, marked, oval, ovalPair, patch, shape, tube } from '../../svg';
 import type { Coat, SuitedParts } from '../rig/types';
 
 /** Tavi: a broad chest, a ringed tail and a medal for his stripes. */
-export const tiger = ({ fur, pale, trim, suit }: Coat): SuitedParts => ({
+export const tiger = ({ fur, pale, shade, trim, suit }: Coat): SuitedParts => ({
   crown: 16,
   ears: shape(ovalPair(32, 31, 13), fur),
   innerEars: patch(ovalPair(32, 31, 6.5), pale),
@@ -24,6 +24,51 @@ export const tiger = ({ fur, pale, trim, suit }: Coat): SuitedParts => ({
     splitLip: true,
     muzzle: patch(oval(0, 86, 21, 14), pale),
     nose: buttonNose(76, 6, ROSE),
+  },
+  turned: {
+    threeQuarter: {
+      head:
+        shape(oval(-32, 32, 13) + oval(27, 29, 11, 12.5), fur) +
+        patch(oval(-31, 32, 6.5) + oval(28, 29, 5, 6.5), pale) +
+        marked(
+          'M0 24C25 24 41 39 43 61L48 70C53 78 50 88 44 93C35 103 20 106 0 106C-19 106-35 99-43 85L-53 83L-47 74L-54 70L-45 61C-43 39-26 24 0 24z',
+          fur,
+          patch(
+            'M-6 25L9 31l9-4zM-4 36q13-4 25 1q-12 5-25-1zM2 44q8-3 15 1q-8 4-15-1zM-43 51l20 8l-22 4zM-48 69l22 2l-20 7z',
+            trim,
+          ) + patch(oval(19, 86, 22, 14), pale),
+        ),
+      face: {
+        middle: 10,
+        eyes: [16, 62],
+        cheeks: [-13, 82],
+        mouth: [21, 86],
+        mouthScale: 0.92,
+        splitLip: true,
+        nose: buttonNose(76, 6, ROSE, 22),
+      },
+    },
+    side: {
+      head:
+        shape(oval(6, 27, 10, 11), shade) +
+        marked(
+          'M-4 24C18 24 33 38 37 58C39 66 52 66 54 76C55 82 53 86 50 89C46 99 30 106 0 106C-20 106-35 99-42 86L-51 83L-46 75L-53 70L-45 61C-43 39-28 24-4 24z',
+          fur,
+          patch(
+            'M12 27L4 41l16-10zM26 37l-11 9l16-3zM-43 51l24 7l-26 5zM-47 69l28 1l-26 8zM-41 86l22-4l-16 12z',
+            trim,
+          ) + patch('M47 67C56 72 56 83 50 89C46 99 32 105 18 105C8 90 20 68 47 67z', pale),
+        ) +
+        shape('M-32 42A13.5 13.5 0 1 1-10 33', fur) +
+        patch(oval(-22, 31, 6, 7), pale),
+      face: {
+        middle: 17,
+        eyes: [0, 61],
+        cheeks: [3, 82],
+        mouth: [49, 89],
+        nose: shape('M45 68q9-1 10 5q-1 5-4 6q-6-4-6-11z', ROSE, 2),
+      },
+    },
   },
   hatSeat: { y: 28 },
   build: { chest: 25, belly: 27, torso: 60, legs: 26, limb: 14 },

@@ -1,4 +1,4 @@
-import type { Pose } from './types';
+import type { FrontPose, Hand } from './types';
 
 /** A curve's control point and end, from the joint, with x pointing away from the body. */
 export type Bend = readonly [cx: number, cy: number, x: number, y: number];
@@ -7,7 +7,7 @@ export interface Arm {
   bend: Bend;
   /** The hand comes in front of the body, and its x is then measured from the middle. */
   across?: boolean;
-  pointing?: boolean;
+  hand?: Hand;
 }
 
 export interface Leg {
@@ -39,10 +39,10 @@ const ON_HIP: Arm = { bend: [32, 14, 7, 29] };
 const PLANTED = both<Leg>({ bend: [1, 12, 2, 24] });
 const ASTRIDE = both<Leg>({ bend: [4, 12, 7, 24] });
 
-export const STANCES: Record<Pose, Stance> = {
+export const STANCES: Record<FrontPose, Stance> = {
   stand: { arms: both(HANGING), legs: PLANTED },
   wave: { arms: [{ bend: [28, 3, 39, -21] }, HANGING], legs: PLANTED },
-  point: { arms: [{ bend: [20, 2, 40, -5], pointing: true }, ON_HIP], legs: ASTRIDE, nod: -3 },
+  point: { arms: [{ bend: [20, 2, 40, -5], hand: 'pointing' }, ON_HIP], legs: ASTRIDE, nod: -3 },
   cheer: { arms: both(RAISED), legs: ASTRIDE },
   run: {
     arms: [{ bend: [24, 18, 34, -2] }, { bend: [28, -2, 28, 20] }],

@@ -1,6 +1,7 @@
 import type { Placement, Point } from '../../svg';
 
-export const POSES = [
+/** These can be drawn from every side. */
+export const FRONT_POSES = [
   'stand',
   'wave',
   'point',
@@ -19,7 +20,35 @@ export const POSES = [
   'hips',
   'fly',
 ] as const;
+export type FrontPose = (typeof FRONT_POSES)[number];
+
+/** The rest need a body that is turned, so they are three-quarter unless seen from the side. */
+export const POSES = [
+  ...FRONT_POSES,
+  'foldArms',
+  'stomp',
+  'slump',
+  'cower',
+  'crouch',
+  'push',
+  'pull',
+  'climb',
+  'lie',
+  'lieOnTummy',
+  'curl',
+  'arch',
+  'dive',
+  'trip',
+  'slip',
+  'tumble',
+  'landOnBottom',
+  'fallFlat',
+] as const;
 export type Pose = (typeof POSES)[number];
+
+export function isFrontPose(pose: Pose): pose is FrontPose {
+  return (FRONT_POSES as readonly Pose[]).includes(pose);
+}
 
 export const MOODS = [
   'happy',
@@ -35,24 +64,64 @@ export const MOODS = [
   'shy',
   'wonder',
   'sad',
+  'talking',
+  'calling',
+  'excited',
+  'giggling',
+  'calm',
+  'thinking',
+  'grumpy',
+  'cross',
+  'shouting',
+  'sulking',
+  'embarrassed',
+  'scared',
+  'crying',
+  'straining',
+  'dizzy',
 ] as const;
 export type Mood = (typeof MOODS)[number];
 
 export type Look = 'ahead' | 'left' | 'right' | 'up' | 'down';
-export type View = 'front' | 'back';
+export const VIEWS = ['front', 'threeQuarter', 'side', 'back'] as const;
+export type View = (typeof VIEWS)[number];
+/** Both face right. */
+export type Turn = Extract<View, 'threeQuarter' | 'side'>;
 
-export interface Acting {
-  pose: Pose;
+export interface Feeling {
   mood: Mood;
   look: Look;
-  view: View;
+  /** Marks the eyes for a living page. */
+  blinks?: boolean;
+}
+
+export interface HeadActing extends Feeling {
+  view?: View;
   helmet: boolean;
+  lookAt?: Point;
+}
+
+export type Hand = 'open' | 'pointing' | 'fist';
+
+/** A fist closes on its point. Other hands stop at arm's length. */
+export interface Aim {
+  at: Point;
+  hand: Hand;
+}
+
+/** Its points are measured from the figure's centre, before the pose leans it. */
+export interface Acting extends HeadActing {
+  pose: Pose;
+  headView?: View;
+  /** For the leading hand, then the trailing one. */
+  aims?: readonly Aim[];
 }
 
 /** A figure from back to front, split where the app animates it and where a held thing goes. */
 export interface Figure {
   behind: string;
   leadingArm: string;
+  collar: string;
   body: string;
   eyes: string;
   /** Glass and arms that cross the face. */
@@ -60,6 +129,13 @@ export interface Figure {
   /** What is drawn again over a held thing. */
   fingers: string;
   grip: Point;
+  /** Leading, then trailing. */
+  hands: readonly [Point, Point];
+  mouth: Point;
+  /** Where the head's own drawing is put. */
+  headAt: Placement;
+  /** In the head's own drawing. */
+  helmetTop: Point;
   shoulder: Point;
   eyeLine: number;
   /** How the pose turns and lowers the whole figure about its centre. */
@@ -94,13 +170,19 @@ export interface Character {
   portrait: { height: number; x: number };
   figure: (acting: Acting) => Figure;
   /** Fills x -60..60 and y 0..120. */
-  head: (acting: Omit<Acting, 'pose'>) => string;
+  head: (acting: HeadActing) => string;
 }
 
 /** Where a mood is drawn on a head. */
 export interface FaceLayout {
+  turn?: Turn;
+  /** The x of the point between the eyes, on a turned head. */
+  middle?: number;
+  /** How far each eye is from the middle (0 in profile, which has one), and their y. */
   eyes: Point;
+  /** The right one of a pair, or the only one on a turned head. */
   cheeks: Point;
+  /** The middle of the upper lip, which in profile is on the head's edge. */
   mouth: Point;
   mouthScale?: number;
   /** A split lip hangs from the nose. */
@@ -135,6 +217,7 @@ export interface SuitedParts {
   mask?: string;
   face: FaceLayout;
   nape?: string;
+  turned: Record<Turn, { head: string; face: Omit<FaceLayout, 'turn'> }>;
   hatSeat: Placement;
   build: Build;
   /** Drawn from the neck. */

@@ -2,7 +2,7 @@ import { OUTLINE, inkedSvg, ovalPair, place, shape } from '../../svg';
 import { characterIn } from '../characters';
 import { layersOf, type HeroLayers } from '../documents';
 import { drawCharacter } from '../fragments';
-import type { Character, Mood, Pose } from '../rig/types';
+import type { Character, FrontPose, Mood } from '../rig/types';
 import { coatOf, type Someone } from './look';
 import { drawRock } from './rock';
 
@@ -18,12 +18,12 @@ export const ROCK_ASPECT = 0.62;
 export const FEET_LINE = 0.96;
 
 interface Posing {
-  pose?: Pose;
+  pose?: FrontPose;
   mood?: Mood;
 }
 
 function headOf(visitor: Someone, mood: Mood): string {
-  return characterIn(visitor.animal, coatOf(visitor)).head({ mood, look: 'ahead', view: 'front', helmet: false });
+  return characterIn(visitor.animal, coatOf(visitor)).head({ mood, look: 'ahead', helmet: false });
 }
 
 /** A little smaller in its square than a hero, to leave room for the hat. */

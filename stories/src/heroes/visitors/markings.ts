@@ -3,7 +3,7 @@ import type { Coat } from '../rig/types';
 
 /** Each is drawn around the point between the eyes, and keeps close to them, so that it fits every skull. */
 export const MARKINGS = {
-  patch: (gap, { shade }) => patch(oval(-gap - 1, -1, 12, 13.5), shade),
+  patch: (gap, { pale }) => patch(oval(-gap - 2, -2, 12.5, 14), pale),
   freckles: (gap, { fur }) =>
     line([-gap, gap].map((x) => `M${x - 5} 12h.1m5 2h.1m5-2h.1`).join(''), 3, darken(fur, 0.5)),
   spectacles: (gap, { pale }) => patch(ovalPair(gap, -0.5, 11, 12), pale),

@@ -6,7 +6,7 @@ import { chunk } from '../scenery/ice';
 const RIG_HEIGHT = 193;
 const TAPE = '#FFE9A0';
 
-export function rumi({ wearing, ...options }: HeroOptions & { wearing?: Fragment }): string {
+export function rumi({ wearing, ...options }: Omit<HeroOptions, 'wearing'> & { wearing?: Fragment }): string {
   const { x, y, size, tilt, flip } = options;
   const extras = wearing ? place(wearing, { x, y, scale: size / RIG_HEIGHT, rotate: tilt, flip }) : '';
   return hero('dino', { helmet: true, ...options }) + extras;

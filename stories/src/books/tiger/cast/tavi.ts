@@ -1,6 +1,5 @@
 import { hero, heroHead, type HeroOptions, type Mood, type Pose } from '../../../heroes';
 import { JACKET } from '../../../heroes/rig/limbs';
-import { STANCES } from '../../../heroes/rig/poses';
 import {
   COLOURS,
   dots,
@@ -18,9 +17,6 @@ import {
   type Placement,
 } from '../../../kit';
 
-/** Tavi's height in the units that his clothes are drawn in, about his middle. */
-const HEIGHT = 178;
-const SEATED_DROP = 27;
 const FUR = '#FFB62E';
 export const SCARF_RED = '#F0483E';
 
@@ -50,19 +46,8 @@ const WORN_SCARF = join(
 );
 
 export const tavi: DrawTavi = (x, y, size, pose, mood, { scarf, medalGiven, holding, ...options } = {}) => {
-  const { lean, lift = 0, rest } = STANCES[pose];
-  const onBody = { y: rest ? SEATED_DROP : -lift, rotate: lean };
-  return join(
-    hero('tiger', { x, y, size, pose, mood, holding: join(holding), ...options }),
-    scarf &&
-      place(place([medalGiven && flat.rect(-11, 12, 22, 27, JACKET), WORN_SCARF], onBody), {
-        x,
-        y,
-        scale: size / HEIGHT,
-        rotate: options.tilt,
-        flip: options.flip,
-      }),
-  );
+  const body = scarf && [medalGiven && flat.rect(-11, 12, 22, 27, JACKET), WORN_SCARF];
+  return hero('tiger', { x, y, size, pose, mood, holding: join(holding), wearing: { body }, ...options });
 };
 
 export const taviOutside: DrawTavi = (x, y, size, pose, mood, extras) =>

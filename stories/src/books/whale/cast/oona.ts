@@ -1,5 +1,4 @@
 import { hero, type HeroOptions } from '../../../heroes';
-import { CHARACTERS } from '../../../heroes/characters';
 import { COLOURS, glow, ink, place, soundWaves, stroke, tube } from '../../../kit';
 import { cloudBeard } from '../scenery/props';
 import { barnaby, type BarnabyOptions } from './barnaby';
@@ -11,8 +10,6 @@ export interface OonaOptions extends HeroOptions {
   bearded?: boolean;
 }
 
-const { whale } = CHARACTERS;
-
 function radio(pinging?: boolean): string {
   const parts = [
     pinging && [glow(0, -82, 110, COLOURS.gold, 0.9), soundWaves({ y: -82, rotate: -10, colour: COLOURS.gold })],
@@ -22,20 +19,14 @@ function radio(pinging?: boolean): string {
     stroke('M-20-21v16M-8-21v16', undefined, 5),
     ink.circle(15, -13, 8, COLOURS.paper, { width: 4 }),
   ];
-  return place(parts, { x: -12, y: 0, scale: 0.27, rotate: -12 });
+  return place(parts, { x: -18, y: 2, scale: 0.27, rotate: -12 });
 }
 
 /** Oona with Barnaby on board. She wears her helmet and radio unless told otherwise. */
 export function oona({ rider, pinging, bearded, helmet = true, ...options }: OonaOptions): string {
-  const { x, y, size, tilt, flip, pose = 'float', view = 'front' } = options;
-  const { lean } = whale.figure({ pose, view, helmet, mood: 'happy', look: 'ahead' });
-  // These are in the whale's own units, so that they lean and turn with her.
-  const worn = [
-    barnaby({ x: 36.5, y: 43.5, scale: 0.25, rotate: 29, fromBehind: view === 'back', ...rider }),
-    helmet && radio(pinging),
+  const head = [
+    barnaby({ x: 36.5, y: 43.5, scale: 0.25, rotate: 29, fromBehind: options.view === 'back', ...rider }),
     bearded && cloudBeard({ x: 21, y: 84, scale: 0.5 }),
   ];
-  const leaning = place(place(worn, { y: -(whale.top + whale.ground) / 2 }), { rotate: lean });
-  const scale = size / (whale.ground - whale.top);
-  return hero('whale', { ...options, pose, helmet }) + place(leaning, { x, y, scale, flip, rotate: tilt });
+  return hero('whale', { pose: 'float', ...options, helmet, wearing: { head, helmet: helmet && radio(pinging) } });
 }
