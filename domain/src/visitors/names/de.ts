@@ -9,7 +9,7 @@ export const de: NameList = {
     'Tulpe', 'Mohn', 'Ahorn', 'Weide', 'Knospe', 'Minze', 'Zimt', 'Vanille',
     'Karamell', 'Kakao', 'Pudding', 'Gummibär', 'Muffin', 'Brezel', 'Popcorn', 'Pfannkuchen',
     'Knödel', 'Marzipan', 'Sesam', 'Mandel', 'Nüsschen', 'Böhnchen', 'Möhre', 'Beere',
-    'Tröpfchen', 'Flocke', 'Regenbogen', 'Brise', 'Sonne', 'Mondschein', 'Glitzer', 'Sternchen',
+    'Tröpfchen', 'Flocke', 'Regenbogen', 'Brise', 'Sonni', 'Mondschein', 'Glitzer', 'Sternchen',
     'Morgenrot', 'Platsch', 'Welle', 'Koralle', 'Perle', 'Muschel', 'Bernstein', 'Rubin',
     'Jade', 'Kristall', 'Murmel', 'Schleife', 'Feder', 'Fäustling', 'Socke', 'Täschchen',
     'Bommel', 'Samt', 'Watte', 'Tupfen', 'Zickzack', 'Kritzel', 'Domino', 'Jojo',

@@ -9,7 +9,7 @@ export const es: NameList = {
     'Tulipán', 'Amapola', 'Arce', 'Sauce', 'Brote', 'Menta', 'Canela', 'Vainilla',
     'Caramelo', 'Cacao', 'Flan', 'Gelatina', 'Magdalena', 'Rosquilla', 'Palomita', 'Panqueque',
     'Ravioli', 'Malvavisco', 'Sésamo', 'Almendra', 'Avellana', 'Frijol', 'Zanahoria', 'Fresa',
-    'Gotita', 'Copito', 'Arcoíris', 'Brisa', 'Sol', 'Lucero', 'Destello', 'Estrella',
+    'Gotita', 'Copito', 'Arcoíris', 'Brisa', 'Rayito', 'Lucero', 'Destello', 'Estrella',
     'Aurora', 'Charquito', 'Ola', 'Coral', 'Perla', 'Caracola', 'Ámbar', 'Rubí',
     'Jade', 'Cristal', 'Canica', 'Lazo', 'Pluma', 'Manopla', 'Calcetín', 'Bolsillo',
     'Pompón', 'Terciopelo', 'Algodón', 'Confeti', 'Zigzag', 'Garabato', 'Dominó', 'Yoyó',

@@ -9,7 +9,7 @@ export const fr: NameList = {
     'Tulipe', 'Coquelicot', 'Érable', 'Saule', 'Bourgeon', 'Menthe', 'Cannelle', 'Vanille',
     'Caramel', 'Cacao', 'Praline', 'Confiture', 'Muffin', 'Bretzel', 'Popcorn', 'Crêpe',
     'Ravioli', 'Guimauve', 'Sésame', 'Amande', 'Noisette', 'Haricot', 'Carotte', 'Fraise',
-    'Gouttelette', 'Flocon', 'Arc-en-ciel', 'Brise', 'Soleil', 'Croissant', 'Paillette', 'Étoile',
+    'Gouttelette', 'Flocon', 'Arc-en-ciel', 'Brise', 'Rayon', 'Croissant', 'Paillette', 'Étoile',
     'Aurore', 'Plouf', 'Vague', 'Corail', 'Perle', 'Coquillage', 'Ambre', 'Rubis',
     'Jade', 'Cristal', 'Bille', 'Ruban', 'Plume', 'Moufle', 'Chaussette', 'Pochette',
     'Pompon', 'Velours', 'Coton', 'Confetti', 'Zigzag', 'Gribouille', 'Domino', 'Yoyo',

@@ -35,8 +35,3 @@ export function heroFullName(animal: AnimalType, language: Language): string {
   const { animals, heroTitles, fullName } = NAME_LISTS[language];
   return fullName(heroName(animal, language), heroTitles?.[animal] ?? animals[animal]);
 }
-
-/** Uses the part of the hash that the nickname leaves, so that namesakes mostly differ in colour. */
-export function accentIndex(visitorId: string, colourCount: number): number {
-  return Math.floor(hashText(visitorId) / NICKNAME_COUNT) % colourCount;
-}

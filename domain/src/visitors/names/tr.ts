@@ -9,7 +9,7 @@ export const tr: NameList = {
     'Lale', 'Gelincik', 'Akçaağaç', 'Söğüt', 'Filiz', 'Nane', 'Tarçın', 'Vanilya',
     'Karamel', 'Kakao', 'Puding', 'Jöle', 'Kek', 'Simit', 'Mısır', 'Krep',
     'Mantı', 'Lokum', 'Susam', 'Badem', 'Fındık', 'Fasulye', 'Havuç', 'Çilek',
-    'Damla', 'Kar Tanesi', 'Gökkuşağı', 'Meltem', 'Güneş', 'Mehtap', 'Pırıltı', 'Yıldız',
+    'Damla', 'Kar Tanesi', 'Gökkuşağı', 'Meltem', 'Günışığı', 'Mehtap', 'Pırıltı', 'Yıldız',
     'Şafak', 'Gölcük', 'Dalga', 'Mercan', 'İnci', 'Sedef', 'Kehribar', 'Yakut',
     'Yeşim', 'Kristal', 'Misket', 'Kurdele', 'Tüy', 'Eldiven', 'Çorap', 'Cep',
     'Ponpon', 'Kadife', 'Pamuk', 'Benek', 'Zikzak', 'Çizgi', 'Domino', 'Yoyo',
