@@ -1,4 +1,4 @@
-import { angleTo, darken, distanceTo, place, round, tag, toPlaced, type Point } from '../../svg';
+import { angleTo, darken, distanceTo, place, polar, round, tag, toPlaced, type Placement, type Point } from '../../svg';
 import type { Body } from './body';
 import { FOOT_HEIGHT, drawArm, drawLeg, poseArm, poseLeg, shoulderCaps, type PosedLeg } from './limbs';
 import { drawBackpack, drawBackpackEdge, drawCollar, drawTorso, drawTrimmings } from './suit';
@@ -20,6 +20,14 @@ function headSupport(nod: number, helmet: boolean): Support {
 
 function soleSupports({ end: [x, y], dip }: PosedLeg): Support[] {
   return [-7, 15].map((along) => [toPlaced([along, FOOT_HEIGHT - 5], { x, y, rotate: dip }), 5]);
+}
+
+function lowestOf(supports: readonly Support[], leaning: Placement): number {
+  return Math.max(...supports.map(([centre, radius]) => toPlaced(centre, leaning)[1] + radius));
+}
+
+function lowered(leg: PosedLeg, by: number, lean: number): PosedLeg {
+  return { ...leg, control: polar(90 - lean, by / 2, leg.control), end: polar(90 - lean, by, leg.end) };
 }
 
 /** The lean at which the head and the hips both lie on the ground. A pose may lean less, to hold its head up. */
@@ -47,8 +55,6 @@ export function turnedBody(
     const [cx, cy, x, y] = stance.legs[i].bend;
     return poseLeg(build, { ...stance.legs[i], bend: [cx * stride, cy, x * stride, y] }, round(belly * hips[i]), 1);
   });
-  // In profile the near leg leads, so that it swings against the near arm.
-  const [farLeg, nearLeg] = (inProfile && !rest ? [...legs].reverse() : legs) as [PosedLeg, PosedLeg];
 
   const head = headSupport(nod, helmet);
   const seat: Support = [[0, torso + 3 - build.belly], build.belly + 2];
@@ -56,7 +62,12 @@ export function turnedBody(
     rest === 'back' || rest === 'tummy' ? Math.min(lyingLean(head, seat, rest), stance.lean ?? 0) : (stance.lean ?? 0);
   const leaning = { rotate: lean, pivot: [0, (top + ground) / 2] as const };
   const supports = rest ? [seat] : [head, seat, ...legs.flatMap(soleSupports)];
-  const lowest = Math.max(...supports.map(([centre, radius]) => toPlaced(centre, leaning)[1] + radius));
+  const lowest = lowestOf(supports, leaning);
+  const grounded = stance.braced
+    ? legs.map((leg) => lowered(leg, lowest - lowestOf(soleSupports(leg), leaning), lean))
+    : legs;
+  // In profile the near leg leads, so that it swings against the near arm.
+  const [farLeg, nearLeg] = (inProfile && !rest ? [...grounded].reverse() : grounded) as [PosedLeg, PosedLeg];
 
   const tail = place(
     parts.tail,

@@ -9,6 +9,8 @@ export interface TurnedStance extends Omit<Stance, 'rest'> {
   tail?: number;
   /** The leading arm is drawn over the chest. */
   hugging?: boolean;
+  /** Both feet bear weight, whatever the build. */
+  braced?: boolean;
 }
 
 const arm = (...bend: Arm['bend']): Arm => ({ bend });
@@ -70,6 +72,7 @@ export const TURNED_STANCES: Record<Pose, TurnedStance> = {
   },
   sleep: { ...ON_BACK, arms: [arm(8, 12, 6, 24), across(arm(-4, 24, -8, 20))] },
   walk: {
+    braced: true,
     arms: [arm(10, 16, 25, 21), arm(-15, 9, -19, 26)],
     legs: [leg(9, 9, 15, 22, -18), leg(-2, 14, -15, 21, 26)],
     lean: 4,
@@ -113,21 +116,24 @@ export const TURNED_STANCES: Record<Pose, TurnedStance> = {
     hugging: true,
   },
   crouch: {
+    braced: true,
     arms: [arm(20, 8, 33, 22), arm(-2, 20, 14, 27)],
     legs: [leg(30, -14, 17, 7, -22), leg(30, -10, 10, 10, -22)],
     lean: 22,
     nod: -8,
   },
   push: {
-    arms: [arm(26, 4, 48, -18), across(arm(20, 14, 40, -4))],
-    legs: [leg(20, 2, 12, 18, -28), leg(-4, 14, -12, 30, 0)],
+    braced: true,
+    arms: [arm(28, -2, 44, -31), across(arm(18, 14, 38, -5))],
+    legs: [leg(20, 2, 12, 18, -28), leg(-2, 16, -5, 31, 0)],
     lean: 28,
     nod: -26,
     tail: -10,
   },
   pull: {
+    braced: true,
     arms: [fist(18, 16, 36, 24), across(fist(10, 24, 18, 24))],
-    legs: [leg(8, 12, 14, 28, -6), leg(8, 10, -8, 18, 24)],
+    legs: [leg(4, 14, 6, 28, 0), leg(2, 8, -18, 14, 24)],
     lean: -24,
     nod: 12,
     tail: 25,
@@ -156,6 +162,7 @@ export const TURNED_STANCES: Record<Pose, TurnedStance> = {
     tail: 10,
   },
   arch: {
+    braced: true,
     arms: [arm(26, 6, 46, -6), arm(-24, 6, -42, 2)],
     legs: [leg(2, 12, -2, 25, 16), leg(-4, 12, -14, 21, 30)],
     lean: -13,
@@ -165,8 +172,8 @@ export const TURNED_STANCES: Record<Pose, TurnedStance> = {
   dive: {
     arms: [arm(28, -6, 42, -34), arm(-10, 12, -12, 30)],
     legs: TRAILED,
-    lean: 128,
-    nod: -40,
+    lean: 118,
+    nod: -62,
     rest: 'air',
     tail: -45,
   },
