@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { EXPO_ENV } from '../../scripts/run';
 
@@ -102,4 +102,30 @@ test('the icon, the splash and every other picture that the config names is buil
   const pictures = new Set(readFileSync(join(app, 'app.json'), 'utf8').match(/generated\/icons\/\w+\.png/g));
   assert.ok(pictures.has('generated/icons/icon.png') && pictures.has('generated/icons/splash.png'));
   for (const picture of pictures) assert.equal(readFileSync(join(app, picture), 'latin1').slice(1, 4), 'PNG', picture);
+});
+
+test('iOS uses the scene life cycle, without which it stops at launch from iOS 27', () => {
+  const [scene] = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const delegate = join(dirname(require.resolve('expo/package.json')), 'ios/AppDelegates/ExpoAppSceneDelegate.swift');
+  assert.ok(readFileSync(delegate, 'utf8').includes(`@objc(${scene.UISceneDelegateClassName})`));
+});
+
+test('an iPhone’s backup holds the save', () => {
+  assert.equal(ios.infoPlist.RCTAsyncStorageExcludeFromBackup, false);
+});
+
+test('Android keeps the Activity, and so its voice, through a change of font or display size', () => {
+  const handled = manifest.application[0].activity[0].$['android:configChanges'].split('|');
+  for (const change of ['fontScale', 'density', 'locale', 'orientation']) assert.ok(handled.includes(change), change);
+});
+
+test('Android may not darken the app', () => {
+  const theme = android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+  assert.equal(theme.item.find(({ $ }) => $.name === 'android:forceDarkAllowed')._, 'false');
+});
+
+test('Reanimated has the fixes of 4.5.5, and `expo install --fix` leaves it there', () => {
+  const { version } = require('react-native-reanimated/package.json');
+  assert.ok(version.localeCompare('4.5.5', 'en', { numeric: true }) >= 0, version);
+  assert.ok(require('../package.json').expo.install.exclude.includes('react-native-reanimated'));
 });

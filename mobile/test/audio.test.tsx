@@ -71,7 +71,7 @@ test('sounds obey the silent switch, share one lasting session, and play again a
   const play = jest.fn().mockImplementationOnce(() => {
     throw new Error('Session activation failed');
   });
-  audio.createAudioPlayer.mockReturnValue({ seekTo: async () => {}, play });
+  audio.createAudioPlayer.mockReturnValue({ seekTo: async () => {}, play, pause() {} });
   await prepareSounds();
   expect(audio.setAudioModeAsync).toHaveBeenCalledWith({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
   expect(audio.createAudioPlayer).toHaveBeenCalledWith(expect.anything(), { keepAudioSessionActive: true });

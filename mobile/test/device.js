@@ -11,7 +11,7 @@ jest.mock('@react-native-community/netinfo', () => ({
 }));
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
-  createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play() {} })),
+  createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play() {}, pause() {} })),
 }));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => bytes.map(() => Math.random() * 256) }));
 jest.mock('expo-speech', () => ({
@@ -39,6 +39,9 @@ jest.mock('expo-mail-composer', () => ({
   composeAsync: jest.fn(async () => ({ status: 'sent' })),
 }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'iVBORw0KGgo=') }));
+
+// React Native's stand-in for a view cannot say where it is.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0, width: 56, height: 56 });
 
 // Hermes has no `crypto`, and little of `Intl`.
 delete globalThis.crypto;

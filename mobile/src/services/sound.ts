@@ -16,6 +16,8 @@ export async function prepareSounds(): Promise<void> {
 
 export function startSound(name: SoundName): void {
   const player = players.get(name);
+  // On Android a finished sound still counts as playing, so rewinding it would be heard on a silenced phone.
+  player?.pause();
   // iOS refuses to play during a call.
   player
     ?.seekTo(0)
