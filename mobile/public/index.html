@@ -1,9 +1,11 @@
 <!doctype html>
-<html lang="en">
+<html lang="en" translate="no">
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="theme-color" content="#241C66" />
+    <meta name="color-scheme" content="only light" />
+    <meta name="google" content="notranslate" />
     <title>Space Visitors</title>
     <style>
       html,
@@ -18,6 +20,17 @@
       }
       #root {
         display: flex;
+      }
+      /* A thumb that rests on words would select them. */
+      @media (pointer: coarse) {
+        #root {
+          -webkit-user-select: none;
+          user-select: none;
+        }
+        #root :is(input, textarea) {
+          -webkit-user-select: text;
+          user-select: text;
+        }
       }
       /* Light inside dark, so that it shows on the sky and on paper. Drawn inwards, so that no list cuts it off. */
       #root :focus-visible {

@@ -10,7 +10,7 @@ import {
   type Language,
 } from '@space-visitors/domain';
 import type { FontRole } from '../src/constants/fonts';
-import { formatDayAndTime } from '../src/i18n/dates';
+import { formatDayAndMonth, formatDayAndTime } from '../src/i18n/dates';
 import { LOCALES } from '../src/i18n/locales';
 
 // Numbers are formatted as the app runs, and expo-font measures these letters to see that a web font has loaded.
@@ -26,6 +26,8 @@ const DAY_HALVES: Partial<Record<Language, string>> = {
   tr: 'ÖS',
 };
 const PINYIN = 'abcdefghijklmnopqrstuvwxyzāáǎàēéěèīíǐìōóǒòūúǔùüǖǘǚǜńňǹ';
+// What some regions write: 31’200 in Switzerland, 01-06 in Canada, Jänner in Austria.
+const REGIONAL: Partial<Record<Language, string>> = { en: "’'-/", de: "’'ä", fr: "’'-/", es: '-/' };
 // Every month, each at two hours of the day twelve apart.
 const SAMPLE_TIMES = Array.from({ length: 24 }, (_, i) => new Date(2001, i % 12, 15, i).toISOString());
 
@@ -42,6 +44,8 @@ function stringsIn(value: unknown): string[] {
 export function charactersFor(language: Language, role: FontRole): string[] {
   const texts = [
     ALWAYS,
+    REGIONAL[language] ?? '',
+    formatDayAndMonth('2001-01-06', language),
     ...stringsIn(LOCALES[language]),
     ...NAME_LISTS[language].nicknames,
     ...ANIMALS.flatMap((animal) => [heroName(animal, language), childName({ id: '', animal }, language)]),

@@ -32,3 +32,8 @@ export const FONTS: Record<Language, Record<FontRole, FontFamily>> = {
 export function fontFor(text: string, language: Language, role: FontRole): FontFamily {
   return FONTS[language][language === 'zh-Hans' && /\d/.test(text) ? 'body' : role];
 }
+
+/** In ems. iOS takes what a line lacks off the top of its letters, and Nunito's İ, Ö and Ü stand tall. */
+export function lineHeightFor(language: Language, role: FontRole): number {
+  return role === 'body' || FONTS[language][role] === 'Nunito_900Black' ? 1.32 : 1.2;
+}

@@ -1,8 +1,9 @@
-import { clockParts, type IsoTime } from '@space-visitors/domain';
+import { clockParts, type IsoDate, type IsoTime } from '@space-visitors/domain';
+import { withRegion } from './region';
 
 function format(date: Date, language: string, options: Intl.DateTimeFormatOptions): string {
   // None of the fonts has the narrow space that can stand before "PM".
-  return new Intl.DateTimeFormat(language, options).format(date).replace(/\u202F/g, '\u00A0');
+  return new Intl.DateTimeFormat(withRegion(language), options).format(date).replace(/\u202F/g, '\u00A0');
 }
 
 const DAY = { year: 'numeric', month: 'long', day: 'numeric' } as const;
@@ -17,7 +18,13 @@ export function formatDayAndTime(at: IsoTime, language: string): string {
   return format(new Date(at), language, { ...DAY, ...TIME });
 }
 
-/** An `HH:mm` time, in the language's own kind of clock. */
+/** As short as it can be: 6/1, 1/6 or 1월 6일. */
+export function formatDayAndMonth(date: IsoDate, language: string): string {
+  const month = language === 'ko' || language === 'zh-Hans' ? 'long' : 'numeric';
+  return format(new Date(`${date}T12:00:00Z`), language, { month, day: 'numeric', timeZone: 'UTC' });
+}
+
+/** An `HH:mm` time, in the region's own kind of clock. */
 export function formatClockTime(time: string, language: string): string {
   const { hour, minute } = clockParts(time);
   return format(new Date(2000, 0, 1, hour, minute), language, TIME);

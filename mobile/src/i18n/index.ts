@@ -1,8 +1,9 @@
 // First, because Hermes has no Intl.PluralRules and i18next looks for it as it starts.
 import 'intl-pluralrules';
-import { perLanguage } from '@space-visitors/domain';
+import { perLanguage, type IsoDate } from '@space-visitors/domain';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { formatDayAndMonth } from './dates';
 import { LOCALES } from './locales';
 import type { en } from './locales/en';
 import { formatNumber } from './numbers';
@@ -25,3 +26,4 @@ void i18n.use(initReactI18next).init({
 });
 
 i18n.services.formatter?.add('number', (value: number, language) => formatNumber(value, language ?? 'en'));
+i18n.services.formatter?.add('dayAndMonth', (date: IsoDate, language) => formatDayAndMonth(date, language ?? 'en'));

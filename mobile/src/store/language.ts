@@ -2,6 +2,7 @@ import { firstSupportedLanguage, type Language } from '@space-visitors/domain';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { i18n } from '@/i18n';
+import { setDeviceLocales } from '@/i18n/region';
 import { loadFonts } from '@/services/fonts';
 import { labelPage } from '@/services/pageLanguage';
 import { useSettings } from './index';
@@ -15,6 +16,7 @@ function wantedLanguage(): Language {
 
 export async function applyLanguage(): Promise<void> {
   const language = wantedLanguage();
+  setDeviceLocales(getLocales());
   await loadFonts(language);
   if (language !== wantedLanguage()) return;
   if (language !== i18n.language) void i18n.changeLanguage(language);

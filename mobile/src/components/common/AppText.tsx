@@ -1,12 +1,10 @@
 import type { Language } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { fontFor, type FontRole } from '@/constants/fonts';
+import { fontFor, lineHeightFor, type FontRole } from '@/constants/fonts';
 import { COLOURS } from '@/constants/theme';
 import { useLanguage } from '@/store/language';
 import { joinWords, textSize, WHOLE_WORDS_STYLE } from './textPlatform';
-
-const LINE_HEIGHT: Record<FontRole, number> = { title: 1.2, button: 1.2, body: 1.32 };
 
 export interface AppTextProps extends Omit<TextProps, 'children'> {
   children: string;
@@ -56,7 +54,7 @@ export function AppText({
       accessibilityLanguage={language}
       maxFontSizeMultiplier={maxScale}
       style={[
-        textSize(size, Math.round(size * LINE_HEIGHT[font]), maxScale),
+        textSize(size, Math.round(size * lineHeightFor(language, font)), maxScale),
         { fontFamily: fontFor(text, language, font), color: colour },
         keepsWords && WHOLE_WORDS_STYLE,
         centred && styles.centred,
@@ -64,13 +62,18 @@ export function AppText({
         style,
       ]}
     >
-      {piece(0, highlight?.[0])}
-      {highlight && (
-        <Text testID="spoken-word" style={styles.highlight}>
-          {piece(...highlight)}
-        </Text>
+      {/* No bare string has a sibling: a page translator replaces such text nodes, and React then fails to find them. */}
+      {highlight ? (
+        <>
+          <Text>{piece(0, highlight[0])}</Text>
+          <Text testID="spoken-word" style={styles.highlight}>
+            {piece(...highlight)}
+          </Text>
+          <Text>{piece(highlight[1])}</Text>
+        </>
+      ) : (
+        piece(0)
       )}
-      {highlight && piece(highlight[1])}
     </Text>
   );
 }

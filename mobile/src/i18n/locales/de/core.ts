@@ -60,6 +60,7 @@ export const core: Translation<typeof english> = {
     fields_other: '{{count, number}} Fußballfelder lang',
   },
   lost: {
+    error: 'Hoppla, hier hat sich etwas verheddert!',
     page: 'Huch, hier ist das All ganz leer!',
     visitor: 'Dieser Besucher ist weitergeflogen. Wer ist wohl heute da?',
     chapter: 'Dieses Kapitel ist noch zu.',

@@ -11,7 +11,7 @@ export const radar: Translation<typeof english> = {
     practice: 'Übungshimmel',
     savedToday: 'von heute',
     savedYesterday: 'von gestern',
-    savedOn: 'vom {{day}}.{{month}}.',
+    savedOn: 'vom {{date, dayAndMonth}}',
     comes: '{{animal}} kommt {{when}}!',
     zoomIn: 'Vergrößern',
     zoomOut: 'Verkleinern',

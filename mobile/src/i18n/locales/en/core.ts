@@ -57,6 +57,7 @@ export const core = {
     fields_other: '{{count, number}} football fields long',
   },
   lost: {
+    error: 'Oops, something got in a tangle!',
     page: 'Oops, this bit of space is empty!',
     visitor: 'This visitor has flown on. Let’s see who is here today!',
     chapter: 'This chapter is still locked.',

@@ -8,7 +8,7 @@ export const radar = {
     practice: 'Practice sky',
     savedToday: 'from today',
     savedYesterday: 'from yesterday',
-    savedOn: 'from {{month}}/{{day}}',
+    savedOn: 'from {{date, dayAndMonth}}',
     comes: '{{animal}} comes {{when}}!',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',

@@ -60,6 +60,7 @@ export const core: Translation<typeof english> = {
     fields_other: 'Mide como {{count, number}} campos de fútbol',
   },
   lost: {
+    error: '¡Uy, algo se enredó!',
     page: '¡Uy, este rincón del espacio está vacío!',
     visitor: 'Este visitante ya se fue. ¡A ver quién vino hoy!',
     chapter: 'Este capítulo sigue cerrado.',

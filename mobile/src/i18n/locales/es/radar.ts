@@ -11,7 +11,7 @@ export const radar: Translation<typeof english> = {
     practice: 'Cielo de práctica',
     savedToday: 'de hoy',
     savedYesterday: 'de ayer',
-    savedOn: 'del {{day}}/{{month}}',
+    savedOn: 'del {{date, dayAndMonth}}',
     comes: '¡{{animal}} llega {{when}}!',
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',

@@ -60,6 +60,7 @@ export const core: Translation<typeof english> = {
     fields_other: 'La longueur de {{count, number}} terrains de foot',
   },
   lost: {
+    error: 'Oups, quelque chose s’est emmêlé !',
     page: 'Oups, ce coin de l’espace est vide !',
     visitor: 'Ce visiteur est reparti. Voyons qui est là aujourd’hui !',
     chapter: 'Ce chapitre est encore fermé.',

@@ -11,7 +11,7 @@ export const radar: Translation<typeof english> = {
     practice: 'Ciel d’essai',
     savedToday: 'd’aujourd’hui',
     savedYesterday: 'd’hier',
-    savedOn: 'du {{day}}/{{month}}',
+    savedOn: 'du {{date, dayAndMonth}}',
     comes: '{{animal}} arrive {{when}} !',
     zoomIn: 'Zoomer',
     zoomOut: 'Dézoomer',

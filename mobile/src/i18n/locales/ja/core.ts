@@ -53,6 +53,7 @@ export const core: Translation<typeof english> = {
     fields_other: 'サッカーコート {{count, number}}めんぶんの ながさ',
   },
   lost: {
+    error: 'あれれ、 なにかが からまっちゃった！',
     page: 'あれれ、 ここは からっぽ！',
     visitor: 'もう とんで いったよ。 きょうは だれが いるかな？',
     chapter: 'この おはなしは まだ よめないよ。',

@@ -9,7 +9,7 @@ export const radar: Translation<typeof english> = {
     practice: 'れんしゅうの そら',
     savedToday: 'きょう',
     savedYesterday: 'きのう',
-    savedOn: '{{month}}/{{day}}',
+    savedOn: '{{date, dayAndMonth}}',
     comes: '{{when}} {{animal}}が くるよ！',
     zoomIn: 'おおきく する',
     zoomOut: 'ちいさく する',

@@ -53,6 +53,7 @@ export const core: Translation<typeof english> = {
     fields_other: '축구장 {{count, number}}개 길이',
   },
   lost: {
+    error: '앗, 뭔가 엉켜 버렸어요!',
     page: '어라, 여기는 텅 비었어요!',
     visitor: '이 손님은 날아갔어요. 오늘은 누가 왔을까요?',
     chapter: '이 장은 아직 잠겨 있어요.',

@@ -9,7 +9,7 @@ export const radar: Translation<typeof english> = {
     practice: '연습 하늘',
     savedToday: '오늘',
     savedYesterday: '어제',
-    savedOn: '{{month}}월 {{day}}일',
+    savedOn: '{{date, dayAndMonth}}',
     comes: '{{when}} {{animal}} 손님이 와요!',
     zoomIn: '크게 보기',
     zoomOut: '작게 보기',

@@ -60,6 +60,7 @@ export const core: Translation<typeof english> = {
     fields_other: '{{count, number}} futbol sahası uzunluğunda',
   },
   lost: {
+    error: 'Hay aksi, bir şeyler karıştı!',
     page: 'Uzayın burası bomboş!',
     visitor: 'Bu misafir uçup gitti. Bakalım bugün kim var!',
     chapter: 'Bu bölüm henüz kilitli.',

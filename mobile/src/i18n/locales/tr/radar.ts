@@ -11,7 +11,7 @@ export const radar: Translation<typeof english> = {
     practice: 'Örnek gökyüzü',
     savedToday: 'bugünden',
     savedYesterday: 'dünden',
-    savedOn: '{{day}}.{{month}}',
+    savedOn: '{{date, dayAndMonth}}',
     comes: '{{animal}} {{when}} geliyor!',
     zoomIn: 'Yakınlaştır',
     zoomOut: 'Uzaklaştır',

@@ -52,5 +52,10 @@ export const core: Translation<typeof english> = {
     buses_other: '有{{count, number}}辆公交车那么长',
     fields_other: '有{{count, number}}个足球场那么长',
   },
-  lost: { page: '哎呀，这里空空的！', visitor: '这位访客飞走了。看看今天谁来了！', chapter: '这一章还没解锁。' },
+  lost: {
+    error: '哎呀，出了点小问题！',
+    page: '哎呀，这里空空的！',
+    visitor: '这位访客飞走了。看看今天谁来了！',
+    chapter: '这一章还没解锁。',
+  },
 };

@@ -9,7 +9,7 @@ export const radar: Translation<typeof english> = {
     practice: '练习星空',
     savedToday: '今天',
     savedYesterday: '昨天',
-    savedOn: '{{month}}月{{day}}日',
+    savedOn: '{{date, dayAndMonth}}',
     comes: '{{animal}}{{when}}来！',
     zoomIn: '放大',
     zoomOut: '缩小',

@@ -12,8 +12,7 @@ import { useToday } from '@/store';
 function savedDayText(t: TFunction, date: IsoDate, today: IsoDate): string {
   if (date === today) return t('radar.savedToday');
   if (daysBetween(date, today) === 1) return t('radar.savedYesterday');
-  const [, month, day] = date.split('-').map(Number);
-  return t('radar.savedOn', { month, day });
+  return t('radar.savedOn', { date });
 }
 
 export function RadarHeader({ sky, style }: { sky: ShownSky | null; style?: StyleProp<ViewStyle> }): ReactElement {

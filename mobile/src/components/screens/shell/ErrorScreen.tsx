@@ -1,0 +1,31 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { HeroCard } from '@/components/common/HeroCard';
+import { NightSky } from '@/components/common/NightSky';
+import { goToRadar } from '@/hooks/navigation';
+
+/** In place of a screen that could not be drawn, or of the whole app, which is why it has a gesture root of its own. */
+export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+
+  function leave(): void {
+    // From one tab to another there is nothing to dismiss.
+    if (router.canDismiss()) goToRadar();
+    else router.replace('/radar');
+    void retry();
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <NightSky testID="error-screen">
+        <HeroCard animal="bear" title={t('lost.error')}>
+          <ChunkyButton testID="to-radar" icon="radar" label={t('common.toRadar')} onPress={leave} />
+          <ChunkyButton testID="error-retry" icon="retry" tone="white" label={t('common.tryAgain')} onPress={retry} />
+        </HeroCard>
+      </NightSky>
+    </GestureHandlerRootView>
+  );
+}
