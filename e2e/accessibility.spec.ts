@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
-import { giveVoice, openRadar, skipTapPauses, tap, test, unlock } from './app';
+import { giveVoice, openRadar, tap, test, unlock } from './app';
 import * as audits from './audits';
 import { cardLabels, leastFirst } from './player';
 import { ROUTES, STATES, takeTour } from './tour';
 
 async function auditEveryScreen(page, stack, locale, checks) {
   test.setTimeout(300_000);
-  await Promise.all([audits.prepareAudits(page), giveVoice(page, locale), skipTapPauses(page)]);
+  await Promise.all([audits.prepareAudits(page), giveVoice(page, locale)]);
   await page.goto(stack.url);
   const faults = [];
   await takeTour(page, [...ROUTES, ...STATES], async (stop) => {
@@ -105,7 +105,6 @@ test('a keyboard does the core job, shows where it is and never strays under a d
   }
   const TABS = ['tab-journal', 'tab-library', 'tab-play', 'tab-radar'];
 
-  await skipTapPauses(page);
   await page.goto(stack.url);
   await press('start');
   await page.getByTestId('guide').waitFor();

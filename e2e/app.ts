@@ -31,14 +31,6 @@ export async function unlock(page, keys) {
   await seed(page, { progress: { unlockedAt } });
 }
 
-/** Ends the half-second pause after each tap at once. */
-export async function skipTapPauses(page) {
-  await page.addInitScript(() => {
-    const later = window.setTimeout;
-    window.setTimeout = (run, ms) => later(run, ms === 500 ? 0 : ms);
-  });
-}
-
 /** A voice that gets as far as the first word. Without one, the app shows no speaker buttons. */
 export async function giveVoice(page, lang) {
   await page.addInitScript((lang) => {

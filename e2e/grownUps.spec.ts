@@ -110,7 +110,7 @@ test('11. Language', async ({ page, stack }) => {
   await expect(page.getByTestId('reader-text')).toHaveText(/^ウーナは/);
 });
 
-test('12. Reminders denied', async ({ page, stack }) => {
+test('in a browser, the reminder stays off and says that it needs the phone app', async ({ page, stack }) => {
   await openBehindGate(page, stack);
   await tap(page, 'reminder-switch');
   await expect(page.getByTestId('reminder-note')).toContainText('Reminders need the phone app');

@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
-import { openRadar, test } from './app';
+import { openRadar, saved, tap, test } from './app';
+import { answerGate } from './gate';
 import { handOn } from './hand';
+import { grant } from './plans';
+import { seed } from './seeds';
 
 test.use({ hasTouch: true });
 
@@ -35,4 +38,88 @@ test('a button answers the keyboard and a bare click', async ({ page, stack }) =
   await expect(page).toHaveURL(/library/);
   await page.getByTestId('tab-play').press('Enter');
   await expect(page).toHaveURL(/play/);
+});
+
+async function middleOf(page, testID) {
+  await page.getByTestId(testID).last().click({ trial: true });
+  const { x, y, width, height } = await page.getByTestId(testID).last().boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Stops the page's clock, so that the gap between taps is exact however busy the computer is. */
+async function tapEvery(page, ms, points) {
+  await page.getByTestId('tap-pause').waitFor({ state: 'detached' });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  for (const { x, y } of points) {
+    await page.mouse.click(x, y);
+    await page.clock.runFor(ms);
+  }
+  await page.clock.resume();
+}
+
+test('a list scrolls with the finger beside a resting thumb, and the page does not zoom', async ({ page, stack }) => {
+  await page.goto(`${stack.url}/grown-ups`);
+  await answerGate(page);
+  const hand = await handOn(page);
+  const top = async () => (await page.getByTestId('language-en').boundingBox()).y;
+  await page.getByTestId('tap-pause').waitFor({ state: 'detached' });
+  const before = await top();
+  const thumb = await hand.hold();
+  const finger = await hand.hold({ x: 200, y: 500 });
+  await finger.slideTo({ x: 200, y: 300 });
+  await expect.poll(top).toBeCloseTo(before - 200, -1);
+  await finger.lift();
+  await thumb.lift();
+  expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
+});
+
+test('quick taps on two switches both count, and a double tap on one counts once', async ({ page, stack }) => {
+  await page.clock.install();
+  await page.goto(`${stack.url}/grown-ups`);
+  await answerGate(page);
+  await middleOf(page, 'calm-switch');
+  const [sounds, calm] = [await middleOf(page, 'sound-switch'), await middleOf(page, 'calm-switch')];
+  await tapEvery(page, 200, [sounds, calm, calm]);
+  await expect.poll(() => saved(page, 'settings')).toMatchObject({ soundOn: false, calmMotion: true });
+});
+
+test('taps on +1, 0.3 s apart, all hop', async ({ page, stack }) => {
+  await page.clock.install();
+  await grant(page, { plus: true });
+  await page.goto(`${stack.url}/game/moon-hops`);
+  const toGo = async () => parseInt(await page.getByTestId('hops-to-go').innerText());
+  const goal = await toGo();
+  const hops = Math.min(8, goal - 1);
+  await tapEvery(page, 300, Array(hops).fill(await middleOf(page, 'card-0')));
+  await expect.poll(toGo).toBe(goal - hops);
+});
+
+test('a second tap turns no second page, and lands nowhere on the next screen', async ({ page, stack }) => {
+  await page.clock.install();
+  await page.goto(`${stack.url}/book/fox`);
+  const [chapter, back] = [await middleOf(page, 'chapter-fox-1'), await middleOf(page, 'back')];
+  await tapEvery(page, 200, [chapter, back]);
+  const next = await middleOf(page, 'reader-next');
+  await tapEvery(page, 200, [next, next]);
+  await expect(page.getByTestId('page-dots')).toHaveAccessibleName(/^Page 1 /);
+});
+
+test('“Come back tomorrow” outlasts the taps that were steering the shield', async ({ page, stack }) => {
+  await page.clock.install({ time: '2027-01-06T12:00:00Z' });
+  await seed(page, { shield: { secondsUsed: { '2027-01-06': 45 } } });
+  await page.goto(`${stack.url}/shield?level=1`);
+  await page.getByTestId('shield-field').waitFor();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  const news = page.getByTestId('shield-tomorrow');
+  while (!(await news.count())) await page.clock.fastForward(500);
+  await page.clock.runFor(500);
+  const { x, y, width, height } = await page.getByTestId('shield-other-game').boundingBox();
+  for (let taps = 0; taps < 6; taps++) {
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.clock.runFor(600);
+  }
+  await expect(news).toBeVisible();
+  await page.clock.resume();
+  await tap(page, 'shield-other-game');
+  await expect(page).toHaveURL(/space-memory/);
 });

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { ANIMALS, chapterKey, chaptersOf, LANGUAGES } from '@space-visitors/domain';
 import catalogue from '@space-visitors/stories/packed/catalogue.json';
 import { stroke } from '../bench/app/fingers';
-import { giveVoice, skipTapPauses, tap, test, unlock } from './app';
+import { giveVoice, tap, test, unlock } from './app';
 
 for (const fault of ['cut-off', 'stall', 'not-found', 'html-200', 'oversized']) {
   test(`a download that meets ${fault} says so, and works on retry`, async ({ page, stack }) => {
@@ -49,7 +49,7 @@ for (const locale of LANGUAGES) {
       test.setTimeout(400_000);
       await page.emulateMedia({ reducedMotion: 'reduce' });
       await unlock(page, chapters.map(chapterKey));
-      await skipTapPauses(page);
+      await page.clock.install();
       const clipped = [];
       await page.goto(stack.url);
       await page.getByTestId('start').waitFor();
@@ -60,21 +60,19 @@ for (const locale of LANGUAGES) {
           dispatchEvent(new PopStateEvent('popstate'));
         }, `/read/${animal}/${index}`);
         await expect(page.getByTestId('reader-text')).toHaveText(catalogue[`${animal}-${index}`].title[locale]);
-        const sheets = await page.evaluate(async () => {
-          const find = (id) => document.querySelector(`[data-testid=${id}]`);
-          const seen = [];
-          while (find('reader-next')) {
-            const box = find('reader-text').closest('[data-testid=sheet-words]');
-            seen.push({
-              text: box.textContent,
-              over: Math.max(box.scrollHeight - box.clientHeight, box.scrollWidth - box.clientWidth),
-            });
-            find('reader-next').click();
-            do await new Promise((done) => setTimeout(done));
-            while (find('tap-pause'));
-          }
-          return seen;
-        });
+        const sheets = [];
+        while (await page.getByTestId('reader-next').count()) {
+          await page.clock.fastForward(1000);
+          sheets.push(
+            await page.evaluate(() => {
+              const find = (id) => document.querySelector(`[data-testid=${id}]`);
+              const box = find('reader-text').closest('[data-testid=sheet-words]');
+              const over = Math.max(box.scrollHeight - box.clientHeight, box.scrollWidth - box.clientWidth);
+              find('reader-next').click();
+              return { text: box.textContent, over };
+            }),
+          );
+        }
         expect(sheets.length).toBeGreaterThanOrEqual(7);
         clipped.push(...sheets.filter((sheet) => sheet.over > 1));
       }

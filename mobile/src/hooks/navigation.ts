@@ -14,3 +14,6 @@ export function goBack(): void {
 export function chapterHref({ animal, index }: ChapterRef): Href {
   return `/read/${animal}/${index}`;
 }
+
+/** For every stack. From iOS 26, a drag to the right would otherwise leave the screen from anywhere on it. */
+export const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false } as const;

@@ -1,21 +1,58 @@
 import { create } from 'zustand';
 
 const DOUBLE_TAP_MS = 500;
+const LONG_ENOUGH_TO_SEE_MS = 800;
+/** A child who goes on tapping past this many means it. */
+const MOST_STRAY_TAPS = 12;
 
-/** Children tap twice. While this is on, the second tap lands on nothing. */
-export const useTapsPaused = create<boolean>(() => false);
-
-let resume: ReturnType<typeof setTimeout> | undefined;
-
-export function pauseTaps(forMs = DOUBLE_TAP_MS): void {
-  useTapsPaused.setState(true, true);
-  clearTimeout(resume);
-  resume = setTimeout(() => useTapsPaused.setState(false, true), forMs);
+/** In the window. */
+export interface Area {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
 }
 
-/** True for a first tap, which starts the pause; false for a second tap or a second finger. */
+export interface TapPause {
+  /** Where a button was just pressed. Without one, the pause covers the whole screen. */
+  button?: { id: string; area: Area | undefined };
+  /** How many more taps may each start it afresh. */
+  straysLeft?: number;
+}
+
+/** Children tap twice. While a pause is on, the second tap lands on nothing. */
+export const useTapPauses = create<TapPause[]>(() => []);
+
+function start(pause: TapPause, forMs: number): void {
+  useTapPauses.setState((pauses) => [...pauses, pause], true);
+  setTimeout(() => useTapPauses.setState((pauses) => pauses.filter((other) => other !== pause), true), forMs);
+}
+
+/** For when the screen changes under the finger. */
+export function pauseTaps(forMs = DOUBLE_TAP_MS): void {
+  start({}, forMs);
+}
+
+/** For news that may arrive in the middle of a run of taps. It lasts until the tapping stops. */
+export function pauseForNews(): void {
+  start({ straysLeft: MOST_STRAY_TAPS }, LONG_ENOUGH_TO_SEE_MS);
+}
+
+export function noteStrayTap(): void {
+  const straysLeft = useTapPauses.getState().findLast((pause) => pause.straysLeft !== undefined)?.straysLeft;
+  if (straysLeft) start({ straysLeft: straysLeft - 1 }, LONG_ENOUGH_TO_SEE_MS);
+}
+
+/** True for a first tap, which pauses the whole screen; false for a second tap or a second finger. */
 export function claimTap(): boolean {
-  if (useTapsPaused.getState()) return false;
+  if (useTapPauses.getState().some(({ button }) => !button)) return false;
   pauseTaps();
+  return true;
+}
+
+/** As `claimTap`, but pauses only the button's own place, whatever comes to lie there. Its neighbours still answer. */
+export function claimButton(id: string, area: Area | undefined): boolean {
+  if (useTapPauses.getState().some(({ button }) => !button || button.id === id)) return false;
+  start({ button: { id, area } }, DOUBLE_TAP_MS);
   return true;
 }

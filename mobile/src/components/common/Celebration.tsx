@@ -1,17 +1,16 @@
-import { useEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RAYS } from '@/constants/art/space';
 import { TURN } from '@/constants/keyframes';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { playSound } from '@/store/sounds';
-import { pauseTaps } from '@/store/tapPause';
+import { pauseForNews } from '@/store/tapPause';
 import { Drawing } from './Drawing';
 import { HeroCard, type HeroCardProps } from './HeroCard';
 import { Moving } from './Moving';
 import { NightSky } from './NightSky';
 import { SpeakerButton } from './SpeakerButton';
 
-const LONG_ENOUGH_TO_SEE_MS = 800;
 // Drawn small and enlarged: a picture as wide as a tablet's diagonal costs tens of megabytes.
 const RAYS_DRAWN_SIZE = 600;
 
@@ -24,8 +23,8 @@ interface CelebrationProps extends Omit<HeroCardProps, 'twinkles' | 'corner'> {
 /** Covers its screen with a hero's card over turning rays. Hide what lies under it from screen readers. */
 export function Celebration({ quiet = false, testID, ...card }: CelebrationProps): ReactElement {
   const { width, height } = useScreenShape();
-  useEffect(() => {
-    pauseTaps(LONG_ENOUGH_TO_SEE_MS);
+  useLayoutEffect(() => {
+    pauseForNews();
     playSound(quiet ? 'hello' : 'cheer');
   }, [quiet]);
 

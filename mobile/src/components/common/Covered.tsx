@@ -1,12 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-/** What may lie under a dialog or off the screen. While it does, neither a screen reader nor the Tab key reaches it. */
+/** What may lie under a dialog or off the screen. While it does, no finger, screen reader or Tab key reaches it. */
 export function Covered({ isCovered, style, ...props }: ViewProps & { isCovered: boolean }): ReactElement {
   // `inert` is the browser's; phones ignore it.
-  return <View {...props} {...{ inert: isCovered }} aria-hidden={isCovered} style={[styles.fill, style]} />;
+  return (
+    <View
+      {...props}
+      {...{ inert: isCovered }}
+      aria-hidden={isCovered}
+      style={[styles.fill, isCovered && styles.untouchable, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
 });

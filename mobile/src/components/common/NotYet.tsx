@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { pauseForNews } from '@/store/tapPause';
 import { HeroCard, type HeroCardProps } from './HeroCard';
 import { Icon } from './Icon';
 import { NightSky } from './NightSky';
@@ -13,6 +14,7 @@ interface NotYetProps extends Pick<HeroCardProps, 'animal' | 'title' | 'children
 
 /** Stands in for a game or a mission that cannot be played now, whether a tile or a link led to it. */
 export function NotYet({ icon, testID, children, ...card }: NotYetProps): ReactElement {
+  useLayoutEffect(() => pauseForNews(), []);
   return (
     <NightSky testID={testID}>
       <HeroCard {...card} corner={<SpeakerButton text={`${card.title}\n${card.message}`} />}>

@@ -39,7 +39,8 @@ export function ScrollingColumn({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center' },
+  // Android's list follows a second finger only if the first, a thumb in the margin, landed on the list itself.
+  content: { flexGrow: 1, alignItems: 'center', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center' },
   column: { width: '100%', gap: GAP },
 });

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useId, useRef, type ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { lightBump } from '@/services/haptics';
 import { playSound } from '@/store/sounds';
-import { claimTap } from '@/store/tapPause';
+import { claimButton, type Area } from '@/store/tapPause';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './tappableProps';
 
-export interface SquashyProps extends Omit<TappableProps, 'style'> {
+export interface SquashyProps extends Omit<TappableProps, 'style' | 'ref'> {
   /** What a screen reader says. */
   label: string;
   /** For controls that are meant to be tapped in quick succession. Any other ignores a second tap. */
@@ -14,10 +14,19 @@ export interface SquashyProps extends Omit<TappableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
+function areaOf(view: View | null): Area | undefined {
+  if (!view) return undefined;
+  const { left, top, width, height } = view.getBoundingClientRect();
+  return { left, top, width, height };
+}
+
 /** Everything tappable: it squashes, clicks and bumps. */
 export function Squashy({ label, onPress, repeatable, style, role = 'button', ...props }: SquashyProps): ReactElement {
+  const id = useId();
+  const view = useRef<View>(null);
+
   function press(): void {
-    if (!repeatable && !claimTap()) return;
+    if (!repeatable && !claimButton(id, areaOf(view.current))) return;
     playSound('tap');
     lightBump();
     onPress();
@@ -26,6 +35,7 @@ export function Squashy({ label, onPress, repeatable, style, role = 'button', ..
   return (
     <Tappable
       {...props}
+      ref={view}
       role={role}
       aria-label={label}
       onPress={press}

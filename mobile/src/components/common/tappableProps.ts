@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import type { PressableProps, StyleProp, View, ViewStyle } from 'react-native';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  ref?: Ref<View>;
   onPress: () => void;
   style: (isPressed: boolean) => StyleProp<ViewStyle>;
   children?: ReactNode;

@@ -46,7 +46,7 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
     <Squashy
       testID={`card-${index}`}
       label={label}
-      repeatable
+      repeatable={round.mechanic === 'hops'}
       disabled={isFound || isSolved(round, attempt)}
       onPress={() => onTap(index)}
       style={[

@@ -15,7 +15,7 @@ import { playSound } from '@/store/sounds';
 import { pauseTaps } from '@/store/tapPause';
 
 /** Long enough to catch a double tap, and short enough for a child who counts hops aloud. */
-const BETWEEN_HOPS_MS = 350;
+const BETWEEN_HOPS_MS = 150;
 
 export interface Play {
   round: GameRound;
@@ -42,9 +42,9 @@ export function usePlay(id: GameId | MissionId, onLastSolved?: () => void): Play
     if (after === attempt) return;
     setAttempt(after);
     if (after.found.length > attempt.found.length) playSound('chime');
-    // Cards take quick taps, but a child's second tap must not wipe a hint or land on Next.
-    if (after.missed.length > 0 || isSolved(round, after)) pauseTaps();
-    else if (round.mechanic === 'hops') pauseTaps(BETWEEN_HOPS_MS);
+    // A second tap must not land on Next. Hop cards take quick taps, but one must not wipe a hint.
+    if (isSolved(round, after)) pauseTaps();
+    else if (round.mechanic === 'hops') pauseTaps(after.missed.length > 0 ? undefined : BETWEEN_HOPS_MS);
     if (isLast && isSolved(round, after)) onLastSolved?.();
   }
 

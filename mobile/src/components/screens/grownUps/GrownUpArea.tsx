@@ -1,5 +1,6 @@
 import { Redirect, Stack, useFocusEffect, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
+import { STACK_OPTIONS } from '@/hooks/navigation';
 import { stores, useHasPass } from '@/store';
 
 const endPassOnLeaving = (): (() => void) => stores.endPass;
@@ -15,7 +16,7 @@ export function GrownUpArea(): ReactElement {
   useFocusEffect(endPassOnLeaving);
   return (
     <Stack
-      screenOptions={{ headerShown: false, animation: 'none' }}
+      screenOptions={{ ...STACK_OPTIONS, animation: 'none' }}
       screenLayout={({ children }) => <Guard>{children}</Guard>}
     />
   );

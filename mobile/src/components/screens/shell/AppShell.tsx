@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TapPause } from '@/components/common/TapPause';
 import { COLOURS } from '@/constants/theme';
 import { hideSplash } from '@/services/splash';
+import { scrollBesideThumb } from '@/services/touch/scrollBesideThumb';
 import { readSave, useLaunch } from '@/store/launch';
 import { SaveTrouble } from './components/SaveTrouble';
 import { Screens } from './components/Screens';
@@ -16,6 +17,7 @@ export function AppShell(): ReactElement | null {
     if (launch === 'reading') void readSave();
     else hideSplash();
   }, [launch]);
+  useEffect(() => scrollBesideThumb(), []);
 
   if (launch === 'reading') return null;
   return (

@@ -1,0 +1,4 @@
+/** A phone's lists are the system's own. */
+export function scrollBesideThumb(): () => void {
+  return () => {};
+}
