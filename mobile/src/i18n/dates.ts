@@ -14,6 +14,10 @@ export function formatDay(at: IsoTime, language: string): string {
   return format(new Date(at), language, DAY);
 }
 
+export function formatMonth(at: IsoTime, language: string): string {
+  return format(new Date(at), language, { year: 'numeric', month: 'long' });
+}
+
 export function formatDayAndTime(at: IsoTime, language: string): string {
   return format(new Date(at), language, { ...DAY, ...TIME });
 }

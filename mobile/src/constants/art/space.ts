@@ -1,6 +1,6 @@
 import { seededRandom } from '@space-visitors/domain';
 import { COLOURS } from '../theme';
-import { flatSvg, inkedSvg, twinkle } from '@space-visitors/stories/svg';
+import { flatSvg, inkedSvg, starPath, twinkle } from '@space-visitors/stories/svg';
 
 const { ink, water, land, paper, gold, white, coral } = COLOURS;
 
@@ -21,6 +21,15 @@ export const MOON = inkedSvg(
   48,
   '<circle cx="24" cy="24" r="21" fill="#F3EEDD" stroke-width="4"/>' +
     '<g fill="#CFC6AE" stroke="none"><circle cx="17" cy="18" r="5"/><circle cx="31" cy="28" r="6"/><circle cx="18" cy="33" r="3"/></g>',
+);
+
+export const SUN = inkedSvg(
+  100,
+  100,
+  `<path transform="translate(50 50)" d="${starPath(12, 47, 36)}" fill="#FFB13D"/>` +
+    `<circle cx="50" cy="50" r="30" fill="${gold}"/>` +
+    '<path d="M35 47q4.5-6 9 0M56 47q4.5-6 9 0M42 57q8 9 16 0"/>' +
+    '<g fill="#FF9D7A" stroke="none"><ellipse cx="32" cy="56" rx="4.5" ry="3"/><ellipse cx="68" cy="56" rx="4.5" ry="3"/></g>',
 );
 
 export const CAR = inkedSvg(

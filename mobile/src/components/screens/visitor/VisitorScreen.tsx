@@ -31,7 +31,7 @@ export function VisitorScreen(): ReactElement {
   return (
     <NightSky testID="visitor-screen">
       <Covered isCovered={hasMoment}>
-        {isPageDue && <VisitorPage visitor={lookup.visitor} isOnRadar={lookup.isOnRadar} />}
+        {isPageDue && <VisitorPage visitor={lookup.visitor} isOnRadar={lookup.isOnRadar} isCovered={hasMoment} />}
       </Covered>
       {hasMoment && <CatchMoment animal={lookup.visitor.animal} outcome={outcome} />}
     </NightSky>

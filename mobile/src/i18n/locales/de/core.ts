@@ -52,7 +52,7 @@ export const core: Translation<typeof english> = {
     going: '{{distance}} und fliegt weiter weg',
   },
   length: {
-    children_one: 'So lang wie ein Kind',
+    children_one: '1 Kind lang',
     children_other: '{{count, number}} Kinder lang',
     buses_one: '{{count, number}} Bus lang',
     buses_other: '{{count, number}} Busse lang',

@@ -49,7 +49,7 @@ export const core = {
     going: '{{distance}}, and flying farther',
   },
   length: {
-    children_one: 'As long as a child',
+    children_one: '1 child long',
     children_other: '{{count, number}} children long',
     buses_one: '{{count, number}} bus long',
     buses_other: '{{count, number}} buses long',

@@ -5,12 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { chapterHref } from '@/hooks/navigation';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { explorer, useProgress } from '@/store';
 
 export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement {
   const { t } = useTranslation();
   const progress = useProgress();
   const isStarred = isFollowed(progress, visitor.id);
+  const { isTablet, isShort } = useScreenShape();
+  const textSize = isTablet ? 24 : isShort ? 17 : 20;
   return (
     <View style={styles.actions}>
       <ChunkyButton
@@ -18,7 +21,7 @@ export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement 
         icon={isStarred ? 'star' : 'emptyStar'}
         tone={isStarred ? 'gold' : 'white'}
         label={t(isStarred ? 'visitor.unfollow' : 'visitor.follow')}
-        textSize={20}
+        textSize={textSize}
         onPress={() => void explorer().toggleFollow(visitor)}
         style={styles.action}
       />
@@ -26,7 +29,7 @@ export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement 
         testID="visitor-read"
         icon="book"
         label={t('common.read')}
-        textSize={20}
+        textSize={textSize}
         onPress={() => router.push(chapterHref(chapterToRead(progress, visitor.animal)))}
         style={styles.action}
       />
@@ -35,6 +38,6 @@ export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1, minWidth: 130 },
+  actions: { flexDirection: 'row', gap: 8 },
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
 });

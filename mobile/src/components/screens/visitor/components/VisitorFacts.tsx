@@ -1,86 +1,76 @@
 import type { Visitor } from '@space-visitors/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Drawing } from '@/components/common/Drawing';
 import { Icon } from '@/components/common/Icon';
-import { PaperCard } from '@/components/common/PaperCard';
-import { CAR } from '@/constants/art/space';
-import { COLOURS, GAP } from '@/constants/theme';
+import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
-import type { VisitorWords } from '../visitorWords';
-import { DistancePicture, SizePicture } from './FactPictures';
+import type { Line, Topic, VisitorWords } from '../visitorWords';
+import { TopicPicture } from './TopicPicture';
 
-const PICTURE_WIDTH = 116;
-
-function FactCard({
-  picture,
-  unit,
-  children,
-}: {
-  picture: ReactNode;
-  unit: number;
-  children: ReactNode;
-}): ReactElement {
+function Fact({ picture, lines, size }: { picture: ReactNode; lines: Line[]; size: number }): ReactElement {
   const hasLargeText = useLargeText();
   return (
-    <PaperCard style={styles.card}>
-      <View style={{ width: PICTURE_WIDTH * unit }}>{picture}</View>
-      <View style={hasLargeText ? styles.wordsUnder : styles.words}>{children}</View>
-    </PaperCard>
+    <View style={styles.fact}>
+      {!hasLargeText && <View style={[styles.picture, { width: size * 2.1 }]}>{picture}</View>}
+      <View style={styles.words}>
+        {lines.map(({ text, testID }) => (
+          <AppText key={text} testID={testID} size={size}>
+            {text}
+          </AppText>
+        ))}
+      </View>
+    </View>
   );
 }
 
-export function VisitorFacts({ visitor, words }: { visitor: Visitor; words: VisitorWords }): ReactElement {
-  const { t } = useTranslation();
-  const unit = useScreenShape().isTablet ? 1.4 : 1;
-  const [plain, bold] = [Math.round(16 * unit), Math.round(19 * unit)];
+interface VisitorFactsProps {
+  visitor: Visitor;
+  words: VisitorWords;
+  /** Its words come first, as the stage's caption. */
+  topic: Topic;
+}
+
+export function VisitorFacts({ visitor, words, topic }: VisitorFactsProps): ReactElement {
+  const { isTablet, isShort } = useScreenShape();
+  const size = isTablet ? 20 : isShort ? 15 : 16;
+  const { headline, note } = words.topics[topic];
+  const others = (['path', 'distance', 'speed', 'size'] as const).filter(
+    (other) => other !== topic && (other !== 'path' || words.isTracked),
+  );
   return (
-    <View style={styles.facts}>
-      <FactCard unit={unit} picture={<SizePicture animal={visitor.animal} unit={unit} />}>
-        <AppText testID="visitor-size" size={plain}>
-          {words.size}
+    <View style={[styles.facts, isTablet && styles.roomy]}>
+      <View style={styles.caption}>
+        <AppText testID={headline.testID} font="title" size={Math.round(size * 1.25)} maxScale={1.6}>
+          {headline.text}
         </AppText>
-      </FactCard>
-      <FactCard unit={unit} picture={<DistancePicture visitor={visitor} unit={unit} />}>
-        <AppText testID="visitor-distance" font="title" size={bold}>
-          {words.distance}
-        </AppText>
-        <AppText size={Math.round(14 * unit)} colour={COLOURS.softInk}>
-          {t('visitor.oneMoon')}
-        </AppText>
-      </FactCard>
-      <FactCard unit={unit} picture={<Drawing svg={CAR} style={{ height: 46 * unit }} />}>
-        <AppText testID="visitor-speed" font="title" size={bold}>
-          {words.speed}
-        </AppText>
-      </FactCard>
-      <PaperCard testID="visitor-facts" style={styles.gentle}>
-        {(
-          [
-            ['globe', words.safeFact],
-            ['rocket', words.ownFact],
-          ] as const
-        ).map(([icon, fact]) => (
-          <View key={icon} style={styles.fact}>
-            <Icon name={icon} size={26 * unit} />
-            <AppText size={plain} style={styles.words}>
-              {fact}
-            </AppText>
-          </View>
+        {note && (
+          <AppText testID={note.testID} size={size - 2} colour={COLOURS.softInk}>
+            {note.text}
+          </AppText>
+        )}
+      </View>
+      {others.map((other) => {
+        const own = words.topics[other];
+        const lines = other === 'size' && own.note ? [own.headline, own.note] : [own.headline];
+        const picture = <TopicPicture topic={other} visitor={visitor} height={size * 1.2} />;
+        return <Fact key={other} picture={picture} lines={lines} size={size} />;
+      })}
+      <View testID="visitor-facts" style={[styles.facts, isTablet && styles.roomy]}>
+        {words.gentle.map(({ icon, text }) => (
+          <Fact key={icon} picture={<Icon name={icon} size={size * 1.45} />} lines={[{ text }]} size={size} />
         ))}
-      </PaperCard>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: 8 },
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: GAP, paddingVertical: 7 },
-  words: { flex: 1, minWidth: 120 },
-  wordsUnder: { width: '100%' },
-  gentle: { paddingVertical: 9, gap: 5 },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  facts: { gap: 5 },
+  roomy: { gap: 9 },
+  caption: { gap: 1, paddingBottom: 6, borderBottomWidth: 2, borderColor: COLOURS.paperShade },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  picture: { alignItems: 'center' },
+  words: { flex: 1 },
 });

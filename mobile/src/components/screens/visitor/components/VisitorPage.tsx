@@ -1,67 +1,110 @@
 import { childName, type Visitor } from '@space-visitors/domain';
-import { visitorColour } from '@space-visitors/stories/heroes';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/common/BackButton';
-import { LivelyHero } from '@/components/common/LivelyHero';
+import { PAPER } from '@/components/common/PaperCard';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
-import { COLOURS, GAP, OUTLINE } from '@/constants/theme';
+import { GAP } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLanguage } from '@/store/language';
-import { visitorWords } from '../visitorWords';
+import { Stage, type Showing } from '../stage/Stage';
+import { arrivalLine, sceneLine, visitorWords, type Topic } from '../visitorWords';
 import { GrownUpButton } from './GrownUpButton';
+import { SceneButtons } from './SceneButtons';
 import { VisitorActions } from './VisitorActions';
 import { VisitorFacts } from './VisitorFacts';
 
-export function VisitorPage({ visitor, isOnRadar }: { visitor: Visitor; isOnRadar: boolean }): ReactElement {
+interface VisitorPageProps {
+  visitor: Visitor;
+  isOnRadar: boolean;
+  /** Under the catch card, it neither plays nor speaks. */
+  isCovered: boolean;
+  /** What is special about this catch, shown and spoken. */
+  news?: ReactNode;
+  newsLine?: string;
+}
+
+export function VisitorPage({ visitor, isOnRadar, isCovered, news, newsLine }: VisitorPageProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { height, isWide, isTablet, isShort, isSideways } = useScreenShape();
+  const now = useNow();
+  const insets = useSafeAreaInsets();
+  const { isWide, isTablet, isShort } = useScreenShape();
   const name = childName(visitor, language);
-  const words = visitorWords(t, language, visitor, isOnRadar);
-  const heroSize = Math.round(height * (isWide ? 0.46 : isTablet ? 0.3 : 0.205));
-  const halo = { width: heroSize * 0.94, height: heroSize * 0.94, borderColor: visitorColour(visitor) };
-  // On a short screen the buttons come before the facts, so that a child need not scroll to find Read.
-  const actionsFirst = isShort || isWide;
+  const words = visitorWords(t, language, visitor, isOnRadar, now);
 
+  // For one that has flown on, the news is where it is now.
+  const [showing, setShowing] = useState<Showing>({ topic: words.isTracked ? 'path' : 'size', take: 0 });
+  const [hasPicked, setHasPicked] = useState(false);
+  const { topic } = showing;
+  const play = (next: Topic): void => setShowing(({ take }) => ({ topic: next, take: take + 1 }));
+  const line = hasPicked ? sceneLine(words, topic) : arrivalLine(name, newsLine, words, topic);
+
+  function pick(next: Topic): void {
+    setHasPicked(true);
+    play(next);
+  }
+
+  const gap = isTablet ? GAP + 4 : isShort ? 6 : 9;
+  const side = isShort ? 8 : Math.max(GAP, gap);
+  const edges = {
+    gap,
+    paddingTop: gap + 4,
+    paddingBottom: gap + insets.bottom,
+    paddingLeft: side + insets.left,
+    paddingRight: side + insets.right,
+  };
   return (
     <>
       <ScreenHeader
         title={name}
         titleTestID="visitor-name"
         left={<BackButton />}
-        right={<SpeakerButton text={[name, ...Object.values(words)].join('\n')} />}
+        right={<SpeakerButton text={isCovered ? undefined : line.join('\n')} />}
       />
-      <ScrollingColumn
-        centred={isTablet}
-        maxWidth={isWide ? 1040 : isTablet ? 640 : undefined}
-        style={[isWide && styles.sideBySide, isSideways && styles.fromTheTop]}
-      >
-        <View style={[styles.part, isWide && { flex: isSideways ? 3 : 2 }]}>
-          <View style={styles.stage}>
-            <View style={[styles.halo, halo]} />
-            <LivelyHero animal={visitor.animal} size={heroSize} />
+      <View style={[styles.page, edges, isWide && styles.sideBySide]}>
+        <View style={[styles.theatre, { gap }, isTablet && styles.grand]}>
+          <Stage
+            visitor={visitor}
+            now={now}
+            showing={isCovered ? undefined : showing}
+            label={words.topics[topic].headline.text}
+            onReplay={() => play(topic)}
+            style={styles.fill}
+          />
+          <SceneButtons visitor={visitor} picked={topic} onPick={pick} />
+        </View>
+        <View style={[styles.fill, { gap }, isWide ? styles.beside : styles.under]}>
+          <View style={styles.card}>
+            <ScrollView key={topic} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
+              <View style={styles.words}>
+                {news}
+                <VisitorFacts visitor={visitor} words={words} topic={topic} />
+              </View>
+              <GrownUpButton visitorId={visitor.id} />
+            </ScrollView>
           </View>
-          {actionsFirst && <VisitorActions visitor={visitor} />}
+          <VisitorActions visitor={visitor} />
         </View>
-        <View style={[styles.part, isWide && styles.widePart]}>
-          <VisitorFacts visitor={visitor} words={words} />
-          {!actionsFirst && <VisitorActions visitor={visitor} />}
-          <GrownUpButton visitorId={visitor.id} />
-        </View>
-      </ScrollingColumn>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 3 * GAP },
-  fromTheTop: { alignItems: 'flex-start', gap: GAP },
-  part: { gap: GAP },
-  widePart: { flex: 3 },
-  stage: { alignItems: 'center', justifyContent: 'center' },
-  halo: { position: 'absolute', borderRadius: 999, borderWidth: OUTLINE, backgroundColor: COLOURS.header },
+  page: { flex: 1, width: '100%', maxWidth: 1500, alignSelf: 'center' },
+  sideBySide: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  theatre: { flex: 1.2 },
+  grand: { flex: 1.45 },
+  under: { minHeight: 200 },
+  beside: { minWidth: 262 },
+  card: { ...PAPER, flex: 1, overflow: 'hidden' },
+  facts: { flexGrow: 1, justifyContent: 'space-between', gap: GAP, paddingVertical: 8, paddingHorizontal: GAP },
+  words: { gap: 6 },
+  roomy: { paddingVertical: 14, paddingHorizontal: 18 },
 });

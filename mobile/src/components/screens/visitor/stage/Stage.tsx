@@ -1,0 +1,89 @@
+import { hasPassed, orbitOf, type Moment, type Visitor } from '@space-visitors/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Drawing } from '@/components/common/Drawing';
+import { Tappable } from '@/components/common/Tappable';
+import { STARFIELD } from '@/constants/art/space';
+import { COLOURS, OUTLINE } from '@/constants/theme';
+import { useBoxSize } from '@/hooks/useBoxSize';
+import type { Topic } from '../visitorWords';
+import { DistanceScene } from './distance/DistanceScene';
+import { FlybyScene } from './path/FlybyScene';
+import { OrbitScene } from './path/OrbitScene';
+import type { SceneProps } from './ScenePicture';
+import { SizeScene } from './size/SizeScene';
+import { SpeedScene } from './speed/SpeedScene';
+import { STAGE_COLOUR } from './stageArt';
+
+/** A scene, and how many have been played, so that picking the same one again starts it afresh. */
+export interface Showing {
+  topic: Topic;
+  take: number;
+}
+
+interface StageProps {
+  visitor: Visitor;
+  now: Moment;
+  /** Nothing while the stage is covered, so that no scene plays unseen. */
+  showing?: Showing;
+  label: string;
+  onReplay: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+function Scene({
+  topic,
+  now,
+  onReplay,
+  ...scene
+}: SceneProps & Pick<StageProps, 'now' | 'onReplay'> & { topic: Topic }): ReactElement {
+  const { t } = useTranslation();
+  const orbit = orbitOf(scene.visitor);
+  if (topic === 'speed') return <SpeedScene {...scene} />;
+  if (topic === 'path' && orbit) {
+    return (
+      <OrbitScene
+        {...scene}
+        orbit={orbit}
+        passedByMs={hasPassed(scene.visitor, now) ? Date.parse(now.at) : undefined}
+      />
+    );
+  }
+  const Film = { size: SizeScene, distance: DistanceScene, path: FlybyScene }[topic];
+  return (
+    <>
+      <Film {...scene} />
+      <Tappable
+        testID="stage-again"
+        role="button"
+        aria-label={t('visitor.stage.again')}
+        onPress={onReplay}
+        style={() => StyleSheet.absoluteFill}
+      />
+    </>
+  );
+}
+
+export function Stage({ showing, style, ...scene }: StageProps): ReactElement {
+  const [box, onLayout] = useBoxSize();
+  return (
+    <View testID="stage" style={[styles.stage, style]}>
+      {showing?.topic !== 'distance' && <Drawing svg={STARFIELD} crop style={StyleSheet.absoluteFill} />}
+      <View onLayout={onLayout} style={styles.floor}>
+        {box && showing && <Scene key={showing.take} topic={showing.topic} box={box} {...scene} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: {
+    overflow: 'hidden',
+    borderRadius: 20,
+    borderWidth: OUTLINE,
+    borderColor: COLOURS.ink,
+    backgroundColor: STAGE_COLOUR,
+  },
+  floor: { flex: 1 },
+});

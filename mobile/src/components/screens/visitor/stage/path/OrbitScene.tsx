@@ -1,0 +1,171 @@
+import type { Orbit } from '@space-visitors/domain';
+import { visitorColour } from '@space-visitors/stories/heroes';
+import type { Point } from '@space-visitors/stories/svg';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { Drawing } from '@/components/common/Drawing';
+import { Placed } from '@/components/common/Placed';
+import type { Place } from '@/components/common/placedProps';
+import { RoundButton } from '@/components/common/RoundButton';
+import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { EARTH, SUN } from '@/constants/art/space';
+import { COLOURS, TOUCH } from '@/constants/theme';
+import { announce } from '@/services/announce';
+import { useLanguage } from '@/store/language';
+import { clamp } from '../cues';
+import { ScenePicture, type SceneProps } from '../ScenePicture';
+import { StageText } from '../StageText';
+import { orbitsSvg } from './orbitArt';
+import { orbitMap, placeAlong } from './orbitMap';
+import { stopWords, type StopWords } from './stopWords';
+import { BAR_HEIGHT, TimeBar } from './TimeBar';
+import { timelineOf, type Timeline } from './timeline';
+import { useNearestStop, useTimeTravel } from './useTimeTravel';
+
+const EDGE = 5;
+
+interface InTime {
+  day: SharedValue<number>;
+  timeline: Timeline;
+}
+
+interface TravellerProps extends InTime {
+  places: Point[];
+  size: number;
+  testID: string;
+  children: ReactNode;
+}
+
+function Traveller({ day, timeline: { first, last }, places, size, testID, children }: TravellerProps): ReactElement {
+  const place = (): Place => {
+    'worklet';
+    return { ...placeAlong(places, (day.get() - first) / (last - first)), scale: 1 };
+  };
+  return (
+    <Placed testID={testID} place={place} style={[styles.piece, { left: -size / 2, top: -size / 2 }]}>
+      {children}
+    </Placed>
+  );
+}
+
+/** The only part of the scene that renders as time moves, once for each stop. */
+function Readout({
+  day,
+  timeline,
+  wordsAt,
+  size,
+}: InTime & { wordsAt: (day: number) => StopWords; size: number }): ReactElement {
+  const { when, distance } = wordsAt(useNearestStop(day, timeline));
+  return (
+    <View testID="time-shown" style={styles.readout}>
+      <StageText font="body" size={size} colour={COLOURS.starlight} shadow>
+        {when}
+      </StageText>
+      <StageText size={size} shadow>
+        {distance ?? ''}
+      </StageText>
+    </View>
+  );
+}
+
+interface OrbitSceneProps extends SceneProps {
+  orbit: Orbit;
+  /** The time now, once the visitor has passed. */
+  passedByMs?: number;
+}
+
+/** The visitor's true orbit and Earth's. A drag anywhere on it, or a step, moves both through time. */
+export function OrbitScene({ visitor, orbit, passedByMs, box, label }: OrbitSceneProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const timeline = timelineOf(orbit, passedByMs);
+  const barLeft = TOUCH + EDGE + 16;
+  const bar = { left: barLeft, width: box.width - 2 * barLeft, top: box.height - BAR_HEIGHT - 4 };
+  const textSize = clamp(box.width / 26, 12, 22);
+  const top = Math.round(textSize * 1.2);
+  const mapBox = { width: box.width, height: bar.top - top + 6 };
+  const map = orbitMap(orbit, timeline, mapBox);
+  const { day, step, fingers } = useTimeTravel(timeline, bar);
+  const colour = visitorColour(visitor);
+  const sun = clamp(map.dpPerAu * 0.55, 14, 96);
+
+  const wordsAt = (at: number): StopWords => stopWords(t, language, visitor, orbit, at, timeline.today);
+  const stepAndSay = (way: 1 | -1): void =>
+    announce(
+      Object.values(wordsAt(step(way)))
+        .filter(Boolean)
+        .join(', '),
+    );
+
+  return (
+    <>
+      <GestureDetector gesture={fingers}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <ScenePicture label={label}>
+            <View style={[styles.piece, mapBox, { top }]}>
+              <Drawing svg={orbitsSvg(map, mapBox, colour)} style={StyleSheet.absoluteFill} />
+              <Drawing
+                svg={SUN}
+                size={sun}
+                style={[styles.piece, { left: map.sun[0] - sun / 2, top: map.sun[1] - sun / 2 }]}
+              />
+              <Traveller
+                testID="path-earth"
+                day={day}
+                timeline={timeline}
+                places={map.earthPlaces}
+                size={map.earthSize}
+              >
+                <Drawing svg={EARTH} size={map.earthSize} />
+              </Traveller>
+              <Traveller
+                testID="path-visitor"
+                day={day}
+                timeline={timeline}
+                places={map.visitorPlaces}
+                size={map.visitorSize}
+              >
+                <VisitorBadge visitor={visitor} size={map.visitorSize} />
+              </Traveller>
+            </View>
+            <Readout day={day} timeline={timeline} wordsAt={wordsAt} size={textSize} />
+            <TimeBar bar={bar} timeline={timeline} day={day} colour={colour} />
+          </ScenePicture>
+        </View>
+      </GestureDetector>
+      <RoundButton
+        testID="time-earlier"
+        icon="back"
+        label={t('visitor.stage.earlier')}
+        repeatable
+        onPress={() => stepAndSay(-1)}
+        style={[styles.step, { left: EDGE }]}
+      />
+      <RoundButton
+        testID="time-later"
+        icon="next"
+        label={t('visitor.stage.later')}
+        repeatable
+        onPress={() => stepAndSay(1)}
+        style={[styles.step, { right: EDGE }]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  piece: { position: 'absolute' },
+  readout: {
+    position: 'absolute',
+    top: 5,
+    left: 12,
+    right: 12,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+  },
+  step: { position: 'absolute', bottom: EDGE },
+});
