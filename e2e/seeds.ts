@@ -1,12 +1,18 @@
-import { rowOfEntry, SAMPLE_VISITORS } from '@space-visitors/domain';
+import { DEFAULT_SETTINGS, NEW_PROGRESS, NEW_SHIELD_RECORD, rowOfEntry, SAMPLE_VISITORS } from '@space-visitors/domain';
+
+const DEFAULTS = { progress: NEW_PROGRESS, settings: DEFAULT_SETTINGS, shield: NEW_SHIELD_RECORD };
 
 /** Stores saved records by name before the app loads. A reload keeps whatever the app has changed since. */
 export async function seed(page, records) {
-  await page.addInitScript((records) => {
-    for (const [name, data] of Object.entries(records)) {
+  const whole = Object.entries(records).map(([name, data]) => [
+    name,
+    name in DEFAULTS ? { ...DEFAULTS[name], ...data } : data,
+  ]);
+  await page.addInitScript((whole) => {
+    for (const [name, data] of whole) {
       localStorage[`space-visitors/${name}`] ??= JSON.stringify({ format: 2, data });
     }
-  }, records);
+  }, whole);
 }
 
 /** A Journal's monthly records: the given `[kind, refId]` entries, then visitors `v0`, `v1` and so on, ten a day. */

@@ -1,7 +1,8 @@
 const { withGradleProperties } = require('expo/config-plugins');
 
 // AsyncStorage's default of 6 MB on Android would fill after some years of catching every visitor.
-const ROOM = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' };
+// Four children's ten years take about 60 MB while a backup of them is being restored.
+const ROOM = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '256' };
 
 module.exports = (config) =>
   withGradleProperties(config, (mod) => {

@@ -3,3 +3,4 @@ export * from './journal';
 export * from './progress';
 export * from './preferences';
 export * from './recount';
+export * from './merge';

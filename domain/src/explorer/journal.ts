@@ -45,10 +45,18 @@ export function journalMonth(entry: JournalEntry): string {
   return entry.addedAt.slice(0, 7);
 }
 
-/** The Journal has one entry for each visitor, fact and sticker: the first. */
+/**
+ * The Journal has one entry for each visitor, fact and sticker: the first, unless only a later one is decorated.
+ * A clock set back can put a new entry ahead of the one that the child decorated.
+ */
 export function withoutRepeats(entries: readonly JournalEntry[]): JournalEntry[] {
-  const seen = new Set<string>();
-  return entries.filter(({ kind, refId }) => !seen.has(`${kind}:${refId}`) && seen.add(`${kind}:${refId}`));
+  const kept = new Map<string, JournalEntry>();
+  for (const entry of entries) {
+    const subject = `${entry.kind}:${entry.refId}`;
+    const earlier = kept.get(subject);
+    if (!earlier || (earlier.decorationId === null && entry.decorationId !== null)) kept.set(subject, entry);
+  }
+  return [...kept.values()];
 }
 
 /** One kind of entry, newest first, but with followed visitors ahead of the rest. `entries` come oldest first. */
@@ -72,7 +80,8 @@ export function toggleDecoration(
   target: JournalEntry,
   decoration: Decoration,
 ): JournalEntry[] {
-  return withoutRepeats([...entries, target]).map((entry) =>
+  const isAmong = entries.some(({ id }) => id === target.id);
+  return withoutRepeats(isAmong ? entries : [...entries, target]).map((entry) =>
     entry.id === target.id ? { ...entry, decorationId: entry.decorationId === decoration ? null : decoration } : entry,
   );
 }

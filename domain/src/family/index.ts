@@ -4,3 +4,4 @@ export * from './languages';
 export * from './postcard';
 export * from './purchases';
 export * from './settings';
+export * from './explorers';

@@ -2,3 +2,5 @@
 export function watchOtherWindows(_onWrite: (key: string) => void): () => void {
   return () => {};
 }
+
+export function tellOtherWindows(_key: string): void {}

@@ -7,3 +7,11 @@ export const storage: TextStorage = {
   remove: (key) => AsyncStorage.removeItem(key),
   keys: () => AsyncStorage.getAllKeys(),
 };
+
+/** A phone keeps everything in one place. */
+export async function tidyStorage(): Promise<void> {}
+
+/** Gives whether the device has promised not to erase the save. A phone never does erase it. */
+export async function askToKeepStorage(): Promise<boolean> {
+  return true;
+}

@@ -1,23 +1,24 @@
-import { create } from 'zustand';
 import type { Device } from './device';
-import { createExplorer, type Explorer } from './explorer/explorer';
+import { createExplorer } from './explorer/explorer';
 import { createBooks, type BooksStore } from './family/books';
 import { createEntitlement, type EntitlementStore } from './family/entitlement';
+import { createExplorers, type ExplorersStore } from './family/explorers';
 import { createGate, type GateStore } from './family/gate';
 import { createSettings, type SettingsStore } from './family/settings';
 import { createSky, type SkyStore } from './family/sky';
 import { createToday, type TodayStore } from './family/today';
+import { createBackups, type Backups } from './save/backups';
 import { NewerSaveError } from './save/format';
-import type { Store } from './save/record';
-import { DOWNLOADS, ENTITLEMENT, SETTINGS, SKY } from './save/records';
+import { DOWNLOADS, ENTITLEMENT, EXPLORERS, SETTINGS, SKY } from './save/records';
 import { createSave, type Save } from './save/save';
 
 export type SaveState = 'ready' | 'unreadable' | 'newer-save';
 
-export interface Stores extends SettingsStore, EntitlementStore, SkyStore, BooksStore, GateStore, TodayStore {
+export interface Stores
+  extends SettingsStore, EntitlementStore, SkyStore, BooksStore, GateStore, TodayStore, ExplorersStore {
   save: Save;
-  /** The stores of the child who is playing. */
-  useExplorer: Store<Explorer>;
+  makeBackup: Backups['makeBackup'];
+  restoreBackup: Backups['restoreBackup'];
   /** Reads the save, and asks for the sky. Nothing is written until it is ready; calling again retries. */
   openSave: () => Promise<SaveState>;
   /** What the first screen does not wait for: finishes what a closed app left half done. */
@@ -32,7 +33,14 @@ export function createStores(device: Device): Stores {
   const plan = createEntitlement(family.record('entitlement', ENTITLEMENT), device);
   const sky = createSky(family.record('sky', SKY), device);
   const books = createBooks(family.record('downloads', DOWNLOADS), device);
-  const useExplorer = create<Explorer>(() => createExplorer(save, device, plan));
+  const explorers = createExplorers(family.record('explorers', EXPLORERS), (number) =>
+    createExplorer(number, save, device, plan),
+  );
+  const { makeBackup, restoreBackup, resumeRestore, clearAbandonedRestore } = createBackups(
+    settings,
+    explorers,
+    device,
+  );
 
   return {
     ...createSettings(settings),
@@ -41,15 +49,19 @@ export function createStores(device: Device): Stores {
     ...plan,
     ...sky,
     ...books,
+    ...explorers.actions,
     save,
-    useExplorer,
+    makeBackup,
+    restoreBackup,
     async openSave() {
       try {
-        await Promise.all([family.load(), useExplorer.getState().load()]);
+        await family.load();
+        await explorers.openLastPicked();
       } catch (error) {
         return error instanceof NewerSaveError ? 'newer-save' : 'unreadable';
       }
       void sky.refreshSky();
+      await resumeRestore();
       return 'ready';
     },
     async catchUp() {
@@ -57,7 +69,9 @@ export function createStores(device: Device): Stores {
         save.flush(),
         plan.checkEntitlement(),
         books.reconcileDownloads(),
-        useExplorer.getState().catchUp(),
+        explorers.actions.useExplorer.getState().catchUp(),
+        explorers.eraseRemoved(),
+        clearAbandonedRestore(),
       ]);
     },
   };

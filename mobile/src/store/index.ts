@@ -21,14 +21,14 @@ export const stores = createStores({
   books: { ...bundledBooks, ...chapterFiles, ...chapters },
 });
 
-export const { useSettings, useToday, useHasPass } = stores;
+export const { useSettings, useToday, useHasPass, useExplorer, useExplorerList } = stores;
 export const { useEntitlement, useLastCheckFailed, usePlus } = stores;
 export const { useSky, useSavedSky } = stores;
 export const { useCatalogue, useDownloads } = stores;
 export const { useUnsavedRecords } = stores.save;
 
 /** The child who is playing. An explorer's actions are called on this. */
-export const explorer = stores.useExplorer.getState;
+export const explorer = useExplorer.getState;
 
 interface ExplorerHook<T> {
   <Selected = T>(select?: (value: T) => Selected): Selected;
@@ -37,8 +37,7 @@ interface ExplorerHook<T> {
 
 /** A hook that reads the store of whichever child is playing. */
 function explorerHook<T>(storeOf: (explorer: Explorer) => Store<T>): ExplorerHook<T> {
-  const useSelected = <Selected>(select?: (value: T) => Selected): Selected =>
-    useStore(stores.useExplorer(storeOf), select!);
+  const useSelected = <Selected>(select?: (value: T) => Selected): Selected => useStore(useExplorer(storeOf), select!);
   return Object.assign(useSelected, { getState: () => storeOf(explorer()).getState() });
 }
 

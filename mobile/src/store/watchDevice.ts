@@ -6,6 +6,7 @@ import { watchOtherWindows } from '@/services/otherWindows';
 import { preparePostcards } from '@/services/postcard';
 import { prepareSounds } from '@/services/sound';
 import { watchVoices } from '@/services/voiceChanges';
+import { askToKeepStorage, tidyStorage } from '@/services/storage';
 import { stores, useLastCheckFailed, useSettings, useToday } from './index';
 import { applyLanguage, useLanguage } from './language';
 import { useLaunch } from './launch';
@@ -52,7 +53,8 @@ function onForeground(isInForeground: boolean): void {
 /** Keeps a launched app in step with the clock, the network and the device. Gives the way to stop. */
 export function watchDevice(): () => void {
   void Promise.allSettled([
-    stores.catchUp(),
+    tidyStorage().finally(stores.catchUp),
+    askToKeepStorage(),
     syncReminder(),
     loadVoices(),
     fetchTheRest(),

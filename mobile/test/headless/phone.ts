@@ -5,6 +5,8 @@ import { fetchTextWith } from '../../src/services/backend';
 import { momentOf } from '../../src/services/clock';
 import { createStores } from '../../src/store/createStores';
 
+export const PLUS = { ...NO_ENTITLEMENT, plus: true, plan: 'yearly', expiresAt: '2099-01-01T00:00:00.000Z' };
+
 const never = () => new Promise(() => {});
 
 /** The app's real stores on a phone whose disk, clock, network and power a test controls. It draws nothing. */

@@ -18,3 +18,15 @@ export async function possessions(child) {
     journal: entries.map(({ refId }) => refId).sort(),
   };
 }
+
+/** Each explorer's possessions, by number. Whoever was playing is playing again afterwards. */
+export async function familyPossessions({ app }) {
+  const playing = app.useExplorer.getState().number;
+  const family = {};
+  for (const number of app.useExplorerList.getState().numbers) {
+    await app.pickExplorer(number);
+    family[number] = await possessions(app.useExplorer.getState());
+  }
+  await app.pickExplorer(playing);
+  return family;
+}

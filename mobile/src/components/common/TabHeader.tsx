@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useExplorerList } from '@/store';
+import { ExplorerButton } from './ExplorerButton';
 import { RoundButton } from './RoundButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SpeakerButton } from './SpeakerButton';
@@ -10,13 +12,15 @@ interface TabHeaderProps extends Omit<ScreenHeaderProps, 'left' | 'right'> {
   line?: string;
 }
 
-/** The header of each tab, with the gear that leads to the Parent Gate. */
+/** The header of each tab, with the gear that leads to the Parent Gate, and whose turn it is on a shared device. */
 export function TabHeader({ line, ...props }: TabHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const isShared = useExplorerList((list) => list.numbers.length > 1);
   const gear = <RoundButton testID="gear" icon="gear" label={t('gate.title')} onPress={() => router.push('/gate')} />;
   return (
     <ScreenHeader
       {...props}
+      left={isShared && <ExplorerButton />}
       right={
         <>
           {line && <SpeakerButton text={line} />}

@@ -1,38 +1,62 @@
+import type { ExplorerNumber } from '@space-visitors/domain';
 import type { Device } from '../device';
 import type { EntitlementStore } from '../family/entitlement';
+import type { ExplorerBackup } from '../save/backupFile';
 import { BOOKMARKS, PREFERENCES, PROGRESS, SHIELD } from '../save/records';
 import type { Save } from '../save/save';
+import { backUpExplorer, restoreExplorer } from './backup';
 import { createBookmarks, type BookmarksStore } from './bookmarks';
-import { createJournal, type JournalStore } from './journal';
+import { createJournal, MONTHS, type JournalStore } from './journal';
 import { createPreferences, type PreferencesStore } from './preferences';
 import { createProgress, type ProgressStore } from './progress';
 import { createShield, type ShieldStore } from './shield';
 
 /** One child's stores and actions. */
 export interface Explorer extends ProgressStore, JournalStore, ShieldStore, BookmarksStore, PreferencesStore {
+  number: ExplorerNumber;
   load: () => Promise<void>;
   /** Finishes what a closed app left half done. */
   catchUp: () => Promise<void>;
+  backUp: () => Promise<ExplorerBackup>;
+  /** Only adds, and is safe to repeat. Gives false if any of it is not stored yet. */
+  restore: (backup: ExplorerBackup) => Promise<boolean>;
+  close: () => Promise<void>;
+  erase: () => Promise<void>;
 }
 
-export function createExplorer(save: Save, device: Device, plan: EntitlementStore): Explorer {
-  const folder = save.folder('');
-  const progressRecord = folder.record('progress', PROGRESS);
-  const journal = createJournal(folder, progressRecord, plan.isPlusNow);
-  const progress = createProgress(progressRecord, device, plan.isPlusNow, journal);
-  const shield = createShield(folder.record('shield', SHIELD), device, plan, progress.giveSticker);
+export function createExplorer(number: ExplorerNumber, save: Save, device: Device, plan: EntitlementStore): Explorer {
+  // The first explorer's records stay where format 1 had them: a second copy of a long save might not fit.
+  const isFirst = number === 1;
+  const folder = save.folder(isFirst ? '' : `explorer-${number}/`);
+  const records = {
+    progress: folder.record('progress', PROGRESS),
+    shield: folder.record('shield', SHIELD),
+    bookmarks: folder.record('bookmarks', BOOKMARKS),
+    preferences: folder.record('preferences', { ...PREFERENCES, movedFrom: isFirst ? 'settings' : undefined }),
+  };
+  const journal = createJournal(folder, records.progress, plan.isPlusNow);
+  const progress = createProgress(records.progress, device, plan.isPlusNow, journal);
+  const shield = createShield(records.shield, device, plan, progress.giveSticker);
+
+  async function catchUp(): Promise<void> {
+    await progress.recountJournal();
+    await records.progress.flush();
+    await journal.filePendingEntries();
+    await shield.giveOwedStickers();
+  }
+
   return {
     ...progress,
     ...journal,
     ...shield,
-    ...createBookmarks(folder.record('bookmarks', BOOKMARKS)),
-    ...createPreferences(folder.record('preferences', { ...PREFERENCES, movedFrom: 'settings' })),
+    ...createBookmarks(records.bookmarks),
+    ...createPreferences(records.preferences),
+    number,
     load: folder.load,
-    async catchUp() {
-      await progress.recountJournal();
-      await progressRecord.flush();
-      await journal.filePendingEntries();
-      await shield.giveOwedStickers();
-    },
+    catchUp,
+    backUp: () => backUpExplorer(number, records, journal),
+    restore: (backup) => restoreExplorer(backup, records, journal, progress.giveSticker).finally(catchUp),
+    close: folder.close,
+    erase: () => folder.erase(MONTHS),
   };
 }

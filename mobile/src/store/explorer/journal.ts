@@ -1,6 +1,7 @@
 import {
   entryOfRow,
   journalMonth,
+  mergeEntries,
   rowOfEntry,
   toggleDecoration,
   withoutRepeats,
@@ -14,7 +15,7 @@ import type { SavedRecord, Store } from '../save/record';
 import { JOURNAL_MONTH } from '../save/records';
 import type { Folder } from '../save/save';
 
-const MONTHS = 'journal/';
+export const MONTHS = 'journal/';
 
 export interface JournalStore {
   /** Oldest first. Null until `loadJournal` is done: launch does not wait for years of entries. */
@@ -25,11 +26,24 @@ export interface JournalStore {
   decorateEntry: (entry: JournalEntry, decoration: Decoration) => Promise<void>;
   /** Moves pending entries to their months. One stays pending until its month is stored, so this is safe to cut short. */
   filePendingEntries: () => Promise<void>;
+  /** Adds a backup's entries. Gives false if that is not stored yet. */
+  addEntries: (entries: readonly JournalEntry[]) => Promise<boolean>;
+}
+
+function byMonth(entries: readonly JournalEntry[]): Map<string, JournalEntry[]> {
+  const months = new Map<string, JournalEntry[]>();
+  for (const entry of entries) {
+    const month = journalMonth(entry);
+    if (!months.has(month)) months.set(month, []);
+    months.get(month)!.push(entry);
+  }
+  return months;
 }
 
 export function createJournal(folder: Folder, progress: SavedRecord<Progress>, isPlusNow: () => boolean): JournalStore {
   const useJournal = create<JournalEntry[] | null>(() => null);
   const months = new Map<string, SavedRecord<JournalRow[]>>();
+  let isAdding = false;
   const entriesOfRows = new WeakMap<JournalRow[], JournalEntry[]>();
 
   function entriesOf(rows: JournalRow[]): JournalEntry[] {
@@ -44,11 +58,14 @@ export function createJournal(folder: Folder, progress: SavedRecord<Progress>, i
   }
 
   function regather(): void {
-    if (useJournal.getState()) gather();
+    if (useJournal.getState() && !isAdding) gather();
   }
 
   progress.useValue.subscribe((after, before) => {
-    if (after.pendingEntries !== before.pendingEntries) regather();
+    if (after.pendingEntries === before.pendingEntries || !useJournal.getState()) return;
+    // Another tab may be about to file one in a month that this tab has not opened.
+    for (const entry of after.pendingEntries) openMonth(journalMonth(entry)).catch(() => {});
+    regather();
   });
 
   async function openMonth(month: string): Promise<SavedRecord<JournalRow[]>> {
@@ -77,12 +94,23 @@ export function createJournal(folder: Folder, progress: SavedRecord<Progress>, i
       if (!isPlusNow()) return;
       await changeMonth(journalMonth(entry), (entries) => toggleDecoration(entries, entry, decoration));
     },
+    async addEntries(added) {
+      isAdding = true;
+      try {
+        let isStored = true;
+        for (const [month, batch] of byMonth(added)) {
+          if (!(await changeMonth(month, (entries) => mergeEntries(entries, batch)))) isStored = false;
+        }
+        return isStored;
+      } finally {
+        isAdding = false;
+        regather();
+      }
+    },
     async filePendingEntries() {
       // Filing first would let an entry outlive the catch that earned it.
       if (!progress.isStored()) return;
-      const pending = progress.get().pendingEntries;
-      for (const month of new Set(pending.map(journalMonth))) {
-        const batch = pending.filter((entry) => journalMonth(entry) === month);
+      for (const [month, batch] of byMonth(progress.get().pendingEntries)) {
         const isFiled = await changeMonth(month, (entries) => withoutRepeats([...entries, ...batch])).catch(
           () => false,
         );

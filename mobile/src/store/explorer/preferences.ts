@@ -4,6 +4,7 @@ import type { SavedRecord, Store } from '../save/record';
 export interface PreferencesStore {
   usePreferences: Store<Preferences>;
   finishGuide: () => void;
+  restartGuide: () => void;
   setReadToMe: (isOn: boolean) => void;
 }
 
@@ -13,6 +14,7 @@ export function createPreferences(preferences: SavedRecord<Preferences>): Prefer
   return {
     usePreferences: preferences.useValue,
     finishGuide: () => change({ guideSeen: true }),
+    restartGuide: () => change({ guideSeen: false }),
     setReadToMe: (readToMe) => change({ readToMe }),
   };
 }

@@ -11,18 +11,20 @@ export interface RecordKind<T> {
   migrations?: Record<number, (data: never) => unknown>;
   /** The record that held these fields in an earlier format. It is read for as long as this one is absent. */
   movedFrom?: string;
-  /** Adds to `value` whatever `other` has that must never be lost. For another tab's write, and for a backup. */
-  merge?: (value: T, other: T) => T;
+  /** Adds to another tab's `value` whatever this tab had that must never be lost. */
+  merge?: (value: T, ours: T) => T;
   /** It can be fetched again, so it has no second copy, and gives way when room runs out. */
   isCache?: boolean;
 }
 
 export class NewerSaveError extends Error {}
 
+export const FormatSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+
 const EnvelopeSchema = v.pipe(
   v.string(),
   v.parseJson(),
-  v.object({ format: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.optional(v.unknown()) }),
+  v.object({ format: FormatSchema, data: v.optional(v.unknown()) }),
 );
 
 export function textOf(data: unknown): string {

@@ -2,7 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { backoffMs } from '@/services/backoff';
 import { createQueue } from '@/services/queue';
 import type { Device } from '../device';
-import { COPY, KEY_PREFIX, readCopies, setAside } from './copies';
+import { COPY, KEY_PREFIX, readCopies, REPLACED, setAside, type FailedText } from './copies';
 import { NewerSaveError, openText, textOf, type RecordKind } from './format';
 
 const FIRST_RETRY_MS = 1000;
@@ -47,19 +47,19 @@ export function createRecord<T>(name: string, kind: RecordKind<T>, host: RecordH
   let knownText: string | null = null;
   let unwritten: ((value: T) => T)[] = [];
   let needsWriting = false;
-  let damaged: string[] = [];
+  let failed: FailedText[] = [];
   let failures = 0;
   let cancelRetry: (() => void) | undefined;
 
   async function read(): Promise<void> {
     const reading = await readCopies(storage, key, kind);
     let { value } = reading;
-    ({ text: knownText, needsWriting, damaged } = reading);
+    ({ text: knownText, needsWriting, failed } = reading);
     if (kind.movedFrom && knownText === null && !needsWriting) {
       ({ value } = await readCopies(storage, KEY_PREFIX + kind.movedFrom, kind));
       needsWriting = textOf(value) !== textOf(kind.initial);
     }
-    state = 'open';
+    if (state === 'unread') state = 'open';
     useValue.setState(value, true);
   }
 
@@ -68,6 +68,7 @@ export function createRecord<T>(name: string, kind: RecordKind<T>, host: RecordH
     if (text === knownText) return;
     const theirs = openText(kind, text);
     knownText = text;
+    if (text !== null && !theirs && !kind.isCache) failed.push({ text, suffix: REPLACED });
     if (!theirs) return;
     const replayed = unwritten.reduce((value, change) => change(value), theirs.value);
     const value = kind.merge?.(replayed, get()) ?? replayed;
@@ -82,37 +83,43 @@ export function createRecord<T>(name: string, kind: RecordKind<T>, host: RecordH
   }
 
   async function writeRecord(): Promise<void> {
-    for (const text of damaged) await setAside(storage, key, text);
-    damaged = [];
+    for (const text of failed) await setAside(storage, key, text);
+    failed = [];
     let written = { text: '', changes: 0 };
     await storage.update(key, (stored) => {
       takeUp(stored);
       written = { text: textOf(get()), changes: unwritten.length };
-      return written.text;
+      return failed.length > 0 ? stored! : written.text;
     });
+    if (failed.length > 0) return writeRecord();
     knownText = written.text;
     unwritten = unwritten.slice(written.changes);
     needsWriting = false;
-    // The copy follows, so one of the two is always whole. Without room for it, the record is still saved.
-    await (kind.isCache ? storage.remove(key + COPY) : storage.update(key + COPY, () => written.text)).catch(() => {});
+    await writeCopy(written.text).catch(() => {});
+  }
+
+  /** The copy follows, so one of the two is always whole. With no room for it, the old one gives up its room too. */
+  function writeCopy(text: string): Promise<void> {
+    const remove = (): Promise<void> => storage.remove(key + COPY);
+    return kind.isCache ? remove() : storage.update(key + COPY, () => text).catch(remove);
   }
 
   async function write(): Promise<boolean> {
     if (state !== 'open' || (unwritten.length === 0 && !needsWriting)) return state !== 'closed';
     cancelRetry?.();
-    const isProgress = unwritten.length > 0 && !kind.isCache;
+    const isNewWork = unwritten.length > 0 && !kind.isCache;
     const attempt = (): Promise<void> =>
       writeRecord().catch((error: unknown) => {
         closeIfNewer(error);
         if (state === 'open') throw error;
       });
     try {
-      await (isProgress ? host.writeMakingRoom(attempt) : attempt());
+      await (isNewWork ? host.writeMakingRoom(attempt) : attempt());
       failures = 0;
     } catch {
       cancelRetry = clock.after(backoffMs(++failures, FIRST_RETRY_MS, LONGEST_RETRY_MS), flush);
     }
-    host.onWrite(name, failures === 0 || !isProgress);
+    host.onWrite(name, failures === 0 || !isNewWork);
     return failures === 0 && state === 'open';
   }
 

@@ -4,11 +4,14 @@ import {
   DEFAULT_SETTINGS,
   DownloadsSchema,
   EntitlementSchema,
+  ExplorerListSchema,
   JournalRowSchema,
   KeptSkySchema,
+  mergeProgress,
   NEW_PROGRESS,
   NEW_SHIELD_RECORD,
   NO_ENTITLEMENT,
+  ONE_EXPLORER,
   PreferencesSchema,
   ProgressSchema,
   SettingsSchema,
@@ -16,6 +19,7 @@ import {
   type Bookmarks,
   type Downloads,
   type Entitlement,
+  type ExplorerList,
   type JournalRow,
   type KeptSky,
   type Preferences,
@@ -32,6 +36,8 @@ type Fields = Record<string, unknown>;
 
 export const SETTINGS: RecordKind<Settings> = { schema: SettingsSchema, initial: DEFAULT_SETTINGS };
 
+export const EXPLORERS: RecordKind<ExplorerList> = { schema: ExplorerListSchema, initial: ONE_EXPLORER };
+
 export const ENTITLEMENT: RecordKind<Entitlement> = { schema: EntitlementSchema, initial: NO_ENTITLEMENT };
 
 export const SKY: RecordKind<KeptSky | null> = { schema: v.nullable(KeptSkySchema), initial: null, isCache: true };
@@ -41,6 +47,7 @@ export const DOWNLOADS: RecordKind<Downloads> = { schema: DownloadsSchema, initi
 export const PROGRESS: RecordKind<Progress> = {
   schema: ProgressSchema,
   initial: NEW_PROGRESS,
+  merge: mergeProgress,
   migrations: {
     2: ({ metAt, unfiled, ...rest }: Fields) => ({
       ...rest,

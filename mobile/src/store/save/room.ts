@@ -26,7 +26,7 @@ export async function writeMakingRoom(
   try {
     return await write();
   } catch {
-    await dropSpareCopies(storage);
+    await dropSpareCopies(storage).catch(() => {});
   }
   try {
     return await write();

@@ -15,6 +15,10 @@ export interface Folder {
   load: () => Promise<void>;
   /** The rest of the name of each stored record that starts with `start`, in order. */
   list: (start: string) => Promise<string[]>;
+  /** Stops all writing for good. */
+  close: () => Promise<void>;
+  /** Closes the folder, then erases its records and the lazy ones whose names start with `start`, copies and all. */
+  erase: (start: string) => Promise<void>;
 }
 
 export interface Save {
@@ -32,7 +36,7 @@ export interface Save {
 }
 
 export function createSave({ storage, clock }: Device): Save {
-  const records = new Map<string, Pick<SavedRecord<unknown>, 'flush' | 'reread' | 'close'>>();
+  const records = new Map<string, Pick<SavedRecord<unknown>, 'flush' | 'reread'>>();
   const cacheKeys: string[] = [];
   const useUnsavedRecords = create<string[]>(() => []);
   const useIsNewer = create<boolean>(() => false);
@@ -51,14 +55,31 @@ export function createSave({ storage, clock }: Device): Save {
 
   function folder(path: string): Folder {
     const loaders: (() => Promise<void>)[] = [];
+    const closers = new Map<string, () => Promise<void>>();
+    let isClosed = false;
+
+    async function close(): Promise<void> {
+      isClosed = true;
+      await Promise.all([...closers.values()].map((closeRecord) => closeRecord()));
+    }
+
     const lazyRecord: Folder['record'] = (name, kind) => {
+      if (isClosed) throw new Error(`The folder of ${name} is closed`);
       const record = createRecord(path + name, kind, host);
+      closers.set(KEY_PREFIX + path + name, record.close);
       records.set(KEY_PREFIX + path + name, record);
       if (kind.isCache) cacheKeys.push(KEY_PREFIX + path + name);
       return record;
     };
     return {
       lazyRecord,
+      close,
+      async erase(start) {
+        await close();
+        for (const key of await storage.keys()) {
+          if (closers.has(key.split('#')[0]!) || key.startsWith(KEY_PREFIX + path + start)) await storage.remove(key);
+        }
+      },
       record(name, kind) {
         const record = lazyRecord(name, kind);
         loaders.push(record.load);

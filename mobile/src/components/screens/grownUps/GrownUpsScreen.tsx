@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { About } from './components/About';
 import { ClockNote } from './components/ClockNote';
+import { Backups } from './components/Backups';
 import { Comfort } from './components/Comfort';
 import { DownloadedChapters } from './components/DownloadedChapters';
+import { Explorers } from './components/Explorers';
 import { GrownUpPage } from './components/GrownUpPage';
 import { Languages } from './components/Languages';
 import { Reminders } from './components/Reminders';
@@ -21,12 +23,14 @@ export function GrownUpsScreen(): ReactElement {
           <Languages />
           <Comfort />
           <Reminders />
+          <Explorers />
         </>
       }
       second={
         <>
           <Subscription />
           <DownloadedChapters />
+          <Backups />
           <About />
         </>
       }

@@ -3,10 +3,17 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Covered } from '@/components/common/Covered';
 import { PlankTabs } from '@/components/common/PlankTabs';
+import { useExplorer } from '@/store';
 
 /** A browser keeps the other tabs drawn under the open one, where the Tab key would still find them. */
 function TabPage({ children }: { children: ReactNode }): ReactElement {
-  return <Covered isCovered={!useIsFocused()}>{children}</Covered>;
+  // Drawn afresh for each child, so that no tab keeps another's place.
+  const number = useExplorer((explorer) => explorer.number);
+  return (
+    <Covered key={number} isCovered={!useIsFocused()}>
+      {children}
+    </Covered>
+  );
 }
 
 export function TabsLayout(): ReactElement {

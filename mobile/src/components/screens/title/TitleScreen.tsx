@@ -9,12 +9,14 @@ import { NightSky } from '@/components/common/NightSky';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { onTwoLines } from '@/i18n/onTwoLines';
+import { useExplorerList } from '@/store';
 import { TitlePicture } from './components/TitlePicture';
 
 export function TitleScreen(): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height, isWide, isTablet } = useScreenShape();
+  const hasPicker = useExplorerList((list) => list.numbers.length > 1);
   const nameSize = Math.round(Math.min(width * 0.15, height * (isWide ? 0.11 : 0.082)));
   const edges = { paddingTop: Math.max(insets.top + 8, height * 0.055), paddingBottom: insets.bottom + height * 0.055 };
 
@@ -38,7 +40,7 @@ export function TitleScreen(): ReactElement {
         icon="rocket"
         label={t('title.start')}
         textSize={isTablet ? 38 : 30}
-        onPress={() => router.replace('/radar')}
+        onPress={() => router.replace(hasPicker ? '/explorers' : '/radar')}
         style={isTablet ? styles.tabletStart : styles.start}
       />
     </NightSky>

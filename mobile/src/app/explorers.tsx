@@ -1,0 +1,1 @@
+export { ExplorersScreen as default } from '@/components/screens/explorers/ExplorersScreen';

@@ -1,0 +1,16 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { BACKUP_MIME_TYPE, type PickedFile } from './backupFilesTypes';
+
+// Safari asks before it downloads, and reads the address only then.
+const ADDRESS_LIFE_MS = 600_000;
+
+export async function handOverFile(name: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: BACKUP_MIME_TYPE }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), ADDRESS_LIFE_MS);
+}
+
+export async function pickFile(): Promise<PickedFile | undefined> {
+  const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+  return file && { bytes: file.size, read: () => file.text() };
+}
