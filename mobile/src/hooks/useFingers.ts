@@ -4,13 +4,13 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   emptyHand,
+  inWindow,
   landFinger,
   moveFinger,
   removeFinger,
   type Contact,
   type Hand,
   type MoveListeners,
-  type Point,
 } from '@/services/touch/fingers';
 import { endsAsTap, noteAction, startPress, type Press } from '@/services/touch/taps';
 
@@ -23,10 +23,6 @@ export interface FingerListeners extends MoveListeners {
   onTap?: (contact: Contact) => void;
   /** A plain function. It is told whether a finger is down that may yet be a tap. */
   onPressedChange?: (isPressed: boolean) => void;
-}
-
-function inWindow({ absoluteX, absoluteY }: Contact): Point {
-  return { x: absoluteX, y: absoluteY };
 }
 
 function followFingers(

@@ -3,13 +3,13 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { emptyHand, landFinger, moveFinger, removeFinger, SLOP_DP } from './fingers';
 
-function surface(options = {}) {
+function surface(options = {}, followsFinger = false) {
   const hand = emptyHand();
   const calls = [];
   const record = (name) => (value, isLifted) => calls.push({ name, value, isLifted });
   const names = ['onDragStart', 'onDrag', 'onDragEnd', 'onPinchStart', 'onPinch'];
   const on = { ...Object.fromEntries(names.map((name) => [name, record(name)])), ...options };
-  const contact = (id, x, y) => ({ id, x, y, absoluteX: x, absoluteY: y });
+  const contact = (id, x, y) => ({ id, x: followsFinger ? 10 : x, y, absoluteX: x, absoluteY: y });
   let now = 0;
   return {
     calls,
@@ -97,4 +97,12 @@ test('a flick has the finger’s speed, and a finger that stopped first has none
     return Math.round(view.of('onDragEnd')[0].value.velocityX / 10) * 10;
   });
   assert.deepEqual(speeds, [1000, 0]);
+});
+
+test('a view that moves with the finger is still dragged the whole way', () => {
+  const view = surface({}, true);
+  view.land(0, 100, 0);
+  view.move(0, 200, 0);
+  const { x, translationX } = view.of('onDrag')[0].value;
+  assert.deepEqual([x, translationX], [10, 100]);
 });

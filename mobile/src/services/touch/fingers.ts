@@ -35,8 +35,10 @@ export interface MoveListeners {
   onPinch?: (scale: number) => void;
 }
 
+/** Its points are in the window, since the view may itself move or squash under it. */
 export interface Finger {
   landed: Contact;
+  inView: Point;
   at: Point;
   seenAt: number;
   velocity: Point;
@@ -68,16 +70,21 @@ export function distance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
+export function inWindow({ absoluteX, absoluteY }: Contact): Point {
+  'worklet';
+  return { x: absoluteX, y: absoluteY };
+}
+
 function fingerOf(hand: Hand, id: number | undefined): Finger | undefined {
   'worklet';
   return hand.fingers.find((finger) => finger.landed.id === id);
 }
 
-function dragOf({ at, from, velocity }: Finger, before: Point): Drag {
+function dragOf({ inView, at, from, velocity }: Finger, before: Point): Drag {
   'worklet';
   return {
-    x: at.x,
-    y: at.y,
+    x: inView.x,
+    y: inView.y,
     translationX: at.x - from.x,
     translationY: at.y - from.y,
     changeX: at.x - before.x,
@@ -87,8 +94,9 @@ function dragOf({ at, from, velocity }: Finger, before: Point): Drag {
   };
 }
 
-function track(finger: Finger, { x, y }: Point, now: number): void {
+function track(finger: Finger, to: Contact, now: number): void {
   'worklet';
+  const { x, y } = inWindow(to);
   const ms = Math.max(1, now - finger.seenAt);
   const weight = Math.min(1, ms / VELOCITY_MS);
   finger.velocity = {
@@ -96,6 +104,7 @@ function track(finger: Finger, { x, y }: Point, now: number): void {
     y: finger.velocity.y * (1 - weight) + ((y - finger.at.y) / ms) * 1000 * weight,
   };
   finger.at = { x, y };
+  finger.inView = to;
   finger.seenAt = now;
 }
 
@@ -119,10 +128,20 @@ function join(hand: Hand, finger: Finger, from: Point, now: number, on: MoveList
 
 export function landFinger(hand: Hand, landed: Contact, now: number): void {
   'worklet';
-  const at = { x: landed.x, y: landed.y };
+  const at = inWindow(landed);
   hand.fingers = [
     ...hand.fingers.filter((finger) => finger.landed.id !== landed.id),
-    { landed, at, from: at, stride: at, seenAt: now, strodeAt: null, velocity: { x: 0, y: 0 }, isScrolling: false },
+    {
+      landed,
+      inView: landed,
+      at,
+      from: at,
+      stride: at,
+      seenAt: now,
+      strodeAt: null,
+      velocity: { x: 0, y: 0 },
+      isScrolling: false,
+    },
   ];
 }
 
@@ -135,11 +154,12 @@ export function moveFinger(hand: Hand, to: Contact, now: number, on: MoveListene
   const wasMoving = hand.moving.includes(to.id);
   track(finger, to, now);
 
-  const strides = distance(stride, to) > SLOP_DP;
+  const { at } = finger;
+  const strides = distance(stride, at) > SLOP_DP;
   const setsOff = strides && strodeAt === null;
-  if (setsOff) finger.isScrolling = on.axis === 'x' && Math.abs(to.y - stride.y) > Math.abs(to.x - stride.x);
+  if (setsOff) finger.isScrolling = on.axis === 'x' && Math.abs(at.y - stride.y) > Math.abs(at.x - stride.x);
   if (strides) {
-    finger.stride = finger.at;
+    finger.stride = at;
     finger.strodeAt = now;
     if (!wasMoving && !finger.isScrolling && hand.moving.length < 2) join(hand, finger, stride, now, on);
   }

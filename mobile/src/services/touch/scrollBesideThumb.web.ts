@@ -1,4 +1,5 @@
 import { emptyHand, landFinger, moveFinger, removeFinger, type Contact, type MoveListeners } from './fingers';
+import { noteAction } from './taps';
 
 const COAST_SECONDS = 0.25;
 
@@ -27,7 +28,10 @@ export function scrollBesideThumb(): () => void {
   let isOurs = false;
 
   const listeners: MoveListeners = {
-    onDragStart: (drag) => (list = listAround(moved, Math.abs(drag.translationX) > Math.abs(drag.translationY))),
+    onDragStart(drag) {
+      list = listAround(moved, Math.abs(drag.translationX) > Math.abs(drag.translationY));
+      if (list) noteAction(drag);
+    },
     onDrag({ changeX, changeY }) {
       if (isOurs) list?.scrollBy(-changeX, -changeY);
     },
