@@ -75,7 +75,7 @@ test.describe('in Tokyo', () => {
     await page.clock.setSystemTime('2027-01-06T23:59:59+09:00');
     await expect(page.getByTestId(/^row-/)).toHaveCount(2);
     await tap(page, 'row-2');
-    await expect(page.getByTestId('catch-moment')).toContainText('Juno the Fox');
+    await expect(page.getByTestId('catch-moment')).toContainText('Juno’s book');
     await tap(page, 'say-hello', 'back');
 
     await page.clock.setSystemTime('2027-01-07T09:00:01+09:00');

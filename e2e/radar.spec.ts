@@ -23,7 +23,7 @@ test('a drag spins the Radar and never catches, and a tap still finds its visito
   await tap(page, 'zoom-in');
   await expect.poll(async () => (await token.boundingBox()).width).toBeCloseTo(before.width * 1.5, 0);
   await tap(page, 'visitor-2');
-  await expect(page.getByTestId('catch-moment')).toContainText('Juno the Fox');
+  await expect(page.getByTestId('catch-moment')).toContainText('Juno’s book');
 });
 
 test('two fingers pinch to zoom', async ({ page, context, stack }) => {

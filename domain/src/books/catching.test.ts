@@ -47,3 +47,23 @@ test('a hero whose book is complete spends nothing', () => {
   assert.equal(outcome.kind, 'book-complete');
   assert.deepEqual(catchOutcome(progress, 'bear', stampOn(9).date, false).chapter, { animal: 'bear', index: 2 });
 });
+
+test('"New story tomorrow" gets one card a day, and never from the visitor who brought the story', () => {
+  let progress = NEW_PROGRESS;
+  const cardFor = (id, date) => {
+    const made = catchVisitor(
+      progress,
+      { ...sample('fox'), id },
+      { date, at: `${date}T10:00:00Z`, entryId: id },
+      false,
+    );
+    progress = made.progress;
+    return made.hasCard && made.outcome.kind;
+  };
+  for (const date of ['2027-01-10', '2027-01-11']) {
+    assert.deepEqual(
+      ['a', 'a', 'b', 'c', 'b'].map((id) => cardFor(id, date)),
+      ['unlocked', false, 'tomorrow', false, false],
+    );
+  }
+});

@@ -4,3 +4,4 @@ export * from './progress';
 export * from './preferences';
 export * from './recount';
 export * from './merge';
+export * from './specials';

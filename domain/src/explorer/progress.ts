@@ -25,6 +25,8 @@ export const ProgressSchema = v.object({
   followedAt: v.record(VisitorIdSchema, IsoTimeSchema),
   /** Who was caught on the last date that anyone was. */
   caught: v.optional(v.object({ date: IsoDateSchema, visitorIds: v.array(VisitorIdSchema) })),
+  /** The last date on which "New story tomorrow" had a card. */
+  toldTomorrowOn: v.optional(IsoDateSchema),
   /** By mission id. */
   missionDoneAt: v.optional(v.record(v.string(), IsoTimeSchema), {}),
   /** Journal entries on their way to their month's record, so that they are written with whatever earned them. */

@@ -7,3 +7,4 @@ export * from './sampleSky';
 export * from './shownSky';
 export * from './sky';
 export * from './sunAndMoon';
+export * from './tonightsMoon';

@@ -4,3 +4,4 @@ export * from './measures';
 export * from './names';
 export * from './path';
 export * from './visitor';
+export * from './records';

@@ -17,11 +17,13 @@ const RAYS_DRAWN_SIZE = 600;
 interface CelebrationProps extends Omit<HeroCardProps, 'twinkles' | 'corner'> {
   /** For kind news that is no prize, such as "tomorrow": a moon, and no rays. */
   quiet?: boolean;
+  /** Said before the card's words. */
+  opening?: string;
   testID?: string;
 }
 
 /** Covers its screen with a hero's card over turning rays. Hide what lies under it from screen readers. */
-export function Celebration({ quiet = false, testID, ...card }: CelebrationProps): ReactElement {
+export function Celebration({ quiet = false, opening, testID, ...card }: CelebrationProps): ReactElement {
   const { width, height } = useScreenShape();
   useLayoutEffect(() => {
     pauseForNews();
@@ -39,7 +41,7 @@ export function Celebration({ quiet = false, testID, ...card }: CelebrationProps
       <HeroCard
         {...card}
         twinkles={quiet ? 'moon' : 'star'}
-        corner={<SpeakerButton text={[card.title, card.message].filter(Boolean).join('\n')} />}
+        corner={<SpeakerButton text={[opening, card.title, card.message].filter(Boolean).join('\n')} />}
       />
     </NightSky>
   );

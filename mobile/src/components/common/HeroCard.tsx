@@ -1,4 +1,5 @@
 import type { AnimalType } from '@space-visitors/domain';
+import type { Someone } from '@space-visitors/stories/heroes';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { POP_IN, PULSE } from '@/constants/keyframes';
@@ -8,14 +9,22 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { LivelyHero } from './LivelyHero';
+import { LivelyVisitor } from './LivelyVisitor';
 import { Moving } from './Moving';
 import { PaperCard } from './PaperCard';
 import { ScrollingColumn } from './ScrollingColumn';
 
 const OVERLAP = 0.2;
+const ROCK_OVERLAP = 0.12;
 
 export interface HeroCardProps {
   animal: AnimalType;
+  /** Stands in for the animal's hero. */
+  visitor?: Someone;
+  /** Above the title. */
+  ribbon?: ReactNode;
+  /** Beside the message. */
+  picture?: ReactNode;
   title: string;
   message?: string;
   /** What twinkles beside the hero. */
@@ -29,10 +38,11 @@ export interface HeroCardProps {
 }
 
 /** A message on a paper card, with a hero breaking its top edge, or beside it on a phone held sideways. A screen reader announces it. */
-export function HeroCard({ animal, title, message, twinkles, corner, silent, children }: HeroCardProps): ReactElement {
+export function HeroCard(props: HeroCardProps): ReactElement {
+  const { animal, visitor, ribbon, picture, title, message, twinkles, corner, silent, children } = props;
   const { width, height, isTablet, isSideways } = useScreenShape();
   const heroSize = Math.round(isSideways ? width * 0.23 : Math.min(height * 0.29, isTablet ? 320 : 240));
-  const overlap = isSideways ? 0 : heroSize * OVERLAP;
+  const overlap = isSideways ? 0 : heroSize * (visitor ? ROCK_OVERLAP : OVERLAP);
   useAnnouncement(silent ? undefined : [title, message].filter(Boolean).join(' '));
 
   return (
@@ -48,7 +58,11 @@ export function HeroCard({ animal, title, message, twinkles, corner, silent, chi
               <Icon name={twinkles} size={heroSize * 0.22} />
             </Moving>
           )}
-          <LivelyHero animal={animal} size={heroSize} />
+          {visitor ? (
+            <LivelyVisitor visitor={visitor} size={heroSize} />
+          ) : (
+            <LivelyHero animal={animal} size={heroSize} />
+          )}
           {twinkles && (
             <Moving
               keyframes={PULSE}
@@ -62,13 +76,17 @@ export function HeroCard({ animal, title, message, twinkles, corner, silent, chi
         </View>
         <PaperCard style={[styles.card, isSideways ? styles.cardBeside : { paddingTop: overlap + 6 }]}>
           <View style={styles.words}>
+            {ribbon}
             <AppText role="heading" font="title" size={isTablet ? 32 : 26} centred maxScale={1.5}>
               {title}
             </AppText>
             {message !== undefined && (
-              <AppText size={isTablet ? 21 : 18} centred>
-                {message}
-              </AppText>
+              <View style={styles.message}>
+                {picture}
+                <AppText size={isTablet ? 21 : 18} centred={!picture} style={styles.shrinks}>
+                  {message}
+                </AppText>
+              </View>
             )}
           </View>
           {children}
@@ -87,6 +105,8 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: 18, paddingBottom: 18, gap: GAP, borderRadius: 24 },
   cardBeside: { flex: 1, paddingBottom: GAP, gap: 8 },
   words: { gap: 4 },
+  message: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP },
+  shrinks: { flexShrink: 1 },
   corner: { position: 'absolute' },
   onTopEdge: { top: -24, right: 10 },
   onSideEdge: { top: 6, right: 12 - TOUCH },

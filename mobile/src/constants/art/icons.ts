@@ -1,5 +1,5 @@
 import { COLOURS } from '../theme';
-import { inkedSvg } from '@space-visitors/stories/svg';
+import { inkedSvg, twinkle } from '@space-visitors/stories/svg';
 
 const { ink, gold, paper, white, coral, water, land } = COLOURS;
 const STAR = 'M24 5l5.8 12.2l13.2 1.7l-9.7 9.2l2.5 13.2l-11.8-6.5l-11.8 6.5l2.5-13.2l-9.7-9.2l13.2-1.7z';
@@ -24,6 +24,7 @@ const SHAPES = {
   brush: `<path d="M19 26L37 6c3-3 8 1 5 5L26 32z" fill="${coral}"/><path d="M19 26c-9-1-8 10-14 14c8 5 22 2 21-8z" fill="${water}"/>`,
   bulb: `<path d="M18 34c0-6-7-8-7-16a13 13 0 0 1 26 0c0 8-7 10-7 16z" fill="${gold}"/><path d="M18 34h12v5l-3 4h-6l-3-4z" fill="${white}"/>`,
   star: `<path d="${STAR}" fill="${gold}"/>`,
+  sparkle: `<path d="${twinkle(24, 24, 21)}" fill="${white}"/>`,
   emptyStar: `<path d="${STAR}" fill="${white}"/>`,
   book: `<path d="M24 13c-5-4-12-5-19-4v27c7-1 14 0 19 4c5-4 12-5 19-4v-27c-7-1-14 0-19 4zv27" fill="${paper}"/>`,
   radar: `<circle cx="24" cy="24" r="19" fill="${water}"/><circle cx="24" cy="24" r="9"/><path d="M24 24l13-13"/><circle cx="24" cy="24" r="2" fill="${ink}"/>`,

@@ -5,11 +5,13 @@ import {
   markRead,
   recount,
   toggleFollow,
-  type CatchOutcome,
+  specialsOf,
+  type CatchResult,
   type ChapterRef,
   type Mission,
   type MissionTerms,
   type Progress,
+  type Special,
   type Stamp,
   type Visitor,
 } from '@space-visitors/domain';
@@ -19,9 +21,9 @@ import type { Device } from '../device';
 import type { SavedRecord, Store } from '../save/record';
 import type { JournalStore } from './journal';
 
-export interface Catch {
+export interface Catch extends CatchResult {
   visitorId: string;
-  outcome: CatchOutcome;
+  specials: Special[];
 }
 
 export interface ProgressStore {
@@ -66,6 +68,14 @@ export function createProgress(
     void progress.update((before) => recount(before, entries, date, (at) => momentOf(new Date(at)).date));
   }
 
+  /** Nobody, if the Journal cannot be read. */
+  async function visitorsBefore(entryId: string): Promise<Visitor[]> {
+    if (!journal.useJournal.getState()) await journal.loadJournal().catch(() => {});
+    return (journal.useJournal.getState() ?? []).flatMap(({ id, visitor }) =>
+      visitor && id !== entryId ? visitor : [],
+    );
+  }
+
   return {
     useProgress: progress.useValue,
     recountJournal,
@@ -74,13 +84,21 @@ export function createProgress(
       if (isCatching) return false;
       isCatching = true;
       if (progress.get().needsRecount) await recountJournal();
-      let outcome: CatchOutcome | undefined;
-      await apply((before, stamp, plus) => {
-        const caught = catchVisitor(before, visitor, stamp, plus);
-        outcome ??= caught.outcome;
-        return caught.progress;
-      }).finally(() => (isCatching = false));
-      useCatch.setState({ visitorId: visitor.id, outcome: outcome! }, true);
+      let made: { result: CatchResult; entryId: string } | undefined;
+      try {
+        await apply((before, stamp, plus) => {
+          const { progress: after, ...result } = catchVisitor(before, visitor, stamp, plus);
+          made ??= { result, entryId: stamp.entryId };
+          return after;
+        });
+        const { result, entryId } = made!;
+        const specials = result.isRepeat
+          ? []
+          : specialsOf(visitor, result.isFirstOfKind, await visitorsBefore(entryId));
+        useCatch.setState({ ...result, visitorId: visitor.id, specials }, true);
+      } finally {
+        isCatching = false;
+      }
       return true;
     },
     endCatch: () => useCatch.setState(null, true),

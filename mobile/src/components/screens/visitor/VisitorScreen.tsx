@@ -5,35 +5,42 @@ import { Covered } from '@/components/common/Covered';
 import { NightSky } from '@/components/common/NightSky';
 import { WayBack } from '@/components/common/WayBack';
 import { useVisitor } from '@/hooks/useVisitor';
-import { explorer, stores, useCatch } from '@/store';
-import { playSound } from '@/store/sounds';
+import { stores } from '@/store';
 import { CatchMoment } from './components/CatchMoment';
+import { CatchNews } from './components/CatchNews';
 import { VisitorPage } from './components/VisitorPage';
+import { useCatchNews } from './useCatchNews';
 
 export function VisitorScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const lookup = useVisitor(id);
-  const outcome = useCatch((caught) => (caught?.visitorId === id ? caught.outcome : undefined));
-  const hasMoment = outcome !== undefined && outcome.kind !== 'book-complete';
+  const news = useCatchNews(id, lookup.status === 'found' ? lookup.visitor.animal : undefined);
+  const isCovered = news.card !== undefined;
   // The celebration does not wait for the page that it covers.
-  const isPageDue = useDeferredValue(true, !hasMoment);
+  const isPageDue = useDeferredValue(true, !isCovered);
 
   useEffect(() => stores.keepSky(), []);
-  useEffect(() => () => explorer().endCatch(), []);
-
-  useEffect(() => {
-    if (outcome?.kind === 'book-complete') playSound('hello');
-  }, [outcome]);
 
   if (lookup.status === 'looking') return <NightSky />;
   if (lookup.status === 'unknown') return <WayBack title={t('lost.visitor')} />;
+  const { visitor, isOnRadar } = lookup;
   return (
     <NightSky testID="visitor-screen">
-      <Covered isCovered={hasMoment}>
-        {isPageDue && <VisitorPage visitor={lookup.visitor} isOnRadar={lookup.isOnRadar} isCovered={hasMoment} />}
+      <Covered isCovered={isCovered}>
+        {isPageDue && (
+          <VisitorPage
+            visitor={visitor}
+            isOnRadar={isOnRadar}
+            isCovered={isCovered}
+            news={news.isOnPage && <CatchNews special={news.special} isTomorrow={news.isTomorrow} />}
+            newsLine={news.isOnPage ? news.special : undefined}
+          />
+        )}
       </Covered>
-      {hasMoment && <CatchMoment animal={lookup.visitor.animal} outcome={outcome} />}
+      {news.card && (
+        <CatchMoment visitor={visitor} outcome={news.card} special={news.special} onClose={news.closeCard} />
+      )}
     </NightSky>
   );
 }

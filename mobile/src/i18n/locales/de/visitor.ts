@@ -2,14 +2,6 @@ import type { Translation } from '../../translation';
 import type { visitor as english } from '../en/visitor';
 
 export const visitor: Translation<typeof english> = {
-  catch: {
-    caught: 'Du hast einen Helden gefangen!',
-    newChapter: 'Ein neues Kapitel: {{hero}}',
-    tomorrow: 'Neue Geschichte morgen',
-    tomorrowNote: 'Die Geschichte für heute hast du gefunden. Hallo sagen kannst du allen!',
-    tomorrowPlusNote: 'Die heutige Geschichte dieses Helden hast du gefunden. Hallo sagen kannst du trotzdem!',
-    sayHello: 'Hallo sagen',
-  },
   visitor: {
     stage: {
       size: 'Wie groß',

@@ -1,12 +1,4 @@
 export const visitor = {
-  catch: {
-    caught: 'You caught a hero!',
-    newChapter: 'A new chapter for {{hero}}',
-    tomorrow: 'New story tomorrow',
-    tomorrowNote: 'You found today’s story. You can still say hello to everyone!',
-    tomorrowPlusNote: 'You found this hero’s story for today. You can still say hello!',
-    sayHello: 'Say hello',
-  },
   visitor: {
     stage: {
       size: 'How big',

@@ -2,14 +2,6 @@ import type { Translation } from '../../translation';
 import type { visitor as english } from '../en/visitor';
 
 export const visitor: Translation<typeof english> = {
-  catch: {
-    caught: '¡Atrapaste a un héroe!',
-    newChapter: 'Un capítulo nuevo de {{hero}}',
-    tomorrow: 'Mañana, cuento nuevo',
-    tomorrowNote: 'Ya encontraste el cuento de hoy. ¡Aún puedes saludar a todos!',
-    tomorrowPlusNote: 'Ya encontraste el cuento de hoy de este héroe. ¡Aún puedes saludar!',
-    sayHello: 'Saludar',
-  },
   visitor: {
     stage: {
       size: 'Tamaño',

@@ -2,14 +2,6 @@ import type { Translation } from '../../translation';
 import type { visitor as english } from '../en/visitor';
 
 export const visitor: Translation<typeof english> = {
-  catch: {
-    caught: 'Tu as attrapé un héros !',
-    newChapter: 'Un nouveau chapitre pour {{hero}}',
-    tomorrow: 'Nouvelle histoire demain',
-    tomorrowNote: 'Tu as trouvé l’histoire du jour. Tu peux encore saluer tout le monde !',
-    tomorrowPlusNote: 'Tu as trouvé l’histoire du jour de ce héros. Tu peux encore dire bonjour !',
-    sayHello: 'Dire bonjour',
-  },
   visitor: {
     stage: {
       size: 'Taille',

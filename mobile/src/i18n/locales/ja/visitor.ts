@@ -2,14 +2,6 @@ import type { Translation } from '../../translation';
 import type { visitor as english } from '../en/visitor';
 
 export const visitor: Translation<typeof english> = {
-  catch: {
-    caught: 'ヒーローを つかまえた！',
-    newChapter: '{{hero}}の あたらしい おはなし',
-    tomorrow: 'あたらしい おはなしは あした',
-    tomorrowNote: 'きょうの おはなしは みつけたよ。 みんなに あいさつは できるよ！',
-    tomorrowPlusNote: 'この ヒーローの きょうの おはなしは みつけたよ。 あいさつは できるよ！',
-    sayHello: 'あいさつする',
-  },
   visitor: {
     stage: {
       size: 'おおきさ',

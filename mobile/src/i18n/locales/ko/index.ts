@@ -1,5 +1,6 @@
 import { books } from './books';
 import { core } from './core';
+import { day } from './day';
 import { family } from './family';
 import { games } from './games';
 import { grownUps } from './grownUps';
@@ -8,4 +9,15 @@ import { radar } from './radar';
 import { shield } from './shield';
 import { visitor } from './visitor';
 
-export const ko = { ...books, ...core, ...family, ...games, ...grownUps, ...journal, ...radar, ...shield, ...visitor };
+export const ko = {
+  ...books,
+  ...core,
+  ...day,
+  ...family,
+  ...games,
+  ...grownUps,
+  ...journal,
+  ...radar,
+  ...shield,
+  ...visitor,
+};

@@ -2,14 +2,6 @@ import type { Translation } from '../../translation';
 import type { visitor as english } from '../en/visitor';
 
 export const visitor: Translation<typeof english> = {
-  catch: {
-    caught: '주인공을 잡았어요!',
-    newChapter: '{{hero}}의 새 이야기',
-    tomorrow: '새 이야기는 내일',
-    tomorrowNote: '오늘의 이야기를 찾았어요. 인사는 모두에게 할 수 있어요!',
-    tomorrowPlusNote: '이 주인공의 오늘 이야기는 찾았어요. 그래도 인사는 할 수 있어요!',
-    sayHello: '인사하기',
-  },
   visitor: {
     stage: {
       size: '크기',

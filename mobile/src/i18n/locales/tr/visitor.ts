@@ -2,14 +2,6 @@ import type { Translation } from '../../translation';
 import type { visitor as english } from '../en/visitor';
 
 export const visitor: Translation<typeof english> = {
-  catch: {
-    caught: 'Bir kahraman yakaladın!',
-    newChapter: '{{hero}} için yeni bölüm',
-    tomorrow: 'Yeni öykü yarın',
-    tomorrowNote: 'Bugünün öyküsünü buldun. Yine de herkese merhaba diyebilirsin!',
-    tomorrowPlusNote: 'Bu kahramanın bugünkü öyküsünü buldun. Yine de merhaba diyebilirsin!',
-    sayHello: 'Merhaba de',
-  },
   visitor: {
     stage: {
       size: 'Boyu',

@@ -1,5 +1,6 @@
 import { books } from './books';
 import { core } from './core';
+import { day } from './day';
 import { family } from './family';
 import { games } from './games';
 import { grownUps } from './grownUps';
@@ -11,6 +12,7 @@ import { visitor } from './visitor';
 export const zhHans = {
   ...books,
   ...core,
+  ...day,
   ...family,
   ...games,
   ...grownUps,

@@ -2,14 +2,6 @@ import type { Translation } from '../../translation';
 import type { visitor as english } from '../en/visitor';
 
 export const visitor: Translation<typeof english> = {
-  catch: {
-    caught: '你抓到主角啦！',
-    newChapter: '{{hero}}的新故事',
-    tomorrow: '明天有新故事',
-    tomorrowNote: '今天的故事找到啦。你还可以和大家打招呼！',
-    tomorrowPlusNote: '这位主角今天的故事找到啦。你还可以打个招呼！',
-    sayHello: '打招呼',
-  },
   visitor: {
     stage: {
       size: '有多大',

@@ -1,0 +1,40 @@
+import type { Visitor } from '@space-visitors/domain';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useDayGoal } from '@/hooks/useDayGoal';
+import { explorer, useCatch } from '@/store';
+
+const JOURNAL_AFTER_MS = 1500;
+
+interface DayReportState {
+  isOpen: boolean;
+  open: () => void;
+  close: () => void;
+}
+
+/** The report opens when asked, and by itself on coming back from the catch that met the day's goal. */
+export function useDayReport(visitors: readonly Visitor[]): DayReportState {
+  const isFocused = useIsFocused();
+  const { caught, needed } = useDayGoal(visitors);
+  const latest = useCatch();
+  const [state, setState] = useState<'shut' | 'due' | 'open'>('shut');
+
+  const metGoal = latest !== null && !latest.isRepeat && caught[needed - 1]?.id === latest.visitorId;
+  if (state === 'shut' && metGoal && !isFocused) setState('due');
+  if (state === 'due' && isFocused && !latest) setState('open');
+  if (state === 'open' && !isFocused) setState('shut');
+
+  // A catch looks in the Journal for what is special, and should not have to wait for it.
+  useEffect(() => {
+    const timer = setTimeout(
+      () =>
+        explorer()
+          .loadJournal()
+          .catch(() => {}),
+      JOURNAL_AFTER_MS,
+    );
+    return () => clearTimeout(timer);
+  }, []);
+
+  return { isOpen: state === 'open', open: () => setState('open'), close: () => setState('shut') };
+}

@@ -1,0 +1,69 @@
+import {
+  childName,
+  isMoonLitOnRight,
+  moonAt,
+  moonPhaseName,
+  nickname,
+  RECORD_KINDS,
+  recordHolder,
+  type RecordKind,
+  type Visitor,
+} from '@space-visitors/domain';
+import { getLocales } from 'expo-localization';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Drawing } from '@/components/common/Drawing';
+import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { lengthText, moonsAwayText, speedText } from '@/i18n/phrases';
+import { useToday } from '@/store';
+import { useLanguage } from '@/store/language';
+import { moonPhaseSvg } from './moonArt';
+
+export interface ReportLine {
+  id: string;
+  picture: (size: number) => ReactElement;
+  heading: string;
+  fact: string;
+}
+
+/** The day's record holders among those caught, and then tonight's Moon. A lone visitor has nobody to beat. */
+export function useReportLines(caught: readonly Visitor[]): ReportLine[] {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  // With no zone, a date and time is the device's own.
+  const { phase, lit } = moonAt(new Date(`${useToday()}T20:00:00`).getTime());
+
+  const facts = (visitor: Visitor): Record<RecordKind, string> => ({
+    biggest: lengthText(t, visitor),
+    nearest: moonsAwayText(t, visitor.lunarDist),
+    fastest: speedText(t, visitor),
+  });
+  const badge = (visitor: Visitor): ReportLine['picture'] =>
+    function Badge(size) {
+      return <VisitorBadge visitor={visitor} size={size} />;
+    };
+
+  const records =
+    caught.length < 2
+      ? caught.map((visitor) => ({
+          id: 'visitor',
+          picture: badge(visitor),
+          heading: childName(visitor, language),
+          fact: Object.values(facts(visitor)).join('\n'),
+        }))
+      : RECORD_KINDS.map((kind) => {
+          const holder = recordHolder(caught, kind)!;
+          const heading = t(`report.${kind}`, { name: nickname(holder.id, language) });
+          return { id: kind, picture: badge(holder), heading, fact: facts(holder)[kind] };
+        });
+  const moon = moonPhaseSvg(lit, isMoonLitOnRight(phase, getLocales()[0].regionCode));
+  return [
+    ...records,
+    {
+      id: 'moon',
+      picture: (size) => <Drawing svg={moon} size={size * 0.86} style={{ margin: size * 0.07 }} />,
+      heading: t('report.tonight'),
+      fact: t(`report.moon.${moonPhaseName(phase)}`),
+    },
+  ];
+}

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AnimalType, CatchOutcome } from '@space-visitors/domain';
+import { explorer, useCatch } from '@/store';
+import { playSound } from '@/store/sounds';
+
+export interface CatchNewsState {
+  /** What the card shows, while there is one. */
+  card?: CatchOutcome;
+  closeCard: () => void;
+  /** The best thing that is special about the catch, in words. */
+  special?: string;
+  isTomorrow: boolean;
+  /** There is news, and no card to tell it. */
+  isOnPage: boolean;
+}
+
+/** What the catch that led to this visitor's page has to say. It ends with the page. */
+export function useCatchNews(id: string, animal: AnimalType | undefined): CatchNewsState {
+  const { t } = useTranslation();
+  const caught = useCatch((latest) => (latest?.visitorId === id ? latest : null));
+  const [isClosed, setClosed] = useState(false);
+  const [best] = caught?.specials ?? [];
+  const special = best === 'first' ? animal && t(`special.first.${animal}`) : best && t(`special.${best}`);
+  const isTomorrow = caught?.outcome.kind === 'tomorrow';
+  const hasNoCard = caught?.hasCard === false;
+
+  useEffect(() => () => explorer().endCatch(), []);
+  useEffect(() => {
+    if (hasNoCard) playSound(best ? 'cheer' : 'hello');
+  }, [hasNoCard, best]);
+
+  return {
+    card: caught?.hasCard && !isClosed ? caught.outcome : undefined,
+    closeCard: () => setClosed(true),
+    special,
+    isTomorrow,
+    isOnPage: hasNoCard && (isTomorrow || special !== undefined),
+  };
+}
