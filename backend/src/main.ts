@@ -1,5 +1,11 @@
-import { loadEnvironment, readConfig } from './core/config';
+import { describeKey, loadEnvironment, readConfig } from './core/config';
+import { consoleLog } from './core/log';
 import { runUntilSignalled } from './core/run';
 import { startServer } from './core/server';
 
-runUntilSignalled(async () => startServer(readConfig(loadEnvironment())));
+runUntilSignalled(async () => {
+  const config = readConfig(loadEnvironment());
+  const server = await startServer(config);
+  consoleLog(describeKey(config));
+  return server;
+});

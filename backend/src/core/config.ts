@@ -1,10 +1,13 @@
-import { existsSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import { isIP } from 'node:net';
 import path from 'node:path';
+import dotenv from 'dotenv';
 import * as v from 'valibot';
 
 const REPO_ROOT = path.resolve(__dirname, '../../..');
 export const WEB_DIR = path.join(REPO_ROOT, 'mobile/dist');
+
+const SHARED_KEY = 'DEMO_KEY';
 
 export interface Config {
   port: number;
@@ -42,7 +45,7 @@ const SettingsSchema = v.object({
     (host) => isIP(host) > 0 || /^[a-z][a-z0-9.-]*$/i.test(host),
     'an IP address or host name',
   ),
-  NASA_API_KEY: setting('DEMO_KEY', (key) => /^[\w.-]+$/.test(key), 'a key alone, with no spaces or quotes'),
+  NASA_API_KEY: setting(SHARED_KEY, (key) => /^[\w.-]+$/.test(key), 'a key alone, with no spaces or quotes'),
   NEOWS_BASE_URL: setting('https://api.nasa.gov', isPlainWebAddress, 'an http(s) address with no password or query'),
   DATA_DIR: setting('data', canBeFolder, 'a folder'),
 });
@@ -61,8 +64,15 @@ export function readConfig(env: Record<string, string | undefined>): Config {
 }
 
 /** The process's environment, topped up from `.env` in the repository's root. */
-export function loadEnvironment(): NodeJS.ProcessEnv {
-  const file = path.join(REPO_ROOT, '.env');
-  if (existsSync(file)) process.loadEnvFile(file);
-  return process.env;
+export function loadEnvironment(file = path.join(REPO_ROOT, '.env')): NodeJS.ProcessEnv {
+  const text = existsSync(file) ? readFileSync(file, 'utf8') : '';
+  // Windows PowerShell's `>` writes UTF-16, in which no setting would be found.
+  if (text.includes('\0')) throw new Error(`${file} is not UTF-8 text. Save it as UTF-8.`);
+  return { ...dotenv.parse(text), ...process.env };
+}
+
+export function describeKey({ nasaApiKey }: Config): string {
+  return nasaApiKey === SHARED_KEY
+    ? `Using NASA's shared ${SHARED_KEY}, which allows few calls. Set NASA_API_KEY to a personal key.`
+    : 'Using a personal NASA key.';
 }

@@ -3,7 +3,13 @@ import fastify from 'fastify';
 import { chaptersRouter } from '../routers/chapters';
 import { addCommonHeaders } from '../routers/commonHeaders';
 import { docsRouter } from '../routers/docs';
-import { errorHandler, refuseBodies, MAX_HEADER_BYTES, refuseUnparsed } from '../routers/guards';
+import {
+  closeFileWithConnection,
+  errorHandler,
+  refuseBodies,
+  MAX_HEADER_BYTES,
+  refuseUnparsed,
+} from '../routers/guards';
 import { healthRouter } from '../routers/health';
 import { skyRouter } from '../routers/sky';
 import { webAppRouter } from '../routers/webApp';
@@ -24,6 +30,8 @@ export interface ServerOptions extends Config {
   log?: Log;
   /** How long a request for a day that is not saved waits for a NASA call in flight. */
   skyWaitMs?: number;
+  /** How long a connection may neither send nor read before it is closed, with any file being sent to it. */
+  idleMs?: number;
 }
 
 export interface RunningServer {
@@ -37,6 +45,7 @@ export interface RunningBackend extends RunningServer {
 }
 
 const REQUEST_TIMEOUT_MS = 10_000;
+const IDLE_MS = 30_000;
 const SHUTDOWN_GRACE_MS = 2_000;
 
 export async function startServer(options: ServerOptions): Promise<RunningBackend> {
@@ -54,6 +63,7 @@ export async function startServer(options: ServerOptions): Promise<RunningBacken
   const app = fastify({
     http: { maxHeaderSize: MAX_HEADER_BYTES },
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: options.idleMs ?? IDLE_MS,
     frameworkErrors: onError,
     clientErrorHandler: refuseUnparsed,
   });
@@ -63,6 +73,8 @@ export async function startServer(options: ServerOptions): Promise<RunningBacken
   skyRouter(app, sky);
   chaptersRouter(app, new ChapterShelf(options.chaptersDir));
   healthRouter(app, sky);
+  // Only the routes from here on send files.
+  app.addHook('onSend', closeFileWithConnection);
   await app.register(docsRouter);
   await app.register(webAppRouter, { webDir });
   await app.ready();

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 /** The decoded size, for a progress bar: `Content-Length` counts compressed bytes. */
 export const UNCOMPRESSED_LENGTH = 'X-Uncompressed-Length';
 
-export const COMMON_HEADERS = {
+const COMMON_HEADERS = {
   'access-control-allow-origin': '*',
   'access-control-expose-headers': `${UNCOMPRESSED_LENGTH}, ETag, Retry-After`,
   'x-content-type-options': 'nosniff',

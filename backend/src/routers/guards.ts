@@ -1,5 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
+import { finished, Readable } from 'node:stream';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { Log } from '../core/log';
 
@@ -16,6 +17,21 @@ export function refuseBodies({ headers }: FastifyRequest, reply: FastifyReply, n
   } else {
     next();
   }
+}
+
+/** Node tells only the reply in progress that its connection has gone, so those queued behind it would keep their files. */
+export function closeFileWithConnection(
+  { socket }: FastifyRequest,
+  _reply: FastifyReply,
+  payload: unknown,
+  next: () => void,
+): void {
+  if (payload instanceof Readable)
+    payload.once(
+      'close',
+      finished(socket, () => payload.destroy()),
+    );
+  next();
 }
 
 /** Fastify's own messages quote the request, so neither the reply nor the log repeats them. */

@@ -12,22 +12,20 @@ const BEST_BROTLI_UP_TO_BYTES = 32_000;
 export interface PreparedBody {
   /** Weak, so that it holds for all three encodings. */
   etag: string;
-  length: number;
-  /** The uncompressed bytes, in pieces that several bodies can share. */
-  parts: readonly Buffer[];
+  plain: Buffer;
   gzip: Buffer;
   br: Buffer;
 }
 
-export async function prepareBody(parts: readonly Buffer[]): Promise<PreparedBody> {
-  const whole = Buffer.concat(parts);
-  const quality = whole.length <= BEST_BROTLI_UP_TO_BYTES ? zlib.constants.BROTLI_MAX_QUALITY : 9;
+export async function prepareBody(json: object): Promise<PreparedBody> {
+  const plain = Buffer.from(JSON.stringify(json));
+  const quality = plain.length <= BEST_BROTLI_UP_TO_BYTES ? zlib.constants.BROTLI_MAX_QUALITY : 9;
   const [gzipped, br] = await Promise.all([
-    gzip(whole, { level: zlib.constants.Z_BEST_COMPRESSION }),
-    brotli(whole, {
+    gzip(plain, { level: zlib.constants.Z_BEST_COMPRESSION }),
+    brotli(plain, {
       params: { [zlib.constants.BROTLI_PARAM_QUALITY]: quality, [zlib.constants.BROTLI_PARAM_LGWIN]: 18 },
     }),
   ]);
-  const digest = createHash('sha256').update(whole).digest('base64url').slice(0, 22);
-  return { etag: `W/"${digest}"`, length: whole.length, parts, gzip: gzipped, br };
+  const digest = createHash('sha256').update(plain).digest('base64url').slice(0, 22);
+  return { etag: `W/"${digest}"`, plain, gzip: gzipped, br };
 }

@@ -107,7 +107,7 @@ export class SkyCache {
   private savedBody(date: IsoDate): Promise<PreparedBody> | undefined {
     const { fetched } = this.saved;
     if (fetched?.days[date] && !this.bodies.has(date)) {
-      this.bodies.set(date, prepareBody([Buffer.from(JSON.stringify(skyOf(fetched.days, date, fetched.at)))]));
+      this.bodies.set(date, prepareBody(skyOf(fetched.days, date, fetched.at)));
     }
     return this.bodies.get(date);
   }
