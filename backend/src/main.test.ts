@@ -11,7 +11,7 @@ import { folderWith, KEY, until } from '../test/harness';
 
 function run(t, entry, env, args = []) {
   const child = spawn(process.execPath, ['--require', 'tsx/cjs', path.join(__dirname, entry), ...args], {
-    env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...env },
+    env: { ...process.env, NODE_TEST_CONTEXT: undefined, HOST: '127.0.0.1', PORT: '0', ...env },
   });
   t.after(() => child.kill('SIGKILL'));
   const program = {
@@ -43,6 +43,7 @@ test('it serves the sky, prints nothing about the device or the key, and ends cl
   for (const route of ['/marker', '/sky?date=marker', '/%marker']) await fetch(url + route, { headers: device });
   program.child.kill('SIGTERM');
   assert.equal(await program.exitCode, 0);
+  assert.match(program.output, /Using a personal NASA key/);
   assert.doesNotMatch(program.output.replace(url, ''), new RegExp(`marker|203\\.0|127\\.0|${KEY}`));
 });
 
@@ -76,4 +77,14 @@ test('the demo says what it is, replays a relative folder, and leaves the live s
   assert.equal(await program.exitCode, 0);
   assert.match(program.output, /Demo: a local NeoWs stand-in/);
   assert.deepEqual([await readdir(env.DATA_DIR), standIn.calls], [[], []]);
+});
+
+test('the live test, pointed at the stand-in, passes in one call, and fails if the orbits are missing', async (t) => {
+  const { standIn, env } = await settings(t);
+  const passing = run(t, '../test/live.ts', env);
+  assert.deepEqual([await passing.exitCode, standIn.calls.length], [0, 1], passing.output);
+  standIn.setDays([{ id: 1, metres: 50, hasOrbit: false }]);
+  const failing = run(t, '../test/live.ts', env);
+  assert.equal(await failing.exitCode, 1);
+  assert.match(failing.output, /Only 0 of 8 have a path/);
 });

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
-import { addDays } from '@space-visitors/domain';
+import { addDays, sunBearing } from '@space-visitors/domain';
+import { readObject } from '../src/services/feed';
+import { tracePath } from '../src/services/paths/tracePath';
 import { folderWith, TODAY } from '../test/harness';
 import { neowsObject } from './neowsShape';
 import { replayedDays } from './replay';
@@ -22,6 +24,17 @@ test('the fullest recent day becomes today, the others go round it, and every da
     const date = addDays(TODAY, place - 1);
     assert.deepEqual(objectsOn(date), objects(date, ids));
   }
+});
+
+test('a recorded orbit is remade to give the same pass today, on the same side of the Sun', async (t) => {
+  const rock = { id: 1, metres: 50, moons: 0.4, bearing: 100, clockwise: true, firstObservedOn: '2020-04-29' };
+  const recorded = neowsObject(rock, '2020-05-01', 'REDACTED');
+  const dir = await folderWith(t, { 'a.json': JSON.stringify({ near_earth_objects: { '2020-05-01': [recorded] } }) });
+  const moved = readObject((await replayedDays(dir, TODAY, () => {}))(TODAY)[0], TODAY);
+  const { bearing, clockwise } = await tracePath(moved.nasaOrbit, moved);
+  const fromSun = (degrees, { approachAt }) => (degrees - sunBearing(Date.parse(approachAt)) + 360) % 360;
+  assert.ok(Math.abs(fromSun(bearing, moved) - fromSun(100, readObject(recorded, '2020-05-01'))) < 0.1);
+  assert.deepEqual([clockwise, moved.firstObservedOn], [true, addDays(TODAY, -2)]);
 });
 
 test('a BOM is read, other files are passed over, and a bad file is named', async (t) => {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { test } from 'node:test';
-import { readConfig } from './config';
+import { folderWith } from '../../test/harness';
+import { describeKey, loadEnvironment, readConfig } from './config';
 
 const ROOT = path.resolve(__dirname, '../../..');
 
@@ -56,4 +57,31 @@ for (const [name, values] of Object.entries(BAD_VALUES)) {
 
 test('several bad settings are named together', () => {
   assert.throws(() => readConfig({ PORT: 'x', HOST: '?' }), /PORT must be.*\nHOST must be/);
+});
+
+async function settingsIn(t, content) {
+  return loadEnvironment(path.join(await folderWith(t, { '.env': content }), '.env'));
+}
+
+test('a .env gives its setting as editors and people really write it', async (t) => {
+  const lines = [
+    '\uFEFFA_KEY=abc',
+    'B=1\n   \nA_KEY=abc',
+    'A_KEY\t=\tabc\t',
+    '# note\r\nexport A_KEY = "abc" # mine\r\n',
+  ];
+  for (const content of lines) assert.equal((await settingsIn(t, content)).A_KEY, 'abc', content);
+});
+
+test('the real environment wins over .env', async (t) => {
+  assert.equal((await settingsIn(t, 'PATH=elsewhere')).PATH, process.env.PATH);
+});
+
+test('a .env saved as UTF-16 is refused with the cause', async (t) => {
+  await assert.rejects(settingsIn(t, Buffer.from('\uFEFFNASA_API_KEY=abc', 'utf16le')), /Save it as UTF-8/);
+});
+
+test('the kind of key is told, and never a personal key itself', () => {
+  assert.match(describeKey(readConfig({})), /shared DEMO_KEY/);
+  assert.equal(describeKey(readConfig({ NASA_API_KEY: 'abc' })), 'Using a personal NASA key.');
 });

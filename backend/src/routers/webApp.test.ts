@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { existsSync, readdirSync, readlinkSync } from 'node:fs';
+import { connect } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
-import { folderWith, startBackend } from '../../test/harness';
+import { folderWith, startBackend, until } from '../../test/harness';
 
 const PAGE = '<!doctype html><title>Space Visitors</title>';
 const SCRIPT = '/_expo/static/js/web/[id]-0a1b.js';
@@ -84,3 +86,31 @@ test('with no built app the API works, and a page says what to run', async (t) =
   assert.equal(status, 404);
   assert.match(JSON.parse(body).message, /npm run build/);
 });
+
+const OPEN_FILES = '/proc/self/fd';
+
+function timesOpen(name) {
+  return readdirSync(OPEN_FILES).filter((fd) => {
+    try {
+      return readlinkSync(path.join(OPEN_FILES, fd)).endsWith(name);
+    } catch {
+      return false;
+    }
+  }).length;
+}
+
+test(
+  'a client that stops reading is cut off, and every file that it asked for is closed',
+  { skip: !existsSync(OPEN_FILES) },
+  async (t) => {
+    const webDir = await folderWith(t, { 'large.bin': Buffer.alloc(30_000_000) });
+    const backend = await startBackend(t, { webDir, days: [], idleMs: 500 });
+    const client = connect(Number(new URL(backend.url()).port), '127.0.0.1')
+      .on('error', () => {})
+      .pause();
+    t.after(() => client.destroy());
+    client.write('GET /large.bin HTTP/1.1\r\nhost: localhost\r\n\r\n'.repeat(3));
+    await until(() => timesOpen('large.bin') === 3);
+    await until(() => timesOpen('large.bin') === 0);
+  },
+);

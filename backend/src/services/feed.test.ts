@@ -85,6 +85,34 @@ test('unusual names are kept unchanged', () => {
   }
 });
 
+const ORBITAL_DATA = {
+  first_observation_date: '2009-05-15',
+  epoch_osculation: '2457200.5',
+  semi_major_axis: '1.47',
+  eccentricity: '.5075',
+  inclination: '2.15029E-5',
+  ascending_node_longitude: '136.5',
+  perihelion_argument: '94',
+  mean_anomaly: '0',
+  orbital_period: '650.9781',
+};
+
+function orbitFacts(orbital_data) {
+  const { firstObservedOn, periodDays, nasaOrbit } = read(record({ orbital_data }));
+  return [firstObservedOn, periodDays, nasaOrbit];
+}
+
+test('an orbit’s figures are read as NeoWs writes them, and each missing part costs only itself', () => {
+  const orbit = { elements: [1.47, 0.5075, 0.0000215029, 136.5, 94, 0], epochMs: Date.parse('2015-06-27') };
+  assert.deepEqual(orbitFacts(ORBITAL_DATA), ['2009-05-15', 651, orbit]);
+  for (const bad of [null, undefined, '', ' ', '2009-??-??', '-1']) {
+    assert.deepEqual(orbitFacts({ ...ORBITAL_DATA, first_observation_date: bad }), [undefined, 651, orbit]);
+    assert.deepEqual(orbitFacts({ ...ORBITAL_DATA, orbital_period: bad }), ['2009-05-15', undefined, orbit]);
+    assert.deepEqual(orbitFacts({ ...ORBITAL_DATA, inclination: bad }), ['2009-05-15', 651, undefined]);
+    assert.deepEqual(read(record({ orbital_data: bad })), read(record()));
+  }
+});
+
 const UNREADABLE = {
   'no diameter': record({ estimated_diameter: undefined }),
   'an empty miss_distance': record({}, { miss_distance: {} }),
@@ -139,9 +167,10 @@ function pathsIn(value) {
 }
 
 test('damage to any one field gives a valid visitor or none, and never the key', () => {
+  const detailed = record({ orbital_data: ORBITAL_DATA });
   const damage = fc.oneof(fc.jsonValue(), fc.double(), fc.constantFrom(undefined, '', '1e999', '-5', 8.64e15));
-  const property = fc.property(fc.constantFrom(...pathsIn(record())), damage, (keys, value) => {
-    const object = structuredClone(record());
+  const property = fc.property(fc.constantFrom(...pathsIn(detailed)), damage, (keys, value) => {
+    const object = structuredClone(detailed);
     keys.slice(0, -1).reduce((inner, key) => inner[key], object)[keys.at(-1)] = value;
     const flybys = feedOf(object, record({ id: '2' })).days.get(DATE);
     assert.equal(flybys.at(-1).id, '2');

@@ -104,6 +104,22 @@ test("NASA's Retry-After is honoured across a restart, and passed on to devices"
   assert.equal(backend.standIn.calls.length, 2);
 });
 
+test('after a rate limit, a restart says how long it waits, and a new key calls at once', async (t) => {
+  const backend = await startBackend(t, { fault: 'rate-limit' });
+  await backend.advance();
+  backend.standIn.setFault(null);
+  await backend.restart();
+  assert.equal(backend.logs.at(-1), 'The last NeoWs call failed. Next call in 48 min.');
+  await backend.restart(undefined, { nasaApiKey: 'another0key' });
+  assert.equal((await backend.ask()).status, 200);
+  await backend.restart();
+  await backend.advance();
+  assert.deepEqual(
+    backend.standIn.calls.map((url) => url.searchParams.get('api_key')),
+    [KEY, 'another0key'],
+  );
+});
+
 test('at UTC midnight the dates move on at once, with no extra call', async (t) => {
   const backend = await startBackend(t);
   await backend.advance();

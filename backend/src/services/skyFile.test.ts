@@ -5,7 +5,8 @@ import { watch } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
-import { folderWith, MINUTE_MS, startBackend } from '../../test/harness';
+import format1 from '../../test/fixtures/skyFormat1.json';
+import { folderWith, MINUTE_MS, startBackend, TODAY } from '../../test/harness';
 import { SkyFile } from './skyFile';
 
 const DAMAGE = {
@@ -28,6 +29,21 @@ for (const [what, damage] of Object.entries(DAMAGE)) {
     assert.equal(backend.standIn.calls.length, 2);
   });
 }
+
+test('a file written by version 1.0 opens whole with no call, and its visitors gain paths at the next', async (t) => {
+  const dataDir = await folderWith(t, { 'sky.json': JSON.stringify(format1) });
+  assert.deepEqual(await new SkyFile(dataDir, assert.fail).read(), format1);
+  const backend = await startBackend(t, { dataDir, days: { [TODAY]: [{ id: 1, metres: 150, moons: 12.3 }] } });
+  await backend.advance();
+  const { day, coming } = await backend.sky();
+  assert.deepEqual([day.visitorIds, day.fetchedAt, coming[1].animals], [['2', '1'], format1.fetched.at, ['whale']]);
+  assert.equal(backend.standIn.calls.length, 0);
+  await backend.advance(50 * MINUTE_MS);
+  assert.deepEqual(
+    (await backend.sky()).visitors.map((visitor) => 'path' in visitor),
+    [false, true],
+  );
+});
 
 test('with an unwritable data folder the sky is served from memory, and calls stay hourly', async (t) => {
   const backend = await startBackend(t, { dataDir: path.join(await folderWith(t, { file: '' }), 'file/data') });

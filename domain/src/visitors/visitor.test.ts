@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { anyVisitor, forAll, sample } from '../../test/arbitraries';
-import { entryOfRow, rowOfEntry } from '../explorer/journal';
+import { anyDate, anyVisitor, forAll, sample } from '../../test/arbitraries';
+import { entryOfRow, JournalRowSchema, rowOfEntry } from '../explorer/journal';
 import { nearestFirst, visitorFromFlyby, VisitorSchema } from './visitor';
 
 test('the animal comes from the unrounded mean diameter', () => {
@@ -12,7 +12,12 @@ test('the animal comes from the unrounded mean diameter', () => {
 });
 
 test('a visitor is valid, and comes back whole from its stored Journal row', () => {
-  forAll(anyVisitor, (visitor) => {
+  const some = (fields, requiredKeys = []) => fc.record(fields, { requiredKeys, noNullPrototype: true });
+  const orbit = fc.constant([1.2, 0.3, 3.4, 237, 78.5, 0]);
+  const path = some({ bearing: fc.nat(359), clockwise: fc.boolean(), orbit }, ['bearing', 'clockwise']);
+  const orbitFacts = some({ firstObservedOn: anyDate, periodDays: fc.integer({ min: 100, max: 9000 }), path });
+  forAll(anyVisitor, orbitFacts, (plain, facts) => {
+    const visitor = { ...plain, ...facts };
     assert.ok(v.is(VisitorSchema, visitor));
     const entry = {
       id: 'a',
@@ -22,7 +27,7 @@ test('a visitor is valid, and comes back whole from its stored Journal row', () 
       decorationId: null,
       visitor,
     };
-    assert.deepEqual(entryOfRow(JSON.parse(JSON.stringify(rowOfEntry(entry)))), entry);
+    assert.deepEqual(entryOfRow(v.parse(JournalRowSchema, JSON.parse(JSON.stringify(rowOfEntry(entry))))), entry);
   });
 });
 
