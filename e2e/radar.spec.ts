@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
-import { openRadar, tap, test } from './app';
+import { addDays, utcDate } from '@space-visitors/domain';
+import { giveVoice, openRadar, saved, tap, test } from './app';
+import { handOn } from './hand';
 
 test('a drag spins the Radar and never catches, and a tap still finds its visitor when zoomed', async ({
   page,
@@ -70,4 +72,141 @@ test('the day’s catch takes the book off every visitor, and midnight puts it b
   await expect(withStory).toHaveCount(0);
   await page.clock.fastForward('24:00:00');
   await expect(withStory).toHaveCount(4);
+});
+
+const middleOf = async (page, testID) => {
+  const { x, y, width, height } = await page.getByTestId(testID).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+const caughtIds = async (page) => (await saved(page, 'progress'))?.caught?.visitorIds ?? [];
+
+test('a visitor dozes until it is caught, flies to the child, and keeps its tick until midnight', async ({
+  page,
+  stack,
+}) => {
+  await page.clock.install();
+  await openRadar(page, stack);
+  await expect(page.getByTestId('visitor-1')).toHaveAccessibleName(/Asleep/);
+  await expect(page.getByTestId('day-ticks')).toHaveAccessibleName(/0 of 2/);
+  await Promise.all([page.getByTestId('catch-flight').waitFor(), tap(page, 'row-1')]);
+  await tap(page, 'say-hello', 'back');
+  await page.reload();
+  await expect(page.getByTestId(/^greeted-/)).toHaveAttribute('data-testid', 'greeted-1');
+  await expect(page.getByTestId('day-ticks')).toHaveAccessibleName(/1 of 2/);
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByTestId('day-ticks')).toHaveAccessibleName(/0 of 2/);
+});
+
+test('while today’s visitors are on their way, yesterday’s cannot be caught', async ({ page, stack }) => {
+  await openRadar(page, stack);
+  await expect(page.getByTestId('row-1')).toBeVisible();
+  await page.evaluate(() => {
+    const record = JSON.parse(localStorage['space-visitors/sky']);
+    record.data.coming = [];
+    localStorage['space-visitors/sky'] = localStorage['space-visitors/sky#copy'] = JSON.stringify(record);
+  });
+  await page.route('**/sky*', () => {});
+  await page.clock.install({ time: Date.now() + 24 * 3_600_000 });
+  await page.reload();
+  await expect(page.getByTestId('on-their-way')).toBeVisible();
+  await tap(page, 'row-1');
+  expect(await caughtIds(page)).toEqual([]);
+});
+
+for (const [width, height] of [
+  [390, 844],
+  [412, 732],
+  [568, 320],
+]) {
+  test(`at ${width}×${height} the week shows who comes next, and a peek catches nobody`, async ({ page, stack }) => {
+    await page.setViewportSize({ width, height });
+    await openRadar(page, stack);
+    await tap(page, 'row-1', 'say-hello', 'back');
+    if (height < 800) await tap(page, 'week-open');
+    await expect(page.getByTestId('coming-line')).toBeInViewport();
+    await tap(page, `week-day-${addDays(utcDate(Date.now()), 1)}`);
+    await expect(page.getByRole('heading', { name: '2 visitors tomorrow' })).toBeVisible();
+    await page.getByTestId('visitor-2').hover();
+    await tap(page, 'visitor-2');
+    await expect(page.getByTestId('radar-note')).toHaveText('Fox comes tomorrow!');
+    await tap(page, 'back-to-today');
+    await expect(page.getByTestId('greeted-1')).toBeVisible();
+    expect(await caughtIds(page)).toEqual(['1']);
+  });
+}
+
+test('the guide offers Read to me and fits the smallest phone, and Skip leaves it off', async ({ page, stack }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await giveVoice(page, 'en-US');
+  await page.goto(`${stack.url}/radar`);
+  await expect(page.getByTestId('speaker')).toHaveText('Read to me');
+  await expect(page.getByTestId('guide-skip')).toBeInViewport({ ratio: 1 });
+  await tap(page, 'guide-skip');
+  await expect(page.getByTestId('speaker')).toHaveAccessibleName('Read to me');
+  await tap(page, 'speaker');
+  await expect(page.getByTestId('speaker')).toHaveAccessibleName('Stop reading');
+});
+
+test.describe('under a child’s hands', () => {
+  test.use({ hasTouch: true });
+
+  test('Earth, the Moon and the Sun each answer with a line, and nobody is caught', async ({ page, stack }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await openRadar(page, stack);
+    const hand = await handOn(page);
+    for (const [body, line] of [
+      ['moon', '1 Moon'],
+      ['sun', 'a star'],
+      ['earth', 'You live here'],
+    ]) {
+      await hand.tap(`radar-${body}`);
+      await expect(page.getByTestId('radar-note')).toContainText(line);
+    }
+    const [earth, fox] = [await middleOf(page, 'radar-earth'), await middleOf(page, 'visitor-2')];
+    await hand.tap({ x: earth.x + (fox.x - earth.x) * 0.33, y: earth.y + (fox.y - earth.y) * 0.33 });
+    await hand.tap('visitor-1');
+    await expect.poll(() => caughtIds(page)).toEqual(['1']);
+  });
+
+  test('with a thumb resting on it, the Radar spins, zooms and catches, and the thumb catches nobody', async ({
+    page,
+    stack,
+  }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await openRadar(page, stack);
+    const hand = await handOn(page);
+    const resting = await hand.hold('visitor-2');
+    const token = page.getByTestId('visitor-1');
+    const [before, { x, y }] = [await token.boundingBox(), await middleOf(page, 'radar')];
+    await hand.drag({ x: x + 150, y }, { x: x + 110, y: y + 110 });
+    await expect.poll(() => token.boundingBox()).not.toEqual(before);
+    expect((await token.boundingBox()).width).toBeCloseTo(before.width, 0);
+    await resting.lift();
+
+    await hand.hold();
+    const near = await middleOf(page, 'visitor-1');
+    const [upper, lower] = [await hand.hold({ ...near, y: near.y - 10 }), await hand.hold({ ...near, y: near.y + 10 })];
+    await hand.slide([
+      [upper, { ...near, y: near.y - 70 }],
+      [lower, { ...near, y: near.y + 70 }],
+    ]);
+    await upper.lift();
+    await lower.lift();
+    await expect.poll(async () => (await token.boundingBox()).width).toBeCloseTo(before.width * 2, 0);
+    await hand.tap('visitor-1');
+    await expect.poll(() => caughtIds(page)).toEqual(['1']);
+  });
+
+  test('turning the device under a finger on the row does not keep yesterday’s sky', async ({ page, stack }) => {
+    await page.clock.install();
+    await openRadar(page, stack);
+    const finger = await (await handOn(page)).hold('row-1');
+    await page.setViewportSize({ width: 640, height: 360 });
+    await expect(page.getByTestId('row-1')).toContainText('Tiger');
+    await finger.lift();
+    await page.clock.fastForward('24:00:00');
+    await tap(page, 'week-open');
+    await expect(page.getByTestId(`week-day-${addDays(utcDate(Date.now()), 1)}`)).toContainText('Today');
+    await expect(page.getByRole('heading', { name: '2 visitors today' })).toBeVisible();
+  });
 });

@@ -32,6 +32,11 @@ export const POP_IN: CSSAnimationKeyframes = {
   to: { transform: [{ scale: 1 }] },
 };
 
+export const SNORE: CSSAnimationKeyframes = {
+  '0%, 100%': { opacity: 0.45, transform: [{ translateY: '12%' }, { scale: 0.85 }] },
+  '50%': { opacity: 1, transform: [{ translateY: '-12%' }, { scale: 1.05 }] },
+};
+
 export const SWIPE: CSSAnimationKeyframes = {
   '0%, 100%': { transform: [{ translateX: '-70%' }] },
   '50%': { transform: [{ translateX: '70%' }] },

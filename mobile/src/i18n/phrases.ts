@@ -15,7 +15,7 @@ import type { TFunction } from 'i18next';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 
-function weekdayKey(date: IsoDate): (typeof WEEKDAYS)[number] {
+export function weekdayKey(date: IsoDate): (typeof WEEKDAYS)[number] {
   return WEEKDAYS[weekdayOf(date)]!;
 }
 
@@ -61,8 +61,12 @@ export function speedText(t: TFunction, { speedKmh }: Visitor): string {
   return t('visitor.speed', { count: timesFasterThanCar(speedKmh) });
 }
 
+/** "tomorrow", or "on Friday". */
+export function whenText(t: TFunction, date: IsoDate, today: IsoDate): string {
+  return daysBetween(today, date) === 1 ? t('when.tomorrow') : t(`when.${weekdayKey(date)}`);
+}
+
 /** "Whale comes on Friday!" */
 export function visitText(t: TFunction, { animal, date }: Visit, today: IsoDate): string {
-  const when = daysBetween(today, date) === 1 ? t('when.tomorrow') : t(`when.${weekdayKey(date)}`);
-  return t('radar.comes', { animal: t(`animals.${animal}`), when });
+  return t('radar.comes', { animal: t(`animals.${animal}`), when: whenText(t, date, today) });
 }

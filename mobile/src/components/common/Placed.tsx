@@ -7,8 +7,9 @@ export function Placed({ place, style, testID, children }: PlacedProps): ReactEl
   // A style watches only the shared values that it names itself, not those of a worklet that it calls.
   const placed = useDerivedValue(place);
   const moved = useAnimatedStyle(() => {
-    const { x, y, scale } = placed.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+    const { x, y, scale, turn } = placed.get();
+    const upright = [{ translateX: x }, { translateY: y }, { scale }];
+    return { transform: turn === undefined ? upright : [...upright, { rotate: `${turn}rad` }] };
   });
   return (
     <Animated.View testID={testID} style={[style, moved]}>

@@ -5,10 +5,11 @@ import type { Place, PlacedProps } from './placedProps';
 
 const waiting = new Map<HTMLElement, Place>();
 
-function move({ x, y, scale }: Place, element: HTMLElement): void {
+function move({ x, y, scale, turn }: Place, element: HTMLElement): void {
   const factor = scale.toFixed(4);
+  const rotation = turn ? ` rotateZ(${turn.toFixed(4)}rad)` : '';
   // Chromium parses the 3D forms on a fast path.
-  element.style.transform = `translate3d(${x.toFixed(2)}px,${y.toFixed(2)}px,0) scale3d(${factor},${factor},1)`;
+  element.style.transform = `translate3d(${x.toFixed(2)}px,${y.toFixed(2)}px,0) scale3d(${factor},${factor},1)${rotation}`;
 }
 
 function moveAll(): void {

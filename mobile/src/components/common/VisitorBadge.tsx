@@ -22,12 +22,11 @@ export function VisitorBadge({
   hasStory,
   markSize = size * 0.42,
 }: VisitorBadgeProps): ReactElement {
-  const out = -markSize * 0.22;
   return (
     <View style={[styles.badge, { width: size, height: size }]}>
       <Drawing svg={visitorRider(visitor, mood)} size={size} />
-      {isStarred && <Icon name="star" size={markSize} style={{ position: 'absolute', top: out, right: out }} />}
-      {hasStory && <Icon name="book" size={markSize} style={{ position: 'absolute', bottom: out, right: out }} />}
+      {isStarred && <Icon name="star" size={markSize} style={{ position: 'absolute', top: 0, right: 0 }} />}
+      {hasStory && <Icon name="book" size={markSize} style={{ position: 'absolute', bottom: 0, right: 0 }} />}
     </View>
   );
 }

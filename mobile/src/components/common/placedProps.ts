@@ -5,6 +5,8 @@ export interface Place {
   x: number;
   y: number;
   scale: number;
+  /** In radians, clockwise. */
+  turn?: number;
 }
 
 export interface PlacedProps {

@@ -13,6 +13,7 @@ const SHAPES = {
   plus: bold('M24 10v28M10 24h28'),
   minus: bold('M10 24h28'),
   check: `<path d="M11 25l9 9l17-19" stroke-width="12"/><path d="M11 25l9 9l17-19" stroke="${white}" stroke-width="6"/>`,
+  tick: `<circle cx="24" cy="24" r="21" fill="${land}" stroke-width="4"/><path d="M14 25l7 7l13-15" stroke-width="5.5"/>`,
   retry: `<path d="M38 27a14.5 14.5 0 1 1-6-15" stroke-width="6"/><path d="M37 5l3 15l-15-2z" fill="${ink}"/>`,
   gear: '<path d="M24 6v6M24 36v6M6 24h6M36 24h6M11.3 11.3l4 4M32.7 32.7l4 4M11.3 36.7l4-4M32.7 15.3l4-4" stroke-width="7"/><circle cx="24" cy="24" r="9.5" stroke-width="8"/>',
   erase: `<path d="M17 11h25v26h-25l-12-13z" fill="${white}"/><path d="M23 19l10 10M33 19l-10 10"/>`,

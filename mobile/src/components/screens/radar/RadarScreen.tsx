@@ -1,6 +1,8 @@
-import type { Visitor } from '@space-visitors/domain';
-import { router, useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { IsoDate, Visitor } from '@space-visitors/domain';
+import { visitorRider } from '@space-visitors/stories/heroes';
+import { useIsFocused } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '@/components/common/Covered';
@@ -8,64 +10,104 @@ import { NightSky } from '@/components/common/NightSky';
 import { GAP, LIST_WIDTH } from '@/constants/theme';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { explorer, usePreferences, useSky } from '@/store';
-import { claimTap, pauseTaps } from '@/store/tapPause';
-import { ComingLine } from './components/ComingLine';
+import { visitText } from '@/i18n/phrases';
+import { usePreferences } from '@/store';
+import { CatchFlight } from './components/CatchFlight';
 import { FirstRunGuide } from './components/FirstRunGuide';
 import { RadarHeader } from './components/RadarHeader';
-import { RadarSky } from './components/RadarSky';
+import { RadarSky, type SkyControls } from './components/RadarSky';
+import { BODY_PICTURES } from './components/SkyBody';
+import { SkyFurniture } from './components/SkyFurniture';
 import { StoryBringers } from './components/StoryBringers';
-import { VisitorRow } from './components/VisitorRow';
+import { VisitorPanel } from './components/VisitorPanel';
+import { arrange } from './layout/arrangement';
+import type { Body } from './layout/targets';
+import { DayReport } from './report/DayReport';
+import { useDayReport } from './report/useDayReport';
+import { useArrivalLine } from './useArrivalLine';
+import { useCatching } from './useCatching';
+import { useNote } from './useNote';
+import { useRadarDay } from './useRadarDay';
 
-const NOBODY: Visitor[] = [];
-/** What the header, the who-is-coming line, the row and the tab bar take between them. */
-const FURNITURE_HEIGHT = { short: 236, tall: 300 };
-
-async function meet(visitor: Visitor): Promise<void> {
-  if (!claimTap() || !(await explorer().catchVisitor(visitor))) return;
-  // On a slow disk the first pause is over by now, and the Radar takes taps until the Visitor has covered it.
-  pauseTaps();
-  router.push(`/visitor/${visitor.id}`);
-}
+/** The list narrows on a small phone held sideways, so that the corner buttons still clear the Radar. */
+const LEAST_RADAR_WIDTH = 300;
 
 export function RadarScreen(): ReactElement {
-  const sky = useSky();
+  const { t } = useTranslation();
   const isFocused = useIsFocused();
   const showsGuide = !usePreferences((preferences) => preferences.guideSeen);
   const insets = useSafeAreaInsets();
-  const { width, height, isWide, isShort, isSideways } = useScreenShape();
-  const [box, measure] = useBoxSize();
-  const visitors = sky?.visitors ?? NOBODY;
-  // The Radar keeps the screen's full width, so the line is the first thing to go.
-  const spareHeight = height - insets.top - insets.bottom - FURNITURE_HEIGHT[isShort ? 'short' : 'tall'];
-  const hasRoomForLine = isWide ? !isSideways : spareHeight >= Math.min(width, 480);
-  const row = <VisitorRow visitors={visitors} onGreet={meet} />;
+  const { width, isWide, isTablet, isSideways } = useScreenShape();
+  const [area, measure] = useBoxSize();
+  const [day, lookAt] = useRadarDay();
+  const [note, showNote] = useNote();
+  const [flight, catchVisitor] = useCatching();
+  const report = useDayReport(day.sky?.visitors ?? day.visitors);
+  const isCovered = showsGuide || report.isOpen;
+  const line = useArrivalLine(day, flight !== null);
+  const sky = useRef<SkyControls>(null);
+  const arrangement = area && arrange(area, { isWide, isTablet });
+  const isWeekOpen = arrangement?.kind === 'folded' && day.isLookingAhead;
 
+  function answerVisitor(visitor: Visitor): void {
+    if (day.kind === 'today') return void catchVisitor(visitor, sky.current?.spotOf(visitor));
+    sky.current?.wiggle(visitor.id);
+    if (day.kind !== 'later' || !day.date) return;
+    const text = visitText(t, { animal: visitor.animal, date: day.date }, day.today);
+    showNote({ svg: visitorRider(visitor, 'asleep'), text });
+  }
+  const answerBody = (body: Body): void => showNote({ svg: BODY_PICTURES[body], text: t(`radar.${body}`) });
+  function peek(date: IsoDate): void {
+    showNote(null);
+    lookAt(date === day.today ? null : date);
+  }
+
+  const header = (
+    <RadarHeader day={day} line={isCovered ? undefined : line} style={isSideways && styles.headerOverList} />
+  );
+  const listWidth = Math.min(LIST_WIDTH, width - insets.left - insets.right - LEAST_RADAR_WIDTH);
   return (
     <StoryBringers>
       <NightSky testID="radar-screen">
-        <Covered isCovered={showsGuide}>
-          {!isSideways && <RadarHeader sky={sky} />}
-          <View
-            style={[styles.fill, isWide && styles.sideBySide, { paddingLeft: insets.left, paddingRight: insets.right }]}
-          >
-            <View style={[styles.fill, isSideways && { marginTop: insets.top }]}>
-              {sky && hasRoomForLine && <ComingLine sky={sky} />}
-              <View testID="radar-box" style={styles.fill} onLayout={measure}>
-                {box && <RadarSky visitors={visitors} box={box} isShowing={isFocused} onGreet={meet} />}
+        <Covered isCovered={isCovered}>
+          {!isSideways && header}
+          <View style={[styles.fill, isWide && styles.sideBySide, { marginLeft: insets.left }]}>
+            <View style={[StyleSheet.absoluteFill, isSideways && { top: insets.top }]}>
+              {arrangement && (
+                <RadarSky
+                  key={day.date}
+                  ref={sky}
+                  day={day}
+                  frame={arrangement.sky}
+                  isShowing={isFocused}
+                  onVisitor={answerVisitor}
+                  onBody={answerBody}
+                />
+              )}
+            </View>
+            <View testID="radar-box" style={[styles.area, isSideways && { marginTop: insets.top }]} onLayout={measure}>
+              {arrangement && (
+                <SkyFurniture
+                  {...{ day, arrangement, note, isWeekOpen }}
+                  onToggleWeek={() => (isWeekOpen ? peek(day.today) : lookAt(day.today))}
+                  onPeek={peek}
+                  onTicks={report.open}
+                  onZoomIn={() => sky.current?.zoomIn()}
+                  onZoomOut={() => sky.current?.zoomOut()}
+                />
+              )}
+            </View>
+            <View style={isWide && { width: listWidth + insets.right }}>
+              {/* The header moves over the list, which leaves the Radar the whole height. */}
+              {isSideways && header}
+              <View style={[isWide && styles.fill, { marginRight: insets.right }]}>
+                <VisitorPanel {...{ day, isWeekOpen }} onVisitor={answerVisitor} onPeek={peek} onTicks={report.open} />
               </View>
             </View>
-            {isSideways ? (
-              // The header moves over the list, which leaves the Radar the whole height.
-              <View style={{ width: LIST_WIDTH + insets.right, marginRight: -insets.right }}>
-                <RadarHeader sky={sky} style={styles.headerOverList} />
-                {row}
-              </View>
-            ) : (
-              row
-            )}
           </View>
         </Covered>
+        {flight && <CatchFlight {...flight} />}
+        {report.isOpen && day.sky && <DayReport sky={day.sky} onClose={report.close} />}
         {showsGuide && <FirstRunGuide />}
       </NightSky>
     </StoryBringers>
@@ -74,6 +116,7 @@ export function RadarScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  area: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   sideBySide: { flexDirection: 'row' },
-  headerOverList: { paddingLeft: GAP, borderBottomRightRadius: 0 },
+  headerOverList: { paddingLeft: GAP / 2, borderBottomRightRadius: 0 },
 });

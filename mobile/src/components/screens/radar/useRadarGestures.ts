@@ -1,20 +1,22 @@
-import type { Visitor } from '@space-visitors/domain';
 import { useEffect } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import type { ManualGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { BoxSize } from '@/hooks/useBoxSize';
+import { useFingers } from '@/hooks/useFingers';
 import { useMotion } from '@/hooks/useMotion';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import type { Point } from '@/services/touch/fingers';
 import { stores } from '@/store';
-import type { RadarLayout } from './radarLayout';
-import { MOST_ZOOM, nearestOrbit, turnFor, type Point, type RadarView } from './radarView';
+import type { RadarLayout } from './layout/radarLayout';
+import { MOST_ZOOM, targetAt, turnFor } from './layout/radarView';
+import { targetsOf, type Target } from './layout/targets';
 import type { RadarMotion } from './useRadarMotion';
 import { useUnsharedMoves } from './useUnsharedMoves';
 
-const DRAG_DP = 12;
-// Small children press and hold.
-const LONGEST_TAP_MS = 3000;
 const FASTEST_COAST = 7;
+/** A touch this near the side of the screen is the hand that holds it, however soon it lifts. */
+const GRIP_DP = 12;
 
 function holdSkyUnderFinger(isHeld: boolean): void {
   stores.holdSky('finger', isHeld);
@@ -23,64 +25,70 @@ function holdSkyUnderFinger(isHeld: boolean): void {
 export function useRadarGestures(
   layout: RadarLayout,
   box: BoxSize,
-  { spin, zoom, coast, isHeld }: RadarMotion,
-  onGreet: (visitor: Visitor) => void,
-): ComposedGesture {
+  { view, spin, zoom, coast, idleSeconds, aim }: RadarMotion,
+  onTap: (target: Target) => void,
+): ManualGesture {
   const { isCalm } = useMotion();
-  const touched = useSharedValue(-1);
-  const zoomAtStart = useSharedValue(1);
-  const { side, tokenSize } = layout;
+  const screenWidth = useScreenShape().width;
+  const { side } = layout;
+  const targets = targetsOf(layout);
+  const reaches = targets.map(({ radius, angle, size, room }) => ({ radius, angle, size, room }));
   const orbits = layout.tokens.map(({ radius, angle }) => ({ radius, angle }));
 
-  useAnimatedReaction(
-    () => isHeld.get(),
-    (held) => scheduleOnRN(holdSkyUnderFinger, held),
-  );
+  const isTouched = useSharedValue(false);
+  /** By finger. It is chosen as the finger lands, so that the drift cannot change who is caught. */
+  const targetUnder = useSharedValue<Record<number, number>>({});
+  const lastTwoLandings = useSharedValue<Point[]>([]);
+  const zoomAtStart = useSharedValue(1);
   useEffect(() => () => holdSkyUnderFinger(false), []);
-  useUnsharedMoves(isHeld);
+  useUnsharedMoves(isTouched);
 
-  const greetToken = (index: number): void => {
-    const token = layout.tokens[index];
-    if (token) onGreet(token.visitor);
-  };
-  const view = (): RadarView => {
-    'worklet';
-    return { spin: spin.get(), zoom: zoom.get(), side };
-  };
   const fromMiddle = ({ x, y }: Point): Point => {
     'worklet';
     return { x: x - box.width / 2, y: y - box.height / 2 };
   };
 
-  const drag = Gesture.Pan()
-    .minDistance(DRAG_DP)
-    .averageTouches(true)
-    .onBegin(() => {
-      isHeld.set(true);
+  return useFingers({
+    onDown: (finger) => {
+      'worklet';
+      const point = fromMiddle(finger);
+      const stopsFlick = coast.get() !== 0;
+      targetUnder.set({ ...targetUnder.get(), [finger.id]: stopsFlick ? -1 : targetAt(reaches, point, view.get()) });
+      lastTwoLandings.set([...lastTwoLandings.get().slice(-1), point]);
       coast.set(0);
-    })
-    .onChange((event) => {
-      if (event.numberOfPointers > 1) return;
-      spin.set(spin.get() + turnFor(fromMiddle(event), { x: event.changeX, y: event.changeY }, view()));
-    })
-    .onEnd((event) => {
-      const speed = turnFor(fromMiddle(event), { x: event.velocityX, y: event.velocityY }, view());
-      if (!isCalm) coast.set(Math.max(-FASTEST_COAST, Math.min(FASTEST_COAST, speed)));
-    })
-    .onFinalize(() => isHeld.set(false));
-
-  const pinch = Gesture.Pinch()
-    .onStart(() => zoomAtStart.set(zoom.get()))
-    .onUpdate(({ scale }) => zoom.set(Math.max(1, Math.min(MOST_ZOOM, zoomAtStart.get() * scale))));
-
-  // The visitor is chosen as the first finger lands, so neither the drift nor a second finger changes who is met.
-  // Moving loses the race to the drag or the pinch. A `maxDistance` would, on the web, also fail any two-finger tap.
-  const tap = Gesture.Tap()
-    .maxDuration(LONGEST_TAP_MS)
-    .onBegin((event) => touched.set(nearestOrbit(orbits, fromMiddle(event), view(), tokenSize)))
-    .onEnd((_event, isTap) => {
-      if (isTap) scheduleOnRN(greetToken, touched.get());
-    });
-
-  return Gesture.Race(Gesture.Simultaneous(drag, pinch), tap);
+      idleSeconds.set(0);
+      isTouched.set(true);
+      scheduleOnRN(holdSkyUnderFinger, true);
+    },
+    onAllUp: () => {
+      'worklet';
+      isTouched.set(false);
+      scheduleOnRN(holdSkyUnderFinger, false);
+    },
+    onDrag: (drag) => {
+      'worklet';
+      idleSeconds.set(0);
+      spin.set(spin.get() + turnFor(fromMiddle(drag), { x: drag.changeX, y: drag.changeY }, view.get(), side));
+    },
+    onDragEnd: (drag, isLifted) => {
+      'worklet';
+      const speed = turnFor(fromMiddle(drag), { x: drag.velocityX, y: drag.velocityY }, view.get(), side);
+      if (isLifted && !isCalm) coast.set(Math.max(-FASTEST_COAST, Math.min(FASTEST_COAST, speed)));
+    },
+    onPinchStart: () => {
+      'worklet';
+      const [a, b] = lastTwoLandings.get();
+      if (a && b) aim(orbits, { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+      zoomAtStart.set(zoom.get());
+    },
+    onPinch: (scale) => {
+      'worklet';
+      zoom.set(Math.max(1, Math.min(MOST_ZOOM, zoomAtStart.get() * scale)));
+    },
+    onTap: ({ id, absoluteX }) => {
+      const target = targets[targetUnder.get()[id] ?? -1];
+      const isGrip = Math.min(absoluteX, screenWidth - absoluteX) < GRIP_DP;
+      if (target && !(isGrip && 'visitor' in target)) onTap(target);
+    },
+  });
 }

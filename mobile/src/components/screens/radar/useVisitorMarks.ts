@@ -1,7 +1,7 @@
-import { childName, isFollowed, type Visitor } from '@space-visitors/domain';
+import { caughtOn, childName, isFollowed, type Visitor } from '@space-visitors/domain';
 import { useTranslation } from 'react-i18next';
 import { moonsAwayText } from '@/i18n/phrases';
-import { useProgress } from '@/store';
+import { useProgress, useToday } from '@/store';
 import { useLanguage } from '@/store/language';
 import { useBringsStory } from './components/StoryBringers';
 
@@ -9,20 +9,25 @@ export interface VisitorMarks {
   isStarred: boolean;
   /** Catching it now would unlock a chapter. */
   hasStory: boolean;
+  /** It has been caught today. Until then it dozes. */
+  isAwake: boolean;
   /** All of it in words, for a screen reader. */
   label: string;
 }
 
-export function useVisitorMarks(visitor: Visitor): VisitorMarks {
+export function useVisitorMarks(visitor: Visitor, canBeCaught: boolean): VisitorMarks {
   const { t } = useTranslation();
   const language = useLanguage();
+  const today = useToday();
   const isStarred = useProgress((progress) => isFollowed(progress, visitor.id));
-  const hasStory = useBringsStory(visitor.animal);
+  const isAwake = useProgress((progress) => canBeCaught && caughtOn(progress, today).includes(visitor.id));
+  const hasStory = useBringsStory(visitor.animal) && canBeCaught;
   const words = [
     childName(visitor, language),
     moonsAwayText(t, visitor.lunarDist),
+    canBeCaught && t(isAwake ? 'radar.awake' : 'radar.asleep'),
     isStarred && t('radar.followed'),
     hasStory && t('radar.hasStory'),
   ];
-  return { isStarred, hasStory, label: words.filter(Boolean).join(', ') };
+  return { isStarred, hasStory, isAwake, label: words.filter(Boolean).join(', ') };
 }

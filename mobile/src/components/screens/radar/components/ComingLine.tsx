@@ -1,32 +1,28 @@
-import { nextWantedVisit, type ShownSky } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Pill } from '@/components/common/Pill';
-import { GAP } from '@/constants/theme';
-import { useScreenShape } from '@/hooks/useScreenShape';
 import { visitText } from '@/i18n/phrases';
-import { usePlus, useProgress, useToday } from '@/store';
+import type { RadarDay } from '../useRadarDay';
+import { useWantedVisit } from '../useWantedVisit';
 
-export function ComingLine({ sky }: { sky: ShownSky }): ReactElement | null {
+export function ComingLine({ day }: { day: RadarDay }): ReactElement | null {
   const { t } = useTranslation();
-  const { isTablet, isShort } = useScreenShape();
-  const today = useToday();
-  const visit = nextWantedVisit(sky, useProgress(), today, usePlus());
+  const visit = useWantedVisit(day);
   if (!visit) return null;
   return (
     <Pill
       testID="coming-line"
-      picture={<HeroFace animal={visit.animal} size={isTablet ? 40 : 28} />}
-      text={visitText(t, visit, today)}
-      size={isTablet ? 21 : 16}
+      picture={<HeroFace animal={visit.animal} size={24} />}
+      text={visitText(t, visit, day.today)}
+      size={15}
       maxScale={1.2}
-      style={[styles.line, { marginTop: isShort ? 8 : 14 }]}
+      style={styles.line}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  line: { alignSelf: 'flex-start', marginHorizontal: GAP, maxWidth: '94%' },
+  line: { alignSelf: 'center' },
 });

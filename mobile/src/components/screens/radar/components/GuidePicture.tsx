@@ -1,4 +1,5 @@
-import { SAMPLE_VISITORS, type AnimalType } from '@space-visitors/domain';
+import { SAMPLE_VISITORS, type AnimalType, type Visitor } from '@space-visitors/domain';
+import { visitorRock } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
@@ -6,14 +7,16 @@ import { Icon } from '@/components/common/Icon';
 import { Moving } from '@/components/common/Moving';
 import { NightSky } from '@/components/common/NightSky';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
-import { EARTH, MOON, ROCK } from '@/constants/art/space';
+import { EARTH, MOON } from '@/constants/art/space';
 import { FLOAT, PULSE, SWIPE } from '@/constants/keyframes';
 import { COLOURS, OUTLINE } from '@/constants/theme';
-import { ringsSvg } from '../radarArt';
+import { dishSvg } from '../radarArt';
 
 export type GuideStep = 'visitors' | 'spin' | 'tap';
 
-const RINGS = ringsSvg({
+export const PICTURE_HEIGHT = 186;
+
+const RINGS = dishSvg({
   side: 170,
   rings: [
     { moons: 1, radius: 34 },
@@ -21,27 +24,21 @@ const RINGS = ringsSvg({
   ],
 });
 
-function Example({ animal, size, hasStory }: { animal: AnimalType; size: number; hasStory?: boolean }): ReactElement {
-  return (
-    <VisitorBadge
-      visitor={SAMPLE_VISITORS.find((visitor) => visitor.animal === animal)!}
-      size={size}
-      hasStory={hasStory}
-    />
-  );
+function sampleOf(animal: AnimalType): Visitor {
+  return SAMPLE_VISITORS.find((visitor) => visitor.animal === animal)!;
 }
 
 export function GuidePicture({ step, unit }: { step: GuideStep; unit: number }): ReactElement {
   return (
-    <NightSky style={[styles.frame, { height: 186 * unit }]}>
+    <NightSky style={[styles.frame, { height: PICTURE_HEIGHT * unit }]}>
       {step === 'visitors' && (
         <>
           <Moving keyframes={FLOAT} ms={3600}>
-            <Drawing svg={ROCK} size={84 * unit} />
+            <Drawing svg={visitorRock(sampleOf('fox'))} size={84 * unit} />
           </Moving>
           <Icon name="play" size={36 * unit} />
           <Moving keyframes={FLOAT} ms={3600} phase={0.4}>
-            <Example animal="fox" size={104 * unit} />
+            <VisitorBadge visitor={sampleOf('fox')} size={124 * unit} />
           </Moving>
         </>
       )}
@@ -51,10 +48,10 @@ export function GuidePicture({ step, unit }: { step: GuideStep; unit: number }):
           <Drawing svg={EARTH} size={40 * unit} />
           <Drawing svg={MOON} size={18 * unit} style={[styles.placed, { left: 100 * unit, top: 52 * unit }]} />
           <View style={[styles.placed, { left: 8 * unit, top: 32 * unit }]}>
-            <Example animal="tiger" size={46 * unit} />
+            <VisitorBadge visitor={sampleOf('tiger')} size={54 * unit} />
           </View>
-          <View style={[styles.placed, { left: 124 * unit, top: 70 * unit }]}>
-            <Example animal="rabbit" size={42 * unit} />
+          <View style={[styles.placed, { left: 118 * unit, top: 70 * unit }]}>
+            <VisitorBadge visitor={sampleOf('rabbit')} size={50 * unit} />
           </View>
           <Moving keyframes={SWIPE} ms={2400} style={[styles.placed, { bottom: 2 }]}>
             <Icon name="hand" size={54 * unit} />
@@ -63,8 +60,8 @@ export function GuidePicture({ step, unit }: { step: GuideStep; unit: number }):
       )}
       {step === 'tap' && (
         <View>
-          <Example animal="bear" size={116 * unit} hasStory />
-          <Moving keyframes={PULSE} ms={1200} style={[styles.placed, { left: -18, bottom: -22 }]}>
+          <VisitorBadge visitor={sampleOf('bear')} size={140 * unit} mood="asleep" hasStory markSize={44 * unit} />
+          <Moving keyframes={PULSE} ms={1200} style={[styles.placed, { left: -10 * unit, bottom: -12 * unit }]}>
             <Icon name="hand" size={60 * unit} />
           </Moving>
         </View>

@@ -2,37 +2,37 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Placed } from '@/components/common/Placed';
 import type { Place } from '@/components/common/placedProps';
-import { MOST_ZOOM, placeOnScreen } from '../radarView';
-import type { Orbit } from '../spreadAngles';
+import { MOST_ZOOM, placeOnScreen, type Rider } from '../layout/radarView';
 import type { RadarMotion } from '../useRadarMotion';
 
 interface OrbitingProps extends ViewProps {
-  orbit: Orbit;
-  side: number;
-  size: number;
+  rider: Rider;
   motion: RadarMotion;
+  /** What `wiggle` calls it. */
+  name?: string;
 }
 
 /** Rides the Radar, upright. Its children are drawn `MOST_ZOOM` times their size, so that zooming in keeps them sharp. */
 export function Orbiting({
-  orbit: { radius, angle },
-  side,
-  size,
-  motion: { spin, zoom },
-  children,
+  rider: { radius, angle, size, room },
+  motion: { view },
+  name,
+  style,
   ...props
 }: OrbitingProps): ReactElement {
   const ride = (): Place => {
     'worklet';
-    const { x, y } = placeOnScreen({ radius, angle }, { spin: spin.get(), zoom: zoom.get(), side });
-    return { x, y, scale: zoom.get() / MOST_ZOOM };
+    const now = view.get();
+    const { x, y } = placeOnScreen({ radius, angle, room }, now);
+    const scale = now.zoom / MOST_ZOOM;
+    if (now.wiggler !== name || now.wiggled === 1) return { x, y, scale, turn: 0 };
+    const strength = Math.sin(Math.PI * now.wiggled);
+    return { x, y, scale: scale * (1 + 0.25 * strength), turn: 0.3 * strength * Math.sin(6 * Math.PI * now.wiggled) };
   };
   const drawn = size * MOST_ZOOM;
   return (
     <Placed place={ride} style={[styles.rider, { width: drawn, height: drawn, margin: -drawn / 2 }]}>
-      <View {...props} style={[styles.content, { borderRadius: drawn / 2 }]}>
-        {children}
-      </View>
+      <View {...props} style={[styles.content, { borderRadius: drawn / 2 }, style]} />
     </Placed>
   );
 }

@@ -1,13 +1,14 @@
-import { daysBetween, type IsoDate, type ShownSky } from '@space-visitors/domain';
+import { daysBetween, type IsoDate } from '@space-visitors/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { TabHeader } from '@/components/common/TabHeader';
 import { COLOURS } from '@/constants/theme';
-import { useToday } from '@/store';
+import { whenText } from '@/i18n/phrases';
+import type { RadarDay } from '../useRadarDay';
 
 function savedDayText(t: TFunction, date: IsoDate, today: IsoDate): string {
   if (date === today) return t('radar.savedToday');
@@ -15,22 +16,30 @@ function savedDayText(t: TFunction, date: IsoDate, today: IsoDate): string {
   return t('radar.savedOn', { date });
 }
 
-export function RadarHeader({ sky, style }: { sky: ShownSky | null; style?: StyleProp<ViewStyle> }): ReactElement {
-  const { t } = useTranslation();
-  const today = useToday();
-  if (!sky) return <TabHeader title={t('radar.looking')} style={style} />;
+function titleOf(t: TFunction, { kind, date, today, visitors }: RadarDay): string {
+  const count = visitors.length;
+  if (kind === 'awaited') return t('radar.looking');
+  if (kind === 'later' && date) return t('radar.later', { count, when: whenText(t, date, today) });
+  return t(date === today ? 'radar.today' : 'radar.visitors', { count });
+}
 
-  const badge = t('radar.practice') + (sky.date === null ? '' : ` (${savedDayText(t, sky.date, today)})`);
+interface RadarHeaderProps {
+  day: RadarDay;
+  /** What Read to me says. */
+  line?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function RadarHeader({ day, line, style }: RadarHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { sky, today } = day;
   return (
-    <TabHeader
-      title={t(sky.date === today ? 'radar.today' : 'radar.visitors', { count: sky.visitors.length })}
-      style={style}
-    >
-      {sky.isPractice && (
+    <TabHeader title={titleOf(t, day)} line={line} style={[styles.header, style]}>
+      {sky?.isPractice && (
         <Pill
           testID="practice-badge"
           picture={<Icon name="noInternet" size={20} />}
-          text={badge}
+          text={t('radar.practice') + (sky.date === null ? '' : ` (${savedDayText(t, sky.date, today)})`)}
           colour={COLOURS.paper}
           size={14}
         />
@@ -38,3 +47,7 @@ export function RadarHeader({ sky, style }: { sky: ShownSky | null; style?: Styl
     </TabHeader>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 6 },
+});

@@ -1,74 +1,119 @@
-import type { Visitor } from '@space-visitors/domain';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { caughtOn, type Visitor } from '@space-visitors/domain';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Drawing } from '@/components/common/Drawing';
-import { RoundButton } from '@/components/common/RoundButton';
-import { EARTH, MOON } from '@/constants/art/space';
-import type { BoxSize } from '@/hooks/useBoxSize';
-import { layOutRadar } from '../radarLayout';
-import { MOST_ZOOM } from '../radarView';
+import { COLOURS } from '@/constants/theme';
+import { lightBump } from '@/services/haptics';
+import { useProgress, useToday } from '@/store';
+import { playSound } from '@/store/sounds';
+import type { SkyFrame } from '../layout/arrangement';
+import { layOutRadar } from '../layout/radarLayout';
+import { placeOnScreen } from '../layout/radarView';
+import type { Body, Target } from '../layout/targets';
+import type { Spot } from '../useCatching';
+import type { RadarDay } from '../useRadarDay';
 import { useRadarGestures } from '../useRadarGestures';
 import { useRadarMotion } from '../useRadarMotion';
-import { Orbiting } from './Orbiting';
+import { useSkyTime } from '../useSkyTime';
 import { RadarDish } from './RadarDish';
+import { RingLabel } from './RingLabel';
+import { SkyBody } from './SkyBody';
 import { VisitorToken } from './VisitorToken';
 
-const CENTRE = { radius: 0, angle: 0 };
+/** In a bigger crowd the snores keep still, which is calmer and spares a slow device. */
+const MOST_LIVELY = 8;
+/** In radians. A wide Radar opens turned by this much, since its room for the Sun is at the side. */
+const SUN_TO_THE_SIDE = 0.9;
+const SHADE = [COLOURS.skyTop, COLOURS.skyTop, `${COLOURS.skyTop}00`] as const;
 
-interface RadarSkyProps {
-  visitors: readonly Visitor[];
-  box: BoxSize;
-  isShowing: boolean;
-  onGreet: (visitor: Visitor) => void;
+/** What the buttons round the sky may ask of it. */
+export interface SkyControls {
+  zoomIn: () => void;
+  zoomOut: () => void;
+  wiggle: (visitorId: string) => void;
+  /** Where a visitor is drawn just now, if it is. */
+  spotOf: (visitor: Visitor) => Spot | undefined;
 }
 
-export function RadarSky({ visitors, box, isShowing, onGreet }: RadarSkyProps): ReactElement {
-  const { t } = useTranslation();
-  const layout = layOutRadar(visitors, Math.min(box.width, box.height));
-  const { side, earthSize } = layout;
-  const motion = useRadarMotion(isShowing);
-  const gestures = useRadarGestures(layout, box, motion, onGreet);
-  const corner = Math.min(12, 2 + (Math.max(box.width, box.height) - side) / 4);
+interface RadarSkyProps {
+  ref: Ref<SkyControls>;
+  day: RadarDay;
+  frame: SkyFrame;
+  isShowing: boolean;
+  onVisitor: (visitor: Visitor) => void;
+  onBody: (body: Body) => void;
+}
+
+/** Lies under all else on the screen, so that a zoomed sky passes behind the buttons and is not cut off beside them. */
+export function RadarSky({ ref, day, frame, isShowing, onVisitor, onBody }: RadarSkyProps): ReactElement {
+  const layout = layOutRadar(day.visitors, frame, useSkyTime(day.date));
+  const { tokens, sun } = layout;
+  const motion = useRadarMotion(isShowing, frame.width > frame.height * 1.1 ? SUN_TO_THE_SIDE : 0);
+
+  function answer(target: Target): void {
+    playSound('tap');
+    lightBump();
+    if ('visitor' in target) return onVisitor(target.visitor);
+    motion.wiggle(target.body);
+    onBody(target.body);
+  }
+  const gestures = useRadarGestures(layout, frame, motion, answer);
+
+  const box = useRef<View>(null);
+  const corner = useRef({ x: 0, y: 0 });
+  useImperativeHandle(ref, () => ({
+    zoomIn() {
+      const awake = caughtOn(useProgress.getState(), useToday.getState());
+      const asleep = tokens.filter(({ visitor }) => !awake.includes(visitor.id));
+      motion.zoomIn(asleep.length > 0 ? asleep : tokens);
+    },
+    zoomOut: motion.zoomOut,
+    wiggle: motion.wiggle,
+    spotOf({ id }) {
+      const token = tokens.find(({ visitor }) => visitor.id === id);
+      if (!token) return undefined;
+      const view = motion.view.get();
+      const { x, y } = placeOnScreen(token, view);
+      const [left, top] = [corner.current.x + frame.width / 2, corner.current.y + frame.height / 2];
+      return { x: left + x, y: top + y, size: token.artSize * view.zoom };
+    },
+  }));
 
   return (
-    <>
+    <View style={styles.clip}>
       <GestureDetector gesture={gestures}>
-        <View testID="radar" collapsable={false} style={styles.sky}>
-          <RadarDish layout={layout} motion={motion} isShowing={isShowing} />
-          <Orbiting orbit={CENTRE} side={side} size={earthSize} motion={motion}>
-            <Drawing svg={EARTH} size={earthSize * MOST_ZOOM} />
-          </Orbiting>
-          <Orbiting orbit={layout.moon} side={side} size={earthSize * 0.38} motion={motion}>
-            <Drawing svg={MOON} size={earthSize * 0.38 * MOST_ZOOM} />
-          </Orbiting>
-          {layout.tokens.map((token) => (
-            <VisitorToken key={token.visitor.id} token={token} layout={layout} motion={motion} />
+        <View
+          ref={box}
+          testID="radar"
+          collapsable={false}
+          onLayout={() => box.current?.measureInWindow((x, y) => (corner.current = { x, y }))}
+          style={{ top: frame.top, width: frame.width, height: frame.height }}
+        >
+          <RadarDish layout={layout} motion={motion} isSearching={day.kind === 'awaited' && isShowing} />
+          {sun && <SkyBody body="sun" rider={sun} motion={motion} />}
+          <SkyBody body="earth" rider={layout.earth} motion={motion} sunAngle={sun?.angle} />
+          {tokens.map((token) => (
+            <VisitorToken
+              key={token.visitor.id}
+              token={token}
+              kind={day.kind}
+              motion={motion}
+              isLively={isShowing && tokens.length <= MOST_LIVELY}
+            />
+          ))}
+          <SkyBody body="moon" rider={layout.moon} motion={motion} sunAngle={sun?.angle} />
+          {layout.rings.map((ring) => (
+            <RingLabel key={ring.moons} ring={ring} side={layout.side} motion={motion} />
           ))}
         </View>
       </GestureDetector>
-      <RoundButton
-        testID="zoom-out"
-        icon="minus"
-        label={t('radar.zoomOut')}
-        repeatable
-        onPress={() => motion.zoomBy(-1)}
-        style={[styles.zoom, { left: corner, bottom: corner / 2 }]}
-      />
-      <RoundButton
-        testID="zoom-in"
-        icon="plus"
-        label={t('radar.zoomIn')}
-        repeatable
-        onPress={() => motion.zoomBy(1)}
-        style={[styles.zoom, { right: corner, bottom: corner / 2 }]}
-      />
-    </>
+      {frame.top > 0 && <LinearGradient colors={SHADE} locations={[0, 0.8, 1]} style={styles.behindWeek} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  zoom: { position: 'absolute' },
+  behindWeek: { position: 'absolute', top: 0, left: 0, right: 0, height: 88, pointerEvents: 'none' },
+  clip: { position: 'absolute', inset: 0, overflow: 'hidden' },
 });

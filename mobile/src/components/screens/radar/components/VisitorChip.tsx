@@ -5,40 +5,41 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PAPER } from '@/components/common/PaperCard';
 import { Squashy } from '@/components/common/Squashy';
-import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { onTwoLines } from '@/i18n/onTwoLines';
 import { moonsText } from '@/i18n/phrases';
 import { useLanguage } from '@/store/language';
+import type { RadarDay } from '../useRadarDay';
 import { useVisitorMarks } from '../useVisitorMarks';
+import { MarkedVisitor } from './MarkedVisitor';
 
-/** `tile` stacks the face over the distance, `slim` is for short screens, and `named` for a tablet's list. */
+/** `tile` stacks the picture over the distance, `slim` is for short screens, and `named` for a tablet's list. */
 export type ChipShape = 'tile' | 'slim' | 'named';
 
-const FACE_SIZES: Record<ChipShape, number> = { tile: 46, slim: 38, named: 58 };
+const PICTURE_SIZES: Record<ChipShape, number> = { tile: 52, slim: 44, named: 60 };
 
 interface VisitorChipProps {
   visitor: Visitor;
+  kind: RadarDay['kind'];
   shape: ChipShape;
-  onGreet: (visitor: Visitor) => void;
+  onPress: (visitor: Visitor) => void;
 }
 
-export function VisitorChip({ visitor, shape, onGreet }: VisitorChipProps): ReactElement {
+export function VisitorChip({ visitor, kind, shape, onPress }: VisitorChipProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { label, ...marks } = useVisitorMarks(visitor);
+  const marks = useVisitorMarks(visitor, kind === 'today');
   const distance = moonsText(t, visitor.lunarDist);
+  const size = PICTURE_SIZES[shape];
   return (
     <Squashy
       testID={`row-${visitor.id}`}
-      label={label}
+      label={marks.label}
       repeatable
-      onPress={() => onGreet(visitor)}
-      // A browser makes no click of two fingers. A finger that scrolled is cancelled, and never comes up.
-      onPointerUp={({ nativeEvent }) => nativeEvent.isPrimary === false && onGreet(visitor)}
-      style={[styles.chip, styles[shape], isCloserThanMoon(visitor.lunarDist) && styles.close]}
+      onPress={() => onPress(visitor)}
+      style={[styles.chip, styles[shape], isCloserThanMoon(visitor.lunarDist) && styles.close, styles[kind]]}
     >
-      <VisitorBadge visitor={visitor} size={FACE_SIZES[shape]} {...marks} />
+      <MarkedVisitor visitor={visitor} marks={marks} size={size} markSize={size * 0.38} />
       <View style={styles.words}>
         {shape === 'named' && (
           <AppText font="title" size={19} maxScale={1.3}>
@@ -55,9 +56,12 @@ export function VisitorChip({ visitor, shape, onGreet }: VisitorChipProps): Reac
 
 const styles = StyleSheet.create({
   chip: { ...PAPER, borderRadius: 16, minHeight: TOUCH, alignItems: 'center', paddingHorizontal: 8 },
-  tile: { minWidth: 92, paddingTop: 4, paddingBottom: 2, gap: 1 },
-  slim: { flexDirection: 'row', gap: 8, borderBottomWidth: 5 },
-  named: { flexDirection: 'row', gap: 12, paddingVertical: 6, paddingRight: 14 },
+  tile: { minWidth: 92, paddingTop: 1, borderBottomWidth: 6 },
+  slim: { flexDirection: 'row', gap: 8, borderBottomWidth: 5, paddingLeft: 4 },
+  named: { flexDirection: 'row', gap: 12, paddingVertical: 4, paddingRight: 14 },
   close: { backgroundColor: COLOURS.gold },
+  today: {},
+  later: { backgroundColor: COLOURS.mist },
+  awaited: { backgroundColor: COLOURS.mist, opacity: 0.6 },
   words: { flexShrink: 1 },
 });

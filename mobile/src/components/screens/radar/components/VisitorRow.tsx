@@ -1,32 +1,38 @@
 import { nearestFirst, type Visitor } from '@space-visitors/domain';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { GAP, LIST_WIDTH } from '@/constants/theme';
+import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { stores } from '@/store';
+import type { RadarDay } from '../useRadarDay';
 import { VisitorChip, type ChipShape } from './VisitorChip';
 
 interface VisitorRowProps {
-  visitors: readonly Visitor[];
-  onGreet: (visitor: Visitor) => void;
+  day: RadarDay;
+  onVisitor: (visitor: Visitor) => void;
+}
+
+function release(): void {
+  stores.holdSky('row', false);
 }
 
 /** Every visitor, nearest first: under the Radar, or beside it on a wide screen. */
-export function VisitorRow({ visitors, onGreet }: VisitorRowProps): ReactElement {
+export function VisitorRow({ day, onVisitor }: VisitorRowProps): ReactElement {
   const { t } = useTranslation();
   const { isWide, isTablet, isShort } = useScreenShape();
   const shape: ChipShape = isWide || isTablet ? 'named' : isShort ? 'slim' : 'tile';
-  const release = (): void => stores.holdSky('row', false);
+  // Turning the device replaces the list under the finger, which then never reports that it has lifted.
+  useEffect(() => release, [isWide, day.date]);
   return (
     <FlatList
-      key={String(isWide)}
+      key={`${isWide} ${day.date}`}
       testID="visitor-row"
       role="group"
       aria-label={t('radar.list')}
-      data={nearestFirst(visitors)}
+      data={nearestFirst(day.visitors)}
       keyExtractor={(visitor) => visitor.id}
-      renderItem={({ item }) => <VisitorChip visitor={item} shape={shape} onGreet={onGreet} />}
+      renderItem={({ item }) => <VisitorChip visitor={item} kind={day.kind} shape={shape} onPress={onVisitor} />}
       horizontal={!isWide}
       initialNumToRender={isWide ? 10 : 5}
       windowSize={5}
@@ -34,14 +40,16 @@ export function VisitorRow({ visitors, onGreet }: VisitorRowProps): ReactElement
       onTouchStart={() => stores.holdSky('row', true)}
       onTouchEnd={release}
       onTouchCancel={release}
-      style={isWide ? styles.beside : styles.under}
-      contentContainerStyle={[styles.chips, !isWide && { paddingVertical: isShort ? 4 : 10 }]}
+      style={!isWide && styles.under}
+      contentContainerStyle={[
+        styles.chips,
+        !isWide && { paddingVertical: isShort ? 4 : 8, paddingTop: isShort ? 4 : 12 },
+      ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   under: { flexGrow: 0, flexShrink: 0 },
-  beside: { flexGrow: 0, width: LIST_WIDTH },
   chips: { gap: 8, padding: GAP },
 });

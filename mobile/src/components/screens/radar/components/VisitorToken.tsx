@@ -1,37 +1,65 @@
 import type { ReactElement } from 'react';
-import { VisitorBadge } from '@/components/common/VisitorBadge';
-import type { RadarLayout, Token } from '../radarLayout';
-import { MOST_ZOOM } from '../radarView';
+import { StyleSheet, View } from 'react-native';
+import { Drawing } from '@/components/common/Drawing';
+import { Moving } from '@/components/common/Moving';
+import { SNORE } from '@/constants/keyframes';
+import type { Token } from '../layout/radarLayout';
+import { MOST_ZOOM } from '../layout/radarView';
+import { SNORES } from '../radarArt';
+import type { RadarDay } from '../useRadarDay';
 import type { RadarMotion } from '../useRadarMotion';
 import { useVisitorMarks } from '../useVisitorMarks';
+import { MarkedVisitor } from './MarkedVisitor';
 import { Orbiting } from './Orbiting';
 
 interface VisitorTokenProps {
   token: Token;
-  layout: RadarLayout;
+  kind: RadarDay['kind'];
   motion: RadarMotion;
+  /** Whether its snores rise and fall. */
+  isLively: boolean;
 }
 
 /** The Radar's own tap gesture catches it. The visitor row has the buttons for keyboards and screen readers. */
-export function VisitorToken({ token, layout: { side, tokenSize }, motion }: VisitorTokenProps): ReactElement {
-  const { label, ...marks } = useVisitorMarks(token.visitor);
+export function VisitorToken({ token, kind, motion, isLively }: VisitorTokenProps): ReactElement {
+  const { visitor } = token;
+  const marks = useVisitorMarks(visitor, kind === 'today');
+  const markSize = token.size * 0.32 * MOST_ZOOM;
+  const snores = <Drawing svg={SNORES} size={markSize * 0.85} />;
   return (
     <Orbiting
-      testID={`visitor-${token.visitor.id}`}
+      testID={`visitor-${visitor.id}`}
       accessible
       role="img"
-      aria-label={label}
-      orbit={token}
-      side={side}
-      size={tokenSize}
+      aria-label={marks.label}
+      name={visitor.id}
+      rider={token}
       motion={motion}
+      style={kind === 'awaited' && styles.faded}
     >
-      <VisitorBadge
-        visitor={token.visitor}
+      {!marks.isAwake && (
+        <View style={styles.snores}>
+          {isLively ? (
+            <Moving keyframes={SNORE} ms={3200} phase={token.radius % 1}>
+              {snores}
+            </Moving>
+          ) : (
+            snores
+          )}
+        </View>
+      )}
+      <MarkedVisitor
+        visitor={visitor}
+        marks={marks}
         size={token.artSize * MOST_ZOOM}
-        markSize={tokenSize * 0.34 * MOST_ZOOM}
-        {...marks}
+        markSize={markSize}
+        tickTestID={`greeted-${visitor.id}`}
       />
     </Orbiting>
   );
 }
+
+const styles = StyleSheet.create({
+  faded: { opacity: 0.3 },
+  snores: { position: 'absolute', top: '4%', right: '-5%', pointerEvents: 'none' },
+});

@@ -17,7 +17,7 @@ export function radarScale(
   { bend, moonShare }: ScaleShape,
 ): RadarScale {
   const moonRing = inner + (outer - inner) * moonShare;
-  const depth = Math.min(moonRing - inner, 18 - 9 * moonShare);
+  const depth = Math.min(moonRing - inner, 26 - 17 * moonShare);
   return (moons) =>
     isCloserThanMoon(moons)
       ? moonRing - depth * (1 - 0.4 * moons)

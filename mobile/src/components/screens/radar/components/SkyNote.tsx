@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Drawing } from '@/components/common/Drawing';
+import { Moving } from '@/components/common/Moving';
+import { PaperCard } from '@/components/common/PaperCard';
+import { POP_IN } from '@/constants/keyframes';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useNarrator } from '@/hooks/useNarrator';
+import { useScreenShape } from '@/hooks/useScreenShape';
+import type { Note } from '../useNote';
+
+/** A picture and one short line, which Read to me says. */
+export function SkyNote({ svg, text, testID }: Note & { testID: string }): ReactElement {
+  const { isTablet } = useScreenShape();
+  useAnnouncement(text);
+  useNarrator(text);
+  return (
+    <Moving keyframes={POP_IN} ms={220} once style={styles.place}>
+      <PaperCard testID={testID} style={styles.note}>
+        <Drawing svg={svg} size={isTablet ? 52 : 38} />
+        <AppText size={isTablet ? 21 : 16} style={styles.text}>
+          {text}
+        </AppText>
+      </PaperCard>
+    </Moving>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { maxWidth: '100%', alignSelf: 'center' },
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 62,
+    paddingVertical: 4,
+    paddingLeft: 8,
+    borderBottomWidth: 5,
+  },
+  text: { flexShrink: 1 },
+});
