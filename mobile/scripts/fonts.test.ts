@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { LANGUAGES } from '@space-visitors/domain';
+import { LANGUAGES, setText } from '@space-visitors/domain';
 import { openSync } from 'fontkit';
 import { FONTS, lineHeightFor } from '../src/constants/fonts';
+import { PACKED_CHAPTERS } from '../test/packedChapters';
 import { charactersFor } from './fontCharacters';
 
 for (const language of LANGUAGES) {
@@ -23,4 +24,22 @@ for (const language of LANGUAGES) {
       assert.deepEqual(missing, []);
     });
   }
+}
+
+for (const language of LANGUAGES) {
+  test(`no line of a page in ${language} is wider in its font than the Reader allows for`, () => {
+    const font = openSync(join(__dirname, '../generated/font-files', `${FONTS[language].body}.ttf`));
+    // From the table itself, as fontkit cannot read the outline of Jua's space.
+    const { metrics } = font.hmtx;
+    const advanceOf = (c) =>
+      metrics.get(Math.min(metrics.length - 1, font.glyphForCodePoint(c.codePointAt(0)).id)).advance;
+    const tooWide = PACKED_CHAPTERS.flatMap(({ pages }) => pages.map((page) => page.text[language])).flatMap((text) =>
+      setText({ text, language }, 16).lines.flatMap(({ words, width }) => {
+        const line = text.slice(words[0].start, words.at(-1).end).replaceAll('\u200B', '');
+        const ems = [...line].reduce((sum, c) => sum + advanceOf(c), 0) / font.unitsPerEm;
+        return ems > width + 0.2 ? line : [];
+      }),
+    );
+    assert.deepEqual(tooWide, []);
+  });
 }

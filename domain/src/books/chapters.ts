@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { AnimalSchema, type AnimalType } from '../visitors/animals';
+import { ANIMALS, AnimalSchema, type AnimalType } from '../visitors/animals';
 import { LanguageSchema, TextsSchema, type Texts } from '../family/languages';
 import { SceneSchema } from './scene';
 
@@ -28,6 +28,9 @@ export function parseChapterRef(animal: unknown, index: unknown): ChapterRef | u
 export function isBundled({ index }: ChapterRef): boolean {
   return index === 1;
 }
+
+/** Every chapter that has to be downloaded. */
+export const LATER_CHAPTERS: readonly ChapterRef[] = ANIMALS.flatMap(chaptersOf).filter((ref) => !isBundled(ref));
 
 /** The most that the app accepts as one chapter, uncompressed. */
 export const MAX_CHAPTER_BYTES = 1_000_000;

@@ -2,6 +2,7 @@ export * from './catching';
 export * from './chapters';
 export * from './lines';
 export * from './motions';
+export * from './offers';
 export * from './reading';
 export * from './scene';
 export * from './scenePictures';

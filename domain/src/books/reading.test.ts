@@ -3,12 +3,12 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { afterCatching, forAll, stampOn } from '../../test/arbitraries';
 import { chapterStates } from '../explorer/progress';
-import { afterChapter, chapterToRead, markRead } from './reading';
+import { afterChapter, chapterToRead, lastReadAt, markRead } from './reading';
 
 const fox = (index) => ({ animal: 'fox', index });
 const book = (open, read) =>
   read.reduce(
-    (progress, index) => markRead(progress, fox(index), stampOn(9)),
+    (progress, index, turn) => markRead(progress, fox(index), stampOn(9 + turn)),
     afterCatching(Array(open - 1).fill('fox')),
   );
 
@@ -45,4 +45,18 @@ test('an ending leads to the next chapter, to the hero, to a skipped chapter, or
   assert.deepEqual(afterChapter(book(2, [1, 2]), fox(2)), { kind: 'find-hero' });
   assert.deepEqual(afterChapter(book(5, [1, 2, 4, 5]), fox(5)), { kind: 'read-on', chapter: fox(3) });
   assert.deepEqual(afterChapter(book(5, INDEXES), fox(5)), { kind: 'book-finished' });
+});
+
+test('whichever chapter is read last ends with the whole book, and leads on when it is read again', () => {
+  assert.deepEqual(afterChapter(book(5, [2, 3, 4, 5, 1]), fox(1)), { kind: 'book-finished' });
+  assert.deepEqual(afterChapter(book(5, [2, 3, 4, 5, 1]), fox(2)), { kind: 'read-on', chapter: fox(3) });
+  assert.deepEqual(afterChapter(book(5, [2, 3, 4, 5, 1, 1]), fox(1)), { kind: 'read-on', chapter: fox(2) });
+});
+
+test('the last time that a chapter was read is kept', () => {
+  const progress = book(3, [1, 2, 1]);
+  assert.deepEqual(
+    [1, 2, 3].map((index) => lastReadAt(progress, fox(index))),
+    [stampOn(11).at, stampOn(10).at, undefined],
+  );
 });

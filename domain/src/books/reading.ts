@@ -17,16 +17,32 @@ export function bookStickerId(animal: AnimalType): string {
 }
 
 export function markRead(before: Progress, chapter: ChapterRef, stamp: Stamp): Progress {
-  if (chapterState(before, chapter) !== 'unlocked') return before;
+  const state = chapterState(before, chapter);
+  if (state === 'locked') return before;
+  if (state === 'read') return { ...before, rereadAt: { ...before.rereadAt, [chapterKey(chapter)]: stamp.at } };
   const progress = { ...before, readAt: { ...before.readAt, [chapterKey(chapter)]: stamp.at } };
   if (!isBookFinished(progress, chapter.animal)) return progress;
   return addToJournal(progress, { kind: 'sticker', refId: bookStickerId(chapter.animal) }, stamp);
 }
 
+/** When a chapter was last read to its end. */
+export function lastReadAt(progress: Progress, chapter: ChapterRef): string | undefined {
+  return progress.rereadAt?.[chapterKey(chapter)] ?? progress.readAt[chapterKey(chapter)];
+}
+
+/** True of the chapter that was read last of the five, until it is read again. */
+function hasJustFinishedBook(progress: Progress, chapter: ChapterRef): boolean {
+  const timeOf = (ref: ChapterRef): number => Date.parse(progress.readAt[chapterKey(ref)] ?? '');
+  const isReadOnce = progress.rereadAt?.[chapterKey(chapter)] === undefined;
+  return isReadOnce && chaptersOf(chapter.animal).every((other) => timeOf(other) <= timeOf(chapter));
+}
+
 export type AfterChapter = { kind: 'read-on'; chapter: ChapterRef } | { kind: 'find-hero' } | { kind: 'book-finished' };
 
 /** Where a chapter's last page leads. */
-export function afterChapter(progress: Progress, { animal, index }: ChapterRef): AfterChapter {
+export function afterChapter(progress: Progress, chapter: ChapterRef): AfterChapter {
+  const { animal, index } = chapter;
+  if (hasJustFinishedBook(progress, chapter)) return { kind: 'book-finished' };
   const next = chaptersOf(animal)[index];
   if (next)
     return chapterState(progress, next) === 'locked' ? { kind: 'find-hero' } : { kind: 'read-on', chapter: next };

@@ -1,9 +1,17 @@
 import * as v from 'valibot';
 
 /** Downloaded chapters by `chapterKey`. A path is relative, because iOS moves the documents folder on an update. */
-export const DownloadsSchema = v.record(v.string(), v.object({ localPath: v.string(), bytes: v.number() }));
+export const DownloadsSchema = v.record(
+  v.string(),
+  v.object({
+    localPath: v.string(),
+    bytes: v.number(),
+    /** The revision that the app's catalogue listed when the backend was last asked for the chapter. */
+    checkedFor: v.optional(v.string()),
+  }),
+);
 export type Downloads = v.InferOutput<typeof DownloadsSchema>;
 
-/** The page that a child stopped at, by `chapterKey`. */
+/** The page that a child stopped at, by `chapterKey`. It is 0 on the cover, and again once the ending is reached. */
 export const BookmarksSchema = v.record(v.string(), v.pipe(v.number(), v.integer(), v.minValue(0)));
 export type Bookmarks = v.InferOutput<typeof BookmarksSchema>;

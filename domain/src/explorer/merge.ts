@@ -17,6 +17,10 @@ function joinTables<T>(
   return joined;
 }
 
+function later(ours: string, theirs: string): string {
+  return Date.parse(theirs) > Date.parse(ours) ? theirs : ours;
+}
+
 function joinQuotas(ours: DailyQuota, theirs: DailyQuota): DailyQuota {
   return {
     storyHeroes: [...new Set([...ours.storyHeroes, ...theirs.storyHeroes])],
@@ -31,6 +35,7 @@ export function mergeProgress(ours: Progress, theirs: Progress): Progress {
     heroCaughtAt: joinTables(ours.heroCaughtAt, theirs.heroCaughtAt),
     unlockedAt: joinTables(ours.unlockedAt, theirs.unlockedAt),
     readAt: joinTables(ours.readAt, theirs.readAt),
+    ...(theirs.rereadAt && { rereadAt: joinTables(ours.rereadAt ?? {}, theirs.rereadAt, later) }),
     missionDoneAt: joinTables(ours.missionDoneAt, theirs.missionDoneAt),
     quotas: joinTables(ours.quotas, theirs.quotas, joinQuotas),
   };

@@ -20,6 +20,8 @@ export const ProgressSchema = v.object({
   /** By `chapterKey`. Separate from `readAt`, so that either can vouch for the other if one is damaged. */
   unlockedAt: v.record(v.string(), IsoTimeSchema),
   readAt: v.record(v.string(), IsoTimeSchema),
+  /** The last time that a chapter was read to its end again. `readAt` is the first time. */
+  rereadAt: v.optional(v.record(v.string(), IsoTimeSchema)),
   /** By local date, and only for dates on which something was spent. A date seen twice finds its own record. */
   quotas: v.record(IsoDateSchema, DailyQuotaSchema),
   followedAt: v.record(VisitorIdSchema, IsoTimeSchema),

@@ -11,8 +11,8 @@ export function goBack(): void {
   else router.replace('/radar');
 }
 
-export function chapterHref({ animal, index }: ChapterRef): Href {
-  return `/read/${animal}/${index}`;
+export function chapterHref({ animal, index }: ChapterRef, turnsItself = false): Href {
+  return turnsItself ? `/read/${animal}/${index}?turn=self` : `/read/${animal}/${index}`;
 }
 
 /** For every stack. From iOS 26, a drag to the right would otherwise leave the screen from anywhere on it. */

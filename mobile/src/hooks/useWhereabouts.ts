@@ -9,7 +9,7 @@ export function useWhereabouts(animal: AnimalType): string | undefined {
   const sky = useSky();
   const today = useToday();
   const outcome = catchOutcome(useProgress(), animal, today, usePlus());
-  if (!sky || outcome.kind === 'book-complete') return undefined;
+  if (!sky || sky.isAwaitingToday || outcome.kind === 'book-complete') return undefined;
   if (outcome.kind === 'unlocked' && isOnRadar(sky, animal))
     return t('library.hereNow', { animal: t(`animals.${animal}`) });
   const visit = nextVisit(sky, animal, today);

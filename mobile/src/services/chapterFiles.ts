@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 const PARTIAL = '.partial';
+/** A whole file that is about to replace another. A move deletes its target first, and the app may end in between. */
+const NEXT = '.next';
 
 // Asked for each time and never stored: iOS moves the documents folder on an update.
 function folder(): Directory {
@@ -10,19 +12,23 @@ function folder(): Directory {
 }
 
 export async function readChapterFile(name: string): Promise<string | undefined> {
-  const file = new File(folder(), name);
-  return file.exists ? file.text() : undefined;
+  return [name, name + NEXT]
+    .map((one) => new File(folder(), one))
+    .find((file) => file.exists)
+    ?.text();
 }
 
 /** Gives the size in bytes. A file has its real name only once it is whole. */
 export async function writeChapterFile(name: string, text: string): Promise<number> {
-  const partial = new File(folder(), name + PARTIAL);
+  const file = new File(folder(), name + PARTIAL);
+  const target = new File(folder(), name);
   try {
-    partial.create({ overwrite: true });
-    partial.write(text);
-    await partial.move(new File(folder(), name), { overwrite: true });
+    file.create({ overwrite: true });
+    file.write(text);
+    if (target.exists) await file.move(new File(folder(), name + NEXT), { overwrite: true });
+    await file.move(target, { overwrite: true });
   } catch (error) {
-    if (partial.exists) partial.delete();
+    if (file.name.endsWith(PARTIAL) && file.exists) file.delete();
     throw error;
   }
   return chapterFileSize(name);
@@ -32,12 +38,14 @@ export async function chapterFileSize(name: string): Promise<number> {
   return new File(folder(), name).size;
 }
 
-/** The names of the whole files, after clearing what an interrupted write left behind. */
+/** The names of the whole files, after clearing up or finishing an interrupted write. */
 export async function listChapterFiles(): Promise<string[]> {
-  const names: string[] = [];
   for (const file of folder().list()) {
     if (file.name.endsWith(PARTIAL)) file.delete();
-    else names.push(file.name);
+    else if (file.name.endsWith(NEXT))
+      await file.move(new File(folder(), file.name.replace(NEXT, '')), { overwrite: true });
   }
-  return names;
+  return folder()
+    .list()
+    .map((file) => file.name);
 }

@@ -8,7 +8,7 @@ import {
 } from '@space-visitors/domain';
 import * as v from 'valibot';
 import { fetchText } from './backend';
-import { readChapterFile, writeChapterFile } from './chapterFiles';
+import { readChapterFile } from './chapterFiles';
 
 const LONGEST_DOWNLOAD_MS = 90_000;
 
@@ -34,18 +34,17 @@ export async function readDownloadedChapter(ref: ChapterRef): Promise<ChapterPac
 }
 
 export interface DownloadOptions {
-  language: Language;
-  signal: AbortSignal;
-  onProgress: (fraction: number) => void;
+  language?: Language;
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
 }
 
-/** Checks the package before any of it is written. */
-export async function downloadChapter(
+/** Gives the checked package, and the text to keep. It has every language, whichever is asked for. */
+export async function fetchChapter(
   ref: ChapterRef,
-  { language, ...options }: DownloadOptions,
-): Promise<{ chapter: ChapterPackage; bytes: number }> {
+  { language = 'en', ...options }: DownloadOptions = {},
+): Promise<{ chapter: ChapterPackage; text: string }> {
   const path = `/chapters/${ref.animal}/${ref.index}?lang=${language}`;
   const text = await fetchText(path, { maxBytes: MAX_CHAPTER_BYTES, totalMs: LONGEST_DOWNLOAD_MS, ...options });
-  const chapter = parseChapter(text, ref);
-  return { chapter, bytes: await writeChapterFile(chapterFileName(ref), text) };
+  return { chapter: parseChapter(text, ref), text };
 }

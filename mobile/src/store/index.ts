@@ -24,7 +24,7 @@ export const stores = createStores({
 export const { useSettings, useToday, useHasPass, useExplorer, useExplorerList } = stores;
 export const { useEntitlement, useLastCheckFailed, usePlus } = stores;
 export const { useSky, useSavedSky } = stores;
-export const { useCatalogue, useDownloads } = stores;
+export const { useCatalogue, useDownloads, usePacking } = stores;
 export const { useUnsavedRecords } = stores.save;
 
 /** The child who is playing. An explorer's actions are called on this. */
@@ -45,4 +45,5 @@ export const useProgress = explorerHook((child) => child.useProgress);
 export const useCatch = explorerHook((child) => child.useCatch);
 export const useJournal = explorerHook((child) => child.useJournal);
 export const useShield = explorerHook((child) => child.useShield);
+export const useBookmarks = explorerHook((child) => child.useBookmarks);
 export const usePreferences = explorerHook((child) => child.usePreferences);

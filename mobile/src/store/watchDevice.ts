@@ -21,6 +21,7 @@ const CLOCK_CHECK_MS = 1000;
 async function fetchTheRest(): Promise<void> {
   await Promise.allSettled([stores.loadBundledBooks(), prepareSounds()]);
   for (const language of LANGUAGES) await loadFonts(language);
+  await stores.reviseDownloads().catch(() => {});
 }
 
 function checkClock(): void {

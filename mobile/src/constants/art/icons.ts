@@ -9,6 +9,7 @@ const bold = (path: string): string => `<path d="${path}" stroke-width="7"/>`;
 const SHAPES = {
   back: bold('M29 10L15 24l14 14'),
   next: bold('M19 10l14 14l-14 14'),
+  down: bold('M10 18l14 14l14-14'),
   close: bold('M13 13l22 22M35 13L13 35'),
   plus: bold('M24 10v28M10 24h28'),
   minus: bold('M10 24h28'),

@@ -1,4 +1,12 @@
-import { AnimalSchema, chaptersOf, heroFullName } from '@space-visitors/domain';
+import {
+  AnimalSchema,
+  chaptersOf,
+  chapterStates,
+  heroFullName,
+  isBookFinished,
+  nextLockedChapter,
+  type AnimalType,
+} from '@space-visitors/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,30 +16,44 @@ import { BackButton } from '@/components/common/BackButton';
 import { NightSky } from '@/components/common/NightSky';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { ScrollingColumn } from '@/components/common/ScrollingColumn';
+import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { WayBack } from '@/components/common/WayBack';
 import { GAP } from '@/constants/theme';
+import { useLockedChapter } from '@/hooks/useLockedChapter';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
 import { BookStatus } from './components/BookStatus';
 import { ChapterRow } from './components/ChapterRow';
 
 export function BookScreen(): ReactElement {
   const { t } = useTranslation();
+  const { animal } = useLocalSearchParams();
+  return v.is(AnimalSchema, animal) ? <Book animal={animal} /> : <WayBack title={t('lost.page')} />;
+}
+
+function Book({ animal }: { animal: AnimalType }): ReactElement {
+  const { t } = useTranslation();
   const language = useLanguage();
   const { isWide, isTablet, isSideways } = useScreenShape();
-  const { animal } = useLocalSearchParams();
-  if (!v.is(AnimalSchema, animal)) return <WayBack title={t('lost.page')} />;
+  const progress = useProgress();
+  const { message } = useLockedChapter(animal);
+  const allOpen = t(isBookFinished(progress, animal) ? 'reader.bookFinished' : 'library.allOpen');
+  const line = nextLockedChapter(progress, animal) ? message : allOpen;
+  const name = heroFullName(animal, language);
+  const hasUnread = chapterStates(progress, animal).includes('unlocked');
+  const spoken = `${name}\n${hasUnread ? t('library.pickChapter') : line}`;
 
   return (
     <NightSky testID="book-screen">
-      <ScreenHeader title={heroFullName(animal, language)} left={<BackButton />} />
+      <ScreenHeader title={name} left={<BackButton />} right={<SpeakerButton text={spoken} />} />
       <ScrollingColumn
         centred={isTablet}
         maxWidth={isWide ? 1040 : 640}
         style={[isWide && styles.sideBySide, isSideways && styles.fromTheTop]}
       >
         <View style={isWide && styles.status}>
-          <BookStatus animal={animal} />
+          <BookStatus animal={animal} line={line} />
         </View>
         <View style={[styles.chapters, isWide && styles.wideChapters]}>
           {chaptersOf(animal).map((chapter) => (

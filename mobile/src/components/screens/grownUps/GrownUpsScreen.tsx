@@ -8,6 +8,8 @@ import { DownloadedChapters } from './components/DownloadedChapters';
 import { Explorers } from './components/Explorers';
 import { GrownUpPage } from './components/GrownUpPage';
 import { Languages } from './components/Languages';
+import { PackForTrip } from './components/PackForTrip';
+import { ReadingHelp } from './components/ReadingHelp';
 import { Reminders } from './components/Reminders';
 import { Subscription } from './components/Subscription';
 
@@ -22,6 +24,7 @@ export function GrownUpsScreen(): ReactElement {
           <ClockNote />
           <Languages />
           <Comfort />
+          <ReadingHelp />
           <Reminders />
           <Explorers />
         </>
@@ -29,6 +32,7 @@ export function GrownUpsScreen(): ReactElement {
       second={
         <>
           <Subscription />
+          <PackForTrip />
           <DownloadedChapters />
           <Backups />
           <About />

@@ -25,7 +25,7 @@ export function LibraryScreen(): ReactElement {
 
   return (
     <NightSky testID="library-screen">
-      <TabHeader title={t('tabs.library')} />
+      <TabHeader title={t('tabs.library')} line={t('library.pickBook')} />
       <View style={styles.shelves} onLayout={measure}>
         <ScrollingColumn centred={isTablet} clears="none" maxWidth={isWide ? 1100 : 720} style={{ gap }}>
           {rows.map((row) => (

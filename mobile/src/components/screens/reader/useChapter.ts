@@ -1,15 +1,19 @@
-import type { ChapterPackage, ChapterRef } from '@space-visitors/domain';
+import { isBundled, type ChapterPackage, type ChapterRef } from '@space-visitors/domain';
 import { useEffect, useState } from 'react';
-import { stores } from '@/store';
+import { watchConnection } from '@/services/network';
+import { stores, useCatalogue } from '@/store';
 import { useLanguage } from '@/store/language';
+
+/** A chapter on the device opens sooner than this, with no card flashing by first. */
+const BLINK_MS = 500;
 
 export type ChapterLoad =
   | { status: 'opening' }
   | { status: 'downloading'; fraction: number }
   | { status: 'failed'; retry: () => void }
-  | { status: 'ready'; chapter: ChapterPackage; wasDownloaded: boolean };
+  | { status: 'ready'; chapter: ChapterPackage; isKept: boolean; wasDownloaded: boolean };
 
-/** Leaving the Reader cancels a download. */
+/** Leaving the Reader cancels a download. One that failed is tried again on reconnecting. */
 export function useChapter({ animal, index }: ChapterRef): ChapterLoad {
   const [load, setLoad] = useState<ChapterLoad>({ status: 'opening' });
   const [attempt, setAttempt] = useState(0);
@@ -19,17 +23,35 @@ export function useChapter({ animal, index }: ChapterRef): ChapterLoad {
     const show = (next: ChapterLoad): void => (leaving.signal.aborted ? undefined : setLoad(next));
     let wasDownloaded = false;
     const onProgress = (fraction: number): void => {
+      clearTimeout(blink);
       wasDownloaded = true;
       show({ status: 'downloading', fraction });
     };
+    const blink = setTimeout(() => onProgress(0), BLINK_MS);
     stores
       .openChapter({ animal, index }, { language: useLanguage.getState(), signal: leaving.signal, onProgress })
+      .finally(() => clearTimeout(blink))
       .then(
-        (chapter) => show({ status: 'ready', chapter, wasDownloaded }),
+        (opened) => show({ status: 'ready', ...opened, wasDownloaded }),
         () => show({ status: 'failed', retry: () => setAttempt(attempt + 1) }),
       );
     return () => leaving.abort();
   }, [animal, index, attempt]);
+
+  const retry = load.status === 'failed' ? load.retry : undefined;
+  useEffect(() => {
+    if (!retry) return;
+    let wasOnline = true;
+    const stoppers = [
+      watchConnection((isOnline) => {
+        if (isOnline && !wasOnline) retry();
+        wasOnline = isOnline;
+      }),
+      // The first chapters come with the catalogue, which may only have been slow.
+      useCatalogue.subscribe(() => isBundled({ animal, index }) && retry()),
+    ];
+    return () => stoppers.forEach((stop) => stop());
+  }, [retry, animal, index]);
 
   return load;
 }

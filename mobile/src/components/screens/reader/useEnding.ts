@@ -1,12 +1,14 @@
-import { afterChapter, type AfterChapter, type ChapterRef } from '@space-visitors/domain';
+import { afterChapter, type AfterChapter, type ChapterRef, type Offer } from '@space-visitors/domain';
 import { useTranslation } from 'react-i18next';
+import { useLockedChapter } from '@/hooks/useLockedChapter';
 import { useWhereabouts } from '@/hooks/useWhereabouts';
 import { useProgress } from '@/store';
 
 export interface Ending {
-  after: AfterChapter;
+  kind: AfterChapter['kind'];
   title: string;
   message?: string;
+  offer: Offer;
   /** All of it, for reading aloud. */
   spoken: string;
 }
@@ -14,13 +16,16 @@ export interface Ending {
 export function useEnding(chapter: ChapterRef): Ending {
   const { t } = useTranslation();
   const after = afterChapter(useProgress(), chapter);
+  const locked = useLockedChapter(chapter.animal);
   const whereabouts = useWhereabouts(chapter.animal);
-  const title = t(after.kind === 'book-finished' ? 'reader.bookFinished' : 'reader.theEnd');
-  const message = {
-    'read-on': undefined,
-    'find-hero': t(`library.lookFor.${chapter.animal}`),
-    'book-finished': t('reader.sticker'),
-  }[after.kind];
-  const spoken = [title, message, after.kind === 'find-hero' && whereabouts].filter(Boolean).join('\n');
-  return { after, title, message, spoken };
+  const { kind } = after;
+  const title = t(kind === 'book-finished' ? 'reader.bookFinished' : 'reader.theEnd');
+  const { message, offer }: Pick<Ending, 'message' | 'offer'> =
+    after.kind === 'read-on'
+      ? { offer: { kind: 'read', chapter: after.chapter } }
+      : after.kind === 'book-finished'
+        ? { message: t('reader.sticker'), offer: { kind: 'library' } }
+        : locked;
+  const lines = [title, message, kind === 'find-hero' && whereabouts, offer.kind === 'read' && t('reader.tapGreen')];
+  return { kind, title, message, offer, spoken: lines.filter(Boolean).join('\n') };
 }

@@ -1,8 +1,9 @@
-import { useEffect } from 'react';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { startTransition, useEffect, useState } from 'react';
+import type { ManualGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Place } from '@/components/common/placedProps';
+import { useFingers } from '@/hooks/useFingers';
 import { useMotion } from '@/hooks/useMotion';
 
 const TURN_MS = 320;
@@ -10,39 +11,56 @@ const FAR_ENOUGH = 0.18;
 const FLICK_DP_A_SECOND = 500;
 
 interface PageTurns {
-  swipe: PanGesture;
+  swipe: ManualGesture;
   /** Slides the strip on which the sheets lie side by side. */
   strip: () => Place;
+  /** The sheet on which the strip last came to rest. */
+  settledAt: number;
+  /** The sheets to draw: never more than three. */
+  drawn: number[];
 }
 
 export function usePageTurns(at: number, last: number, width: number, onTurn: (to: number) => void): PageTurns {
   const { isStill, slowdown } = useMotion();
   const duration = isStill ? 0 : TURN_MS * slowdown;
   const position = useSharedValue(at);
+  const [settledAt, setSettledAt] = useState(at);
 
-  useEffect(
-    () => position.set(withTiming(at, { duration, easing: Easing.out(Easing.cubic) })),
-    [at, duration, position],
-  );
+  useEffect(() => {
+    position.set(withTiming(at, { duration, easing: Easing.out(Easing.cubic) }));
+    const sliding = setTimeout(() => startTransition(() => setSettledAt(at)), duration);
+    return () => clearTimeout(sliding);
+  }, [at, duration, position]);
 
-  const swipe = Gesture.Pan()
-    .activeOffsetX([-12, 12])
-    .failOffsetY([-24, 24])
-    .onUpdate(({ translationX }) => {
+  const swipe = useFingers({
+    axis: 'x',
+    onDragStart() {
+      'worklet';
+      scheduleOnRN(setSettledAt, at);
+    },
+    onDrag({ translationX }) {
+      'worklet';
       const pulled = Math.max(-1, Math.min(1, translationX / width));
       position.set(Math.max(0, Math.min(last, at - pulled)));
-    })
-    .onEnd(({ translationX, velocityX }, isDone) => {
+    },
+    onDragEnd({ translationX, velocityX }, isLifted) {
+      'worklet';
       const isFlick = Math.abs(velocityX) > FLICK_DP_A_SECOND && velocityX * translationX > 0;
-      const turns = isDone && (Math.abs(translationX) > width * FAR_ENOUGH || isFlick);
+      const turns = isLifted && (Math.abs(translationX) > width * FAR_ENOUGH || isFlick);
       const to = turns ? Math.max(0, Math.min(last, at - Math.sign(translationX))) : at;
       position.set(withTiming(to, { duration, easing: Easing.out(Easing.cubic) }));
       if (to !== at) scheduleOnRN(onTurn, to);
-    });
+    },
+  });
 
   const strip = (): Place => {
     'worklet';
     return { x: -position.get() * width, y: 0, scale: 1 };
   };
-  return { swipe, strip };
+  // The sheet ahead waits until the strip rests or a finger pulls at it, so that no slide shares its frames with a new picture.
+  const ahead = at + Math.sign(at - settledAt);
+  const drawn = [at - 1, at, at + 1].filter(
+    (number) => number >= 0 && number <= last && (number === at || number !== ahead),
+  );
+  return { swipe, strip, settledAt, drawn };
 }

@@ -1,24 +1,26 @@
 import { hasCaught, isBookFinished, nextLockedChapter, type AnimalType } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { HeroFace } from '@/components/common/HeroFace';
 import { HeroWhereabouts } from '@/components/common/HeroWhereabouts';
 import { LivelyHero } from '@/components/common/LivelyHero';
+import { OfferButton } from '@/components/common/OfferButton';
 import { Sticker } from '@/components/common/Sticker';
 import { COLOURS, GAP } from '@/constants/theme';
+import { useLockedChapter } from '@/hooks/useLockedChapter';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useProgress } from '@/store';
 
 /** The hero, and how to get the next chapter. */
-export function BookStatus({ animal }: { animal: AnimalType }): ReactElement {
-  const { t } = useTranslation();
+export function BookStatus({ animal, line }: { animal: AnimalType; line: string }): ReactElement {
   const { height, isWide, isTablet, isSideways } = useScreenShape();
   const progress = useProgress();
   const size = Math.round(height * (isSideways ? 0.3 : isWide ? 0.4 : isTablet ? 0.2 : 0.14));
   const isFinished = isBookFinished(progress, animal);
-  const allOpen = isFinished ? t('reader.bookFinished') : t('library.allOpen');
+  const { offer } = useLockedChapter(animal);
+  // With nothing here to read or to catch, another book may have a chapter waiting.
+  const leadsAway = nextLockedChapter(progress, animal) && offer.kind === 'read' && offer.chapter.animal !== animal;
 
   return (
     <View style={styles.status}>
@@ -31,11 +33,12 @@ export function BookStatus({ animal }: { animal: AnimalType }): ReactElement {
           </View>
         )}
         <AppText size={isTablet ? 24 : 17} colour={COLOURS.paper} centred={isWide} style={styles.words}>
-          {nextLockedChapter(progress, animal) ? t(`library.lookFor.${animal}`) : allOpen}
+          {line}
         </AppText>
         {isFinished && <Sticker animal={animal} icon="book" size={isTablet ? 96 : 64} />}
       </View>
       <HeroWhereabouts animal={animal} />
+      {leadsAway && <OfferButton offer={offer} from={animal} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { ANIMALS, chapterKey, chaptersOf, heroName } from '@space-visitors/domain';
+import { chapterKey, heroName, LATER_CHAPTERS } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { HeroFace } from '@/components/common/HeroFace';
 import { useCatalogue, useDownloads } from '@/store';
 import { useLanguage } from '@/store/language';
+import { sizeText } from '../sizeText';
 import { Caption, Detail, Section } from './Section';
 
 export function DownloadedChapters(): ReactElement {
@@ -13,15 +14,11 @@ export function DownloadedChapters(): ReactElement {
   const language = useLanguage();
   const downloads = useDownloads();
   const catalogue = useCatalogue();
-  const chapters = ANIMALS.flatMap(chaptersOf).flatMap((ref) => {
+  const chapters = LATER_CHAPTERS.flatMap((ref) => {
     const key = chapterKey(ref);
     return downloads[key] ? [{ ...ref, key, bytes: downloads[key].bytes }] : [];
   });
   const totalBytes = chapters.reduce((sum, { bytes }) => sum + bytes, 0);
-  const sizeText = (bytes: number): string =>
-    bytes < 1e6
-      ? t('grownUps.downloads.kilobytes', { size: Math.ceil(bytes / 1e3) })
-      : t('grownUps.downloads.megabytes', { size: bytes / 1e6 });
 
   return (
     <Section testID="downloads" icon="book" title={t('grownUps.downloads.title')}>
@@ -33,11 +30,11 @@ export function DownloadedChapters(): ReactElement {
             <AppText size={16}>{catalogue[key]?.title[language] ?? heroName(animal, language)}</AppText>
             <Caption>{t('library.chapter', { index })}</Caption>
           </View>
-          <Caption>{sizeText(bytes)}</Caption>
+          <Caption>{sizeText(t, bytes)}</Caption>
         </View>
       ))}
       {chapters.length > 0 && (
-        <Detail testID="downloads-total" label={t('grownUps.downloads.total')} value={sizeText(totalBytes)} />
+        <Detail testID="downloads-total" label={t('grownUps.downloads.total')} value={sizeText(t, totalBytes)} />
       )}
     </Section>
   );

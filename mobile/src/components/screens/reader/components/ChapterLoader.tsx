@@ -7,6 +7,7 @@ import { HeroCard } from '@/components/common/HeroCard';
 import { Icon } from '@/components/common/Icon';
 import { NightSky } from '@/components/common/NightSky';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useChapter } from '../useChapter';
@@ -17,12 +18,13 @@ export function ChapterLoader({ chapter }: { chapter: ChapterRef }): ReactElemen
   const load = useChapter(chapter);
   useAnnouncement(load.status === 'ready' && load.wasDownloaded ? t('reader.downloaded') : undefined);
 
-  if (load.status === 'ready') return <OpenBook chapter={load.chapter} />;
+  if (load.status === 'ready') return <OpenBook chapter={load.chapter} isKept={load.isKept} />;
   if (load.status === 'opening') return <NightSky />;
   const hasFailed = load.status === 'failed';
+  const title = t(hasFailed ? 'reader.offline' : 'reader.downloading');
   return (
     <NightSky testID={hasFailed ? 'reader-offline' : 'reader-downloading'}>
-      <HeroCard animal={chapter.animal} title={t(hasFailed ? 'reader.offline' : 'reader.downloading')}>
+      <HeroCard animal={chapter.animal} title={title} corner={hasFailed && <SpeakerButton text={title} />}>
         {hasFailed && <Icon name="noInternet" size={52} style={styles.picture} />}
         {hasFailed ? (
           <ChunkyButton

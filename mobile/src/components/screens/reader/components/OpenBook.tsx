@@ -1,44 +1,69 @@
-import { type ChapterPackage } from '@space-visitors/domain';
+import type { ChapterPackage } from '@space-visitors/domain';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { BackButton } from '@/components/common/BackButton';
 import { Covered } from '@/components/common/Covered';
 import { Placed } from '@/components/common/Placed';
-import { SpeakerButton } from '@/components/common/SpeakerButton';
+import { Speaker } from '@/components/common/SpeakerButton';
 import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useNarrator } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { explorer } from '@/store';
-import { useLanguage } from '@/store/language';
-import { playSound } from '@/store/sounds';
-import { useDrawnSheets } from '../useDrawnSheets';
 import { useEnding } from '../useEnding';
 import { usePageTurns } from '../usePageTurns';
-import { BookSheet } from './BookSheet';
+import { usePlaceInBook } from '../usePlaceInBook';
+import { useSelfTurning } from '../useSelfTurning';
+import { useSheets } from '../useSheets';
+import { CoverSheet } from './CoverSheet';
 import { EndingSheet } from './EndingSheet';
+import { NoRoomNotice } from './NoRoomNotice';
 import { ReaderBar } from './ReaderBar';
 import { ReaderControls } from './ReaderControls';
+import { Sheet } from './Sheet';
 
-/** Sheet 0 is the cover, then come the pages, then the ending. */
-export function OpenBook({ chapter }: { chapter: ChapterPackage }): ReactElement {
-  const language = useLanguage();
-  const { width } = useScreenShape();
-  const { animal, index, pages } = chapter;
+function KeepAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function OpenBook({ chapter, isKept }: { chapter: ChapterPackage; isKept: boolean }): ReactElement {
+  const { width, isSideways } = useScreenShape();
+  const sheets = useSheets(chapter);
   const ending = useEnding(chapter);
-  const [at, setAt] = useState(() => Math.min(explorer().bookmarkOf(chapter), pages.length - 1));
-  const last = pages.length + 1;
-  const text = [chapter.title[language], ...pages.map((page) => page.text[language]), ending.spoken][at]!;
+  const [at, turnTo] = usePlaceInBook(chapter);
+  const [openedAt] = useState(at);
+  const last = sheets.length;
+  const text = sheets[at]?.words.text ?? ending.spoken;
   useAnnouncement(text);
+  const narrator = useNarrator(text);
+  const selfTurning = useSelfTurning(narrator, () => at < last && turnTo(at + 1));
 
-  function turnTo(to: number): void {
-    setAt(to);
-    playSound(to === last ? 'cheer' : 'page');
-    explorer().setBookmark(chapter, to < pages.length ? to : 0);
-    if (to === pages.length) void explorer().markRead({ animal, index });
+  function turnByHand(to: number): void {
+    // A child who turns back wants another look.
+    if (to < at) selfTurning.stop();
+    turnTo(to);
   }
-  const { swipe, strip } = usePageTurns(at, last, width, turnTo);
-  const drawn = useDrawnSheets(at, last);
+  const { swipe, strip, settledAt, drawn } = usePageTurns(at, last, width, turnByHand);
+  const layout = sheets[at]?.layout;
+  const fold = layout?.isSpread ? layout.paperAt : undefined;
+
+  function sheet(number: number): ReactElement {
+    const content = sheets[number];
+    const state = { isCurrent: number === at, isOpen: number === settledAt };
+    if (!content)
+      return (
+        <EndingSheet
+          animal={chapter.animal}
+          ending={ending}
+          isCurrent={state.isCurrent}
+          turnsItself={selfTurning.isOn}
+        />
+      );
+    if (number > 0) return <Sheet content={content} {...state} />;
+    return <CoverSheet chapter={chapter} content={content} selfTurning={selfTurning} {...state} />;
+  }
 
   return (
     <View testID="reader" style={styles.book}>
@@ -46,22 +71,32 @@ export function OpenBook({ chapter }: { chapter: ChapterPackage }): ReactElement
         <View collapsable={false} style={styles.book}>
           <Placed place={strip} style={[styles.strip, { width: width * (last + 1) }]}>
             {drawn.map((number) => (
-              <Covered key={number} isCovered={number !== at} style={[styles.slot, { left: number * width, width }]}>
-                {number === last ? (
-                  <EndingSheet animal={animal} ending={ending} />
-                ) : (
-                  <BookSheet chapter={chapter} number={number} isCurrent={number === at} />
-                )}
+              <Covered
+                key={number}
+                testID="reader-sheet"
+                isCovered={number !== at}
+                style={[styles.slot, { left: number * width, width }]}
+              >
+                {sheet(number)}
               </Covered>
             ))}
           </Placed>
         </View>
       </GestureDetector>
-      <ReaderBar>
+      {/* A phone on its side has no height to spare, so both buttons lie over the picture. */}
+      <ReaderBar endsAt={isSideways ? fold : undefined}>
         <BackButton icon="close" />
-        <SpeakerButton text={text} />
+        <Speaker narrator={narrator} />
       </ReaderBar>
-      <ReaderControls at={at} pageCount={pages.length} onTurn={turnTo} />
+      {!isKept && at === openedAt && <NoRoomNotice endsAt={fold} />}
+      <ReaderControls
+        at={at}
+        pageCount={chapter.pages.length}
+        fold={fold}
+        invitesTurn={narrator.hasFinished && !selfTurning.isOn}
+        onTurn={turnByHand}
+      />
+      {(narrator.isSpeaking || (selfTurning.isOn && at < last)) && <KeepAwake />}
     </View>
   );
 }
