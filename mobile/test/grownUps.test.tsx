@@ -174,7 +174,7 @@ test('the pass outlasts a short visit to NASA’s page, but not a long one', asy
 test('Restore brings back a plan that the app’s cache has lost', async () => {
   await launchAt('/grown-ups');
   await entitlementService.purchase('yearly');
-  stores.useEntitlement.setState(NO_ENTITLEMENT, true);
+  act(() => stores.useEntitlement.setState(NO_ENTITLEMENT, true));
   expect(screen.getByTestId('plan-status')).toHaveTextContent('Free');
   await press('plan-restore');
   expect(screen.getByTestId('plan-status')).toHaveTextContent('Plus, yearly');

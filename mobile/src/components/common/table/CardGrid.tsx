@@ -106,7 +106,7 @@ export function CardGrid(props: CardGridProps): ReactElement {
 
 const styles = StyleSheet.create({
   part: { gap: 6 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', zIndex: 1 },
   legend: { alignSelf: 'center' },
   faceDown: { backgroundColor: COLOURS.water },
   found: { backgroundColor: FOUND_PAPER },

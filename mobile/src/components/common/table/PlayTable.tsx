@@ -14,7 +14,7 @@ import { Board } from './boards/Board';
 import { CardGrid } from './CardGrid';
 import { Feedback } from './Feedback';
 import { StarRow } from './StarRow';
-import { tableUnit } from './tableLayout';
+import { boardShare, tableUnit } from './tableLayout';
 import { SidewaysPhoneTable, TallTable } from './Tables';
 import { TASKS } from './tasks';
 import { usePlay } from './usePlay';
@@ -59,7 +59,11 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
               size={18 * scale}
             />
           }
-          board={round.mechanic === 'pairs' ? null : <Board round={round} attempt={attempt} host={host} unit={unit} />}
+          board={
+            round.mechanic === 'pairs' ? null : (
+              <Board round={round} attempt={attempt} host={host} unit={unit} share={boardShare(shape, insets)} />
+            )
+          }
           cards={<CardGrid round={round} attempt={attempt} unit={unit} onTap={play.tap} />}
           feedback={<Feedback play={play} host={host} scale={scale} />}
         />

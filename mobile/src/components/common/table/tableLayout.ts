@@ -15,6 +15,7 @@ const UPRIGHT_HEIGHT = 640;
 const FIXED_HEIGHT = { bothTabletLines: 350, onePhoneLine: 178, noLine: 94 };
 /** The smallest still leaves a card wider than a touch target. */
 const [SMALLEST_UNIT, LARGEST_UNIT] = [0.8, 1.9];
+const SMALLEST_BOARD_SHARE = 0.65;
 
 function unitForHeight(height: number, { isWide, isTablet }: ScreenShape): number {
   if (!isWide) return Math.max(1, height / UPRIGHT_HEIGHT);
@@ -27,6 +28,12 @@ export function tableUnit(shape: ScreenShape, insets: EdgeInsets): number {
   const room = shape.isWide ? (width - 5 * GAP) / 2 : width - 2 * GAP;
   const byHeight = unitForHeight(shape.height - insets.top - insets.bottom, shape);
   return Math.min(room / BOARD.width, Math.max(SMALLEST_UNIT, byHeight), LARGEST_UNIT);
+}
+
+/** An upright screen that is too low shrinks the board alone, so that the cards and the hand stay above the hint. */
+export function boardShare({ height, isWide }: ScreenShape, insets: EdgeInsets): number {
+  const missing = isWide ? 0 : UPRIGHT_HEIGHT - (height - insets.top - insets.bottom);
+  return Math.min(1, Math.max(SMALLEST_BOARD_SHARE, 1 - missing / BOARD.height));
 }
 
 function hasWords(card: GameCard): boolean {

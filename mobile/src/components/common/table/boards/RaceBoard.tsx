@@ -24,7 +24,7 @@ export function RaceBoard({ racers, hasRun, unit }: RaceBoardProps): ReactElemen
   const fastest = Math.max(...racers.map(({ figure }) => figure));
   const course = (BOARD.width - RACER - FLAG - 8) * unit;
   return (
-    <View style={[styles.lanes, { gap: 5 * unit }]}>
+    <View style={{ width: BOARD.width * unit, gap: 5 * unit }}>
       {racers.map(({ visitor, figure }, lane) => {
         const flown = (course * figure) / fastest;
         const racer = <VisitorBadge visitor={visitor} size={RACER * unit} isStarred={hasRun && figure === fastest} />;
@@ -48,7 +48,6 @@ export function RaceBoard({ racers, hasRun, unit }: RaceBoardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  lanes: { alignSelf: 'stretch' },
   lane: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,9 +13,7 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 
 const STATE_WORDS = { won: 'done', next: 'available', locked: 'locked' } as const;
 const PATH_WIDTH = 6;
-/** On a lower screen, three rows of levels would push every game out of view. */
-const LEAST_HEIGHT_TO_WIND = 640;
-/** From stop to stop in a single row. One is then cut by the edge, which shows that the row slides. */
+/** From stop to stop in a single row. */
 const STRIDE = TOUCH + 8;
 
 interface StopProps {
@@ -61,12 +59,12 @@ function Stop({ level, state, size, onPlay }: StopProps): ReactElement {
 
 /**
  * The twelve levels on a path that winds to and fro. A level that is won shows its sticker.
- * On a short screen it is one row that slides, and opens at the next level.
+ * On a short screen that would push every game out of view, so it is one row that slides, opened at the next level.
  */
 export function LevelTrail({ levelsWon, onPlay }: Pick<StopProps, 'onPlay'> & { levelsWon: number }): ReactElement {
-  const { isTablet, isWide, height } = useScreenShape();
+  const { isTablet, isWide, isShort } = useScreenShape();
   const slider = useRef<ScrollView>(null);
-  const isOneRow = !isTablet && height < LEAST_HEIGHT_TO_WIND && !isWide;
+  const isOneRow = isShort && !isWide && !isTablet;
   const size = isTablet ? 76 : TOUCH;
   const columns = isOneRow ? SHIELD_LEVELS.length : isTablet && !isWide ? 6 : 4;
   const rows = Array.from({ length: SHIELD_LEVELS.length / columns }, (_, row) =>
@@ -97,7 +95,7 @@ export function LevelTrail({ levelsWon, onPlay }: Pick<StopProps, 'onPlay'> & { 
             horizontal
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={[styles.trail, { width: columns * STRIDE + 16 }]}
-            onLayout={() => slider.current?.scrollTo({ x: (levelsWon - 1) * STRIDE, animated: false })}
+            onLayout={() => slider.current?.scrollTo({ x: (levelsWon - 1.5) * STRIDE, animated: false })}
           >
             {trail}
           </ScrollView>
