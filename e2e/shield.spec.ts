@@ -238,4 +238,10 @@ test('on a phone held sideways, the next reward is in view and the hint leaves t
   const hint = await page.getByTestId(/^(instruction|hint)$/).boundingBox();
   const field = await page.getByTestId('shield-field').boundingBox();
   expect(hint.x + hint.width).toBeLessThan((field.width - field.height) / 2);
+
+  await page.setViewportSize({ width: 568, height: 320 });
+  await expect(async () => {
+    const words = await page.getByTestId(/^(instruction|hint)$/).boundingBox();
+    expect(words.y + words.height).toBeLessThan((await page.getByTestId('shield-target').boundingBox()).y);
+  }).toPass();
 });

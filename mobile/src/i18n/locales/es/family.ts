@@ -23,7 +23,7 @@ export const family: Translation<typeof english> = {
     add: 'Añadir un explorador',
     remove: 'Quitar a {{name}}',
     warning:
-      '¿Quitar a {{name}}? Sus capítulos, su diario y sus pegatinas se borrarán de este dispositivo. Solo una copia de seguridad puede recuperarlos.',
+      '¿Quitar a {{name}}? Sus capítulos, su diario y sus calcomanías se borrarán de este dispositivo. Solo una copia de seguridad puede recuperarlos.',
     keep: 'Conservar',
     removeForGood: 'Quitar para siempre',
     failed: 'No se pudo guardar. Libera espacio en este dispositivo y vuelve a intentarlo.',

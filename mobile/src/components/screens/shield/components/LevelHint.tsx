@@ -7,15 +7,18 @@ import { SpokenLine } from '@/components/common/SpokenLine';
 import { COLUMN, GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 
-const SIDEWAYS_WIDTH = 220;
+const SIDE_WIDTH = 220;
+/** The lanes are about as wide as the screen is high, and this much more leaves room for the hint beside them. */
+const LEAST_SPARE_WIDTH = 400;
 
-/** How to play, or a kind word after a miss. On a phone held sideways it keeps to the side of the short lanes. */
+/** How to play, or a kind word after a miss. On a long phone held sideways it keeps to the side of the lanes. */
 export function LevelHint({ isMissed }: { isMissed: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isSideways } = useScreenShape();
+  const { isTablet, isSideways, width, height } = useScreenShape();
   const insets = useSafeAreaInsets();
+  const isBeside = isSideways && width - height >= LEAST_SPARE_WIDTH;
   return (
-    <View style={[styles.line, isSideways && { left: insets.left + GAP, width: SIDEWAYS_WIDTH }]}>
+    <View style={[styles.line, isBeside && { left: insets.left + GAP, width: SIDE_WIDTH }]}>
       <View style={styles.column}>
         <SpokenLine
           testID={isMissed ? 'hint' : 'instruction'}
