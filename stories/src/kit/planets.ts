@@ -207,19 +207,20 @@ export function uranus(options: RingedGlobe = {}): string {
   return ringedPlanet({ rotate: 98, tilt: 0.38, ...options }, '#D0F7F2', surface, [[132, 160, '#DDF3FF']]);
 }
 
+/** Pale blue-green, a little bluer than Uranus. The deep blue of the well-known photographs was enhanced. */
 export function neptune(globe: Globe = {}): string {
   const surface = [
     bands([
-      [-66, '#5590F2'],
-      [-34, '#4A7DE8'],
-      [4, '#5C9AF5'],
-      [40, '#4676E0'],
-      [68, '#3A62CC'],
+      [-66, '#A3D8E8'],
+      [-34, '#8CCBE0'],
+      [4, '#A8DCEA'],
+      [40, '#86C5DC'],
+      [68, '#74B6D2'],
     ]),
-    flat.ellipse(-42, 26, 22, 13, '#2F4FB4'),
-    stroke('M-62 44q18 6 38 3M14-48q24 2 46-6M32-38q14 0 26-4M26 58q16 0 30-6', '#E6F4FF', 4.5),
+    flat.ellipse(-42, 26, 22, 13, '#5C9FC2'),
+    stroke('M-62 44q18 6 38 3M14-48q24 2 46-6M32-38q14 0 26-4M26 58q16 0 30-6', COLOURS.white, 4.5),
   ];
-  return sphere({ ...globe, colour: '#4370DA', surface });
+  return sphere({ ...globe, colour: '#82C2DA', surface });
 }
 
 /** The head is at x,y and the tail streams to the right until you `rotate` it. Point it away from the Sun. */
