@@ -1,9 +1,13 @@
 import {
+  actor,
+  character,
   cloud,
   COLOURS,
   dottedTrail,
-  exclamationMark,
+  fade,
+  flat,
   glow,
+  ink,
   jupiter,
   mars,
   milkyWay,
@@ -11,173 +15,352 @@ import {
   musicNote,
   picture,
   questionMark,
-  rays,
   saturn,
   sky,
   soundWaves,
   sparkle,
+  speechBubble,
   speedLines,
   stars,
+  stroke,
   sun,
   thoughtBubble,
+  type Fragment,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { fish } from '../cast/fish';
 import { grandpa } from '../cast/grandpa';
-import { oona } from '../cast/oona';
+import { oona, stillOona } from '../cast/oona';
+import { rock } from '../cast/rock';
 import { voyager } from '../cast/voyager';
-import { cover, starscape } from '../scenery/outerSpace';
-import { ball, bouncingBall, song } from '../scenery/props';
+import { cover, farSun, starscape } from '../scenery/outerSpace';
+import { ball, popping, singing, song, unfinished } from '../scenery/props';
 import { bubbles, lighthouse, openSea, seabed, splash, underwater, waves } from '../scenery/sea';
 
 const nightSong = picture(
   sky('night'),
   stars({ height: 300 }),
-  moon({ x: 130, y: 140, r: 44 }),
-  openSea(300, '#2F62C4', 110),
-  lighthouse({ x: 510, y: 304, scale: 0.7 }),
-  song([
-    [330, 300],
-    [400, 210],
-    [380, 130],
-    [470, 80],
-  ]),
-  oona({ x: 250, y: 280, size: 230, helmet: false, pose: 'cheer', mood: 'singing', rider: { mood: 'grumpy' } }),
+  moon({ x: 500, y: 230, r: 30 }),
+  openSea(320, '#2F62C4', 500),
+  lighthouse({ x: 60, y: 324, scale: 0.6 }),
+  singing(
+    'song',
+    [
+      [320, 270],
+      [385, 225],
+      [395, 140],
+      [470, 100],
+    ],
+    { scale: 1.1 },
+  ),
+  oona(
+    {
+      x: 230,
+      y: 290,
+      size: 215,
+      helmet: false,
+      view: 'side',
+      pose: 'arch',
+      mood: 'singing',
+      rider: { mood: 'sulking', gaze: [1, 0.6] },
+    },
+    { idle: 'breathe', tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'laughing' } },
+  ),
   waves(368, '#2B7AD1', 20, 0.92),
   bubbles('night', 400, 150),
   seabed(),
-  fish({ x: 160, y: 462, scale: 0.85, muffled: true, mood: 'grumpy' }),
-  fish({ x: 310, y: 490, scale: 0.7, muffled: true, mood: 'sleepy', colour: COLOURS.pink }),
-  fish({ x: 450, y: 450, scale: 0.9, flip: true, muffled: true, mood: 'worried', colour: COLOURS.gold }),
+  character(
+    'orange fish',
+    fish,
+    { x: 170, y: 465, scale: 0.9, rotate: -14, muffled: true, mood: 'cross', lookAt: [260, 280] },
+    { idle: 'float', tap: 'shiver', tapped: { mood: 'straining' } },
+  ),
+  character(
+    'gold fish',
+    fish,
+    {
+      x: 430,
+      y: 460,
+      flip: true,
+      rotate: 12,
+      muffled: true,
+      mood: 'worried',
+      colour: COLOURS.gold,
+      lookAt: [260, 280],
+    },
+    { idle: 'float', tap: 'wiggle', pivot: 'middle', tapped: { mood: 'dizzy' } },
+  ),
 );
 
 const grandpasTale = picture(
   underwater(),
-  grandpa({ x: 450, y: 380, scale: 0.95, mood: 'thinking' }),
-  thoughtBubble({
-    x: 240,
+  character(
+    'grandpa',
+    grandpa,
+    { x: 465, y: 395, scale: 0.95, mood: 'worried', fin: 'scratching', lookAt: [330, 100] },
+    { tap: { motion: 'wiggle', sound: 'hum' }, pivot: 'middle', tapped: { mood: 'laughing' } },
+  ),
+  popping(thoughtBubble, {
+    x: 345,
     y: 150,
-    width: 250,
-    height: 160,
-    towards: [330, 272],
-    colour: '#2B2273',
+    width: 260,
+    height: 150,
+    towards: [385, 255],
+    colour: '#3B3190',
     content: [
-      voyager({ x: -36, y: -12, scale: 0.36 }),
-      musicNote({ x: 56, y: -20, scale: 0.6 }),
-      questionMark({ x: 84, y: 16, scale: 0.6 }),
+      voyager({ x: -56, y: -18, scale: 0.34, lookAt: [-200, 0] }),
+      musicNote({ x: 28, y: -8, scale: 0.6 }),
+      musicNote({ x: 56, y: 10, scale: 0.45, double: true }),
+      questionMark({ x: 92, scale: 0.7, colour: COLOURS.pink }),
     ],
   }),
-  oona({
-    x: 165,
-    y: 430,
-    size: 170,
-    helmet: false,
-    pose: 'reach',
-    mood: 'wonder',
-    look: 'up',
-    rider: { mood: 'worried' },
+  oona(
+    {
+      x: 160,
+      y: 410,
+      size: 175,
+      helmet: false,
+      pose: 'cheer',
+      mood: 'excited',
+      lookAt: [400, 300],
+      rider: { mood: 'worried', gaze: [0.2, 1] },
+    },
+    { opens: { motion: 'hop', after: 1400 }, before: { mood: 'curious' }, tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+);
+
+const luckyBall = picture(
+  sky('dawn'),
+  cloud({ x: 70, y: 130, scale: 0.6 }),
+  openSea(380, '#4C9BE8', 60),
+  character(
+    'grandpa',
+    grandpa,
+    { x: 545, y: 400, scale: 1.05, rotate: 4, mood: 'talking', fin: 'offering', lookAt: [200, 400] },
+    { tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'laughing' } },
+  ),
+  oona(
+    {
+      x: 150,
+      y: 415,
+      size: 195,
+      pose: 'sit',
+      mood: 'excited',
+      reachFor: [300, 440],
+      lookAt: [330, 400],
+      rider: { mood: 'surprised', gaze: [-0.3, -1] },
+    },
+    { idle: 'breathe', tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
+  actor('ball', ball(312, 405, 36), {
+    opens: { motion: 'leap', x: 30, y: 14, turn: 120, after: 300 },
+    tap: 'hop',
+    pivot: 'middle',
   }),
+  waves(505, '#3C8FE0', 30, 0.94),
+  popping(
+    speechBubble,
+    {
+      x: 350,
+      y: 160,
+      width: 310,
+      height: 150,
+      towards: [410, 310],
+      colour: '#3B3190',
+      content: [
+        farSun(-112, 0, 13),
+        dottedTrail('M-88 0q30-24 60 0t60 0', COLOURS.paper, 5),
+        voyager({ x: 84, y: -20, scale: 0.3, lookAt: [-200, 0] }),
+      ],
+    },
+    1700,
+  ),
 );
 
 const liftOff = picture(
-  sky('dawn'),
-  sun({ x: 480, y: 440, r: 84, rays: false, outline: false }),
-  cloud({ x: 90, y: 170, scale: 0.8 }),
-  openSea(460, '#4C9BE8', 480),
-  splash({ x: 190, y: 530, scale: 0.95 }),
-  grandpa({ x: 470, y: 520, scale: 0.45, mood: 'laughing' }),
-  waves(530, '#3C8FE0'),
-  oona({ x: 290, y: 245, size: 230, pose: 'jump', mood: 'laughing', rider: { mood: 'surprised' } }),
-  ball(488, 190, 40),
-);
-
-const lookingBack = picture(
-  starscape('violet', 3),
-  sun({ x: 110, y: 170, r: 17 }),
-  mars({ x: 170, y: 250, r: 11, phase: 0.75 }),
-  jupiter({ x: 90, y: 520, r: 170 }),
-  oona({
-    x: 385,
-    y: 300,
-    size: 220,
-    flip: true,
-    pose: 'shrug',
-    mood: 'surprised',
-    look: 'left',
-    rider: { mood: 'thinking' },
+  sky('day'),
+  sun({ x: 90, y: 340, r: 66, rays: false, outline: false }),
+  cloud({ x: 520, y: 340, scale: 0.7 }),
+  openSea(450, '#4C9BE8', 90),
+  speedLines({ x: 225, y: 400, rotate: -62, length: 110, spread: 110 }),
+  oona(
+    {
+      x: 325,
+      y: 250,
+      size: 205,
+      view: 'side',
+      pose: 'fly',
+      tilt: -26,
+      mood: 'laughing',
+      carrying: ball(452, 170, 34),
+      rider: { mood: 'scared', curls: 'swept', before: { mood: 'proud', curls: 'perky', ms: 1100 } },
+    },
+    { opens: { motion: 'glide', x: -150, y: 290, after: 700, ms: 1300 }, tap: { motion: 'lunge', x: 24, y: -34 } },
+  ),
+  actor('splash', splash({ x: 180, y: 545, scale: 0.8 }), {
+    opens: { motion: 'appear', after: 900, sound: 'bump' },
+    tap: 'squash',
   }),
-  ball(226, 372, 40),
-  exclamationMark({ x: 250, y: 140, rotate: -14 }),
+  character(
+    'grandpa',
+    grandpa,
+    { x: 460, y: 505, scale: 0.5, fin: 'waving', lookAt: [330, 250] },
+    { tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
+  waves(535, '#3C8FE0'),
 );
 
-const growingSong = picture(
+const twelveVerses = picture(
+  starscape('amber', 3),
+  sun({ x: 70, y: 250, r: 46, rays: false, outline: false }),
+  mars({ x: 95, y: 510, r: 84 }),
+  actor('rock', rock({ x: 455, y: 420, scale: 0.85 }), { idle: 'float', tap: { motion: 'shiver', sound: 'bump' } }),
+  singing(
+    'song',
+    [
+      [335, 370],
+      [395, 290],
+      [470, 260],
+      [490, 180],
+      [430, 115],
+    ],
+    { scale: 0.95 },
+  ),
+  oona(
+    {
+      x: 235,
+      y: 365,
+      size: 190,
+      pose: 'cheer',
+      mood: 'singing',
+      rider: { mood: 'worried', arms: 'raised', gaze: [1, 0.5] },
+    },
+    { tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'wonder' } },
+  ),
+  ball(330, 510, 30),
+  unfinished(335, 140, [312, 212], 1800),
+);
+
+const warmTail = picture(
   starscape('rose', 5),
-  rays({ x: 240, y: 380 }),
-  song(
-    [
-      [330, 330],
-      [440, 300],
-      [490, 230],
-    ],
-    1.2,
+  sun({ x: 95, y: 130, r: 46, rays: false, outline: false }),
+  flat.path('M60 150L130 110L250 330L40 420Z', fade(COLOURS.gold, 0.7)),
+  actor('rock', rock({ x: 510, y: 440, scale: 0.95, rotate: 8 }), { tap: { motion: 'shiver', sound: 'bump' } }),
+  glow(135, 335, 130, COLOURS.orange, 0.95),
+  oona(
+    {
+      x: 265,
+      y: 390,
+      size: 245,
+      pose: 'shrug',
+      flip: false,
+      mood: 'embarrassed',
+      lookAt: [60, 330],
+      rider: { mood: 'sulking', gaze: [0, 1], arms: 'pointing' },
+    },
+    {
+      opens: { motion: 'wiggle', ms: 1800 },
+      before: { mood: 'laughing' },
+      tap: 'squash',
+      tapped: { mood: 'giggling' },
+    },
   ),
-  song(
-    [
-      [250, 260],
-      [250, 130],
-      [350, 110],
-    ],
-    1.4,
-    COLOURS.ice,
-  ),
-  sun({ x: 470, y: 130, r: 15 }),
-  oona({ x: 240, y: 400, size: 290, pose: 'cheer', mood: 'singing', rider: { mood: 'grumpy', wearing: 'earmuffs' } }),
-  ball(480, 420, 50),
-);
-
-const runawayBall = picture(
-  starscape('teal', 6),
-  jupiter({ x: 540, y: 560, r: 110 }),
-  dottedTrail('M330 320Q390 190 500 130'),
-  ball(372, 250, 36),
-  ball(436, 178, 19, 90),
-  glow(502, 128, 36, COLOURS.gold),
-  ball(502, 128, 8),
-  oona({
-    x: 215,
-    y: 410,
-    size: 220,
-    pose: 'cheer',
-    mood: 'worried',
-    look: 'right',
-    rider: { mood: 'thinking', look: [1, -1] },
+  actor('warmth', stroke('M84 290q-12-12 0-24t0-24M120 262q-12-12 0-24t0-24M160 252q-12-12 0-24t0-24', '#FFE9AE', 7), {
+    idle: 'shimmer',
+    opens: { motion: 'dawn', after: 600 },
   }),
 );
 
-const bigAsEver = picture(
-  starscape('amber', 7),
-  sun({ x: 330, y: 110, r: 14 }),
-  speedLines({ x: 50, y: 370, spread: 180 }),
-  oona({ x: 215, y: 370, size: 280, pose: 'fly', mood: 'laughing', rider: { mood: 'proud' } }),
-  bouncingBall(466, 335, 54),
+/** They hang from the tail of the `stand` pose in profile. */
+function icicles(): Fragment {
+  const spikes = ink.path('M-90 55L-85 80L-80 60L-73 90L-67 60L-60 83L-55 64L-47 94L-41 72L-35 93L-30 74Z', '#E6FAFF', {
+    width: 2,
+  });
+  return actor('icicles', spikes, {
+    opens: { motion: 'appear', after: 2800, sound: 'twinkle' },
+    pivot: 'top',
+    tap: { motion: 'shiver', sound: 'twinkle' },
+  });
+}
+
+const fartherAndFarther = picture(
+  starscape('teal', 6),
+  dottedTrail('M120 130Q330 130 250 220T110 330', COLOURS.ice, 5),
+  actor('sun', sun({ x: 110, y: 130, r: 11, rays: false, outline: false }), {
+    opens: { motion: 'glide', scale: 4, ms: 2800, sound: null },
+    pivot: 'middle',
+  }),
+  mars({ x: 180, y: 132, r: 6 }),
+  jupiter({ x: 275, y: 165, r: 30 }),
+  saturn({ x: 160, y: 270, r: 44 }),
+  oona(
+    {
+      x: 345,
+      y: 410,
+      size: 225,
+      view: 'side',
+      pose: 'stand',
+      mood: 'determined',
+      wearing: { body: icicles() },
+      carrying: ball(505, 480, 32),
+      rider: { mood: 'straining', facing: 'behind' },
+    },
+    { opens: { motion: 'glide', x: -90, y: -50, scale: 0.7, ms: 2800 }, tap: 'shiver', tapped: { mood: 'straining' } },
+  ),
 );
 
 const firstPing = picture(
   starscape('deep', 8),
-  milkyWay({ y: 220 }),
-  saturn({ x: 490, y: 490, r: 56 }),
-  sparkle(490, 140, 14, COLOURS.white),
-  soundWaves({ x: 490, y: 140, rotate: 160, count: 5, gap: 30, colour: COLOURS.gold }),
-  oona({ x: 220, y: 380, size: 230, pose: 'fly', mood: 'wonder', look: 'up', pinging: true, rider: { mood: 'calm' } }),
-  ball(420, 340, 38),
+  milkyWay({ y: 240 }),
+  sparkle(505, 135, 14, COLOURS.white),
+  actor('signal', soundWaves({ x: 505, y: 135, rotate: 172, count: 4, gap: 30, colour: COLOURS.gold }), {
+    opens: { motion: 'appear', sound: null },
+    pivot: [505, 135],
+    tap: 'glimmer',
+  }),
+  speedLines({ x: 130, y: 390, rotate: -16, spread: 220 }),
+  oona(
+    {
+      x: 270,
+      y: 400,
+      size: 270,
+      pose: 'fly',
+      mood: 'excited',
+      lookAt: [700, 330],
+      pingsAfter: 500,
+      holding: ball(22, -22, 40),
+      rider: { mood: 'sulking', gaze: [0, 1], curls: 'swept' },
+    },
+    {
+      opens: { motion: 'lunge', x: 50, y: -16, after: 1300 },
+      before: { mood: 'surprised' },
+      tap: { motion: 'lunge', x: 40, y: -12 },
+      tapped: { mood: 'determined' },
+    },
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
     '#5B34A8',
     '#E8798F',
-    sun({ x: 490, y: 120, r: 48 }),
-    oona({ x: 260, y: 360, size: 310, mood: 'surprised', look: 'right', rider: { mood: 'thinking' } }),
+    rock({ x: 485, y: 440, scale: 1.1 }),
+    song(
+      [
+        [360, 330],
+        [430, 250],
+        [500, 160],
+      ],
+      1.5,
+    ),
+    stillOona({
+      x: 215,
+      y: 370,
+      size: 280,
+      pose: 'cheer',
+      mood: 'singing',
+      rider: { mood: 'thinking', gaze: [1, 0.5] },
+    }),
   ),
-  pages: [nightSong, grandpasTale, liftOff, lookingBack, growingSong, runawayBall, bigAsEver, firstPing],
+  pages: [nightSong, grandpasTale, luckyBall, liftOff, twelveVerses, warmTail, fartherAndFarther, firstPing],
 };

@@ -1,204 +1,356 @@
 import {
+  actor,
+  character,
   COLOURS,
   dottedTrail,
   exclamationMark,
-  flat,
   glow,
-  INK,
   musicNote,
   neptune,
   picture,
   questionMark,
-  sparkles,
+  rays,
+  soundWaves,
   speechBubble,
   speedLines,
+  tube,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { gale } from '../cast/gale';
-import { oona } from '../cast/oona';
-import { cover, gust, neptuneClouds, starscape } from '../scenery/outerSpace';
-import { ball, bouncingBall, song, turnArrow } from '../scenery/props';
+import { oona, stillOona } from '../cast/oona';
+import { cloudBank, cover, farSun, gust, neptuneClouds, starscape } from '../scenery/outerSpace';
+import { ball, popping, singing, unfinished } from '../scenery/props';
 
 const whoosh = picture(
-  neptuneClouds('wild', 420, 31),
-  gale({ x: 130, y: 170, scale: 0.8, rotate: 10 }),
-  gust({ x: 330, y: 120, scale: 0.7 }),
-  gust({ x: 90, y: 420 }),
-  speedLines({ x: 440, y: 215, spread: 50, length: 90 }),
-  ball(484, 205, 40, 80),
-  oona({
-    x: 315,
-    y: 400,
-    size: 200,
-    tilt: 32,
-    pose: 'cheer',
-    mood: 'surprised',
-    look: 'up',
-    rider: { mood: 'surprised' },
+  neptuneClouds('wild', 440, 31),
+  actor(
+    'gusts',
+    [
+      gust({ x: 350, y: 130, scale: 0.6, rotate: -8 }),
+      gust({ x: 90, y: 370, scale: 0.8 }),
+      gust({ x: 470, y: 470, scale: 0.6 }),
+    ],
+    { idle: 'drift' },
+  ),
+  character(
+    'wind',
+    gale,
+    { x: 135, y: 175, scale: 0.78, rotate: 12 },
+    {
+      pivot: 'middle',
+      opens: { motion: 'glide', x: -240, ms: 900 },
+      tap: { motion: 'lunge', x: 36, y: 10 },
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  oona(
+    {
+      x: 270,
+      y: 415,
+      size: 185,
+      pose: 'reach',
+      tilt: 22,
+      mood: 'calling',
+      reachFor: [480, 260],
+      rider: { mood: 'scared', curls: 'blownForward' },
+    },
+    {
+      opens: { motion: 'swing', turn: 12, x: 14, after: 600, sound: null },
+      before: { mood: 'surprised' },
+      tap: { motion: 'lunge', x: 30, y: -18 },
+    },
+  ),
+  actor('ball', [speedLines({ x: 448, y: 245, rotate: -35, spread: 44, length: 70 }), ball(484, 220, 32, 80)], {
+    pivot: 'middle',
+    opens: { motion: 'glide', x: -80, y: 150, after: 600, ms: 1100, sound: null },
+    tap: { motion: 'lunge', x: 50, y: -40 },
   }),
 );
 
 const giveItBack = picture(
-  neptuneClouds('wild', 480, 32),
-  gale({ x: 125, y: 280, scale: 1.1 }),
-  gust({ x: 110, y: 460, scale: 0.9 }),
-  oona({
-    x: 420,
-    y: 385,
-    size: 210,
-    flip: true,
-    pose: 'hips',
-    mood: 'determined',
-    look: 'left',
-    rider: { mood: 'worried' },
-  }),
-  speechBubble({
-    x: 385,
-    y: 150,
-    width: 190,
-    height: 105,
-    towards: [380, 245],
-    content: [ball(-28, 0, 32), exclamationMark({ x: 40, scale: 0.85, colour: COLOURS.coral })],
-  }),
+  neptuneClouds('wild', 500, 32),
+  character(
+    'wind',
+    gale,
+    { x: 135, y: 330, scale: 1.15, mood: 'singing' },
+    {
+      pivot: 'middle',
+      opens: { motion: 'lunge', x: 30, after: 1100, ms: 1100 },
+      tap: 'swell',
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  oona(
+    {
+      x: 440,
+      y: 385,
+      size: 225,
+      view: 'side',
+      pose: 'stomp',
+      tilt: 8,
+      flip: true,
+      mood: 'shouting',
+      rider: { mood: 'straining', curls: 'swept' },
+    },
+    {
+      opens: { motion: 'lunge', x: -26, ms: 1000, sound: 'hum' },
+      before: { mood: 'cross' },
+      tap: 'shiver',
+      tapped: { mood: 'cross' },
+    },
+  ),
+  popping(
+    speechBubble,
+    {
+      x: 255,
+      y: 135,
+      width: 180,
+      height: 105,
+      towards: [312, 290],
+      content: [ball(-26, 0, 32), exclamationMark({ x: 40, scale: 0.85, colour: COLOURS.coral })],
+    },
+    300,
+  ),
 );
 
 const contest = picture(
-  neptuneClouds('stormy', 470, 33),
-  gale({ x: 120, y: 315, scale: 0.95 }),
-  song(
-    [
-      [150, 215],
-      [140, 150],
-      [215, 100],
-    ],
-    0.9,
-    COLOURS.ice,
+  neptuneClouds('stormy', 490, 33),
+  character(
+    'wind',
+    gale,
+    { x: 115, y: 300, scale: 0.95, rotate: -10, mood: 'shouting' },
+    { idle: 'float', pivot: 'middle', tap: { motion: 'swell', sound: 'whoosh' }, tapped: { mood: 'singing' } },
   ),
-  song(
+  singing(
+    'her high notes',
     [
-      [150, 410],
-      [140, 470],
-      [225, 505],
+      [335, 290],
+      [305, 220],
+      [320, 160],
     ],
-    1.4,
-    COLOURS.ice,
+    { scale: 0.65, after: 0 },
   ),
-  song(
+  singing(
+    'its higher notes',
     [
-      [370, 200],
-      [370, 155],
-      [450, 140],
+      [190, 230],
+      [215, 150],
+      [180, 95],
     ],
-    0.8,
+    { scale: 0.9, colour: COLOURS.ice, after: 900 },
   ),
-  song(
+  singing(
+    'her low notes',
     [
-      [350, 430],
-      [375, 475],
-      [460, 480],
+      [335, 330],
+      [305, 405],
+      [335, 465],
     ],
-    1.1,
-    COLOURS.orange,
+    { scale: 1, colour: COLOURS.orange, after: 2000 },
   ),
-  oona({
-    x: 390,
-    y: 325,
-    size: 195,
-    flip: true,
-    pose: 'cheer',
-    mood: 'singing',
-    rider: { mood: 'grumpy', wearing: 'earmuffs' },
-  }),
+  singing(
+    'its lower notes',
+    [
+      [185, 380],
+      [210, 455],
+      [130, 505],
+    ],
+    { scale: 1.5, colour: COLOURS.ice, after: 2900 },
+  ),
+  oona(
+    {
+      x: 445,
+      y: 345,
+      size: 185,
+      view: 'side',
+      pose: 'arch',
+      tilt: -12,
+      flip: true,
+      mood: 'singing',
+      rider: { mood: 'calm', muffled: true, curls: 'swept' },
+    },
+    { tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'straining' } },
+  ),
 );
 
 const eep = picture(
   neptuneClouds('stormy', 520, 34),
-  glow(280, 340, 340, COLOURS.lilac, 0.5),
-  gale({ x: 110, y: 120, scale: 0.55, mood: 'surprised' }),
-  oona({
-    x: 270,
-    y: 380,
-    size: 300,
-    pose: 'sit',
-    mood: 'surprised',
-    look: 'right',
-    rider: { mood: 'surprised', wearing: 'earmuffs' },
-  }),
-  speechBubble({
-    x: 474,
-    y: 452,
-    width: 70,
-    height: 58,
-    towards: [378, 440],
-    content: musicNote({ scale: 0.45, rotate: 40 }),
-  }),
+  glow(300, 340, 330, COLOURS.ice, 0.55),
+  character(
+    'wind',
+    gale,
+    { x: 120, y: 160, scale: 0.5, rotate: 14, mood: 'curious', lookAt: [420, 480] },
+    { idle: 'float', pivot: 'middle', tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
+  oona(
+    {
+      x: 265,
+      y: 385,
+      size: 310,
+      pose: 'cower',
+      mood: 'surprised',
+      look: 'down',
+      rider: { mood: 'curious', muffled: true, gaze: [0.6, 1] },
+    },
+    {
+      idle: 'breathe',
+      opens: { motion: 'lunge', scale: 1.2, ms: 1900 },
+      before: { mood: 'straining' },
+      tap: 'squash',
+      tapped: { mood: 'embarrassed' },
+    },
+  ),
+  popping(
+    speechBubble,
+    { x: 495, y: 440, width: 62, height: 52, towards: [440, 428], content: musicNote({ scale: 0.4, rotate: 40 }) },
+    2000,
+  ),
 );
 
 const barnabysTurn = picture(
   neptuneClouds('gentle', 480, 35),
-  oona({ x: 60, y: 410, size: 560, pose: 'stand', mood: 'curious', look: 'up', rider: { mood: 'surprised' } }),
-  speechBubble({
-    x: 460,
-    y: 230,
-    width: 130,
-    height: 86,
-    towards: [365, 275],
-    content: [-28, 0, 28].map((x) => flat.circle(x, 0, 8, INK)),
-  }),
+  rays({ x: 290, y: 240 }),
+  oona(
+    {
+      x: 175,
+      y: 505,
+      size: 560,
+      view: 'front',
+      pose: 'stand',
+      mood: 'curious',
+      lookAt: [330, 0],
+      flip: false,
+      rider: {
+        mood: 'surprised',
+        facing: 'reader',
+        arms: 'raised',
+        before: { mood: 'talking', gaze: [0, 1], ms: 1800 },
+      },
+    },
+    { idle: 'breathe', tap: { motion: 'hold' }, tapped: { mood: 'happy' } },
+  ),
+  unfinished(480, 170, [420, 225], 400),
 );
 
 const allTheWayRound = picture(
-  neptuneClouds('gentle', 440, 36),
-  oona({ x: 215, y: 440, size: 230, pose: 'think', mood: 'wonder', look: 'up', rider: { mood: 'proud' } }),
+  neptuneClouds('gentle', 470, 36),
+  oona(
+    {
+      x: 165,
+      y: 445,
+      size: 215,
+      pose: 'think',
+      mood: 'wonder',
+      lookAt: [500, 340],
+      rider: { mood: 'talking', arms: 'raised', gaze: [1, -0.6] },
+    },
+    { idle: 'breathe', tap: 'squash', tapped: { mood: 'calm' } },
+  ),
+  cloudBank(540, '#E9FAF7', 36),
   speechBubble({
-    x: 350,
-    y: 170,
-    width: 360,
-    height: 240,
-    towards: [322, 322],
+    x: 385,
+    y: 190,
+    width: 290,
+    height: 220,
+    towards: [275, 325],
     colour: '#241C66',
     content: [
-      neptune({ r: 92 }),
-      dottedTrail('M-92-22C-200 20-80 52 0 50S200 20 92-22', COLOURS.gold, 7),
-      turnArrow({ y: 4, scale: 0.65, flip: true, rotate: 180 }),
-      ball(112, 30, 20),
+      neptune({ r: 78 }),
+      dottedTrail('M-76-20C-160 10-80 44 0 44S160 10 76-20', COLOURS.gold, 7),
+      tube('M-14 30L4 44L-14 58', COLOURS.gold, 6, 3),
     ],
+  }),
+  actor('ball', ball(478, 212, 20), {
+    pivot: 'middle',
+    opens: { motion: 'glide', x: -186, turn: -540, after: 500, ms: 2600 },
+    tap: 'spin',
   }),
 );
 
 const boing = picture(
-  neptuneClouds('gentle', 430, 37),
-  gale({ x: 140, y: 160, scale: 0.65, mood: 'laughing' }),
-  speedLines({ x: 80, y: 350, spread: 70 }),
-  oona({ x: 395, y: 355, size: 230, flip: true, pose: 'cheer', mood: 'laughing', rider: { mood: 'laughing' } }),
-  bouncingBall(165, 350, 56),
-  sparkles({ seed: 37, y: 80, height: 90, x: 280, width: 240 }),
+  neptuneClouds('gentle', 420, 37),
+  farSun(480, 130, 18),
+  character(
+    'wind',
+    gale,
+    { x: 140, y: 150, scale: 0.6, rotate: 16, mood: 'happy', lookAt: [300, 350] },
+    { idle: 'float', pivot: 'middle', tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
+  oona(
+    {
+      x: 345,
+      y: 400,
+      size: 220,
+      pose: 'lieOnTummy',
+      flip: false,
+      mood: 'excited',
+      lookAt: [100, 280],
+      rider: { mood: 'proud', arms: 'wide', facing: 'behind', before: { mood: 'talking', facing: 'ahead', ms: 2600 } },
+    },
+    {
+      idle: 'breathe',
+      opens: { motion: 'wiggle', ms: 2600 },
+      before: { mood: 'giggling' },
+      tap: 'wiggle',
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  cloudBank(505, '#E9FAF7', 37),
+  actor('ball', [speedLines({ x: 100, y: 305, spread: 50, length: 70 }), ball(150, 305, 38, -20)], {
+    pivot: 'middle',
+    opens: { motion: 'bounce', x: -230, after: 1300, ms: 1400 },
+    tap: 'hop',
+  }),
 );
 
 const noPing = picture(
   starscape('deep', 38),
-  neptune({ x: 130, y: 640, r: 240 }),
-  oona({
-    x: 330,
-    y: 310,
-    size: 190,
-    pose: 'think',
-    mood: 'worried',
-    look: 'up',
-    rider: { mood: 'worried', look: [-1, -1] },
-  }),
-  ball(490, 395, 32),
-  questionMark({ x: 240, y: 130, rotate: -14, colour: COLOURS.lilac }),
-  questionMark({ x: 370, y: 120, scale: 0.7, rotate: 14, colour: COLOURS.lilac }),
+  glow(150, 660, 380, COLOURS.ice, 0.5),
+  neptune({ x: 130, y: 680, r: 260, rotate: 14 }),
+  oona(
+    {
+      x: 300,
+      y: 335,
+      size: 190,
+      pose: 'hold',
+      mood: 'worried',
+      lookAt: [380, 100],
+      holding: ball(0, 6, 30),
+      rider: { mood: 'worried', gaze: [-0.4, -1], before: { mood: 'proud', ms: 2200 } },
+    },
+    {
+      opens: { motion: 'glide', x: -90, y: 110, scale: 0.7, ms: 2200 },
+      before: { mood: 'happy' },
+      tap: { motion: 'swing', turn: 9 },
+      tapped: { mood: 'thinking' },
+    },
+  ),
+  actor(
+    'silence',
+    [
+      soundWaves({ x: 320, y: 150, count: 2, colour: COLOURS.steel }),
+      questionMark({ x: 440, y: 145, rotate: 12, colour: COLOURS.lilac }),
+    ],
+    { idle: 'shimmer', opens: { motion: 'dawn', after: 2200, sound: null } },
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    '#1B2478',
-    '#6FB0FA',
-    gale({ x: 170, y: 165, scale: 1.15, rotate: 10 }),
-    oona({ x: 385, y: 410, size: 250, flip: true, mood: 'singing', rider: { mood: 'grumpy', wearing: 'earmuffs' } }),
-    ball(505, 150, 58),
+    '#2A7590',
+    '#A8E0E6',
+    gale({ x: 170, y: 175, scale: 1.15, rotate: 14 }),
+    stillOona({
+      x: 395,
+      y: 440,
+      size: 250,
+      pose: 'stomp',
+      tilt: 20,
+      flip: true,
+      mood: 'shouting',
+      rider: { mood: 'calm', muffled: true },
+    }),
+    ball(110, 450, 54),
   ),
   pages: [whoosh, giveItBack, contest, eep, barnabysTurn, allTheWayRound, boing, noPing],
 };

@@ -1,9 +1,9 @@
 import {
+  actor,
   burst,
   clip,
   COLOURS,
   dottedTrail,
-  exclamationMark,
   flat,
   glow,
   heart,
@@ -14,149 +14,284 @@ import {
   questionMark,
   shadow,
   sparkle,
+  speechBubble,
   speedLines,
+  sphere,
   stroke,
-  thoughtBubble,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { oona } from '../cast/oona';
+import { oona, stillOona } from '../cast/oona';
 import { cover, farSun, starscape } from '../scenery/outerSpace';
 import { iceMountain, plain, plainFromAbove, pluto } from '../scenery/pluto';
-import { ball } from '../scenery/props';
+import { ball, popping } from '../scenery/props';
 
 const landing = picture(
-  plain(340, 41),
-  farSun(440, 120, 18),
-  dottedTrail('M90 60Q250 100 280 290'),
-  iceMountain({ x: 50, y: 450, scale: 1.1, outline: true }),
-  shadow(320, 510, 230),
-  oona({ x: 310, y: 400, size: 165, pose: 'sleep', mood: 'sleepy', rider: { mood: 'worried' } }),
-  shadow(482, 508, 60),
-  ball(480, 480, 28),
+  plain(330, 41),
+  farSun(150, 130, 16),
+  sphere({ x: 470, y: 160, r: 40, colour: '#A9A2B8', outline: false, phase: 0.7 }),
+  iceMountain({ x: 40, y: 440, scale: 1.1, outline: true }),
+  shadow(305, 490, 270),
+  oona(
+    {
+      x: 305,
+      y: 415,
+      size: 150,
+      view: 'side',
+      pose: 'fallFlat',
+      tilt: -16,
+      mood: 'sleepy',
+      rider: { mood: 'worried', gaze: [0, 1] },
+    },
+    {
+      idle: 'breathe',
+      pivot: 'feet',
+      opens: { motion: 'fall', x: -60, y: -240, turn: -14, ms: 2400 },
+      tap: 'squash',
+      tapped: { mood: 'sad' },
+    },
+  ),
+  shadow(468, 502, 56),
+  actor('ball', ball(468, 478, 25), { opens: { motion: 'bounce', x: -70, y: -260, ms: 3200, sound: null } }),
 );
 
 const noFriend = picture(
-  plain(400, 42, '#B9B6E6'),
-  shadow(290, 550, 420),
-  oona({ x: 265, y: 325, size: 340, pose: 'sit', mood: 'sad', look: 'down', rider: { mood: 'sad', look: [-1, 1] } }),
+  plain(420, 42, '#B9B6E6'),
+  shadow(290, 560, 460),
+  flat.ellipse(350, 566, 70, 11, '#8FE3FF', { opacity: 0.8 }),
+  oona(
+    {
+      x: 235,
+      y: 390,
+      size: 335,
+      pose: 'slump',
+      tilt: -8,
+      mood: 'crying',
+      rider: {
+        mood: 'sad',
+        hiding: true,
+        curls: 'swept',
+        gaze: [0, 1],
+        before: { mood: 'happy', hiding: false, curls: 'perky', ms: 2200 },
+      },
+    },
+    {
+      idle: 'breathe',
+      pivot: 'feet',
+      opens: { motion: 'shiver', ms: 1400, sound: 'hum' },
+      tap: { motion: 'squash', sound: 'hum' },
+      tapped: { mood: 'sad' },
+    },
+  ),
 );
 
 const searching = picture(
-  plain(300, 43),
-  ink.path('M130 600L230 540L300 548L370 506L480 500L400 530L340 580L270 574L240 600Z', '#4A3D8A'),
-  oona({
-    x: 285,
-    y: 360,
-    size: 200,
-    tilt: 30,
-    pose: 'think',
-    mood: 'curious',
-    look: 'down',
-    rider: { mood: 'happy', look: [1, 0] },
-  }),
-  iceMountain({ x: 70, y: 540, scale: 1.3, outline: true }),
-  iceMountain({ x: 590, y: 480, scale: 0.8, outline: true }),
-  thoughtBubble({
-    x: 420,
-    y: 140,
-    width: 160,
-    height: 110,
-    towards: [400, 250],
-    content: [heart({ x: -24 }), questionMark({ x: 38, scale: 0.8 })],
-  }),
+  plain(290, 43),
+  ink.path('M150 600L240 545L300 548L370 500L520 486L430 524L370 580L290 578L262 600Z', linear(['#5A4AA0', '#241C66'])),
+  shadow(250, 505, 200),
+  oona(
+    {
+      x: 255,
+      y: 365,
+      size: 195,
+      pose: 'crouch',
+      tilt: 14,
+      mood: 'curious',
+      lookAt: [380, 540],
+      rider: { mood: 'talking', arms: 'raised', gaze: [0.4, 1] },
+    },
+    {
+      idle: 'breathe',
+      opens: { motion: 'glide', x: -190, y: -20, turn: -40 },
+      tap: { motion: 'lunge', x: 10, y: 20, turn: 8 },
+      tapped: { mood: 'thinking' },
+    },
+  ),
+  iceMountain({ x: 20, y: 560, scale: 1.5, outline: true }),
+  iceMountain({ x: 600, y: 440, scale: 0.8, outline: true }),
+  popping(
+    speechBubble,
+    {
+      x: 430,
+      y: 165,
+      width: 160,
+      height: 110,
+      towards: [400, 290],
+      content: [heart({ x: -24 }), questionMark({ x: 38, scale: 0.8 })],
+    },
+    1900,
+  ),
 );
 
 const alongTheEdge = picture(
   plainFromAbove(),
-  dottedTrail(
-    'M300 190C200 60 30 130 70 270Q120 410 300 510Q340 488 372 462M300 190C400 60 570 130 530 270',
-    COLOURS.violet,
-    9,
+  actor(
+    'track',
+    dottedTrail('M300 505Q120 410 70 270C30 130 200 60 300 190C400 60 570 130 530 270', COLOURS.violet, 10),
+    { opens: { motion: 'dawn', sound: null }, tap: 'glimmer' },
   ),
-  shadow(400, 420, 170),
-  oona({
-    x: 395,
-    y: 330,
-    size: 145,
-    tilt: -14,
-    pose: 'run',
-    mood: 'sad',
-    look: 'down',
-    rider: { mood: 'thinking', look: [-1, 0] },
-  }),
+  oona(
+    {
+      x: 400,
+      y: 365,
+      size: 130,
+      pose: 'lieOnTummy',
+      flip: true,
+      tilt: -34,
+      mood: 'grumpy',
+      look: 'down',
+      rider: { mood: 'thinking', facing: 'behind', gaze: [-1, -0.4], curls: 'swept' },
+    },
+    {
+      idle: 'breathe',
+      opens: { motion: 'glide', x: 100, y: -140, turn: -30, ms: 2400 },
+      tap: { motion: 'lunge', x: -34, y: 40 },
+      tapped: { mood: 'sad' },
+    },
+  ),
 );
 
 const bounce = picture(
-  plain(480, 45),
-  shadow(220, 540, 130, 0.14),
-  burst({ x: 220, y: 520, r: 50, colour: COLOURS.ice }),
-  speedLines({ x: 255, y: 385, rotate: -75, length: 90, spread: 120 }),
-  oona({ x: 300, y: 240, size: 190, tilt: -16, pose: 'jump', mood: 'surprised', rider: { mood: 'laughing' } }),
-  ball(480, 300, 30),
+  plain(490, 45),
+  shadow(225, 545, 130, 0.14),
+  actor('thump', burst({ x: 205, y: 520, r: 44, colour: COLOURS.ice }), {
+    pivot: 'middle',
+    opens: { motion: 'appear', after: 400, sound: 'bump' },
+  }),
+  speedLines({ x: 240, y: 415, rotate: -72, length: 60, spread: 90 }),
+  oona(
+    {
+      x: 320,
+      y: 265,
+      size: 170,
+      pose: 'jump',
+      mood: 'surprised',
+      look: 'down',
+      holding: ball(18, -22, 28),
+      rider: { mood: 'laughing', arms: 'wide', before: { mood: 'worried', arms: 'resting', ms: 900 } },
+    },
+    {
+      opens: { motion: 'glide', x: -40, y: 170, turn: 20, after: 600, ms: 2200, sound: 'boing' },
+      before: { mood: 'grumpy' },
+      tap: { motion: 'lunge', y: -40, sound: 'boing' },
+      tapped: { mood: 'laughing' },
+    },
+  ),
 );
 
 const giantHeart = picture(
   starscape('rose', 46),
-  glow(335, 270, 300, COLOURS.blue, 0.8),
-  pluto({ x: 335, y: 270, r: 225 }),
-  oona({ x: 150, y: 470, size: 170, view: 'back', tilt: 22, pose: 'cheer' }),
-  exclamationMark({ x: 95, y: 290, rotate: -16 }),
+  glow(365, 385, 300, COLOURS.blue, 0.8),
+  actor('pluto', pluto({ x: 365, y: 385, r: 205 }), {
+    pivot: [385, 430],
+    opens: { motion: 'glide', scale: 2.2, ms: 2600, sound: 'twinkle' },
+    tap: 'swell',
+  }),
+  oona(
+    {
+      x: 160,
+      y: 205,
+      size: 145,
+      pose: 'shrug',
+      tilt: 4,
+      mood: 'wonder',
+      lookAt: [380, 420],
+      rider: { mood: 'excited', arms: 'pointing', gaze: [1, 0.6] },
+    },
+    {
+      opens: { motion: 'hold', ms: 2200, sound: null },
+      before: { mood: 'curious' },
+      tap: 'hop',
+      tapped: { mood: 'laughing' },
+    },
+  ),
 );
 
-const MIRROR = 'M340 170L440 110L548 190L566 420L460 510L334 430Z';
+const MIRROR = 'M330 180L420 100L535 150L555 410L460 515L335 455Z';
 
 const reflection = picture(
   starscape('teal', 47),
-  oona({
-    x: 135,
-    y: 400,
-    size: 230,
-    pose: 'stand',
-    mood: 'wonder',
-    look: 'right',
-    rider: { mood: 'surprised', look: [1, 0] },
-  }),
-  ink.path(MIRROR, linear([COLOURS.white, '#9ADCF8'], 60)),
-  clip(
-    flat.path(MIRROR),
-    oona({
-      x: 555,
-      y: 385,
-      size: 320,
-      flip: true,
-      helmet: false,
+  actor(
+    'mirror',
+    [
+      ink.path('M420 100L450 92L566 146L584 410L490 520L460 515Z', '#6FB8E0'),
+      flat.path(MIRROR, linear([COLOURS.white, '#9ADCF8'], 60)),
+      clip(
+        flat.path(MIRROR),
+        stillOona({
+          x: 525,
+          y: 410,
+          size: 330,
+          flip: true,
+          pose: 'stand',
+          mood: 'wonder',
+          rider: { mood: 'shy', arms: 'raised' },
+        }),
+        stroke('M320 260L440 110M326 290L470 114', COLOURS.white, 9, { opacity: 0.5 }),
+      ),
+      ink.path(MIRROR),
+      sparkle(332, 180, 24, COLOURS.white),
+    ],
+    {
+      idle: 'float',
+      pivot: 'middle',
+      opens: { motion: 'glide', x: 200, y: -40, turn: 14, sound: 'twinkle' },
+      tap: 'glimmer',
+    },
+  ),
+  oona(
+    {
+      x: 130,
+      y: 400,
+      size: 250,
       pose: 'stand',
       mood: 'wonder',
-      rider: { mood: 'surprised' },
-    }),
-    stroke('M330 250L440 120M336 280L470 124', COLOURS.white, 9, { opacity: 0.5 }),
+      reachFor: [330, 430],
+      lookAt: [440, 300],
+      rider: { mood: 'shy', arms: 'raised', gaze: [1, 0] },
+    },
+    {
+      opens: { motion: 'hold', ms: 2000, sound: null },
+      before: { mood: 'curious' },
+      tap: 'squash',
+      tapped: { mood: 'laughing' },
+    },
   ),
-  ink.path(MIRROR),
-  sparkle(342, 172, 24, COLOURS.white),
 );
 
 const notGoingAnywhere = picture(
   starscape('rose', 48),
-  glow(300, 300, 320, COLOURS.pink),
-  oona({
-    x: 245,
-    y: 430,
-    size: 360,
-    pose: 'hold',
-    mood: 'proud',
-    pinging: true,
-    tilt: 8,
-    rider: { mood: 'calm', blushing: true },
-  }),
-  hearts({ x: 465, y: 205, scale: 1.2 }),
+  glow(320, 280, 320, COLOURS.pink, 0.8),
+  oona(
+    {
+      x: 225,
+      y: 450,
+      size: 345,
+      pose: 'hold',
+      mood: 'happy',
+      lookAt: [400, 100],
+      tilt: 16,
+      pingsAfter: 3200,
+      rider: { mood: 'shy', skin: 'pink', gaze: [0.2, 1], before: { mood: 'talking', skin: 'usual', ms: 1500 } },
+    },
+    { idle: 'breathe', tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'calm' } },
+  ),
+  actor('hearts', hearts({ x: 465, y: 290, scale: 1.2 }), { idle: 'float', opens: { motion: 'appear', after: 1600 } }),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
     '#3A2585',
     '#E070A5',
-    pluto({ x: 360, y: 370, r: 205 }),
-    oona({ x: 175, y: 190, size: 190, tilt: 18, mood: 'wonder', rider: { blushing: true } }),
+    pluto({ x: 380, y: 400, r: 195 }),
+    stillOona({
+      x: 170,
+      y: 225,
+      size: 200,
+      pose: 'shrug',
+      mood: 'wonder',
+      lookAt: [400, 400],
+      rider: { skin: 'pink' },
+    }),
   ),
   pages: [landing, noFriend, searching, alongTheEdge, bounce, giantHeart, reflection, notGoingAnywhere],
 };

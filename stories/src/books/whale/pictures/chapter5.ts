@@ -1,12 +1,12 @@
 import {
+  actor,
+  character,
   cloud,
   COLOURS,
   dottedTrail,
   droplet,
   glow,
   heart,
-  hearts,
-  ink,
   milkyWay,
   picture,
   porthole,
@@ -19,171 +19,355 @@ import {
   stars,
   stroke,
   sun,
-  tube,
+  type Directions,
+  type Fragment,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { fish } from '../cast/fish';
 import { grandpa } from '../cast/grandpa';
-import { oona } from '../cast/oona';
+import { oona, stillOona } from '../cast/oona';
 import { songbird } from '../cast/songbird';
 import { voyager } from '../cast/voyager';
 import { cover, farSun, starscape } from '../scenery/outerSpace';
-import { ball, earmuffs, goldenRecord, song, songSheet, turnArrow } from '../scenery/props';
+import { ball, earmuffs, goldenRecord, popping, singing, songSheet, turnArrow } from '../scenery/props';
 import { lighthouse, openSea, waves } from '../scenery/sea';
+
+function record(directions: Directions): string {
+  return actor('record', goldenRecord({}), { pivot: [0, 0], ...directions });
+}
+
+function sounds(name: string, after: number, drawing: Fragment, tap?: Directions['tap']): string {
+  return actor(name, drawing, { pivot: 'middle', opens: { motion: 'appear', after }, tap });
+}
 
 const atLast = picture(
   starscape('deep', 51),
-  milkyWay({ y: 280 }),
-  farSun(130, 150, 14),
-  glow(410, 230, 190, COLOURS.gold, 0.4),
-  dottedTrail('M170 158L320 192', COLOURS.gold),
-  voyager({ x: 400, y: 215, scale: 0.62, rotate: -62, mood: 'calm' }),
-  oona({ x: 195, y: 435, size: 190, view: 'back', tilt: 8, pinging: true }),
-  ball(370, 480, 34),
+  milkyWay({ y: 300 }),
+  farSun(115, 165, 15),
+  dottedTrail('M160 170L340 200', COLOURS.gold, 5),
+  glow(425, 250, 190, COLOURS.gold, 0.4),
+  character(
+    'voyager',
+    voyager,
+    { x: 425, y: 210, scale: 0.66, rotate: 8, mood: 'calm', arm: 'down' },
+    { idle: 'float', pivot: 'middle', tap: { motion: 'wiggle', sound: 'twinkle' }, tapped: { mood: 'curious' } },
+  ),
+  oona(
+    {
+      x: 195,
+      y: 450,
+      size: 140,
+      pose: 'fly',
+      mood: 'wonder',
+      lookAt: [425, 330],
+      pingsAfter: 2400,
+      holding: ball(12, -14, 22),
+      rider: { mood: 'excited', arms: 'pointing', gaze: [1, -0.3] },
+    },
+    {
+      opens: { motion: 'glide', x: -220, y: 70, ms: 2400 },
+      before: { mood: 'determined' },
+      tap: 'hop',
+      tapped: { mood: 'excited' },
+    },
+  ),
 );
 
 const hello = picture(
   starscape('teal', 52),
-  songSheet({ x: 350, y: 385 }),
-  voyager({ x: 430, y: 230, scale: 0.72, rotate: -8, mood: 'surprised' }),
-  oona({ x: 185, y: 350, size: 195, pose: 'point', mood: 'shy', look: 'right', rider: { mood: 'proud' } }),
-  speechBubble({
-    x: 225,
-    y: 130,
-    width: 150,
-    height: 100,
-    towards: [185, 200],
-    content: [heart({ x: -22, scale: 0.8 }), questionMark({ x: 30, scale: 0.75 })],
+  character(
+    'voyager',
+    voyager,
+    { x: 440, y: 265, scale: 0.85, rotate: -8, mood: 'surprised', lookAt: [240, 350] },
+    {
+      idle: 'float',
+      pivot: 'middle',
+      opens: { motion: 'hop', after: 2200, sound: 'twinkle' },
+      before: { mood: 'calm' },
+      tap: 'wiggle',
+      tapped: { mood: 'shy' },
+    },
+  ),
+  actor('verses', songSheet({ x: 290, y: 440, scale: 0.8, rotate: -6 }), {
+    idle: 'float',
+    opens: { motion: 'glide', y: -40, turn: 6, after: 1200, sound: null },
   }),
+  oona(
+    {
+      x: 175,
+      y: 345,
+      size: 185,
+      pose: 'wave',
+      mood: 'shy',
+      lookAt: [440, 300],
+      rider: { mood: 'surprised', muffled: true, gaze: [0, 1], before: { mood: 'straining', ms: 1700 } },
+    },
+    {
+      opens: { motion: 'lunge', scale: 1.18, ms: 1500 },
+      before: { mood: 'proud' },
+      tap: 'wiggle',
+      tapped: { mood: 'talking' },
+    },
+  ),
+  popping(
+    speechBubble,
+    {
+      x: 315,
+      y: 130,
+      width: 130,
+      height: 88,
+      towards: [292, 240],
+      content: [heart({ x: -20, scale: 0.75 }), questionMark({ x: 28, scale: 0.7 })],
+    },
+    1600,
+  ),
 );
 
 const unheardRecord = picture(
   starscape('violet', 53),
-  glow(380, 420, 200, COLOURS.gold, 0.7),
-  voyager({ x: 370, y: 255, scale: 1.35, rotate: -6, mood: 'sad' }),
-  [sparkle(430, 380, 22, COLOURS.white), sparkle(335, 455, 14, COLOURS.white)],
-  oona({
-    x: 125,
-    y: 250,
-    size: 140,
-    tilt: 22,
-    pose: 'think',
-    mood: 'wonder',
-    look: 'down',
-    rider: { mood: 'thinking', look: [1, 1] },
-  }),
+  glow(390, 400, 210, COLOURS.gold, 0.7),
+  character(
+    'voyager',
+    voyager,
+    {
+      x: 385,
+      y: 240,
+      scale: 1.2,
+      rotate: -8,
+      mood: 'sad',
+      arm: 'down',
+      lookAt: [390, 460],
+      record: record({ tap: 'glimmer' }),
+    },
+    {
+      pivot: 'middle',
+      opens: { motion: 'lunge', y: 14, turn: -4, after: 1200, sound: 'hum' },
+      before: { mood: 'talking' },
+      tap: { motion: 'shiver', sound: 'twinkle' },
+      tapped: { mood: 'straining' },
+    },
+  ),
+  sparkle(448, 362, 20, COLOURS.white),
+  oona(
+    {
+      x: 135,
+      y: 290,
+      size: 175,
+      pose: 'slump',
+      tilt: -10,
+      mood: 'worried',
+      reachFor: [290, 290],
+      lookAt: [380, 260],
+      rider: { mood: 'thinking', gaze: [1, 0.8] },
+    },
+    { tap: { motion: 'lunge', x: 18, sound: 'hum' }, tapped: { mood: 'sad' } },
+  ),
 );
 
 const spinning = picture(
   starscape('amber', 54),
-  voyager({ x: 440, y: 190, scale: 0.68, rotate: 8, mood: 'excited', record: false }),
-  glow(420, 430, 190, COLOURS.gold),
-  goldenRecord({ x: 420, y: 430, scale: 0.98 }),
-  tube('M440 296L500 340L462 394', COLOURS.ice, 7, 4),
-  ink.path('M450 384L474 398L448 418Z', COLOURS.coral, { width: 4 }),
-  turnArrow({ x: 420, y: 540, rotate: 180, scale: 0.8 }),
-  oona({
-    x: 175,
-    y: 360,
-    size: 210,
-    tilt: 12,
-    pose: 'point',
-    mood: 'determined',
-    look: 'right',
-    rider: { mood: 'excited' },
-  }),
+  rays({ x: 420, y: 400, colour: COLOURS.gold }),
+  character(
+    'voyager',
+    voyager,
+    {
+      x: 425,
+      y: 225,
+      scale: 1.2,
+      mood: 'excited',
+      arm: 'up',
+      lookAt: [380, 420],
+      record: record({ idle: 'turn', opens: { motion: 'glide', turn: -1080, after: 1200, ms: 3000 }, tap: 'spin' }),
+    },
+    {
+      opens: { motion: 'hold', ms: 1600, sound: null },
+      before: { mood: 'curious' },
+      tap: { motion: 'squash', sound: 'twinkle' },
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  turnArrow({ x: 420, y: 480, rotate: 180, scale: 0.7 }),
+  oona(
+    {
+      x: 190,
+      y: 335,
+      size: 210,
+      pose: 'push',
+      mood: 'determined',
+      grip: [366, 380],
+      lookAt: [420, 370],
+      rider: { mood: 'excited', arms: 'wide', gaze: [1, 0.6], before: { mood: 'talking', arms: 'raised', ms: 1200 } },
+    },
+    {
+      idle: 'breathe',
+      opens: { motion: 'lunge', turn: -7, after: 700, ms: 900, sound: null },
+      tap: 'wiggle',
+      tapped: { mood: 'laughing' },
+    },
+  ),
 );
 
 const soundsOfEarth = picture(
   starscape('amber', 55),
-  rays({ x: 450, y: 470, colour: COLOURS.gold }),
   stroke('M450 470C560 300 440 130 300 150S120 200 110 230', COLOURS.gold, 70, { opacity: 0.25 }),
-  porthole(125, 215, 50, [
-    cloud({ x: 125, y: 200, scale: 0.42 }),
-    [103, 125, 147].map((x) => droplet({ x, y: 236, scale: 0.45 })),
+  sounds('rain and birds', 300, [
+    porthole(120, 190, 44, [
+      cloud({ x: 120, y: 178, scale: 0.38 }),
+      [100, 120, 140].map((x) => droplet({ x, y: 208, scale: 0.42 })),
+    ]),
+    porthole(235, 125, 44, songbird({ x: 235, y: 128, scale: 0.72 })),
   ]),
-  porthole(245, 135, 50, songbird({ x: 245, y: 138, scale: 0.8 })),
-  porthole(415, 205, 100, grandpa({ x: 445, y: 228, scale: 0.62, mood: 'singing' })),
-  goldenRecord({ x: 460, y: 470, scale: 0.62 }),
-  song(
-    [
-      [460, 430],
-      [490, 360],
-    ],
-    0.9,
+  sounds('grandpa', 1700, porthole(415, 185, 95, grandpa({ x: 455, y: 205, scale: 0.62, mood: 'singing' })), {
+    motion: 'swell',
+    sound: 'hum',
+  }),
+  character(
+    'voyager',
+    voyager,
+    { x: 455, y: 400, scale: 0.62, rotate: 6, mood: 'calm', record: record({ idle: 'turn' }) },
+    { idle: 'sway', pivot: 'middle', tap: 'swell', tapped: { mood: 'wonder' } },
   ),
-  oona({ x: 215, y: 440, size: 195, pose: 'hold', mood: 'wonder', look: 'up', rider: { mood: 'calm' } }),
+  oona(
+    { x: 215, y: 445, size: 180, pose: 'hold', mood: 'wonder', lookAt: [415, 300], rider: { mood: 'calm' } },
+    {
+      opens: { motion: 'hold', ms: 2100, sound: null },
+      before: { mood: 'calm' },
+      tap: { motion: 'swing', turn: 5 },
+      tapped: { mood: 'calm' },
+    },
+  ),
 );
 
 const goodbye = picture(
   starscape('violet', 56),
   milkyWay({ x: 400, y: 160 }),
-  dottedTrail('M290 400Q350 370 370 310'),
-  voyager({ x: 390, y: 180, scale: 0.66, rotate: 12, mood: 'laughing' }),
-  ball(497, 226, 32),
-  oona({
-    x: 185,
-    y: 420,
-    size: 210,
-    pose: 'wave',
-    mood: 'happy',
-    look: 'right',
-    rider: { mood: 'happy', look: [1, -1] },
-  }),
-  hearts({ x: 400, y: 450, scale: 0.8 }),
+  dottedTrail('M370 400Q430 360 425 290'),
+  character(
+    'voyager',
+    voyager,
+    { x: 405, y: 160, scale: 0.5, rotate: 10, mood: 'happy', arm: 'up', lookAt: [260, 400], holding: ball(0, 0, 42) },
+    {
+      idle: 'float',
+      pivot: 'middle',
+      opens: { motion: 'glide', x: 20, y: 130, scale: 1.8, after: 400, ms: 3400 },
+      tap: { motion: 'wiggle', sound: 'twinkle' },
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  oona(
+    {
+      x: 195,
+      y: 440,
+      size: 245,
+      pose: 'wave',
+      mood: 'talking',
+      lookAt: [420, 220],
+      tilt: 10,
+      rider: { mood: 'happy', arms: 'raised', gaze: [1, -0.6] },
+    },
+    { tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const endOfTheSong = picture(
   sky('dusk'),
-  sun({ x: 290, y: 270, r: 120, rays: false, outline: false }),
+  sun({ x: 290, y: 290, r: 120, rays: false, outline: false }),
   openSea(330, '#6A6FD6', 290),
-  grandpa({ x: 470, y: 335, scale: 0.85, mood: 'laughing' }),
-  oona({ x: 170, y: 350, size: 185, helmet: false, mood: 'singing', rider: { mood: 'singing' } }),
-  song(
-    [
-      [250, 310],
-      [265, 210],
-      [330, 150],
-      [410, 140],
-    ],
-    0.7,
-    COLOURS.paper,
+  character(
+    'grandpa',
+    grandpa,
+    { x: 470, y: 335, scale: 0.88, rotate: -5, mood: 'calm' },
+    {
+      opens: { motion: 'hold', ms: 2000, sound: null },
+      before: { mood: 'curious' },
+      tap: { motion: 'swing', turn: 4 },
+      tapped: { mood: 'singing' },
+    },
   ),
-  waves(418, '#4C7FD9', 40, 0.94),
-  fish({ x: 200, y: 490, scale: 0.75, mood: 'calm' }),
-  fish({ x: 400, y: 492, scale: 0.75, flip: true, mood: 'laughing', colour: COLOURS.gold }),
-  [earmuffs({ x: 95, y: 540, scale: 0.65, rotate: -40 }), earmuffs({ x: 305, y: 545, scale: 0.65, rotate: 160 })],
+  singing(
+    'song',
+    [
+      [265, 320],
+      [285, 225],
+      [335, 160],
+      [410, 145],
+    ],
+    { scale: 0.6, colour: COLOURS.paper },
+  ),
+  oona(
+    { x: 175, y: 350, size: 175, helmet: false, pose: 'hold', tilt: -8, mood: 'singing', rider: { mood: 'calm' } },
+    { idle: 'sway', tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'happy' } },
+  ),
+  waves(412, '#4C7FD9', 40, 0.94),
+  actor(
+    'fish',
+    [
+      fish({ x: 205, y: 475, scale: 0.75, rotate: -14, mood: 'wonder' }),
+      fish({ x: 400, y: 478, scale: 0.8, flip: true, rotate: 12, mood: 'laughing', colour: COLOURS.gold }),
+    ],
+    { idle: 'float', tap: 'hop' },
+  ),
+  actor(
+    'earmuffs',
+    [earmuffs({ x: 105, y: 520, scale: 0.65, rotate: -40 }), earmuffs({ x: 305, y: 525, scale: 0.65, rotate: 160 })],
+    { opens: { motion: 'glide', x: 100, y: -50, after: 1600, sound: 'pop' } },
+  ),
 );
 
 const listening = picture(
   sky('night'),
   milkyWay({ y: 190 }),
   stars({ seed: 58, height: 400 }),
-  glow(440, 140, 110, COLOURS.gold, 0.6),
-  voyager({ x: 440, y: 128, scale: 0.26, rotate: 12, mood: 'laughing' }),
-  ball(482, 146, 12),
-  soundWaves({ x: 420, y: 160, rotate: 125, count: 3, gap: 34, colour: COLOURS.gold }),
-  openSea(420, '#2F62C4', 450),
-  lighthouse({ x: 510, y: 424, scale: 0.7 }),
-  oona({
-    x: 240,
-    y: 400,
-    size: 250,
-    helmet: false,
-    mood: 'happy',
-    look: 'up',
-    rider: { mood: 'calm', blushing: true },
+  glow(450, 150, 110, COLOURS.gold, 0.6),
+  character(
+    'voyager',
+    voyager,
+    { x: 450, y: 130, scale: 0.26, rotate: 12, mood: 'laughing', arm: 'up', holding: ball(0, 0, 42) },
+    { idle: 'float', pivot: 'middle', tap: 'swell' },
+  ),
+  actor('ping', soundWaves({ x: 430, y: 165, rotate: 130, count: 3, gap: 28, colour: COLOURS.gold }), {
+    idle: 'shimmer',
+    pivot: [430, 165],
+    opens: { motion: 'appear', after: 1800, sound: 'twinkle' },
   }),
+  openSea(420, '#2F62C4', 450),
+  lighthouse({ x: 505, y: 424, scale: 0.7 }),
+  oona(
+    {
+      x: 235,
+      y: 415,
+      size: 235,
+      helmet: false,
+      pose: 'sit',
+      mood: 'happy',
+      lookAt: [450, 250],
+      rider: { mood: 'talking', skin: 'pink', gaze: [1, -0.6], before: { mood: 'calm', ms: 2200 } },
+    },
+    {
+      idle: 'breathe',
+      opens: { motion: 'hold', ms: 2200, sound: null },
+      before: { mood: 'calm' },
+      tap: { motion: 'swell', sound: 'hum' },
+      tapped: { mood: 'singing' },
+    },
+  ),
   waves(495, '#2B6CC4', 30),
-  fish({ x: 440, y: 520, scale: 0.55, flip: true, mood: 'calm', colour: COLOURS.pink }),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
     '#6B3566',
     '#F5A95A',
-    goldenRecord({ x: 385, y: 225, scale: 1.8 }),
-    oona({ x: 225, y: 410, size: 250, pose: 'cheer', mood: 'singing', rider: { mood: 'singing' } }),
+    goldenRecord({ x: 395, y: 225, scale: 1.8 }),
+    stillOona({
+      x: 205,
+      y: 430,
+      size: 250,
+      pose: 'hold',
+      tilt: -10,
+      mood: 'calm',
+      rider: { mood: 'singing', arms: 'wide' },
+    }),
   ),
   pages: [atLast, hello, unheardRecord, spinning, soundsOfEarth, goodbye, endOfTheSong, listening],
 };

@@ -57,34 +57,27 @@ function cloudLayers(y: number, far: string, near: string, seed: Seed): Fragment
   return times(3, (i) => cloudBank(y + (i * (600 - y)) / 3, mix(far, near, i / 2), `${seed}/${i}`));
 }
 
-/** The cloud tops of Uranus, from height `y` down. */
-export function uranusClouds(y: number, seed: Seed): Fragment {
-  return [
-    sky(['#16245E', '#2A6C96', '#7FDAD8']),
-    stars({ seed, count: 40, height: y / 2 }),
-    cloudLayers(y, '#7CCFD6', '#D6FAF3', seed),
-  ];
-}
-
 /** A curl of wind about 260 long, blowing to the right. */
 export function gust(at: Placement): string {
   const d = 'M-150 0H60c50 0 54-58 14-58c-26 0-28 32-4 32M-110 22H110c40 0 40 44 10 44M-170 44H20';
-  return place(stroke(d, '#E6F4FF', 7), { opacity: 0.8, ...at });
+  return place(stroke(d, COLOURS.white, 7), at);
 }
 
+/** Three colours of sky from the top down, and the nearest cloud. */
 const WEATHER = {
-  wild: ['#2F56C9', '#7CC0FA', '#D5F1FF'],
-  stormy: ['#14124A', '#33288C', '#5450C4'],
-  gentle: ['#4058C9', '#9C9BF0', '#FFD0DC'],
+  wild: ['#4FA9C6', '#93D6E0', '#DDF7F3', '#5DB2C6'],
+  stormy: ['#143B5C', '#2A7590', '#6FB9C6', '#2C7592'],
+  gentle: ['#78BFD8', '#BDE8EA', '#FFEFD9', '#9AD8DC'],
 } as const;
 
 /** Inside Neptune's weather, where every streak runs the same way. */
 export function neptuneClouds(weather: keyof typeof WEATHER, y: number, seed: Seed): Fragment {
   const between = randomFrom(seed);
+  const [top, middle, low, cloud] = WEATHER[weather];
   const streaks = times(9, (i) => `M${Math.round(between(-80, 480))} ${30 + i * 62}q90-14 190-4`);
   return [
-    sky(WEATHER[weather]),
-    cloudLayers(y, mix(WEATHER[weather][2], '#3A62CC', 0.5), '#2C46AE', seed),
+    sky([top, middle, low]),
+    cloudLayers(y, mix(low, cloud, 0.4), cloud, seed),
     stroke(streaks.join(''), COLOURS.ice, 5, { opacity: 0.3 }),
   ];
 }

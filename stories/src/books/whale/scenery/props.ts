@@ -1,54 +1,34 @@
 import {
+  actor,
   COLOURS,
+  dots,
   curveThrough,
   cycle,
   flat,
   ink,
+  INK,
   musicNote,
   place,
-  soundWaves,
+  speechBubble,
   sphere,
   stroke,
   tube,
 } from '../../../kit';
-import type { Fragment, Placement, Point } from '../../../kit';
+import type { Bubble, Fragment, Placement, Point } from '../../../kit';
 
-/** Grandpa's lucky ball. Its white cap marks one pole. */
-export function ball(x: number, y: number, r: number, rotate = 25, phase?: number): string {
+/** Grandpa's lucky ball. */
+export function ball(x: number, y: number, r: number, rotate = 25): string {
   const surface = [
     flat.path('M-104-34Q0-6 104-34V22Q0 52-104 22Z', COLOURS.coral),
     flat.ellipse(0, -92, 52, 26, COLOURS.white),
   ];
-  return sphere({ x, y, r, rotate, phase, darkness: 0.55, colour: '#FFD23F', surface });
-}
-
-export function bouncingBall(x: number, y: number, r: number): Fragment {
-  const wobbles = [-1, 1].map((side) =>
-    soundWaves({ x, y: y + side * r * 0.6, rotate: side * 90, count: 2, gap: r * 0.42 }),
-  );
-  return [wobbles, ball(x, y, r, -20)];
+  return sphere({ x, y, r, rotate, colour: '#FFD23F', surface });
 }
 
 /** Fits a head about 90 wide, with the ears level with x,y. */
 export function earmuffs(at: Placement): string {
   const pads = [-46, 46].map((x) => ink.ellipse(x, 0, 14, 20, COLOURS.teal, { width: 4.5 }));
   return place([tube('M-46-10C-46-58 46-58 46-10', COLOURS.white, 5, 3.5), pads], at);
-}
-
-/** Hangs from a chin at x,y and is about 130 wide. */
-export function cloudBeard(at: Placement): string {
-  const d =
-    'M-54-12Q0 10 54-12a16 16 0 0 1 2 30a19 19 0 0 1-22 24a20 20 0 0 1-22 18a15 15 0 0 1-24 0a20 20 0 0 1-22-18a19 19 0 0 1-22-24a16 16 0 0 1 2-30Z';
-  return place([ink.path(d, '#F2FFFD'), stroke('M-28 18q4 12 14 10M8 36q12 2 14-10', '#9AE3E6', 4)], at);
-}
-
-export function sandwich(at: Placement): string {
-  const parts = [
-    ink.path('M-54 16H54V32H-54Z', '#F2C57C', { width: 4 }),
-    tube('M-56 12q9 10 18 0t19 0t19 0t19 0t19 0t18 0', COLOURS.green, 7, 3.5),
-    ink.path('M-54 6L0-44L54 6Z', '#FFE9BD', { width: 4 }),
-  ];
-  return place(parts, at);
 }
 
 /** 200 across. */
@@ -80,6 +60,35 @@ export function song(points: readonly Point[], scale = 1, colour: string = COLOU
       }),
     ),
   ];
+}
+
+/** A song that pours from its first point, `after` some milliseconds. */
+export function singing(
+  name: string,
+  points: readonly Point[],
+  { scale = 1, colour = COLOURS.gold as string, after = 300 } = {},
+): string {
+  const opens = { motion: 'appear', ms: 1200, after, sound: 'hum' } as const;
+  return actor(name, song(points, scale, colour), { idle: 'sway', opens, pivot: points[0] });
+}
+
+/** A speech or thought bubble that pops out of whoever it belongs to. */
+export function popping(draw: (bubble: Bubble) => string, bubble: Bubble & { towards: Point }, after = 500): string {
+  return actor('bubble', draw(bubble), { opens: { motion: 'appear', after }, pivot: bubble.towards });
+}
+
+/** Barnaby's “Oona, I think…”, which is as far as he gets. */
+export function unfinished(x: number, y: number, towards: Point, after: number): string {
+  const content = dots(
+    [
+      [-20, 0],
+      [0, 0],
+      [20, 0],
+    ],
+    INK,
+    11,
+  );
+  return popping(speechBubble, { x, y, width: 92, height: 60, towards, content }, after);
 }
 
 /** A curved arrow about 200 long that points right, bowed upwards. */
