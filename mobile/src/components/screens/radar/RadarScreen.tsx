@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '@/components/common/Covered';
 import { NightSky } from '@/components/common/NightSky';
-import { GAP, LIST_WIDTH } from '@/constants/theme';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { visitText } from '@/i18n/phrases';
@@ -26,18 +25,17 @@ import { DayReport } from './report/DayReport';
 import { useDayReport } from './report/useDayReport';
 import { useArrivalLine } from './useArrivalLine';
 import { useCatching } from './useCatching';
+import { useHeaderRoom } from './useHeaderRoom';
 import { useNote } from './useNote';
 import { useRadarDay } from './useRadarDay';
-
-/** The list narrows on a small phone held sideways, so that the corner buttons still clear the Radar. */
-const LEAST_RADAR_WIDTH = 300;
 
 export function RadarScreen(): ReactElement {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const showsGuide = !usePreferences((preferences) => preferences.guideSeen);
   const insets = useSafeAreaInsets();
-  const { width, isWide, isTablet, isSideways } = useScreenShape();
+  const { listWidth } = useHeaderRoom();
+  const { isWide, isTablet, isSideways } = useScreenShape();
   const [area, measure] = useBoxSize();
   const [day, lookAt] = useRadarDay();
   const [note, showNote] = useNote();
@@ -62,10 +60,7 @@ export function RadarScreen(): ReactElement {
     lookAt(date === day.today ? null : date);
   }
 
-  const header = (
-    <RadarHeader day={day} line={isCovered ? undefined : line} style={isSideways && styles.headerOverList} />
-  );
-  const listWidth = Math.min(LIST_WIDTH, width - insets.left - insets.right - LEAST_RADAR_WIDTH);
+  const header = <RadarHeader day={day} line={isCovered ? undefined : line} />;
   return (
     <StoryBringers>
       <NightSky testID="radar-screen">
@@ -118,5 +113,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   area: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
   sideBySide: { flexDirection: 'row' },
-  headerOverList: { paddingLeft: GAP / 2, borderBottomRightRadius: 0 },
 });

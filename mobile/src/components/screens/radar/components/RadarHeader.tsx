@@ -2,13 +2,18 @@ import { daysBetween, type IsoDate } from '@space-visitors/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { TabHeader } from '@/components/common/TabHeader';
-import { COLOURS } from '@/constants/theme';
+import { COLOURS, GAP } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { whenText } from '@/i18n/phrases';
+import { HEADER_GAP, useHeaderRoom } from '../useHeaderRoom';
 import type { RadarDay } from '../useRadarDay';
+
+/** The least width for a title that names its day, and for the badge to lie under it. */
+const ROOM_FOR = { day: 135, badge: 190 };
 
 function savedDayText(t: TFunction, date: IsoDate, today: IsoDate): string {
   if (date === today) return t('radar.savedToday');
@@ -16,38 +21,46 @@ function savedDayText(t: TFunction, date: IsoDate, today: IsoDate): string {
   return t('radar.savedOn', { date });
 }
 
-function titleOf(t: TFunction, { kind, date, today, visitors }: RadarDay): string {
+function titleOf(t: TFunction, { kind, date, today, visitors }: RadarDay, hasRoom: boolean): string {
   const count = visitors.length;
   if (kind === 'awaited') return t('radar.looking');
-  if (kind === 'later' && date) return t('radar.later', { count, when: whenText(t, date, today) });
-  return t(date === today ? 'radar.today' : 'radar.visitors', { count });
+  if (kind === 'later' && date && hasRoom) return t('radar.later', { count, when: whenText(t, date, today) });
+  return t(date === today && hasRoom ? 'radar.today' : 'radar.visitors', { count });
 }
 
-interface RadarHeaderProps {
-  day: RadarDay;
-  /** What Read to me says. */
-  line?: string;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function RadarHeader({ day, line, style }: RadarHeaderProps): ReactElement {
+/** `line` is what Read to me says. */
+export function RadarHeader({ day, line }: { day: RadarDay; line?: string }): ReactElement {
   const { t } = useTranslation();
+  const { isSideways } = useScreenShape();
+  const { titleWidth } = useHeaderRoom();
   const { sky, today } = day;
+  const holdsBadge = titleWidth >= ROOM_FOR.badge;
+  const badge = sky?.isPractice && (
+    <Pill
+      testID="practice-badge"
+      picture={<Icon name="noInternet" size={20} />}
+      text={t('radar.practice') + (sky.date === null ? '' : ` (${savedDayText(t, sky.date, today)})`)}
+      colour={COLOURS.paper}
+      size={14}
+      style={!holdsBadge && styles.hanging}
+    />
+  );
   return (
-    <TabHeader title={titleOf(t, day)} line={line} style={[styles.header, style]}>
-      {sky?.isPractice && (
-        <Pill
-          testID="practice-badge"
-          picture={<Icon name="noInternet" size={20} />}
-          text={t('radar.practice') + (sky.date === null ? '' : ` (${savedDayText(t, sky.date, today)})`)}
-          colour={COLOURS.paper}
-          size={14}
-        />
-      )}
-    </TabHeader>
+    <>
+      <TabHeader
+        title={titleOf(t, day, titleWidth >= ROOM_FOR.day)}
+        line={line}
+        style={[styles.header, isSideways && styles.overList]}
+      >
+        {holdsBadge && badge}
+      </TabHeader>
+      {!holdsBadge && badge}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: 6 },
+  header: { gap: HEADER_GAP },
+  overList: { paddingLeft: GAP / 2, borderBottomRightRadius: 0 },
+  hanging: { alignSelf: 'center', marginTop: -4, zIndex: 2 },
 });
