@@ -23,7 +23,6 @@ import { arrange } from './layout/arrangement';
 import type { Body } from './layout/targets';
 import { DayReport } from './report/DayReport';
 import { useDayReport } from './report/useDayReport';
-import { useArrivalLine } from './useArrivalLine';
 import { useCatching } from './useCatching';
 import { useHeaderRoom } from './useHeaderRoom';
 import { useNote } from './useNote';
@@ -39,10 +38,9 @@ export function RadarScreen(): ReactElement {
   const [area, measure] = useBoxSize();
   const [day, lookAt] = useRadarDay();
   const [note, showNote] = useNote();
-  const [flight, catchVisitor] = useCatching();
+  const catchVisitor = useCatching();
   const report = useDayReport(day.sky?.visitors ?? day.visitors);
   const isCovered = showsGuide || report.isOpen;
-  const line = useArrivalLine(day, flight !== null);
   const sky = useRef<SkyControls>(null);
   const arrangement = area && arrange(area, { isWide, isTablet });
   const isWeekOpen = arrangement?.kind === 'folded' && day.isLookingAhead;
@@ -60,7 +58,7 @@ export function RadarScreen(): ReactElement {
     lookAt(date === day.today ? null : date);
   }
 
-  const header = <RadarHeader day={day} line={isCovered ? undefined : line} />;
+  const header = <RadarHeader day={day} isCovered={isCovered} />;
   return (
     <StoryBringers>
       <NightSky testID="radar-screen">
@@ -101,7 +99,7 @@ export function RadarScreen(): ReactElement {
             </View>
           </View>
         </Covered>
-        {flight && <CatchFlight {...flight} />}
+        <CatchFlight />
         {report.isOpen && day.sky && <DayReport sky={day.sky} onClose={report.close} />}
         {showsGuide && <FirstRunGuide />}
       </NightSky>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDayGoal } from '@/hooks/useDayGoal';
 import { whenText } from '@/i18n/phrases';
+import { useFlight } from './useCatching';
 import type { RadarDay } from './useRadarDay';
 
 function lineOf(t: TFunction, { kind, date, today, visitors }: RadarDay, goal: DayGoal): string {
@@ -14,10 +15,11 @@ function lineOf(t: TFunction, { kind, date, today, visitors }: RadarDay, goal: D
 }
 
 /** What Read to me says on the Radar. A catch changes it, but the new line waits for the child to come back. */
-export function useArrivalLine(day: RadarDay, isCatching: boolean): string {
+export function useArrivalLine(day: RadarDay): string {
   const { t } = useTranslation();
   const latest = lineOf(t, day, useDayGoal(day.visitors));
   const [line, setLine] = useState(latest);
+  const isCatching = useFlight((flight) => flight !== null);
   if (!isCatching && line !== latest) setLine(latest);
   return line;
 }

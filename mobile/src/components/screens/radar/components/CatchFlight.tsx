@@ -5,7 +5,7 @@ import { Moving } from '@/components/common/Moving';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { FLIGHT_MS, type Flight } from '../useCatching';
+import { FLIGHT_MS, useFlight, type Flight } from '../useCatching';
 
 const SPREAD: CSSAnimationKeyframes = {
   from: { transform: [{ scale: 0.03 }] },
@@ -17,7 +17,7 @@ const SPREAD: CSSAnimationKeyframes = {
  * A visitor wakes with a hop, and comes from its place to the child. A disc spreads over the Radar ahead of it, so
  * that it is never seen to fly at Earth.
  */
-export function CatchFlight({ visitor, from }: Flight): ReactElement {
+function Flying({ visitor, from }: Flight): ReactElement {
   const { width, height } = useScreenShape();
   const size = Math.min(width, height) * 0.56;
   const to = { x: width / 2, y: Math.max(height * 0.35, size * 0.6) };
@@ -50,6 +50,11 @@ export function CatchFlight({ visitor, from }: Flight): ReactElement {
       </Moving>
     </View>
   );
+}
+
+export function CatchFlight(): ReactElement | null {
+  const flight = useFlight();
+  return flight && <Flying {...flight} />;
 }
 
 const styles = StyleSheet.create({

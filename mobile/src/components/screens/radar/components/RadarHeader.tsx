@@ -9,6 +9,7 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { whenText } from '@/i18n/phrases';
+import { useArrivalLine } from '../useArrivalLine';
 import { HEADER_GAP, useHeaderRoom } from '../useHeaderRoom';
 import type { RadarDay } from '../useRadarDay';
 
@@ -28,11 +29,11 @@ function titleOf(t: TFunction, { kind, date, today, visitors }: RadarDay, hasRoo
   return t(date === today && hasRoom ? 'radar.today' : 'radar.visitors', { count });
 }
 
-/** `line` is what Read to me says. */
-export function RadarHeader({ day, line }: { day: RadarDay; line?: string }): ReactElement {
+export function RadarHeader({ day, isCovered }: { day: RadarDay; isCovered: boolean }): ReactElement {
   const { t } = useTranslation();
   const { isSideways } = useScreenShape();
   const { titleWidth } = useHeaderRoom();
+  const line = useArrivalLine(day);
   const { sky, today } = day;
   const holdsBadge = titleWidth >= ROOM_FOR.badge;
   const badge = sky?.isPractice && (
@@ -49,7 +50,7 @@ export function RadarHeader({ day, line }: { day: RadarDay; line?: string }): Re
     <>
       <TabHeader
         title={titleOf(t, day, titleWidth >= ROOM_FOR.day)}
-        line={line}
+        line={isCovered ? undefined : line}
         style={[styles.header, isSideways && styles.overList]}
       >
         {holdsBadge && badge}

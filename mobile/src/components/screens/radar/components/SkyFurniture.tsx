@@ -34,6 +34,7 @@ export function SkyFurniture({ day, arrangement, note, isWeekOpen, ...on }: SkyF
   const { isWide } = useScreenShape();
   const { kind, hasLine, inset } = arrangement;
   const edge = inset / 2;
+  const foot = kind === 'stacked' ? -edge : edge;
   const between = { left: inset + TOUCH + 4, right: inset + TOUCH + 4 };
   return (
     <>
@@ -72,10 +73,10 @@ export function SkyFurniture({ day, arrangement, note, isWeekOpen, ...on }: SkyF
         label={t('radar.zoomOut')}
         repeatable
         onPress={on.onZoomOut}
-        style={[styles.corner, { left: inset, bottom: kind === 'stacked' ? -edge : edge }]}
+        style={[styles.corner, { left: inset, bottom: foot }]}
       />
       {kind === 'stacked' && (
-        <View style={[styles.middle, between, { bottom: -edge }]}>
+        <View style={[styles.middle, between, { bottom: foot }]}>
           <DayButton day={day} onTicks={on.onTicks} onBack={() => on.onPeek(day.today)} />
         </View>
       )}
@@ -85,7 +86,7 @@ export function SkyFurniture({ day, arrangement, note, isWeekOpen, ...on }: SkyF
         label={t('radar.zoomIn')}
         repeatable
         onPress={on.onZoomIn}
-        style={[styles.corner, { right: inset, bottom: kind === 'stacked' ? -edge : edge }]}
+        style={[styles.corner, { right: inset, bottom: foot }]}
       />
       {day.kind === 'awaited' && day.sky && (
         <View style={[styles.words, styles.wide, { top: GAP }]}>
@@ -94,7 +95,7 @@ export function SkyFurniture({ day, arrangement, note, isWeekOpen, ...on }: SkyF
       )}
       {note && (
         <View
-          style={[styles.words, styles.wide, { bottom: kind === 'stacked' && day.kind === 'later' ? TOUCH + GAP : 0 }]}
+          style={[styles.words, between, { bottom: kind === 'stacked' && day.kind === 'later' ? TOUCH + GAP : foot }]}
         >
           <SkyNote key={note.text} testID="radar-note" {...note} />
         </View>

@@ -18,8 +18,8 @@ export function SkyNote({ svg, text, testID }: Note & { testID: string }): React
   return (
     <Moving keyframes={POP_IN} ms={220} once style={styles.place}>
       <PaperCard testID={testID} style={styles.note}>
-        <Drawing svg={svg} size={isTablet ? 52 : 38} />
-        <AppText size={isTablet ? 21 : 16} style={styles.text}>
+        <Drawing svg={svg} size={isTablet ? 52 : 32} />
+        <AppText size={isTablet ? 21 : 15} style={styles.text}>
           {text}
         </AppText>
       </PaperCard>
@@ -28,13 +28,15 @@ export function SkyNote({ svg, text, testID }: Note & { testID: string }): React
 }
 
 const styles = StyleSheet.create({
-  place: { maxWidth: '100%', alignSelf: 'center' },
+  place: { width: '100%', maxWidth: 480, alignSelf: 'center' },
   note: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 62,
     paddingVertical: 4,
-    paddingLeft: 8,
+    paddingHorizontal: 8,
+    justifyContent: 'center',
+    gap: 6,
     borderBottomWidth: 5,
   },
   text: { flexShrink: 1 },

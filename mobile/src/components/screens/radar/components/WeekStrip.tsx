@@ -41,6 +41,7 @@ function DayTile({ day, onPeek, date, mostWanted }: WeekStripProps & Omit<WeekDa
         isWayBack && styles.wayBack,
       ]}
     >
+      {isShown && <View style={styles.pointer} />}
       {isWayBack ? (
         <Icon name="back" size={30} />
       ) : (
@@ -49,7 +50,6 @@ function DayTile({ day, onPeek, date, mostWanted }: WeekStripProps & Omit<WeekDa
       <AppText font="title" size={isRoomy ? 16 : 13} maxScale={1.1}>
         {name}
       </AppText>
-      {isShown && <View style={styles.pointer} />}
     </Squashy>
   );
 }

@@ -62,7 +62,7 @@ export function fitVisitors(wishes: readonly Wish[], moonAngle?: number): Fit {
   const moonShare = wishes.some(({ moons }) => isCloserThanMoon(moons)) ? 0.25 : 0;
   let truest: Fit | undefined;
   for (const size of sizes) {
-    for (const bend of [1.4, 1, 2]) {
+    for (const bend of [1.4, 1, 2, 0.7]) {
       const fit = tryFit(wishes, size, { bend, moonShare }, moonAngle);
       if (fit && fit.longestSlide < (truest?.longestSlide ?? Infinity) - WORTH_A_BEND) truest = fit;
     }
@@ -71,7 +71,7 @@ export function fitVisitors(wishes: readonly Wish[], moonAngle?: number): Fit {
   if (truest) return truest;
 
   const strongShapes = [
-    ...[2.8, 3.6, 0.6].map((bend) => ({ bend, moonShare })),
+    ...[2.8, 3.6].map((bend) => ({ bend, moonShare })),
     ...[0.4, 0.6, 0.8, 1].map((share) => ({ bend: 1, moonShare: share })),
   ];
   // Only a crowd on the Moon's own ring leaves no room for the Moon.
