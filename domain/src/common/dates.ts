@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
+export const YEAR_DAYS = 365.25;
 
 /** A calendar day, `YYYY-MM-DD`. */
 export type IsoDate = string;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { between, forAll } from '../../test/arbitraries';
-import { animalForDiameter, ANIMALS, sizeNeighbours, sizeRank } from './animals';
+import { animalForDiameter, ANIMALS, diameterRange, sizeRank } from './animals';
 
 test('each animal starts exactly at its size', () => {
   [20, 50, 100, 200, 400, 700, 1000].forEach((metres, i) => {
@@ -15,10 +15,10 @@ test('a larger rock is never a smaller animal', () => {
   });
 });
 
-test('an animal stands between its neighbours, and the mouse and the whale have one each', () => {
-  assert.deepEqual(['mouse', 'tiger', 'whale'].map(sizeNeighbours), [
-    { smaller: undefined, larger: 'rabbit' },
-    { smaller: 'fox', larger: 'bear' },
-    { smaller: 'dino', larger: undefined },
+test('the key to sizes is open at both ends', () => {
+  assert.deepEqual(['mouse', 'tiger', 'whale'].map(diameterRange), [
+    { min: undefined, max: 20 },
+    { min: 100, max: 200 },
+    { min: 1000, max: undefined },
   ]);
 });

@@ -20,13 +20,15 @@ export function animalForDiameter(meanMetres: number): AnimalType {
   return ANIMALS.filter((animal) => meanMetres >= SMALLEST_METRES[animal]).pop() ?? 'mouse';
 }
 
+/** The mean diameters that make this animal, in metres. The mouse has no least, and the whale no most. */
+export function diameterRange(animal: AnimalType): { min?: number; max?: number } {
+  const [smaller, larger] = [ANIMALS[sizeRank(animal) - 1], ANIMALS[sizeRank(animal) + 1]];
+  return { min: smaller && SMALLEST_METRES[animal], max: larger && SMALLEST_METRES[larger] };
+}
+
 /** 0 for the mouse, 7 for the whale. */
 export function sizeRank(animal: AnimalType): number {
   return ANIMALS.indexOf(animal);
-}
-
-export function sizeNeighbours(animal: AnimalType): { smaller?: AnimalType; larger?: AnimalType } {
-  return { smaller: ANIMALS[sizeRank(animal) - 1], larger: ANIMALS[sizeRank(animal) + 1] };
 }
 
 /** Each kind once, smallest first. */

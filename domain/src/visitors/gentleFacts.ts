@@ -1,10 +1,9 @@
-import { daysBetween, utcDate, type IsoDate } from '../common/dates';
+import { daysBetween, utcDate, YEAR_DAYS, type IsoDate } from '../common/dates';
 import { seededRandom } from '../common/hash';
 import { MOON_DISTANCE_KM } from './measures';
 import type { Visitor } from './visitor';
 
 const ROUND_EARTH_KM = 40_075;
-const YEAR_DAYS = 365.25;
 const MONTH_DAYS = YEAR_DAYS / 12;
 const NEWLY_SPOTTED_DAYS = 30;
 

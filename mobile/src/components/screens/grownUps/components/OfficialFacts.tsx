@@ -1,4 +1,4 @@
-import { childName, type Visitor } from '@space-visitors/domain';
+import { childName, YEAR_DAYS, type Visitor } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +8,19 @@ import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { PaperCard } from '@/components/common/PaperCard';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { GAP } from '@/constants/theme';
-import { formatDayAndTime } from '@/i18n/dates';
+import { formatDay, formatDayAndTime } from '@/i18n/dates';
 import { openWebPage } from '@/services/browser';
 import { stores } from '@/store';
 import { useLanguage } from '@/store/language';
 import { GrownUpPage } from './GrownUpPage';
-import { Caption, Detail, Note } from './Section';
+import { Caption, Detail, Note, Section } from './Section';
+import { SizeKey } from './SizeKey';
 
 export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const [linkFailed, setLinkFailed] = useState(false);
+  const { periodDays, firstObservedOn } = visitor;
   const facts = {
     designation: visitor.designation,
     diameter: t('grownUps.facts.metres', { min: visitor.diameterMinM, max: visitor.diameterMaxM }),
@@ -26,6 +28,14 @@ export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
     lunar: visitor.lunarDist > 0 ? t('grownUps.facts.ld', { ld: visitor.lunarDist }) : t('grownUps.facts.underLd'),
     speed: t('grownUps.facts.kmh', { kmh: Math.round(visitor.speedKmh) }),
     approach: formatDayAndTime(visitor.approachAt, language),
+    period:
+      periodDays &&
+      t('grownUps.facts.daysAndYears', {
+        days: Math.round(periodDays),
+        count: Math.round((periodDays / YEAR_DAYS) * 10) / 10,
+      }),
+    // Local noon, so that no time zone moves the day.
+    firstObserved: firstObservedOn && formatDay(`${firstObservedOn}T12:00:00`, language),
     hazard: t(visitor.hazardous ? 'grownUps.facts.yes' : 'grownUps.facts.no'),
   };
 
@@ -38,7 +48,6 @@ export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
     <GrownUpPage
       testID="facts-screen"
       title={t('grownUps.facts.title')}
-      brief
       first={
         <PaperCard style={styles.card}>
           <View style={styles.visitor}>
@@ -48,9 +57,12 @@ export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
             </AppText>
           </View>
           {visitor.source === 'sample' && <Note testID="facts-practice">{t('grownUps.facts.practice')}</Note>}
-          {(Object.keys(facts) as (keyof typeof facts)[]).map((fact) => (
-            <Detail key={fact} testID={`fact-${fact}`} label={t(`grownUps.facts.${fact}`)} value={facts[fact]} />
-          ))}
+          {(Object.keys(facts) as (keyof typeof facts)[]).map((fact) => {
+            const value = facts[fact];
+            return (
+              value && <Detail key={fact} testID={`fact-${fact}`} label={t(`grownUps.facts.${fact}`)} value={value} />
+            );
+          })}
           <Caption>{t('grownUps.facts.hazardMeaning')}</Caption>
         </PaperCard>
       }
@@ -72,6 +84,10 @@ export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
             onPress={openNasaPage}
           />
           {linkFailed && <Note testID="link-note">{t('grownUps.facts.linkFailed')}</Note>}
+          <SizeKey />
+          <Section testID="facts-measured" icon="telescope" title={t('grownUps.facts.measured')}>
+            <Caption>{t('grownUps.facts.measuredNote')}</Caption>
+          </Section>
         </>
       }
     />

@@ -9,18 +9,14 @@ import { useLargeText } from '@/hooks/useTextScale';
 import type { Line, Topic, VisitorWords } from '../visitorWords';
 import { TopicPicture } from './TopicPicture';
 
-function Fact({ picture, lines, size }: { picture: ReactNode; lines: Line[]; size: number }): ReactElement {
+function Fact({ picture, line, size }: { picture: ReactNode; line: Line; size: number }): ReactElement {
   const hasLargeText = useLargeText();
   return (
     <View style={styles.fact}>
-      {!hasLargeText && <View style={[styles.picture, { width: size * 2.1 }]}>{picture}</View>}
-      <View style={styles.words}>
-        {lines.map(({ text, testID }) => (
-          <AppText key={text} testID={testID} size={size}>
-            {text}
-          </AppText>
-        ))}
-      </View>
+      {!hasLargeText && <View style={[styles.picture, { width: size * 1.9 }]}>{picture}</View>}
+      <AppText testID={line.testID} size={size} style={styles.words}>
+        {line.text}
+      </AppText>
     </View>
   );
 }
@@ -33,8 +29,8 @@ interface VisitorFactsProps {
 }
 
 export function VisitorFacts({ visitor, words, topic }: VisitorFactsProps): ReactElement {
-  const { isTablet, isShort } = useScreenShape();
-  const size = isTablet ? 20 : isShort ? 15 : 16;
+  const { isTablet } = useScreenShape();
+  const size = isTablet ? 20 : 15;
   const { headline, note } = words.topics[topic];
   const others = (['path', 'distance', 'speed', 'size'] as const).filter(
     (other) => other !== topic && (other !== 'path' || words.isTracked),
@@ -42,24 +38,23 @@ export function VisitorFacts({ visitor, words, topic }: VisitorFactsProps): Reac
   return (
     <View style={[styles.facts, isTablet && styles.roomy]}>
       <View style={styles.caption}>
-        <AppText testID={headline.testID} font="title" size={Math.round(size * 1.25)} maxScale={1.6}>
+        <AppText testID={headline.testID} font="title" size={Math.round(size * 1.3)} maxScale={1.6}>
           {headline.text}
         </AppText>
         {note && (
-          <AppText testID={note.testID} size={size - 2} colour={COLOURS.softInk}>
+          <AppText testID={note.testID} size={size - 1} colour={COLOURS.softInk}>
             {note.text}
           </AppText>
         )}
       </View>
       {others.map((other) => {
-        const own = words.topics[other];
-        const lines = other === 'size' && own.note ? [own.headline, own.note] : [own.headline];
-        const picture = <TopicPicture topic={other} visitor={visitor} height={size * 1.2} />;
-        return <Fact key={other} picture={picture} lines={lines} size={size} />;
+        const { headline, note } = words.topics[other];
+        const picture = <TopicPicture topic={other} visitor={visitor} height={size * 1.1} />;
+        return <Fact key={other} picture={picture} line={(other === 'size' && note) || headline} size={size} />;
       })}
       <View testID="visitor-facts" style={[styles.facts, isTablet && styles.roomy]}>
         {words.gentle.map(({ icon, text }) => (
-          <Fact key={icon} picture={<Icon name={icon} size={size * 1.45} />} lines={[{ text }]} size={size} />
+          <Fact key={icon} picture={<Icon name={icon} size={size * 1.45} />} line={{ text }} size={size} />
         ))}
       </View>
     </View>

@@ -69,7 +69,7 @@ export function Stage({ showing, style, ...scene }: StageProps): ReactElement {
   const [box, onLayout] = useBoxSize();
   return (
     <View testID="stage" style={[styles.stage, style]}>
-      {showing?.topic !== 'distance' && <Drawing svg={STARFIELD} crop style={StyleSheet.absoluteFill} />}
+      {showing?.topic !== 'distance' && <Drawing svg={STARFIELD} crop style={styles.stars} />}
       <View onLayout={onLayout} style={styles.floor}>
         {box && showing && <Scene key={showing.take} topic={showing.topic} box={box} {...scene} />}
       </View>
@@ -85,5 +85,7 @@ const styles = StyleSheet.create({
     borderColor: COLOURS.ink,
     backgroundColor: STAGE_COLOUR,
   },
+  // Clear of the numbers, among which a star would pass for a decimal point.
+  stars: { position: 'absolute', top: '14%', bottom: '22%', width: '100%' },
   floor: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export function arrivalSvg(layout: HopLayout, { width, height }: BoxSize, colour
   const [landing, foot, pen] = [hopPoint(layout, layout.moons, 'end'), riderFoot(layout), penWidth(layout)];
   return flatSvg(width, height, [
     layout.moons < 1 && stroke(hopPath(layout, 0, layout.moons), pen, colour),
-    dots(`M${landing.x} ${landing.y}V${foot.y}`, Math.max(2, pen * 0.8), colour),
+    foot.x === landing.x && dots(`M${landing.x} ${landing.y}V${foot.y}`, Math.max(2, pen * 0.8), colour),
     patch(oval(landing.x, landing.y, round(pen * 1.8)), colour),
   ]);
 }

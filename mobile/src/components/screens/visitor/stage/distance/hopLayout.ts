@@ -74,7 +74,9 @@ export function hopPoint(layout: HopLayout, hops: number, as: 'start' | 'end'): 
 /** Where the visitor's rock floats: over the last landing, and well clear of Earth and the Moon. */
 export function riderFoot(layout: HopLayout): { x: number; y: number } {
   const { x, y, line } = hopPoint(layout, layout.moons, 'end');
-  return { x, y: y - (line === 0 ? Math.max(layout.rise, layout.earth * 0.75) : layout.rise) - 3 };
+  if (line > 0) return { x, y: y - layout.rise - 3 };
+  // Straight above Earth, it would seem to be coming down.
+  return { x: Math.max(x, layout.left + layout.rider * 0.6), y: y - Math.max(layout.rise, layout.earth * 0.75) - 3 };
 }
 
 /** A number under each hop while there are few, and after that one beside each ten. */

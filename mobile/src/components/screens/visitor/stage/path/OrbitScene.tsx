@@ -1,5 +1,4 @@
 import type { Orbit } from '@space-visitors/domain';
-import { visitorColour } from '@space-visitors/stories/heroes';
 import type { Point } from '@space-visitors/stories/svg';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -85,12 +84,10 @@ export function OrbitScene({ visitor, orbit, passedByMs, box, label }: OrbitScen
   const barLeft = TOUCH + EDGE + 16;
   const bar = { left: barLeft, width: box.width - 2 * barLeft, top: box.height - BAR_HEIGHT - 4 };
   const textSize = clamp(box.width / 26, 12, 22);
-  const top = Math.round(textSize * 1.2);
-  const mapBox = { width: box.width, height: bar.top - top + 6 };
+  const mapBox = { width: box.width, height: bar.top + 6 };
   const map = orbitMap(orbit, timeline, mapBox);
   const { day, step, fingers } = useTimeTravel(timeline, bar);
-  const colour = visitorColour(visitor);
-  const sun = clamp(map.dpPerAu * 0.55, 14, 96);
+  const sun = clamp(map.dpPerAu * 0.48, 14, 96);
 
   const wordsAt = (at: number): StopWords => stopWords(t, language, visitor, orbit, at, timeline.today);
   const stepAndSay = (way: 1 | -1): void =>
@@ -105,8 +102,8 @@ export function OrbitScene({ visitor, orbit, passedByMs, box, label }: OrbitScen
       <GestureDetector gesture={fingers}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <ScenePicture label={label}>
-            <View style={[styles.piece, mapBox, { top }]}>
-              <Drawing svg={orbitsSvg(map, mapBox, colour)} style={StyleSheet.absoluteFill} />
+            <View style={[styles.piece, mapBox]}>
+              <Drawing svg={orbitsSvg(map, mapBox)} style={StyleSheet.absoluteFill} />
               <Drawing
                 svg={SUN}
                 size={sun}
@@ -132,7 +129,7 @@ export function OrbitScene({ visitor, orbit, passedByMs, box, label }: OrbitScen
               </Traveller>
             </View>
             <Readout day={day} timeline={timeline} wordsAt={wordsAt} size={textSize} />
-            <TimeBar bar={bar} timeline={timeline} day={day} colour={colour} />
+            <TimeBar bar={bar} timeline={timeline} day={day} />
           </ScenePicture>
         </View>
       </GestureDetector>

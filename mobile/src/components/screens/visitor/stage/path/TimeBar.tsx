@@ -8,6 +8,7 @@ import type { Place } from '@/components/common/placedProps';
 import { COLOURS } from '@/constants/theme';
 import { clamp } from '../cues';
 import { StageText } from '../StageText';
+import { ORBIT_COLOUR } from './orbitArt';
 import type { Timeline } from './timeline';
 import type { Bar } from './useTimeTravel';
 
@@ -20,11 +21,10 @@ interface TimeBarProps {
   bar: Bar;
   timeline: Timeline;
   day: SharedValue<number>;
-  colour: string;
 }
 
 /** Time as a line, with a wave at the pass, a mark at today and a knob at the day shown. */
-export function TimeBar({ bar, timeline: { first, last, today }, day, colour }: TimeBarProps): ReactElement {
+export function TimeBar({ bar, timeline: { first, last, today }, day }: TimeBarProps): ReactElement {
   const { t } = useTranslation();
   const { width } = bar;
   const along = (at: number): number => {
@@ -39,7 +39,7 @@ export function TimeBar({ bar, timeline: { first, last, today }, day, colour }: 
   return (
     <View style={[styles.bar, bar]}>
       <View style={styles.line} />
-      <View style={[styles.line, { left: along(0), width: along(today) - along(0), backgroundColor: colour }]} />
+      <View style={[styles.line, { left: along(0), width: along(today) - along(0), backgroundColor: ORBIT_COLOUR }]} />
       {[...new Set([0, today])].map((mark) => (
         <View key={mark} style={[styles.mark, { left: along(mark) - 2 }]} />
       ))}

@@ -2,7 +2,7 @@ import type { Point } from '@space-visitors/stories/svg';
 import { lerp } from '../cues';
 
 /** Nearer than this many gaps, the visitor is drawn farther off than it is. */
-const EASED_FROM = 1.5;
+const EASED_FROM = 1.2;
 /** Nearer than this many, its true direction turns too quickly to follow, so it is turned evenly. */
 const TURNED_FROM = 0.7;
 

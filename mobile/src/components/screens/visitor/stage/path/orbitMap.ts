@@ -13,14 +13,19 @@ const LEAST_AU = 0.1;
 /** Lines nearer than this many dp would touch. */
 const TOUCHING = 8;
 
+/** A stretch of the visitor's line that runs across or along Earth's. It is wholly over it or wholly under it. */
+export interface Crossing<P> {
+  points: P[];
+  isOver: boolean;
+}
+
 /** The two orbits seen from the north, to one scale, in dp. */
 export interface OrbitMap {
   sun: Point;
   dpPerAu: number;
   earthLine: Point[];
   visitorLine: Point[];
-  /** The stretches of the visitor's line that pass over Earth's. At every other crossing it passes under. */
-  bridges: Point[][];
+  crossings: Crossing<Point>[];
   /** Where the two pictures are, at even steps along the timeline. */
   earthPlaces: Point[];
   visitorPlaces: Point[];
@@ -58,8 +63,7 @@ function viewOf(points: SpacePoint[], radians: number, { width, height }: BoxSiz
   };
 }
 
-/** Each stretch that runs along or across Earth's line is wholly over it or wholly under it. */
-function bridgesOf(points: SpacePoint[], dpPerAu: number): SpacePoint[][] {
+function crossingsOf(points: SpacePoint[], dpPerAu: number): Crossing<SpacePoint>[] {
   const offset = ({ x, y }: SpacePoint): number => (Math.hypot(x, y) - 1) * dpPerAu;
   const stretches: SpacePoint[][] = [];
   let isTouching = false;
@@ -72,36 +76,51 @@ function bridgesOf(points: SpacePoint[], dpPerAu: number): SpacePoint[][] {
     isTouching = touches;
   });
   if (isTouching && stretches.length > 1 && stretches[0]![0] === points[0]) stretches[0]!.unshift(...stretches.pop()!);
-  return stretches.filter((stretch) => stretch.reduce((height, { z }) => height + z, 0) >= 0);
+  return stretches.map((points) => ({ points, isOver: points.reduce((height, { z }) => height + z, 0) >= 0 }));
+}
+
+/** The orbit's far end goes along the picture's longer side, unless another turn shows all the points clearly larger. */
+function bestView(points: SpacePoint[], farEnd: SpacePoint, box: BoxSize, edge: number): View {
+  const lengthwise = (box.width >= box.height ? 0 : Math.PI / 2) - Math.atan2(farEnd.y, farEnd.x);
+  return times(12, (i) => viewOf(points, lengthwise + (i * Math.PI) / 12, box, edge)).reduce((best, next) =>
+    next.dpPerAu > best.dpPerAu * 1.02 ? next : best,
+  );
 }
 
 export function orbitMap(orbit: Orbit, { first, last }: Timeline, box: BoxSize): OrbitMap {
-  const visitorSize = clamp(Math.min(box.width, box.height) * 0.19, 30, 92);
+  const visitorSize = clamp(Math.min(box.width, box.height) * 0.175, 28, 92);
   const earthSize = visitorSize * 0.62;
+  const [gap, edge] = [(earthSize + visitorSize) * 0.57, visitorSize * 0.55];
   const earth = earthOrbit(orbit.epochMs);
   const [earthPoints, visitorPoints] = [orbitPoints(earth, ORBIT_POINTS / 4), orbitPoints(orbit, ORBIT_POINTS)];
-  const outline = [...earthPoints, ...visitorPoints.filter((_, i) => i % 4 === 0)];
-
-  // The orbit's far end goes along the picture's longer side, unless another turn shows it clearly larger.
-  const farEnd = visitorPoints[ORBIT_POINTS / 2]!;
-  const lengthwise = (box.width >= box.height ? 0 : Math.PI / 2) - Math.atan2(farEnd.y, farEnd.x);
-  const { dpPerAu, onScreen } = times(12, (i) =>
-    viewOf(outline, lengthwise + (i * Math.PI) / 12, box, visitorSize * 0.55),
-  ).reduce((best, next) => (next.dpPerAu > best.dpPerAu * 1.02 ? next : best));
-
   const steps = Math.min(MOST_STEPS, Math.ceil((last - first) / DAYS_A_STEP));
-  const placesOn = (path: Orbit): Point[] =>
-    times(steps + 1, (i) => onScreen(positionAt(path, orbit.epochMs + lerp(first, last, i / steps) * DAY_MS)));
-  const earthPlaces = placesOn(earth);
-  const inView = ([x, y]: Point): Point => [clamp(x, 0, box.width), clamp(y, 0, box.height)];
+  const [earthTrip, visitorTrip] = [earth, orbit].map((path) =>
+    times(steps + 1, (i) => positionAt(path, orbit.epochMs + lerp(first, last, i / steps) * DAY_MS)),
+  ) as [SpacePoint[], SpacePoint[]];
+
+  // Holding the pictures apart can push the visitor outside both orbits, so a first fit finds the room that needs.
+  const farEnd = visitorPoints[ORBIT_POINTS / 2]!;
+  const outline = [...earthPoints, ...visitorPoints.filter((_, i) => i % 4 === 0)];
+  const flat = ({ x, y }: SpacePoint): Point => [x, y];
+  const gapAu = (gap * 1.15) / bestView(outline, farEnd, box, edge).dpPerAu;
+  const pushed = heldApart(visitorTrip.map(flat), earthTrip.map(flat), gapAu)
+    .map(([x, y]) => ({ x, y, z: 0 }))
+    .filter(({ x, y }, i) => Math.hypot(x - visitorTrip[i]!.x, y - visitorTrip[i]!.y) > 0.01);
+  const { dpPerAu, onScreen } = bestView([...outline, ...pushed], farEnd, box, edge);
+
+  const earthPlaces = earthTrip.map(onScreen);
+  const inView = ([x, y]: Point): Point => [clamp(x, edge, box.width - edge), clamp(y, edge, box.height - edge)];
   return {
     sun: onScreen({ x: 0, y: 0, z: 0 }),
     dpPerAu,
     earthLine: earthPoints.map(onScreen),
     visitorLine: visitorPoints.map(onScreen),
-    bridges: bridgesOf(visitorPoints, dpPerAu).map((bridge) => bridge.map(onScreen)),
+    crossings: crossingsOf(visitorPoints, dpPerAu).map(({ points, isOver }) => ({
+      points: points.map(onScreen),
+      isOver,
+    })),
     earthPlaces,
-    visitorPlaces: heldApart(placesOn(orbit).map(inView), earthPlaces, (earthSize + visitorSize) * 0.58),
+    visitorPlaces: heldApart(visitorTrip.map(onScreen).map(inView), earthPlaces, gap),
     earthSize,
     visitorSize,
   };

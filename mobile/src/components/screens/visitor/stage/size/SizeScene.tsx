@@ -1,4 +1,4 @@
-import { countedLength, meanDiameter } from '@space-visitors/domain';
+import { countedLength, meanDiameter, UNIT_METRES } from '@space-visitors/domain';
 import { FEET_LINE, visitorLayers, visitorRock } from '@space-visitors/stories/heroes';
 import { flatSvg } from '@space-visitors/stories/svg';
 import type { ReactElement } from 'react';
@@ -13,12 +13,14 @@ import { BOTTOM_LEFT, FOOT, Played, TOP_LEFT } from '../Played';
 import { ScenePicture, type SceneProps } from '../ScenePicture';
 import { dots, STAGE_COLOUR } from '../stageArt';
 import { StageText } from '../StageText';
+import { TimesTag } from '../TimesTag';
 import { pullBack } from './pullBack';
 import { rowSvg } from './rowArt';
-import { rowNumbers, sizeLayout, type SizeLayout } from './sizeLayout';
+import { rowNumbers, sizeLayout, UNIT_HEIGHTS_M, type SizeLayout } from './sizeLayout';
 
 const COUNTING_MS = 1800;
 const SLOWEST_COUNT_MS = 320;
+const POINTER = 7;
 
 /** Dotted lines from the rock's two ends down to the row. */
 function guidesSvg({ rock, row }: SizeLayout, { width, height }: BoxSize): string {
@@ -34,6 +36,8 @@ export function SizeScene({ visitor, box, label }: SceneProps): ReactElement {
   const { rock, row, figure, lens, textSize } = layout;
   const { endMs, rows, rock: rockCues, opening } = pullBack(length, layout, box);
   const numbers = rowNumbers(length.count, layout);
+  const rowTop = row.bottom - layout.unitHeights[length.unit] * layout.dpPerMetre;
+  const unitAspect = UNIT_METRES[length.unit] / UNIT_HEIGHTS_M[length.unit];
   const countMs = Math.min(SLOWEST_COUNT_MS, COUNTING_MS / numbers.length);
 
   // The animal is made up, and so is not to scale: it greets the child, and then flies up to its rock.
@@ -66,19 +70,27 @@ export function SizeScene({ visitor, box, label }: SceneProps): ReactElement {
         <StageText size={textSize * 1.5}>{t('visitor.stage.you')}</StageText>
       </Played>
       {lens > 0 && (
-        <Played
-          cues={popsUp(row.left - 2, row.bottom, endMs)}
-          width={lens + 6}
-          height={lens}
-          anchor={[1, 0.75]}
-          style={styles.lensRow}
-        >
+        <Played cues={popsUp(row.left, rowTop - 1, endMs)} width={lens} height={lens + POINTER} anchor={FOOT}>
           <View style={[styles.lens, { width: lens, height: lens, borderRadius: lens / 2 }]}>
             <Drawing svg={rowSvg('children', 1, 1, 1)} size={lens * 0.72} />
           </View>
-          <View style={[styles.pointer, { top: lens * 0.75 - 5 }]} />
+          <View style={styles.pointer} />
         </Played>
       )}
+      <Played
+        cues={popsUp(textSize * 0.8, textSize * 0.5, endMs + numbers.length * countMs)}
+        width={box.width / 2}
+        height={textSize * 2.4}
+        anchor={TOP_LEFT}
+        style={styles.answer}
+      >
+        <TimesTag
+          count={length.count}
+          svg={rowSvg(length.unit, 1, unitAspect * 30, 30)}
+          aspect={unitAspect}
+          size={textSize * 1.5}
+        />
+      </Played>
       {numbers.map((number, index) => {
         const size = number === length.count ? textSize * 1.35 : textSize;
         const x = row.left + (number - 0.5) * row.unitWidth;
@@ -103,7 +115,7 @@ export function SizeScene({ visitor, box, label }: SceneProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  lensRow: { alignItems: 'flex-start' },
+  answer: { alignItems: 'flex-start' },
   lens: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -112,11 +124,10 @@ const styles = StyleSheet.create({
     backgroundColor: STAGE_COLOUR,
   },
   pointer: {
-    position: 'absolute',
-    right: -5,
-    borderWidth: 5,
-    borderLeftWidth: 9,
+    borderLeftWidth: 5,
+    borderRightWidth: 5,
+    borderTopWidth: POINTER,
     borderColor: 'transparent',
-    borderLeftColor: COLOURS.gold,
+    borderTopColor: COLOURS.gold,
   },
 });

@@ -9,7 +9,7 @@ const STEPS = 40;
 const CLOSER = 4;
 const BUSES_ON_A_FIELD = Math.floor(UNIT_METRES.fields / UNIT_METRES.buses);
 /** Where the child stands, from the start of a row of buses or fields. */
-const CHILD_BESIDE_M = -1.4;
+const CHILD_BESIDE_M = -1.3;
 const THINNEST_FIELDS = 7;
 
 /** Some of a row, drawn at one size, and shown while the camera is near that size. */

@@ -47,12 +47,12 @@ function bus(index: number): string {
 }
 
 /** 100 long. */
-function field(index: number, height: number): string {
+function field(index: number, height: number, chalk: number): string {
   const [middle, tall] = [round(height / 2), (share: number): number => round(height * share)];
   const area = (x: number, reach: number): string => `M${x} ${tall(0.25)}h${reach}v${tall(0.5)}h${-reach}`;
   const markings = `M6 ${tall(0.1)}h88v${tall(0.8)}h-88zm44 0v${tall(0.8)}${oval(50, middle, 10, tall(0.16))}`;
   const grass = patch(`M1 0h98v${height}h-98z`, cycle(GRASS, index));
-  return grass + inked(line(markings + area(6, 14) + area(94, -14), 2, white));
+  return grass + inked(line(markings + area(6, 14) + area(94, -14), chalk, white));
 }
 
 /** A row that fills a box. Fields too narrow to tell apart are shaded in tens. */
@@ -61,9 +61,10 @@ export function rowSvg(unit: LengthUnit, count: number, width: number, height: n
   const isCrowded = unit === 'fields' && width / count < 7;
   const ten = (i: number): string =>
     patch(`M${i * 1000} 0h${100 * Math.min(10, count - i * 10)}v${tall}H${i * 1000}z`, cycle(GRASS, i));
+  const chalk = round(Math.min(2, 24 / Math.sqrt(width / count)));
   const draw = { children: child, buses: bus, fields: field }[unit];
   const units = isCrowded
     ? times(Math.ceil(count / 10), ten)
-    : times(count, (i) => place(draw(i, tall), { x: i * 100 }));
+    : times(count, (i) => place(draw(i, tall, chalk), { x: i * 100 }));
   return flatSvg(count * 100, tall, units);
 }

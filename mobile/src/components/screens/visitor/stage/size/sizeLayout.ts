@@ -4,9 +4,9 @@ import type { BoxSize } from '@/hooks/useBoxSize';
 import { clamp, lerp, shareOf } from '../cues';
 
 const EDGE = 8;
-const BUS_HEIGHT_M = 3.2;
-const FIELD_WIDTH_M = 68;
 const LABEL_STEPS = [1, 2, 5, 10, 20, 50, 100];
+
+export const UNIT_HEIGHTS_M: Record<LengthUnit, number> = { children: UNIT_METRES.children, buses: 3.2, fields: 68 };
 
 /** The last frame of How big, in dp. */
 export interface SizeLayout {
@@ -15,7 +15,7 @@ export interface SizeLayout {
   grandeur: number;
   rock: { left: number; bottom: number; width: number; height: number };
   row: { left: number; bottom: number; unitWidth: number };
-  /** The height of each unit in metres. A field is seen at a slant. */
+  /** In metres. A few fields are seen at a slant, to leave room for the rock. */
   unitHeights: Record<LengthUnit, number>;
   figure: number;
   /** The side of the circle that shows the child again, once the child is a speck. */
@@ -28,20 +28,16 @@ export function sizeLayout(metres: number, { unit, count }: CountedLength, { wid
   const grandeur = shareOf(Math.log(metres), Math.log(5), Math.log(1500));
   const rowMetres = UNIT_METRES[unit] * count;
   const span = Math.max(metres, rowMetres);
-  const unitHeights = {
-    children: UNIT_METRES.children,
-    buses: BUS_HEIGHT_M,
-    fields: Math.min(FIELD_WIDTH_M, span * 0.12),
-  };
-  const figure = side * lerp(0.34, 0.19, grandeur);
+  const unitHeights = { ...UNIT_HEIGHTS_M, fields: Math.min(UNIT_HEIGHTS_M.fields, span * 0.12) };
+  const figure = Math.max(side * lerp(0.34, 0.18, grandeur), Math.min(42, side * 0.25));
   const textSize = clamp(side / 21, 11, 22);
   const lens = unit === 'children' ? 0 : clamp(side * 0.11, 24, 64);
   const [gap, under] = [side * 0.035, textSize * 1.7];
 
-  const across = width - 2 * (EDGE + Math.max(lens + 4, EDGE));
+  const across = width - 2 * Math.max(lens / 2 + 4, 2 * EDGE);
   const down = height - 2 * EDGE - figure * 0.92 - gap - under;
   const fits = Math.min(across / span, down / (metres * ROCK_ASPECT + unitHeights[unit]));
-  const dpPerMetre = fits * lerp(0.86, 1, grandeur);
+  const dpPerMetre = fits * lerp(0.8, 1, grandeur);
 
   const [rockWidth, rowHeight] = [metres * dpPerMetre, unitHeights[unit] * dpPerMetre];
   const spare = down - rockWidth * ROCK_ASPECT - rowHeight;
@@ -69,5 +65,5 @@ export function rowNumbers(count: number, { row: { unitWidth }, textSize }: Size
   const step = LABEL_STEPS.find((each) => each * unitWidth >= room) ?? count;
   const steps = Array.from({ length: Math.floor(count / step) }, (_, i) => (i + 1) * step);
   // The last is larger.
-  return [...steps.filter((number) => (count - number) * unitWidth >= room * 1.1), count];
+  return [...steps.filter((number) => (count - number) * unitWidth >= room * 1.25), count];
 }

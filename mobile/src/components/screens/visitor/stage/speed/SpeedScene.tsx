@@ -11,24 +11,21 @@ import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { CAR } from '@/constants/art/space';
 import { PULSE } from '@/constants/keyframes';
 import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
-import { formatNumber } from '@/i18n/numbers';
 import { announce } from '@/services/announce';
-import { useLanguage } from '@/store/language';
 import { playSound } from '@/store/sounds';
 import { clamp, popsUp } from '../cues';
 import { Played } from '../Played';
 import { ScenePicture, type SceneProps } from '../ScenePicture';
-import { StageText } from '../StageText';
+import { TimesTag } from '../TimesTag';
 import { Lane, READY_MS, type LaneProps, type Track } from './Lane';
 import { raceTimes, type Racer } from './race';
-import { CUP, PLANE, TIMES } from './raceArt';
+import { CUP, PLANE } from './raceArt';
 
 const GAP = 6;
 
 /** A race against a plane and a car, at their true speeds, which the child starts. */
 export function SpeedScene({ visitor, box, label }: SceneProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const [races, setRaces] = useState(0);
   const hasStarted = races > 0;
 
@@ -48,7 +45,7 @@ export function SpeedScene({ visitor, box, label }: SceneProps): ReactElement {
 
   function start(): void {
     setRaces(races + 1);
-    playSound('chime');
+    playSound('whoosh');
     announce(label);
   }
 
@@ -69,11 +66,7 @@ export function SpeedScene({ visitor, box, label }: SceneProps): ReactElement {
                 style={styles.result}
               >
                 {times.visitor === winner && <Drawing svg={CUP} size={textSize * 1.6} />}
-                <StageText size={textSize} shadow>
-                  {formatNumber(timesFasterThanCar(visitor.speedKmh), language)}
-                </StageText>
-                <Drawing svg={TIMES} size={textSize * 0.7} />
-                <Drawing svg={CAR} style={{ width: textSize * 2.4, height: textSize * 1.2 }} />
+                <TimesTag count={timesFasterThanCar(visitor.speedKmh)} svg={CAR} aspect={2.1} size={textSize} />
               </Played>
             )}
           </Lane>

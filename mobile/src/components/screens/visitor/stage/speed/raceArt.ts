@@ -38,8 +38,6 @@ export const CUP = inkedSvg(
   2.5,
 );
 
-export const TIMES = inkedSvg(20, 20, line('M4 4l12 12M16 4L4 16', 5, gold));
-
 function scenery(racer: Racer, width: number, height: number): string {
   const between = randomFrom(racer);
   const spread = (every: number, draw: (x: number) => string): string =>
