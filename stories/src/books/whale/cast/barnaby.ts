@@ -7,11 +7,11 @@ const SKINS = { usual: '#FFD08F', pink: '#FF9FBC', green: '#A9E58A' };
 /** The tips of his trailing and leading arms. At rest, both hold the rim of his shell. */
 const ARMS = {
   resting: [undefined, undefined],
-  raised: [undefined, [80, -104]],
-  pointing: [undefined, [100, -58]],
+  raised: [undefined, [72, -98]],
+  pointing: [undefined, [80, -64]],
   wide: [
-    [-80, -96],
-    [80, -96],
+    [-72, -96],
+    [72, -96],
   ],
 } satisfies Record<string, [Point | undefined, Point | undefined]>;
 

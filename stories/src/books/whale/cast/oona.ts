@@ -62,10 +62,10 @@ const CROWN_HEAD_ON: Placement = { x: 16, y: 38, rotate: 2, scale: 0.31 };
 function dressed(options: OonaOptions, rider: string): string {
   const { helmet = true, pingsAfter, carrying, ...rest } = options;
   const seated = place(rider, {
-    x: helmet ? 19 : 26,
+    x: helmet ? 15 : 26,
     y: helmet ? -8 : 6,
     rotate: helmet ? 3 : 9,
-    scale: helmet ? 0.9 : 0.94,
+    scale: helmet ? 0.87 : 0.94,
   });
   const crown = helmet ? helmetOver(seated, pingsAfter !== undefined && ping(pingsAfter)) : seated;
   const head = place(crown, options.view === 'front' ? CROWN_HEAD_ON : CROWN);

@@ -28,7 +28,7 @@ export function voyager(options: VoyagerOptions): string {
     place(holding, { x: 176 }),
   ];
   const parts = [
-    tube('M40 80L170-170', COLOURS.gold, 3, 3),
+    tube('M40 80L150-110', COLOURS.gold, 3, 3),
     stroke('M-30 160L-84 250M30 160L90 246', COLOURS.ice, 3),
     tube('M-60 120L-150 150', COLOURS.steel, 9, 4),
     [0, 1, 2].map((i) => ink.rect(-184 + i * 26, 136 - i * 8, 24, 42, '#8580C2', { radius: 6, rotate: -17, width: 4 })),

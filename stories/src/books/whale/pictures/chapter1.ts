@@ -108,7 +108,7 @@ const grandpasTale = picture(
     towards: [385, 255],
     colour: '#3B3190',
     content: [
-      voyager({ x: -56, y: -18, scale: 0.34, lookAt: [-200, 0] }),
+      voyager({ x: -48, y: -20, scale: 0.32, lookAt: [-200, 0] }),
       musicNote({ x: 28, y: -8, scale: 0.6 }),
       musicNote({ x: 56, y: 10, scale: 0.45, double: true }),
       questionMark({ x: 92, scale: 0.7, colour: COLOURS.pink }),
@@ -153,7 +153,7 @@ const luckyBall = picture(
     { idle: 'breathe', tap: 'wiggle', tapped: { mood: 'laughing' } },
   ),
   actor('ball', ball(312, 405, 36), {
-    opens: { motion: 'leap', x: 30, y: 14, turn: 120, after: 300 },
+    opens: { motion: 'leap', x: 44, y: 10, turn: 120, after: 300 },
     tap: 'hop',
     pivot: 'middle',
   }),
@@ -170,7 +170,7 @@ const luckyBall = picture(
       content: [
         farSun(-112, 0, 13),
         dottedTrail('M-88 0q30-24 60 0t60 0', COLOURS.paper, 5),
-        voyager({ x: 84, y: -20, scale: 0.3, lookAt: [-200, 0] }),
+        voyager({ x: 76, y: -18, scale: 0.29, lookAt: [-200, 0] }),
       ],
     },
     1700,
@@ -245,13 +245,13 @@ const warmTail = picture(
   starscape('rose', 5),
   sun({ x: 95, y: 130, r: 46, rays: false, outline: false }),
   flat.path('M60 150L130 110L250 330L40 420Z', fade(COLOURS.gold, 0.7)),
-  actor('rock', rock({ x: 510, y: 440, scale: 0.95, rotate: 8 }), { tap: { motion: 'shiver', sound: 'bump' } }),
+  actor('rock', rock({ x: 475, y: 440, scale: 0.85, rotate: 8 }), { tap: { motion: 'shiver', sound: 'bump' } }),
   glow(135, 335, 130, COLOURS.orange, 0.95),
   oona(
     {
-      x: 265,
-      y: 390,
-      size: 245,
+      x: 245,
+      y: 385,
+      size: 220,
       pose: 'shrug',
       flip: false,
       mood: 'embarrassed',
@@ -273,9 +273,13 @@ const warmTail = picture(
 
 /** They hang from the tail of the `stand` pose in profile. */
 function icicles(): Fragment {
-  const spikes = ink.path('M-90 55L-85 80L-80 60L-73 90L-67 60L-60 83L-55 64L-47 94L-41 72L-35 93L-30 74Z', '#E6FAFF', {
-    width: 2,
-  });
+  const spikes = [
+    ink.path('M-88 52l3 22l4-20ZM-78 56l4 32l4-32ZM-66 56l3 21l4-19ZM-54 64l4 30l4-28ZM-41 74l3 19l4-17Z', '#A8E6FF', {
+      stroke: '#EFFCFF',
+      width: 1.2,
+    }),
+    [sparkle(-86, 90, 5, COLOURS.white), sparkle(-62, 98, 4, COLOURS.white), sparkle(-80, 30, 5, COLOURS.white)],
+  ];
   return actor('icicles', spikes, {
     opens: { motion: 'appear', after: 2800, sound: 'twinkle' },
     pivot: 'top',
@@ -285,14 +289,17 @@ function icicles(): Fragment {
 
 const fartherAndFarther = picture(
   starscape('teal', 6),
-  dottedTrail('M120 130Q330 130 250 220T110 330', COLOURS.ice, 5),
-  actor('sun', sun({ x: 110, y: 130, r: 11, rays: false, outline: false }), {
-    opens: { motion: 'glide', scale: 4, ms: 2800, sound: null },
-    pivot: 'middle',
-  }),
-  mars({ x: 180, y: 132, r: 6 }),
-  jupiter({ x: 275, y: 165, r: 30 }),
-  saturn({ x: 160, y: 270, r: 44 }),
+  actor(
+    'the way they came',
+    [
+      dottedTrail('M120 130Q330 130 250 220T110 330', COLOURS.ice, 5),
+      sun({ x: 110, y: 130, r: 11, rays: false, outline: false }),
+      mars({ x: 180, y: 132, r: 6 }),
+      jupiter({ x: 275, y: 165, r: 30 }),
+      saturn({ x: 160, y: 270, r: 44 }),
+    ],
+    { pivot: [110, 130], opens: { motion: 'glide', scale: 2.8, ms: 2800, sound: null } },
+  ),
   oona(
     {
       x: 345,
@@ -305,7 +312,7 @@ const fartherAndFarther = picture(
       carrying: ball(505, 480, 32),
       rider: { mood: 'straining', facing: 'behind' },
     },
-    { opens: { motion: 'glide', x: -90, y: -50, scale: 0.7, ms: 2800 }, tap: 'shiver', tapped: { mood: 'straining' } },
+    { opens: { motion: 'glide', x: -70, y: -30, ms: 2800 }, tap: 'shiver', tapped: { mood: 'straining' } },
   ),
 );
 

@@ -142,12 +142,16 @@ const lyingDown = picture(
     { x: 385, y: 275, r: 150 },
     {
       pivot: 'middle',
-      opens: { motion: 'glide', x: 260, turn: 50, ms: 2200 },
+      opens: { motion: 'glide', x: 260, ms: 2200 },
       tap: 'wiggle',
       tapped: { mood: 'happy' },
     },
   ),
-  turnArrow({ x: 205, y: 220, rotate: -80, scale: 0.8 }),
+  actor('arrow', turnArrow({ x: 205, y: 220, rotate: -80, scale: 0.8 }), {
+    pivot: 'middle',
+    idle: 'float',
+    opens: { motion: 'appear', after: 2200 },
+  }),
   oona(
     {
       x: 135,
@@ -175,29 +179,29 @@ const sitUp = picture(
   character(
     'uranus',
     lyingUranus,
-    { x: 465, y: 385, r: 135, mood: 'asleep' },
-    { idle: 'sway', pivot: 'middle', tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'sleepy' } },
+    { x: 425, y: 445, r: 190, mood: 'asleep' },
+    { pivot: 'middle', tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'sleepy' } },
   ),
   oona(
     {
-      x: 165,
-      y: 410,
-      size: 205,
+      x: 175,
+      y: 265,
+      size: 185,
       pose: 'hips',
-      mood: 'shouting',
-      pointAt: [460, 390],
+      mood: 'grumpy',
+      pointAt: [440, 400],
       rider: { mood: 'embarrassed', gaze: [1, 0] },
     },
-    { opens: { motion: 'lunge', x: 20, turn: 6, ms: 900, sound: 'bump' }, tap: 'shiver', tapped: { mood: 'cross' } },
+    { opens: { motion: 'lunge', x: 16, turn: 6, ms: 900, sound: 'bump' }, tap: 'shiver', tapped: { mood: 'calling' } },
   ),
   popping(
     speechBubble,
     {
-      x: 335,
-      y: 140,
-      width: 200,
+      x: 150,
+      y: 475,
+      width: 190,
       height: 130,
-      towards: [290, 300],
+      towards: [212, 368],
       colour: '#2F4C9E',
       content: [
         lyingUranus({ x: -14, y: 0, r: 40, upright: true, mood: 'proud' }),
@@ -284,7 +288,12 @@ const rollingTogether = picture(
     'uranus',
     lyingUranus,
     { x: 430, y: 225, r: 108, mood: 'laughing' },
-    { pivot: 'middle', opens: { motion: 'glide', x: -120, turn: -360, ms: 2600, sound: null }, tap: 'spin' },
+    {
+      pivot: 'middle',
+      opens: { motion: 'glide', x: -120, ms: 2600, sound: null },
+      tap: 'wiggle',
+      tapped: { mood: 'giggling' },
+    },
   ),
   oona(
     {
@@ -308,26 +317,26 @@ const rollingTogether = picture(
     pivot: 'middle',
     opens: { motion: 'glide', x: -120, turn: -720, ms: 2600, sound: null },
   }),
-  turnArrow({ x: 200, y: 215, rotate: -4, scale: 0.85 }),
+  turnArrow({ x: 165, y: 235, rotate: -14, scale: 0.75 }),
 );
 
 const diving = picture(
   starscape('deep', 28),
-  lyingUranus({ x: 110, y: 140, r: 50, mood: 'happy', lookAt: [300, 300] }),
-  glow(470, 480, 90, COLOURS.ice, 0.5),
-  actor('neptune', neptune({ x: 470, y: 480, r: 27 }), { pivot: 'middle', tap: 'swell' }),
-  speedLines({ x: 160, y: 250, rotate: 48, spread: 150, length: 90 }),
+  lyingUranus({ x: 445, y: 130, r: 44, mood: 'happy', lookAt: [300, 300] }),
+  glow(470, 475, 100, COLOURS.ice, 0.5),
+  actor('neptune', neptune({ x: 470, y: 475, r: 30 }), { pivot: 'middle', tap: 'swell' }),
+  actor('signal', soundWaves({ x: 460, y: 465, rotate: -140, gap: 28, colour: COLOURS.gold }), { idle: 'shimmer' }),
+  speedLines({ x: 105, y: 225, rotate: 48, spread: 110, length: 90 }),
   oona(
     {
-      x: 275,
-      y: 290,
+      x: 245,
+      y: 300,
       size: 195,
       view: 'side',
       pose: 'dive',
       tilt: -16,
       mood: 'determined',
-      pingsAfter: 1900,
-      carrying: ball(360, 450, 30),
+      carrying: ball(150, 400, 30),
       rider: { mood: 'calm', skin: 'green', curls: 'swept' },
     },
     {

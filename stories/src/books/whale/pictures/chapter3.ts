@@ -26,16 +26,16 @@ const whoosh = picture(
   actor(
     'gusts',
     [
-      gust({ x: 350, y: 130, scale: 0.6, rotate: -8 }),
+      gust({ x: 380, y: 110, scale: 0.6, rotate: -8 }),
       gust({ x: 90, y: 370, scale: 0.8 }),
-      gust({ x: 470, y: 470, scale: 0.6 }),
+      gust({ x: 490, y: 490, scale: 0.6 }),
     ],
     { idle: 'drift' },
   ),
   character(
     'wind',
     gale,
-    { x: 135, y: 175, scale: 0.78, rotate: 12 },
+    { x: 135, y: 175, scale: 0.78, rotate: 12, blowing: true },
     {
       pivot: 'middle',
       opens: { motion: 'glide', x: -240, ms: 900 },
@@ -60,9 +60,12 @@ const whoosh = picture(
       tap: { motion: 'lunge', x: 30, y: -18 },
     },
   ),
-  actor('ball', [speedLines({ x: 448, y: 245, rotate: -35, spread: 44, length: 70 }), ball(484, 220, 32, 80)], {
+  actor('trail', dottedTrail('M425 335Q440 290 462 256', COLOURS.white, 8), {
+    opens: { motion: 'dawn', after: 1200, ms: 500, sound: null },
+  }),
+  actor('ball', ball(484, 220, 32, 80), {
     pivot: 'middle',
-    opens: { motion: 'glide', x: -80, y: 150, after: 600, ms: 1100, sound: null },
+    opens: { motion: 'glide', x: -66, y: 120, after: 600, ms: 1100, sound: null },
     tap: { motion: 'lunge', x: 50, y: -40 },
   }),
 );
@@ -72,7 +75,7 @@ const giveItBack = picture(
   character(
     'wind',
     gale,
-    { x: 135, y: 330, scale: 1.15, mood: 'singing' },
+    { x: 125, y: 215, scale: 1.05, rotate: 14, blowing: true },
     {
       pivot: 'middle',
       opens: { motion: 'lunge', x: 30, after: 1100, ms: 1100 },
@@ -82,12 +85,12 @@ const giveItBack = picture(
   ),
   oona(
     {
-      x: 440,
-      y: 385,
-      size: 225,
+      x: 425,
+      y: 350,
+      size: 215,
       view: 'side',
       pose: 'stomp',
-      tilt: 8,
+      tilt: 22,
       flip: true,
       mood: 'shouting',
       rider: { mood: 'straining', curls: 'swept' },
@@ -102,11 +105,11 @@ const giveItBack = picture(
   popping(
     speechBubble,
     {
-      x: 255,
-      y: 135,
+      x: 180,
+      y: 455,
       width: 180,
       height: 105,
-      towards: [312, 290],
+      towards: [305, 385],
       content: [ball(-26, 0, 32), exclamationMark({ x: 40, scale: 0.85, colour: COLOURS.coral })],
     },
     300,
@@ -184,12 +187,13 @@ const eep = picture(
   ),
   oona(
     {
-      x: 265,
+      x: 245,
       y: 385,
-      size: 310,
-      pose: 'cower',
-      mood: 'surprised',
-      look: 'down',
+      size: 285,
+      pose: 'cheer',
+      tilt: 6,
+      mood: 'calling',
+      look: 'right',
       rider: { mood: 'curious', muffled: true, gaze: [0.6, 1] },
     },
     {
@@ -202,7 +206,7 @@ const eep = picture(
   ),
   popping(
     speechBubble,
-    { x: 495, y: 440, width: 62, height: 52, towards: [440, 428], content: musicNote({ scale: 0.4, rotate: 40 }) },
+    { x: 482, y: 470, width: 62, height: 52, towards: [395, 445], content: musicNote({ scale: 0.4, rotate: 40 }) },
     2000,
   ),
 );
@@ -212,9 +216,9 @@ const barnabysTurn = picture(
   rays({ x: 290, y: 240 }),
   oona(
     {
-      x: 175,
-      y: 505,
-      size: 560,
+      x: 190,
+      y: 470,
+      size: 500,
       view: 'front',
       pose: 'stand',
       mood: 'curious',
@@ -236,23 +240,24 @@ const allTheWayRound = picture(
   neptuneClouds('gentle', 470, 36),
   oona(
     {
-      x: 165,
-      y: 445,
+      x: 175,
+      y: 425,
       size: 215,
       pose: 'think',
-      mood: 'wonder',
-      lookAt: [500, 340],
+      mood: 'curious',
+      tilt: 14,
+      lookAt: [400, 200],
       rider: { mood: 'talking', arms: 'raised', gaze: [1, -0.6] },
     },
     { idle: 'breathe', tap: 'squash', tapped: { mood: 'calm' } },
   ),
-  cloudBank(540, '#E9FAF7', 36),
+  cloudBank(548, '#E9FAF7', 36),
   speechBubble({
     x: 385,
     y: 190,
     width: 290,
     height: 220,
-    towards: [275, 325],
+    towards: [290, 322],
     colour: '#241C66',
     content: [
       neptune({ r: 78 }),
@@ -296,26 +301,27 @@ const boing = picture(
     },
   ),
   cloudBank(505, '#E9FAF7', 37),
-  actor('ball', [speedLines({ x: 100, y: 305, spread: 50, length: 70 }), ball(150, 305, 38, -20)], {
+  actor('ball', [speedLines({ x: 125, y: 335, spread: 50, length: 70 }), ball(176, 335, 38, -20)], {
     pivot: 'middle',
-    opens: { motion: 'bounce', x: -230, after: 1300, ms: 1400 },
+    opens: { motion: 'bounce', x: -250, after: 1300, ms: 1400 },
     tap: 'hop',
   }),
 );
 
 const noPing = picture(
   starscape('deep', 38),
-  glow(150, 660, 380, COLOURS.ice, 0.5),
-  neptune({ x: 130, y: 680, r: 260, rotate: 14 }),
+  glow(150, 700, 380, COLOURS.ice, 0.5),
+  neptune({ x: 130, y: 725, r: 260, rotate: 14 }),
   oona(
     {
       x: 300,
-      y: 335,
-      size: 190,
-      pose: 'hold',
+      y: 325,
+      size: 205,
+      pose: 'float',
+      tilt: 12,
       mood: 'worried',
       lookAt: [380, 100],
-      holding: ball(0, 6, 30),
+      holding: ball(16, -20, 30),
       rider: { mood: 'worried', gaze: [-0.4, -1], before: { mood: 'proud', ms: 2200 } },
     },
     {

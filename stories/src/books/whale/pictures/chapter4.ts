@@ -1,7 +1,7 @@
 import {
   actor,
-  burst,
   clip,
+  cloud,
   COLOURS,
   dottedTrail,
   flat,
@@ -15,7 +15,6 @@ import {
   shadow,
   sparkle,
   speechBubble,
-  speedLines,
   sphere,
   stroke,
 } from '../../../kit';
@@ -36,10 +35,9 @@ const landing = picture(
       x: 305,
       y: 415,
       size: 150,
-      view: 'side',
       pose: 'fallFlat',
       tilt: -16,
-      mood: 'sleepy',
+      mood: 'sulking',
       rider: { mood: 'worried', gaze: [0, 1] },
     },
     {
@@ -50,19 +48,18 @@ const landing = picture(
       tapped: { mood: 'sad' },
     },
   ),
-  shadow(468, 502, 56),
-  actor('ball', ball(468, 478, 25), { opens: { motion: 'bounce', x: -70, y: -260, ms: 3200, sound: null } }),
+  shadow(478, 502, 56),
+  actor('ball', ball(478, 478, 25), { opens: { motion: 'bounce', x: -70, y: -260, ms: 3200, sound: null } }),
 );
 
 const noFriend = picture(
   plain(420, 42, '#B9B6E6'),
-  shadow(290, 560, 460),
-  flat.ellipse(350, 566, 70, 11, '#8FE3FF', { opacity: 0.8 }),
+  shadow(290, 520, 440),
   oona(
     {
-      x: 235,
-      y: 390,
-      size: 335,
+      x: 265,
+      y: 365,
+      size: 305,
       pose: 'slump',
       tilt: -8,
       mood: 'crying',
@@ -106,8 +103,8 @@ const searching = picture(
       tapped: { mood: 'thinking' },
     },
   ),
-  iceMountain({ x: 20, y: 560, scale: 1.5, outline: true }),
-  iceMountain({ x: 600, y: 440, scale: 0.8, outline: true }),
+  iceMountain({ x: 0, y: 606, scale: 1.6, outline: true }),
+  iceMountain({ x: 590, y: 410, scale: 0.8 }),
   popping(
     speechBubble,
     {
@@ -126,13 +123,17 @@ const alongTheEdge = picture(
   plainFromAbove(),
   actor(
     'track',
-    dottedTrail('M300 505Q120 410 70 270C30 130 200 60 300 190C400 60 570 130 530 270', COLOURS.violet, 10),
+    dottedTrail(
+      'M300 505Q120 410 70 270C30 130 200 60 300 190C400 60 570 130 530 270Q520 310 496 346',
+      COLOURS.violet,
+      10,
+    ),
     { opens: { motion: 'dawn', sound: null }, tap: 'glimmer' },
   ),
   oona(
     {
-      x: 400,
-      y: 365,
+      x: 410,
+      y: 395,
       size: 130,
       pose: 'lieOnTummy',
       flip: true,
@@ -143,7 +144,7 @@ const alongTheEdge = picture(
     },
     {
       idle: 'breathe',
-      opens: { motion: 'glide', x: 100, y: -140, turn: -30, ms: 2400 },
+      opens: { motion: 'glide', x: 90, y: -170, turn: -30, ms: 2400 },
       tap: { motion: 'lunge', x: -34, y: 40 },
       tapped: { mood: 'sad' },
     },
@@ -153,11 +154,19 @@ const alongTheEdge = picture(
 const bounce = picture(
   plain(490, 45),
   shadow(225, 545, 130, 0.14),
-  actor('thump', burst({ x: 205, y: 520, r: 44, colour: COLOURS.ice }), {
-    pivot: 'middle',
-    opens: { motion: 'appear', after: 400, sound: 'bump' },
-  }),
-  speedLines({ x: 240, y: 415, rotate: -72, length: 60, spread: 90 }),
+  actor(
+    'thump',
+    [
+      cloud({ x: 170, y: 522, scale: 0.45 }),
+      cloud({ x: 282, y: 524, scale: 0.4, flip: true }),
+      stroke('M200 540l20 8l12-10l20 12M220 548l-6 14', '#8770AE', 4),
+    ],
+    {
+      pivot: 'middle',
+      opens: { motion: 'appear', after: 400, sound: 'bump' },
+    },
+  ),
+  dottedTrail('M226 526Q226 460 250 410', COLOURS.white, 8),
   oona(
     {
       x: 320,
@@ -180,17 +189,17 @@ const bounce = picture(
 
 const giantHeart = picture(
   starscape('rose', 46),
-  glow(365, 385, 300, COLOURS.blue, 0.8),
-  actor('pluto', pluto({ x: 365, y: 385, r: 205 }), {
+  glow(380, 400, 270, COLOURS.blue, 0.8),
+  actor('pluto', pluto({ x: 380, y: 400, r: 180 }), {
     pivot: [385, 430],
     opens: { motion: 'glide', scale: 2.2, ms: 2600, sound: 'twinkle' },
     tap: 'swell',
   }),
   oona(
     {
-      x: 160,
-      y: 205,
-      size: 145,
+      x: 165,
+      y: 180,
+      size: 140,
       pose: 'shrug',
       tilt: 4,
       mood: 'wonder',
@@ -264,9 +273,9 @@ const notGoingAnywhere = picture(
   oona(
     {
       x: 225,
-      y: 450,
-      size: 345,
-      pose: 'hold',
+      y: 435,
+      size: 330,
+      pose: 'sit',
       mood: 'happy',
       lookAt: [400, 100],
       tilt: 16,

@@ -14,10 +14,8 @@ import {
   rays,
   sky,
   soundWaves,
-  sparkle,
   speechBubble,
   stars,
-  stroke,
   sun,
   type Directions,
   type Fragment,
@@ -29,7 +27,7 @@ import { oona, stillOona } from '../cast/oona';
 import { songbird } from '../cast/songbird';
 import { voyager } from '../cast/voyager';
 import { cover, farSun, starscape } from '../scenery/outerSpace';
-import { ball, earmuffs, goldenRecord, popping, singing, songSheet, turnArrow } from '../scenery/props';
+import { ball, earmuffs, goldenRecord, popping, singing, song, songSheet, turnArrow } from '../scenery/props';
 import { lighthouse, openSea, waves } from '../scenery/sea';
 
 function record(directions: Directions): string {
@@ -78,7 +76,7 @@ const hello = picture(
   character(
     'voyager',
     voyager,
-    { x: 440, y: 265, scale: 0.85, rotate: -8, mood: 'surprised', lookAt: [240, 350] },
+    { x: 455, y: 275, scale: 0.82, rotate: -8, mood: 'surprised', lookAt: [240, 350] },
     {
       idle: 'float',
       pivot: 'middle',
@@ -88,15 +86,15 @@ const hello = picture(
       tapped: { mood: 'shy' },
     },
   ),
-  actor('verses', songSheet({ x: 290, y: 440, scale: 0.8, rotate: -6 }), {
+  actor('verses', songSheet({ x: 130, y: 470, scale: 0.85, rotate: -12, flip: true }), {
     idle: 'float',
     opens: { motion: 'glide', y: -40, turn: 6, after: 1200, sound: null },
   }),
   oona(
     {
       x: 175,
-      y: 345,
-      size: 185,
+      y: 350,
+      size: 175,
       pose: 'wave',
       mood: 'shy',
       lookAt: [440, 300],
@@ -112,11 +110,11 @@ const hello = picture(
   popping(
     speechBubble,
     {
-      x: 315,
-      y: 130,
-      width: 130,
-      height: 88,
-      towards: [292, 240],
+      x: 320,
+      y: 125,
+      width: 124,
+      height: 86,
+      towards: [228, 190],
       content: [heart({ x: -20, scale: 0.75 }), questionMark({ x: 28, scale: 0.7 })],
     },
     1600,
@@ -125,18 +123,18 @@ const hello = picture(
 
 const unheardRecord = picture(
   starscape('violet', 53),
-  glow(390, 400, 210, COLOURS.gold, 0.7),
+  glow(425, 395, 210, COLOURS.gold, 0.7),
   character(
     'voyager',
     voyager,
     {
-      x: 385,
-      y: 240,
-      scale: 1.2,
+      x: 415,
+      y: 250,
+      scale: 1.08,
       rotate: -8,
       mood: 'sad',
       arm: 'down',
-      lookAt: [390, 460],
+      lookAt: [425, 460],
       record: record({ tap: 'glimmer' }),
     },
     {
@@ -147,17 +145,16 @@ const unheardRecord = picture(
       tapped: { mood: 'straining' },
     },
   ),
-  sparkle(448, 362, 20, COLOURS.white),
   oona(
     {
-      x: 135,
-      y: 290,
-      size: 175,
+      x: 160,
+      y: 300,
+      size: 205,
       pose: 'slump',
       tilt: -10,
       mood: 'worried',
-      reachFor: [290, 290],
-      lookAt: [380, 260],
+      reachFor: [320, 305],
+      lookAt: [410, 270],
       rider: { mood: 'thinking', gaze: [1, 0.8] },
     },
     { tap: { motion: 'lunge', x: 18, sound: 'hum' }, tapped: { mood: 'sad' } },
@@ -172,8 +169,8 @@ const spinning = picture(
     voyager,
     {
       x: 425,
-      y: 225,
-      scale: 1.2,
+      y: 235,
+      scale: 1.08,
       mood: 'excited',
       arm: 'up',
       lookAt: [380, 420],
@@ -186,16 +183,17 @@ const spinning = picture(
       tapped: { mood: 'laughing' },
     },
   ),
-  turnArrow({ x: 420, y: 480, rotate: 180, scale: 0.7 }),
+  turnArrow({ x: 420, y: 476, rotate: 180, scale: 0.7 }),
   oona(
     {
-      x: 190,
-      y: 335,
-      size: 210,
+      x: 200,
+      y: 395,
+      size: 205,
       pose: 'push',
-      mood: 'determined',
-      grip: [366, 380],
-      lookAt: [420, 370],
+      tilt: -8,
+      mood: 'excited',
+      grip: [370, 404],
+      lookAt: [420, 390],
       rider: { mood: 'excited', arms: 'wide', gaze: [1, 0.6], before: { mood: 'talking', arms: 'raised', ms: 1200 } },
     },
     {
@@ -209,7 +207,18 @@ const spinning = picture(
 
 const soundsOfEarth = picture(
   starscape('amber', 55),
-  stroke('M450 470C560 300 440 130 300 150S120 200 110 230', COLOURS.gold, 70, { opacity: 0.25 }),
+  glow(300, 180, 300, COLOURS.gold, 0.5),
+  song(
+    [
+      [455, 470],
+      [535, 340],
+      [470, 200],
+      [310, 105],
+      [172, 150],
+      [120, 190],
+    ],
+    0.55,
+  ),
   sounds('rain and birds', 300, [
     porthole(120, 190, 44, [
       cloud({ x: 120, y: 178, scale: 0.38 }),
@@ -217,18 +226,18 @@ const soundsOfEarth = picture(
     ]),
     porthole(235, 125, 44, songbird({ x: 235, y: 128, scale: 0.72 })),
   ]),
-  sounds('grandpa', 1700, porthole(415, 185, 95, grandpa({ x: 455, y: 205, scale: 0.62, mood: 'singing' })), {
+  sounds('grandpa', 1700, porthole(415, 175, 90, grandpa({ x: 452, y: 195, scale: 0.62, mood: 'singing' })), {
     motion: 'swell',
     sound: 'hum',
   }),
   character(
     'voyager',
     voyager,
-    { x: 455, y: 400, scale: 0.62, rotate: 6, mood: 'calm', record: record({ idle: 'turn' }) },
+    { x: 445, y: 395, scale: 0.72, rotate: 6, mood: 'calm', record: record({ idle: 'turn' }) },
     { idle: 'sway', pivot: 'middle', tap: 'swell', tapped: { mood: 'wonder' } },
   ),
   oona(
-    { x: 215, y: 445, size: 180, pose: 'hold', mood: 'wonder', lookAt: [415, 300], rider: { mood: 'calm' } },
+    { x: 180, y: 435, size: 160, pose: 'sit', tilt: 6, mood: 'wonder', lookAt: [415, 300], rider: { mood: 'calm' } },
     {
       opens: { motion: 'hold', ms: 2100, sound: null },
       before: { mood: 'calm' },
@@ -241,7 +250,6 @@ const soundsOfEarth = picture(
 const goodbye = picture(
   starscape('violet', 56),
   milkyWay({ x: 400, y: 160 }),
-  dottedTrail('M370 400Q430 360 425 290'),
   character(
     'voyager',
     voyager,
@@ -249,7 +257,7 @@ const goodbye = picture(
     {
       idle: 'float',
       pivot: 'middle',
-      opens: { motion: 'glide', x: 20, y: 130, scale: 1.8, after: 400, ms: 3400 },
+      opens: { motion: 'glide', x: 30, y: 120, scale: 1.7, after: 400, ms: 3400 },
       tap: { motion: 'wiggle', sound: 'twinkle' },
       tapped: { mood: 'laughing' },
     },
@@ -257,8 +265,8 @@ const goodbye = picture(
   oona(
     {
       x: 195,
-      y: 440,
-      size: 245,
+      y: 425,
+      size: 225,
       pose: 'wave',
       mood: 'talking',
       lookAt: [420, 220],
@@ -295,7 +303,7 @@ const endOfTheSong = picture(
     { scale: 0.6, colour: COLOURS.paper },
   ),
   oona(
-    { x: 175, y: 350, size: 175, helmet: false, pose: 'hold', tilt: -8, mood: 'singing', rider: { mood: 'calm' } },
+    { x: 160, y: 345, size: 175, helmet: false, pose: 'wave', tilt: -8, mood: 'singing', rider: { mood: 'calm' } },
     { idle: 'sway', tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'happy' } },
   ),
   waves(412, '#4C7FD9', 40, 0.94),
@@ -309,7 +317,7 @@ const endOfTheSong = picture(
   ),
   actor(
     'earmuffs',
-    [earmuffs({ x: 105, y: 520, scale: 0.65, rotate: -40 }), earmuffs({ x: 305, y: 525, scale: 0.65, rotate: 160 })],
+    [earmuffs({ x: 113, y: 520, scale: 0.72, rotate: -14 }), earmuffs({ x: 291, y: 523, scale: 0.76, rotate: 12 })],
     { opens: { motion: 'glide', x: 100, y: -50, after: 1600, sound: 'pop' } },
   ),
 );
@@ -363,8 +371,8 @@ export const pictures: ChapterPictures = {
       x: 205,
       y: 430,
       size: 250,
-      pose: 'hold',
-      tilt: -10,
+      pose: 'arch',
+      tilt: 14,
       mood: 'calm',
       rider: { mood: 'singing', arms: 'wide' },
     }),

@@ -77,7 +77,7 @@ export function neptuneClouds(weather: keyof typeof WEATHER, y: number, seed: Se
   const streaks = times(9, (i) => `M${Math.round(between(-80, 480))} ${30 + i * 62}q90-14 190-4`);
   return [
     sky([top, middle, low]),
-    cloudLayers(y, mix(low, cloud, 0.4), cloud, seed),
+    cloudLayers(y, lighten(cloud, 0.4), cloud, seed),
     stroke(streaks.join(''), COLOURS.ice, 5, { opacity: 0.3 }),
   ];
 }

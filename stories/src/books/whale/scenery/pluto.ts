@@ -18,7 +18,7 @@ export function pluto(globe: Globe): string {
 
 /** A mountain of water ice, 200 tall, standing on x,y. */
 export function iceMountain({ outline, ...at }: Placement & { outline?: boolean }): string {
-  const peak = 'M-130 0L-70-110L-44-96L0-200L52-120L72-130L134 0Z';
+  const peak = 'M-130 0L-70-110L-44-96L0-200L52-120L72-130L134 0';
   const parts = [
     flat.path(peak, '#B99BC9'),
     flat.path('M0-200L52-120L72-130L134 0H20L-8-80L14-130Z', '#8770AE'),

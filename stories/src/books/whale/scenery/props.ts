@@ -7,6 +7,7 @@ import {
   flat,
   ink,
   INK,
+  lighten,
   musicNote,
   place,
   speechBubble,
@@ -56,7 +57,7 @@ export function song(points: readonly Point[], scale = 1, colour: string = COLOU
         scale,
         double: i % 2 === 1,
         rotate: cycle([-12, 8, 16], i),
-        colour: cycle([colour, COLOURS.pink, COLOURS.paper], i),
+        colour: cycle([colour, lighten(colour, 0.4)], i),
       }),
     ),
   ];
@@ -98,7 +99,7 @@ export function turnArrow({ colour = COLOURS.paper, ...at }: Placement & { colou
 
 /** A very long song, unrolling down and to the left from x,y. */
 export function songSheet(at: Placement): string {
-  const paper = 'M0 0C-10 110-120 70-200 110S-330 170-420 130';
+  const paper = 'M0 0C-10 110-120 70-200 110S-330 170-420 130S-540 110-620 150';
   const notes: Point[] = [
     [-20, 46],
     [-84, 82],
@@ -106,6 +107,8 @@ export function songSheet(at: Placement): string {
     [-226, 122],
     [-300, 146],
     [-376, 142],
+    [-456, 116],
+    [-530, 118],
   ];
   const parts = [
     tube(paper, COLOURS.paper, 54, 4),
