@@ -18,6 +18,7 @@ jest.mock('expo-speech', () => ({
   VoiceQuality: { Enhanced: 'Enhanced' },
   getAvailableVoicesAsync: jest.fn(async () => []),
   speak: jest.fn(),
+  stop: jest.fn(async () => {}),
 }));
 // Notifications are allowed when asked for. A request replaces the one with its identifier, and can be read back.
 jest.mock('expo-notifications', () => {

@@ -36,7 +36,7 @@ export function JournalScreen(): ReactElement {
   }
   return (
     <NightSky testID="journal-screen">
-      <TabHeader title={t('tabs.journal')} />
+      <TabHeader title={t('tabs.journal')} line={t(hasFailed ? 'journal.unreadable' : 'journal.line')} />
       {entries && <OpenJournal entries={entries} onLocked={() => setAsksGrownUp(true)} />}
       {!entries && hasFailed && (
         <HeroCard animal="bear" title={t('journal.unreadable')}>

@@ -7,6 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { NightSky } from '@/components/common/NightSky';
 import { COLOURS } from '@/constants/theme';
+import { useNarrator } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { onTwoLines } from '@/i18n/onTwoLines';
 import { useExplorerList } from '@/store';
@@ -14,6 +15,7 @@ import { TitlePicture } from './components/TitlePicture';
 
 export function TitleScreen(): ReactElement {
   const { t } = useTranslation();
+  useNarrator(`${t('title.name')}\n${t('title.line')}`);
   const insets = useSafeAreaInsets();
   const { width, height, isWide, isTablet } = useScreenShape();
   const hasPicker = useExplorerList((list) => list.numbers.length > 1);

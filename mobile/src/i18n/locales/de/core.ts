@@ -12,7 +12,7 @@ export const core: Translation<typeof english> = {
     stopReading: 'Vorlesen stoppen',
     toRadar: 'Zum Radar',
   },
-  title: { name: 'Besuch aus dem All', start: 'Start' },
+  title: { name: 'Besuch aus dem All', start: 'Start', line: 'Tippe auf den grünen Knopf, dann geht es los.' },
   tabs: { radar: 'Radar', library: 'Bücher', play: 'Spielen', journal: 'Tagebuch' },
   // Any visitor of its kind. The definite article would mean the book's hero.
   animals: {

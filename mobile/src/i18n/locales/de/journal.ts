@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
         note: 'Schaff ein Erdschild-Level oder lies ein Buch zu Ende.',
       },
     },
+    line: 'In deinem Tagebuch ist alles, was du gefunden hast.',
     unreadable: 'Dein Tagebuch geht gerade nicht auf.',
     decorate: 'Verzieren',
     done: 'Fertig',

@@ -9,7 +9,7 @@ export const core = {
     stopReading: 'Stop reading',
     toRadar: 'Go to the Radar',
   },
-  title: { name: 'Space Visitors', start: 'Start' },
+  title: { name: 'Space Visitors', start: 'Start', line: 'Tap the green button to start.' },
   tabs: { radar: 'Radar', library: 'Library', play: 'Play', journal: 'Journal' },
   animals: {
     mouse: 'Mouse',

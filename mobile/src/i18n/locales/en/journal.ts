@@ -19,6 +19,7 @@ export const journal = {
         note: 'Win an Earth Shield level or finish a book to get one.',
       },
     },
+    line: 'Your Journal keeps all that you have found.',
     unreadable: 'We can’t open your Journal just now.',
     decorate: 'Decorate',
     done: 'Done',

@@ -12,7 +12,7 @@ export const core: Translation<typeof english> = {
     stopReading: 'Dejar de leer',
     toRadar: 'Ir al radar',
   },
-  title: { name: 'Visitantes del espacio', start: 'Empezar' },
+  title: { name: 'Visitantes del espacio', start: 'Empezar', line: 'Toca el botón verde para empezar.' },
   tabs: { radar: 'Radar', library: 'Libros', play: 'Jugar', journal: 'Diario' },
   // Any visitor of its kind. The definite article would mean the book's hero.
   animals: {

@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
         note: 'Supera un nivel del Escudo de la Tierra o termina un libro.',
       },
     },
+    line: 'Tu diario guarda todo lo que has encontrado.',
     unreadable: 'Ahora no podemos abrir tu diario.',
     decorate: 'Decorar',
     done: 'Listo',

@@ -12,7 +12,7 @@ export const core: Translation<typeof english> = {
     stopReading: 'Arrêter la lecture',
     toRadar: 'Aller au radar',
   },
-  title: { name: 'Visiteurs de l’espace', start: 'Commencer' },
+  title: { name: 'Visiteurs de l’espace', start: 'Commencer', line: 'Touche le bouton vert pour commencer.' },
   tabs: { radar: 'Radar', library: 'Livres', play: 'Jeux', journal: 'Journal' },
   // Any visitor of its kind. The definite article would mean the book's hero.
   animals: {

@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
         note: 'Réussis un niveau du Bouclier de la Terre ou finis un livre.',
       },
     },
+    line: 'Ton journal garde tout ce que tu as trouvé.',
     unreadable: 'Ton journal ne s’ouvre pas pour le moment.',
     decorate: 'Décorer',
     done: 'Fini',

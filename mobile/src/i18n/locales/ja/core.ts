@@ -12,7 +12,7 @@ export const core: Translation<typeof english> = {
     stopReading: 'とめる',
     toRadar: 'レーダーへ',
   },
-  title: { name: 'うちゅうの おきゃくさん', start: 'スタート' },
+  title: { name: 'うちゅうの おきゃくさん', start: 'スタート', line: 'みどりの ボタンを おして はじめよう。' },
   tabs: { radar: 'レーダー', library: 'ほんだな', play: 'あそぶ', journal: 'にっき' },
   animals: {
     mouse: 'ねずみ',

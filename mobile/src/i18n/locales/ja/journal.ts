@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
         note: 'アースシールドを クリアしたり ほんを よみおえたり すると もらえるよ。',
       },
     },
+    line: 'みつけた ものは ぜんぶ にっきに あるよ。',
     unreadable: 'いまは にっきを ひらけないよ。',
     decorate: 'かざる',
     done: 'できた',

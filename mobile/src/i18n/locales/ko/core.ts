@@ -12,7 +12,7 @@ export const core: Translation<typeof english> = {
     stopReading: '그만 읽기',
     toRadar: '레이더로 가기',
   },
-  title: { name: '우주 손님', start: '시작' },
+  title: { name: '우주 손님', start: '시작', line: '초록 단추를 눌러 시작해요.' },
   tabs: { radar: '레이더', library: '책장', play: '놀이', journal: '일기' },
   animals: {
     mouse: '생쥐',

@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
         note: '지구 방패 한 단계를 마치거나 책을 다 읽으면 받아요.',
       },
     },
+    line: '찾은 것은 모두 일기에 있어요.',
     unreadable: '지금은 일기를 열 수 없어요.',
     decorate: '꾸미기',
     done: '다 했어요',

@@ -12,7 +12,7 @@ export const core: Translation<typeof english> = {
     stopReading: 'Okumayı durdur',
     toRadar: 'Radar’a git',
   },
-  title: { name: 'Uzay Misafirleri', start: 'Başla' },
+  title: { name: 'Uzay Misafirleri', start: 'Başla', line: 'Başlamak için yeşil düğmeye dokun.' },
   tabs: { radar: 'Radar', library: 'Kitaplık', play: 'Oyun', journal: 'Günlük' },
   animals: {
     mouse: 'Fare',

@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
         note: 'Bir kitabı ya da Dünya Kalkanı’nda bir seviyeyi bitir.',
       },
     },
+    line: 'Bulduğun her şey Günlüğünde.',
     unreadable: 'Günlüğünü şu anda açamıyoruz.',
     decorate: 'Süsle',
     done: 'Bitti',

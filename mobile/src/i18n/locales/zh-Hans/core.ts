@@ -12,7 +12,7 @@ export const core: Translation<typeof english> = {
     stopReading: '停止朗读',
     toRadar: '去看雷达',
   },
-  title: { name: '太空访客', start: '开始' },
+  title: { name: '太空访客', start: '开始', line: '点绿色的按钮，开始吧。' },
   tabs: { radar: '雷达', library: '书架', play: '游戏', journal: '日记' },
   animals: {
     mouse: '老鼠',

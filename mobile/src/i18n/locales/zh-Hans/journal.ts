@@ -22,6 +22,7 @@ export const journal: Translation<typeof english> = {
         note: '过一关地球护盾，或者读完一本书，就能得到。',
       },
     },
+    line: '你找到的东西都在日记里。',
     unreadable: '现在打不开你的日记。',
     decorate: '装饰',
     done: '好了',

@@ -170,6 +170,6 @@ const styles = StyleSheet.create({
   flushLeft: { alignItems: 'flex-start' },
   row: { flexDirection: 'row' },
   marked: { backgroundColor: COLOURS.gold, borderRadius: 6 },
-  pinyin: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  pinyin: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   syllable: { position: 'absolute' },
 });
