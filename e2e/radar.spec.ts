@@ -48,7 +48,8 @@ test('a hotel’s page in place of the sky leaves the saved sky alone', async ({
   await openRadar(page, stack);
   await expect(page.getByTestId('row-1')).toBeVisible();
   stack.failSky('html-200');
-  await page.clock.setFixedTime(Date.now() + 24 * 3_600_000);
+  // The day after the last one that was kept.
+  await page.clock.setFixedTime(Date.now() + 7 * 24 * 3_600_000);
   await page.reload();
   await expect(page.getByTestId('practice-badge')).toContainText('from yesterday');
   await expect(page.getByTestId('row-1')).toHaveText('44.8 Moons');
