@@ -1,24 +1,47 @@
-import { hero, heroHead, type HeroHeadOptions, type HeroOptions } from '../../../heroes';
-import { COLOURS, ink, place, stroke, tube, type Fragment, type Placement } from '../../../kit';
+import { HERO_COLOURS, heroPoints, type HeroOptions, type HeroPoints } from '../../../heroes';
+import { dino } from '../../../heroes/animals/dino';
+import { drawCharacter } from '../../../heroes/fragments';
+import { suited } from '../../../heroes/rig/suited';
+import { actor, character, COLOURS, ink, join, place, stroke, tube } from '../../../kit';
+import type { Directions, Fragment, Placement } from '../../../kit';
 import { chunk } from '../scenery/ice';
 
-/** Rumi's height in the units that `wearing` is drawn in. His neck is at 0,0 and his tail's tip at -89,2. */
-const RIG_HEIGHT = 193;
-const TAPE = '#FFE9A0';
+export const TAPE = '#FFE9A0';
 
-export function rumi({ wearing, ...options }: Omit<HeroOptions, 'wearing'> & { wearing?: Fragment }): string {
-  const { x, y, size, tilt, flip } = options;
-  const extras = wearing ? place(wearing, { x, y, scale: size / RIG_HEIGHT, rotate: tilt, flip }) : '';
-  return hero('dino', { helmet: true, ...options }) + extras;
+/** The tail has a part of its own to play. It is drawn from its root, and its tip is at -62,-58. */
+interface Tail {
+  /** Degrees above where the pose holds it. */
+  lift?: number;
+  wearing?: Fragment;
+  acts?: Pick<Directions, 'idle' | 'opens' | 'tap'>;
 }
 
-export function rumiIndoors(options: Parameters<typeof rumi>[0]): string {
-  return rumi({ helmet: false, ...options });
+export interface RumiOptions extends HeroOptions {
+  tail?: Tail;
 }
 
-export function rumiHead(options: HeroHeadOptions): string {
-  return heroHead('dino', options);
+function dressTail(bare: string, { lift, wearing, acts }: Tail): string {
+  const tail = place([bare, wearing], { rotate: lift });
+  return acts ? actor('tail', tail, { pivot: [0, 0], ...acts }) : tail;
 }
+
+/** He wears his helmet unless told not to. */
+export function drawRumi({ tail = {}, ...options }: RumiOptions): string {
+  const parts = dino(HERO_COLOURS.dino);
+  const rig = suited(() => ({ ...parts, tail: dressTail(parts.tail, tail) }), HERO_COLOURS.dino);
+  return drawCharacter(rig, { helmet: true, ...options }, true);
+}
+
+export function rumi(options: RumiOptions, directions: Parameters<typeof character<RumiOptions>>[3]): string {
+  return character('rumi', drawRumi, options, directions);
+}
+
+export function rumiPoints(options: RumiOptions): HeroPoints {
+  return heroPoints('dino', { helmet: true, ...options });
+}
+
+export const SWISH = { motion: 'swing', turn: 24, ms: 1100, sound: 'whoosh' } as const;
+export const WAG = { motion: 'swing', turn: 12, ms: 1600, sound: 'giggle' } as const;
 
 /** Curved streaks behind a tail that has just swung up to x,y. */
 export function swish({ colour = COLOURS.white, ...at }: Placement & { colour?: string }): string {
@@ -28,17 +51,26 @@ export function swish({ colour = COLOURS.white, ...at }: Placement & { colour?: 
   });
 }
 
-export const TANGLED_TAPE: Fragment = [
-  tube('M-84 24Q-20 60 38 26M-38 24Q0 56 38 56M-70 62Q-20 78 34 40M-86 20Q-104-50-52-92Q0-112 50-96', TAPE, 6, 2),
-  chunk({ x: -84, y: 26, r: 17, seed: 3 }),
-  chunk({ x: -48, y: -96, r: 19, seed: 5 }),
-  chunk({ x: 46, y: -98, r: 14, seed: 8 }),
-  chunk({ x: -52, y: 66, r: 13, seed: 2 }),
-];
+export const TAPED = {
+  wearing: {
+    body: join(tube('M-30 26Q0 50 33 52M-34 54Q0 46 30 28', TAPE, 6, 2), chunk({ x: -2, y: 46, r: 11, seed: 2 })),
+    helmet: join(
+      chunk({ x: -32, y: -2, r: 19, seed: 5 }),
+      tube('M-60 34Q-44-22-8 2', TAPE, 5, 2),
+      chunk({ x: 34, y: 2, r: 12, seed: 8 }),
+    ),
+  },
+  tail: { wearing: [chunk({ x: -66, y: -48, r: 18, seed: 3 }), tube('M-82-52L-46-34M-30-20L-44 4', TAPE, 6, 2)] },
+} satisfies Partial<RumiOptions>;
 
-export const PARCEL_RIBBON: Fragment = [
-  tube('M-87 24Q-30 44 36 28M-76 56Q-20 62 38 50', COLOURS.violet, 7, 2.5),
-  tube('M-54 34l-14 30M-54 34l12 32', COLOURS.violet, 6, 2.5),
-  ink.path('M-54 34C-90 0-90 56-54 34C-18 4-20 60-54 34Z', COLOURS.lilac, { width: 3 }),
-  ink.circle(-54, 34, 6, COLOURS.violet, { width: 3 }),
-];
+export const WRAPPED_UP = {
+  wearing: { body: tube('M-36 38Q0 50 35 38M6 16V66', COLOURS.violet, 8, 2.5) },
+  tail: {
+    lift: 14,
+    wearing: [
+      tube('M-6-8L-44-18M-48-20l-22 22M-48-20l-2 32', COLOURS.violet, 7, 2.5),
+      ink.path('M-48-20C-88-50-88 4-48-20C-14-54-10 4-48-20Z', COLOURS.lilac, { width: 3 }),
+      ink.circle(-48, -20, 6, COLOURS.violet, { width: 3 }),
+    ],
+  },
+} satisfies Partial<RumiOptions>;

@@ -1,143 +1,329 @@
 import {
-  cabin,
+  actor,
   cloud,
   COLOURS,
   droplet,
-  exclamationMark,
   glow,
   ground,
   ink,
   linear,
   musicNote,
   picture,
+  place,
   rays,
   saturn,
   shadow,
   sky,
+  soundWaves,
   space,
   sparkle,
   sparkles,
   speechBubble,
   stroke,
+  thoughtBubble,
   tube,
   zoom,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dilly } from '../cast/dilly';
-import { rumi, rumiIndoors, swish, TANGLED_TAPE } from '../cast/rumi';
-import { chunk, iceDust, iceField } from '../scenery/ice';
-import { kitchen, table } from '../scenery/kitchen';
-import { brokenTeapot, ship, snowflake, tapeRoll, teacup, teapot } from '../scenery/props';
+import { dilly, dillyHead } from '../cast/dilly';
+import { drawRumi, rumi, rumiPoints, swish, SWISH, TAPE, TAPED, WAG, type RumiOptions } from '../cast/rumi';
+import { helm, houseboat } from '../scenery/houseboat';
+import { chunk, chunks, iceDust, iceField } from '../scenery/ice';
+import { flowers, kitchen, table } from '../scenery/kitchen';
+import { BROKEN_PLATE, brokenTeapot, ship, snowflake, tapeRoll, teacup, teapot } from '../scenery/props';
 import { BLUE_SPACE, GOLDEN_SPACE, ringPlain } from '../scenery/rings';
 
+const GARDEN = [sky('day'), cloud({ x: 440, y: 170, scale: 0.6 }), ground({ y: 255 })];
+
 const teapotFlies = picture(
-  kitchen('#FFE2A8', [sky('day'), cloud({ x: 440, y: 170, scale: 0.6 }), ground({ y: 255 })]),
-  table({ x: 130, y: 410, rotate: -9 }),
-  teacup({ x: 70, y: 372, rotate: -40 }),
-  shadow(340, 532, 240),
-  swish({ x: 160, y: 330, colour: COLOURS.coral }),
-  rumiIndoors({ x: 335, y: 365, size: 330, pose: 'shrug', mood: 'surprised', look: 'left' }),
-  stroke('M176 300q4-30-6-56M148 300q0-22-8-44', COLOURS.coral, 5),
-  teapot({ x: 160, y: 185, rotate: -38, scale: 1.15 }),
-  [0, 1, 2].map((i) => droplet({ x: 218 + i * 28, y: 100 + i * i * 9, rotate: -70, scale: 0.7, colour: '#C98443' })),
-  dilly({ x: 490, y: 470, scale: 0.85, wings: 'up', mood: 'surprised', look: [-1, -1], indoors: true }),
+  kitchen('#FFE2A8', GARDEN),
+  table({ x: 110, y: 415 }),
+  teacup({ x: 70, y: 396, rotate: -80 }),
+  shadow(310, 532, 230),
+  shadow(490, 538, 100),
+  actor(
+    'teapot',
+    [
+      stroke('M160 290q4-24-4-44M132 292q0-18-6-36', COLOURS.coral, 5),
+      teapot({ x: 140, y: 190, rotate: -38 }),
+      [0, 1, 2].map((i) =>
+        droplet({ x: 190 + i * 26, y: 112 + i * i * 7, rotate: -70, scale: 0.6, colour: '#C98443' }),
+      ),
+    ],
+    {
+      opens: { motion: 'glide', x: -10, y: 190, turn: 38, after: 500, ms: 700, sound: 'boing' },
+      before: teapot({ x: 140, y: 190, rotate: -38 }),
+      tap: 'spin',
+      idle: 'float',
+      pivot: [140, 190],
+    },
+  ),
+  rumi(
+    {
+      x: 305,
+      y: 372,
+      size: 315,
+      helmet: false,
+      pose: 'walk',
+      flip: false,
+      mood: 'surprised',
+      lookAt: [140, 190],
+      reachFor: [400, 410],
+      holding: flowers({ rotate: 18 }),
+      tail: { acts: { opens: { ...SWISH, turn: -24, after: 200 }, tap: SWISH } },
+    },
+    {
+      opens: { motion: 'hold', ms: 900, sound: null },
+      before: { mood: 'happy', lookAt: [490, 430] },
+      tap: 'shiver',
+      tapped: { mood: 'embarrassed' },
+    },
+  ),
+  dilly(
+    { x: 492, y: 462, scale: 0.95, wings: 'up', mood: 'surprised', lookAt: [140, 190], indoors: true },
+    {
+      opens: { motion: 'hop', after: 700, sound: null },
+      before: { mood: 'happy' },
+      tap: 'shiver',
+      tapped: { mood: 'scared' },
+    },
+  ),
 );
 
 const cheerUp = picture(
-  zoom(kitchen('#F6C7A6', sky('day')), { x: 152, y: 385, scale: 2 }),
-  rumiIndoors({ x: 205, y: 340, size: 320, pose: 'sit', mood: 'sad', look: 'down' }),
-  speechBubble({
-    x: 420,
-    y: 190,
-    width: 220,
-    height: 150,
-    towards: [436, 305],
-    colour: '#2B2273',
-    content: saturn({ r: 42 }),
-  }),
-  shadow(430, 504, 130),
-  dilly({ x: 430, y: 412, scale: 1.15, wings: 'point', flip: true, look: [1, 0], indoors: true }),
-  brokenTeapot({ x: 290, y: 512 }),
+  zoom(kitchen('#F6C7A6', GARDEN), { x: 160, y: 375, scale: 1.9 }),
+  shadow(190, 500, 250),
+  rumi(
+    { x: 190, y: 335, size: 330, helmet: false, pose: 'curl', mood: 'sad', lookAt: [330, 500], tail: { lift: -25 } },
+    { tap: 'squash', tapped: { mood: 'shy', lookAt: [440, 370] } },
+  ),
+  shadow(445, 500, 120),
+  dilly(
+    { x: 445, y: 412, scale: 1.1, wings: 'point', mood: 'talking', lookAt: [215, 340], indoors: true },
+    {
+      opens: { motion: 'walk', x: 110, ms: 1200 },
+      before: { mood: 'worried' },
+      tap: 'hop',
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  brokenTeapot({ x: 315, y: 505, scale: 0.9 }),
+  actor(
+    'saturn',
+    speechBubble({
+      x: 410,
+      y: 190,
+      width: 220,
+      height: 150,
+      towards: [425, 305],
+      colour: '#2B2273',
+      content: saturn({ r: 42 }),
+    }),
+    { opens: { motion: 'appear', after: 1300 }, tap: 'swell' },
+  ),
 );
 
 const smoothAsAPlate = picture(
-  cabin({ x: 345, y: 240, r: 185, view: [space(3), saturn({ x: 350, y: 220, r: 80, tilt: 0.38 })] }),
-  rumiIndoors({ x: 190, y: 430, size: 290, pose: 'think', mood: 'worried', look: 'right' }),
-  droplet({ x: 128, y: 340, scale: 0.7 }),
-  dilly({ x: 460, y: 465, wings: 'up', mood: 'excited', look: [-1, -1], indoors: true }),
+  houseboat({ window: [385, 225, 150], view: space(3) }),
+  actor('saturn', saturn({ x: 385, y: 215, r: 62, tilt: 0.4 }), {
+    opens: { motion: 'glide', scale: 0.35, ms: 1800 },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
+  shadow(190, 556, 200),
+  rumi(
+    { x: 190, y: 415, size: 285, helmet: false, pose: 'cower', mood: 'worried', lookAt: [385, 215] },
+    {
+      opens: { motion: 'shiver', after: 1900 },
+      before: { mood: 'curious' },
+      tap: 'shiver',
+      tapped: { mood: 'scared' },
+    },
+  ),
+  actor(
+    'plate',
+    thoughtBubble({
+      x: 150,
+      y: 165,
+      width: 150,
+      height: 112,
+      towards: [160, 268],
+      content: place(BROKEN_PLATE, { scale: 0.9 }),
+    }),
+    { opens: { motion: 'appear', after: 1800 } },
+  ),
+  shadow(440, 546, 170),
+  helm({ x: 395, y: 445 }),
+  dilly(
+    { x: 480, y: 472, scale: 0.95, wings: 'point', mood: 'excited', lookAt: [385, 215], indoors: true },
+    { tap: 'squash', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const backingOut = picture(
-  ringPlain(330, { x: 130, r: 190 }, 4),
-  ship({ x: 490, y: 260, scale: 1.35, rotate: 10 }),
-  stroke('M440 330Q400 420 330 350', COLOURS.gold, 6),
-  chunk({ x: 130, y: 335, r: 36, seed: 4, rotate: 20 }),
-  swish({ x: 160, y: 360, scale: 0.9 }),
-  rumi({ x: 295, y: 320, size: 270, pose: 'tiptoe', mood: 'asleep', tilt: -8 }),
-  sparkle(150, 290, 16, COLOURS.white),
+  ringPlain(340, { x: 130, r: 190 }, 4),
+  ship({ x: 490, y: 290, scale: 1.5, rotate: 6, window: false }),
+  actor('dilly', dillyHead({ x: 494, y: 268, scale: 0.85, lookAt: [270, 280], mood: 'talking', indoors: true }), {
+    tap: 'squash',
+    tapped: dillyHead({ x: 494, y: 268, scale: 0.85, lookAt: [270, 280], mood: 'surprised', indoors: true }),
+  }),
+  actor('ice', [chunk({ x: 112, y: 262, r: 34, seed: 4 }), sparkle(150, 296, 15, COLOURS.white)], {
+    opens: { motion: 'glide', x: 10, y: 70, turn: -90, after: 2300, ms: 700, sound: 'bump' },
+    before: chunk({ x: 112, y: 262, r: 34, seed: 4 }),
+    tap: 'spin',
+    pivot: [112, 262],
+  }),
+  actor('streaks', swish({ x: 150, y: 350, scale: 0.8 }), { opens: { motion: 'appear', after: 2200, sound: null } }),
+  rumi(
+    {
+      x: 280,
+      y: 335,
+      size: 270,
+      pose: 'tiptoe',
+      view: 'side',
+      mood: 'straining',
+      tilt: -12,
+      tail: { acts: { opens: { ...SWISH, after: 2100 } } },
+    },
+    { opens: { motion: 'walk', x: 110, y: -10, ms: 2100 }, tap: 'shiver', tapped: { mood: 'worried' } },
+  ),
 );
 
 const piecesEverywhere = picture(
   sky(BLUE_SPACE),
   rays({ y: 320 }),
-  iceField({ count: 26, largest: 34, seed: 12 }),
-  rumi({ x: 305, y: 385, size: 430, pose: 'cheer', mood: 'surprised' }),
-  chunk({ x: 70, y: 540, r: 80, seed: 6 }),
-  chunk({ x: 530, y: 520, r: 66, seed: 9 }),
-  exclamationMark({ x: 480, y: 180, scale: 1.4, rotate: 14 }),
+  iceField({ count: 46, largest: 34, seed: 12 }),
+  rumi(
+    { x: 285, y: 400, size: 430, pose: 'cheer', mood: 'scared', lookAt: [480, 250] },
+    { opens: { motion: 'shiver', after: 500 }, before: { mood: 'asleep' }, tap: 'squash', tapped: { mood: 'crying' } },
+  ),
+  actor('ice', chunk({ x: 490, y: 215, r: 48, seed: 3 }), {
+    idle: 'float',
+    opens: { motion: 'glide', x: 130, y: -70, turn: 120, sound: null },
+    tap: 'spin',
+    pivot: 'middle',
+  }),
+  chunk({ x: 60, y: 560, r: 80, seed: 6 }),
+  chunk({ x: 520, y: 530, r: 70, seed: 9 }),
 );
+
+const taping: RumiOptions = { x: 245, y: 365, size: 320, pose: 'hold', mood: 'sad', lookAt: [450, 380], ...TAPED };
+const tapeEnd = rumiPoints(taping).hand;
 
 const stickyTape = picture(
   ringPlain(210, { x: 470, r: 130 }, 6),
-  tube('M300 380Q400 440 450 370T540 300M420 400Q400 480 470 490', '#FFE9A0', 9, 3),
-  chunk({ x: 452, y: 372, r: 36, seed: 1 }),
-  chunk({ x: 525, y: 300, r: 26, seed: 7 }),
-  chunk({ x: 470, y: 490, r: 42, seed: 11 }),
-  rumi({
-    x: 275,
-    y: 345,
-    size: 330,
-    pose: 'hold',
-    mood: 'sad',
-    tilt: -8,
-    wearing: TANGLED_TAPE,
-    holding: tapeRoll({}),
-  }),
+  actor(
+    'taped ice',
+    [
+      tube(`M${tapeEnd}Q390 440 430 370T500 285M430 370Q420 450 470 475`, TAPE, 9, 3),
+      chunks(
+        [
+          [432, 372, 38],
+          [500, 285, 27],
+          [470, 478, 42],
+        ],
+        7,
+      ),
+      tube('M404 392L458 348M478 290l44-12M440 452l58 48', TAPE, 9, 2.5),
+    ],
+    { opens: { motion: 'swing', turn: 9 }, tap: { motion: 'swing', turn: -9 }, pivot: tapeEnd },
+  ),
+  rumi(
+    {
+      ...taping,
+      holding: tapeRoll({ scale: 0.9, rotate: -20 }),
+      tail: { ...TAPED.tail, acts: { opens: { ...WAG, sound: null }, tap: WAG } },
+    },
+    { tap: 'hold', tapped: { mood: 'crying' } },
+  ),
 );
 
 const sugarAndHouses = picture(
-  ringPlain(270, { x: 300, r: 210 }, 7, BLUE_SPACE),
-  chunk({ x: 480, y: 370, r: 175, seed: 14 }),
-  rumi({ x: 185, y: 390, size: 220, pose: 'hold', mood: 'wonder', look: 'right', wearing: TANGLED_TAPE }),
-  dilly({ x: 350, y: 410, scale: 0.9, rotate: -10, wings: 'point', mood: 'laughing' }),
-  iceDust({ x: 240, y: 480, width: 120, height: 50, count: 40 }),
+  ringPlain(290, { x: 170, r: 180 }, 7, BLUE_SPACE),
+  actor(
+    'big ice',
+    [
+      chunk({ x: 450, y: 250, r: 185, seed: 14 }),
+      stroke(
+        'M365 340V225L450 145L535 225V340ZM428 340V280H472V340M384 240h28v28h-28ZM488 240h28v28h-28Z',
+        COLOURS.violet,
+        5,
+        { dash: '9 10' },
+      ),
+    ],
+    { opens: { motion: 'glide', x: 230, turn: 14, ms: 2400, sound: 'hum' }, tap: 'swell', pivot: 'middle' },
+  ),
+  rumi(
+    {
+      x: 170,
+      y: 420,
+      size: 230,
+      pose: 'hold',
+      mood: 'wonder',
+      lookAt: [450, 200],
+      ...TAPED,
+      holding: iceDust({ x: 4, y: -32, width: 50, height: 28, count: 14 }),
+    },
+    {
+      opens: { motion: 'hold', ms: 1600, sound: null },
+      before: { mood: 'sad' },
+      tap: 'wiggle',
+      tapped: { mood: 'giggling' },
+    },
+  ),
+  dilly(
+    { x: 365, y: 462, scale: 0.78, rotate: 10, wings: 'up', legs: 'float', mood: 'talking', lookAt: [180, 380] },
+    { idle: 'float', tap: 'spin', tapped: { mood: 'laughing' }, pivot: 'middle' },
+  ),
 );
 
 const stillBeautiful = picture(
-  ringPlain(370, { x: 120, r: 230 }, 8, GOLDEN_SPACE),
-  glow(520, 340, 200, COLOURS.gold, 0.9),
-  sparkle(520, 330, 34, COLOURS.white),
-  sparkles({ y: 380, height: 200, count: 16, colour: COLOURS.white }),
-  ink.path('M110 610L140 500L190 474H420L470 510L490 610Z', linear([COLOURS.white, '#93CBF0'])),
-  stroke('M142 502l70 22h190l66-14M212 524l-14 80M402 524l16 80', '#7DB9E6', 4),
-  stroke('M118 350q-16 20-8 44M98 344q-20 26-10 58', COLOURS.white, 5),
-  rumi({ x: 255, y: 350, size: 260, pose: 'sit', mood: 'wonder', look: 'right' }),
-  dilly({ x: 395, y: 425, scale: 0.8, mood: 'calm', rotate: -6 }),
-  speechBubble({
-    x: 435,
-    y: 185,
-    width: 180,
-    towards: [350, 260],
-    content: [snowflake({ x: -32 }), musicNote({ x: 36, double: true })],
-  }),
+  ringPlain(370, { x: 90, r: 230 }, 8, GOLDEN_SPACE),
+  glow(520, 350, 200, COLOURS.gold, 0.9),
+  sparkle(520, 340, 34, COLOURS.white),
+  sparkles({ y: 380, height: 200, count: 10, colour: COLOURS.white }),
+  ink.path('M110 610L130 500L180 470H420L470 510L490 610Z', linear([COLOURS.white, '#93CBF0'])),
+  stroke('M132 502l80 22h190l66-14M212 524l-14 80M402 524l16 80', '#7DB9E6', 4),
+  stroke('M100 372q-16 20-8 44M80 366q-20 26-10 58', COLOURS.white, 5),
+  rumi(
+    {
+      x: 240,
+      y: 358,
+      size: 265,
+      pose: 'sit',
+      view: 'side',
+      mood: 'wonder',
+      lookAt: [520, 320],
+      tail: { acts: { opens: { ...WAG, after: 1300, ms: 2400 }, tap: WAG } },
+    },
+    { tap: 'squash', tapped: { mood: 'worried' } },
+  ),
+  dilly(
+    { x: 390, y: 440, scale: 0.85, legs: 'sit', mood: 'calm', rotate: -8 },
+    { tap: 'wiggle', tapped: { mood: 'excited' } },
+  ),
+  actor(
+    'invitation',
+    [
+      soundWaves({ x: 315, y: 275, rotate: -40, gap: 11, count: 2 }),
+      speechBubble({
+        x: 420,
+        y: 170,
+        width: 180,
+        towards: [350, 245],
+        content: [snowflake({ x: -32 }), musicNote({ x: 36, double: true })],
+      }),
+    ],
+    { opens: { motion: 'appear', after: 700, sound: 'twinkle' }, tap: 'wiggle', pivot: [330, 260] },
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover: picture(
     sky('space'),
-    saturn({ x: 320, y: 150, r: 115 }),
-    rumi({ x: 290, y: 450, size: 420, pose: 'shrug', mood: 'surprised' }),
-    chunk({ x: 505, y: 420, r: 56, seed: 6 }),
+    saturn({ x: 360, y: 135, r: 105 }),
+    drawRumi({ x: 260, y: 460, size: 400, pose: 'cower', mood: 'embarrassed', lookAt: [460, 200] }),
+    chunk({ x: 495, y: 400, r: 56, seed: 6 }),
   ),
   pages: [
     teapotFlies,

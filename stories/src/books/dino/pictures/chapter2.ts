@@ -1,14 +1,12 @@
 import {
+  actor,
   burst,
-  cabin,
   COLOURS,
   dottedTrail,
-  droplet,
   flat,
   ink,
   moon,
   picture,
-  porthole,
   questionMark,
   rays,
   saturn,
@@ -18,117 +16,296 @@ import {
   space,
   sparkles,
   speechBubble,
-  stars,
   stroke,
   tube,
   zoom,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dilly, dillyHead } from '../cast/dilly';
-import { lamb } from '../cast/flock';
-import { PARCEL_RIBBON, rumi, rumiIndoors, swish } from '../cast/rumi';
+import { dilly } from '../cast/dilly';
+import { drawLamb } from '../cast/flock';
+import { drawRumi, rumi, rumiPoints, swish, SWISH, WAG, WRAPPED_UP, type RumiOptions } from '../cast/rumi';
+import { houseboat, lilyRug, pondPicture, washingLine } from '../scenery/houseboat';
 import { chunk, iceField } from '../scenery/ice';
 import { basket, ship, sock } from '../scenery/props';
 import { BLUE_SPACE, gapAcross, gapAhead, GOLDEN_SPACE, ringPlain, ringsFromAbove } from '../scenery/rings';
 
-const LOOSE_RIBBON = tube('M90 200q40-90 90-50t70-50', COLOURS.lilac, 10, 3.5);
-
 const sockBasket = picture(
-  cabin({ x: 400, y: 190, r: 100, wall: '#DDEFE6', view: [space(2), saturn({ x: 420, y: 190, r: 50 })] }),
-  swish({ x: 220, y: 330, scale: 0.9, colour: COLOURS.teal }),
-  rumiIndoors({ x: 375, y: 365, size: 310, pose: 'tiptoe', mood: 'shy', look: 'left' }),
-  basket(
-    [
-      dillyHead({ y: -26, mood: 'grumpy', look: [1, 0], indoors: true }),
-      sock({ x: -18, y: -62, rotate: 70, colour: COLOURS.coral }),
-    ],
-    { x: 160, y: 545, scale: 1.1, rotate: -6 },
+  houseboat({ window: [470, 170, 70], view: [space(2), saturn({ x: 480, y: 170, r: 36 })] }),
+  washingLine({ x: 50, y: 105 }),
+  lilyRug({ x: 370, y: 530, scale: 0.9 }),
+  shadow(135, 538, 120),
+  dilly(
+    { x: 135, y: 455, scale: 1.05, mood: 'grumpy', lookAt: [370, 400], indoors: true },
+    {
+      opens: { motion: 'squash', after: 1150, ms: 500, sound: null },
+      before: { mood: 'happy' },
+      tap: 'shiver',
+      tapped: { mood: 'giggling' },
+    },
   ),
-  sock({ x: 120, y: 260, rotate: -30, colour: COLOURS.violet, scale: 1.2 }),
-  sock({ x: 210, y: 180, rotate: 50, colour: COLOURS.blue, scale: 1.2 }),
-  sock({ x: 290, y: 545, rotate: 100, colour: COLOURS.gold }),
+  actor(
+    'basket',
+    [sock({ x: 88, y: 432, rotate: 8, colour: COLOURS.violet }), basket({ x: 130, y: 394, rotate: -12, scale: 0.9 })],
+    { opens: { motion: 'fall', x: 40, y: -190, turn: 150, after: 400 }, tap: 'hop', pivot: 'middle' },
+  ),
+  sock({ x: 225, y: 545, rotate: 100, colour: COLOURS.gold }),
+  sock({ x: 205, y: 262, rotate: 40, colour: COLOURS.pink }),
+  rumi(
+    {
+      x: 375,
+      y: 375,
+      size: 305,
+      helmet: false,
+      pose: 'jump',
+      flip: false,
+      mood: 'embarrassed',
+      lookAt: [135, 400],
+      tail: { acts: { opens: SWISH, tap: SWISH } },
+    },
+    {
+      opens: { motion: 'hop', ms: 1200, sound: null },
+      before: { mood: 'singing', lookAt: [560, 300] },
+      tap: 'squash',
+      tapped: { mood: 'shy' },
+    },
+  ),
 );
 
 const sorryIce = picture(
   sky(['#3A3190', '#7668BE', '#B9A8F5']),
-  iceField({ count: 18, seed: 22 }),
-  burst({ x: 160, y: 345, r: 40 }),
-  burst({ x: 385, y: 205, r: 40 }),
-  rumi({ x: 305, y: 335, size: 310, pose: 'shrug', mood: 'sad', look: 'down', tilt: 6 }),
-  chunk({ x: 85, y: 310, r: 76, seed: 2 }),
-  chunk({ x: 450, y: 150, r: 76, seed: 5 }),
-  chunk({ x: 490, y: 400, r: 90, seed: 6 }),
-  chunk({ x: 170, y: 140, r: 66, seed: 9 }),
-  chunk({ x: 270, y: 570, r: 92, seed: 14 }),
+  iceField({ count: 40, seed: 22 }),
+  chunk({ x: 165, y: 140, r: 66, seed: 9 }),
+  chunk({ x: 490, y: 450, r: 86, seed: 6 }),
+  burst({ x: 168, y: 368, r: 34 }),
+  burst({ x: 408, y: 232, r: 34 }),
+  actor('ice', chunk({ x: 92, y: 345, r: 72, seed: 2 }), {
+    opens: { motion: 'lunge', x: -45, turn: -20, after: 200, sound: 'bump' },
+    tap: 'wiggle',
+    pivot: 'middle',
+  }),
+  actor('other ice', chunk({ x: 465, y: 185, r: 70, seed: 5 }), {
+    opens: { motion: 'lunge', x: 40, y: -35, turn: 25, after: 1400, sound: 'bump' },
+    tap: 'wiggle',
+    pivot: 'middle',
+  }),
+  rumi(
+    {
+      x: 290,
+      y: 335,
+      size: 300,
+      pose: 'slump',
+      flip: false,
+      mood: 'sad',
+      lookAt: [465, 200],
+      tail: { lift: 12, acts: { opens: { ...SWISH, turn: -18, sound: null } } },
+    },
+    {
+      opens: { motion: 'lunge', x: 22, y: -14, after: 800, ms: 1200, sound: null },
+      before: { mood: 'embarrassed', lookAt: [90, 345] },
+      tap: 'squash',
+      tapped: { mood: 'embarrassed' },
+    },
+  ),
+  chunk({ x: 250, y: 585, r: 92, seed: 14 }),
 );
 
+const GAP = [335, 262] as const;
+
 const thinAsANoodle = picture(
-  sky(['#F6E3C5', '#D9C3B0']),
-  porthole(300, 240, 270, [space(5), ringsFromAbove([130, 60], 165)], COLOURS.teal),
-  ink.rect(-10, 520, 620, 90, '#8378C9'),
-  dottedTrail('M402 372L366 270', COLOURS.coral, 8),
-  flat.circle(356, 256, 26, 'none', { stroke: COLOURS.coral, width: 6 }),
-  rumiIndoors({ x: 190, y: 415, size: 270, pose: 'shrug', mood: 'surprised', look: 'right' }),
-  dilly({ x: 465, y: 455, scale: 1.1, wings: 'up', mood: 'excited', look: [-1, -1], indoors: true }),
+  houseboat({ window: [310, 225, 215], view: [space(5), ringsFromAbove([190, 20], 155)] }),
+  actor(
+    'gap',
+    [
+      dottedTrail('M405 440L352 296', COLOURS.coral, 8),
+      flat.circle(...GAP, 30, 'none', { stroke: COLOURS.coral, width: 7 }),
+    ],
+    { opens: { motion: 'appear', after: 500 }, tap: 'swell', pivot: [410, 450] },
+  ),
+  shadow(160, 560, 200),
+  rumi(
+    { x: 160, y: 420, size: 280, helmet: false, pose: 'shrug', view: 'side', mood: 'worried', lookAt: GAP },
+    {
+      opens: { motion: 'lunge', turn: 9, after: 1100, sound: null },
+      before: { mood: 'curious' },
+      tap: 'shiver',
+      tapped: { mood: 'surprised' },
+    },
+  ),
+  shadow(470, 548, 110),
+  dilly(
+    { x: 470, y: 470, scale: 0.98, rotate: 8, wings: 'point', mood: 'talking', lookAt: GAP, indoors: true },
+    { tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const worriedParcel = picture(
-  zoom(cabin({ x: 420, y: 220, r: 70, wall: '#FBD9D9' }), { x: 345, y: 330, scale: 1.3 }),
-  shadow(270, 548, 260),
-  rumiIndoors({ x: 275, y: 340, size: 410, pose: 'stand', mood: 'worried', look: 'right', wearing: PARCEL_RIBBON }),
-  droplet({ x: 170, y: 215, scale: 0.9, rotate: 20 }),
-  dilly({ x: 460, y: 455, scale: 1.1, mood: 'thinking', look: [-1, -1], indoors: true }),
+  zoom(
+    [
+      houseboat({ window: [450, 230, 55], view: space(8), wall: '#FBD9D9' }),
+      pondPicture({ x: 185, y: 190, scale: 0.8 }),
+    ],
+    { x: 330, y: 335, scale: 1.25 },
+  ),
+  lilyRug({ x: 255, y: 535, scale: 1.1 }),
+  rumi(
+    {
+      x: 255,
+      y: 345,
+      size: 385,
+      helmet: false,
+      pose: 'stand',
+      mood: 'worried',
+      lookAt: [460, 380],
+      ...WRAPPED_UP,
+      tail: { ...WRAPPED_UP.tail, acts: { tap: { ...WAG, turn: 6 } } },
+    },
+    {
+      opens: { motion: 'squash', ms: 1600, sound: 'hum' },
+      before: { mood: 'straining' },
+      tap: 'shiver',
+      tapped: { mood: 'straining' },
+    },
+  ),
+  shadow(465, 542, 130),
+  dilly(
+    {
+      x: 465,
+      y: 448,
+      scale: 1.18,
+      wings: 'forward',
+      mood: 'thinking',
+      lookAt: [270, 290],
+      indoors: true,
+      holding: [
+        stroke('M60 30q16 20 0 30t10 20', COLOURS.violet, 5),
+        ink.circle(58, 18, 17, COLOURS.lilac, { width: 4 }),
+      ],
+    },
+    { tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
 );
 
+const towed: RumiOptions = { x: 235, y: 400, size: 250, pose: 'cower', mood: 'straining', tilt: 8, ...WRAPPED_UP };
+
 const squeezyBit = picture(
-  gapAhead(170, 330, 3),
-  ship({ x: 365, y: 200, scale: 0.66, rotate: -24, flame: 0.4 }),
-  stroke('M400 290Q420 420 290 470', COLOURS.gold, 5),
-  stroke('M410 420l30 70M370 510l14 60M140 500l-26 60', COLOURS.white, 5, { opacity: 0.6 }),
-  rumi({ x: 265, y: 410, size: 240, mood: 'worried', look: 'up', tilt: 14, wearing: PARCEL_RIBBON }),
-  droplet({ x: 185, y: 300, scale: 0.7, rotate: 30 }),
+  gapAhead(170, 340, 3),
+  stroke('M420 440l30 70M380 520l14 60M120 520l-26 60', COLOURS.white, 5, { opacity: 0.6 }),
+  actor(
+    'tow',
+    [
+      stroke(`M440 290Q430 420 ${rumiPoints(towed).hand}`, COLOURS.gold, 5),
+      actor('rocket', ship({ x: 400, y: 215, scale: 0.68, rotate: 8, flame: 0.4 }), { tap: 'squash' }),
+      rumi(towed, { tap: { motion: 'hold', sound: 'patter' }, tapped: { mood: 'scared' } }),
+    ],
+    { idle: 'float', opens: { motion: 'glide', x: -70, y: 150, scale: 1.3, ms: 2600 }, pivot: 'middle' },
+  ),
 );
 
 const roomForTheMoon = picture(
-  gapAcross(90, 500, 6),
-  moon({ x: 390, y: 305, r: 148, opacity: 0.55, outline: false }),
-  flat.circle(390, 305, 148, 'none', { stroke: COLOURS.white, width: 4, dash: '12 12' }),
-  rumi({ x: 150, y: 250, size: 170, pose: 'stand', mood: 'wonder', look: 'right', tilt: -10, wearing: PARCEL_RIBBON }),
-  dilly({ x: 170, y: 425, scale: 0.7, rotate: -12, wings: 'point', mood: 'laughing' }),
+  gapAcross(95, 500, 6),
+  actor(
+    'moon',
+    [
+      moon({ x: 385, y: 305, r: 148, opacity: 0.7, outline: false }),
+      flat.circle(385, 305, 148, 'none', { stroke: COLOURS.white, width: 4, dash: '12 12' }),
+    ],
+    { opens: { motion: 'dawn', after: 500 }, tap: 'swell', pivot: 'middle' },
+  ),
+  rumi(
+    { x: 150, y: 245, size: 180, pose: 'float', mood: 'wonder', lookAt: [385, 280], ...WRAPPED_UP },
+    {
+      idle: 'float',
+      opens: { motion: 'hold', sound: null },
+      before: { mood: 'straining' },
+      tap: 'wiggle',
+      tapped: { mood: 'laughing' },
+      pivot: 'middle',
+    },
+  ),
+  dilly(
+    { x: 160, y: 430, scale: 0.64, rotate: -12, wings: 'point', legs: 'float', mood: 'laughing', lookAt: [385, 305] },
+    { idle: 'float', tap: 'spin', pivot: 'middle' },
+  ),
 );
 
 const twirl = picture(
   sky(GOLDEN_SPACE),
   rays({}),
-  stars({ seed: 7, count: 50 }),
-  flat.ellipse(300, 380, 240, 74, 'none', { stroke: COLOURS.gold, width: 7, dash: '150 36', rotate: -14 }),
-  LOOSE_RIBBON,
-  swish({ x: 130, y: 370, scale: 1.2 }),
-  rumi({ x: 320, y: 320, size: 360, pose: 'jump', mood: 'laughing', tilt: 14 }),
-  sparkles({ seed: 4, count: 10, colour: COLOURS.white }),
+  iceField({ seed: 7, count: 7, largest: 13 }),
+  flat.ellipse(300, 390, 240, 74, 'none', { stroke: COLOURS.gold, width: 7, dash: '150 36', rotate: -14 }),
+  sparkles({ seed: 4, count: 8, colour: COLOURS.white }),
+  actor('ribbon', tube('M90 200q30-80 70-50t60-50', COLOURS.violet, 10, 3.5), {
+    idle: 'float',
+    opens: { motion: 'glide', x: 110, y: 200, turn: -120, sound: null },
+    tap: 'wiggle',
+    pivot: 'middle',
+  }),
+  swish({ x: 150, y: 370 }),
+  actor('ice', chunk({ x: 112, y: 285, r: 17, seed: 3 }), {
+    opens: { motion: 'glide', x: 30, y: 40, turn: -200, after: 1900, ms: 700, sound: 'pop' },
+    tap: 'spin',
+    pivot: 'middle',
+  }),
+  rumi(
+    {
+      x: 325,
+      y: 325,
+      size: 350,
+      pose: 'jump',
+      view: 'threeQuarter',
+      mood: 'laughing',
+      tilt: 6,
+      tail: { acts: { opens: { ...SWISH, after: 1700 } } },
+    },
+    { idle: 'float', opens: { motion: 'spin', ms: 1800 }, tap: 'spin', tapped: { mood: 'singing' }, pivot: 'middle' },
+  ),
 );
 
 const saturnSaysBaa = picture(
-  ringPlain(400, { x: 470, r: 200 }, 9, BLUE_SPACE),
-  speechBubble({
-    x: 410,
-    y: 180,
-    width: 170,
-    height: 130,
-    towards: [470, 290],
-    content: lamb({ x: 14, y: 12, scale: 0.72, mood: 'singing', indoors: true }),
+  ringPlain(400, { x: 500, r: 190 }, 9, BLUE_SPACE),
+  actor(
+    'baa',
+    speechBubble({
+      x: 400,
+      y: 165,
+      width: 170,
+      height: 130,
+      towards: [455, 270],
+      content: drawLamb({ x: 14, y: 12, scale: 0.72, mood: 'calling', indoors: true }),
+    }),
+    { opens: { motion: 'appear', after: 900 }, tap: 'wiggle', pivot: [455, 270] },
+  ),
+  soundWaves({ x: 335, y: 215, rotate: 145, gap: 14 }),
+  rumi(
+    { x: 185, y: 385, size: 280, pose: 'think', mood: 'curious', lookAt: [470, 230], tilt: -8 },
+    {
+      idle: 'float',
+      opens: { motion: 'wiggle', sound: null },
+      before: { mood: 'sleepy' },
+      tap: 'squash',
+      tapped: { mood: 'surprised' },
+    },
+  ),
+  dilly(
+    { x: 355, y: 450, scale: 0.9, rotate: -14, wings: 'wide', legs: 'float', mood: 'surprised', lookAt: [470, 230] },
+    {
+      idle: 'float',
+      opens: { motion: 'wiggle', sound: null },
+      before: { mood: 'calm' },
+      tap: 'hop',
+      tapped: { mood: 'giggling' },
+    },
+  ),
+  actor('question', questionMark({ x: 160, y: 165, rotate: -10 }), {
+    opens: { motion: 'appear', after: 1700, sound: null },
   }),
-  soundWaves({ x: 340, y: 240, rotate: 155, gap: 16 }),
-  rumi({ x: 195, y: 370, size: 280, pose: 'think', mood: 'curious', look: 'right', tilt: -16 }),
-  dilly({ x: 380, y: 445, rotate: 14, wings: 'wide', mood: 'surprised', look: [1, -1] }),
-  questionMark({ x: 190, y: 150, rotate: -10 }),
 );
 
 export const pictures: ChapterPictures = {
   cover: picture(
     sky('space'),
     ringsFromAbove([20, 20], 270),
-    rumi({ x: 320, y: 340, size: 400, pose: 'jump', mood: 'laughing', tilt: 12 }),
+    drawRumi({ x: 330, y: 350, size: 400, pose: 'jump', view: 'threeQuarter', mood: 'laughing', tilt: 8 }),
   ),
   pages: [sockBasket, sorryIce, thinAsANoodle, worriedParcel, squeezyBit, roomForTheMoon, twirl, saturnSaysBaa],
 };

@@ -1,110 +1,304 @@
 import {
+  actor,
   COLOURS,
   dottedTrail,
-  flat,
-  heart,
+  glow,
   hearts,
   picture,
   place,
+  questionMark,
   sky,
+  soundWaves,
   space,
+  speechBubble,
   speedLines,
-  stars,
-  times,
+  thoughtBubble,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { dilly } from '../cast/dilly';
-import { button, lamb, moss } from '../cast/flock';
-import { rumi, swish } from '../cast/rumi';
-import { chunk } from '../scenery/ice';
+import { button, curledUpButton, drawLamb, moss } from '../cast/flock';
+import { drawRumi, rumi, WAG } from '../cast/rumi';
+import { chunk, chunks, woollyField, woollyLumps } from '../scenery/ice';
 import { titan } from '../scenery/moons';
-import { BLUE_SPACE, gapAcross, gapAhead, GOLDEN_SPACE, pan, ringPlain } from '../scenery/rings';
+import { pan, wavyLane } from '../scenery/pan';
+import { brokenTeapot, sock } from '../scenery/props';
+import { BLUE_SPACE, GOLDEN_SPACE, ringPlain } from '../scenery/rings';
 
-const allInARow = picture(
-  ringPlain(300, { x: 90, r: 170 }, 31),
-  moss({ x: 185, y: 250, scale: 0.95, mood: 'proud', pointing: true }),
-  lamb({ x: 130, y: 465, scale: 0.85, mood: 'calm' }),
-  lamb({ x: 225, y: 465, scale: 0.85, boots: COLOURS.gold }),
-  button({ x: 305, y: 475, scale: 0.68, look: [1, -1] }),
-  rumi({ x: 440, y: 345, size: 250, pose: 'wave', look: 'left' }),
+const LUMPY_SPACE = ['#2B2273', '#6A5CB8', '#A9A3DC'];
+
+const smallAndWhite = picture(
+  sky(LUMPY_SPACE),
+  woollyField({ seed: 31, count: 130, largest: 44, y: -120, height: 730 }),
+  glow(250, 380, 230, '#2B2273', 0.9),
+  rumi(
+    { x: 240, y: 385, size: 290, pose: 'shrug', flip: false, mood: 'worried', lookAt: [70, 330] },
+    {
+      idle: 'float',
+      opens: { motion: 'hold', ms: 1900, sound: null },
+      before: { mood: 'curious', lookAt: [420, 170] },
+      tap: 'wiggle',
+      tapped: { mood: 'dizzy' },
+    },
+  ),
+  actor(
+    'button',
+    [
+      soundWaves({ x: 312, y: 270, rotate: -45, gap: 10, count: 2 }),
+      speechBubble({
+        x: 415,
+        y: 175,
+        width: 190,
+        height: 150,
+        towards: [345, 245],
+        colour: COLOURS.gold,
+        content: drawLamb({ x: -12, y: 12, scale: 0.85, flip: true, mood: 'crying' }),
+      }),
+    ],
+    { opens: { motion: 'appear', after: 300 }, tap: 'shiver', pivot: [330, 260] },
+  ),
 );
 
-const lambsEverywhere = picture(
-  sky(GOLDEN_SPACE),
-  stars({ seed: 32 }),
-  dottedTrail('M230 340Q130 300 150 220M230 380Q180 400 160 450M250 300Q280 120 370 130'),
-  swish({ x: 225, y: 350 }),
-  rumi({ x: 375, y: 385, size: 280, pose: 'shrug', mood: 'surprised', look: 'left' }),
-  lamb({ x: 165, y: 175, rotate: -40, scale: 1.05, mood: 'surprised' }),
-  lamb({ x: 140, y: 475, rotate: 130, scale: 1.05, mood: 'laughing', boots: COLOURS.gold }),
-  flat.circle(435, 150, 76, 'none', { stroke: COLOURS.white, width: 4, dash: '70 40' }),
-  button({ x: 428, y: 145, rotate: 185, scale: 0.85, mood: 'surprised' }),
+const TEN_WRONG_LUMPS = [4, 3, 2, 1].flatMap((count, row) =>
+  Array.from({ length: count }, (_, i) => [46 + row * 26 + i * 52, 530 - row * 41, 24] as const),
 );
 
-const chase = picture(
-  place(ringPlain(400, { x: 150, r: 110 }, 33, BLUE_SPACE), { x: -120, y: -10, rotate: -10, scale: 1.25 }),
-  speedLines({ x: 150, y: 370, length: 150, spread: 140 }),
-  rumi({ x: 235, y: 340, size: 280, pose: 'fly', mood: 'determined' }),
-  speedLines({ x: 410, y: 150, length: 60, spread: 40, rotate: -25 }),
-  lamb({ x: 470, y: 135, scale: 0.7, rotate: -25, mood: 'worried', look: [-1, 0] }),
-  button({ x: 500, y: 300, scale: 0.7, rotate: -8, mood: 'worried', look: [-1, 0] }),
-  speedLines({ x: 385, y: 445, length: 70, spread: 50, rotate: 18 }),
-  lamb({ x: 470, y: 470, rotate: 18, mood: 'surprised', boots: COLOURS.gold }),
+const foundYou = picture(
+  ringPlain(330, { x: 90, r: 150 }, 32, GOLDEN_SPACE),
+  actor('wrong lumps', woollyLumps(TEN_WRONG_LUMPS), { tap: 'wiggle' }),
+  rumi(
+    {
+      x: 320,
+      y: 380,
+      size: 290,
+      pose: 'hold',
+      view: 'side',
+      flip: true,
+      mood: 'embarrassed',
+      lookAt: [215, 410],
+      holding: woollyLumps([[26, -14, 40]]),
+    },
+    { opens: { motion: 'hop', ms: 1500 }, before: { mood: 'laughing' }, tap: 'squash', tapped: { mood: 'excited' } },
+  ),
+  dilly(
+    { x: 485, y: 345, scale: 0.9, wings: 'point', legs: 'float', mood: 'calling', lookAt: [390, 150] },
+    { idle: 'float', tap: 'squash', tapped: { mood: 'thinking' } },
+  ),
+  actor(
+    'dumpling',
+    speechBubble({
+      x: 370,
+      y: 140,
+      width: 180,
+      height: 130,
+      towards: [445, 245],
+      colour: COLOURS.gold,
+      content: [pan({ y: 20, scale: 0.42 }), drawLamb({ x: 8, y: -28, scale: 0.42, mood: 'sad' })],
+    }),
+    { opens: { motion: 'appear', after: 1900 }, tap: 'wiggle', pivot: [445, 245] },
+  ),
 );
 
-const aRealShepherd = picture(
-  gapAhead(250, 300, 34),
-  pan({ x: 305, y: 210, scale: 1.6, rotate: -8 }),
-  moss({ x: 165, y: 450, scale: 1.05, rotate: -14, pointing: true, look: [1, -1] }),
-  rumi({ x: 440, y: 450, size: 250, pose: 'think', mood: 'curious', look: 'up', flip: true }),
+const notMyTail = picture(
+  wavyLane({ edges: [130, 455], near: () => 9, wavelength: 56, seed: 33 }),
+  rumi(
+    {
+      x: 245,
+      y: 315,
+      size: 270,
+      pose: 'float',
+      flip: false,
+      mood: 'embarrassed',
+      lookAt: [110, 420],
+      tail: { lift: -22, acts: { opens: { ...WAG, after: 1500, sound: null }, tap: WAG } },
+    },
+    {
+      idle: 'float',
+      opens: { motion: 'glide', x: -170, ms: 1500 },
+      before: { mood: 'curious', lookAt: [400, 455] },
+      tap: 'shiver',
+      tapped: { mood: 'surprised' },
+    },
+  ),
+  dilly(
+    { x: 445, y: 325, scale: 0.9, rotate: 6, wings: 'wide', legs: 'float', mood: 'talking', lookAt: [250, 280] },
+    { idle: 'float', tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
+  actor('question', questionMark({ x: 455, y: 195, rotate: 12 }), { opens: { motion: 'appear', after: 2200 } }),
 );
 
-const tinyTugs = picture(
-  gapAcross(170, 400, 35),
-  dottedTrail('M20 292Q150 302 230 300', COLOURS.gold),
-  [135, 165].map((r) => flat.ellipse(350, 298, r, r * 0.72, 'none', { stroke: COLOURS.gold, width: 3, dash: '4 14' })),
-  times(9, (i) => [
-    chunk({ x: 20 + i * 70, y: 172 + (i < 5 ? 0 : (i % 2) * 16), r: 17, seed: i }),
-    chunk({ x: 20 + i * 70, y: 416 - (i < 5 ? (i % 2) * 16 : 0), r: 19, seed: i + 9 }),
-  ]),
-  pan({ x: 350, y: 300, scale: 1.05 }),
-  rumi({ x: 150, y: 470, size: 190, mood: 'wonder', look: 'right', tilt: 8 }),
-  moss({ x: 480, y: 490, scale: 0.75, flip: true, pointing: true, mood: 'proud' }),
+const expertOnMesses = picture(
+  wavyLane({ edges: [20, 495], near: () => 17, wavelength: 130, seed: 34 }),
+  rumi(
+    { x: 240, y: 300, size: 350, pose: 'lieOnTummy', mood: 'determined', lookAt: [470, 480], pointAt: [440, 480] },
+    {
+      idle: 'float',
+      opens: { motion: 'lunge', x: 16, y: 14, turn: 4, sound: 'hum' },
+      before: { mood: 'thinking' },
+      tap: 'wiggle',
+      tapped: { mood: 'embarrassed' },
+      pivot: 'middle',
+    },
+  ),
+  actor(
+    'old messes',
+    thoughtBubble({
+      x: 190,
+      y: 160,
+      width: 220,
+      height: 130,
+      towards: [255, 255],
+      content: [
+        brokenTeapot({ y: 12, scale: 0.62 }),
+        sock({ x: -45, y: -26, rotate: -50, scale: 0.8, colour: COLOURS.violet }),
+        sock({ x: 14, y: -32, rotate: 60, scale: 0.8, colour: COLOURS.coral }),
+      ],
+    }),
+    { opens: { motion: 'appear', after: 1000 }, tap: 'shiver' },
+  ),
+  dilly(
+    { x: 485, y: 215, scale: 0.9, rotate: -14, wings: 'forward', legs: 'float', mood: 'curious', lookAt: [340, 350] },
+    { idle: 'float', tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
 );
 
-const beingAMoon = picture(
-  ringPlain(430, { x: 300, r: 290 }, 36, GOLDEN_SPACE),
-  dottedTrail('M110 190Q60 330 170 400T420 400', COLOURS.white),
-  button({ x: 130, y: 205, scale: 0.62, rotate: 30, look: [1, 1] }),
-  lamb({ x: 135, y: 320, scale: 0.75, rotate: 20, boots: COLOURS.gold, look: [1, 0] }),
-  lamb({ x: 230, y: 400, scale: 0.85, mood: 'excited', look: [1, 0] }),
-  rumi({ x: 405, y: 320, size: 260, pose: 'float', mood: 'asleep', tilt: 18 }),
+const biggerAndBigger = picture(
+  wavyLane({ edges: [110, 430], near: (x) => 3 + (Math.max(x, 0) / 600) ** 1.5 * 75, wavelength: 104, seed: 35 }),
+  actor(
+    'chase',
+    [
+      speedLines({ x: 270, y: 285, length: 70, spread: 60 }),
+      dilly(
+        { x: 155, y: 270, scale: 0.68, rotate: 48, wings: 'up', legs: 'float', mood: 'excited', lookAt: [520, 380] },
+        { tap: 'spin', tapped: { mood: 'laughing' }, pivot: 'middle' },
+      ),
+      rumi(
+        { x: 365, y: 262, size: 215, pose: 'fly', view: 'side', mood: 'determined', lookAt: [560, 360] },
+        { tap: { motion: 'lunge', x: 40, y: -10 }, tapped: { mood: 'excited' }, pivot: 'middle' },
+      ),
+    ],
+    { idle: 'float', opens: { motion: 'glide', x: -330, y: 40, ms: 2600 }, pivot: 'middle' },
+  ),
 );
 
-const lunch = picture(
-  ringPlain(470, { x: 60, r: 150 }, 37, BLUE_SPACE),
-  moss({ x: 165, y: 200, scale: 0.8, rotate: -8, mood: 'laughing', pointing: true }),
-  rumi({ x: 385, y: 350, size: 370, pose: 'hips', mood: 'proud' }),
-  lamb({ x: 170, y: 400, scale: 1.05, rotate: 10, mood: 'singing' }),
-  lamb({ x: 215, y: 510, scale: 0.9, rotate: -24, mood: 'excited', boots: COLOURS.gold }),
-  heart({ x: 105, y: 340, scale: 0.6, colour: COLOURS.green }),
+const theDumpling = picture(
+  wavyLane({
+    edges: [95, 490],
+    near: (x) => (x < 420 ? 14 + x / 16 : 0),
+    far: (x) => (x > 400 ? 26 : 0),
+    wavelength: 100,
+    seed: 36,
+  }),
+  actor(
+    'pushed ice',
+    [
+      dottedTrail('M470 405Q490 425 500 445M476 195Q494 178 500 160', COLOURS.gold),
+      chunks([
+        [508, 468, 16],
+        [506, 140, 14],
+      ]),
+    ],
+    {
+      opens: { motion: 'glide', scale: 0.5, after: 900, sound: 'pop' },
+      pivot: 'middle',
+    },
+  ),
+  actor(
+    'pan',
+    [
+      pan({ x: 380, y: 320, scale: 1.3, rotate: -12 }),
+      actor('lump', curledUpButton({ x: 375, y: 222, scale: 0.8 }), {
+        opens: { motion: 'shiver', after: 2500 },
+        tap: 'hop',
+      }),
+    ],
+    { idle: 'float', opens: { motion: 'glide', x: -70, ms: 2400, sound: 'hum' }, tap: 'swell', pivot: 'middle' },
+  ),
+  rumi(
+    { x: 140, y: 275, size: 165, pose: 'float', mood: 'wonder', pointAt: [375, 200] },
+    {
+      idle: 'float',
+      opens: { motion: 'glide', x: -150, ms: 2400, sound: null },
+      tap: 'wiggle',
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  dilly(
+    { x: 135, y: 415, scale: 0.54, rotate: 10, wings: 'up', legs: 'float', mood: 'surprised', lookAt: [380, 320] },
+    { idle: 'float', opens: { motion: 'glide', x: -150, ms: 2400, sound: null }, tap: 'spin', pivot: 'middle' },
+  ),
+);
+
+const foundHer = picture(
+  wavyLane({ edges: [70, 640], near: () => 0, far: () => 16, seed: 37 }),
+  glow(260, 380, 300, COLOURS.gold, 0.5),
+  pan({ x: 300, y: 720, scale: 3.4 }),
+  rumi(
+    { x: 375, y: 335, size: 320, pose: 'sit', flip: false, mood: 'happy', lookAt: [170, 400], tail: { lift: -28 } },
+    {
+      opens: { motion: 'hold', ms: 1500, sound: null },
+      before: { mood: 'curious' },
+      tap: 'squash',
+      tapped: { mood: 'proud' },
+    },
+  ),
+  button(
+    { x: 170, y: 432, scale: 1.1, rotate: 6, legs: 'hug', mood: 'laughing' },
+    {
+      opens: { motion: 'leap', x: -80, y: 14, after: 300 },
+      before: { mood: 'excited' },
+      tap: 'wiggle',
+      tapped: { mood: 'calm' },
+    },
+  ),
+  actor('hearts', hearts({ x: 150, y: 310 }), {
+    idle: 'float',
+    opens: { motion: 'appear', after: 1700, sound: 'twinkle' },
+  }),
 );
 
 const orangeMoon = picture(
   space(38),
-  titan({ x: 440, y: 170, r: 70 }),
-  chunk({ x: 450, y: 500, r: 70, seed: 14 }),
-  dilly({ x: 447, y: 368, scale: 0.95, mood: 'sad', look: [0, -1] }),
-  rumi({ x: 265, y: 380, size: 300, pose: 'float', mood: 'curious', look: 'right', tilt: 10 }),
-  button({ x: 135, y: 400, rotate: 14, mood: 'calm' }),
-  hearts({ x: 115, y: 295, scale: 0.8 }),
+  actor('titan', titan({ x: 455, y: 165, r: 56 }), {
+    opens: { motion: 'dawn', after: 1500 },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
+  actor(
+    'going home',
+    [
+      moss({ x: 130, y: 190, scale: 0.55, rotate: -8, hand: 'wave', mood: 'talking', lookAt: [250, 350] }, {}),
+      place(drawLamb({ scale: 0.55, legs: 'leap', mood: 'laughing' }), { x: 225, y: 205, rotate: 14 }),
+    ],
+    {
+      idle: 'float',
+      opens: { motion: 'glide', x: -10, y: 110, scale: 1.25, ms: 2600 },
+      tap: 'wiggle',
+      pivot: 'middle',
+    },
+  ),
+  rumi(
+    { x: 255, y: 420, size: 260, pose: 'wave', view: 'threeQuarter', flip: true, mood: 'curious', lookAt: [460, 370] },
+    {
+      idle: 'float',
+      opens: { motion: 'wiggle', ms: 2400, sound: null },
+      before: { mood: 'laughing', lookAt: [140, 190] },
+      tap: 'squash',
+      tapped: { mood: 'worried' },
+    },
+  ),
+  chunk({ x: 465, y: 505, r: 66, seed: 14 }),
+  dilly(
+    { x: 450, y: 395, scale: 0.85, legs: 'sit', mood: 'sad', lookAt: [480, 165] },
+    { tap: 'hold', tapped: { mood: 'calm' } },
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover: picture(
     sky(BLUE_SPACE),
-    rumi({ x: 370, y: 330, size: 420, pose: 'wave' }),
-    button({ x: 190, y: 450, scale: 1.8, mood: 'laughing' }),
+    pan({ x: 390, y: 470, scale: 1.9, rotate: -12 }),
+    drawLamb({ x: 420, y: 275, scale: 1.5, mood: 'excited', lookAt: [170, 200] }),
+    drawRumi({ x: 150, y: 260, size: 320, pose: 'fly', mood: 'excited', lookAt: [420, 240] }),
   ),
-  pages: [allInARow, lambsEverywhere, chase, aRealShepherd, tinyTugs, beingAMoon, lunch, orangeMoon],
+  pages: [smallAndWhite, foundYou, notMyTail, expertOnMesses, biggerAndBigger, theDumpling, foundHer, orangeMoon],
 };

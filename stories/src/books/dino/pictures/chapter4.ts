@@ -1,5 +1,5 @@
 import {
-  cabin,
+  actor,
   cloud,
   COLOURS,
   dottedTrail,
@@ -8,8 +8,8 @@ import {
   glow,
   ground,
   hearts,
-  INK,
   ink,
+  join,
   picture,
   scatter,
   shadow,
@@ -22,138 +22,332 @@ import {
   thoughtBubble,
   tube,
 } from '../../../kit';
+import type { FaceMood, Point } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dilly, dillyHead } from '../cast/dilly';
-import { rumi, rumiHead, rumiIndoors, swish } from '../cast/rumi';
+import { dilly, dillyHead, FEATHERS } from '../cast/dilly';
+import { drawRumi, rumi, rumiPoints, swish, SWISH, WAG, type RumiOptions } from '../cast/rumi';
+import { houseboat, lilyRug, pondPicture, washingLine } from '../scenery/houseboat';
 import { pebble, pebbles, titan, TITAN_HAZE, TITAN_RAIN, titanShore } from '../scenery/moons';
 import { POND, ship, snowflake, thermometer, tub } from '../scenery/props';
 
-const SPLASHING_DILLY = [
-  tube('M-24-4L-62-44M24-4L62-44', '#FFDD55', 16, 4),
-  ink.ellipse(0, 0, 36, 30, '#FFDD55'),
-  dillyHead({ y: -54, mood: 'laughing', indoors: true }),
-  ink.path('M-112 0q4-30 26-14q14-20 32-2q18-14 34 0q20-14 40 0q16-14 34 0q18-18 32 2q22-16 26 14Z', '#7FD0FA', {
-    width: 4,
-  }),
-  [-1, 1].map((side) => [
-    droplet({ x: side * 100, y: -58, rotate: side * -140, scale: 0.6 }),
-    droplet({ x: side * 76, y: -100, rotate: side * -160, scale: 0.5 }),
-  ]),
+const WATER = ink.path(
+  'M-112 0q4-30 26-14q14-20 32-2q18-14 34 0q20-14 40 0q16-14 34 0q18-18 32 2q22-16 26 14Z',
+  '#7FD0FA',
+  { width: 4 },
+);
+
+const SWIM_RING = tube('M-36-30Q-54-24-62-2', COLOURS.gold, 13, 3) + stroke('M-49-21l-4 4', COLOURS.coral, 13);
+const NIGHTCAP = [
+  ink.path('M-74-44Q-74-76-96-78Q-62-92-50-52Z', COLOURS.blue, { width: 3 }),
+  tube('M-74-43L-50-51', COLOURS.white, 6, 2.5),
+  ink.circle(-97, -76, 6, COLOURS.white, { width: 2.5 }),
 ];
 
+/** Drawn from the tub's rim. */
+function bather(mood: FaceMood): string {
+  return join(
+    tube('M-24-4L-58-40M24-4L62-36', FEATHERS, 16, 4),
+    ink.ellipse(0, 4, 36, 36, FEATHERS),
+    dillyHead({ y: -56, mood, indoors: true, lookAt: [200, -110] }),
+  );
+}
+
+const SPLASHES = [-1, 1].map((side) => [
+  droplet({ x: side * 100, y: -58, rotate: side * -140, scale: 0.6 }),
+  droplet({ x: side * 80, y: -104, rotate: side * -160, scale: 0.5 }),
+]);
+
 const homesick = picture(
-  cabin({ x: 200, y: 215, r: 125, wall: '#C9C2EE', view: [space(41), titan({ x: 205, y: 185, r: 62 })] }),
-  thoughtBubble({ x: 430, y: 190, width: 190, height: 136, towards: [430, 312], content: POND }),
-  rumiIndoors({ x: 215, y: 410, size: 270, pose: 'wave', look: 'right' }),
-  dilly({ x: 425, y: 445, scale: 1.2, mood: 'sad', look: [-1, -1], indoors: true }),
+  houseboat({ window: [465, 275, 105], wall: '#D9D2F5', view: [space(41), titan({ x: 478, y: 258, r: 52 })] }),
+  actor('pond', thoughtBubble({ x: 290, y: 160, width: 190, height: 136, towards: [365, 350], content: POND }), {
+    opens: { motion: 'dawn', ms: 1400 },
+    tap: 'swell',
+  }),
+  shadow(185, 552, 210),
+  rumi(
+    {
+      x: 185,
+      y: 405,
+      size: 295,
+      helmet: false,
+      pose: 'point',
+      mood: 'excited',
+      pointAt: [478, 258],
+      lookAt: [390, 410],
+      tail: { wearing: SWIM_RING },
+    },
+    { opens: { motion: 'hop', after: 1500 }, before: { mood: 'worried' }, tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
+  shadow(390, 542, 120),
+  dilly(
+    { x: 390, y: 460, scale: 1.02, mood: 'sad', lookAt: [478, 258], indoors: true },
+    { tap: 'squash', tapped: { mood: 'shy' } },
+  ),
 );
 
 const aLake = picture(
-  titanShore(270, 450, 42),
-  shadow(120, 470, 150),
-  ship({ x: 120, y: 350, window: false }),
+  titanShore(250, 440, 42),
+  shadow(105, 468, 150),
+  actor('rocket', ship({ x: 105, y: 348, window: false }), { tap: 'squash' }),
   pebbles([
-    [90, 550, 1],
-    [500, 545, 0.9],
+    [90, 555, 1],
+    [500, 550, 0.9],
   ]),
-  shadow(240, 535, 140),
-  rumi({ x: 245, y: 435, size: 200, mood: 'wonder', look: 'right', pose: 'walk' }),
-  shadow(420, 490, 80),
-  speedLines({ x: 375, y: 400, length: 50, spread: 50, rotate: -25 }),
-  dilly({ x: 430, y: 365, rotate: 22, wings: 'up', mood: 'laughing' }),
+  shadow(225, 536, 140),
+  rumi(
+    { x: 225, y: 430, size: 215, pose: 'walk', view: 'side', mood: 'curious', lookAt: [520, 370] },
+    { tap: 'squash', tapped: { mood: 'wonder' } },
+  ),
+  actor(
+    'dash',
+    [
+      shadow(440, 506, 80),
+      speedLines({ x: 385, y: 445, length: 50, spread: 46 }),
+      dilly(
+        { x: 440, y: 432, scale: 0.76, rotate: 18, wings: 'up', legs: 'run', mood: 'laughing' },
+        { tap: 'hop', tapped: { mood: 'excited' } },
+      ),
+    ],
+    { opens: { motion: 'walk', x: -190, y: 40, ms: 1500 } },
+  ),
 );
 
+const BY_THE_TAIL: Point = [345, 355];
+
 const justInTime = picture(
-  titanShore(200, 640, 43),
+  titanShore(190, 640, 43),
   ink.path('M-10 440Q170 420 290 490Q340 540 330 610H-10Z', '#B9713C'),
-  thermometer({ x: 440, y: 520, rotate: 10, scale: 0.85 }),
-  stroke('M384 530q56 30 110 0M360 548q80 40 160 0', COLOURS.ice, 4, { opacity: 0.6 }),
-  snowflake({ x: 380, y: 450, scale: 0.55 }),
-  snowflake({ x: 510, y: 440, scale: 0.45 }),
-  dilly({ x: 420, y: 285, rotate: 52, scale: 1.1, wings: 'up', mood: 'worried', look: [1, 0] }),
-  rumi({ x: 240, y: 330, size: 320, pose: 'point', mood: 'worried', look: 'right', tilt: -4 }),
+  stroke('M394 530q56 30 110 0M370 548q80 40 160 0', COLOURS.ice, 4, { opacity: 0.6 }),
+  actor(
+    'cold',
+    [
+      thermometer({ x: 450, y: 522, rotate: 10, scale: 0.7 }),
+      snowflake({ x: 398, y: 478, scale: 0.5 }),
+      snowflake({ x: 510, y: 478, scale: 0.45 }),
+    ],
+    { opens: { motion: 'shiver', after: 1500 }, tap: 'shiver' },
+  ),
+  shadow(225, 492, 190),
+  dilly(
+    { x: 408, y: 335, rotate: 48, scale: 1.05, wings: 'up', legs: 'run', mood: 'surprised', lookAt: [480, 500] },
+    {
+      opens: { motion: 'swing', turn: 16, sound: 'boing' },
+      before: { mood: 'laughing' },
+      tap: { motion: 'swing', turn: -10 },
+      tapped: { mood: 'scared' },
+      pivot: BY_THE_TAIL,
+    },
+  ),
+  rumi(
+    { x: 235, y: 340, size: 300, pose: 'pull', mood: 'calling', grip: BY_THE_TAIL, lookAt: [440, 330] },
+    {
+      opens: { motion: 'hold', ms: 1400, sound: null },
+      before: { mood: 'straining' },
+      tap: 'hold',
+      tapped: { mood: 'straining' },
+    },
+  ),
 );
 
 const slowRain = picture(
-  titanShore(290, 460, 44, TITAN_RAIN),
-  cloud({ x: 340, y: 105, scale: 1.7, colour: '#4A2A3C' }),
+  titanShore(280, 460, 44, TITAN_RAIN),
   stroke('M440 340q40 14 80 0M480 400q30 10 60 0', '#FFD9A0', 3, { opacity: 0.6 }),
-  scatter({ seed: 3, count: 20, y: 110, height: 300 }).map(([x, y]) =>
-    droplet({ x, y, scale: 0.8, colour: '#FFD9A0' }),
+  actor(
+    'rain',
+    scatter({ seed: 3, count: 13, x: 80, width: 460, y: 150, height: 220 }).map(([x, y]) =>
+      droplet({ x, y, scale: 0.8, colour: '#FFD9A0' }),
+    ),
+    { opens: { motion: 'glide', y: -200, ms: 4400, sound: 'patter' } },
   ),
-  rumi({ x: 190, y: 350, size: 330, pose: 'think', mood: 'worried', look: 'right' }),
-  shadow(410, 536, 160),
-  dilly({ x: 410, y: 420, scale: 1.45, rotate: 4, mood: 'sad', look: [0, 1] }),
-  droplet({ x: 380, y: 384, scale: 0.45 }),
+  cloud({ x: 150, y: 50, scale: 2.2, colour: '#5A3442' }),
+  cloud({ x: 430, y: 70, scale: 2.2, colour: '#4A2A3C' }),
+  shadow(145, 492, 160),
+  rumi(
+    { x: 145, y: 370, size: 240, pose: 'stand', mood: 'worried', lookAt: [390, 420], reachFor: [260, 400] },
+    { tap: { motion: 'lunge', x: 24, turn: 5, sound: 'hum' }, tapped: { mood: 'sad' } },
+  ),
+  shadow(390, 530, 170),
+  dilly(
+    { x: 385, y: 440, scale: 1.4, rotate: 6, legs: 'sit', mood: 'sad', lookAt: [560, 480] },
+    { tap: 'shiver', tapped: { mood: 'crying' } },
+  ),
 );
 
+const tripped: RumiOptions = {
+  x: 235,
+  y: 330,
+  size: 330,
+  pose: 'lieOnTummy',
+  view: 'side',
+  mood: 'wonder',
+  lookAt: [470, 440],
+};
+
 const noseToNose = picture(
-  titanShore(150, 250, 45),
-  dilly({ x: 470, y: 235, scale: 0.66, mood: 'surprised', look: [-1, 1] }),
+  titanShore(130, 230, 45),
   pebbles([
-    [480, 350, 0.6],
-    [130, 550, 1.1],
-    [330, 560, 0.8],
+    [120, 550, 1.1],
+    [330, 565, 0.8],
+    [110, 280, 0.5],
   ]),
-  shadow(230, 488, 380),
-  rumi({ x: 170, y: 392, size: 270, pose: 'jump', tilt: 92, helmet: false, view: 'back' }),
-  flat.circle(290, 362, 118, '#C99667'),
-  rumiHead({ x: 290, y: 385, size: 215, mood: 'wonder', look: 'right', helmet: true, tilt: 12 }),
-  glow(455, 450, 120, COLOURS.ice, 0.9),
-  pebble({ x: 455, y: 455, scale: 2 }),
-  sparkle(490, 395, 20, COLOURS.white),
+  shadow(475, 262, 70),
+  dilly(
+    { x: 475, y: 212, scale: 0.64, wings: 'wide', mood: 'surprised', lookAt: rumiPoints(tripped).face },
+    { tap: 'hop', tapped: { mood: 'curious' } },
+  ),
+  shadow(260, 494, 340),
+  glow(470, 455, 120, COLOURS.ice, 0.9),
+  rumi(tripped, {
+    opens: { motion: 'fall', x: -60, y: -50, turn: -45, after: 200 },
+    before: { mood: 'scared' },
+    tap: 'squash',
+    tapped: { mood: 'talking' },
+  }),
+  actor('pebble', [pebble({ x: 470, y: 458, scale: 1.9 }), sparkle(495, 402, 20, COLOURS.white)], {
+    opens: { motion: 'swell', after: 1400 },
+    tap: 'hop',
+  }),
 );
 
 const onPurpose = picture(
-  titanShore(300, 400, 46),
-  ship({ x: 520, y: 310, scale: 0.85, window: false }),
-  shadow(380, 528, 220),
-  dottedTrail('M260 370Q230 120 160 200Q120 260 135 390'),
-  tub(
+  titanShore(290, 390, 46),
+  ship({ x: 535, y: 305, scale: 0.85, window: false }),
+  shadow(385, 528, 220),
+  shadow(140, 535, 190),
+  dottedTrail('M262 440Q240 130 165 210Q125 270 135 390'),
+  actor(
+    'flying pebbles',
     pebbles([
-      [-70, -14, 1.2],
-      [0, -16, 1.3],
-      [70, -14, 1.2],
-      [-34, -44, 1.2],
-      [34, -44, 1.2],
+      [232, 280, 0.9],
+      [185, 200, 1],
+      [138, 275, 1],
     ]),
-    { x: 150, y: 535, scale: 0.72 },
+    {
+      opens: { motion: 'leap', x: 120, y: 190, turn: 60, scale: 0.5, after: 300, sound: null },
+      pivot: 'middle',
+    },
   ),
-  swish({ x: 245, y: 400, scale: 0.9 }),
-  rumi({ x: 385, y: 378, size: 295, pose: 'hips', mood: 'determined', look: 'left' }),
+  actor(
+    'tub',
+    tub(
+      pebbles([
+        [-70, -14, 1.2],
+        [0, -16, 1.3],
+        [70, -14, 1.2],
+        [-34, -44, 1.2],
+        [34, -44, 1.2],
+      ]),
+      { x: 140, y: 535, scale: 0.72 },
+    ),
+    { opens: { motion: 'squash', after: 1500, sound: 'patter' }, tap: 'shiver' },
+  ),
   pebbles([
-    [246, 300, 0.9],
-    [210, 190, 1],
-    [140, 245, 1],
-    [132, 350, 0.9],
+    [275, 520, 0.8],
+    [310, 550, 0.9],
   ]),
+  swish({ x: 250, y: 420, scale: 0.8 }),
+  rumi(
+    {
+      x: 395,
+      y: 380,
+      size: 295,
+      pose: 'crouch',
+      flip: false,
+      mood: 'determined',
+      lookAt: [170, 300],
+      tail: { lift: -32, acts: { opens: { ...SWISH, turn: -30, ms: 1800 }, tap: SWISH } },
+    },
+    { tap: 'squash', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const aPond = picture(
-  cabin({ x: 210, y: 185, r: 95, view: [sky(TITAN_HAZE), ground({ y: 230, colour: '#D2853F' })] }),
-  glow(220, 380, 220, COLOURS.gold),
-  rumiIndoors({ x: 430, y: 365, size: 300, pose: 'cheer', mood: 'proud', flip: true }),
-  flat.ellipse(220, 548, 170, 16, '#7FD0FA', { opacity: 0.7 }),
-  tub(SPLASHING_DILLY, { x: 215, y: 545, scale: 1.15 }),
-  hearts({ x: 320, y: 235 }),
+  houseboat({ window: [200, 170, 85], view: [sky(TITAN_HAZE), ground({ y: 215, colour: '#D2853F' })] }),
+  pondPicture({ x: 420, y: 135, rotate: 5 }),
+  glow(210, 380, 220, COLOURS.gold),
+  flat.ellipse(200, 545, 170, 16, '#7FD0FA', { opacity: 0.7 }),
+  shadow(425, 532, 190),
+  rumi(
+    {
+      x: 420,
+      y: 378,
+      size: 305,
+      helmet: false,
+      pose: 'hips',
+      mood: 'happy',
+      lookAt: [195, 370],
+      tail: { lift: 8, acts: { opens: { ...WAG, after: 1600 }, tap: WAG } },
+    },
+    { tap: 'swell', tapped: { mood: 'proud' } },
+  ),
+  tub(
+    [
+      actor('dilly', bather('laughing'), {
+        idle: 'sway',
+        opens: { motion: 'fall', y: -130, sound: 'boing' },
+        before: bather('wonder'),
+        tap: 'wiggle',
+        tapped: bather('excited'),
+      }),
+      WATER,
+      actor('splashes', SPLASHES, { opens: { motion: 'appear', after: 750 } }),
+    ],
+    { x: 195, y: 542, scale: 1.05 },
+  ),
+  actor('hearts', hearts({ x: 285, y: 300, scale: 0.8 }), {
+    opens: { motion: 'appear', after: 1400, sound: 'twinkle' },
+  }),
 );
 
 const wideAwake = picture(
-  cabin({ x: 400, y: 190, r: 95, wall: '#6A62B0', view: sky(TITAN_RAIN) }),
-  tub(dillyHead({ y: -36, mood: 'calm', rotate: 18, indoors: true }), { x: 440, y: 505, scale: 0.8 }),
-  flat.rect(0, 0, 600, 600, INK, { opacity: 0.25 }),
-  sleepMarks({ x: 462, y: 335, scale: 0.8 }),
-  glow(230, 380, 240, COLOURS.gold, 0.55),
-  ink.ellipse(225, 528, 160, 28, COLOURS.violet),
-  rumiIndoors({ x: 250, y: 380, size: 300, pose: 'sit', mood: 'shy', look: 'left', tilt: -5 }),
-  thoughtBubble({ x: 160, y: 175, width: 130, height: 100, towards: [195, 268], content: snowflake({}) }),
+  houseboat({ window: [440, 190, 80], view: sky(TITAN_RAIN), dusk: 0.68 }),
+  washingLine({ x: 90, y: 62, scale: 0.8, opacity: 0.5 }),
+  glow(240, 400, 240, COLOURS.gold, 0.5),
+  tub(
+    [
+      actor('dilly', dillyHead({ y: -40, scale: 1.15, mood: 'asleep', rotate: 16, indoors: true }), {
+        idle: 'sway',
+        tap: { motion: 'squash', sound: 'hum' },
+      }),
+      WATER,
+    ],
+    { x: 462, y: 510, scale: 0.72 },
+  ),
+  actor('snores', sleepMarks({ x: 470, y: 350, scale: 0.7 }), { idle: 'float' }),
+  lilyRug({ x: 240, y: 528 }),
+  rumi(
+    {
+      x: 270,
+      y: 378,
+      size: 300,
+      helmet: false,
+      pose: 'curl',
+      flip: false,
+      mood: 'shy',
+      lookAt: [130, 400],
+      tail: { wearing: NIGHTCAP, acts: { opens: { ...WAG, after: 1600, turn: 8 }, tap: WAG } },
+    },
+    {
+      opens: { motion: 'hold', ms: 2200, sound: null },
+      before: { mood: 'worried' },
+      tap: 'squash',
+      tapped: { mood: 'giggling' },
+    },
+  ),
+  actor(
+    'dance',
+    thoughtBubble({ x: 175, y: 195, width: 130, height: 100, towards: [220, 285], content: snowflake({}) }),
+    {
+      opens: { motion: 'dawn', ms: 1200 },
+    },
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover: picture(
     sky(TITAN_HAZE),
-    rumiIndoors({ x: 410, y: 310, size: 440, mood: 'laughing' }),
-    tub(SPLASHING_DILLY, { x: 225, y: 575, scale: 1.45 }),
+    drawRumi({ x: 420, y: 320, size: 440, helmet: false, mood: 'laughing', lookAt: [200, 340] }),
+    tub([bather('laughing'), WATER, SPLASHES], { x: 205, y: 580, scale: 1.45 }),
   ),
   pages: [homesick, aLake, justInTime, slowRain, noseToNose, onPurpose, aPond, wideAwake],
 };

@@ -1,4 +1,5 @@
 import {
+  actor,
   cloud,
   COLOURS,
   dottedTrail,
@@ -9,7 +10,6 @@ import {
   linear,
   musicNotes,
   picture,
-  porthole,
   questionMark,
   saturn,
   shadow,
@@ -17,62 +17,115 @@ import {
   space,
   sparkle,
   sparkles,
+  star,
   stars,
   stroke,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dilly, dillyHead } from '../cast/dilly';
-import { button, lamb, moss } from '../cast/flock';
-import { rumi, rumiHead, rumiIndoors } from '../cast/rumi';
+import { dilly } from '../cast/dilly';
+import { button, drawLamb, moss } from '../cast/flock';
+import { drawRumi, rumi, SWISH, WAG } from '../cast/rumi';
+import { helm, houseboat } from '../scenery/houseboat';
 import { iceDust } from '../scenery/ice';
 import { kitchen, table } from '../scenery/kitchen';
 import { enceladus, fountain, snowfield } from '../scenery/moons';
 import { ship, tapeRoll, teacup, teapot } from '../scenery/props';
 import { BLUE_SPACE, mistyRing } from '../scenery/rings';
 
+const BOW_TIE = ink.path('M8 18l-15-9v19l30-19v19Z', COLOURS.violet, { width: 3 });
+const ROSETTE = star(-48, -20, 15);
+
 const whiteAsIcing = picture(
-  space(51),
-  saturn({ x: 170, y: 150, r: 60, tilt: 0.04, outline: false }),
-  enceladus({ x: 425, y: 165, r: 96, rotate: -20 }),
-  ship({
-    x: 215,
-    y: 440,
-    scale: 2,
-    rotate: 72,
-    flame: true,
-    window: [
-      rumiHead({ x: -2, y: 9, size: 52, mood: 'worried', tilt: -72 }),
-      dillyHead({ x: 14, y: -18, scale: 0.36, rotate: -72, mood: 'laughing', indoors: true }),
-    ],
+  houseboat({
+    window: [370, 210, 150],
+    wall: '#DDEFE6',
+    view: [space(51), saturn({ x: 280, y: 150, r: 24, tilt: 0.04, outline: false })],
   }),
+  actor('enceladus', enceladus({ x: 390, y: 210, r: 88, rotate: -20 }), {
+    opens: { motion: 'glide', scale: 0.3, sound: 'twinkle' },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
+  shadow(190, 555, 210),
+  rumi(
+    {
+      x: 190,
+      y: 400,
+      size: 310,
+      helmet: false,
+      pose: 'stand',
+      mood: 'worried',
+      lookAt: [290, 480],
+      reachFor: [
+        [232, 468],
+        [190, 468],
+      ],
+      wearing: { body: BOW_TIE },
+    },
+    { opens: { motion: 'wiggle', after: 1500, ms: 1400 }, tap: 'wiggle', tapped: { mood: 'dizzy' } },
+  ),
+  stroke('M275 440q12 18 0 38M292 432q16 26 0 54', COLOURS.coral, 5),
+  shadow(450, 548, 170),
+  helm({ x: 495, y: 445 }),
+  dilly(
+    { x: 405, y: 468, wings: 'point', mood: 'laughing', lookAt: [220, 440], indoors: true },
+    { tap: 'hop', tapped: { mood: 'talking' } },
+  ),
 );
 
 const giantBounce = picture(
   snowfield(380, 52),
-  ship({ x: 95, y: 370, scale: 0.6 }),
-  fountain({ x: 460, y: 440, scale: 1.1 }),
-  dottedTrail('M130 400Q200-60 320 260', COLOURS.gold, 7),
-  shadow(320, 522, 230),
-  cloud({ x: 215, y: 505, scale: 0.6 }),
-  cloud({ x: 420, y: 510, scale: 0.55 }),
-  rumi({ x: 320, y: 395, size: 260, pose: 'sit', mood: 'surprised', tilt: -12 }),
+  ship({ x: 95, y: 370, scale: 0.6, window: false }),
+  actor('spray', fountain({ x: 470, y: 445, scale: 0.95 }), {
+    opens: { motion: 'glide', scale: 0.1, after: 2100, ms: 1100 },
+    tap: 'swell',
+  }),
+  dottedTrail('M130 420Q190-40 290 260', COLOURS.gold, 7),
+  shadow(300, 522, 220),
+  actor('puffs', [cloud({ x: 195, y: 508, scale: 0.55 }), cloud({ x: 405, y: 514, scale: 0.5 })], {
+    opens: { motion: 'appear', after: 1800, sound: 'bump' },
+  }),
+  rumi(
+    { x: 300, y: 395, size: 255, pose: 'landOnBottom', flip: true, mood: 'surprised', lookAt: [480, 220] },
+    {
+      opens: { motion: 'leap', x: -190, y: -110, turn: -50, scale: 0.5, ms: 2400 },
+      before: { mood: 'excited', lookAt: [100, 300] },
+      tap: 'hop',
+      tapped: { mood: 'dizzy' },
+    },
+  ),
 );
 
 const askingFirst = picture(
   snowfield(400, 53),
-  fountain({ x: 95, y: 460, scale: 1.2 }),
-  shadow(475, 520, 120),
-  moss({ x: 470, y: 425, scale: 0.85, flip: true, look: [1, 0] }),
-  rumi({
-    x: 225,
-    y: 370,
-    size: 350,
-    pose: 'wave',
-    mood: 'curious',
-    look: 'right',
-    holding: tapeRoll({ x: 20, y: -30, scale: 1.1, rotate: -70 }),
+  actor('spray', fountain({ x: 100, y: 455 }), { tap: 'swell' }),
+  shadow(455, 528, 140),
+  moss(
+    { x: 450, y: 420, scale: 0.95, mood: 'curious', lookAt: [260, 310] },
+    { tap: 'squash', tapped: { mood: 'laughing' } },
+  ),
+  shadow(235, 542, 220),
+  rumi(
+    {
+      x: 235,
+      y: 378,
+      size: 325,
+      pose: 'hold',
+      flip: false,
+      mood: 'curious',
+      lookAt: [450, 370],
+      holding: tapeRoll({ x: 6, rotate: 70 }),
+    },
+    {
+      opens: { motion: 'hold', ms: 1600, sound: null },
+      before: { mood: 'scared', lookAt: [90, 240] },
+      tap: 'squash',
+      tapped: { mood: 'shy' },
+    },
+  ),
+  actor('question', questionMark({ x: 385, y: 190, scale: 1.5, rotate: 12 }), {
+    opens: { motion: 'appear', after: 1700 },
   }),
-  questionMark({ x: 400, y: 170, scale: 1.5, rotate: 12 }),
 );
 
 const seaUnderTheIce = picture(
@@ -84,67 +137,168 @@ const seaUnderTheIce = picture(
     linear(['#56C4F5', '#2B7FD9', '#1F3F9E']),
   ),
   stroke('M70 500q20-14 40 0t40 0M440 510q20-14 40 0t40 0M190 555q20-14 40 0t40 0', COLOURS.ice, 5, { opacity: 0.6 }),
-  stroke('M312 530V462m-16 18l16-18 16 18', COLOURS.white, 7),
-  fountain({ x: 318, y: 332, scale: 0.8 }),
+  actor(
+    'bubbles',
+    (
+      [
+        [312, 455, 7],
+        [296, 482, 10],
+        [330, 500, 8],
+        [308, 528, 12],
+      ] as const
+    ).map(([x, y, r]) => ink.circle(x, y, r, COLOURS.ice, { width: 2.5 })),
+    {
+      idle: 'float',
+      opens: { motion: 'glide', y: 110, ms: 1300, sound: 'pop' },
+      tap: 'hop',
+    },
+  ),
+  actor('spray', fountain({ x: 318, y: 332, scale: 0.75 }), {
+    opens: { motion: 'swell', after: 1100, ms: 1600, sound: 'whoosh' },
+    tap: 'swell',
+  }),
   iceDust({ height: 320, count: 50, seed: 5 }),
-  moss({ x: 170, y: 240, scale: 0.85, pointing: true, mood: 'laughing' }),
-  rumi({ x: 455, y: 240, size: 190, mood: 'wonder', look: 'down', flip: true }),
+  moss(
+    { x: 180, y: 258, scale: 0.7, hand: 'pointDown', mood: 'laughing', lookAt: [430, 260] },
+    { tap: 'wiggle', tapped: { mood: 'talking' } },
+  ),
+  rumi(
+    { x: 450, y: 232, size: 210, pose: 'crouch', mood: 'wonder', lookAt: [315, 380] },
+    { tap: 'squash', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const holdMyTail = picture(
-  snowfield(330, 55, { x: 200, y: 290, r: 130 }),
-  musicNotes({ x: 130, y: 190 }),
-  shadow(390, 525, 250),
-  rumi({ x: 385, y: 350, size: 345, pose: 'sit', look: 'left', tilt: -4 }),
-  button({ x: 160, y: 440, scale: 1.25, mood: 'worried', look: [1, -1] }),
-  ink.path('M-10 430Q40 400 90 445Q160 450 200 540Q220 580 200 610H-10Z', linear([COLOURS.white, '#B5D3F5'])),
-  iceDust({ count: 36, seed: 6 }),
+  snowfield(330, 55, { x: 190, y: 290, r: 120 }),
+  actor('tune', musicNotes({ x: 120, y: 190 }), { idle: 'float', opens: 'dawn' }),
+  shadow(400, 522, 250),
+  rumi(
+    {
+      x: 405,
+      y: 355,
+      size: 330,
+      pose: 'crouch',
+      flip: false,
+      mood: 'talking',
+      lookAt: [160, 410],
+      tail: {
+        lift: -58,
+        acts: { opens: { motion: 'glide', turn: 40, after: 1500, ms: 1200, sound: 'hum' }, tap: WAG },
+      },
+    },
+    { tap: 'squash', tapped: { mood: 'laughing' } },
+  ),
+  button(
+    { x: 158, y: 435, scale: 1.05, mood: 'shy', lookAt: [380, 320] },
+    {
+      opens: { motion: 'glide', x: -30, y: 55, after: 400, sound: null },
+      before: { mood: 'worried' },
+      tap: 'shiver',
+      tapped: { mood: 'giggling' },
+    },
+  ),
+  ink.path('M-10 400Q50 380 95 435Q165 440 205 530Q225 580 205 610H-10Z', linear([COLOURS.white, '#B5D3F5'])),
 );
 
 const theDance = picture(
   snowfield(440, 56),
   glow(300, 330, 340, COLOURS.pink, 0.7),
-  fountain({ x: 50, y: 480 }),
-  fountain({ x: 550, y: 485, scale: 1.1 }),
-  sparkles({ seed: 9, count: 18, colour: COLOURS.white }),
-  [150, 290, 430].map((x) => shadow(x, 560, 110, 0.14)),
-  moss({ x: 225, y: 185, scale: 0.78, rotate: 12, mood: 'laughing', pointing: true }),
-  dilly({ x: 122, y: 278, scale: 0.82, rotate: -14, wings: 'up', mood: 'laughing' }),
-  lamb({ x: 125, y: 395, scale: 0.85, rotate: 36, mood: 'laughing', boots: COLOURS.gold }),
-  lamb({ x: 200, y: 478, scale: 0.9, rotate: 4, mood: 'singing' }),
-  rumi({ x: 420, y: 365, size: 280, pose: 'jump', mood: 'laughing', tilt: 4 }),
-  button({ x: 272, y: 428, scale: 0.85, rotate: -26, mood: 'laughing' }),
+  fountain({ x: 40, y: 480 }),
+  fountain({ x: 560, y: 485, scale: 1.1 }),
+  sparkles({ seed: 9, count: 8, colour: COLOURS.white }),
+  [190, 300, 430].map((x) => shadow(x, 560, 110, 0.14)),
   musicNotes({ x: 350, y: 165, scale: 0.9 }),
+  actor(
+    'line',
+    [
+      moss(
+        { x: 215, y: 165, scale: 0.66, rotate: -38, flip: true, hand: 'out', mood: 'laughing' },
+        { idle: undefined, tap: 'wiggle', pivot: 'middle' },
+      ),
+      dilly(
+        { x: 128, y: 272, scale: 0.76, rotate: 40, wings: 'up', legs: 'run', mood: 'laughing' },
+        { idle: undefined, tap: 'wiggle', pivot: 'middle' },
+      ),
+      drawLamb({ x: 128, y: 392, scale: 0.78, rotate: 52, legs: 'hug', mood: 'laughing', boots: COLOURS.gold }),
+      drawLamb({ x: 195, y: 462, scale: 0.8, rotate: 14, legs: 'hug', mood: 'singing', boots: COLOURS.teal }),
+      rumi(
+        { x: 425, y: 370, size: 265, pose: 'jump', view: 'threeQuarter', mood: 'laughing', tail: { lift: -42 } },
+        { idle: undefined, tap: 'squash', tapped: { mood: 'singing' } },
+      ),
+      button(
+        { x: 272, y: 445, scale: 0.72, rotate: -18, legs: 'hug', mood: 'laughing' },
+        { idle: undefined, tap: 'wiggle', pivot: 'middle' },
+      ),
+    ],
+    { idle: 'float', opens: { motion: 'bounce', x: -110, ms: 3200 }, pivot: 'middle' },
+  ),
 );
 
 const madeFromASpill = picture(
-  sky(['#C9C2EE', '#8378C9']),
-  porthole(300, 255, 250, [
-    space(57),
-    mistyRing({ x: 300, y: 200, rotate: -12, scale: 0.85 }),
-    saturn({ x: 300, y: 200, r: 56, rotate: -12, tilt: 0.37 }),
-    fountain({ x: 372, y: 268, rotate: 150, scale: 0.2 }),
-    enceladus({ x: 364, y: 254, r: 20, rotate: -30 }),
-  ]),
-  ink.rect(-10, 535, 620, 80, '#5F52A8'),
-  rumiIndoors({ x: 185, y: 440, size: 260, pose: 'point', view: 'back' }),
-  dilly({ x: 420, y: 480, scale: 1.1, mood: 'excited', look: [-1, -1], indoors: true }),
+  houseboat({ window: [300, 225, 215], dusk: 0.45, view: space(57) }),
+  actor('misty ring', mistyRing({ x: 300, y: 195, rotate: -12, scale: 0.72 }), {
+    opens: { motion: 'dawn', after: 600, ms: 2400 },
+    tap: 'glimmer',
+  }),
+  saturn({ x: 300, y: 195, r: 50, rotate: -12, tilt: 0.37 }),
+  actor(
+    'enceladus',
+    [fountain({ x: 378, y: 246, rotate: 250, scale: 0.25 }), enceladus({ x: 392, y: 240, r: 19, rotate: 70 })],
+    {
+      opens: { motion: 'glide', x: -70, y: 20, ms: 2200, sound: null },
+    },
+  ),
+  rumi(
+    { x: 165, y: 430, size: 265, helmet: false, view: 'side', mood: 'wonder', pointAt: [330, 250] },
+    { tap: 'squash', tapped: { mood: 'proud' } },
+  ),
+  dilly(
+    { x: 445, y: 480, scale: 0.9, mood: 'happy', lookAt: [330, 230], indoors: true },
+    { tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const thatWasMyTail = picture(
   kitchen('#FFD39A', [sky('night'), stars({ count: 200 }), sparkle(430, 150, 16)]),
   glow(300, 330, 300, COLOURS.gold),
-  moss({ x: 400, y: 350, scale: 0.95, mood: 'laughing', indoors: true }),
-  rumiIndoors({ x: 235, y: 315, size: 330, pose: 'hips', mood: 'proud' }),
-  button({ x: 120, y: 335, scale: 0.8, rotate: 16, mood: 'laughing', indoors: true }),
-  heart({ x: 135, y: 215, rotate: -12 }),
-  lamb({ x: 140, y: 505, scale: 0.85, mood: 'sleepy', indoors: true }),
-  lamb({ x: 235, y: 530, scale: 0.85, boots: COLOURS.gold, look: [1, -1], indoors: true }),
-  dilly({ x: 490, y: 432, scale: 0.9, wings: 'point', flip: true, mood: 'laughing', indoors: true }),
-  table({ x: 410, y: 480, scale: 1.05 }),
-  stroke('M328 418Q316 430 328 456', '#C98443', 6),
-  teapot({ x: 385, y: 424, scale: 0.85, rotate: -16, flip: true, mended: true }),
-  teacup({ x: 330, y: 478 }),
+  moss({ x: 400, y: 345, scale: 0.95, mood: 'laughing', lookAt: [240, 290], indoors: true }, {}),
+  shadow(250, 505, 200),
+  rumi(
+    {
+      x: 255,
+      y: 345,
+      size: 315,
+      helmet: false,
+      pose: 'hips',
+      flip: false,
+      mood: 'proud',
+      lookAt: [110, 400],
+      tail: { lift: 6, wearing: ROSETTE, acts: { opens: { ...WAG, after: 1400, ms: 2200 }, tap: SWISH } },
+    },
+    { opens: { motion: 'swell', after: 600 }, before: { mood: 'happy' }, tap: 'squash', tapped: { mood: 'laughing' } },
+  ),
+  shadow(115, 540, 100),
+  button(
+    { x: 135, y: 495, scale: 0.85, mood: 'excited', lookAt: [250, 290], indoors: true },
+    { opens: 'hop', tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+  heart({ x: 125, y: 235, rotate: -12 }),
+  table({ x: 420, y: 490, scale: 1.05 }),
+  stroke('M368 425Q356 440 362 466', '#C98443', 6),
+  dilly(
+    {
+      x: 505,
+      y: 415,
+      scale: 0.95,
+      wings: 'forward',
+      mood: 'happy',
+      lookAt: [362, 470],
+      indoors: true,
+      holding: teapot({ x: 98, y: 14, scale: 0.72, rotate: 20, mended: true }),
+    },
+    { tap: { motion: 'hold', sound: 'giggle' }, tapped: { mood: 'laughing' } },
+  ),
+  teacup({ x: 362, y: 488 }),
 );
 
 export const pictures: ChapterPictures = {
@@ -152,7 +306,7 @@ export const pictures: ChapterPictures = {
     sky(BLUE_SPACE),
     ground({ y: 510, colour: '#F1F9FF' }),
     fountain({ x: 130, y: 540, scale: 1.3 }),
-    rumi({ x: 340, y: 320, size: 400, pose: 'cheer', mood: 'laughing', tilt: 8 }),
+    drawRumi({ x: 350, y: 330, size: 400, pose: 'arch', mood: 'laughing' }),
   ),
   pages: [whiteAsIcing, giantBounce, askingFirst, seaUnderTheIce, holdMyTail, theDance, madeFromASpill, thatWasMyTail],
 };

@@ -1,5 +1,6 @@
 import { clip, COLOURS, flat, ink, join, linear, place, stroke, times, tube } from '../../../kit';
 import type { Fragment, Placement } from '../../../kit';
+import { woolly } from './ice';
 
 /** Dilly's kitchen. The floor starts at y 450, and `view` shows in the window about 420,190. */
 export function kitchen(wall: string, view: Fragment): string {
@@ -27,4 +28,15 @@ export function table(at: Placement): string {
     stroke('M-70 22h.1M-35 22h.1M0 22h.1M35 22h.1M70 22h.1', COLOURS.coral, 10),
   ];
   return place(parts, at);
+}
+
+/** A posy, held at x,y. */
+export function flowers(at: Placement): string {
+  const blooms = [COLOURS.pink, COLOURS.white, COLOURS.lilac].map((colour, i) =>
+    place([ink.path(woolly(11, 11, 6), colour, { width: 3 }), flat.circle(0, 0, 5, COLOURS.gold)], {
+      x: (i - 1) * 22,
+      y: i === 1 ? -66 : -46,
+    }),
+  );
+  return place([tube('M0 18L-22-46M0 18V-66M0 18L22-46', '#3FA565', 3, 2), blooms], at);
 }

@@ -6,7 +6,7 @@ const CHINA = '#8FC9F7';
 
 /** Dilly's rocket, with her at the window unless someone else is. */
 export function ship(options: RocketOptions): string {
-  const window = dillyHead({ y: 6, scale: 0.66, indoors: true, rotate: -(options.rotate ?? 0) });
+  const window = dillyHead({ y: 6, scale: 0.62, indoors: true, flip: true, rotate: -(options.rotate ?? 0) });
   return rocket({ colour: COLOURS.teal, window, ...options });
 }
 
@@ -53,16 +53,22 @@ export function sock({ colour, ...at }: Placement & { colour: string }): string 
   return place([shape, stroke('M-6-16H6M-6-7H6', COLOURS.white, 4)], at);
 }
 
-/** Stands on x,y. Its rim, where `content` is drawn from, is 90 higher. */
-export function basket(content: Fragment, at: Placement): string {
+/** Upside down, with its rim on x,y. */
+export function basket(at: Placement): string {
   const wicker = [
-    place(content, { y: -90 }),
-    ink.path('M-66-90H66L54 0H-54Z', '#E2A75C'),
-    stroke('M-58-58H58M-54-30H54M-30-86l4 82M0-86V-4M30-86l-4 82', COLOURS.wood, 4),
-    tube('M-68-90H68', '#F0C27E', 10, 4),
+    ink.path('M-66 0H66L54-84H-54Z', '#E2A75C'),
+    stroke('M-58-30H58M-54-57H54M-30-4l4-76M0-4V-80M30-4l-4-76', COLOURS.wood, 4),
+    tube('M-68 0H68', '#F0C27E', 10, 4),
   ];
   return place(wicker, at);
 }
+
+/** A china plate in two halves, about 120 across. */
+export const BROKEN_PLATE: Fragment = [
+  ink.path('M-6-42A54 42 0 0 0-6 42L-14 18L0 2L-16-16Z', COLOURS.white, { width: 4 }),
+  ink.path('M10-40A54 42 0 0 1 10 44L2 20L16 4L0-14Z', COLOURS.white, { width: 4 }),
+  stroke('M-22-26Q-62 0-22 27M24-25Q66 2 24 29', COLOURS.blue, 5),
+];
 
 /** Stands on x,y, 250 wide. Its rim, where `content` is drawn from, is 100 higher. */
 export function tub(content: Fragment, at: Placement): string {

@@ -1,4 +1,4 @@
-import { COLOURS, flat, glow, ink, join, linear, place, saturn, sky, space, stars, stroke } from '../../../kit';
+import { flat, join, linear, place, saturn, sky, space, stars, stroke } from '../../../kit';
 import type { Globe, Placement, Point, Seed } from '../../../kit';
 import { iceDust, iceField } from './ice';
 
@@ -27,6 +27,7 @@ export function ringsFromAbove([x, y]: Point, r: number): string {
     ring(1.33, 0.2, '#BFA392'),
     ring(1.61, 0.37, '#FBEBC8'),
     [1.5, 1.58, 1.7].map((at) => ring(at, 0.02, '#E8CFA2')),
+    ring(1.82, 0.07, '#40356E'),
     ring(2, 0.3, '#E3C79B'),
     [1.93, 2.06].map((at) => ring(at, 0.015, '#F6E2BC')),
     ['#EBC583', '#F9E2AC', '#EDBE7A', '#F5D89C', '#C9B48E'].map((band, i) =>
@@ -35,7 +36,7 @@ export function ringsFromAbove([x, y]: Point, r: number): string {
   );
 }
 
-/** A dark lane running away to the horizon between two banks of ice. `half` is half its width at the foot. */
+/** The big gap, which holds a little ice, running to the horizon. `half` is half its width at the foot. */
 export function gapAhead(horizon: number, half: number, seed: Seed): string {
   const bank = [
     flat.path(
@@ -45,35 +46,25 @@ export function gapAhead(horizon: number, half: number, seed: Seed): string {
     stroke(`M${half * 0.16 + 50} ${horizon + 4}Q${half * 0.4 + 90} ${horizon + 110} ${half + 170} 600`, '#B79FB5', 5),
     iceField({ x: half * 0.62 + 30, width: 190, y: horizon + 20, height: 230, count: 6, largest: 20, seed }),
   ];
-  return join(space(seed), place(bank, { x: 300 }), place(bank, { x: 300, flip: true }));
-}
-
-/** A level gap seen from above, with ring ice beyond `top` and below `bottom`. */
-export function gapAcross(top: number, bottom: number, seed: Seed): string {
   return join(
-    sky(BLUE_SPACE),
-    stars({ seed, count: 40 }),
-    flat.path(`M0 0H600V${top}Q300 ${top + 24} 0 ${top}Z`, linear(['#B7A6D4', '#FBEBC8'])),
-    flat.path(`M0 600H600V${bottom}Q300 ${bottom + 24} 0 ${bottom}Z`, linear(['#F0D9B0', '#9C90D0'])),
-    iceField({ height: top - 8, count: 9, largest: 13, seed }),
-    iceField({ y: bottom + 26, height: 580 - bottom, count: 9, largest: 20, seed: `${seed}/near` }),
+    space(seed),
+    flat.rect(0, horizon, 600, 600 - horizon, linear(['#4A3F86', '#2C2468'])),
+    iceField({ x: 130, width: 340, y: horizon + 20, height: 580 - horizon, count: 6, largest: 13, seed }),
+    place(bank, { x: 300 }),
+    place(bank, { x: 300, flip: true }),
   );
 }
 
-/** The moon Pan, with the ridge round its middle, about 200 wide. */
-export function pan(at: Placement): string {
-  const body = [
-    glow(0, 0, 150, COLOURS.gold, 0.35),
-    ink.path('M-102 4Q-96-22-56-24H56Q98-20 102 2Q96 26 60 30Q30 44 0 36Q-34 44-62 30Q-96 28-102 4Z', '#EBD6B4'),
-    ink.path('M-52 34Q0 84 52 34Q26 43 0 36Q-28 43-52 34Z', '#CDB497'),
-    ink.path('M-62 0C-66-78 66-78 62 0Q0 28-62 0Z', linear(['#FFF6E2', '#E9D2AE'])),
-    stroke(
-      'M-84 6l10-3M-62 21l7-8M-30 30l3-9M28 30l-3-9M62 21l-7-8M84 5l-10-3M-24-36q8-6 18-6M18-16l14-8',
-      '#B99B7C',
-      4,
-    ),
-  ];
-  return place(body, at);
+/** The big gap seen from above, with thick ice beyond `top` and below `bottom`. */
+export function gapAcross(top: number, bottom: number, seed: Seed): string {
+  return join(
+    sky(BLUE_SPACE),
+    iceField({ y: top + 20, height: bottom - top - 30, count: 9, largest: 10, seed: `${seed}/thin` }),
+    flat.path(`M0 0H600V${top}Q300 ${top + 24} 0 ${top}Z`, linear(['#B7A6D4', '#FBEBC8'])),
+    flat.path(`M0 600H600V${bottom}Q300 ${bottom + 24} 0 ${bottom}Z`, linear(['#F0D9B0', '#9C90D0'])),
+    iceField({ height: top - 8, count: 34, largest: 13, seed }),
+    iceField({ y: bottom + 26, height: 580 - bottom, count: 30, largest: 20, seed: `${seed}/near` }),
+  );
 }
 
 /** The faint, wide ring that the spray of Enceladus feeds. */
