@@ -43,7 +43,9 @@ test.describe(() => {
   test.use({ locale: 'de', contextOptions: { reducedMotion: 'reduce' } });
 
   /** Labels with no room to double. LOOK.md says where each is given in full. */
-  const REPEATED = ['tab-', 'row-', 'coming-line', 'postcard-card'].map((id) => `[data-testid^=${id}]`).join();
+  const REPEATED = ['tab-', 'row-', 'week-day-', 'coming-line', 'postcard-card']
+    .map((id) => `[data-testid^=${id}]`)
+    .join();
 
   test('at 200% text in German, every screen can be read and used on a small phone', async ({ page, stack }) => {
     const browser = await page.context().newCDPSession(page);
@@ -110,7 +112,16 @@ test('a keyboard does the core job, shows where it is and never strays under a d
   await page.getByTestId('guide').waitFor();
   expect(await tabStops()).toEqual(['guide-next', 'guide-skip', ...TABS]);
   await press('guide-skip', 'tab-library', 'tab-radar');
-  expect(await tabStops()).toEqual(['gear', 'row-1', 'row-2', ...TABS, 'zoom-in', 'zoom-out']);
+  expect(await tabStops()).toEqual([
+    'day-ticks',
+    'gear',
+    'row-1',
+    'row-2',
+    ...TABS,
+    'week-open',
+    'zoom-in',
+    'zoom-out',
+  ]);
 
   await press('row-1');
   await page.getByTestId('catch-moment').waitFor();

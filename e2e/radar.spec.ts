@@ -51,7 +51,7 @@ test('a hotel’s page in place of the sky leaves the saved sky alone', async ({
   // The day after the last one that was kept.
   await page.clock.setFixedTime(Date.now() + 7 * 24 * 3_600_000);
   await page.reload();
-  await expect(page.getByTestId('practice-badge')).toContainText('from yesterday');
+  await expect(page.getByTestId('practice-badge')).toContainText('from today');
   await expect(page.getByTestId('row-1')).toHaveText('44.8 Moons');
 });
 
@@ -195,6 +195,23 @@ test.describe('under a child’s hands', () => {
     await lower.lift();
     await expect.poll(async () => (await token.boundingBox()).width).toBeCloseTo(before.width * 2, 0);
     await hand.tap('visitor-1');
+    await expect.poll(() => caughtIds(page)).toEqual(['1']);
+  });
+
+  test('a touch that stops a flick catches nobody, and the next one does', async ({ page, stack }) => {
+    await page.clock.install();
+    await openRadar(page, stack);
+    const hand = await handOn(page);
+    await page.getByTestId('tap-pause').waitFor({ state: 'detached' });
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+    const { x, y } = await middleOf(page, 'radar');
+    await hand.drag({ x: x + 150, y }, { x: x + 110, y: y + 110 });
+    await page.clock.runFor(1200);
+    await hand.tap('visitor-2');
+    await page.clock.runFor(200);
+    expect(await caughtIds(page)).toEqual([]);
+    await hand.tap('visitor-1');
+    await page.clock.resume();
     await expect.poll(() => caughtIds(page)).toEqual(['1']);
   });
 

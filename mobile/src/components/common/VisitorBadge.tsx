@@ -14,19 +14,14 @@ interface VisitorBadgeProps {
 }
 
 /** A visitor riding its rock, with a star if it is followed and a book if it has a story. */
-export function VisitorBadge({
-  visitor,
-  size,
-  mood,
-  isStarred,
-  hasStory,
-  markSize = size * 0.42,
-}: VisitorBadgeProps): ReactElement {
+export function VisitorBadge({ visitor, size, mood, isStarred, hasStory, markSize }: VisitorBadgeProps): ReactElement {
+  // As a default value, this would make React Compiler skip the component, and each render would draw the visitor anew.
+  const mark = markSize ?? size * 0.42;
   return (
     <View style={[styles.badge, { width: size, height: size }]}>
       <Drawing svg={visitorRider(visitor, mood)} size={size} />
-      {isStarred && <Icon name="star" size={markSize} style={{ position: 'absolute', top: 0, right: 0 }} />}
-      {hasStory && <Icon name="book" size={markSize} style={{ position: 'absolute', bottom: 0, right: 0 }} />}
+      {isStarred && <Icon name="star" size={mark} style={{ position: 'absolute', top: 0, right: 0 }} />}
+      {hasStory && <Icon name="book" size={mark} style={{ position: 'absolute', bottom: 0, right: 0 }} />}
     </View>
   );
 }

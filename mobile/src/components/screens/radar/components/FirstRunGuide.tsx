@@ -10,6 +10,7 @@ import { COLOURS, GAP } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNarrator } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { explorer } from '@/store';
 import { GuidePicture, PICTURE_HEIGHT, type GuideStep } from './GuidePicture';
 import { ReadToMeOffer } from './ReadToMeOffer';
@@ -37,7 +38,10 @@ export function FirstRunGuide(): ReactElement {
   const unit = isTablet ? 1.4 : 1;
   const { upright, sideways, offer } = ALL_BUT_THE_PICTURE;
   const spare = height - insets.top - insets.bottom - (isWide ? sideways : upright) - (narrator.hasVoice ? offer : 0);
-  const pictureUnit = Math.max(SMALLEST_PICTURE, Math.min(isWide ? width / 800 : unit, unit, spare / PICTURE_HEIGHT));
+  const hasLargeText = useLargeText() && !isTablet;
+  const pictureUnit = hasLargeText
+    ? SMALLEST_PICTURE
+    : Math.max(SMALLEST_PICTURE, Math.min(isWide ? width / 800 : unit, unit, spare / PICTURE_HEIGHT));
   const picture = (
     <View style={[styles.stack, isWide && styles.pictureBeside]}>
       <GuidePicture step={step} unit={pictureUnit} />

@@ -15,7 +15,7 @@ const MIDDLE = { radius: 0, angle: 0 };
 interface RadarDishProps {
   layout: RadarLayout;
   motion: RadarMotion;
-  /** The beam goes round while today's visitors are looked for. */
+  /** The beam goes round while today's visitors are looked for, and those who stand in leave no trails. */
   isSearching: boolean;
 }
 
@@ -29,7 +29,7 @@ export function RadarDish({ layout, motion: { view }, isSearching }: RadarDishPr
   const drawn = layout.side * MOST_ZOOM;
   return (
     <Placed place={turned} style={[styles.dish, { width: drawn, height: drawn, margin: -drawn / 2 }]}>
-      <Drawing svg={dishSvg(layout)} size={drawn} />
+      <Drawing svg={dishSvg(isSearching ? { ...layout, tokens: [] } : layout)} size={drawn} />
       {isSearching && (
         <Moving keyframes={TURN} ms={2400} steady style={StyleSheet.absoluteFill}>
           <Drawing svg={SWEEP} size={drawn} />

@@ -6,6 +6,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { iconSvg } from '@/constants/art/icons';
 import { GAP, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import type { Arrangement } from '../layout/arrangement';
 import type { Note } from '../useNote';
 import type { RadarDay } from '../useRadarDay';
@@ -32,9 +33,12 @@ interface SkyFurnitureProps {
 export function SkyFurniture({ day, arrangement, note, isWeekOpen, ...on }: SkyFurnitureProps): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useScreenShape();
+  const hasLargeText = useLargeText();
   const { kind, hasLine, inset } = arrangement;
   const edge = inset / 2;
   const foot = kind === 'stacked' ? -edge : edge;
+  // The note takes the ticks' place, but never hides the way back or a zoom button.
+  const isNoteRaised = hasLargeText || (kind === 'stacked' && day.kind === 'later');
   const between = { left: inset + TOUCH + 4, right: inset + TOUCH + 4 };
   return (
     <>
@@ -95,7 +99,7 @@ export function SkyFurniture({ day, arrangement, note, isWeekOpen, ...on }: SkyF
       )}
       {note && (
         <View
-          style={[styles.words, between, { bottom: kind === 'stacked' && day.kind === 'later' ? TOUCH + GAP : foot }]}
+          style={[styles.words, hasLargeText ? styles.wide : between, { bottom: isNoteRaised ? TOUCH + GAP : foot }]}
         >
           <SkyNote key={note.text} testID="radar-note" {...note} />
         </View>

@@ -43,7 +43,7 @@ export function VisitorRow({ day, onVisitor }: VisitorRowProps): ReactElement {
       style={!isWide && styles.under}
       contentContainerStyle={[
         styles.chips,
-        !isWide && { paddingVertical: isShort ? 4 : 8, paddingTop: isShort ? 4 : 12 },
+        !isWide && [styles.centred, { paddingTop: isShort ? 4 : 12, paddingBottom: isShort ? 4 : 8 }],
       ]}
     />
   );
@@ -51,5 +51,6 @@ export function VisitorRow({ day, onVisitor }: VisitorRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   under: { flexGrow: 0, flexShrink: 0 },
+  centred: { flexGrow: 1, justifyContent: 'center' },
   chips: { gap: 8, padding: GAP },
 });
