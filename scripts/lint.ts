@@ -1,9 +1,15 @@
-import { run } from './run';
+import { makeAssets } from './buildSteps';
+import { run, runTogether } from './run';
+import { writeTwinChecks } from './webTwins';
 
-run('prettier --check . --log-level warn');
-run('eslint .');
-run('depcruise domain/src stories/src backend mobile/src');
-run('tsc -p .');
+makeAssets();
+writeTwinChecks();
 // Writes the typed routes.
 run('expo customize tsconfig.json', 'mobile');
-run('tsc -p mobile');
+void runTogether([
+  'eslint . --cache',
+  'tsc -p mobile',
+  'tsc -p .',
+  'prettier --check . --cache --log-level warn',
+  'depcruise domain/src stories/src backend mobile/src',
+]);

@@ -1,19 +1,11 @@
 import { installedBrowser } from '../playwright.config';
 import { run } from './run';
 import { filesIn } from './sourceFiles';
-
-const unitTests = filesIn(
-  'domain/src',
-  'stories/src',
-  'backend/src',
-  'backend/standin',
-  'mobile/src',
-  'mobile/scripts',
-).filter((path) => path.endsWith('.test.ts'));
+import { runUnitTests } from './unitTests';
 
 run('npm run build');
 run('npm run lint');
-run(`tsx --test ${unitTests.join(' ')}`);
+runUnitTests();
 run('jest', 'mobile');
 run(`tsx --test ${filesIn('mobile/release').join(' ')}`);
 if (!installedBrowser) run('playwright install chromium');

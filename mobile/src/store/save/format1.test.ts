@@ -1,16 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { caughtOn, DAY_MS, rowOfEntry } from '@space-visitors/domain';
+import played from '../../../test/fixtures/playedFormat1.json';
 import fixture from '../../../test/fixtures/saveFormat1.json';
 import { Phone } from '../../../test/headless/phone';
 import { possessions, sample } from '../../../test/headless/possessions';
 
-// The fixture is the storage of the first release after two days of play. Families hold such saves: never edit it.
-function phoneWithFixture() {
-  const phone = new Phone();
-  phone.disk = new Map(Object.entries(fixture));
-  phone.time = Date.parse('2026-12-01T10:30:00Z');
-  return phone;
-}
+// Both fixtures are the first release's storage after real play. Families hold such saves: never edit them.
+process.env.TZ = 'UTC';
+const phoneWith = (disk, at) => Object.assign(new Phone(), { disk: new Map(Object.entries(disk)), time: Date.parse(at) });
+const stored = (name) => JSON.parse(played.localStorage[`space-visitors/${name}`]).data;
 
 /** `value` without the fields that `shape` lacks, which later versions add. */
 function cutTo(value, shape) {
@@ -18,38 +17,62 @@ function cutTo(value, shape) {
   return Object.fromEntries(Object.keys(shape).map((key) => [key, cutTo(value?.[key], shape[key])]));
 }
 
-const PARTS = {
-  progress: ['progress', 'progressPart'],
-  settings: ['settings', 'settingsPart'],
-  sky: ['sky', 'savedSkyPart'],
-  downloads: ['books', 'downloadsPart'],
-  bookmarks: ['books', 'bookmarksPart'],
-};
+test('every field of every format 1 record opens, whichever write of the first launch the app is killed after', async () => {
+  const { metAt, unfiled, ...progress } = stored('progress');
+  const { guideSeen, ...settings } = stored('settings');
+  const expected = {
+    progress: { ...progress, heroCaughtAt: metAt, pendingEntries: unfiled },
+    settings,
+    preferences: { guideSeen },
+    shield: stored('shield'),
+    entitlement: stored('entitlement'),
+    downloads: stored('downloads'),
+    bookmark: stored('bookmarks')['fox-2'],
+    journal: stored('journal/2027-01'),
+    sky: stored('sky').visitors,
+  };
+  for (let writes = 1, wasKilled = true; wasKilled; writes++) {
+    const phone = Object.assign(phoneWith(played.localStorage, played.playedAt), { plan: stored('entitlement') });
+    const first = phone.start();
+    phone.writesLeft = writes;
+    void first.openSave().then(first.catchUp);
+    await phone.wait();
+    wasKilled = !phone.isRunning;
 
-for (const [name, [store, exported]] of Object.entries(PARTS)) {
-  test(`every field of a format 1 ${name} record is read`, async () => {
-    const part = phoneWithFixture().start()(`@/store/${store}`)[exported];
-    await part.load();
-    const { data } = JSON.parse(fixture[`space-visitors/${name}`]);
-    assert.deepEqual(cutTo(part.useValue.getState(), data), data);
-  });
-}
+    const app = await phone.launch();
+    const { child } = phone;
+    await child.loadJournal();
+    const found = {
+      progress: child.useProgress.getState(),
+      settings: app.useSettings.getState(),
+      preferences: child.usePreferences.getState(),
+      shield: child.useShield.getState(),
+      entitlement: app.useEntitlement.getState(),
+      downloads: app.useDownloads.getState(),
+      bookmark: child.bookmarkOf({ animal: 'fox', index: 2 }),
+      journal: child.useJournal.getState().map(rowOfEntry),
+      sky: app.useSky.getState().visitors,
+    };
+    assert.deepEqual(cutTo(found, expected), expected);
+    assert.deepEqual(caughtOn(found.progress, '2027-01-10'), ['2', '1']);
+    assert.equal(await app.save.hasDamage(), false);
+  }
+});
 
 test('a child with a format 1 save plays on: the day’s story is spent, and the next day’s is added to the rest', async () => {
-  process.env.TZ = 'UTC';
-  const phone = phoneWithFixture();
-  const app = await phone.launch();
+  const phone = phoneWith(fixture, '2026-12-01T10:30:00Z');
+  await phone.launch();
   const before = { chapters: ['fox-2', 'tiger-2'], heroes: ['fox', 'tiger', 'whale'], follows: ['2'] };
-  assert.deepEqual(await possessions(app), { ...before, journal: ['1', '2', '3'] });
-  const { visitor } = app.useJournal.getState().find((entry) => entry.refId === '2');
-  assert.deepEqual([visitor.childName, visitor.lunarDist], ['Bongo the Fox', 0.5]);
+  assert.deepEqual(await possessions(phone.child), { ...before, journal: ['1', '2', '3'] });
+  assert.equal(phone.child.useJournal.getState().find((entry) => entry.refId === '2').visitor.lunarDist, 0.5);
 
   const fox = sample('fox');
-  await app.greet(fox);
-  assert.equal(app.useCatch.getState().outcome.kind, 'tomorrow');
-  await phone.wait(24 * 3_600_000);
-  await app.greet(fox);
-  assert.deepEqual(await possessions(await phone.launch()), {
+  await phone.child.catchVisitor(fox);
+  assert.equal(phone.child.useCatch.getState().outcome.kind, 'tomorrow');
+  await phone.wait(DAY_MS);
+  await phone.child.catchVisitor(fox);
+  await phone.launch();
+  assert.deepEqual(await possessions(phone.child), {
     ...before,
     chapters: ['fox-2', 'fox-3', 'tiger-2'],
     journal: ['1', '2', '3', fox.id].sort(),
