@@ -18,8 +18,12 @@ async function saveBackup(page) {
 }
 
 async function chooseFile(page, path) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'backup-restore')]);
-  await chooser.setFiles(path);
+  // A second tap on one button within half a second is ignored.
+  await expect(async () => {
+    const opening = page.waitForEvent('filechooser', { timeout: 2000 });
+    const [chooser] = await Promise.all([opening, tap(page, 'backup-restore')]);
+    await chooser.setFiles(path);
+  }).toPass();
 }
 
 async function expectOnlyChapter(page, hero, entry) {

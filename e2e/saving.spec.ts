@@ -51,7 +51,8 @@ test('a save made by playing the first release opens whole, with no backend', as
   await expect.poll(async () => Object.keys(await storage(page)).filter((key) => key.includes('journal'))).toEqual([]);
 
   await page.goto(`${stack.url}/read/fox/2`);
-  const bookmarked = JSON.parse(played.chapters['fox-2.json']).pages[2].text.de;
+  // The bookmark counts the cover.
+  const bookmarked = JSON.parse(played.chapters['fox-2.json']).pages[1].text.de;
   await expect(page.getByTestId('reader-text').filter({ hasText: bookmarked })).toBeInViewport();
 
   await page.goto(`${stack.url}/journal`);

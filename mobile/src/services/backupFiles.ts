@@ -15,9 +15,14 @@ export async function handOverFile(name: string, text: string): Promise<void> {
 }
 
 /** Any kind of file can be picked: mail and storage apps do not agree on what kind a backup is. */
-export async function pickFile(): Promise<PickedFile | undefined> {
-  const [picked] = (await getDocumentAsync()).assets ?? [];
-  if (!picked) return undefined;
-  const file = new File(picked.uri);
-  return { bytes: file.size, read: () => file.text() };
+export async function pickFile(maxBytes: number): Promise<PickedFile> {
+  const [picked] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  if (!picked) return 'cancelled';
+  // The picker gives a copy in the app's cache, never the grown-up's own file.
+  const copy = new File(picked.uri);
+  try {
+    return copy.size > maxBytes ? 'tooBig' : { text: await copy.text() };
+  } finally {
+    copy.delete();
+  }
 }

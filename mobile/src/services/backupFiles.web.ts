@@ -10,7 +10,8 @@ export async function handOverFile(name: string, text: string): Promise<void> {
   setTimeout(() => URL.revokeObjectURL(href), ADDRESS_LIFE_MS);
 }
 
-export async function pickFile(): Promise<PickedFile | undefined> {
+export async function pickFile(maxBytes: number): Promise<PickedFile> {
   const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-  return file && { bytes: file.size, read: () => file.text() };
+  if (!file) return 'cancelled';
+  return file.size > maxBytes ? 'tooBig' : { text: await file.text() };
 }

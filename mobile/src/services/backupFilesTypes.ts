@@ -1,6 +1,3 @@
 export const BACKUP_MIME_TYPE = 'application/json';
 
-export interface PickedFile {
-  bytes: number;
-  read: () => Promise<string>;
-}
+export type PickedFile = { text: string } | 'tooBig' | 'cancelled';

@@ -11,6 +11,8 @@ import { createPreferences, type PreferencesStore } from './preferences';
 import { createProgress, type ProgressStore } from './progress';
 import { createShield, type ShieldStore } from './shield';
 
+const FIRST_SCREEN_MS = 1000;
+
 /** One child's stores and actions. */
 export interface Explorer extends ProgressStore, JournalStore, ShieldStore, BookmarksStore, PreferencesStore {
   number: ExplorerNumber;
@@ -43,6 +45,8 @@ export function createExplorer(number: ExplorerNumber, save: Save, device: Devic
     await records.progress.flush();
     await journal.filePendingEntries();
     await shield.giveOwedStickers();
+    // A catch looks in the Journal for records and old friends.
+    device.clock.after(FIRST_SCREEN_MS, () => void journal.readAhead().catch(() => {}));
   }
 
   return {

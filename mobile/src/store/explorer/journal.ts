@@ -22,6 +22,8 @@ export interface JournalStore {
   useJournal: Store<JournalEntry[] | null>;
   /** Rejects if a month cannot be read; calling again retries it. */
   loadJournal: () => Promise<void>;
+  /** Reads a month at a time, leaving frames to the screen, so that `loadJournal` later has little to do. */
+  readAhead: () => Promise<void>;
   /** Needs Plus. What was placed stays without it. */
   decorateEntry: (entry: JournalEntry, decoration: Decoration) => Promise<void>;
   /** Moves pending entries to their months. One stays pending until its month is stored, so this is safe to cut short. */
@@ -89,6 +91,9 @@ export function createJournal(folder: Folder, progress: SavedRecord<Progress>, i
     async loadJournal() {
       await Promise.all((await folder.list(MONTHS)).map(openMonth));
       gather();
+    },
+    async readAhead() {
+      for (const month of await folder.list(MONTHS)) entriesOf((await openMonth(month)).get());
     },
     async decorateEntry(entry, decoration) {
       if (!isPlusNow()) return;

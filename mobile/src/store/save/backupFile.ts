@@ -17,7 +17,7 @@ import { BOOKMARKS, JOURNAL_MONTH, PREFERENCES, PROGRESS, SETTINGS, SHIELD } fro
 const APP = 'space-visitors';
 const OUR_OPENING = new RegExp(`^\\{\\s*"app"\\s*:\\s*"${APP}"`);
 
-/** Over twice what four children gather in ten years. */
+/** About twice what four children gather in ten years. */
 export const MAX_BACKUP_BYTES = 50_000_000;
 
 /** A list of what is let in, so that the gate's lock never travels. */

@@ -8,7 +8,7 @@ export type BackupNote = BackupFault | 'handedOver' | 'notSaved' | 'restored' | 
 
 export interface BackupControls {
   isBusy: boolean;
-  /** What came of the last step. */
+  /** What came of the last tap. */
   note: BackupNote | undefined;
   /** A checked file that waits for the grown-up's word. */
   chosen: Backup | undefined;
@@ -27,9 +27,9 @@ async function saveBackup(): Promise<Outcome> {
 }
 
 async function chooseBackup(): Promise<Outcome> {
-  const file = await stores.openOutside(pickFile);
-  if (!file) return undefined;
-  return file.bytes > MAX_BACKUP_BYTES ? 'tooBig' : openBackup(await file.read());
+  const file = await stores.openOutside(() => pickFile(MAX_BACKUP_BYTES));
+  if (file === 'cancelled') return undefined;
+  return file === 'tooBig' ? file : openBackup(file.text);
 }
 
 async function restoreBackup(backup: Backup): Promise<Outcome> {
@@ -43,10 +43,10 @@ export function useBackups(): BackupControls {
   const [outcome, setOutcome] = useState<Outcome>();
   const [isBusy, setIsBusy] = useState(false);
 
-  async function run(step: Promise<Outcome>, failure: BackupNote, blocks = true): Promise<void> {
+  async function run(work: Promise<Outcome>, failure: BackupNote, blocks = true): Promise<void> {
     setOutcome(undefined);
     setIsBusy(blocks);
-    setOutcome(await step.catch(() => failure));
+    setOutcome(await work.catch(() => failure));
     setIsBusy(false);
   }
 

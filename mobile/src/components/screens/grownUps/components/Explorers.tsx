@@ -32,6 +32,7 @@ export function Explorers(): ReactElement {
               <RoundButton
                 testID={`explorer-remove-${number}`}
                 icon="close"
+                repeatable
                 label={t('explorers.remove', nameOf(number))}
                 onPress={() => setLeaving(number)}
               />
