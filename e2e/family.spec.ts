@@ -101,9 +101,18 @@ test('a wrong, cut-off, newer or oversized file is refused by its cause, and cha
   expect(await storage()).toEqual(before);
 });
 
-test('four children’s ten years of five visitors a day, each with an orbit, fit in a browser', async ({ page, stack }) => {
+test('four children’s ten years of five visitors a day, each with an orbit, fit in a browser', async ({
+  page,
+  stack,
+}) => {
   const { progress, ...months } = playedDaily(3653, new Date().toISOString().slice(0, 10));
-  const child = { progress, preferences: {}, bookmarks: {}, shield: NEW_SHIELD_RECORD, journal: Object.values(months).flat() };
+  const child = {
+    progress,
+    preferences: {},
+    bookmarks: {},
+    shield: NEW_SHIELD_RECORD,
+    journal: Object.values(months).flat(),
+  };
   await openGrownUps(page, stack);
   const empty = JSON.parse(await readFile(await saveBackup(page), 'utf8'));
   const path = test.info().outputPath('backup.json');

@@ -26,7 +26,7 @@ test('whatever the clock and the plan do, a catch unlocks exactly what the quota
   });
 });
 
-test('a catch always records the meeting, keeps the first one’s time, and keeps a copy of the visitor', () => {
+test('a catch is always recorded, keeps the first one’s time, and keeps a copy of the visitor', () => {
   forAll(anyProgress, anyVisitor, fc.nat(50), (before, visitor, day) => {
     const { progress } = catchVisitor(before, visitor, stampOn(day), false);
     assert.equal(progress.heroCaughtAt[visitor.animal], before.heroCaughtAt[visitor.animal] ?? stampOn(day).at);

@@ -1,4 +1,4 @@
-/** FNV-1a. Visitors' names hang on it, so a change here renames every visitor a child has met. */
+/** FNV-1a. Visitors' names hang on it, so a change here renames every visitor a child has caught. */
 export function hashText(text: string): number {
   let hash = 0x811c9dc5;
   for (let i = 0; i < text.length; i++) hash = Math.imul(hash ^ text.charCodeAt(i), 0x01000193);

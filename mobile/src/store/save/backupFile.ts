@@ -90,7 +90,7 @@ export function openBackup(fileText: string): Backup | BackupFault {
   const text = fileText.trim();
   const json = v.safeParse(v.pipe(v.string(), v.parseJson()), text);
   if (!json.success) {
-    if (OUR_OPENING.test(text)) return text.endsWith('}]}') ? 'damaged' : 'cutOff';
+    if (OUR_OPENING.test(text)) return text.split('{').length > text.split('}').length ? 'cutOff' : 'damaged';
     return `{"app":"${APP}"`.startsWith(text) ? 'cutOff' : 'notBackup';
   }
   if (!v.is(HeadingSchema, json.output)) return 'notBackup';

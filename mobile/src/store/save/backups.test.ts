@@ -136,6 +136,7 @@ test('a file that is not a whole backup is refused by its cause', async () => {
     newer: [edited({ format: 99, explorers: 'in a new shape' })],
     damaged: [
       text.replace('"settings":', '"settings"'),
+      `${text.slice(0, -1)},}`,
       edited({ format: 'two' }),
       edited({ savedAt: 'yesterday' }),
       edited({ explorers: [] }),

@@ -8,7 +8,8 @@ import { possessions, sample } from '../../../test/headless/possessions';
 
 // Both fixtures are the first release's storage after real play. Families hold such saves: never edit them.
 process.env.TZ = 'UTC';
-const phoneWith = (disk, at) => Object.assign(new Phone(), { disk: new Map(Object.entries(disk)), time: Date.parse(at) });
+const phoneWith = (disk, at) =>
+  Object.assign(new Phone(), { disk: new Map(Object.entries(disk)), time: Date.parse(at) });
 const stored = (name) => JSON.parse(played.localStorage[`space-visitors/${name}`]).data;
 
 /** `value` without the fields that `shape` lacks, which later versions add. */
