@@ -1,12 +1,13 @@
-import { hero, type HeroOptions } from '../../../heroes';
+import { hero, heroPoints, type HeroOptions, type HeroPoints } from '../../../heroes';
 
-type Acting = Omit<HeroOptions, 'x' | 'y' | 'size'>;
-
-/** Ela, centred on x,y, because she floats more often than she stands. */
-export function ela(x: number, y: number, size: number, acting: Acting = {}): string {
-  return hero('elephant', { ...acting, x, y, size });
+export function ela(options: HeroOptions): string {
+  return hero('elephant', options);
 }
 
-export function spaceEla(x: number, y: number, size: number, acting: Acting = {}): string {
-  return ela(x, y, size, { ...acting, helmet: true });
+export function spaceEla(options: HeroOptions): string {
+  return ela({ ...options, helmet: true });
+}
+
+export function elaPoints(options: HeroOptions): HeroPoints {
+  return heroPoints('elephant', options);
 }

@@ -1,138 +1,262 @@
 import {
-  asteroid,
+  actor,
+  character,
   COLOURS,
   dottedTrail,
-  droplet,
   exclamationMark,
   flat,
   glow,
   hearts,
+  join,
   picture,
+  polar,
   questionMark,
   rays,
   shadow,
   sky,
   sleepMarks,
   soundWaves,
+  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { spaceEla } from '../cast/ela';
-import { pinch } from '../cast/pinch';
-import { emptySpace, littleMoon, parentAsteroid, parentGround } from '../scenery/belt';
+import { spacePinch } from '../cast/pinch';
+import { AHEM, reactsAt } from '../cues';
+import { emptySpace, littleMoon, parentAsteroid, parentGround, pebble } from '../scenery/belt';
 import { bag, drawing, finds } from '../scenery/collection';
 
-function pebble(x: number, y: number, r = 16): string {
-  return asteroid({ x, y, r, colour: '#E8B98A', seed: x });
+/** One of Ela's three drawings, with the dot `angle` degrees round its path. */
+function sketch(angle: number): string {
+  return join(
+    flat.circle(0, 6, 56, 'none', { stroke: COLOURS.lilac, width: 3, dash: '4 8' }),
+    parentAsteroid(0, 6, 30),
+    littleMoon(...polar(angle, 56, [0, 8]), 15),
+  );
 }
+
+const SPILT: readonly Point[] = [
+  [470, 400],
+  [440, 490],
+  [495, 310],
+  [510, 470],
+  [425, 250],
+  [490, 195],
+];
 
 export const pictures: ChapterPictures = {
   cover: picture(
     sky(['#3560BE', '#4DB2F5']),
     parentGround(470),
-    littleMoon(455, 290, 80),
-    pinch({ x: 455, y: 195, mood: 'asleep', helmet: true, scale: 0.85 }),
-    spaceEla(205, 320, 360, { pose: 'think', mood: 'curious', look: 'left' }),
+    littleMoon(465, 290, 80),
+    spacePinch({ x: 465, y: 195, mood: 'asleep', scale: 0.85 }),
+    spaceEla({ x: 215, y: 320, size: 360, pose: 'think', mood: 'worried', lookAt: [0, 260] }),
   ),
   pages: [
     picture(
       emptySpace('teal', 4),
-      parentAsteroid(90, 520, 230),
-      littleMoon(410, 340, 92),
-      pinch({ x: 410, y: 240, helmet: true, mood: 'asleep', scale: 0.85, rotate: 6 }),
-      sleepMarks({ x: 490, y: 215, scale: 0.6 }),
-      spaceEla(175, 230, 210, {
-        pose: 'point',
-        look: 'right',
-        tilt: 12,
-        holding: drawing([parentAsteroid(14, 14, 38), littleMoon(-48, -10, 14)], { x: 26, y: 22, scale: 0.45 }),
-      }),
+      parentAsteroid(130, 640, 250),
+      actor(
+        'moon',
+        [
+          littleMoon(425, 335, 88),
+          character(
+            'pinch',
+            spacePinch,
+            { x: 425, y: 237, mood: 'asleep', scale: 0.8, rotate: 6 },
+            { opens: reactsAt(1800), before: { mood: 'talking' }, tap: AHEM, tapped: { mood: 'dry' } },
+          ),
+          sleepMarks({ x: 470, y: 130, scale: 0.6 }),
+        ],
+        { opens: { motion: 'glide', x: -60, y: -35, turn: -8, ms: 3000, sound: 'hum' }, pivot: 'middle' },
+      ),
+      character(
+        'ela',
+        spaceEla,
+        {
+          x: 165,
+          y: 320,
+          size: 250,
+          pose: 'sit',
+          mood: 'thinking',
+          reachFor: [250, 385],
+          lookAt: [425, 240],
+          holding: drawing(sketch(0), { x: 34, y: -6, scale: 0.5, rotate: 10 }),
+        },
+        { tap: 'hold', tapped: { mood: 'proud' } },
+      ),
     ),
     picture(
       emptySpace('plum', 3),
-      dottedTrail('M220 110Q420 110 490 270'),
-      littleMoon(500, 330, 36),
-      pinch({ x: 505, y: 292, helmet: true, mood: 'asleep', scale: 0.3, rotate: 15 }),
-      parentGround(390),
-      shadow(310, 495, 170),
-      bag({ x: 145, y: 520, scale: 0.95 }, [pebble(-34, -4, 22), pebble(32, -6, 22), pebble(0, -18, 24)]),
-      spaceEla(310, 345, 290, { pose: 'tiptoe', mood: 'singing', flip: true, holding: pebble(4, -18, 20) }),
-      pebble(440, 490),
-      pebble(400, 540, 20),
+      dottedTrail('M250 95Q450 110 492 300'),
+      actor(
+        'moon',
+        [littleMoon(496, 390, 40), spacePinch({ x: 500, y: 346, mood: 'asleep', scale: 0.34, rotate: 12 })],
+        {
+          opens: { motion: 'glide', x: -60, y: -220, turn: -25, ms: 4000, sound: null },
+          tap: { motion: 'wiggle', sound: 'hum' },
+        },
+      ),
+      parentGround(370),
+      shadow(325, 502, 190),
+      pebble(470, 505),
+      pebble(405, 548, 20),
+      character(
+        'ela',
+        spaceEla,
+        {
+          x: 325,
+          y: 355,
+          size: 290,
+          pose: 'crouch',
+          mood: 'excited',
+          reachFor: [235, 490],
+          holding: pebble(10, 6, 18),
+        },
+        { tap: 'wiggle', tapped: { mood: 'singing' } },
+      ),
+      bag({ x: 125, y: 535, scale: 0.85 }, [
+        pebble(-34, -4, 22),
+        pebble(32, -6, 22),
+        actor('pebble', pebble(0, -18, 24), {
+          opens: { motion: 'leap', x: 95, y: 70, turn: 120, after: 300 },
+          tap: 'hop',
+        }),
+      ]),
     ),
     picture(
       emptySpace('deep', 5),
       parentGround(470),
-      flat.circle(440, 210, 62, 'none', { stroke: COLOURS.lilac, width: 4, dash: '10 14' }),
-      questionMark({ x: 440, y: 212, colour: COLOURS.lilac }),
-      spaceEla(225, 380, 430, { pose: 'think', mood: 'worried', look: 'right' }),
-      soundWaves({ x: 390, y: 330, rotate: -10 }),
+      flat.circle(455, 175, 58, 'none', { stroke: COLOURS.lilac, width: 4, dash: '10 14' }),
+      questionMark({ x: 455, y: 177, colour: COLOURS.lilac }),
+      shadow(205, 552, 230),
+      character(
+        'ela',
+        spaceEla,
+        { x: 205, y: 360, size: 380, pose: 'shrug', view: 'side', mood: 'calling', lookAt: [455, 190] },
+        { opens: reactsAt(900), before: { mood: 'worried' }, tap: 'shiver', tapped: { mood: 'sad' } },
+      ),
+      actor('call', soundWaves({ x: 375, y: 305, rotate: -14, gap: 26 }), {
+        opens: { motion: 'appear', after: 900, ms: 900, sound: 'hum' },
+        pivot: 'left',
+      }),
     ),
     picture(
       emptySpace('blue', 4),
       parentGround(430),
-      shadow(215, 515, 190),
-      spaceEla(205, 380, 270, { pose: 'reach', mood: 'sad', look: 'right' }),
-      bag({ x: 340, y: 240, rotate: 140, scale: 0.9 }),
-      finds(
-        [
-          [450, 385],
-          [395, 440],
-          [500, 300],
-          [490, 470],
-          [350, 510],
-          [480, 190],
-          [290, 130],
-          [130, 160],
-          [420, 535],
-        ],
-        0.9,
+      shadow(185, 517, 190),
+      actor('treasures', [finds(SPILT, 0.9), pebble(425, 440, 12), pebble(365, 520), pebble(365, 165)], {
+        idle: 'float',
+        opens: { motion: 'glide', scale: 0.1, turn: -25, ms: 2600, sound: 'twinkle' },
+        tap: { motion: 'swing', turn: 4 },
+        pivot: [390, 415],
+      }),
+      actor('bag', bag({ x: 298, y: 368, rotate: 116, scale: 0.8 }), {
+        opens: { motion: 'wiggle', sound: null },
+        pivot: [295, 385],
+      }),
+      character(
+        'ela',
+        spaceEla,
+        {
+          x: 185,
+          y: 380,
+          size: 270,
+          mood: 'crying',
+          reachFor: [
+            [305, 385],
+            [275, 420],
+          ],
+          lookAt: [400, 400],
+        },
+        { opens: reactsAt(1800), before: { mood: 'worried' }, tap: 'hold', tapped: { mood: 'sad' } },
       ),
-      pebble(440, 470),
-      pebble(390, 130),
-      pebble(535, 390),
-      droplet({ x: 178, y: 345, scale: 0.45 }),
     ),
     picture(
       emptySpace('plum', 4),
       rays({ y: 400, colour: COLOURS.gold }),
-      (
-        [
-          [-56, 10],
-          [0, -52],
-          [56, 10],
-        ] as const
-      ).map(([x, y], i) =>
-        drawing(
-          [
-            dottedTrail('M-56 10A56 60 0 1 1 56 10A56 56 0 0 1-56 10', COLOURS.lilac, 4),
-            parentAsteroid(0, 10, 30),
-            littleMoon(x, y, 14),
-          ],
-          { x: 150 + i * 150, y: i === 1 ? 150 : 185, scale: 0.85, rotate: i * 10 - 10 },
+      [180, 270, 360].map((angle, i) =>
+        actor(
+          `drawing ${i + 1}`,
+          drawing(sketch(angle), { x: 150 + i * 150, y: i === 1 ? 150 : 180, scale: 0.85, rotate: i * 10 - 10 }),
+          { opens: { motion: 'appear', after: i * 650 }, tap: 'swell', pivot: 'middle' },
         ),
       ),
-      spaceEla(300, 450, 340, { pose: 'cheer', mood: 'wonder', look: 'up' }),
-      exclamationMark({ x: 475, y: 350, rotate: 14, scale: 1.3 }),
+      character(
+        'ela',
+        spaceEla,
+        { x: 235, y: 470, size: 330, pose: 'point', mood: 'excited', pointAt: [450, 290], lookAt: [400, 170] },
+        { opens: reactsAt(2000), before: { mood: 'sad' }, tap: 'hop', tapped: { mood: 'wonder' } },
+      ),
+      actor('idea', exclamationMark({ x: 470, y: 400, rotate: 14, scale: 1.3 }), {
+        opens: { motion: 'appear', after: 2000, sound: 'twinkle' },
+      }),
     ),
     picture(
       emptySpace('teal', 5),
-      glow(190, 320, 280, COLOURS.gold, 0.7),
-      littleMoon(190, 365, 95),
-      pinch({ x: 190, y: 262, helmet: true, claws: 1, flip: true, scale: 0.85, rotate: -8 }),
+      glow(180, 340, 280, COLOURS.gold, 0.7),
+      actor(
+        'moon',
+        [
+          littleMoon(180, 365, 88),
+          character(
+            'pinch',
+            spacePinch,
+            { x: 180, y: 267, scale: 0.8, rotate: -6, mood: 'talking', claws: ['up', 'down'], lookAt: [420, 330] },
+            { opens: reactsAt(2800), before: { mood: 'asleep' }, tap: AHEM, tapped: { mood: 'happy' } },
+          ),
+        ],
+        { opens: { motion: 'glide', x: -10, y: 290, ms: 3000, sound: 'twinkle' } },
+      ),
       parentGround(400),
-      soundWaves({ x: 270, y: 215, rotate: 20, colour: COLOURS.gold }),
-      shadow(410, 545, 170),
-      spaceEla(410, 415, 260, { pose: 'cheer', view: 'back' }),
+      shadow(420, 535, 170),
+      character(
+        'ela',
+        spaceEla,
+        { x: 420, y: 400, size: 270, pose: 'reach', view: 'side', mood: 'excited', reachFor: [220, 280] },
+        { opens: reactsAt(1700), before: { mood: 'worried' }, tap: 'hop', tapped: { mood: 'laughing' } },
+      ),
     ),
     picture(
       emptySpace('plum', 5),
-      flat.ellipse(430, 200, 100, 58, 'none', { stroke: COLOURS.paper, width: 3, dash: '3 10', rotate: -20 }),
-      parentAsteroid(430, 200, 48),
-      littleMoon(505, 148, 15),
-      glow(240, 360, 250, COLOURS.pink, 0.6),
-      spaceEla(205, 330, 350, { pose: 'float', mood: 'laughing', tilt: 26 }),
-      pinch({ x: 352, y: 460, helmet: true, mood: 'laughing', claws: 2, scale: 0.98, rotate: -14 }),
-      hearts({ x: 475, y: 420 }),
+      flat.circle(440, 165, 72, 'none', { stroke: COLOURS.paper, width: 3, dash: '3 10' }),
+      parentAsteroid(440, 165, 44),
+      actor('moon', littleMoon(497, 124, 15), {
+        opens: { motion: 'glide', turn: -300, ms: 4500, sound: 'twinkle' },
+        tap: 'spin',
+        pivot: [440, 165],
+      }),
+      glow(250, 370, 250, COLOURS.pink, 0.6),
+      actor(
+        'hug',
+        [
+          character(
+            'ela',
+            spaceEla,
+            {
+              x: 190,
+              y: 350,
+              size: 340,
+              pose: 'float',
+              mood: 'calm',
+              tilt: 12,
+              reachFor: [
+                [350, 440],
+                [330, 480],
+              ],
+              lookAt: [380, 380],
+            },
+            { tap: 'hold', tapped: { mood: 'laughing' } },
+          ),
+          character(
+            'pinch',
+            spacePinch,
+            { x: 400, y: 455, scale: 0.9, rotate: -10, mood: 'shy', claws: ['out', 'up'], lookAt: [240, 290] },
+            { tap: 'wiggle', tapped: { mood: 'laughing' } },
+          ),
+        ],
+        { idle: 'float' },
+      ),
+      hearts({ x: 480, y: 335, scale: 0.8 }),
     ),
   ],
 };

@@ -1,5 +1,6 @@
 import {
   asteroid,
+  blobPath,
   clip,
   COLOURS,
   crater,
@@ -9,6 +10,7 @@ import {
   flat,
   glow,
   ground,
+  haze,
   ink,
   join,
   linear,
@@ -20,8 +22,10 @@ import {
   sphere,
   stars,
   stroke,
+  times,
+  tube,
 } from '../../../kit';
-import type { Globe, Placement, RocketOptions } from '../../../kit';
+import type { Globe, Placement, Point, RocketOptions } from '../../../kit';
 
 const SHAPES = {
   bone: {
@@ -45,14 +49,16 @@ export function oddAsteroid(shape: keyof typeof SHAPES, at: Placement = {}): str
   const { colour, d } = SHAPES[shape];
   const surface = clip(
     flat.path(d),
-    flat.path(d, darken(colour, 0.24)),
     place(flat.path(d, colour), { x: -5, y: -10 }),
     crater(-58, -8, 11, colour, 0.9),
     crater(56, -14, 9, colour, 0.9),
     crater(-12, 2, 5, colour, 0.9),
     crater(34, 8, 6, colour, 0.9),
   );
-  return place([surface, ink.path(d, 'none', { width: 4.5 / Math.max(at.scale ?? 1, 0.8) })], at);
+  return place(
+    [flat.path(d, darken(colour, 0.24)), surface, ink.path(d, 'none', { width: 4.5 / Math.max(at.scale ?? 1, 0.8) })],
+    at,
+  );
 }
 
 const PARENT_ROCK = '#C08A78';
@@ -76,11 +82,26 @@ export function parentGround(y: number): string {
   );
 }
 
+export function pebble(x: number, y: number, r = 16): string {
+  const pits: Point[] = [
+    [-r * 0.35, -r * 0.2],
+    [r * 0.3, r * 0.25],
+  ];
+  return place([ink.path(blobPath(r, x), '#E8B98A', { width: 1.5 + r / 10 }), dots(pits, '#B98A6A', r * 0.36)], {
+    x,
+    y,
+  });
+}
+
 export function planetCrumb(x: number, y: number, r: number): string {
+  return asteroid({ x, y, r, colour: '#C9955E', seed: 'old crumb', lumpiness: 0.24 });
+}
+
+export function gleamingCrumb(x: number, y: number, r: number): string {
   return join(
-    asteroid({ x, y, r, colour: '#C9955E', seed: 'old crumb', lumpiness: 0.24 }),
     sparkle(x + r, y - r * 1.1, r * 0.45, COLOURS.paper),
     sparkle(x - r * 0.3, y - r * 1.5, r * 0.3),
+    planetCrumb(x, y, r),
   );
 }
 
@@ -99,7 +120,7 @@ export function saltSpots(at: Placement): string {
 }
 
 export function ceres(globe: Globe): string {
-  const pits = scatter({ x: -90, y: -90, width: 180, height: 180, count: 14, seed: 'ceres' });
+  const pits = scatter({ x: -90, y: -90, width: 180, height: 180, count: 9, seed: 'ceres' });
   const surface = [
     pits.map(([x, y], i) => crater(x, y, 4 + (i % 4) * 2, CERES_GREY, 1)),
     crater(20, -16, 26, CERES_GREY, 1),
@@ -108,20 +129,48 @@ export function ceres(globe: Globe): string {
   return sphere({ ...globe, colour: CERES_GREY, surface });
 }
 
-/** The crater floor on Ceres: a black sky, the far wall, and a field of salt from `y` down. */
-export function saltField(y: number): string {
+/** The crater floor on Ceres, from `y` down, under the far wall. */
+export function craterFloor(y: number, tint: keyof typeof SKIES = 'deep'): string {
   return join(
-    sky(['#07061F', '#1B1650']),
+    sky(SKIES[tint]),
     stars({ seed: y, height: y }),
     ground({ y: y - 50, colour: '#57527A', roll: 30, seed: y }),
     ground({ y, colour: CERES_GREY, roll: 10, seed: y + 1 }),
-    glow(300, y + 90, 320, COLOURS.ice, 0.5),
-    flat.path(
-      `M-10 ${y + 80}q70-40 150-30q60-44 170-26q110-14 160 26q90-6 140 36V610H-10Z`,
-      linear([COLOURS.white, '#C9D6FA']),
-    ),
-    stroke(`M50 ${y + 120}l40-10l30 14M440 ${y + 110}l46 12l40-8M220 ${y + 170}l50 10l44-12`, '#AEBBEA', 4),
+    craters({ y: y + 30, height: 30, count: 3, colour: CERES_GREY, seed: y }),
   );
+}
+
+/** A shining drift of salt, about 400 wide, that lies round x,y. */
+export function saltDrift(at: Placement): string {
+  return place(
+    [
+      flat.ellipse(0, -10, 270, 130, haze(COLOURS.ice, 0.7)),
+      flat.path(
+        'M-200 10Q-170-22-110-26Q-60-40-20-74Q0-88 22-72Q64-36 120-28Q180-20 200 12Q170 58 0 60T-200 10Z',
+        linear([COLOURS.white, '#C9D6FA']),
+      ),
+      stroke('M-130 14l40-10l30 14M70 0l40 12l36-8M-30 36l44 8l36-10', '#AEBBEA', 4),
+      sparkle(-70, -62, 18, COLOURS.white),
+      sparkle(18, -112, 24, COLOURS.ice),
+      sparkle(104, -60, 15, COLOURS.white),
+      sparkle(-6, -24, 13, COLOURS.blue),
+    ],
+    at,
+  );
+}
+
+/** What is left where `saltDrift` lay. */
+export function dugHole({ x = 0, y = 0, scale = 1 }: Placement): string {
+  return crater(x, y + 12 * scale, 160 * scale, '#6A6589', 0.22);
+}
+
+/** Arrows that press towards 0,0 from all round, ending `reach` away. */
+export function pullArrows(reach: number, size: number, angles = times(8, (i) => i * 45)): string {
+  const arrow = place(ink.path('M0 0L13-15H5V-30H-5V-15H-13Z', COLOURS.coral, { width: 3 }), {
+    y: -reach,
+    scale: size,
+  });
+  return join(angles.map((rotate) => place(arrow, { rotate })));
 }
 
 const SKIES = {
@@ -141,5 +190,5 @@ export function elaRocket(options: RocketOptions): string {
 }
 
 export function tether(d: string): string {
-  return stroke(d, COLOURS.paper, 4);
+  return tube(d, COLOURS.paper, 4, 2);
 }

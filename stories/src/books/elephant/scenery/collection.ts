@@ -1,5 +1,6 @@
 import {
   COLOURS,
+  confetti,
   cycle,
   darken,
   dots,
@@ -54,15 +55,14 @@ export function finds(points: readonly Point[], scale = 1): string {
 /** A pile of finds standing on x,y, each row one shorter than the row below. */
 export function heap(rows: number, at: Placement): string {
   const points = times(rows, (row) => times(row + 1, (i): Point => [(i - row / 2) * 46, (row - rows) * 44 + 20]));
-  const mound = flat.polygon(
-    [
-      [0, -rows * 44],
-      [rows * 25, 0],
-      [-rows * 25, 0],
-    ],
-    '#7A4A6E',
+  const [half, tall] = [rows * 27, rows * 44];
+  const mound = ink.path(
+    `M${-half} 0Q${-half * 0.6} ${-tall} 0 ${-tall}Q${half * 0.6} ${-tall} ${half} 0Q0 16 ${-half} 0Z`,
+    '#C58BB4',
+    THIN,
   );
-  return place([mound, finds(points.flat())], at);
+  const oddments = confetti({ x: -half * 0.6, y: -tall * 0.7, width: half * 1.2, height: tall * 0.7, count: rows * 8 });
+  return place([mound, oddments, finds(points.flat(), 0.92)], at);
 }
 
 const CLOTH = '#FFB83D';
@@ -79,8 +79,8 @@ const PATCH = join(
   ),
 );
 
-/** The famous bag, standing open on x,y. Its mouth is at -120, and `contents` are drawn about there. */
-export function bag(at: Placement, contents?: Fragment): string {
+/** Stands open on x,y. Its mouth is at -120, and `contents` are drawn about there. */
+export function openBag(at: Placement, contents?: Fragment): string {
   return place(
     [
       ink.ellipse(0, -122, 68, 18, darken(CLOTH, 0.6)),
@@ -89,35 +89,42 @@ export function bag(at: Placement, contents?: Fragment): string {
       flat.path('M54-94C90-48 82-3 40-3H10Q76-20 54-94Z', INK, { opacity: 0.13 }),
       ink.path('M-68-122Q0-96 68-122L58-94Q0-76-58-94Z', '#FFD680'),
       stroke('M-38-72q-10 14-10 30', darken(CLOTH), 4),
-      PATCH,
     ],
     at,
   );
 }
 
-/** A butterfly net, held at x,y, with its hoop 150 above. */
-export function net(at: Placement): string {
-  const mesh = 'M0-200Q130-200 140-140Q90-100 0-100';
+/** The famous bag: the one with the patch. */
+export function bag(at: Placement, contents?: Fragment): string {
+  return openBag(at, contents) + place(PATCH, at);
+}
+
+/** A spare bag, stuffed and tied, standing on x,y and about 100 tall. */
+export function fullBag(at: Placement): string {
   return place(
     [
-      flat.path(mesh, COLOURS.ice, { opacity: 0.2 }),
-      stroke(`${mesh}M24-170Q90-170 138-142M24-132Q80-126 136-140M48-196q18 44 0 92M90-186q14 34 0 70`, COLOURS.ice, 3),
-      tube('M0 24V-100', COLOURS.wood, 8, 4),
-      tube('M0-100A26 50 0 1 1 .1-100', COLOURS.coral, 7, 4),
+      ink.path('M-12-76C-66-56-62 0-26 0H26C62 0 66-56 12-76L26-100Q0-92-26-100Z', CLOTH, { width: 4 }),
+      flat.path('M-21-98Q0-116 21-98Q0-92-21-98Z', COLOURS.white),
+      stroke('M-14-76H14', COLOURS.coral, 7),
     ],
     at,
   );
 }
 
-/** An open box with six round holes to fill, centred on x,y. */
-export function roundHoleBox(at: Placement = {}): string {
-  const holes = times(6, (i) => ink.circle((i % 3) * 44 - 44, i < 3 ? -22 : 22, 16, '#4A2452', THIN));
-  return place([ink.rect(-76, -52, 152, 104, COLOURS.pink, { radius: 12 }), holes], at);
+/** Held by a handle at x,y, and 150 long. */
+export function rollingPin(at: Placement): string {
+  return place([tube('M0 0H150', COLOURS.wood, 9, 4), ink.rect(24, -17, 102, 34, '#F2C488', { radius: 12 })], at);
 }
 
-export function spade(at: Placement = {}): string {
+/** Its eyepiece is at x,y, its handle ends 85 below, and it looks 140 to the right. */
+export function spyglass(at: Placement): string {
   return place(
-    [tube('M0-30V50M-14-32H14', COLOURS.wood, 8, 4), ink.path('M-26 46H26Q30 92 0 106Q-30 92-26 46Z', COLOURS.coral)],
+    [
+      tube('M50 0Q44 60 0 85', COLOURS.steel, 7, 3.5),
+      ink.rect(0, -9, 46, 18, COLOURS.gold, { radius: 4, width: 4 }),
+      ink.path('M40-13L128-20V20L40 13Z', COLOURS.coral, { width: 4 }),
+      ink.rect(122, -24, 18, 48, COLOURS.gold, { radius: 6, width: 4 }),
+    ],
     at,
   );
 }

@@ -19,15 +19,33 @@ import {
 import type { Placement } from '../../../kit';
 import { finds } from './collection';
 
-/** Ela's bedroom, with a shelf of finds. The floor starts at y 470. */
+/** Ela's bedroom, with nothing in it. The floor starts at y 470. */
 export function bedroom(): string {
   return join(
     sky(['#FFD9DE', '#FFB9C4']),
     stroke(times(8, (i) => `M${i * 80 + 20} 0V470`).join(''), COLOURS.white, 26, { opacity: 0.25 }),
     ink.rect(-10, 470, 620, 140, linear(['#E0A064', COLOURS.wood])),
     stroke('M0 515H600M0 562H600', darken(COLOURS.wood), 3, { opacity: 0.4 }),
-    finds(times(7, (i) => [105 + i * 65, 84])),
-    tube('M70 118H530', COLOURS.wood, 10, 4),
+  );
+}
+
+export function shelfOfFinds(): string {
+  return finds(times(6, (i) => [125 + i * 70, 84])) + tube('M80 118H520', COLOURS.wood, 10, 4);
+}
+
+/** On a plate that rests on x,y. */
+export function birthdayCake(at: Placement): string {
+  return place(
+    [
+      tube('M-22-54V-74M0-54V-78M22-54V-74', COLOURS.teal, 4, 2.5),
+      stroke('M-22-86v-3M0-90v-3M22-86v-3', COLOURS.orange, 10),
+      ink.rect(-44, -56, 88, 52, '#C9793E', { radius: 8, width: 4 }),
+      ink.path('M-44-34V-48q0-8 8-8H36q8 0 8 8V-34q-11 14-22 0q-11 14-22 0q-11 14-22 0q-11 14-22 0Z', '#FFF6E6', {
+        width: 4,
+      }),
+      tube('M-56-2H56', COLOURS.white, 5, 3.5),
+    ],
+    at,
   );
 }
 
