@@ -41,3 +41,9 @@ export const SWIPE: CSSAnimationKeyframes = {
   '0%, 100%': { transform: [{ translateX: '-70%' }] },
   '50%': { transform: [{ translateX: '70%' }] },
 };
+
+export const JUMP_FOR_JOY: CSSAnimationKeyframes = {
+  '0%, 55%, 100%': { transform: [{ translateY: '0%' }, { rotate: '0deg' }] },
+  '25%': { transform: [{ translateY: '-16%' }, { rotate: '-7deg' }] },
+  '77%': { transform: [{ translateY: '-7%' }, { rotate: '5deg' }] },
+};

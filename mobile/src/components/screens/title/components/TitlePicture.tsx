@@ -2,7 +2,7 @@ import { ANIMALS } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
-import { LivelyHero } from '@/components/common/LivelyHero';
+import { PlayfulHero } from '@/components/common/PlayfulHero';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { HORIZON } from '../horizon';
 import { TITLE_SCENES } from '../titleLayout';
@@ -26,7 +26,7 @@ export function TitlePicture(): ReactElement {
         const [x, y, side] = scene.heroes[animal];
         const size = side * unit;
         const corner = { left: x * width - size / 2, top: y * height - size / 2 };
-        return <LivelyHero key={animal} animal={animal} size={size} style={[styles.placed, corner]} />;
+        return <PlayfulHero key={animal} animal={animal} size={size} style={[styles.placed, corner]} />;
       })}
     </View>
   );
