@@ -126,7 +126,7 @@ test('a keyboard does the core job, shows where it is and never strays under a d
   await press('row-1');
   await page.getByTestId('catch-moment').waitFor();
   await expect(page.locator('[inert]').getByTestId('follow')).toBeAttached();
-  expect(await tabStops()).toEqual(['say-hello', 'catch-read']);
+  expect(await tabStops()).toEqual(['catch-read', 'say-hello']);
   await press('say-hello', 'follow', 'visitor-read', 'reader-next');
   while (await page.getByTestId('reader-next').count()) await press('reader-next');
   await press('back', 'back', 'tab-library');
