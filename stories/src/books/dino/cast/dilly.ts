@@ -3,7 +3,7 @@ import type { FaceMood, Fragment, Point } from '../../../kit';
 import { helmet, sleeve, SUIT, turnToLook, type Acting } from './gear';
 
 export const FEATHERS = '#FFDD55';
-const OPEN_BEAKED: readonly FaceMood[] = ['excited', 'laughing', 'surprised', 'talking', 'calling', 'crying', 'wonder'];
+const OPEN_BEAKED: readonly FaceMood[] = ['excited', 'laughing', 'surprised', 'talking', 'calling', 'wonder'];
 const DOWNCAST: readonly FaceMood[] = ['sad', 'crying', 'grumpy', 'worried', 'scared', 'thinking'];
 
 /** Where the far and the near wing tips go. */
@@ -40,15 +40,20 @@ interface DillyOptions extends Acting {
   holding?: Fragment;
 }
 
+const DROOPING_BEAK = join(
+  ink.path('M-3 22Q-1 7 10 4Q20 0 28 8Q36 15 45 17Q52 23 45 28Q22 32-3 22Z', COLOURS.orange, { width: 3.5 }),
+  stroke('M3 23Q20 12 44 26M20 9h2', INK, 2.5),
+);
+
 function beak(mood: FaceMood): string {
-  const corner = DOWNCAST.includes(mood) ? 21 : 9;
+  if (DOWNCAST.includes(mood)) return DROOPING_BEAK;
   const lower = OPEN_BEAKED.includes(mood)
     ? ink.path('M-2 12Q0 38 24 36Q46 36 44 28L36 14Z', '#F07F2E', { width: 3.5 }) +
       ink.path('M5 15Q10 31 36 28L33 15Z', '#9C2F55', { width: 1 })
     : ink.path('M-1 14Q4 30 24 28Q40 27 44 18Z', '#F07F2E', { width: 3.5 });
   return join(
     lower,
-    ink.path(`M-4 ${corner}Q0 7 8 5Q16 0 24 5Q34 10 46 7Q55 8 52 15Q44 22 22 20Q6 18-4 ${corner}Z`, COLOURS.orange, {
+    ink.path('M-4 9Q0 7 8 5Q16 0 24 5Q34 10 46 7Q55 8 52 15Q44 22 22 20Q6 18-4 9Z', COLOURS.orange, {
       width: 3.5,
     }),
     stroke('M19 9h2', INK, 2.5),
@@ -72,7 +77,7 @@ export function dillyHead({ mood = 'happy', lookAt, indoors, ...spot }: Acting):
 }
 
 /** The duck pilot. Her neck is at x,y, her feet 78 below and her tuft 90 above. */
-export function drawDilly(options: DillyOptions): string {
+function drawDilly(options: DillyOptions): string {
   const { mood = 'happy', lookAt, wings = 'down', legs = 'stand', holding, indoors, ...spot } = options;
   const [at, nod, gaze] = turnToLook(spot, lookAt, [10, -44]);
   const leg = [

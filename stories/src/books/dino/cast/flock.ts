@@ -58,7 +58,7 @@ const LEGS = {
 
 interface LambOptions extends Acting {
   legs?: keyof typeof LEGS;
-  /** Only Button, the littlest, has pink boots and a bow. */
+  /** Only Bobbin, the littlest, has pink boots and a bow. */
   boots?: string;
 }
 
@@ -82,12 +82,12 @@ export function drawLamb({ mood, lookAt, indoors, legs = 'stand', boots = BOW, .
   return place(body, at);
 }
 
-export function button(options: LambOptions, directions: Parameters<typeof character<LambOptions>>[3]): string {
-  return character('button', drawLamb, options, directions);
+export function bobbin(options: LambOptions, directions: Parameters<typeof character<LambOptions>>[3]): string {
+  return character('bobbin', drawLamb, options, directions);
 }
 
-/** Button curled up and seen from behind, standing on x,y. Only her bow tells her from the ice. */
-export function curledUpButton(at: Acting): string {
+/** Bobbin curled up and seen from behind, standing on x,y. Only her bow tells her from the ice. */
+export function curledUpBobbin(at: Acting): string {
   const lump = [
     place([ink.circle(0, 0, 21, LAMB_FACE, { width: 3.5 }), helmet(31)], { x: 16, y: -40 }),
     ink.path('M14-62l-12-9v19l24-19v19Z', BOW, { width: 3 }),

@@ -2,7 +2,7 @@ import { HERO_COLOURS, heroPoints, type HeroOptions, type HeroPoints } from '../
 import { dino } from '../../../heroes/animals/dino';
 import { drawCharacter } from '../../../heroes/fragments';
 import { suited } from '../../../heroes/rig/suited';
-import { actor, character, COLOURS, ink, join, place, stroke, tube } from '../../../kit';
+import { actor, character, COLOURS, ink, join, place, stroke, tag, tube } from '../../../kit';
 import type { Directions, Fragment, Placement } from '../../../kit';
 import { chunk } from '../scenery/ice';
 
@@ -20,8 +20,9 @@ export interface RumiOptions extends HeroOptions {
   tail?: Tail;
 }
 
+/** What it wears is drawn with the kit, so it must not inherit the rig's outline. */
 function dressTail(bare: string, { lift, wearing, acts }: Tail): string {
-  const tail = place([bare, wearing], { rotate: lift });
+  const tail = place([bare, wearing && tag('g', { stroke: 'none' }, wearing)], { rotate: lift });
   return acts ? actor('tail', tail, { pivot: [0, 0], ...acts }) : tail;
 }
 

@@ -91,10 +91,10 @@ const teapotFlies = picture(
 );
 
 const cheerUp = picture(
-  zoom(kitchen('#F6C7A6', GARDEN), { x: 160, y: 375, scale: 1.9 }),
-  shadow(190, 500, 250),
+  zoom(kitchen('#F6C7A6', GARDEN), { x: 150, y: 375, scale: 2 }),
+  shadow(210, 500, 250),
   rumi(
-    { x: 190, y: 335, size: 330, helmet: false, pose: 'curl', mood: 'sad', lookAt: [330, 500], tail: { lift: -25 } },
+    { x: 215, y: 342, size: 315, helmet: false, pose: 'curl', mood: 'sad', lookAt: [330, 500], tail: { lift: -25 } },
     { tap: 'squash', tapped: { mood: 'shy', lookAt: [440, 370] } },
   ),
   shadow(445, 500, 120),
@@ -107,7 +107,7 @@ const cheerUp = picture(
       tapped: { mood: 'laughing' },
     },
   ),
-  brokenTeapot({ x: 315, y: 505, scale: 0.9 }),
+  brokenTeapot({ x: 345, y: 512, scale: 0.9 }),
   actor(
     'saturn',
     speechBubble({
@@ -164,6 +164,7 @@ const backingOut = picture(
   ringPlain(340, { x: 130, r: 190 }, 4),
   ship({ x: 490, y: 290, scale: 1.5, rotate: 6, window: false }),
   actor('dilly', dillyHead({ x: 494, y: 268, scale: 0.85, lookAt: [270, 280], mood: 'talking', indoors: true }), {
+    idle: 'breathe',
     tap: 'squash',
     tapped: dillyHead({ x: 494, y: 268, scale: 0.85, lookAt: [270, 280], mood: 'surprised', indoors: true }),
   }),
@@ -194,8 +195,13 @@ const piecesEverywhere = picture(
   rays({ y: 320 }),
   iceField({ count: 46, largest: 34, seed: 12 }),
   rumi(
-    { x: 285, y: 400, size: 430, pose: 'cheer', mood: 'scared', lookAt: [480, 250] },
-    { opens: { motion: 'shiver', after: 500 }, before: { mood: 'asleep' }, tap: 'squash', tapped: { mood: 'crying' } },
+    { x: 295, y: 385, size: 410, pose: 'cheer', mood: 'scared', lookAt: [480, 250], tail: { lift: -30 } },
+    {
+      opens: { motion: 'shiver', after: 500 },
+      before: { mood: 'straining' },
+      tap: 'squash',
+      tapped: { mood: 'crying' },
+    },
   ),
   actor('ice', chunk({ x: 490, y: 215, r: 48, seed: 3 }), {
     idle: 'float',
@@ -203,7 +209,7 @@ const piecesEverywhere = picture(
     tap: 'spin',
     pivot: 'middle',
   }),
-  chunk({ x: 60, y: 560, r: 80, seed: 6 }),
+  chunk({ x: 50, y: 590, r: 70, seed: 6 }),
   chunk({ x: 520, y: 530, r: 70, seed: 9 }),
 );
 
@@ -231,12 +237,19 @@ const stickyTape = picture(
   rumi(
     {
       ...taping,
-      holding: tapeRoll({ scale: 0.9, rotate: -20 }),
+      holding: tapeRoll({ y: 24, scale: 1.05, rotate: -20 }),
       tail: { ...TAPED.tail, acts: { opens: { ...WAG, sound: null }, tap: WAG } },
     },
     { tap: 'hold', tapped: { mood: 'crying' } },
   ),
 );
+
+const MAGNIFIED_GRAINS = [
+  tube('M56 8L96-4', COLOURS.coral, 9, 3.5),
+  ink.circle(136, -16, 48, COLOURS.gold, { width: 4 }),
+  ink.circle(136, -16, 39, '#2B2273', { width: 3 }),
+  iceDust({ x: 110, y: -42, width: 52, height: 52, count: 20 }),
+];
 
 const sugarAndHouses = picture(
   ringPlain(290, { x: 170, r: 180 }, 7, BLUE_SPACE),
@@ -255,14 +268,13 @@ const sugarAndHouses = picture(
   ),
   rumi(
     {
-      x: 170,
-      y: 420,
+      x: 160,
+      y: 400,
       size: 230,
-      pose: 'hold',
+      pose: 'float',
       mood: 'wonder',
       lookAt: [450, 200],
       ...TAPED,
-      holding: iceDust({ x: 4, y: -32, width: 50, height: 28, count: 14 }),
     },
     {
       opens: { motion: 'hold', ms: 1600, sound: null },
@@ -272,8 +284,17 @@ const sugarAndHouses = picture(
     },
   ),
   dilly(
-    { x: 365, y: 462, scale: 0.78, rotate: 10, wings: 'up', legs: 'float', mood: 'talking', lookAt: [180, 380] },
-    { idle: 'float', tap: 'spin', tapped: { mood: 'laughing' }, pivot: 'middle' },
+    {
+      x: 420,
+      y: 470,
+      scale: 0.8,
+      wings: 'point',
+      legs: 'float',
+      mood: 'talking',
+      lookAt: [180, 380],
+      holding: MAGNIFIED_GRAINS,
+    },
+    { idle: 'float', tap: 'wiggle', tapped: { mood: 'laughing' }, pivot: 'middle' },
   ),
 );
 

@@ -29,6 +29,8 @@ import { chunk, iceField } from '../scenery/ice';
 import { basket, ship, sock } from '../scenery/props';
 import { BLUE_SPACE, gapAcross, gapAhead, GOLDEN_SPACE, ringPlain, ringsFromAbove } from '../scenery/rings';
 
+const UPTURNED_BASKET = basket({ x: 132, y: 398, rotate: -10, scale: 0.9 });
+
 const sockBasket = picture(
   houseboat({ window: [470, 170, 70], view: [space(2), saturn({ x: 480, y: 170, r: 36 })] }),
   washingLine({ x: 50, y: 105 }),
@@ -43,16 +45,17 @@ const sockBasket = picture(
       tapped: { mood: 'giggling' },
     },
   ),
-  actor(
-    'basket',
-    [sock({ x: 88, y: 432, rotate: 8, colour: COLOURS.violet }), basket({ x: 130, y: 394, rotate: -12, scale: 0.9 })],
-    { opens: { motion: 'fall', x: 40, y: -190, turn: 150, after: 400 }, tap: 'hop', pivot: 'middle' },
-  ),
+  actor('basket', [sock({ x: 88, y: 432, rotate: 8, colour: COLOURS.violet }), UPTURNED_BASKET], {
+    opens: { motion: 'leap', x: 105, y: 135, turn: 192, after: 150 },
+    before: UPTURNED_BASKET,
+    tap: 'hop',
+    pivot: 'middle',
+  }),
   sock({ x: 225, y: 545, rotate: 100, colour: COLOURS.gold }),
   sock({ x: 205, y: 262, rotate: 40, colour: COLOURS.pink }),
   rumi(
     {
-      x: 375,
+      x: 385,
       y: 375,
       size: 305,
       helmet: false,
@@ -60,7 +63,7 @@ const sockBasket = picture(
       flip: false,
       mood: 'embarrassed',
       lookAt: [135, 400],
-      tail: { acts: { opens: SWISH, tap: SWISH } },
+      tail: { lift: -32, acts: { opens: { ...SWISH, turn: -24 }, tap: SWISH } },
     },
     {
       opens: { motion: 'hop', ms: 1200, sound: null },
@@ -76,9 +79,9 @@ const sorryIce = picture(
   iceField({ count: 40, seed: 22 }),
   chunk({ x: 165, y: 140, r: 66, seed: 9 }),
   chunk({ x: 490, y: 450, r: 86, seed: 6 }),
-  burst({ x: 168, y: 368, r: 34 }),
+
   burst({ x: 408, y: 232, r: 34 }),
-  actor('ice', chunk({ x: 92, y: 345, r: 72, seed: 2 }), {
+  actor('ice', chunk({ x: 80, y: 350, r: 64, seed: 2 }), {
     opens: { motion: 'lunge', x: -45, turn: -20, after: 200, sound: 'bump' },
     tap: 'wiggle',
     pivot: 'middle',
@@ -88,6 +91,7 @@ const sorryIce = picture(
     tap: 'wiggle',
     pivot: 'middle',
   }),
+  burst({ x: 145, y: 345, r: 30 }),
   rumi(
     {
       x: 290,
@@ -119,11 +123,11 @@ const thinAsANoodle = picture(
       dottedTrail('M405 440L352 296', COLOURS.coral, 8),
       flat.circle(...GAP, 30, 'none', { stroke: COLOURS.coral, width: 7 }),
     ],
-    { opens: { motion: 'appear', after: 500 }, tap: 'swell', pivot: [410, 450] },
+    { opens: { motion: 'appear', after: 500 }, tap: 'glimmer', pivot: [410, 450] },
   ),
-  shadow(160, 560, 200),
+  shadow(190, 560, 200),
   rumi(
-    { x: 160, y: 420, size: 280, helmet: false, pose: 'shrug', view: 'side', mood: 'worried', lookAt: GAP },
+    { x: 195, y: 425, size: 270, helmet: false, pose: 'hips', view: 'side', mood: 'worried', lookAt: GAP },
     {
       opens: { motion: 'lunge', turn: 9, after: 1100, sound: null },
       before: { mood: 'curious' },
@@ -193,8 +197,8 @@ const squeezyBit = picture(
   actor(
     'tow',
     [
-      stroke(`M440 290Q430 420 ${rumiPoints(towed).hand}`, COLOURS.gold, 5),
-      actor('rocket', ship({ x: 400, y: 215, scale: 0.68, rotate: 8, flame: 0.4 }), { tap: 'squash' }),
+      stroke(`M390 286Q420 430 ${rumiPoints(towed).hand}`, COLOURS.gold, 5),
+      actor('rocket', ship({ x: 400, y: 215, scale: 0.68, rotate: 8 }), { tap: 'squash' }),
       rumi(towed, { tap: { motion: 'hold', sound: 'patter' }, tapped: { mood: 'scared' } }),
     ],
     { idle: 'float', opens: { motion: 'glide', x: -70, y: 150, scale: 1.3, ms: 2600 }, pivot: 'middle' },
@@ -241,7 +245,7 @@ const twirl = picture(
     pivot: 'middle',
   }),
   swish({ x: 150, y: 370 }),
-  actor('ice', chunk({ x: 112, y: 285, r: 17, seed: 3 }), {
+  actor('ice', chunk({ x: 100, y: 310, r: 17, seed: 3 }), {
     opens: { motion: 'glide', x: 30, y: 40, turn: -200, after: 1900, ms: 700, sound: 'pop' },
     tap: 'spin',
     pivot: 'middle',
@@ -255,7 +259,7 @@ const twirl = picture(
       view: 'threeQuarter',
       mood: 'laughing',
       tilt: 6,
-      tail: { acts: { opens: { ...SWISH, after: 1700 } } },
+      tail: { lift: -28, acts: { opens: { ...SWISH, after: 1700 } } },
     },
     { idle: 'float', opens: { motion: 'spin', ms: 1800 }, tap: 'spin', tapped: { mood: 'singing' }, pivot: 'middle' },
   ),
@@ -275,7 +279,7 @@ const saturnSaysBaa = picture(
     }),
     { opens: { motion: 'appear', after: 900 }, tap: 'wiggle', pivot: [455, 270] },
   ),
-  soundWaves({ x: 335, y: 215, rotate: 145, gap: 14 }),
+  soundWaves({ x: 205, y: 232, rotate: -50, gap: 12 }),
   rumi(
     { x: 185, y: 385, size: 280, pose: 'think', mood: 'curious', lookAt: [470, 230], tilt: -8 },
     {
@@ -296,7 +300,7 @@ const saturnSaysBaa = picture(
       tapped: { mood: 'giggling' },
     },
   ),
-  actor('question', questionMark({ x: 160, y: 165, rotate: -10 }), {
+  actor('question', questionMark({ x: 125, y: 185, rotate: -14 }), {
     opens: { motion: 'appear', after: 1700, sound: null },
   }),
 );
@@ -305,7 +309,16 @@ export const pictures: ChapterPictures = {
   cover: picture(
     sky('space'),
     ringsFromAbove([20, 20], 270),
-    drawRumi({ x: 330, y: 350, size: 400, pose: 'jump', view: 'threeQuarter', mood: 'laughing', tilt: 8 }),
+    drawRumi({
+      x: 345,
+      y: 350,
+      size: 400,
+      pose: 'jump',
+      view: 'threeQuarter',
+      mood: 'laughing',
+      tilt: 8,
+      tail: { lift: -28 },
+    }),
   ),
   pages: [sockBasket, sorryIce, thinAsANoodle, worriedParcel, squeezyBit, roomForTheMoon, twirl, saturnSaysBaa],
 };

@@ -5,7 +5,6 @@ import {
   glow,
   hearts,
   picture,
-  place,
   questionMark,
   sky,
   soundWaves,
@@ -16,7 +15,7 @@ import {
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { dilly } from '../cast/dilly';
-import { button, curledUpButton, drawLamb, moss } from '../cast/flock';
+import { bobbin, curledUpBobbin, drawLamb, moss } from '../cast/flock';
 import { drawRumi, rumi, WAG } from '../cast/rumi';
 import { chunk, chunks, woollyField, woollyLumps } from '../scenery/ice';
 import { titan } from '../scenery/moons';
@@ -28,8 +27,11 @@ const LUMPY_SPACE = ['#2B2273', '#6A5CB8', '#A9A3DC'];
 
 const smallAndWhite = picture(
   sky(LUMPY_SPACE),
-  woollyField({ seed: 31, count: 130, largest: 44, y: -120, height: 730 }),
-  glow(250, 380, 230, '#2B2273', 0.9),
+  woollyField(31, [
+    [240, 305, 125],
+    [215, 450, 125],
+    [415, 175, 95],
+  ]),
   rumi(
     { x: 240, y: 385, size: 290, pose: 'shrug', flip: false, mood: 'worried', lookAt: [70, 330] },
     {
@@ -41,7 +43,7 @@ const smallAndWhite = picture(
     },
   ),
   actor(
-    'button',
+    'bobbin',
     [
       soundWaves({ x: 312, y: 270, rotate: -45, gap: 10, count: 2 }),
       speechBubble({
@@ -67,32 +69,32 @@ const foundYou = picture(
   actor('wrong lumps', woollyLumps(TEN_WRONG_LUMPS), { tap: 'wiggle' }),
   rumi(
     {
-      x: 320,
-      y: 380,
-      size: 290,
+      x: 325,
+      y: 395,
+      size: 280,
       pose: 'hold',
       view: 'side',
       flip: true,
       mood: 'embarrassed',
       lookAt: [215, 410],
-      holding: woollyLumps([[26, -14, 40]]),
+      holding: woollyLumps([[26, -4, 36]]),
     },
     { opens: { motion: 'hop', ms: 1500 }, before: { mood: 'laughing' }, tap: 'squash', tapped: { mood: 'excited' } },
   ),
   dilly(
-    { x: 485, y: 345, scale: 0.9, wings: 'point', legs: 'float', mood: 'calling', lookAt: [390, 150] },
+    { x: 488, y: 325, scale: 0.84, wings: 'point', legs: 'float', mood: 'calling', lookAt: [390, 150] },
     { idle: 'float', tap: 'squash', tapped: { mood: 'thinking' } },
   ),
   actor(
     'dumpling',
     speechBubble({
-      x: 370,
+      x: 375,
       y: 140,
-      width: 180,
-      height: 130,
+      width: 200,
+      height: 160,
       towards: [445, 245],
       colour: COLOURS.gold,
-      content: [pan({ y: 20, scale: 0.42 }), drawLamb({ x: 8, y: -28, scale: 0.42, mood: 'sad' })],
+      content: [pan({ y: 34, scale: 0.45 }), drawLamb({ x: 12, y: -18, scale: 0.66, mood: 'sad' })],
     }),
     { opens: { motion: 'appear', after: 1900 }, tap: 'wiggle', pivot: [445, 245] },
   ),
@@ -127,9 +129,9 @@ const notMyTail = picture(
 );
 
 const expertOnMesses = picture(
-  wavyLane({ edges: [20, 495], near: () => 17, wavelength: 130, seed: 34 }),
+  wavyLane({ edges: [20, 495], near: () => 17, wavelength: 130, colours: LUMPY_SPACE.slice(0, 2), seed: 34 }),
   rumi(
-    { x: 240, y: 300, size: 350, pose: 'lieOnTummy', mood: 'determined', lookAt: [470, 480], pointAt: [440, 480] },
+    { x: 290, y: 335, size: 300, pose: 'crouch', mood: 'determined', pointAt: [430, 490], tail: { lift: -20 } },
     {
       idle: 'float',
       opens: { motion: 'lunge', x: 16, y: 14, turn: 4, sound: 'hum' },
@@ -142,11 +144,11 @@ const expertOnMesses = picture(
   actor(
     'old messes',
     thoughtBubble({
-      x: 190,
+      x: 165,
       y: 160,
-      width: 220,
-      height: 130,
-      towards: [255, 255],
+      width: 190,
+      height: 125,
+      towards: [225, 265],
       content: [
         brokenTeapot({ y: 12, scale: 0.62 }),
         sock({ x: -45, y: -26, rotate: -50, scale: 0.8, colour: COLOURS.violet }),
@@ -156,23 +158,23 @@ const expertOnMesses = picture(
     { opens: { motion: 'appear', after: 1000 }, tap: 'shiver' },
   ),
   dilly(
-    { x: 485, y: 215, scale: 0.9, rotate: -14, wings: 'forward', legs: 'float', mood: 'curious', lookAt: [340, 350] },
+    { x: 492, y: 190, scale: 0.84, rotate: -14, wings: 'forward', legs: 'float', mood: 'curious', lookAt: [340, 350] },
     { idle: 'float', tap: 'wiggle', tapped: { mood: 'giggling' } },
   ),
 );
 
 const biggerAndBigger = picture(
-  wavyLane({ edges: [110, 430], near: (x) => 3 + (Math.max(x, 0) / 600) ** 1.5 * 75, wavelength: 104, seed: 35 }),
+  wavyLane({ edges: [110, 430], near: (x) => 3 + (Math.max(x, 0) / 600) ** 1.5 * 58, wavelength: 130, seed: 35 }),
   actor(
     'chase',
     [
-      speedLines({ x: 270, y: 285, length: 70, spread: 60 }),
+      speedLines({ x: 280, y: 335, length: 70, spread: 36 }),
       dilly(
-        { x: 155, y: 270, scale: 0.68, rotate: 48, wings: 'up', legs: 'float', mood: 'excited', lookAt: [520, 380] },
+        { x: 140, y: 280, scale: 0.74, rotate: 48, wings: 'up', legs: 'float', mood: 'excited', lookAt: [520, 380] },
         { tap: 'spin', tapped: { mood: 'laughing' }, pivot: 'middle' },
       ),
       rumi(
-        { x: 365, y: 262, size: 215, pose: 'fly', view: 'side', mood: 'determined', lookAt: [560, 360] },
+        { x: 370, y: 275, size: 240, pose: 'fly', view: 'side', mood: 'determined', lookAt: [560, 360] },
         { tap: { motion: 'lunge', x: 40, y: -10 }, tapped: { mood: 'excited' }, pivot: 'middle' },
       ),
     ],
@@ -183,8 +185,8 @@ const biggerAndBigger = picture(
 const theDumpling = picture(
   wavyLane({
     edges: [95, 490],
-    near: (x) => (x < 420 ? 14 + x / 16 : 0),
-    far: (x) => (x > 400 ? 26 : 0),
+    near: (x) => (x < 420 ? 12 + x / 22 : 0),
+    far: (x) => (x > 370 ? 22 : 0),
     wavelength: 100,
     seed: 36,
   }),
@@ -206,7 +208,7 @@ const theDumpling = picture(
     'pan',
     [
       pan({ x: 380, y: 320, scale: 1.3, rotate: -12 }),
-      actor('lump', curledUpButton({ x: 375, y: 222, scale: 0.8 }), {
+      actor('lump', curledUpBobbin({ x: 372, y: 232, scale: 0.85 }), {
         opens: { motion: 'shiver', after: 2500 },
         tap: 'hop',
       }),
@@ -229,9 +231,9 @@ const theDumpling = picture(
 );
 
 const foundHer = picture(
-  wavyLane({ edges: [70, 640], near: () => 0, far: () => 16, seed: 37 }),
+  wavyLane({ edges: [70, 640], near: () => 0, far: () => 16, colours: GOLDEN_SPACE, seed: 37 }),
   glow(260, 380, 300, COLOURS.gold, 0.5),
-  pan({ x: 300, y: 720, scale: 3.4 }),
+  pan({ x: 300, y: 700, scale: 3.5 }),
   rumi(
     { x: 375, y: 335, size: 320, pose: 'sit', flip: false, mood: 'happy', lookAt: [170, 400], tail: { lift: -28 } },
     {
@@ -241,8 +243,8 @@ const foundHer = picture(
       tapped: { mood: 'proud' },
     },
   ),
-  button(
-    { x: 170, y: 432, scale: 1.1, rotate: 6, legs: 'hug', mood: 'laughing' },
+  bobbin(
+    { x: 188, y: 428, scale: 1.1, rotate: 8, legs: 'hug', mood: 'laughing' },
     {
       opens: { motion: 'leap', x: -80, y: 14, after: 300 },
       before: { mood: 'excited' },
@@ -259,19 +261,19 @@ const foundHer = picture(
 const orangeMoon = picture(
   space(38),
   actor('titan', titan({ x: 455, y: 165, r: 56 }), {
-    opens: { motion: 'dawn', after: 1500 },
+    opens: { motion: 'swell', after: 2400 },
     tap: 'swell',
     pivot: 'middle',
   }),
   actor(
     'going home',
     [
-      moss({ x: 130, y: 190, scale: 0.55, rotate: -8, hand: 'wave', mood: 'talking', lookAt: [250, 350] }, {}),
-      place(drawLamb({ scale: 0.55, legs: 'leap', mood: 'laughing' }), { x: 225, y: 205, rotate: 14 }),
+      moss({ x: 140, y: 190, scale: 0.62, rotate: -8, hand: 'wave', mood: 'talking', lookAt: [250, 350] }, {}),
+      bobbin({ x: 232, y: 196, scale: 0.6, rotate: 14, legs: 'leap', mood: 'laughing' }, {}),
     ],
     {
       idle: 'float',
-      opens: { motion: 'glide', x: -10, y: 110, scale: 1.25, ms: 2600 },
+      opens: { motion: 'glide', x: -50, y: 55, scale: 1.2, ms: 2600 },
       tap: 'wiggle',
       pivot: 'middle',
     },
@@ -296,9 +298,9 @@ const orangeMoon = picture(
 export const pictures: ChapterPictures = {
   cover: picture(
     sky(BLUE_SPACE),
-    pan({ x: 390, y: 470, scale: 1.9, rotate: -12 }),
-    drawLamb({ x: 420, y: 275, scale: 1.5, mood: 'excited', lookAt: [170, 200] }),
-    drawRumi({ x: 150, y: 260, size: 320, pose: 'fly', mood: 'excited', lookAt: [420, 240] }),
+    pan({ x: 410, y: 480, scale: 1.7, rotate: -12 }),
+    drawLamb({ x: 440, y: 310, scale: 1.4, mood: 'excited', lookAt: [170, 200] }),
+    drawRumi({ x: 200, y: 250, size: 310, pose: 'float', mood: 'excited', reachFor: [420, 300] }),
   ),
   pages: [smallAndWhite, foundYou, notMyTail, expertOnMesses, biggerAndBigger, theDumpling, foundHer, orangeMoon],
 };

@@ -11,7 +11,6 @@ import {
   ink,
   join,
   picture,
-  scatter,
   shadow,
   sky,
   sleepMarks,
@@ -20,6 +19,7 @@ import {
   speedLines,
   stroke,
   thoughtBubble,
+  times,
   tube,
 } from '../../../kit';
 import type { FaceMood, Point } from '../../../kit';
@@ -36,7 +36,10 @@ const WATER = ink.path(
   { width: 4 },
 );
 
-const SWIM_RING = tube('M-36-30Q-54-24-62-2', COLOURS.gold, 13, 3) + stroke('M-49-21l-4 4', COLOURS.coral, 13);
+const SWIM_RING = [
+  tube('M-40 50Q0 72 40 50', COLOURS.gold, 17, 3.5),
+  stroke('M-22 51l-4 13M4 54v14M28 48l5 13', COLOURS.coral, 7),
+];
 const NIGHTCAP = [
   ink.path('M-74-44Q-74-76-96-78Q-62-92-50-52Z', COLOURS.blue, { width: 3 }),
   tube('M-74-43L-50-51', COLOURS.white, 6, 2.5),
@@ -58,8 +61,8 @@ const SPLASHES = [-1, 1].map((side) => [
 ]);
 
 const homesick = picture(
-  houseboat({ window: [465, 275, 105], wall: '#D9D2F5', view: [space(41), titan({ x: 478, y: 258, r: 52 })] }),
-  actor('pond', thoughtBubble({ x: 290, y: 160, width: 190, height: 136, towards: [365, 350], content: POND }), {
+  houseboat({ window: [470, 265, 88], wall: '#D9D2F5', view: [space(41), titan({ x: 478, y: 258, r: 48 })] }),
+  actor('pond', thoughtBubble({ x: 275, y: 155, width: 190, height: 136, towards: [352, 365], content: POND }), {
     opens: { motion: 'dawn', ms: 1400 },
     tap: 'swell',
   }),
@@ -74,7 +77,7 @@ const homesick = picture(
       mood: 'excited',
       pointAt: [478, 258],
       lookAt: [390, 410],
-      tail: { wearing: SWIM_RING },
+      wearing: { body: SWIM_RING },
     },
     { opens: { motion: 'hop', after: 1500 }, before: { mood: 'worried' }, tap: 'wiggle', tapped: { mood: 'laughing' } },
   ),
@@ -88,7 +91,7 @@ const homesick = picture(
 const aLake = picture(
   titanShore(250, 440, 42),
   shadow(105, 468, 150),
-  actor('rocket', ship({ x: 105, y: 348, window: false }), { tap: 'squash' }),
+  ship({ x: 105, y: 348, window: false }),
   pebbles([
     [90, 555, 1],
     [500, 550, 0.9],
@@ -108,7 +111,7 @@ const aLake = picture(
         { tap: 'hop', tapped: { mood: 'excited' } },
       ),
     ],
-    { opens: { motion: 'walk', x: -190, y: 40, ms: 1500 } },
+    { opens: { motion: 'walk', x: -125, y: 30, ms: 1500 } },
   ),
 );
 
@@ -116,7 +119,7 @@ const BY_THE_TAIL: Point = [345, 355];
 
 const justInTime = picture(
   titanShore(190, 640, 43),
-  ink.path('M-10 440Q170 420 290 490Q340 540 330 610H-10Z', '#B9713C'),
+  ink.path('M-10 430Q200 405 325 460Q370 510 345 610H-10Z', '#B9713C'),
   stroke('M394 530q56 30 110 0M370 548q80 40 160 0', COLOURS.ice, 4, { opacity: 0.6 }),
   actor(
     'cold',
@@ -129,12 +132,12 @@ const justInTime = picture(
   ),
   shadow(225, 492, 190),
   dilly(
-    { x: 408, y: 335, rotate: 48, scale: 1.05, wings: 'up', legs: 'run', mood: 'surprised', lookAt: [480, 500] },
+    { x: 402, y: 332, rotate: 30, scale: 1.05, wings: 'up', legs: 'run', mood: 'scared', lookAt: [560, 430] },
     {
       opens: { motion: 'swing', turn: 16, sound: 'boing' },
       before: { mood: 'laughing' },
       tap: { motion: 'swing', turn: -10 },
-      tapped: { mood: 'scared' },
+      tapped: { mood: 'dizzy' },
       pivot: BY_THE_TAIL,
     },
   ),
@@ -154,27 +157,25 @@ const slowRain = picture(
   stroke('M440 340q40 14 80 0M480 400q30 10 60 0', '#FFD9A0', 3, { opacity: 0.6 }),
   actor(
     'rain',
-    scatter({ seed: 3, count: 13, x: 80, width: 460, y: 150, height: 220 }).map(([x, y]) =>
-      droplet({ x, y, scale: 0.8, colour: '#FFD9A0' }),
-    ),
+    times(13, (i) => droplet({ x: 70 + i * 39, y: 160 + ((i * 83) % 190), scale: 0.85, colour: '#FFD9A0' })),
     { opens: { motion: 'glide', y: -200, ms: 4400, sound: 'patter' } },
   ),
   cloud({ x: 150, y: 50, scale: 2.2, colour: '#5A3442' }),
   cloud({ x: 430, y: 70, scale: 2.2, colour: '#4A2A3C' }),
-  shadow(145, 492, 160),
+  shadow(175, 492, 160),
   rumi(
-    { x: 145, y: 370, size: 240, pose: 'stand', mood: 'worried', lookAt: [390, 420], reachFor: [260, 400] },
+    { x: 175, y: 365, size: 255, pose: 'stand', mood: 'worried', lookAt: [390, 420], reachFor: [300, 400] },
     { tap: { motion: 'lunge', x: 24, turn: 5, sound: 'hum' }, tapped: { mood: 'sad' } },
   ),
-  shadow(390, 530, 170),
+  shadow(405, 530, 150),
   dilly(
-    { x: 385, y: 440, scale: 1.4, rotate: 6, legs: 'sit', mood: 'sad', lookAt: [560, 480] },
+    { x: 400, y: 455, scale: 1.2, rotate: 6, legs: 'sit', mood: 'sad', lookAt: [560, 480] },
     { tap: 'shiver', tapped: { mood: 'crying' } },
   ),
 );
 
 const tripped: RumiOptions = {
-  x: 235,
+  x: 255,
   y: 330,
   size: 330,
   pose: 'lieOnTummy',
@@ -188,7 +189,7 @@ const noseToNose = picture(
   pebbles([
     [120, 550, 1.1],
     [330, 565, 0.8],
-    [110, 280, 0.5],
+    [530, 340, 0.5],
   ]),
   shadow(475, 262, 70),
   dilly(
@@ -196,14 +197,14 @@ const noseToNose = picture(
     { tap: 'hop', tapped: { mood: 'curious' } },
   ),
   shadow(260, 494, 340),
-  glow(470, 455, 120, COLOURS.ice, 0.9),
+  glow(455, 450, 120, COLOURS.ice, 0.9),
   rumi(tripped, {
     opens: { motion: 'fall', x: -60, y: -50, turn: -45, after: 200 },
     before: { mood: 'scared' },
     tap: 'squash',
     tapped: { mood: 'talking' },
   }),
-  actor('pebble', [pebble({ x: 470, y: 458, scale: 1.9 }), sparkle(495, 402, 20, COLOURS.white)], {
+  actor('pebble', [pebble({ x: 455, y: 452, scale: 2.1 }), sparkle(490, 392, 20, COLOURS.white)], {
     opens: { motion: 'swell', after: 1400 },
     tap: 'hop',
   }),
@@ -284,7 +285,7 @@ const aPond = picture(
     [
       actor('dilly', bather('laughing'), {
         idle: 'sway',
-        opens: { motion: 'fall', y: -130, sound: 'boing' },
+        opens: { motion: 'leap', y: 20, ms: 1000 },
         before: bather('wonder'),
         tap: 'wiggle',
         tapped: bather('excited'),
@@ -346,8 +347,8 @@ const wideAwake = picture(
 export const pictures: ChapterPictures = {
   cover: picture(
     sky(TITAN_HAZE),
-    drawRumi({ x: 420, y: 320, size: 440, helmet: false, mood: 'laughing', lookAt: [200, 340] }),
-    tub([bather('laughing'), WATER, SPLASHES], { x: 205, y: 580, scale: 1.45 }),
+    drawRumi({ x: 395, y: 290, size: 400, helmet: false, mood: 'laughing', lookAt: [200, 340] }),
+    tub([bather('laughing'), WATER], { x: 200, y: 580, scale: 1.4 }),
   ),
   pages: [homesick, aLake, justInTime, slowRain, noseToNose, onPurpose, aPond, wideAwake],
 };

@@ -23,11 +23,11 @@ import {
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { dilly } from '../cast/dilly';
-import { button, drawLamb, moss } from '../cast/flock';
+import { bobbin, drawLamb, moss } from '../cast/flock';
 import { drawRumi, rumi, SWISH, WAG } from '../cast/rumi';
 import { helm, houseboat } from '../scenery/houseboat';
 import { iceDust } from '../scenery/ice';
-import { kitchen, table } from '../scenery/kitchen';
+import { kitchen, stool, table } from '../scenery/kitchen';
 import { enceladus, fountain, snowfield } from '../scenery/moons';
 import { ship, tapeRoll, teacup, teapot } from '../scenery/props';
 import { BLUE_SPACE, mistyRing } from '../scenery/rings';
@@ -57,8 +57,8 @@ const whiteAsIcing = picture(
       mood: 'worried',
       lookAt: [290, 480],
       reachFor: [
-        [232, 468],
-        [190, 468],
+        [248, 486],
+        [192, 490],
       ],
       wearing: { body: BOW_TIE },
     },
@@ -86,9 +86,18 @@ const giantBounce = picture(
     opens: { motion: 'appear', after: 1800, sound: 'bump' },
   }),
   rumi(
-    { x: 300, y: 395, size: 255, pose: 'landOnBottom', flip: true, mood: 'surprised', lookAt: [480, 220] },
     {
-      opens: { motion: 'leap', x: -190, y: -110, turn: -50, scale: 0.5, ms: 2400 },
+      x: 300,
+      y: 395,
+      size: 255,
+      pose: 'landOnBottom',
+      flip: true,
+      mood: 'surprised',
+      lookAt: [480, 220],
+      tail: { lift: -45 },
+    },
+    {
+      opens: { motion: 'leap', x: -160, y: -100, turn: -15, scale: 0.5, ms: 2400 },
       before: { mood: 'excited', lookAt: [100, 300] },
       tap: 'hop',
       tapped: { mood: 'dizzy' },
@@ -101,7 +110,7 @@ const askingFirst = picture(
   actor('spray', fountain({ x: 100, y: 455 }), { tap: 'swell' }),
   shadow(455, 528, 140),
   moss(
-    { x: 450, y: 420, scale: 0.95, mood: 'curious', lookAt: [260, 310] },
+    { x: 445, y: 415, scale: 1, mood: 'curious', lookAt: [260, 310] },
     { tap: 'squash', tapped: { mood: 'laughing' } },
   ),
   shadow(235, 542, 220),
@@ -114,7 +123,7 @@ const askingFirst = picture(
       flip: false,
       mood: 'curious',
       lookAt: [450, 370],
-      holding: tapeRoll({ x: 6, rotate: 70 }),
+      holding: tapeRoll({ x: 12, y: 26, scale: 1.15, rotate: 20 }),
     },
     {
       opens: { motion: 'hold', ms: 1600, sound: null },
@@ -188,8 +197,8 @@ const holdMyTail = picture(
     },
     { tap: 'squash', tapped: { mood: 'laughing' } },
   ),
-  button(
-    { x: 158, y: 435, scale: 1.05, mood: 'shy', lookAt: [380, 320] },
+  bobbin(
+    { x: 150, y: 418, scale: 1.1, mood: 'shy', lookAt: [380, 320] },
     {
       opens: { motion: 'glide', x: -30, y: 55, after: 400, sound: null },
       before: { mood: 'worried' },
@@ -212,25 +221,25 @@ const theDance = picture(
     'line',
     [
       moss(
-        { x: 215, y: 165, scale: 0.66, rotate: -38, flip: true, hand: 'out', mood: 'laughing' },
+        { x: 200, y: 192, scale: 0.72, rotate: -14, flip: true, hand: 'pointDown', mood: 'laughing' },
         { idle: undefined, tap: 'wiggle', pivot: 'middle' },
       ),
       dilly(
-        { x: 128, y: 272, scale: 0.76, rotate: 40, wings: 'up', legs: 'run', mood: 'laughing' },
+        { x: 122, y: 292, scale: 0.78, rotate: 8, wings: 'up', legs: 'run', mood: 'laughing' },
         { idle: undefined, tap: 'wiggle', pivot: 'middle' },
       ),
-      drawLamb({ x: 128, y: 392, scale: 0.78, rotate: 52, legs: 'hug', mood: 'laughing', boots: COLOURS.gold }),
-      drawLamb({ x: 195, y: 462, scale: 0.8, rotate: 14, legs: 'hug', mood: 'singing', boots: COLOURS.teal }),
+      drawLamb({ x: 132, y: 402, scale: 0.74, rotate: 52, legs: 'hug', mood: 'laughing', boots: COLOURS.gold }),
+      drawLamb({ x: 190, y: 482, scale: 0.74, rotate: 8, legs: 'hug', mood: 'singing', boots: COLOURS.teal }),
       rumi(
         { x: 425, y: 370, size: 265, pose: 'jump', view: 'threeQuarter', mood: 'laughing', tail: { lift: -42 } },
         { idle: undefined, tap: 'squash', tapped: { mood: 'singing' } },
       ),
-      button(
-        { x: 272, y: 445, scale: 0.72, rotate: -18, legs: 'hug', mood: 'laughing' },
+      bobbin(
+        { x: 284, y: 458, scale: 0.72, rotate: -18, legs: 'hug', mood: 'laughing' },
         { idle: undefined, tap: 'wiggle', pivot: 'middle' },
       ),
     ],
-    { idle: 'float', opens: { motion: 'bounce', x: -110, ms: 3200 }, pivot: 'middle' },
+    { idle: 'float', opens: { motion: 'bounce', x: -60, ms: 3200 }, pivot: 'middle' },
   ),
 );
 
@@ -261,52 +270,52 @@ const madeFromASpill = picture(
 const thatWasMyTail = picture(
   kitchen('#FFD39A', [sky('night'), stars({ count: 200 }), sparkle(430, 150, 16)]),
   glow(300, 330, 300, COLOURS.gold),
-  moss({ x: 400, y: 345, scale: 0.95, mood: 'laughing', lookAt: [240, 290], indoors: true }, {}),
-  shadow(250, 505, 200),
+
+  shadow(255, 494, 200),
   rumi(
     {
       x: 255,
-      y: 345,
+      y: 335,
       size: 315,
       helmet: false,
       pose: 'hips',
       flip: false,
       mood: 'proud',
       lookAt: [110, 400],
-      tail: { lift: 6, wearing: ROSETTE, acts: { opens: { ...WAG, after: 1400, ms: 2200 }, tap: SWISH } },
+      tail: { lift: -10, wearing: ROSETTE, acts: { opens: { ...WAG, after: 1400, ms: 2200 }, tap: SWISH } },
     },
     { opens: { motion: 'swell', after: 600 }, before: { mood: 'happy' }, tap: 'squash', tapped: { mood: 'laughing' } },
   ),
-  shadow(115, 540, 100),
-  button(
-    { x: 135, y: 495, scale: 0.85, mood: 'excited', lookAt: [250, 290], indoors: true },
+  shadow(110, 549, 100),
+  bobbin(
+    { x: 128, y: 505, scale: 0.85, mood: 'excited', lookAt: [250, 290], indoors: true },
     { opens: 'hop', tap: 'hop', tapped: { mood: 'laughing' } },
   ),
   heart({ x: 125, y: 235, rotate: -12 }),
-  table({ x: 420, y: 490, scale: 1.05 }),
-  stroke('M368 425Q356 440 362 466', '#C98443', 6),
+  table({ x: 385, y: 480, scale: 0.75 }),
+  stool({ x: 500, y: 470 }),
+  stroke('M372 408Q358 425 364 456', '#C98443', 6),
   dilly(
     {
-      x: 505,
-      y: 415,
-      scale: 0.95,
+      x: 500,
+      y: 392,
       wings: 'forward',
       mood: 'happy',
       lookAt: [362, 470],
       indoors: true,
-      holding: teapot({ x: 98, y: 14, scale: 0.72, rotate: 20, mended: true }),
+      holding: teapot({ x: 82, y: 20, scale: 0.72, rotate: 22, mended: true }),
     },
     { tap: { motion: 'hold', sound: 'giggle' }, tapped: { mood: 'laughing' } },
   ),
-  teacup({ x: 362, y: 488 }),
+  teacup({ x: 364, y: 478 }),
 );
 
 export const pictures: ChapterPictures = {
   cover: picture(
     sky(BLUE_SPACE),
     ground({ y: 510, colour: '#F1F9FF' }),
-    fountain({ x: 130, y: 540, scale: 1.3 }),
-    drawRumi({ x: 350, y: 330, size: 400, pose: 'arch', mood: 'laughing' }),
+    fountain({ x: 100, y: 540, scale: 1.3 }),
+    drawRumi({ x: 370, y: 330, size: 400, pose: 'arch', mood: 'laughing', tail: { lift: -25 } }),
   ),
   pages: [whiteAsIcing, giantBounce, askingFirst, seaUnderTheIce, holdMyTail, theDance, madeFromASpill, thatWasMyTail],
 };

@@ -43,7 +43,10 @@ export function houseboat({ window, view, wall = '#FBE8BE', dusk = 0 }: Room): s
 }
 
 export function lilyRug(at: Placement): string {
-  return place(ink.path('M60 26C-40 44-170 30-170 0S170-44 170 0Q168 12 120 20L30 4Z', '#7ACB8A', { width: 4 }), at);
+  return place(
+    ink.path('M120 22C20 44-170 34-170 0C-170-42 170-42 170 0Q168 8 152 14L96 6Z', '#7ACB8A', { width: 4 }),
+    at,
+  );
 }
 
 /** Dilly steers with a boat's wheel. Its hub is at x,y and its foot 100 below. */

@@ -81,6 +81,8 @@ export function woollyLumps(lumps: readonly Lump[]): string {
   );
 }
 
-export function woollyField(area: Scatter & { largest?: number }): string {
-  return woollyLumps(spreadLumps(area));
+/** Fills the picture, but for the circles in `clear`. */
+export function woollyField(seed: Seed, clear: readonly Lump[]): string {
+  const lumps = spreadLumps({ seed, count: 260, largest: 44, y: -160, height: 770 });
+  return woollyLumps(lumps.filter(([x, y]) => y > -20 && clear.every(([cx, cy, r]) => Math.hypot(x - cx, y - cy) > r)));
 }

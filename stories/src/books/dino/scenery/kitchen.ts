@@ -30,6 +30,12 @@ export function table(at: Placement): string {
   return place(parts, at);
 }
 
+/** Its seat is at x,y and its feet 85 below. */
+export function stool(at: Placement): string {
+  const legs = tube('M-24 10l-8 72M24 10l8 72M-28 52H28', COLOURS.wood, 7, 4);
+  return place([legs, ink.rect(-44, 0, 88, 18, COLOURS.teal, { radius: 9, width: 4 })], at);
+}
+
 /** A posy, held at x,y. */
 export function flowers(at: Placement): string {
   const blooms = [COLOURS.pink, COLOURS.white, COLOURS.lilac].map((colour, i) =>

@@ -19,7 +19,8 @@ export function titanShore(horizon: number, shore: number, seed: Seed, haze = TI
     cloud({ x: 130, y: horizon - 130, scale: 1.5, colour: '#FFD9A0', opacity: 0.3 }),
     cloud({ x: 480, y: horizon - 170, scale: 1.1, colour: '#FFD9A0', opacity: 0.25 }),
     ground({ y: horizon - 40, colour: '#D2853F', roll: 34, seed }),
-    flat.rect(0, horizon, 600, shore - horizon + 40, linear(['#E9A653', '#6B3A44', '#38234A'])),
+    flat.rect(0, horizon, 600, shore - horizon + 40, linear(['#9A5548', '#4E2F50', '#2E2050'])),
+    flat.rect(0, horizon - 2, 600, 4, '#FFD9A0'),
     stroke(`M60 ${horizon + 24}h130M360 ${horizon + 40}h170M210 ${horizon + 66}h110`, '#FFD9A0', 4, { opacity: 0.5 }),
     ground({ y: shore, colour: TITAN_SAND, roll: 12, seed: `${seed}/beach`, outline: true }),
   );

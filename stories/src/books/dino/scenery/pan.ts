@@ -1,5 +1,7 @@
 import {
+  blobPath,
   COLOURS,
+  crater,
   curveThrough,
   dots,
   flat,
@@ -8,6 +10,7 @@ import {
   linear,
   place,
   polar,
+  radial,
   sky,
   stars,
   stroke,
@@ -17,29 +20,32 @@ import type { Placement, Point, Seed } from '../../../kit';
 import { iceField } from './ice';
 import { BLUE_SPACE } from './rings';
 
-const PLEATS = 15;
+const PLEATS = 20;
 
-/** A point of the ridge, which is nearer to a five-sided shape than to a circle. */
 function onRidge(pleat: number, r: number): Point {
   const degrees = (pleat * 360) / PLEATS;
-  const [x, y] = polar(degrees, r * (1 + 0.05 * polar(degrees * 5, 1)[0]));
-  return [Math.round(x), Math.round(y * 0.86)];
+  const [x, y] = polar(degrees, r * (1 - 0.08 * polar(degrees * 4, 1)[0]));
+  return [Math.round(x), Math.round(y * 0.88)];
 }
 
 /** The moon Pan, about 200 wide. From near its pole, the ridge round its middle is the crimped edge of a dumpling. */
 export function pan(at: Placement): string {
-  const frill = times(PLEATS * 2, (i) => onRidge(i / 2, i % 2 ? 91 : 100));
-  const pleats = times(PLEATS, (i) => `M${onRidge(i + 0.5, 89)}L${onRidge(i + 0.6, 76)}`);
+  const frill = times(PLEATS * 2, (i) => onRidge(i / 2, i % 2 ? 94 : 100));
+  const pleats = times(PLEATS, (i) => `M${onRidge(i + 0.5, 92)}L${onRidge(i + 0.5, 82)}`);
+  const plump = blobPath(72, 'pan', 0.08);
   const body = [
-    ink.path(curveThrough(frill, true), '#F2D9A6', { width: 4 }),
-    stroke(pleats.join(''), '#C79E68', 3.5),
-    flat.ellipse(4, 6, 70, 60, '#D2AE7A'),
-    flat.path(
-      'M-66-4C-70-40-34-62-4-58C30-68 68-42 66-6C72 28 38 56 2 52C-32 60-70 34-66-4Z',
-      linear(['#FFF6DF', '#EBCB96'], 60),
-      { stroke: '#B98E5C', width: 3 },
-    ),
-    stroke('M-40-22q12-18 32-20M-36 18q14 14 34 14M22-30q16 6 22 22M18 12h.1M-12-6h.1M38 20h.1', '#D2AE7A', 4.5),
+    ink.path(curveThrough(frill, true), linear(['#FBF1DC', '#DCC3A4'], 60), {
+      width: Math.min(7, 5 / (at.scale ?? 1)),
+    }),
+    stroke(pleats.join(''), '#BFA284', 2.5),
+    place(flat.path(plump, '#B3967F', { opacity: 0.7 }), { x: 5, y: 2, scale: 0.97 }),
+    place(flat.path(plump, radial(['#FFFDF4', '#F6E8CD', '#D3B795'], { cx: 0.36, cy: 0.3, r: 0.8 })), {
+      y: -6,
+      scale: 0.95,
+    }),
+    crater(-26, 14, 11, '#EBDABC', 0.9),
+    crater(24, -26, 8, '#F3E5CA', 0.9),
+    stroke('M10 34q20-4 34-22M14 20q12-4 19-14M-44-20q8-16 24-24', '#CDB190', 2.5),
   ];
   return place(body, at);
 }
@@ -53,18 +59,26 @@ interface Lane {
   near: Swell;
   far?: Swell;
   wavelength?: number;
+  colours?: readonly string[];
   seed: Seed;
 }
 
 function wave(y: number, swell: Swell, wavelength: number): Point[] {
-  return times(Math.ceil(2800 / wavelength), (i) => {
-    const x = (i * wavelength) / 4 - 30;
-    return [x, y + swell(x) * polar(i * 90, 1)[1]];
+  return times(Math.ceil(5600 / wavelength), (i) => {
+    const x = (i * wavelength) / 8 - 30;
+    return [x, y + swell(x) * polar(i * 45, 1)[1]];
   });
 }
 
 /** Pan's lane, from above. Pan goes right, so the waves trail it on the outer edge and run ahead on the inner one. */
-export function wavyLane({ edges: [top, bottom], near, far = () => 0, wavelength = 90, seed }: Lane): string {
+export function wavyLane({
+  edges: [top, bottom],
+  near,
+  far = () => 0,
+  wavelength = 90,
+  colours = BLUE_SPACE,
+  seed,
+}: Lane): string {
   const bank = (y: number, swell: Swell, outwards: 1 | -1): string => {
     const edge = wave(y, swell, wavelength);
     const wakes = [1, 2].map((i) =>
@@ -77,14 +91,14 @@ export function wavyLane({ edges: [top, bottom], near, far = () => 0, wavelength
       }),
       stroke(wakes.join(''), '#B79FB5', 4, { opacity: 0.7 }),
       dots(
-        edge.map(([x, at]) => [x, at + outwards * 11]),
+        edge.filter((_, i) => i % 2).map(([x, at]) => [x, at + outwards * 12]),
         COLOURS.white,
         8,
       ),
     );
   };
   return join(
-    sky(BLUE_SPACE),
+    sky(colours),
     stars({ seed, count: 30, y: top, height: bottom - top }),
     bank(top, far, -1),
     bank(bottom, near, 1),

@@ -44,7 +44,8 @@ export function gapAhead(horizon: number, half: number, seed: Seed): string {
       linear(['#FBEBC8', '#A9A3DC']),
     ),
     stroke(`M${half * 0.16 + 50} ${horizon + 4}Q${half * 0.4 + 90} ${horizon + 110} ${half + 170} 600`, '#B79FB5', 5),
-    iceField({ x: half * 0.62 + 30, width: 190, y: horizon + 20, height: 230, count: 6, largest: 20, seed }),
+    iceField({ x: half * 0.62 + 30, width: 190, y: horizon + 20, height: 230, count: 26, largest: 20, seed }),
+    iceField({ x: half * 0.3 + 20, width: 130, y: horizon + 8, height: 70, count: 12, largest: 8, seed }),
   ];
   return join(
     space(seed),

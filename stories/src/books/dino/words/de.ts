@@ -30,14 +30,14 @@ export const words: BookWords = [
   {
     title: 'Immer den Wellen nach!',
     pages: [
-      '„Mäh! Ich bin das Lamm Knöpfchen und habe mich verirrt“, sagte das Funkgerät. „Ich bin klein, weiß und knubbelig.“ Rumi sah sich um. Genau wie alles andere hier.',
-      '„Hab dich!“, rief Rumi elfmal. Elfmal war es Eis.\n„Bleib, wo du bist, Knöpfchen!“, rief Dilli. „Wo bist du denn?“\n„Auf einer Maultasche“, schniefte Knöpfchen.',
+      '„Mäh! Ich bin das Lamm Wollinchen und habe mich verirrt“, sagte das Funkgerät. „Ich bin klein, weiß und knubbelig.“ Rumi sah sich um. Genau wie alles andere hier.',
+      '„Hab dich!“, rief Rumi elfmal. Elfmal war es Eis.\n„Bleib, wo du bist, Wollinchen!“, rief Dilli. „Wo bist du denn?“\n„Auf einer Maultasche“, schniefte Wollinchen.',
       'Sie fanden keine Maultasche, nur eine lange, dunkle Bahn mit krausem Rand. „Hoppla“, sagte Rumi. „Das war mein Schweif.“\n„Unmöglich“, sagte Dilli. „Wir sind doch eben erst gekommen.“',
       'Mit Unordnung kannte Rumi sich aus. „Hier kam etwas Großes vorbei“, sagte er. „Und je größer die Unordnung, desto näher bin ich. Äh, ist es!“',
       'Also flogen sie am krausen Rand entlang. Aus Kräuseln wurden kleine Wellen, und aus kleinen Wellen wurden riesengroße.',
       'Die Maultasche war ein kleiner Mond namens Pan! Seine Schwerkraft schob das Eis aus seiner Bahn und machte dabei Wellen. Obendrauf saß ein kleiner, weißer Knubbel.',
       '„Hab dich?“, flüsterte Rumi.\n„Mäh!“, rief der Knubbel und kuschelte sich an ihn. „Zum Glück macht dieser Mond so viel Unordnung!“\n„Das tun die nettesten Leute“, sagte Rumi.',
-      'Der alte Hütehund Zottel holte Knöpfchen ab. „Bis bald beim Schneetanz!“ Rumi winkte, aber Dilli nicht. Sie schaute ganz still zu einem orangen Mond.',
+      'Der alte Hütehund Zottel holte Wollinchen ab. „Bis bald beim Schneetanz!“ Rumi winkte, aber Dilli nicht. Sie schaute ganz still zu einem orangen Mond.',
     ],
   },
   {
@@ -60,10 +60,10 @@ export const words: BookWords = [
       'Auf so einem kleinen Mond wird jeder Schritt zum Riesensprung. Rumi flog hoch und landete auf dem Po. Hinter ihm stieg eine riesige weiße Fontäne aus dem Eis.',
       'Rumi griff zum Klebeband. Dann hielt er inne und fragte lieber erst. „Zottel, habe ich ein Loch in den Mond gemacht?“',
       '„Nein, Junge!“, lachte Zottel über Funk. „Unter dem Eis liegt ein Meer. Es sprüht immerzu aus den Spalten und fällt als Schnee herab.“',
-      'Aus den Funkgeräten kam Musik, doch Knöpfchen versteckte sich. „Ich falle immer hin“, wisperte es.\n„Ich auch“, sagte Rumi. „Das kann ich richtig gut. Halt dich an mir fest!“',
+      'Aus den Funkgeräten kam Musik, doch Wollinchen versteckte sich. „Ich falle immer hin“, wisperte es.\n„Ich auch“, sagte Rumi. „Das kann ich richtig gut. Halt dich an mir fest!“',
       'Eins, zwei, wusch! Eins, zwei, hoppla! Bald hingen alle aneinander und hüpften und purzelten durch den Glitzerschnee.',
       'Auf dem Heimweg sahen sie, wie etwas Schnee davontrieb und einen zarten Ring um den Saturn bildete. „Ein ganzer Ring“, staunte Rumi, „nur vom Kleckern!“',
-      'Rumi klebte die Teekanne, und Dilli schenkte ein. „Der schönste Tanz der Welt! Wer hat ihn erfunden?“, fragte Knöpfchen.\nRumi lächelte. „Das war mein Schweif.“',
+      'Rumi klebte die Teekanne, und Dilli schenkte ein. „Der schönste Tanz der Welt! Wer hat ihn erfunden?“, fragte Wollinchen.\nRumi lächelte. „Das war mein Schweif.“',
     ],
   },
 ];

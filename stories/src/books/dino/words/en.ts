@@ -30,14 +30,14 @@ export const words: BookWords = [
   {
     title: 'Follow That Wiggle!',
     pages: [
-      '“Baa! I’m Button the lamb, and I’m lost,” said the radio. “I’m small and white and lumpy.” Rumi looked around. So was everything else.',
-      '“Found you!” cried Rumi eleven times, and eleven times it was ice.\n“Stay where you are, Button,” called Dilly. “Where are you?”\n“On a dumpling,” sniffed Button.',
+      '“Baa! I’m Bobbin the lamb, and I’m lost,” said the radio. “I’m small and white and lumpy.” Rumi looked around. So was everything else.',
+      '“Found you!” cried Rumi eleven times, and eleven times it was ice.\n“Stay put, Bobbin,” called Dilly. “Where are you?”\n“On a dumpling,” sniffed Bobbin.',
       'They found no dumpling, only a long, dark lane with a wiggly edge. “Oops,” said Rumi. “That was my tail.”\n“It can’t be,” said Dilly. “We just got here.”',
       'Rumi knew a lot about messes. “Something big went by,” he said. “And the bigger the mess, the closer I am. I mean, it is!”',
       'So they followed the wiggles. The wiggles grew into ripples, and the ripples grew into great big waves.',
       'The dumpling was a little moon called Pan! Its gravity pushed the ice out of its lane and left waves behind. On top sat one small, white lump.',
       '“Found you?” whispered Rumi.\n“Baa!” said the lump, and she hugged his tail. “Lucky this moon makes such a mess!”\n“Some of the nicest people do,” said Rumi.',
-      'Old Moss the sheepdog came to fetch Button. “See you at the Snow Dance!” Rumi waved, but Dilly did not. She was gazing at an orange moon.',
+      'Old Moss the sheepdog came to fetch Bobbin. “See you at the Snow Dance!” Rumi waved, but Dilly did not. She was gazing at an orange moon.',
     ],
   },
   {
@@ -60,10 +60,10 @@ export const words: BookWords = [
       'On such a small moon, one step is a giant bounce. Rumi went up, over and down on his bottom. Behind him, a huge white spray rose from the ice.',
       'Rumi reached for the sticky tape. Then he stopped, and he asked instead. “Moss, did I make this moon leak?”',
       '“No, lad!” Moss chuckled over the radio. “There’s a sea under the ice. It sprays out of the cracks all the time, and comes down as snow.”',
-      'The radios played a tune, but little Button hid. “I always fall over,” she whispered.\n“Me too,” said Rumi. “I’m very good at it. Hold my tail.”',
+      'The radios played a tune, but little Bobbin hid. “I always fall over,” she whispered.\n“Me too,” said Rumi. “I’m very good at it. Hold my tail.”',
       'One, two, swish! One, two, oops! Soon everyone was holding on, bouncing and tumbling through the sparkling snow.',
       'On the way home, they saw some spray drifting off to make a misty ring around Saturn. “A whole ring,” said Rumi, “made from a spill!”',
-      'Rumi mended the teapot, and Dilly poured. “Best dance ever! Who made it up?” asked Button.\n“That,” said Rumi proudly, “was my tail.”',
+      'Rumi mended the teapot, and Dilly poured. “Best dance ever! Who made it up?” asked Bobbin.\n“That,” said Rumi proudly, “was my tail.”',
     ],
   },
 ];

@@ -30,14 +30,14 @@ export const words: BookWords = [
   {
     title: 'Dalgaların Peşinde',
     pages: [
-      '“Mee! Ben kuzu Düğme, kayboldum,” dedi telsiz. “Küçük, beyaz ve yusyuvarlağım.” Rumi çevresine baktı. Her şey küçük, beyaz ve yusyuvarlaktı.',
-      'Rumi tam on bir kez “Buldum seni!” dedi. On biri de buz çıktı.\n“Olduğun yerde kal, Düğme,” dedi Badi. “Neredesin?”\n“Bir mantının üstünde,” diye burnunu çekti Düğme.',
+      '“Mee! Ben Kınalı Kuzu, kayboldum,” dedi telsiz. “Küçük, beyaz ve yusyuvarlağım.” Rumi çevresine baktı. Her şey küçük, beyaz ve yusyuvarlaktı.',
+      'Rumi tam on bir kez “Buldum seni!” dedi. On biri de buz çıktı.\n“Olduğun yerde kal, Kınalı,” dedi Badi. “Neredesin?”\n“Bir mantının üstünde,” diye burnunu çekti Kınalı.',
       'Mantı falan yoktu. Yalnızca kenarı kıvır kıvır, uzun, karanlık bir yol vardı. “Pardon,” dedi Rumi. “Kuyruğum yaptı.”\n“Olamaz,” dedi Badi. “Daha yeni geldik.”',
       'Rumi dağınıklıktan iyi anlardı. “Buradan kocaman bir şey geçmiş,” dedi. “Ortalık ne kadar dağınıksa ben o kadar yakındayımdır. Şey, yani o!”',
       'Kıvrımların peşine düştüler. Kıvrımlar küçük dalgalara, küçük dalgalar da kocaman dalgalara dönüştü.',
       'Meğer mantı, Pan adında küçük bir uyduymuş! Kütle çekimiyle buzları yolundan uzaklaştırıyor, ardında dalgalar bırakıyordu. Tepesinde küçük, beyaz bir yumak vardı.',
       '“Buldum mu seni?” diye fısıldadı Rumi.\n“Mee!” dedi yumak, kuyruğuna sarılarak. “İyi ki bu uydu ortalığı dağıtıyor!”\n“En iyilerimiz bile dağıtır,” dedi Rumi.',
-      'Yaşlı çoban köpeği Karabaş, Düğme’yi almaya geldi. “Kar Dansı’nda görüşürüz!” Rumi el salladı ama Badi sallamadı. Sessizce turuncu bir uyduya bakıyordu.',
+      'Yaşlı çoban köpeği Karabaş, Kınalı’yı almaya geldi. “Kar Dansı’nda görüşürüz!” Rumi el salladı ama Badi sallamadı. Sessizce turuncu bir uyduya bakıyordu.',
     ],
   },
   {
@@ -60,10 +60,10 @@ export const words: BookWords = [
       'Bu kadar küçük bir uyduda her adım dev bir zıplayıştır. Rumi uçtu, uçtu, poposunun üstüne kondu. Arkasındaki buzdan dev, beyaz bir fıskiye yükseliyordu.',
       'Rumi’nin eli banda gitti. Ama durdu, bu kez önce sordu: “Karabaş, bu uyduyu ben mi deldim?”',
       '“Yok, evlat!” diye güldü Karabaş telsizden. “Buzun altında bir deniz var. Çatlaklardan hep fışkırır, sonra kar olup yağar.”',
-      'Telsizlerde müzik başladı ama minik Düğme saklandı. “Ben hep düşerim,” diye fısıldadı.\n“Ben de,” dedi Rumi. “Bu işin ustasıyım. Kuyruğuma tutun.”',
+      'Telsizlerde müzik başladı ama minik Kınalı saklandı. “Ben hep düşerim,” diye fısıldadı.\n“Ben de,” dedi Rumi. “Bu işin ustasıyım. Kuyruğuma tutun.”',
       'Bir, iki, fışt! Bir, iki, pardon! Az sonra herkes halaya katılmış, pırıl pırıl karda hoplayıp yuvarlanıyordu.',
       'Dönüşte baktılar ki serpintinin bir kısmı uçup Satürn’ün çevresinde puslu bir halka oluyor. “Döküp saçmaktan koca bir halka doğmuş!” dedi Rumi.',
-      'Rumi demliği onardı, Badi çayları koydu. “En güzel dans buydu! Kim yaptı bu dansı?” diye sordu Düğme.\nRumi gülümsedi: “Kuyruğum yaptı.”',
+      'Rumi demliği onardı, Badi çayları koydu. “En güzel dans buydu! Kim yaptı bu dansı?” diye sordu Kınalı.\nRumi gülümsedi: “Kuyruğum yaptı.”',
     ],
   },
 ];
