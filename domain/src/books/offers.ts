@@ -8,7 +8,7 @@ import { chapterToRead } from './reading';
 export type Offer = { kind: 'radar' } | { kind: 'read'; chapter: ChapterRef } | { kind: 'library' };
 
 /** A waiting chapter: this hero's if there is one, then one that was caught, then a known hero's, then any. */
-function unreadChapter(progress: Progress, animal: AnimalType): ChapterRef | undefined {
+export function unreadChapter(progress: Progress, animal?: AnimalType): ChapterRef | undefined {
   const appeal = (chapter: ChapterRef): number =>
     chapter.animal === animal ? 3 : !isBundled(chapter) ? 2 : hasCaught(progress, chapter.animal) ? 1 : 0;
   return ANIMALS.map((hero) => chapterToRead(progress, hero))

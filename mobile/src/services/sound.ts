@@ -1,5 +1,6 @@
 import { SOUND_FILES } from '@generated/sounds';
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
 
 export type SoundName = keyof typeof SOUND_FILES;
 
@@ -15,9 +16,11 @@ export async function prepareSounds(): Promise<void> {
 }
 
 export function startSound(name: SoundName): void {
+  // A browser refuses sound until the page has been touched, and expo-audio lets that refusal go uncaught.
+  if (Platform.OS === 'web' && navigator.userActivation?.hasBeenActive === false) return;
   const player = players.get(name);
   // On Android a finished sound still counts as playing, so rewinding it would be heard on a silenced phone.
-  player?.pause();
+  if (Platform.OS !== 'web') player?.pause();
   // iOS refuses to play during a call.
   player
     ?.seekTo(0)

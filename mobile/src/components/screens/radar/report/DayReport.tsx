@@ -1,4 +1,4 @@
-import { ANIMALS, chapterState, chapterToRead, nextWantedVisit, type ShownSky } from '@space-visitors/domain';
+import { nextWantedVisit, unreadChapter, type ShownSky } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import { useLayoutEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,9 +39,7 @@ export function DayReport({ sky, onClose }: { sky: ShownSky; onClose: () => void
   const lines = useReportLines(caught);
   const next = nextWantedVisit(sky, progress, today, plus);
   const nextText = next && visitText(t, next, today);
-  const toRead = ANIMALS.map((animal) => chapterToRead(progress, animal)).find(
-    (chapter) => chapterState(progress, chapter) === 'unlocked',
-  );
+  const toRead = unreadChapter(progress);
   const ending = isEveryoneCaught ? 'everyone' : isMet ? 'handful' : caught.length > 0 ? 'soFar' : 'nobodyYet';
   const title = t(`report.${ending}`);
   useAnnouncement(title);
