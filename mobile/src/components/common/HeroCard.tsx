@@ -41,7 +41,12 @@ export interface HeroCardProps {
 export function HeroCard(props: HeroCardProps): ReactElement {
   const { animal, visitor, ribbon, picture, title, message, twinkles, corner, silent, children } = props;
   const { width, height, isTablet, isSideways } = useScreenShape();
-  const heroSize = Math.round(isSideways ? width * 0.23 : Math.min(height * 0.29, isTablet ? 320 : 240));
+  const isCramped = !isTablet && height < 600;
+  // A visitor shares its square with its rock, and its card has more to say.
+  const tallest = visitor
+    ? Math.min(height - (isTablet ? 440 : 430), 420)
+    : Math.min(height * 0.29, isTablet ? 320 : 240);
+  const heroSize = Math.round(isSideways ? width * 0.23 : Math.min(Math.max(tallest, 120), width * 0.8));
   const overlap = isSideways ? 0 : heroSize * (visitor ? ROCK_OVERLAP : OVERLAP);
   useAnnouncement(silent ? undefined : [title, message].filter(Boolean).join(' '));
 
@@ -53,7 +58,10 @@ export function HeroCard(props: HeroCardProps): ReactElement {
             <Moving
               keyframes={PULSE}
               ms={1800}
-              style={[styles.twinkle, { top: heroSize * 0.45, left: -heroSize * (isSideways ? 0.04 : 0.22) }]}
+              style={[
+                styles.twinkle,
+                { top: heroSize * 0.45, left: -heroSize * (isSideways || visitor ? 0.04 : 0.22) },
+              ]}
             >
               <Icon name={twinkles} size={heroSize * 0.22} />
             </Moving>
@@ -68,22 +76,28 @@ export function HeroCard(props: HeroCardProps): ReactElement {
               keyframes={PULSE}
               ms={1800}
               phase={0.5}
-              style={[styles.twinkle, { top: heroSize * 0.08, right: isSideways ? 0 : -heroSize * 0.18 }]}
+              style={[styles.twinkle, { top: heroSize * 0.08, right: isSideways || visitor ? 0 : -heroSize * 0.18 }]}
             >
               <Icon name="star" size={heroSize * 0.18} />
             </Moving>
           )}
         </View>
-        <PaperCard style={[styles.card, isSideways ? styles.cardBeside : { paddingTop: overlap + 6 }]}>
+        <PaperCard
+          style={[
+            styles.card,
+            isCramped && styles.cramped,
+            isSideways ? styles.cardBeside : { paddingTop: overlap + 6 },
+          ]}
+        >
           <View style={styles.words}>
             {ribbon}
-            <AppText role="heading" font="title" size={isTablet ? 32 : 26} centred maxScale={1.5}>
+            <AppText role="heading" font="title" size={isTablet ? 32 : isCramped ? 22 : 26} centred maxScale={1.5}>
               {title}
             </AppText>
             {message !== undefined && (
               <View style={styles.message}>
                 {picture}
-                <AppText size={isTablet ? 21 : 18} centred={!picture} style={styles.shrinks}>
+                <AppText size={isTablet ? 21 : isCramped ? 16 : 18} centred={!picture} style={styles.shrinks}>
                   {message}
                 </AppText>
               </View>
@@ -103,7 +117,8 @@ const styles = StyleSheet.create({
   stage: { alignSelf: 'center', zIndex: 1, pointerEvents: 'none' },
   twinkle: { position: 'absolute' },
   card: { paddingHorizontal: 18, paddingBottom: 18, gap: GAP, borderRadius: 24 },
-  cardBeside: { flex: 1, paddingBottom: GAP, gap: 8 },
+  cramped: { paddingHorizontal: GAP, paddingBottom: GAP, gap: 8 },
+  cardBeside: { flex: 1 },
   words: { gap: 4 },
   message: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP },
   shrinks: { flexShrink: 1 },

@@ -7,7 +7,6 @@ import { WayBack } from '@/components/common/WayBack';
 import { useVisitor } from '@/hooks/useVisitor';
 import { stores } from '@/store';
 import { CatchMoment } from './components/CatchMoment';
-import { CatchNews } from './components/CatchNews';
 import { VisitorPage } from './components/VisitorPage';
 import { useCatchNews } from './useCatchNews';
 
@@ -33,8 +32,8 @@ export function VisitorScreen(): ReactElement {
             visitor={visitor}
             isOnRadar={isOnRadar}
             isCovered={isCovered}
-            news={news.isOnPage && <CatchNews special={news.special} isTomorrow={news.isTomorrow} />}
-            newsLine={news.isOnPage ? news.special : undefined}
+            special={news.hasNoCard ? news.special : undefined}
+            isStoryTomorrow={news.hasNoCard && news.isTomorrow}
           />
         )}
       </Covered>

@@ -11,8 +11,8 @@ export interface CatchNewsState {
   /** The best thing that is special about the catch, in words. */
   special?: string;
   isTomorrow: boolean;
-  /** There is news, and no card to tell it. */
-  isOnPage: boolean;
+  /** The page itself tells the news. */
+  hasNoCard: boolean;
 }
 
 /** What the catch that led to this visitor's page has to say. It ends with the page. */
@@ -35,6 +35,6 @@ export function useCatchNews(id: string, animal: AnimalType | undefined): CatchN
     closeCard: () => setClosed(true),
     special,
     isTomorrow,
-    isOnPage: hasNoCard && (isTomorrow || special !== undefined),
+    hasNoCard,
   };
 }

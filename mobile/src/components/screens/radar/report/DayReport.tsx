@@ -54,13 +54,23 @@ export function DayReport({ sky, onClose }: { sky: ShownSky; onClose: () => void
   const cardWidth = Math.min(width - 2 * GAP, room.width * scale);
   const hasLineUp = caught.length > 0 && !isSideways;
   const spoken = [title, ...lines.flatMap(({ heading, fact }) => [heading, fact]), nextText];
+  const read = toRead && (
+    <ChunkyButton
+      testID="report-read"
+      icon="book"
+      label={t('common.read')}
+      textSize={22 * Math.max(1, scale * 0.8)}
+      style={isWide && !isSideways && styles.besideNext}
+      onPress={() => router.push(chapterHref(toRead))}
+    />
+  );
 
   return (
     <View testID="day-report" role="dialog" aria-modal aria-label={title} style={styles.scrim}>
       <ScrollingColumn centred clears="top" maxWidth={cardWidth}>
         <Moving keyframes={POP_IN} ms={420} once>
           {hasLineUp && (
-            <LineUp visitors={caught} width={cardWidth - 2 * GAP} most={(height < 620 ? 56 : 84) * scale} />
+            <LineUp visitors={caught} width={cardWidth - 2 * GAP} most={(height < 620 ? 56 : 96) * scale} />
           )}
           <PaperCard
             style={[styles.card, { padding: GAP * scale, paddingTop: (hasLineUp ? 20 : 8) * scale, gap: 6 * scale }]}
@@ -70,6 +80,7 @@ export function DayReport({ sky, onClose }: { sky: ShownSky; onClose: () => void
               <AppText role="heading" font="title" size={22 * scale} centred maxScale={1.3} style={styles.grows}>
                 {title}
               </AppText>
+              {isSideways && read}
               <RoundButton testID="report-close" icon="close" label={t('report.close')} onPress={onClose} />
             </View>
             <ReportLines lines={lines} scale={scale} inTwoColumns={isWide} />
@@ -83,16 +94,7 @@ export function DayReport({ sky, onClose }: { sky: ShownSky; onClose: () => void
                   style={styles.next}
                 />
               )}
-              {toRead && (
-                <ChunkyButton
-                  testID="report-read"
-                  icon="book"
-                  label={t('common.read')}
-                  textSize={22 * Math.max(1, scale * 0.8)}
-                  style={isWide && styles.besideNext}
-                  onPress={() => router.push(chapterHref(toRead))}
-                />
-              )}
+              {!isSideways && read}
             </View>
           </PaperCard>
         </Moving>

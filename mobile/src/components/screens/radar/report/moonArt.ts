@@ -10,10 +10,9 @@ export function moonPhaseSvg(lit: number, isLitOnRight: boolean): string {
   return inkedSvg(
     100,
     100,
-    patch(oval(50, 50, R), COLOURS.softInk) +
+    `<circle cx="50" cy="50" r="${R + 2}" fill="${COLOURS.softInk}"/>` +
       patch(rim + terminator, '#FFF9E3') +
-      patch(oval(36, 36, 9) + oval(66, 56, 11) + oval(40, 70, 6), COLOURS.ink, 0.12) +
-      `<circle cx="50" cy="50" r="${R}"/>`,
+      patch(oval(36, 36, 9) + oval(66, 56, 11) + oval(40, 70, 6), COLOURS.ink, 0.12),
     5,
   );
 }

@@ -2,7 +2,7 @@ import type { Visitor } from '@space-visitors/domain';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDayGoal } from '@/hooks/useDayGoal';
-import { explorer, useCatch } from '@/store';
+import { explorer, useCatch, useToday } from '@/store';
 
 const JOURNAL_AFTER_MS = 1500;
 
@@ -23,6 +23,13 @@ export function useDayReport(visitors: readonly Visitor[]): DayReportState {
   if (state === 'shut' && metGoal && !isFocused) setState('due');
   if (state === 'due' && isFocused && !latest) setState('open');
   if (state === 'open' && !isFocused) setState('shut');
+
+  const today = useToday();
+  const [day, setDay] = useState(today);
+  if (day !== today) {
+    setDay(today);
+    setState('shut');
+  }
 
   // A catch looks in the Journal for what is special, and should not have to wait for it.
   useEffect(() => {

@@ -19,6 +19,8 @@ import { useToday } from '@/store';
 import { useLanguage } from '@/store/language';
 import { moonPhaseSvg } from './moonArt';
 
+const THINNEST_DRAWN = 0.1;
+
 export interface ReportLine {
   id: string;
   picture: (size: number) => ReactElement;
@@ -56,14 +58,18 @@ export function useReportLines(caught: readonly Visitor[]): ReportLine[] {
           const heading = t(`report.${kind}`, { name: nickname(holder.id, language) });
           return { id: kind, picture: badge(holder), heading, fact: facts(holder)[kind] };
         });
-  const moon = moonPhaseSvg(lit, isMoonLitOnRight(phase, getLocales()[0].regionCode));
+  const name = moonPhaseName(phase);
+  const moon = moonPhaseSvg(
+    name === 'new' ? 0 : Math.max(lit, THINNEST_DRAWN),
+    isMoonLitOnRight(phase, getLocales()[0].regionCode),
+  );
   return [
     ...records,
     {
       id: 'moon',
       picture: (size) => <Drawing svg={moon} size={size * 0.86} style={{ margin: size * 0.07 }} />,
       heading: t('report.tonight'),
-      fact: t(`report.moon.${moonPhaseName(phase)}`),
+      fact: t(`report.moon.${name}`),
     },
   ];
 }

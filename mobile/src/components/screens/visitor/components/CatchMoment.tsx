@@ -71,7 +71,7 @@ export function CatchMoment({ visitor, outcome, special, onClose }: CatchMomentP
       {...card}
       testID="catch-moment"
       title={t('catch.caught')}
-      message={toRead.index < outcome.chapter.index ? `${brought}\n${start}` : brought}
+      message={toRead.index < outcome.chapter.index ? `${brought} ${start}` : brought}
       picture={<Cover chapter={outcome.chapter} />}
     >
       {sayHello}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Moving } from '@/components/common/Moving';
 import { Pill } from '@/components/common/Pill';
@@ -23,27 +24,21 @@ export function SpecialRibbon({ text }: { text: string }): ReactElement {
   );
 }
 
-/** What a catch has to say on the Visitor's own page. */
-export function CatchNews({ special, isTomorrow }: { special?: string; isTomorrow: boolean }): ReactElement {
+export function TomorrowLine(): ReactElement {
   const { t } = useTranslation();
+  const size = useScreenShape().isTablet ? 18 : 14;
   return (
-    <View style={styles.news}>
-      {special && <SpecialRibbon text={special} />}
-      {isTomorrow && (
-        <Pill
-          testID="story-tomorrow"
-          picture={<Icon name="moon" size={18} />}
-          text={t('catch.tomorrow')}
-          colour={COLOURS.mist}
-          size={14}
-          maxScale={1.3}
-        />
-      )}
+    <View testID="story-tomorrow" style={styles.line}>
+      <Icon name="moon" size={size + 4} />
+      <AppText size={size} colour={COLOURS.softInk} maxScale={1.5} style={styles.words}>
+        {t('catch.tomorrow')}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  news: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: 4 },
   ribbon: { alignSelf: 'center', maxWidth: '100%' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  words: { flexShrink: 1 },
 });

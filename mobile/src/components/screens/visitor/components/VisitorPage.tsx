@@ -1,5 +1,5 @@
 import { childName, type Visitor } from '@space-visitors/domain';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLanguage } from '@/store/language';
 import { Stage, type Showing } from '../stage/Stage';
 import { arrivalLine, sceneLine, visitorWords, type Topic } from '../visitorWords';
+import { SpecialRibbon, TomorrowLine } from './CatchNews';
 import { GrownUpButton } from './GrownUpButton';
 import { SceneButtons } from './SceneButtons';
 import { VisitorActions } from './VisitorActions';
@@ -23,12 +24,18 @@ interface VisitorPageProps {
   isOnRadar: boolean;
   /** Under the catch card, it neither plays nor speaks. */
   isCovered: boolean;
-  /** What is special about this catch, shown and spoken. */
-  news?: ReactNode;
-  newsLine?: string;
+  /** What is special about the catch that led here, unless its card has said so. */
+  special?: string;
+  isStoryTomorrow: boolean;
 }
 
-export function VisitorPage({ visitor, isOnRadar, isCovered, news, newsLine }: VisitorPageProps): ReactElement {
+export function VisitorPage({
+  visitor,
+  isOnRadar,
+  isCovered,
+  special,
+  isStoryTomorrow,
+}: VisitorPageProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const now = useNow();
@@ -42,7 +49,7 @@ export function VisitorPage({ visitor, isOnRadar, isCovered, news, newsLine }: V
   const [hasPicked, setHasPicked] = useState(false);
   const { topic } = showing;
   const play = (next: Topic): void => setShowing(({ take }) => ({ topic: next, take: take + 1 }));
-  const line = hasPicked ? sceneLine(words, topic) : arrivalLine(name, newsLine, words, topic);
+  const line = hasPicked ? sceneLine(words, topic) : arrivalLine(name, special, words, topic);
 
   function pick(next: Topic): void {
     setHasPicked(true);
@@ -76,13 +83,18 @@ export function VisitorPage({ visitor, isOnRadar, isCovered, news, newsLine }: V
             onReplay={() => play(topic)}
             style={styles.fill}
           />
+          {special && !hasPicked && (
+            <View style={styles.overStage}>
+              <SpecialRibbon text={special} />
+            </View>
+          )}
           <SceneButtons visitor={visitor} picked={topic} onPick={pick} />
         </View>
         <View style={[styles.fill, { gap }, isWide ? styles.beside : styles.under]}>
           <View style={styles.card}>
             <ScrollView key={topic} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
               <View style={styles.words}>
-                {news}
+                {isStoryTomorrow && <TomorrowLine />}
                 <VisitorFacts visitor={visitor} words={words} topic={topic} />
               </View>
               <GrownUpButton visitorId={visitor.id} />
@@ -100,6 +112,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   fill: { flex: 1 },
   theatre: { flex: 1.2 },
+  overStage: { position: 'absolute', top: -10, left: 0, maxWidth: '100%', pointerEvents: 'none' },
   grand: { flex: 1.45 },
   under: { minHeight: 200 },
   beside: { minWidth: 262 },
