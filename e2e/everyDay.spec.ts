@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { addDays, ANIMALS, chapterKey, chaptersOf, daysBetween, seededRandom } from '@space-visitors/domain';
-import tigerOne from '../stories/packed/chapters/tiger-1.json';
+import tigerOne from '@space-visitors/stories/packed/chapters/tiger-1.json';
 import { openRadar, tap, test } from './app';
 import { seed } from './seeds';
 import { expectSpoken, finishSpeaking, installVoices, voice } from './voices';

@@ -50,9 +50,17 @@ export function claimTap(): boolean {
   return true;
 }
 
+/** A tap that follows a button to its new place is meant. */
+function hasLeft(was: Area | undefined, is: Area | undefined): boolean {
+  if (!was || !is) return false;
+  const [x, y] = [is.left + is.width / 2 - was.left, is.top + is.height / 2 - was.top];
+  return x < 0 || y < 0 || x > was.width || y > was.height;
+}
+
 /** As `claimTap`, but pauses only the button's own place, whatever comes to lie there. Its neighbours still answer. */
 export function claimButton(id: string, area: Area | undefined): boolean {
-  if (useTapPauses.getState().some(({ button }) => !button || button.id === id)) return false;
+  if (useTapPauses.getState().some(({ button }) => !button || (button.id === id && !hasLeft(button.area, area))))
+    return false;
   start({ button: { id, area } }, DOUBLE_TAP_MS);
   return true;
 }

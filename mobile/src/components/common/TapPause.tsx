@@ -33,7 +33,10 @@ export function TapPause(): ReactElement | null {
   if (pauses.length === 0) return null;
   return (
     <View testID="tap-pause" style={styles.layer}>
-      {pauses.map(({ button }) => button?.area && <Cover key={button.id} area={button.area} />)}
+      {pauses.map(
+        ({ button }) =>
+          button?.area && <Cover key={`${button.id} ${button.area.left} ${button.area.top}`} area={button.area} />,
+      )}
       {pauses.some(({ button }) => !button) && <Cover />}
     </View>
   );

@@ -1,10 +1,8 @@
 import type { Visitor } from '@space-visitors/domain';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useDayGoal } from '@/hooks/useDayGoal';
-import { explorer, useCatch, useToday } from '@/store';
-
-const JOURNAL_AFTER_MS = 1500;
+import { useCatch, useToday } from '@/store';
 
 interface DayReportState {
   isOpen: boolean;
@@ -30,18 +28,6 @@ export function useDayReport(visitors: readonly Visitor[]): DayReportState {
     setDay(today);
     setState('shut');
   }
-
-  // A catch looks in the Journal for what is special, and should not have to wait for it.
-  useEffect(() => {
-    const timer = setTimeout(
-      () =>
-        explorer()
-          .loadJournal()
-          .catch(() => {}),
-      JOURNAL_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, []);
 
   return { isOpen: state === 'open', open: () => setState('open'), close: () => setState('shut') };
 }

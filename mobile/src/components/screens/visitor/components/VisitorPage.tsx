@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   fill: { flex: 1 },
   theatre: { flex: 1.2 },
-  overStage: { position: 'absolute', top: -10, left: 0, maxWidth: '100%', pointerEvents: 'none' },
+  overStage: { position: 'absolute', top: -2, left: -2, maxWidth: '100%', pointerEvents: 'none' },
   grand: { flex: 1.45 },
   under: { minHeight: 200 },
   beside: { minWidth: 262 },
