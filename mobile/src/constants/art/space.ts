@@ -67,10 +67,3 @@ export const RAYS = flatSvg(
     (_, i) => `<path d="M100 100L87 0h26z" fill="${gold}" opacity=".2" transform="rotate(${i * 30} 100 100)"/>`,
   ).join(''),
 );
-
-export const ROCK = inkedSvg(
-  100,
-  100,
-  '<path d="M30 16c14-8 34-8 46 2s18 24 14 40s-14 28-32 30s-36 0-44-14s-2-24 2-34s6-19 14-24z" fill="#B5A89B" stroke-width="4.5"/>' +
-    '<g fill="#8E8177" stroke="none"><circle cx="40" cy="38" r="9"/><circle cx="66" cy="58" r="11"/><circle cx="36" cy="68" r="6"/><circle cx="66" cy="29" r="4"/></g>',
-);

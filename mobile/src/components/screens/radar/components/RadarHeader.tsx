@@ -8,6 +8,7 @@ import { Pill } from '@/components/common/Pill';
 import { TabHeader } from '@/components/common/TabHeader';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTextScale } from '@/hooks/useTextScale';
 import { whenText } from '@/i18n/phrases';
 import { useArrivalLine } from '../useArrivalLine';
 import { HEADER_GAP, useHeaderRoom } from '../useHeaderRoom';
@@ -35,7 +36,7 @@ export function RadarHeader({ day, isCovered }: { day: RadarDay; isCovered: bool
   const { titleWidth } = useHeaderRoom();
   const line = useArrivalLine(day);
   const { sky, today } = day;
-  const holdsBadge = titleWidth >= ROOM_FOR.badge;
+  const holdsBadge = titleWidth >= ROOM_FOR.badge * useTextScale();
   const badge = sky?.isPractice && (
     <Pill
       testID="practice-badge"
