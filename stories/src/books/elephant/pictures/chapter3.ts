@@ -24,7 +24,16 @@ import type { ChapterPictures } from '../../book';
 import { ela, elaPoints, spaceEla } from '../cast/ela';
 import { pinch, spacePinch } from '../cast/pinch';
 import { AHEM, reactsAt } from '../cues';
-import { elaRocket, emptySpace, littleMoon, oddAsteroid, parentAsteroid, pullArrows, tether } from '../scenery/belt';
+import {
+  crayoned,
+  elaRocket,
+  emptySpace,
+  littleMoon,
+  oddAsteroid,
+  parentAsteroid,
+  pullArrows,
+  tether,
+} from '../scenery/belt';
 import { cabinOfFinds } from '../scenery/cabin';
 import { bag, crayon, drawing, gallery, rollingPin } from '../scenery/collection';
 import { bun } from '../scenery/home';
@@ -55,7 +64,7 @@ const picnic = join(
   ].map(([x, y]) => ink.circle(x!, y!, 8, COLOURS.violet, { width: 3 })),
 );
 
-const bonePortrait = oddAsteroid('bone', { scale: 0.66, rotate: -14 });
+const bonePortrait = crayoned('bone', { scale: 0.66, rotate: -14 });
 
 const ROPE_PEG: Point = [205, 488];
 
@@ -276,7 +285,7 @@ export const pictures: ChapterPictures = {
       }),
       gallery([
         bonePortrait,
-        ...(['potato', 'peanut', 'top'] as const).map((shape) => oddAsteroid(shape, { scale: 0.68, rotate: -12 })),
+        ...(['potato', 'peanut', 'top'] as const).map((shape) => crayoned(shape, { scale: 0.68, rotate: -12 })),
       ]),
       actor('dot', littleMoon(458, 260, 11), {
         opens: { motion: 'appear', after: 800 },
@@ -299,12 +308,15 @@ export const pictures: ChapterPictures = {
           mood: 'talking',
           claws: ['out', 'down'],
           lookAt: [330, 470],
-          holding: drawing([parentAsteroid(-12, 14, 40), littleMoon(44, -32, 12)], {
-            x: -56,
-            y: -12,
-            scale: 0.62,
-            rotate: -8,
-          }),
+          holding: drawing(
+            [crayoned('parent', { x: -14, y: 16, scale: 0.48 }), crayoned('moonlet', { x: 46, y: -36, scale: 0.17 })],
+            {
+              x: -56,
+              y: -12,
+              scale: 0.62,
+              rotate: -8,
+            },
+          ),
         },
         { tap: AHEM, tapped: { mood: 'surprised' } },
       ),

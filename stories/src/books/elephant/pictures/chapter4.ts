@@ -22,15 +22,16 @@ import type { ChapterPictures } from '../../book';
 import { spaceEla } from '../cast/ela';
 import { spacePinch } from '../cast/pinch';
 import { AHEM, reactsAt } from '../cues';
-import { emptySpace, littleMoon, parentAsteroid, parentGround, pebble } from '../scenery/belt';
+import { crayoned, emptySpace, littleMoon, parentAsteroid, parentGround, pebble } from '../scenery/belt';
 import { bag, drawing, finds } from '../scenery/collection';
 
 /** One of Ela's three drawings, with the dot `angle` degrees round its path. */
 function sketch(angle: number): string {
+  const [x, y] = polar(angle, 56, [0, 6]);
   return join(
     flat.circle(0, 6, 56, 'none', { stroke: COLOURS.lilac, width: 3, dash: '4 8' }),
-    parentAsteroid(0, 6, 30),
-    littleMoon(...polar(angle, 56, [0, 8]), 15),
+    crayoned('parent', { y: 6, scale: 0.36 }),
+    crayoned('moonlet', { x, y, scale: 0.2 }),
   );
 }
 

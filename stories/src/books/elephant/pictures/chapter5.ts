@@ -27,11 +27,11 @@ import { AHEM, POPS_UP, reactsAt } from '../cues';
 import {
   ceres,
   craterFloor,
+  crayoned,
   dugHole,
   elaRocket,
   emptySpace,
   gleamingCrumb,
-  oddAsteroid,
   pullArrows,
   saltDrift,
   tether,
@@ -274,12 +274,7 @@ export const pictures: ChapterPictures = {
     picture(
       bedroom(),
       glow(200, 330, 260, COLOURS.white, 0.7),
-      gallery([
-        oddAsteroid('bone', { scale: 0.68 }),
-        ceres({ r: 56 }),
-        oddAsteroid('top', { scale: 0.75 }),
-        oddAsteroid('peanut', { scale: 0.68 }),
-      ]),
+      gallery((['bone', 'ceres', 'top', 'peanut'] as const).map((world) => crayoned(world, { scale: 0.66 }))),
       shadow(150, 527, 170),
       character(
         'ela',

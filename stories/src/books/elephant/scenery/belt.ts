@@ -13,6 +13,7 @@ import {
   haze,
   ink,
   join,
+  lighten,
   linear,
   place,
   rocket,
@@ -59,6 +60,24 @@ export function oddAsteroid(shape: keyof typeof SHAPES, at: Placement = {}): str
     [flat.path(d, darken(colour, 0.24)), surface, ink.path(d, 'none', { width: 4.5 / Math.max(at.scale ?? 1, 0.8) })],
     at,
   );
+}
+
+const CRAYONS = {
+  bone: COLOURS.orange,
+  potato: COLOURS.wood,
+  peanut: COLOURS.gold,
+  moonlet: COLOURS.violet,
+  top: COLOURS.blue,
+  parent: COLOURS.coral,
+  ceres: COLOURS.steel,
+};
+
+/** One of the worlds as Ela draws it, up to 200 wide. */
+export function crayoned(world: keyof typeof CRAYONS, at: Placement): string {
+  const outlines = { ...SHAPES, parent: { d: blobPath(90, 'parent', 0.22) }, ceres: { d: blobPath(90, 'ceres', 0) } };
+  const edge = darken(CRAYONS[world], 0.25);
+  const bumps = stroke('M-52-6h.1M50-10h.1M14 8h.1', edge, 16);
+  return place([flat.path(outlines[world].d, lighten(CRAYONS[world], 0.55), { stroke: edge, width: 10 }), bumps], at);
 }
 
 const PARENT_ROCK = '#C08A78';
@@ -108,7 +127,7 @@ export function gleamingCrumb(x: number, y: number, r: number): string {
 const CERES_GREY = '#85809C';
 
 /** The bright salt of Occator crater, seen from above, about 100 wide. */
-export function saltSpots(at: Placement): string {
+function saltSpots(at: Placement): string {
   return place(
     [
       glow(0, 0, 70, COLOURS.white, 0.75),
