@@ -53,7 +53,6 @@ test('9. Offline download', async ({ page, context, stack }) => {
     await tap(page, chapter);
     await expect(page.getByTestId('reader-offline')).toContainText('Needs internet — try later');
     await context.setOffline(false);
-    await tap(page, 'reader-retry');
     await expect(page.getByTestId('reader-text')).toBeVisible();
     await context.setOffline(true);
     await tap(page, 'back', chapter);

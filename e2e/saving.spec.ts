@@ -124,16 +124,15 @@ test('on a full disk a catch works, the failure shows, and the catch is stored o
   expect((await saved(page, 'progress')).unlockedAt).toHaveProperty('tiger-2');
 });
 
-test('a download onto a full disk says so, and works on retry', async ({ page, stack }) => {
+test('a download onto a full disk is read all the same, and is kept once there is room', async ({ page, stack }) => {
   await unlock(page, ['whale-2']);
   await breakStorage(page, 'IDBObjectStore', 'put');
   await page.goto(`${stack.url}/read/whale/2`);
-  await expect(page.getByTestId('reader-offline')).toContainText('Needs internet — try later');
+  await expect(page.getByTestId('reader-no-room')).toBeVisible();
   expect(await saved(page, 'downloads')).toBeUndefined();
   await repair(page);
-  await tap(page, 'reader-retry');
-  await expect(page.getByTestId('reader-text')).toBeVisible();
-  expect(await saved(page, 'downloads')).toHaveProperty('whale-2');
+  await tap(page, 'back', 'guide-skip', 'tab-library', 'hero-whale', 'chapter-whale-2');
+  await expect.poll(() => saved(page, 'downloads')).toHaveProperty('whale-2');
 });
 
 test('Back cancels a download', async ({ page, stack }) => {
@@ -178,8 +177,10 @@ test('launch records a chapter that was stored but not recorded, and reads no ot
     },
     { 'whale-2': downloads['whale-2'] },
   );
+  stack.failChapters('not-found');
   await page.goto(stack.url);
-  await expect.poll(() => saved(page, 'downloads')).toEqual(downloads);
+  const { localPath, bytes } = downloads['whale-3'];
+  await expect.poll(() => saved(page, 'downloads')).toEqual({ ...downloads, 'whale-3': { localPath, bytes } });
   expect(await page.evaluate(() => window.reads)).toEqual(['whale-3.json']);
 });
 
