@@ -21,7 +21,6 @@ const MAX_PICTURES_OF_AREA = 5;
 // A phone makes a native view of each.
 const MAX_SHAPES = 420;
 const MAX_OPENING_MS = 5000;
-const ON_THE_SPOT = ['breathe', 'shimmer', 'hold', 'dawn', 'glimmer'];
 
 function shapeCount(picture: string, cutout: Cutout): number {
   return cutoutPicture(picture, cutout).match(/<(?!\/|stop)/g)?.length ?? 0;
@@ -36,15 +35,12 @@ function isInReach(actor: Actor, { scene = [] }: LivingPage): boolean {
 function actorFaults(actor: Actor, page: LivingPage): string[] {
   const { name, idle, opens, tap, layers } = actor;
   const looks = layers.map(({ kind }) => kind);
-  const staysPut = [idle, opens?.motion, tap?.motion].every((motion) => !motion || ON_THE_SPOT.includes(motion));
-  const isClipped = String(cutoutsOf(layers)[0]?.shapes[0]).includes('clip-path');
   return [
     !idle && !opens && !tap && 'does nothing',
     opens && actionEndsAt(opens) > MAX_OPENING_MS && `opens for more than ${MAX_OPENING_MS} ms`,
     !opens && looks.includes('before') && 'has a look for before, but does not open',
     !tap && looks.includes('tapped') && 'has a tapped look, but no tap',
     tap && !isInReach(actor, page) && 'cannot be reached by a tap',
-    isClipped && !staysPut && 'lies inside a clip, which would move with it',
   ].flatMap((fault) => (fault ? `the actor "${name}" ${fault}` : []));
 }
 

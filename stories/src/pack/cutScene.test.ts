@@ -82,3 +82,11 @@ test('the check names an actor that cannot play its part', () => {
     'the actor "dot" opens for more than 5000 ms',
   ]);
 });
+
+test('an actor may hold a clip, but not move inside one', () => {
+  const clipped = (inner) =>
+    `<clipPath id="c"><circle cx="300" cy="300" r="9"/></clipPath><g clip-path="url(#c)">${inner}</g>`;
+  const [dot, directions] = [ink.circle(300, 300, 20), { opens: 'hop', tap: 'hop' }];
+  assert.deepEqual(sceneFaults(cutScene(picture(sky(), actor('dot', clipped(dot), directions)))), []);
+  assert.throws(() => cutScene(picture(sky(), clipped(actor('dot', dot, directions)))), /"dot" lies inside a clip/);
+});

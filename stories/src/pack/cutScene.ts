@@ -14,6 +14,7 @@ import { readMarks, shapesIn, type Item, type MarkedActor, type Shape } from './
 const WINGS = 300;
 /** Room for round caps and soft edges, which resvg's measure leaves out. */
 const MARGIN = 3;
+const ON_THE_SPOT = ['breathe', 'shimmer', 'hold', 'dawn', 'glimmer'];
 
 export interface LivingPage {
   picture: string;
@@ -52,6 +53,10 @@ function cutOut(picture: string, run: Shape[], wings: number): Cutout[] {
 }
 
 function cutActor(picture: string, { role, groups, items }: MarkedActor): Actor {
+  const moves = [role.idle, role.opens?.motion, role.tap?.motion].some((name) => name && !ON_THE_SPOT.includes(name));
+  if (moves && groups.some((group) => group.includes('clip-path'))) {
+    throw new Error(`the actor "${role.name}" lies inside a clip, which would move with it`);
+  }
   const boxOf = (shapes: Shape[]): PictureBox => {
     const [cutout] = cutOut(picture, shapes, 10 * SIZE);
     if (!cutout) throw new Error(`the actor "${role.name}" draws nothing`);
