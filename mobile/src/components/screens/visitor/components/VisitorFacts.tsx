@@ -29,8 +29,8 @@ interface VisitorFactsProps {
 }
 
 export function VisitorFacts({ visitor, words, topic }: VisitorFactsProps): ReactElement {
-  const { isTablet } = useScreenShape();
-  const size = isTablet ? 20 : 15;
+  const { isTablet, isWide, isShort } = useScreenShape();
+  const size = !isTablet ? 15 : isWide && !isShort ? 22 : 20;
   const { headline, note } = words.topics[topic];
   const others = (['path', 'distance', 'speed', 'size'] as const).filter(
     (other) => other !== topic && (other !== 'path' || words.isTracked),

@@ -1,5 +1,5 @@
 import { childName, type Visitor } from '@space-visitors/domain';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -47,11 +47,13 @@ export function VisitorPage({
   // For one that has flown on, the news is where it is now.
   const [showing, setShowing] = useState<Showing>({ topic: words.isTracked ? 'path' : 'size', take: 0 });
   const [hasPicked, setHasPicked] = useState(false);
+  const facts = useRef<ScrollView>(null);
   const { topic } = showing;
   const play = (next: Topic): void => setShowing(({ take }) => ({ topic: next, take: take + 1 }));
   const line = hasPicked ? sceneLine(words, topic) : arrivalLine(name, special, words, topic);
 
   function pick(next: Topic): void {
+    facts.current?.scrollTo({ y: 0, animated: false });
     setHasPicked(true);
     play(next);
   }
@@ -74,7 +76,7 @@ export function VisitorPage({
         right={<SpeakerButton text={isCovered ? undefined : line.join('\n')} />}
       />
       <View style={[styles.page, edges, isWide && styles.sideBySide]}>
-        <View style={[styles.theatre, { gap }, isTablet && styles.grand]}>
+        <View style={[styles.theatre, { gap }, isTablet && isWide && styles.grand]}>
           <Stage
             visitor={visitor}
             now={now}
@@ -92,7 +94,7 @@ export function VisitorPage({
         </View>
         <View style={[styles.fill, { gap }, isWide ? styles.beside : styles.under]}>
           <View style={styles.card}>
-            <ScrollView key={topic} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
+            <ScrollView ref={facts} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
               <View style={styles.words}>
                 {isStoryTomorrow && <TomorrowLine />}
                 <VisitorFacts visitor={visitor} words={words} topic={topic} />

@@ -24,13 +24,34 @@ interface PlayedProps {
   children?: ReactNode;
 }
 
+interface Animation {
+  animationName: CSSAnimationKeyframes;
+  animationDelay: number;
+  animationDuration: number;
+  animationFillMode: 'backwards';
+  animationTimingFunction: 'linear';
+}
+
 function styleOf({ x, y, scale = 1, stretch = 1, opacity = 1 }: Cue): Pick<ViewStyle, 'opacity' | 'transform'> {
   return { opacity, transform: [{ translateX: x }, { translateY: y }, { scaleX: scale * stretch }, { scaleY: scale }] };
 }
 
-function keyframesOf(cues: readonly Cue[], ms: number): CSSAnimationKeyframes {
-  const fromTheStart = [{ ...cues[0]!, ms: 0 }, ...cues];
-  return Object.fromEntries(fromTheStart.map((cue) => [`${((100 * cue.ms) / ms).toFixed(3)}%`, styleOf(cue)]));
+/** Only for the time in which the piece is seen to change: a waiting or finished animation costs a browser nothing. */
+function animationOf(all: readonly Cue[], slowdown: number): Animation | undefined {
+  const seen = all.flatMap(({ opacity }, index) => (opacity === 0 ? [] : index));
+  const cues = all.slice(Math.max(0, Math.min(...seen) - 1), Math.max(...seen) + 2);
+  if (cues.length < 2) return undefined;
+  const startMs = cues[0]!.ms;
+  const ms = cues[cues.length - 1]!.ms - startMs;
+  return {
+    animationName: Object.fromEntries(
+      cues.map((cue) => [`${((100 * (cue.ms - startMs)) / ms).toFixed(3)}%`, styleOf(cue)]),
+    ),
+    animationDelay: startMs * slowdown,
+    animationDuration: ms * slowdown,
+    animationFillMode: 'backwards',
+    animationTimingFunction: 'linear',
+  };
 }
 
 /** A piece of a scene. It follows its cues once, off the JavaScript thread, and at half speed when motion is calm. */
@@ -45,12 +66,7 @@ export function Played({ cues, still, width, height, anchor = MIDDLE, style, chi
         { width, height, left: -left, top: -top, transformOrigin: [left, top, 0] },
         style,
         styleOf((isStill && still) || last),
-        !isStill &&
-          last.ms > 0 && {
-            animationName: keyframesOf(cues, last.ms),
-            animationDuration: last.ms * slowdown,
-            animationTimingFunction: 'linear',
-          },
+        !isStill && animationOf(cues, slowdown),
       ]}
     >
       {children}

@@ -1,5 +1,4 @@
 import { isCloserThanMoon, MOON_DISTANCE_KM } from '@space-visitors/domain';
-import { visitorColour } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
@@ -70,7 +69,7 @@ export function DistanceScene({ visitor, box, label }: SceneProps): ReactElement
         <Drawing svg={firstHopSvg(opening, box)} style={StyleSheet.absoluteFill} />
       </Played>
       <Played cues={fades('in', 0, 0, endMs - 150)} {...box} anchor={TOP_LEFT}>
-        <Drawing svg={arrivalSvg(layout, box, visitorColour(visitor))} style={StyleSheet.absoluteFill} />
+        <Drawing svg={arrivalSvg(layout, box)} style={StyleSheet.absoluteFill} />
       </Played>
       <Played cues={shrinks(earthIn)} width={opening.earth} height={opening.earth}>
         <Drawing svg={EARTH} size={opening.earth} />

@@ -38,7 +38,9 @@ export function hopsSvg(layout: HopLayout, { width, height }: BoxSize): string {
 }
 
 /** The line up from the last landing to the visitor, and the short hop to one that is closer than the Moon. */
-export function arrivalSvg(layout: HopLayout, { width, height }: BoxSize, colour: string): string {
+export function arrivalSvg(layout: HopLayout, { width, height }: BoxSize): string {
+  // Not the visitor's own colour: a spot of orange beside Earth would look like fire.
+  const colour = COLOURS.starlight;
   const [landing, foot, pen] = [hopPoint(layout, layout.moons, 'end'), riderFoot(layout), penWidth(layout)];
   return flatSvg(width, height, [
     layout.moons < 1 && stroke(hopPath(layout, 0, layout.moons), pen, colour),

@@ -83,7 +83,7 @@ export function OrbitScene({ visitor, orbit, passedByMs, box, label }: OrbitScen
   const timeline = timelineOf(orbit, passedByMs);
   const barLeft = TOUCH + EDGE + 16;
   const bar = { left: barLeft, width: box.width - 2 * barLeft, top: box.height - BAR_HEIGHT - 4 };
-  const textSize = clamp(box.width / 26, 12, 22);
+  const textSize = clamp(Math.min(box.width, box.height) / 22, 12, 22);
   const mapBox = { width: box.width, height: bar.top + 6 };
   const map = orbitMap(orbit, timeline, mapBox);
   const { day, step, fingers } = useTimeTravel(timeline, bar);

@@ -61,7 +61,7 @@ export function sizeLayout(metres: number, { unit, count }: CountedLength, { wid
 
 /** The numbers under the row: every one where there is room, else every second, fifth or tenth, and always the last. */
 export function rowNumbers(count: number, { row: { unitWidth }, textSize }: SizeLayout): number[] {
-  const room = textSize * (0.55 * String(count).length + 0.15);
+  const room = textSize * (0.58 * String(count).length + 0.2);
   const step = LABEL_STEPS.find((each) => each * unitWidth >= room) ?? count;
   const steps = Array.from({ length: Math.floor(count / step) }, (_, i) => (i + 1) * step);
   // The last is larger.
