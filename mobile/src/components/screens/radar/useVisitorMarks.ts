@@ -1,6 +1,6 @@
 import { caughtOn, childName, isFollowed, type Visitor } from '@space-visitors/domain';
 import { useTranslation } from 'react-i18next';
-import { moonsAwayText } from '@/i18n/phrases';
+import { moonsAwayText, moonsText } from '@/i18n/phrases';
 import { useProgress, useToday } from '@/store';
 import { useLanguage } from '@/store/language';
 import { useBringsStory } from './components/StoryBringers';
@@ -22,9 +22,11 @@ export function useVisitorMarks(visitor: Visitor, canBeCaught: boolean): Visitor
   const isStarred = useProgress((progress) => isFollowed(progress, visitor.id));
   const isAwake = useProgress((progress) => canBeCaught && caughtOn(progress, today).includes(visitor.id));
   const hasStory = useBringsStory(visitor.animal) && canBeCaught;
+  const [shown, away] = [moonsText(t, visitor.lunarDist), moonsAwayText(t, visitor.lunarDist)];
   const words = [
     childName(visitor, language),
-    moonsAwayText(t, visitor.lunarDist),
+    // Voice control finds a button by the words on it, and some languages word the longer phrase differently.
+    away.includes(shown) ? away : shown,
     canBeCaught && t(isAwake ? 'radar.awake' : 'radar.asleep'),
     isStarred && t('radar.followed'),
     hasStory && t('radar.hasStory'),
