@@ -70,7 +70,7 @@ export function Stage({ showing, style, ...scene }: StageProps): ReactElement {
   return (
     <View testID="stage" style={[styles.stage, style]}>
       {showing?.topic !== 'distance' && <Drawing svg={STARFIELD} crop style={styles.stars} />}
-      <View onLayout={onLayout} style={styles.floor}>
+      <View testID="stage-floor" onLayout={onLayout} style={styles.floor}>
         {box && showing && <Scene key={showing.take} topic={showing.topic} box={box} {...scene} />}
       </View>
     </View>
