@@ -7,6 +7,12 @@ const BUCK_TEETH = {
   teeth: patch('M-4 2.5v4h8v-4z', WHITE),
 };
 
+/** The head without its ears, which Kiko's book sometimes draws for itself. */
+export const RABBIT_SKULLS = {
+  front: 'M0 42c24 0 39 17 39 37c0 19-17 29-39 29s-39-10-39-29c0-20 15-37 39-37z',
+  threeQuarter: 'M0 42C22 42 35 56 37 73C42 78 43 84 41 90C38 103 20 108 0 108C-22 108-39 98-39 79C-39 59-24 42 0 42z',
+};
+
 /** Kiko: long legs, running shoes and a lightning bolt. */
 export const rabbit = ({ fur, shade, trim, suit }: Coat): SuitedParts => ({
   crown: 2,
@@ -15,7 +21,7 @@ export const rabbit = ({ fur, shade, trim, suit }: Coat): SuitedParts => ({
     fur,
   ),
   innerEars: patch('M-17 46c-6-14-6-32-2-33s9 17 8 32zM12 46c0-10 3-24 9-27c3 6 0 20-3 28z', trim),
-  skull: shape('M0 42c24 0 39 17 39 37c0 19-17 29-39 29s-39-10-39-29c0-20 15-37 39-37z', fur),
+  skull: shape(RABBIT_SKULLS.front, fur),
   face: {
     eyes: [17, 72],
     cheeks: [25, 85],
@@ -33,10 +39,7 @@ export const rabbit = ({ fur, shade, trim, suit }: Coat): SuitedParts => ({
           fur,
         ) +
         patch('M-19 46c-8-14-10-32-6-33s11 17 12 32zM9 46c-1-10 1-24 7-27c3 6 1 20-2 28z', trim) +
-        shape(
-          'M0 42C22 42 35 56 37 73C42 78 43 84 41 90C38 103 20 108 0 108C-22 108-39 98-39 79C-39 59-24 42 0 42z',
-          fur,
-        ),
+        shape(RABBIT_SKULLS.threeQuarter, fur),
       face: {
         middle: 8,
         eyes: [14.5, 71],

@@ -1,11 +1,13 @@
 import { GOLD, INK, WHITE, inked, line, oval, patch, shape, tube } from '../../../svg';
-import { place, type Placement, type Point } from '../../../kit';
+import { blinking } from '../../../heroes/rig/blinking';
+import { gazeAt, place, type Placement, type Point } from '../../../kit';
 import { underGlass } from './helmet';
+import { living } from './living';
 
 export const GOOSE_BLUE = '#3FA9F5';
 const BEAK = '#FF9F2E';
 
-const EYE = patch(oval(8, -2, 5.5, 7), INK) + patch(oval(10, -5, 2), WHITE);
+const EYE = blinking(patch(oval(8, -2, 5.5, 7), INK) + patch(oval(10, -5, 2), WHITE), line('M1-1q7 6 14 0', 3.5));
 const SHUT_BEAK = shape('M22-4q18 4 42 12q-6 14-46 12q-5-12 4-24z', BEAK, 3.5);
 const OPEN_BEAK =
   shape('M20 6l34-2l-6 24l-28-8z', '#8A2F55', 3) +
@@ -18,13 +20,14 @@ const FACES = {
   keen: EYE + line('M-2-14l19 7', 4) + SMILING_BEAK,
   laughing: line('M0 1q8-12 16 0', 4) + OPEN_BEAK,
   startled: shape(oval(6, -2, 10, 11), WHITE, 3) + patch(oval(8, -2, 4), INK) + OPEN_BEAK,
+  honking: EYE + line('M-3-15l21 9', 4) + OPEN_BEAK,
+  straining: line('M1-9l13 7l-13 6', 4) + shape('M-14-2c-10 14 10 14 0 0z', '#8FE3FF', 1.5) + SHUT_BEAK,
   grumpy:
     patch('M1-3a7 7 0 0 0 14 0z', INK) +
     line('M-3-7l21 5', 4) +
     line('M0 9q7 4 13 0', 2.5, '#9A8FD0') +
     SHUT_BEAK +
     line('M22 15q10-7 32-4', 2.5),
-  lost: EYE + line('M-3-8q10 0 17-7', 3) + shape('M2 8c-10 14 10 14 0 0z', '#8FE3FF', 1.5) + SHUT_BEAK,
 };
 
 export type GertieMood = keyof typeof FACES;
@@ -46,6 +49,9 @@ export function gertieHead(mood: GertieMood, placement: Placement): string {
 }
 
 interface GertieOptions extends Placement {
+  mood: GertieMood;
+  /** She points her beak at this, so it must be in front of her. */
+  lookAt?: Point;
   /** Where her long neck carries her head. */
   headAt?: Point;
   /** Degrees by which her wing is lifted; 180 points it forward. */
@@ -54,8 +60,9 @@ interface GertieOptions extends Placement {
 }
 
 /** Gertie Goose, about 240 tall, facing right from the middle of her body. */
-export function gertie(mood: GertieMood, options: GertieOptions): string {
-  const { headAt = [34, -120], wing = 0, helmet } = options;
+export function gertie(options: GertieOptions): string {
+  const { mood, lookAt, headAt = [34, -120], wing = 0, helmet } = options;
+  const pitch = lookAt ? gazeAt(lookAt, options, headAt)[1] * 45 : 0;
   const foot = (x: number): string => tube(`M${x} 36v32`, 5, BEAK) + shape(`M${x - 8} 66h14l24 14h-40z`, BEAK, 3.5);
   const top = helmet ? underGlass(head(mood), oval(12, -2, 56), 'M36-40q12 6 17 16') : head(mood);
   const figure = [
@@ -69,7 +76,9 @@ export function gertie(mood: GertieMood, options: GertieOptions): string {
       y: 2,
       rotate: wing,
     }),
-    place(top, { x: headAt[0], y: headAt[1] }),
+    place(top, { x: headAt[0], y: headAt[1], rotate: pitch }),
   ];
   return place(inked(figure.join('')), options);
 }
+
+export const liveGertie = living('gertie', gertie);

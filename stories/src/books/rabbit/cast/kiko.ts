@@ -1,39 +1,63 @@
-import { hero, heroHead, type HeroHeadOptions, type HeroOptions } from '../../../heroes';
-import { clip, flat, ink, place, stroke, tube, type Placement } from '../../../kit';
+import {
+  hero,
+  HERO_COLOURS,
+  heroHead,
+  heroPoints,
+  type HeroHeadOptions,
+  type HeroOptions,
+  type HeroPoints,
+} from '../../../heroes';
+import { rabbit, RABBIT_SKULLS } from '../../../heroes/animals/rabbit';
+import { drawCharacter } from '../../../heroes/fragments';
+import { suited } from '../../../heroes/rig/suited';
+import type { Coat, SuitedParts } from '../../../heroes/rig/types';
+import { clip, flat, ink, stroke, tube } from '../../../kit';
+import { shape } from '../../../svg';
+import { living } from './living';
 
-const FUR = '#FFF8F0';
-const INNER_EAR = '#FFB8CB';
+const COAT = HERO_COLOURS.rabbit;
 
-export function kiko(options: HeroOptions): string {
-  return hero('rabbit', options);
+/** The middle line of each ear, on the rig's head. */
+const EARS = {
+  drooping: ['M-14 50C-36 24-60 46-58 96', 'M12 50C34 22 60 42 60 88'],
+  parted: ['M-24 56Q-44 36-52 0', 'M24 56Q42 36 50 6q8-10 18 4'],
+  flat: ['M6 50Q-26 26-66 38', 'M-14 58Q-44 52-74 64'],
+  blown: ['M-16 52Q-10 8 44 12', 'M6 52Q24 26 68 36'],
+  knotted: ['M16 50Q20 26 0 14T-34-10', 'M-16 50Q-20 26 0 14T34-10'],
+};
+const KNOT = ink.rect(-16, 1, 32, 26, COAT.fur, { radius: 12, width: 4 }) + stroke('M-5 4q6 10 0 20', undefined, 3);
+/** Worn things are drawn over the head, so the roots of the ears are cut away. */
+const ROUND_THE_SKULL = flat.path(`M-100-30V120H100V-30Z${RABBIT_SKULLS.front}`);
+
+export type Ears = keyof typeof EARS;
+
+export interface KikoOptions extends HeroOptions {
+  /** For a head in front or three-quarter view. */
+  ears?: Ears;
+  /** Needs `ears`. */
+  fur?: string;
+}
+
+function earless(coat: Coat): SuitedParts {
+  const parts = rabbit(coat);
+  const threeQuarter = { ...parts.turned.threeQuarter, head: shape(RABBIT_SKULLS.threeQuarter, coat.fur) };
+  return { ...parts, ears: '', innerEars: '', turned: { ...parts.turned, threeQuarter } };
+}
+
+export function kiko({ ears, fur = COAT.fur, ...options }: KikoOptions): string {
+  if (!ears) return hero('rabbit', options);
+  const pair = EARS[ears].map((path) => tube(path, fur, 17, 4) + stroke(path, COAT.trim, 6));
+  const head = [clip(ROUND_THE_SKULL, pair), ears === 'knotted' && KNOT, options.wearing?.head];
+  return drawCharacter(suited(earless, { ...COAT, fur }), { ...options, wearing: { ...options.wearing, head } }, true);
 }
 
 export function kikoHead(options: HeroHeadOptions): string {
   return heroHead('rabbit', options);
 }
 
-function ear(path: string): string {
-  return tube(path, FUR, 17, 4) + stroke(path, INNER_EAR, 6);
+export function kikoPoints(options: HeroOptions): HeroPoints {
+  return heroPoints('rabbit', options);
 }
 
-const EARS = {
-  drooping: ear('M-14-48C-36-74-60-52-60-4') + ear('M14-48C36-74 60-52 60-4'),
-  parted: ear('M-22-46Q-42-62-50-98') + ear('M22-46Q40-62 48-92q8-10 18 4'),
-  flat: ear('M6-48Q-30-70-72-58') + ear('M-14-40Q-44-46-80-34'),
-  knotted:
-    ear('M16-48Q20-72 0-84T-34-108') +
-    ear('M-16-48Q-20-72 0-84T34-108') +
-    ink.rect(-16, -97, 32, 26, FUR, { radius: 12, width: 4 }) +
-    stroke('M-5-94q6 10 0 20', undefined, 3),
-};
-
-const BELOW_THE_EARS = flat.path('M-41-18c0-21 16-39 41-39s41 18 41 39H100V150H-100V-18z');
-
-/** Kiko, 190 tall, with his ears doing something special. Only for poses that keep his head level. */
-export function kikoWithEars(
-  ears: keyof typeof EARS,
-  acting: Pick<HeroOptions, 'pose' | 'mood' | 'look'>,
-  at: Placement,
-): string {
-  return place([EARS[ears], clip(BELOW_THE_EARS, kiko({ x: 0, y: 0, size: 190, ...acting }))], at);
-}
+export const liveKiko = living('kiko', kiko);
+export const floatingKiko = living('kiko', kiko, 'float', 'middle');

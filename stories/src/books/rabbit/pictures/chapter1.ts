@@ -1,5 +1,5 @@
 import {
-  burst,
+  actor,
   cloud,
   COLOURS,
   comet,
@@ -15,23 +15,48 @@ import {
   sky,
   soundWaves,
   speedLines,
+  spell,
   stars,
   stroke,
   times,
   tube,
+  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { kiko, kikoWithEars } from '../cast/kiko';
-import { mo } from '../cast/mo';
+import { kiko, kikoPoints, liveKiko } from '../cast/kiko';
+import { liveMo } from '../cast/mo';
+import { alarmClock } from '../scenery/cockpit';
 import { carrotRow, flyingSoil, meadow, SOIL, stump } from '../scenery/farm';
 import { balloon, bowl, carrot, flag, toast, unfinished } from '../scenery/props';
-import { carrotRocket, crew, eggRocket } from '../scenery/rockets';
+import { carrotRocket, eggRocket, liveCarrot, liveEgg } from '../scenery/rockets';
 import { cover } from './cover';
+
+const brushing = {
+  x: 290,
+  y: 325,
+  size: 410,
+  pose: 'stand',
+  grip: [
+    [418, 342],
+    [186, 362],
+  ],
+  lookAt: [470, 200],
+} as const;
+const [teethX, teethY] = kikoPoints(brushing).mouth;
+const toTeeth: Point = [teethX - 418, teethY - 334];
+const toothbrush = [
+  tube(`M26 4L${spell(toTeeth)}`, COLOURS.blue, 10, 4),
+  place([ink.circle(-12, 4, 11, COLOURS.ice, { width: 3 }), ink.circle(8, 12, 9, COLOURS.ice, { width: 3 })], {
+    x: toTeeth[0],
+    y: toTeeth[1],
+  }),
+  place(toast({ scale: 1.3, rotate: -14 }), { x: -244, y: -18 }),
+].join('');
 
 const hurriedBreakfast = picture(
   sky(['#FFE9C2', '#FFCF94']),
   stroke(times(8, (i) => `M${i * 80 + 20} 0V470`).join(''), COLOURS.white, 22, { opacity: 0.25 }),
-  porthole(140, 200, 72, place(meadow('dawn'), { x: 30, y: 80, scale: 0.36 }), COLOURS.wood),
+  porthole(124, 190, 64, place(meadow('dawn'), { x: 20, y: 76, scale: 0.36 }), COLOURS.wood),
   place(
     [
       ink.rect(-64, -80, 128, 160, '#2C2A7A', { radius: 8 }),
@@ -41,140 +66,209 @@ const hurriedBreakfast = picture(
     { x: 474, y: 190, rotate: 6 },
   ),
   ink.rect(-10, 460, 620, 150, '#C98545'),
-  flat.ellipse(330, 535, 230, 42, COLOURS.coral),
-  flat.ellipse(330, 535, 190, 30, 'none', { stroke: COLOURS.paper, dash: '14 12' }),
-  tube('M30 410V510M130 410V510', COLOURS.wood),
-  ink.path('M-10 380H160l8 50q-22 16-44 0q-22 16-44 0q-22 16-44 0q-22 16-46 0Z', COLOURS.white),
-  bowl({ x: 112, y: 330, rotate: -28 }, COLOURS.paper),
-  carrot({ x: 46, y: 364, rotate: 84, scale: 0.7 }),
-  shadow(320, 528, 190),
-  speedLines({ x: 215, y: 470, length: 80, spread: 60 }),
-  kiko({
-    x: 310,
-    y: 318,
-    size: 410,
-    pose: 'run',
-    mood: 'laughing',
-    holding: toast({ x: 14, y: -30, scale: 1.4, rotate: 14 }),
-  }),
-  tube('M312 316L210 338', COLOURS.blue, 10, 4),
-  [
-    [300, 316, 13],
-    [316, 328, 11],
-    [288, 330, 9],
-    [226, 280, 10],
-    [200, 300, 7],
-  ].map(([x = 0, y = 0, r = 0]) => ink.circle(x, y, r, COLOURS.ice, { width: 3 })),
+  flat.ellipse(300, 535, 230, 42, COLOURS.coral),
+  flat.ellipse(300, 535, 190, 30, 'none', { stroke: COLOURS.paper, dash: '14 12' }),
+  tube('M440 460V540M570 460V540', COLOURS.wood),
+  ink.path('M414 440H610v40q-26 16-51 0q-26 16-51 0q-26 16-51 0q-26 16-51 0Z', COLOURS.white),
+  bowl({ x: 552, y: 408, scale: 0.85 }, COLOURS.paper),
+  actor(
+    'clock',
+    [alarmClock(COLOURS.coral, 7, { x: 468, y: 403 }), stroke('M432 376l-10-8M504 372l10-10', COLOURS.coral, 4)],
+    {
+      opens: { motion: 'shiver', sound: 'twinkle' },
+      tap: { motion: 'shiver', sound: 'twinkle' },
+    },
+  ),
+  carrot({ x: 100, y: 500, rotate: 84, scale: 0.8 }),
+  shadow(296, 530, 190),
+  liveKiko(
+    { ...brushing, mood: 'excited', holding: toothbrush },
+    { opens: { motion: 'shiver', after: 700, ms: 1600 }, tap: 'shiver', tapped: { mood: 'giggling' } },
+  ),
 );
+
+const hammer =
+  tube('M0 14V-46', COLOURS.wood, 7, 4) + ink.rect(-24, -66, 48, 26, COLOURS.steel, { radius: 6, width: 4 });
 
 const builtInAHurry = picture(
   meadow('day'),
-  shadow(320, 480, 230),
-  tube('M235 480L270 290M415 480L380 290M246 420L400 370', COLOURS.wood, 11),
-  carrotRocket({ x: 325, y: 268, scale: 0.92, rotate: 180 }),
-  shadow(456, 536, 130),
-  kiko({
-    x: 456,
-    y: 400,
-    size: 270,
-    pose: 'wave',
-    mood: 'proud',
-    flip: true,
-    holding: [
-      tube('M0 14V-46', COLOURS.wood, 7, 4),
-      ink.rect(-24, -66, 48, 26, COLOURS.steel, { radius: 6, width: 4 }),
-    ].join(''),
-  }),
-  stump({ x: 140, y: 496 }),
-  mo('talking', { x: 140, y: 498, scale: 1.05 }),
-  unfinished(146, 318, [166, 380]),
+  shadow(300, 480, 230),
+  tube('M210 480L245 290M390 480L355 290M221 420L375 370', COLOURS.wood, 11),
+  actor('rocket', carrotRocket({ x: 300, y: 268, scale: 0.92, rotate: 180 }), { opens: 'appear', tap: 'wiggle' }),
+  shadow(470, 536, 130),
+  liveKiko(
+    { x: 470, y: 400, size: 270, pose: 'wave', mood: 'proud', lookAt: [300, 220], holding: hammer },
+    { opens: { motion: 'hop', after: 1900 }, before: { mood: 'excited' }, tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+  stump({ x: 130, y: 496 }),
+  liveMo({ mood: 'talking', x: 130, y: 498, lookAt: [300, 480] }, { tap: 'hold', tapped: { mood: 'wistful' } }),
+  unfinished(136, 318, [160, 380]),
 );
 
 const wrongWay = picture(
   meadow('day', 410),
   rays({ y: 420, opacity: 0.4 }),
-  [170, 430].map((x) => speedLines({ x, y: 330, rotate: 90, length: 170, spread: 50 })),
-  carrotRocket({ x: 300, y: 368, scale: 1, rotate: 180, flame: true, inside: crew('surprised') }),
+  [180, 440].map((x) => speedLines({ x, y: 330, rotate: 90, length: 170, spread: 50 })),
+  liveCarrot(
+    { x: 310, y: 378, rotate: 180, flame: true, kiko: 'scared', lookAt: [40, 200] },
+    {
+      idle: undefined,
+      opens: { motion: 'fall', y: -110, after: 700 },
+      before: { kiko: 'calling' },
+      tap: 'shiver',
+      tapped: { kiko: 'dizzy' },
+    },
+  ),
   ground({ y: 500, colour: SOIL, roll: 6, outline: true }),
-  ink.path('M160 508q20-36 66-24q20-34 60-12q40-26 66 4q64-16 90 32', SOIL),
-  mo('amazed', { x: 116, y: 540, scale: 0.75, rotate: -6 }),
-  flyingSoil(300, 490),
+  ink.path('M170 508q20-36 66-24q20-34 60-12q40-26 66 4q64-16 90 32', SOIL),
+  actor('soil', flyingSoil(310, 470), { opens: { motion: 'appear', after: 1300, sound: null } }),
+  liveMo(
+    { mood: 'amazed', x: 116, y: 548, scale: 0.8, lookAt: [310, 300] },
+    { tap: 'squash', tapped: { mood: 'asleep' } },
+  ),
 );
 
 const planted = picture(
   meadow('day', 400),
-  stroke('M386 250q-26-24 0-44t4-46M410 246q22-20 6-38t14-40', '#7C7899', 9, { opacity: 0.6 }),
-  carrotRocket({ x: 385, y: 404, scale: 0.95, rotate: 180, inside: crew('worried') }),
-  carrotRow(500),
-  eggRocket('laughing', { x: 190, y: 196, scale: 0.88, rotate: 62, flame: true }),
-  soundWaves({ x: 296, y: 150, colour: COLOURS.gold, scale: 0.8, rotate: -5 }),
-  mo('talking', { x: 166, y: 528, scale: 1.05 }),
+  actor('smoke', stroke('M396 250q-26-24 0-44t4-46M420 246q22-20 6-38t14-40', '#7C7899', 9, { opacity: 0.6 }), {
+    idle: 'sway',
+  }),
+  liveCarrot(
+    { x: 405, y: 404, scale: 0.95, rotate: 180, kiko: 'embarrassed', lookAt: [-200, -200] },
+    { idle: undefined, tap: 'shiver', tapped: { kiko: 'cross' } },
+  ),
+  carrotRow(510),
+  liveEgg(
+    { mood: 'laughing', x: 190, y: 206, scale: 0.84, rotate: 66, flame: true },
+    { opens: { motion: 'glide', x: -330, y: 70 }, tap: 'wiggle', tapped: { mood: 'talking' } },
+  ),
+  actor('honks', soundWaves({ x: 296, y: 160, colour: COLOURS.gold, scale: 0.8, rotate: -5 }), {
+    opens: { motion: 'appear', after: 1900, sound: 'giggle' },
+  }),
+  liveMo(
+    { mood: 'talking', x: 190, y: 536, scale: 1.05, lookAt: [405, 390] },
+    { tap: 'hold', tapped: { mood: 'fond' } },
+  ),
 );
 
 const balloonLesson = picture(
   meadow('day', 440),
-  tube('M420 240V318M396 296L420 322L444 296', COLOURS.ice, 10, 4),
-  stroke('M398 236q-8 34-30 52M442 236q8 34 30 52', COLOURS.white, 6),
-  balloon({ x: 420, y: 146, scale: 1.05 }),
-  tube('M322 190V110M300 132L322 106L344 132', COLOURS.gold, 10, 4),
-  shadow(190, 540, 200),
-  kikoWithEars('drooping', { pose: 'stand', mood: 'worried', look: 'right' }, { x: 196, y: 346, scale: 2 }),
-  stump({ x: 430, y: 486, scale: 1.2 }),
-  mo('happy', { x: 434, y: 490, scale: 1.2, flip: true }),
+  actor(
+    'balloon',
+    [
+      tube('M430 244V312M408 292L430 316L452 292', COLOURS.ice, 10, 4),
+      stroke('M408 236q-8 34-30 52M452 236q8 34 30 52', COLOURS.white, 6),
+      balloon({ x: 430, y: 156 }),
+      tube('M342 190V110M320 132L342 106L364 132', COLOURS.gold, 10, 4),
+    ],
+    {
+      idle: 'float',
+      opens: { motion: 'glide', y: 190, scale: 1.15, after: 600, ms: 1100 },
+      tap: { motion: 'lunge', y: -90 },
+      pivot: 'middle',
+    },
+  ),
+  shadow(180, 540, 200),
+  liveKiko(
+    { x: 176, y: 350, size: 380, pose: 'slump', ears: 'drooping', mood: 'curious', lookAt: [430, 130] },
+    {
+      opens: { motion: 'hold', ms: 1500, sound: null },
+      before: { mood: 'sad' },
+      tap: 'swell',
+      tapped: { mood: 'wonder' },
+    },
+  ),
+  stump({ x: 430, y: 496, scale: 1.2 }),
+  liveMo(
+    { mood: 'happy', x: 440, y: 500, scale: 1.2, flip: true, lookAt: [430, 150] },
+    { tap: 'squash', tapped: { mood: 'fond' } },
+  ),
 );
+
+const pulling = { x: 180, y: 376, size: 290, pose: 'pull', lookAt: [400, 240] } as const;
+const { hand, otherHand } = kikoPoints(pulling);
+/** Kiko, rope and rocket heave as one, about his heels. */
+const heave = (mood: 'straining' | 'laughing' | 'excited'): string[] => [
+  carrotRocket({ x: 410, y: 226, scale: 0.68, rotate: 156 }),
+  tube(`M${spell(otherHand)}L${spell(hand)}L372 282Q424 290 456 246`, '#F3C98B', 6, 3),
+  kiko({ ...pulling, mood }),
+];
 
 const pop = picture(
   meadow('dawn', 340),
-  flat.ellipse(420, 420, 96, 26, SOIL),
-  ink.ellipse(420, 420, 68, 16, '#4A2A22'),
-  burst({ x: 430, y: 350, r: 76 }),
-  flyingSoil(440, 410),
-  carrotRocket({ x: 384, y: 215, scale: 0.68, rotate: 158 }),
-  shadow(190, 510, 190),
-  tube('M262 338L344 262Q392 282 432 232', '#F3C98B', 6, 3),
-  kiko({
-    x: 180,
-    y: 366,
-    size: 300,
-    pose: 'wave',
-    mood: 'laughing',
-    tilt: -16,
-    holding: tube('M16-10L0 0q-20 60 0 90t-40 60', '#F3C98B', 6, 3),
+  ink.ellipse(486, 432, 70, 16, '#4A2A22'),
+  shadow(190, 520, 190),
+  actor('heave', heave('laughing'), {
+    idle: 'breathe',
+    opens: { motion: 'glide', turn: 24, after: 1300, ms: 450, sound: 'pop' },
+    before: heave('straining'),
+    tap: { motion: 'swing', turn: 4 },
+    tapped: heave('excited'),
+    pivot: [200, 520],
   }),
-  ink.ellipse(430, 530, 96, 22, COLOURS.pink),
-  tube('M510 526L496 436', COLOURS.white, 4, 3),
-  ink.path('M440 452Q480 380 556 424Z', COLOURS.coral),
-  mo('calm', { x: 404, y: 532, scale: 0.85, flip: true }),
+  ink.path('M376 500Q384 440 418 434Q486 462 556 434Q600 450 610 520Q480 540 376 500Z', SOIL),
+  actor('soil', place(flyingSoil(0, 0), { x: 486, y: 440, scale: 0.62 }), {
+    opens: { motion: 'appear', after: 1450, sound: null },
+  }),
+  ink.ellipse(380, 548, 86, 18, COLOURS.pink),
+  liveMo(
+    { mood: 'calm', x: 384, y: 550, scale: 0.85, flip: true, lookAt: [180, 340] },
+    { tap: 'hold', tapped: { mood: 'asleep' } },
+  ),
 );
 
 const countdown = picture(
   meadow('dusk', 440),
-  glow(300, 330, 330, COLOURS.gold, 0.4),
-  carrotRocket({ x: 300, y: 340, scale: 1.75, inside: crew('determined', 'talking') }),
-  tube('M82 600V190', COLOURS.steel, 10),
-  ink.rect(62, 140, 68, 178, '#3A3480', { radius: 26 }),
+  glow(320, 330, 330, COLOURS.gold, 0.4),
+  liveCarrot(
+    { x: 340, y: 320, scale: 2.1, kiko: 'happy', mo: 'talking', lookAt: [-60, 10] },
+    {
+      idle: undefined,
+      opens: { motion: 'hold', ms: 2600, sound: null },
+      before: { kiko: 'calling', mo: 'calm' },
+      tap: 'shiver',
+      tapped: { kiko: 'excited', mo: 'fond' },
+    },
+  ),
+  tube('M108 600V190', COLOURS.steel, 10),
+  ink.rect(74, 140, 68, 178, '#3A3480', { radius: 26 }),
   [COLOURS.coral, COLOURS.gold, '#38D15F'].map((colour, i) => [
-    glow(96, 174 + i * 55, 46, colour),
-    ink.circle(96, 174 + i * 55, 20, colour, { width: 4 }),
+    flat.circle(108, 174 + i * 55, 18, '#241C66'),
+    actor(
+      `light ${i + 1}`,
+      [glow(108, 174 + i * 55, 46, colour), ink.circle(108, 174 + i * 55, 20, colour, { width: 4 })],
+      {
+        // Mo's “one” takes its time.
+        opens: { motion: 'appear', after: 300 + i * i * 560 },
+        pivot: 'middle',
+      },
+    ),
   ]),
 );
 
 const liftOff = picture(
   sky(['#141040', '#3D2B86', '#B8609C', '#FFB877']),
   stars({ height: 380 }),
-  eggRocket('happy', { x: 492, y: 130, scale: 0.2, rotate: 35, flame: true }),
-  flat.path('M226 400L120 620H250L262 420Z', '#FFF1D6', { opacity: 0.8 }),
+  eggRocket({ x: 492, y: 130, scale: 0.2, rotate: 35, flame: true }),
   times(5, (i) => cloud({ x: i * 150, y: 520 + (i % 2) * 20, scale: 1.2, colour: '#F2A2B0' })),
-  speedLines({ x: 190, y: 220, rotate: -66, spread: 50 }),
-  speedLines({ x: 466, y: 330, rotate: -66, spread: 50 }),
-  carrotRocket({ x: 316, y: 262, scale: 0.86, rotate: 22, flame: true, inside: crew('laughing', 'calm') }),
-  times(4, (i) => cloud({ x: 40 + i * 175, y: 585, scale: 1.5, colour: '#FFE9DC' })),
+  speedLines({ x: 180, y: 220, rotate: -66, spread: 50 }),
+  speedLines({ x: 476, y: 330, rotate: -66, spread: 50 }),
+  liveCarrot(
+    { x: 310, y: 290, rotate: 22, flame: true, kiko: 'laughing', mo: 'happy', lookAt: [200, -200] },
+    {
+      opens: { motion: 'glide', x: -130, y: 320, ms: 2400 },
+      before: { kiko: 'determined' },
+      tap: { motion: 'lunge', x: 24, y: -60 },
+      tapped: { mo: 'thrilled' },
+    },
+  ),
+  times(4, (i) => cloud({ x: 40 + i * 175, y: 595, scale: 1.5, colour: '#FFE9DC' })),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
     ['#5BC0F5', '#FFE3A8'],
-    carrotRocket({ x: 300, y: 310, scale: 1.35, rotate: 35, flame: true, inside: crew('laughing') }),
+    carrotRocket({ x: 300, y: 310, scale: 1.35, rotate: 35, flame: true, kiko: 'laughing' }),
   ),
   pages: [hurriedBreakfast, builtInAHurry, wrongWay, planted, balloonLesson, pop, countdown, liftOff],
 };

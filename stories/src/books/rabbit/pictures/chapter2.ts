@@ -1,4 +1,5 @@
 import {
+  actor,
   burst,
   COLOURS,
   dots,
@@ -8,24 +9,24 @@ import {
   flat,
   haze,
   picture,
-  place,
   rays,
   scatter,
   soundWaves,
   space,
-  sparkle,
   speechBubble,
   speedLines,
+  spell,
   stroke,
+  toPlaced,
   tube,
   zoom,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { gertie } from '../cast/gertie';
-import { kiko } from '../cast/kiko';
-import { mo } from '../cast/mo';
+import { liveGertie } from '../cast/gertie';
+import { floatingKiko, kiko, kikoPoints } from '../cast/kiko';
+import { liveMo, mo } from '../cast/mo';
 import { bell, bowl, handle, noodle, unfinished } from '../scenery/props';
-import { carrotRocket, crew, eggRocket } from '../scenery/rockets';
+import { eggRocket, liveCarrot } from '../scenery/rockets';
 import {
   adrift,
   moduleTunnel,
@@ -38,133 +39,263 @@ import {
 } from '../scenery/station';
 import { cover } from './cover';
 
+/** Kiko wears some of Gertie's lunch from the splat onwards. */
+const NOODLY = {
+  head:
+    stroke('M-40 78q-10-26 12-30t26-2t26 4q16-2 22 14', undefined, 7) +
+    stroke('M-40 78q-10-26 12-30t26-2t26 4q16-2 22 14', '#FFE08A', 3.5),
+};
+
 const arrival = picture(
   space(21),
-  earth({ x: 430, y: 700, r: 330, rotate: 20 }),
-  station({ x: 340, y: 176, scale: 0.8, rotate: 8 }),
-  eggRocket(undefined, { x: 322, y: 294, scale: 0.26, rotate: 8 }),
-  carrotRocket({ x: 190, y: 430, scale: 0.66, rotate: 58, flame: true, inside: crew('determined', 'calm') }),
+  earth({ x: 470, y: 740, r: 330, rotate: 20 }),
+  actor(
+    'station',
+    [station({ x: 370, y: 180, scale: 0.7, rotate: 8 }), eggRocket({ x: 354, y: 284, scale: 0.24, rotate: 8 })],
+    {
+      idle: 'float',
+      tap: 'swell',
+      pivot: 'middle',
+    },
+  ),
+  liveCarrot(
+    { x: 200, y: 430, scale: 0.86, rotate: 62, flame: true, kiko: 'determined', mo: 'calm', lookAt: [200, -200] },
+    { opens: { motion: 'glide', x: -260, y: 140 }, tap: { motion: 'lunge', x: 40, y: -22 }, tapped: { kiko: 'proud' } },
+  ),
 );
 
 const greatBigHop = picture(
-  moduleTunnel(WALLS.mint, [flat.circle(300, 300, 80, '#4A3C9E'), bell({ x: 300, y: 296, scale: 0.5 })], 50),
-  speedLines({ x: 380, y: 420, rotate: -66, colour: COLOURS.white }),
-  kiko({ x: 440, y: 250, size: 320, pose: 'jump', mood: 'laughing', tilt: 24 }),
+  moduleTunnel(WALLS.mint, [flat.circle(300, 300, 80, '#4A3C9E'), bell({ x: 300, y: 304, scale: 0.6 })], 60),
+  speedLines({ x: 470, y: 430, rotate: -96, colour: COLOURS.white }),
+  floatingKiko(
+    { x: 450, y: 240, size: 310, pose: 'jump', view: 'side', mood: 'laughing', lookAt: [300, 250], tilt: -8 },
+    {
+      opens: { motion: 'glide', x: 20, y: 190, after: 1500, ms: 700, sound: 'boing' },
+      before: { mood: 'determined' },
+      tap: 'squash',
+      tapped: { mood: 'excited' },
+    },
+  ),
   handle({ x: 180, y: 574, scale: 1.7 }),
-  mo('talking', { x: 180, y: 504, scale: 1.1 }),
-  unfinished(140, 320, [180, 384]),
+  liveMo(
+    { mood: 'talking', x: 180, y: 504, scale: 1.1, lookAt: [450, 220] },
+    { tap: 'hold', tapped: { mood: 'amazed' } },
+  ),
+  unfinished(140, 320, [186, 380]),
 );
 
 const splat = picture(
   moduleWall(WALLS.sunny),
-  dottedTrail('M330 500L200 96L80 230L170 290', COLOURS.violet, 8),
-  burst({ x: 200, y: 100, r: 36, colour: COLOURS.coral }),
+  dottedTrail('M250 500L170 100L80 230L170 280', COLOURS.violet, 8),
+  burst({ x: 170, y: 104, r: 36, colour: COLOURS.coral }),
   burst({ x: 80, y: 230, r: 36, colour: COLOURS.coral }),
-  gertie('startled', { x: 468, y: 366, scale: 1.1, flip: true, wing: 70, rotate: 22 }),
-  bowl({ x: 370, y: 440, rotate: -50, scale: 1.1 }),
-  kiko({ x: 250, y: 300, size: 290, pose: 'fly', mood: 'surprised', tilt: 20 }),
-  noodle(
-    'M350 420q-60-20-20-60t20-70t-50-50t-60-30M340 430q-50 30-70-10t-60 0M340 190q20-50 50-24t40-30M290 230q40-20 56 14t44 20',
+  liveGertie(
+    {
+      mood: 'startled',
+      x: 484,
+      y: 366,
+      scale: 1.05,
+      flip: true,
+      wing: 70,
+      rotate: 20,
+      headAt: [14, -120],
+      lookAt: [280, 300],
+    },
+    {
+      opens: { motion: 'shiver', after: 1100, sound: null },
+      before: { mood: 'happy' },
+      tap: 'shiver',
+      tapped: { mood: 'honking' },
+    },
   ),
-  dots(scatter({ x: 350, y: 130, width: 60, height: 300, count: 8, seed: 4 }), '#3FA565', 15),
-  mo('calm', { x: 140, y: 508, scale: 0.75 }),
+  floatingKiko(
+    { x: 250, y: 310, size: 290, pose: 'dive', view: 'threeQuarter', mood: 'dizzy', tilt: -14, wearing: NOODLY },
+    {
+      opens: { motion: 'bounce', x: -170, y: -60, turn: -200, ms: 1400 },
+      before: { mood: 'scared' },
+      tap: 'spin',
+      tapped: { mood: 'surprised' },
+    },
+  ),
+  actor(
+    'noodles',
+    [
+      bowl({ x: 390, y: 456, rotate: -50, scale: 1.1 }),
+      noodle('M372 436q-50-10-14-50t20-60t10-60M364 446q-50 36-70 0t-50 10M340 210q10-50 44-34t30-36'),
+      dots(scatter({ x: 330, y: 150, width: 80, height: 280, count: 8, seed: 4 }), '#3FA565', 15),
+    ],
+    { idle: 'float', opens: { motion: 'appear', after: 1100, sound: 'bump' }, pivot: [390, 456] },
+  ),
+  liveMo(
+    { mood: 'talking', x: 120, y: 508, scale: 0.8, lookAt: [280, 320] },
+    { tap: 'hold', tapped: { mood: 'asleep' } },
+  ),
 );
 
 const stuck = picture(
   moduleTunnel(WALLS.lilac, orbitView('day', 300, 300, 150), 150),
-  [0, 1].map((i) =>
-    flat.ellipse(286, 420, 92 - i * 22, 58 - i * 14, 'none', {
-      stroke: COLOURS.white,
-      width: 7,
-      dash: '70 34',
-      rotate: i * 20,
-    }),
+  actor('whirl', flat.circle(290, 400, 78, 'none', { stroke: COLOURS.white, width: 7, dash: '70 52' }), {
+    opens: { motion: 'spin', ms: 2400, sound: null },
+    pivot: 'middle',
+  }),
+  floatingKiko(
+    {
+      x: 300,
+      y: 290,
+      size: 340,
+      pose: 'run',
+      view: 'threeQuarter',
+      mood: 'calling',
+      lookAt: [380, 560],
+      wearing: NOODLY,
+    },
+    {
+      opens: { motion: 'shiver', ms: 2400 },
+      before: { mood: 'straining' },
+      tap: 'shiver',
+      tapped: { mood: 'straining' },
+    },
   ),
-  kiko({ x: 300, y: 290, size: 330, pose: 'run', mood: 'worried' }),
-  noodle('M250 190q30-26 60-6t56 4q20 10 10 40'),
   droplet({ x: 200, y: 220, rotate: -50 }),
-  droplet({ x: 424, y: 226, rotate: 50 }),
-  bowl({ x: 106, y: 380, rotate: 150, scale: 0.8 }),
+  droplet({ x: 180, y: 268, rotate: -80, scale: 0.7 }),
+  actor('bowl', bowl({ x: 480, y: 400, rotate: 150, scale: 0.8 }), { idle: 'turn', pivot: 'middle' }),
 );
 
 const overtaken = picture(
   moduleWall(WALLS.mint),
-  spaceGarden({ x: 90, y: 446, scale: 0.8 }),
+  spaceGarden({ x: 70, y: 446, scale: 0.8 }),
   speechBubble({
-    x: 424,
+    x: 430,
     y: 200,
     width: 200,
     height: 200,
-    towards: [430, 336],
+    towards: [446, 336],
     colour: '#2C2A7A',
-    content: [
-      earth({ r: 42 }),
-      flat.circle(0, 0, 72, 'none', { stroke: COLOURS.paper, width: 4, dash: '4 10' }),
-      stroke('M56-62L62-38L38-42', COLOURS.gold, 6),
-      station({ y: -70, scale: 0.16 }),
-    ],
+    content: [earth({ r: 42 }), flat.circle(0, 0, 72, 'none', { stroke: COLOURS.paper, width: 4, dash: '4 10' })],
   }),
-  kiko({ x: 190, y: 260, size: 280, pose: 'run', mood: 'surprised', look: 'right', tilt: 24 }),
+  actor('station', station({ x: 430, y: 130, scale: 0.16 }), {
+    opens: { motion: 'spin', ms: 4000, sound: null },
+    tap: { motion: 'spin', ms: 2400 },
+    pivot: [430, 200],
+  }),
+  floatingKiko(
+    { x: 190, y: 256, size: 280, pose: 'run', mood: 'surprised', lookAt: [420, 420], tilt: 10, wearing: NOODLY },
+    {
+      opens: { motion: 'hold', ms: 2400, sound: null },
+      before: { mood: 'straining' },
+      tap: 'shiver',
+      tapped: { mood: 'sulking' },
+    },
+  ),
   stroke('M20 504H330', '#E4FFB0', 12),
-  speedLines({ x: 290, y: 460, length: 26, spread: 46 }),
-  mo('calm', { x: 396, y: 508, scale: 1.5 }),
+  liveMo(
+    { mood: 'calm', x: 400, y: 508, scale: 1.4 },
+    {
+      opens: { motion: 'glide', x: -170, ms: 4000, sound: 'hum' },
+      tap: { motion: 'lunge', x: 26, sound: 'pop' },
+      tapped: { mood: 'thrilled' },
+    },
+  ),
 );
 
+const reaching = { x: 170, y: 310, size: 340, pose: 'float', reachFor: [300, 350], lookAt: [440, 390] } as const;
+const [fingertipX, fingertipY] = kikoPoints(reaching).hand;
+
 const lifeline = picture(
-  adrift(
-    -18,
-    moduleWall(WALLS.lilac),
-    orbitWindow('day', 370, 200, 54),
-    bell({ x: 510, y: 210, scale: 0.85 }),
-    mo('happy', { x: 420, y: 508, scale: 1.15, flip: true }),
+  adrift(-18, moduleWall(WALLS.lilac), orbitWindow('day', 370, 200, 54), bell({ x: 510, y: 210, scale: 0.85 })),
+  actor('noodle', noodle(`M430 414q-50 50-70 10t0-60T${fingertipX + 24} ${fingertipY}`), {
+    opens: { motion: 'glide', scale: 0.2, turn: -40, ms: 2400, sound: 'hum' },
+    tap: { motion: 'swing', turn: 8 },
+    pivot: [430, 414],
+  }),
+  liveMo(
+    { mood: 'happy', x: 480, y: 460, scale: 1.15, flip: true, rotate: -18, lookAt: [200, 280] },
+    { tap: 'hold', tapped: { mood: 'fond' } },
   ),
-  noodle('M416 428q-60 50-80 10t24-70t-4-50q-26-12-56 4'),
-  kiko({ x: 180, y: 320, size: 350, pose: 'float', mood: 'shy', look: 'right', tilt: 4 }),
+  floatingKiko({ ...reaching, mood: 'embarrassed', wearing: NOODLY }, { tap: 'squash', tapped: { mood: 'shy' } }),
 );
+
+const sailing = { x: 236, y: 350, size: 360, pose: 'float', tilt: 16, lookAt: [430, 230] } as const;
+const tugging = kikoPoints(sailing).hand;
 
 const ding = picture(
   zoom(moduleWall(WALLS.sunny), { x: 330, y: 250, scale: 1.25 }),
-  rays({ x: 350, y: 310, opacity: 0.3 }),
-  [26, 17, 11].map((r, i) =>
-    flat.circle(100 + i * 30, 230 - i * 50, r, haze(COLOURS.blue), { stroke: COLOURS.white, width: 4 }),
+  rays({ x: 380, y: 240, opacity: 0.3 }),
+  actor(
+    'bubbles',
+    [26, 17, 11].map((r, i) =>
+      flat.circle(100 + i * 30, 250 - i * 50, r, haze(COLOURS.blue), { stroke: COLOURS.white, width: 4 }),
+    ),
+    { idle: 'float' },
   ),
-  noodle('M330 430q-30 80 30 76t70-8'),
-  kiko({ x: 236, y: 350, size: 370, pose: 'tiptoe', mood: 'surprised', look: 'right', tilt: 22 }),
-  tube('M424 60V124', COLOURS.steel, 15),
-  bell({ x: 424, y: 276, scale: 1.65 }),
-  sparkle(368, 236, 22, COLOURS.gold),
-  soundWaves({ x: 472, y: 260, colour: COLOURS.coral, count: 2 }),
+  tube('M400 60V110', COLOURS.steel, 13),
+  actor('bell', bell({ x: 400, y: 216, scale: 1.25 }), {
+    opens: { motion: 'swing', turn: -12, after: 2800, sound: 'twinkle' },
+    tap: { motion: 'swing', turn: -12, sound: 'twinkle' },
+    pivot: 'top',
+  }),
+  actor('ding', soundWaves({ x: 450, y: 206, colour: COLOURS.coral }), {
+    opens: { motion: 'appear', after: 2800, sound: null },
+    pivot: 'left',
+  }),
+  actor(
+    'kiko',
+    [noodle(`M${spell(tugging)}q50 20 20 60t-10 50`), kiko({ ...sailing, mood: 'wonder', wearing: NOODLY })],
+    {
+      idle: 'breathe',
+      opens: { motion: 'glide', x: -150, y: 40, ms: 3000, sound: 'hum' },
+      before: [noodle(`M${spell(tugging)}q50 20 20 60t-10 50`), kiko({ ...sailing, mood: 'calm', wearing: NOODLY })],
+      tap: 'wiggle',
+      pivot: 'middle',
+    },
+  ),
   handle({ x: 470, y: 600, scale: 1.5 }),
-  mo('fond', { x: 470, y: 538, scale: 0.9, flip: true }),
+  liveMo(
+    { mood: 'happy', x: 470, y: 538, scale: 0.9, flip: true, lookAt: [380, 220] },
+    { tap: 'squash', tapped: { mood: 'thrilled' } },
+  ),
 );
 
+const askingGertie = { x: 478, y: 350, scale: 1.15, rotate: -6, flip: true } as const;
+const [wingX, wingY] = toPlaced([100, -22], askingGertie);
+
 const noodleBack = picture(
-  adrift(
-    12,
-    moduleWall(WALLS.mint),
-    orbitWindow('night', 270, 190, 56),
-    mo('fond', { x: 370, y: 508, scale: 0.75, flip: true }),
+  adrift(12, moduleWall(WALLS.mint), orbitWindow('night', 270, 170, 46)),
+  liveMo(
+    { mood: 'happy', x: 290, y: 510, scale: 0.75, rotate: 12, lookAt: [430, 220] },
+    { tap: 'hold', tapped: { mood: 'fond' } },
   ),
-  place([gertie('grumpy', { flip: true, wing: 170 }), bowl({ x: -92, y: -26, scale: 0.7 })], {
-    x: 460,
-    y: 330,
-    scale: 1.2,
-    rotate: -8,
-  }),
-  place(
+  actor(
+    'asking',
     [
-      kiko({ x: 0, y: 0, size: 320, pose: 'shrug', mood: 'laughing' }),
-      noodle('M-44 50q44 22 88-8M-44 76q44 20 88-8M90 44q40 50 0 90t20 40'),
+      liveGertie(
+        { ...askingGertie, mood: 'grumpy', wing: 170, lookAt: [180, 270] },
+        { tap: 'hold', tapped: { mood: 'honking' } },
+      ),
+      bowl({ x: wingX, y: wingY, scale: 0.8 }),
     ],
-    { x: 180, y: 300, rotate: -20 },
+    { idle: 'float', opens: { motion: 'lunge', x: -30, after: 1200, sound: 'hum' } },
+  ),
+  floatingKiko(
+    {
+      x: 170,
+      y: 310,
+      size: 320,
+      pose: 'shrug',
+      tilt: -12,
+      lookAt: [440, 220],
+      mood: 'shy',
+      wearing: { ...NOODLY, body: noodle('M-24 22q24 14 48-4M-26 38q26 14 52-4q26 20 8 46') },
+    },
+    { opens: { motion: 'wiggle', ms: 1600 }, before: { mood: 'laughing' }, tap: 'spin', tapped: { mood: 'giggling' } },
   ),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
     ['#2EC4B0', '#BFEBE2'],
-    kiko({ x: 230, y: 270, size: 440, pose: 'float', mood: 'surprised', tilt: -8 }),
-    mo('calm', { x: 420, y: 550, scale: 2.1 }),
+    kiko({ x: 200, y: 260, size: 420, pose: 'run', mood: 'surprised', lookAt: [500, 380] }),
+    mo({ mood: 'calm', x: 420, y: 550, scale: 2 }),
   ),
   pages: [arrival, greatBigHop, splat, stuck, overtaken, lifeline, ding, noodleBack],
 };

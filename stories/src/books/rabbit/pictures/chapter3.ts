@@ -1,5 +1,7 @@
+import type { Mood } from '../../../heroes';
 import {
-  clip,
+  actor,
+  character,
   COLOURS,
   flat,
   glow,
@@ -7,9 +9,7 @@ import {
   ink,
   linear,
   picture,
-  place,
   polar,
-  rays,
   sky,
   sleepMarks,
   soundWaves,
@@ -18,159 +18,303 @@ import {
   stroke,
   sun,
   times,
-  tube,
-  type Placement,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { gertieHead, GOOSE_BLUE, type GertieMood } from '../cast/gertie';
-import { kiko, kikoHead, kikoWithEars } from '../cast/kiko';
-import { mo } from '../cast/mo';
-import { finishComet } from '../scenery/deepSpace';
+import { floatingKiko, kiko, kikoHead, liveKiko } from '../cast/kiko';
+import { liveMo } from '../cast/mo';
+import { alarmClock } from '../scenery/cockpit';
+import { wholeComet } from '../scenery/deepSpace';
 import { bowl, carrot, handle, toast, unfinished } from '../scenery/props';
-import { adrift, moduleTunnel, moduleWall, orbitWindow, sleepingBag, spaceGarden, WALLS } from '../scenery/station';
+import {
+  adrift,
+  hatch,
+  moduleTunnel,
+  moduleWall,
+  orbitWindow,
+  sleepingBag,
+  spaceGarden,
+  WALLS,
+} from '../scenery/station';
 import { cover } from './cover';
 
 const PORRIDGE = '#FFF1D0';
 
-function gertieInBed(mood: GertieMood, at: Placement): string {
-  return sleepingBag(GOOSE_BLUE, gertieHead(mood, { x: 8, y: -22, scale: 1.25, flip: true }), at);
-}
-
-const bedtime = picture(
-  moduleWall(WALLS.night),
-  orbitWindow('night', 440, 200, 76),
-  spaceGarden({ x: 40, y: 420, scale: 0.7 }),
-  glow(220, 270, 250, COLOURS.gold, 0.45),
-  sleepingBag('#F2688C', kikoHead({ x: 0, y: -36, size: 160, mood: 'determined', look: 'right' }), {
-    x: 210,
+const kikoInBed = ({ mood }: { mood: Mood }): string =>
+  sleepingBag('#F2688C', kikoHead({ x: 0, y: -36, size: 160, mood, lookAt: [200, 20] }), {
+    x: 170,
     y: 266,
     scale: 1.2,
     rotate: -5,
-  }),
-  mo('asleep', { x: 430, y: 508, scale: 1, flip: true }),
-  sleepMarks({ x: 430, y: 380, scale: 0.8 }),
+  });
+
+const bedtime = picture(
+  moduleWall(WALLS.night),
+  orbitWindow('night', 370, 170, 50),
+  hatch(500, 330),
+  glow(180, 270, 250, COLOURS.gold, 0.45),
+  character(
+    'kiko',
+    kikoInBed,
+    { mood: 'determined' },
+    { opens: 'wiggle', before: { mood: 'talking' }, tap: 'squash', tapped: { mood: 'sleepy' }, pivot: 'middle' },
+  ),
+  actor('clock', alarmClock(COLOURS.coral, 7, { x: 310, y: 290, rotate: 20, scale: 0.9 }), { idle: 'float' }),
+  liveMo({ mood: 'asleep', x: 350, y: 508, scale: 0.95, flip: true }, { tap: 'hold', tapped: { mood: 'calm' } }),
+  actor('snores', sleepMarks({ x: 326, y: 392, scale: 0.6 }), { idle: 'shimmer' }),
 );
 
 const firstBreakfast = picture(
-  adrift(
-    -14,
-    moduleWall(WALLS.sunny),
-    orbitWindow('sunrise', 200, 220, 100),
-    mo('talking', { x: 130, y: 508, scale: 0.9 }),
+  adrift(-14, moduleWall(WALLS.sunny), orbitWindow('night', 200, 220, 100)),
+  actor('sunrise', adrift(-14, orbitWindow('sunrise', 200, 220, 100)), { opens: { motion: 'dawn', ms: 900 } }),
+  liveMo(
+    { mood: 'talking', x: 150, y: 552, scale: 0.95, rotate: -14, lookAt: [400, 260] },
+    { tap: 'hold', tapped: { mood: 'wistful' } },
   ),
-  kiko({
-    x: 420,
-    y: 290,
-    size: 350,
-    pose: 'hold',
-    mood: 'laughing',
-    tilt: 18,
-    holding: bowl({ y: -10, scale: 1.3 }, PORRIDGE),
+  floatingKiko(
+    {
+      x: 400,
+      y: 290,
+      size: 350,
+      pose: 'hold',
+      mood: 'excited',
+      tilt: 8,
+      lookAt: [480, 380],
+      holding: bowl({ x: 14, y: -14, scale: 1.2 }, PORRIDGE),
+    },
+    { opens: { motion: 'shiver', after: 1600, ms: 1400 }, tap: 'squash', tapped: { mood: 'giggling' } },
+  ),
+  actor('toast', [toast({ x: 520, y: 190, rotate: 30 }), carrot({ x: 530, y: 280, rotate: -50, scale: 0.6 })], {
+    idle: 'float',
   }),
-  toast({ x: 506, y: 366, rotate: 30 }),
-  carrot({ x: 330, y: 130, rotate: -50, scale: 0.7 }),
-  unfinished(270, 410, [226, 462]),
+  unfinished(250, 400, [214, 446]),
 );
+
+const atTheDoor = { x: 310, y: 340, size: 310, pose: 'float', flip: true, tilt: 6 } as const;
 
 const nightAndDay = picture(
   moduleWall(WALLS.sunny),
-  clip(flat.path('M0 0H320L280 600H0Z'), moduleWall(WALLS.night)),
-  orbitWindow('night', 180, 170, 58),
-  orbitWindow('sunrise', 430, 170, 58),
-  ink.circle(110, 390, 100, COLOURS.steel),
-  tube('M70 390h80M110 350v80', COLOURS.coral, 8, 4),
-  flat.circle(110, 390, 40, 'none', { stroke: COLOURS.coral, width: 10 }),
-  kiko({ x: 214, y: 366, size: 250, pose: 'point', tilt: -14, mood: 'curious', flip: true, look: 'left' }),
-  tube('M320-10L280 610', COLOURS.white, 8, 4),
-  kiko({ x: 420, y: 366, size: 260, pose: 'hold', mood: 'laughing', tilt: 28, holding: toast({ y: -14, scale: 1.1 }) }),
-  bowl({ x: 500, y: 450, rotate: 130, scale: 0.6 }),
+  hatch(140, 370),
+  actor('sunrise', orbitWindow('sunrise', 470, 200, 70), { tap: 'glimmer' }),
+  actor('bowl', bowl({ x: 490, y: 440, rotate: 130, scale: 0.7 }), { idle: 'turn', pivot: 'middle' }),
+  liveKiko(
+    {
+      ...atTheDoor,
+      mood: 'curious',
+      grip: [200, 366],
+      lookAt: [520, 400],
+      holding: toast({ x: -196, y: -6, scale: 1.2, rotate: -20 }),
+    },
+    {
+      opens: { motion: 'swing', turn: 6 },
+      before: { mood: 'straining' },
+      tap: { motion: 'swing', turn: 5 },
+      tapped: { mood: 'giggling' },
+      pivot: [200, 366],
+    },
+  ),
 );
+
+const gertieInBed = ({ mood }: { mood: GertieMood }): string =>
+  sleepingBag(GOOSE_BLUE, gertieHead(mood, { x: 8, y: -22, scale: 1.25, flip: true }), {
+    x: 466,
+    y: 308,
+    scale: 1.05,
+    rotate: 6,
+  });
 
 const goodMorning = picture(
   moduleWall(WALLS.lilac),
-  times(4, (i) => orbitWindow(i % 2 ? 'night' : 'sunrise', 135 + i * 110, 140, 36)),
-  gertieInBed('grumpy', { x: 456, y: 318, scale: 1.1, rotate: 6 }),
-  kiko({ x: 190, y: 350, size: 310, pose: 'cheer', mood: 'laughing', tilt: 16 }),
-  soundWaves({ x: 276, y: 318, colour: COLOURS.coral, rotate: -8 }),
-  bowl({ x: 84, y: 250, rotate: -40, scale: 0.7 }),
-  bowl({ x: 310, y: 470, rotate: 160, scale: 0.7 }),
-  toast({ x: 80, y: 440, rotate: -20, scale: 0.8 }),
+  times(4, (i) =>
+    i === 0
+      ? orbitWindow('sunrise', 135, 140, 36)
+      : actor(`window ${i}`, orbitWindow(i % 2 ? 'night' : 'sunrise', 135 + i * 110, 140, 36), {
+          opens: { motion: 'dawn', after: i * 500, ms: 400, sound: null },
+        }),
+  ),
+  bowl({ x: 84, y: 270, rotate: -40, scale: 0.7 }),
+  bowl({ x: 320, y: 470, rotate: 160, scale: 0.7 }),
+  toast({ x: 70, y: 440, rotate: -20, scale: 0.8 }),
+  character(
+    'gertie',
+    gertieInBed,
+    { mood: 'grumpy' },
+    {
+      opens: { motion: 'shiver', after: 1000, sound: null },
+      before: { mood: 'startled' },
+      tap: 'swell',
+      tapped: { mood: 'honking' },
+      pivot: 'middle',
+    },
+  ),
+  floatingKiko(
+    { x: 200, y: 360, size: 310, pose: 'cheer', view: 'side', mood: 'calling', lookAt: [450, 280], tilt: 14 },
+    {
+      opens: { motion: 'lunge', x: 50, after: 400, sound: 'boing' },
+      tap: { motion: 'lunge', x: 40, sound: 'giggle' },
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  soundWaves({ x: 306, y: 318, colour: COLOURS.coral, rotate: -14, scale: 0.8 }),
 );
+
+const FULL_TUMMY = [
+  ink.ellipse(6, 38, 38, 33, '#F7F5FF', { width: 4 }),
+  ink.path('M-29 51Q6 66 41 51C28 78-16 78-29 51Z', '#F2688C', { width: 4 }),
+  ink.path('M20 22l-11 14h6l-2 10l11-14h-6z', COLOURS.gold, { width: 2 }),
+];
 
 const fifteenBowls = picture(
   moduleTunnel(WALLS.mint, flat.circle(300, 300, 150, '#4A3C9E'), 150),
-  times(15, (i) => {
-    const [x, y] = polar(i * 21 + 104, 212, [300, 300]);
-    return bowl({ x, y, scale: 0.62, rotate: i * 67 });
-  }),
-  place(
-    [
-      kiko({ x: 0, y: 0, size: 320, pose: 'float', mood: 'sleepy', tilt: 14 }),
-      ink.ellipse(0, 78, 70, 58, '#F7F5FF'),
-      ink.path('M-64 102Q0 126 64 102C40 148-40 148-64 102Z', '#F2688C'),
-      ink.path('M8 50l-22 26h12l-4 20l22-28h-12z', COLOURS.gold, { width: 3 }),
-    ],
-    { x: 290, y: 286, rotate: -24 },
+  actor(
+    'bowls',
+    times(15, (i) => {
+      const [x, y] = polar(i * 21 + 104, 205, [300, 300]);
+      return bowl({ x, y, scale: 0.62, rotate: i * 67 });
+    }),
+    { idle: 'sway', pivot: [300, 300] },
+  ),
+  floatingKiko(
+    {
+      x: 290,
+      y: 290,
+      size: 320,
+      pose: 'float',
+      view: 'threeQuarter',
+      mood: 'sleepy',
+      tilt: -44,
+      lookAt: [440, 330],
+      wearing: { body: FULL_TUMMY },
+    },
+    {
+      opens: { motion: 'swell', ms: 2000, sound: 'hum' },
+      tap: { motion: 'squash', sound: 'pop' },
+      tapped: { mood: 'surprised' },
+    },
   ),
   handle({ x: 420, y: 590, scale: 1.4 }),
-  mo('talking', { x: 420, y: 532, scale: 0.95, flip: true }),
+  liveMo(
+    { mood: 'talking', x: 420, y: 532, scale: 0.95, flip: true, lookAt: [260, 260] },
+    { tap: 'hold', tapped: { mood: 'fond' } },
+  ),
 );
 
 const waiting = picture(
   moduleWall(WALLS.night),
-  orbitWindow('night', 300, 270, 200),
-  stroke('M140 358Q300 278 460 358', COLOURS.blue, 4, { opacity: 0.7 }),
-  kiko({ x: 240, y: 420, size: 320, view: 'back', pose: 'tiptoe' }),
-  mo('calm', { x: 410, y: 508, scale: 0.85, flip: true }),
+  orbitWindow('night', 370, 270, 170),
+  spaceGarden({ x: 40, y: 440, scale: 0.7 }),
+  floatingKiko(
+    {
+      x: 190,
+      y: 330,
+      size: 340,
+      pose: 'curl',
+      view: 'threeQuarter',
+      ears: 'drooping',
+      mood: 'thinking',
+      lookAt: [420, 360],
+    },
+    {
+      opens: { motion: 'glide', x: -150, y: -20, ms: 3000, sound: 'hum' },
+      before: { mood: 'sad' },
+      tap: 'hold',
+      tapped: { mood: 'calm' },
+    },
+  ),
+  liveMo(
+    { mood: 'calm', x: 420, y: 508, scale: 0.85, flip: true, lookAt: [220, 340] },
+    { tap: 'hold', tapped: { mood: 'fond' } },
+  ),
 );
 
-const sunriseArc = (lift: number): string => `M-20 ${380 - lift}Q300 ${200 - lift} 620 ${380 - lift}`;
+const sunriseArc = (lift: number): string => `M-20 ${340 - lift}Q300 ${160 - lift} 620 ${340 - lift}`;
 
+// Both have their backs to the window and their eyes shut, and the Sun itself is still behind Earth.
 const sixteenthSunrise = picture(
   sky(['#0B0930', '#1B1660', '#2C2A8A']),
-  stars({ height: 240, count: 40 }),
+  stars({ height: 200, count: 40 }),
   stroke(sunriseArc(34), '#3E6BF0', 34, { opacity: 0.35 }),
   stroke(sunriseArc(22), '#5FC4FF', 14),
-  stroke(sunriseArc(11), COLOURS.gold, 12),
-  stroke(sunriseArc(2), '#FF7A3D', 12),
-  glow(360, 270, 330, '#FF9A8A', 0.7),
-  rays({ x: 360, y: 270, opacity: 0.1 }),
-  sun({ x: 360, y: 262, r: 58, rays: false, outline: false }),
+  actor('orange', stroke(sunriseArc(3), '#FF7A3D', 12), {
+    opens: { motion: 'dawn', after: 400, ms: 1000, sound: null },
+  }),
+  actor('gold', [stroke(sunriseArc(12), COLOURS.gold, 11), glow(420, 250, 210, '#FFD66E', 0.95)], {
+    opens: { motion: 'dawn', after: 1400 },
+    tap: 'glimmer',
+  }),
   flat.path(`${sunriseArc(0)}V600H-20Z`, linear(['#27388F', '#0E0B38'])),
-  glow(350, 290, 210, COLOURS.orange, 0.6),
-  flat.ellipse(350, 284, 190, 16, haze(COLOURS.white, 1)),
-  flat.circle(300, 290, 400, 'none', { stroke: '#6C5AB8', width: 170 }),
+  flat.ellipse(420, 262, 150, 18, haze(COLOURS.white, 1), { rotate: 12 }),
+  flat.circle(300, 290, 400, 'none', { stroke: '#8A5FA8', width: 170 }),
   ink.circle(300, 290, 315, 'none'),
-  kiko({ x: 180, y: 450, size: 400, pose: 'hold', mood: 'wonder', look: 'right', tilt: 6 }),
-  mo('amazed', { x: 456, y: 556, scale: 1.25, flip: true, rotate: -30 }),
+  glow(240, 300, 190, COLOURS.gold, 0.6),
+  liveKiko(
+    {
+      x: 220,
+      y: 430,
+      size: 440,
+      pose: 'hold',
+      view: 'threeQuarter',
+      flip: true,
+      mood: 'calm',
+      tilt: 6,
+      wearing: { head: glow(0, 24, 48, '#FFB43C', 0.7) },
+    },
+    { opens: { motion: 'swell', after: 2600, ms: 1800, sound: 'hum' }, tap: 'wiggle', tapped: { mood: 'singing' } },
+  ),
+  liveMo(
+    { mood: 'asleep', x: 456, y: 562, scale: 1.25, flip: true, rotate: -30 },
+    { tap: 'squash', tapped: { mood: 'fond' } },
+  ),
 );
 
 const lettuceGreen = picture(
-  moduleTunnel(WALLS.sunny, [space(8), finishComet({ x: 330, y: 230, scale: 0.3, rotate: -30 })], 150),
-  place(
-    [
-      kikoWithEars('drooping', { pose: 'hold', mood: 'worried', look: 'right' }, {}),
-      flat.path('M0-53c23 0 37 16 37 35s-16 27-37 27s-37-9-37-27s14-35 37-35z', '#6FD04A', { opacity: 0.5 }),
-    ],
-    { x: 210, y: 340, scale: 1.95, rotate: -16 },
+  moduleTunnel(WALLS.sunny, [space(8), wholeComet({ x: 330, y: 230, scale: 0.3, rotate: -30 })], 150),
+  floatingKiko(
+    {
+      x: 196,
+      y: 330,
+      size: 370,
+      pose: 'cower',
+      ears: 'drooping',
+      fur: '#BFE88A',
+      mood: 'worried',
+      lookAt: [460, 370],
+      tilt: -6,
+    },
+    {
+      opens: { motion: 'shiver', after: 1000 },
+      before: { fur: '#FFF8F0', mood: 'surprised' },
+      tap: 'shiver',
+      tapped: { mood: 'dizzy' },
+    },
   ),
   handle({ x: 440, y: 570, scale: 1.6 }),
-  mo('happy', { x: 440, y: 504, scale: 1.2, flip: true }),
-  bowl({ x: 460, y: 384, scale: 0.85, rotate: -6 }, PORRIDGE),
-  toast({ x: 470, y: 322, scale: 0.8, rotate: 14 }),
+  liveMo(
+    { mood: 'happy', x: 440, y: 504, scale: 1.2, flip: true, lookAt: [200, 300] },
+    { tap: 'hold', tapped: { mood: 'thrilled' } },
+  ),
+  actor(
+    'breakfast',
+    [bowl({ x: 462, y: 374, scale: 0.85, rotate: -6 }, PORRIDGE), toast({ x: 470, y: 316, scale: 0.8, rotate: 14 })],
+    {
+      opens: 'appear',
+      tap: { motion: 'lunge', x: -110, y: -60 },
+    },
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
     ['#FF8A6B', '#FFD98F'],
-    sun({ x: 410, y: 200, r: 115 }),
+    sun({ x: 170, y: 190, r: 115 }),
     kiko({
-      x: 240,
+      x: 330,
       y: 350,
       size: 520,
       pose: 'hold',
+      view: 'threeQuarter',
       mood: 'laughing',
-      holding: bowl({ y: -24, scale: 2.2 }, PORRIDGE),
+      holding: bowl({ x: 24, y: -16, scale: 2 }, PORRIDGE),
     }),
   ),
   pages: [bedtime, firstBreakfast, nightAndDay, goodMorning, fifteenBowls, waiting, sixteenthSunrise, lettuceGreen],

@@ -1,4 +1,5 @@
 import {
+  actor,
   cloud,
   COLOURS,
   droplet,
@@ -27,135 +28,266 @@ import {
   tube,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { gertie } from '../cast/gertie';
-import { grandma } from '../cast/grandma';
-import { kiko, kikoHead, kikoWithEars } from '../cast/kiko';
-import { mo } from '../cast/mo';
-import { cockpit, cometGround, cometSky } from '../scenery/deepSpace';
+import { liveGertie } from '../cast/gertie';
+import { liveGrandma } from '../cast/grandma';
+import { kiko, kikoHead, liveKiko } from '../cast/kiko';
+import { liveMo, mo, type MoMood } from '../cast/mo';
+import { backSeat, cockpit } from '../scenery/cockpit';
+import { cometGround, cometSky } from '../scenery/deepSpace';
 import { burrow, meadow } from '../scenery/farm';
 import { beam, carrot, lamp, unfinished } from '../scenery/props';
-import { carrotRocket, crew } from '../scenery/rockets';
+import { carrotRocket, liveCarrot } from '../scenery/rockets';
 import { cover } from './cover';
 
 const challenge = picture(
   cometSky(11),
-  earth({ x: 490, y: 140, r: 14 }),
+  actor('earth', [glow(500, 130, 44, COLOURS.blue), earth({ x: 500, y: 130, r: 16 })], {
+    tap: 'swell',
+    pivot: 'middle',
+  }),
   cometGround(440),
-  gertie('talking', { x: 140, y: 400, scale: 1.1, helmet: true, wing: 165, headAt: [10, -130] }),
-  tube('M216 510L250 400L284 510', COLOURS.steel, 7, 4),
-  lamp({ x: 290, y: 362, rotate: -42 }),
-  kiko({ x: 420, y: 384, size: 270, pose: 'reach', mood: 'determined', helmet: true }),
-  mo('calm', { x: 300, y: 548, scale: 0.6 }, true),
+  tube('M206 500L240 400L274 500', COLOURS.steel, 7, 4),
+  actor('lamp', lamp({ x: 276, y: 362, rotate: -44 }), {
+    opens: { motion: 'glide', turn: 40, ms: 1300, sound: 'hum' },
+    pivot: [240, 396],
+  }),
+  shadow(126, 490, 130),
+  liveGertie(
+    { mood: 'talking', x: 130, y: 400, scale: 1.1, helmet: true, wing: 165, headAt: [10, -130], lookAt: [420, 330] },
+    { tap: 'squash', tapped: { mood: 'keen' } },
+  ),
+  shadow(420, 532, 140),
+  liveKiko(
+    {
+      x: 416,
+      y: 396,
+      size: 270,
+      pose: 'point',
+      mood: 'determined',
+      helmet: true,
+      pointAt: [560, 250],
+      lookAt: [500, 130],
+    },
+    { opens: { motion: 'hop', after: 1500 }, before: { mood: 'curious' }, tap: 'hop', tapped: { mood: 'excited' } },
+  ),
+  liveMo(
+    { mood: 'calm', helmet: true, x: 280, y: 552, scale: 0.66, lookAt: [420, 360] },
+    { tap: 'hold', tapped: { mood: 'fond' } },
+  ),
 );
 
 const click = picture(
   space(12),
-  cometGround(500),
-  beam(900, { x: 140, y: 280, rotate: -20 }),
-  sparkle(500, 150, 60, COLOURS.white),
-  tube('M66 520L104 310L142 520', COLOURS.steel, 7, 4),
-  lamp({ x: 140, y: 280, rotate: -20 }, true),
-  kiko({ x: 340, y: 410, size: 270, pose: 'run', mood: 'surprised', helmet: true, look: 'up' }),
-  exclamationMark({ x: 500, y: 330, rotate: 14 }),
+  cometGround(490),
+  actor('light', [beam(520, { x: 140, y: 270, rotate: -20 }), sparkle(500, 140, 60, COLOURS.white)], {
+    opens: { motion: 'glide', scale: 0.02, after: 1100, ms: 160 },
+    tap: 'glimmer',
+    pivot: [140, 270],
+  }),
+  tube('M66 520L104 300L142 520', COLOURS.steel, 7, 4),
+  lamp({ x: 140, y: 270, rotate: -20 }, true),
+  stroke('M400 506L376 590', '#F0457A', 12),
+  shadow(290, 546, 170),
+  liveKiko(
+    { x: 280, y: 400, size: 290, pose: 'crouch', mood: 'surprised', helmet: true, lookAt: [520, 140] },
+    {
+      opens: { motion: 'hold', ms: 1700, sound: null },
+      before: { mood: 'determined' },
+      tap: 'shiver',
+      tapped: { mood: 'sulking' },
+    },
+  ),
+  actor('gasp', exclamationMark({ x: 470, y: 330, rotate: 14 }), { opens: { motion: 'appear', after: 1700 } }),
 );
 
 const tryingAgain = picture(
   sky(['#241C66', '#5A3A9E']),
   stars({ seed: 13 }),
-  beam(900, { x: -20, y: 120, scale: 0.8 }),
-  sparkle(500, 120, 56, COLOURS.white),
-  speedLines({ x: 130, y: 250, length: 110, spread: 50 }),
-  carrotRocket({
-    x: 356,
-    y: 350,
-    scale: 1,
-    rotate: 84,
-    inside: kikoWithEars('flat', { mood: 'determined', look: 'right' }, { x: 14, y: 26, scale: 0.9 }),
+  actor('light', [beam(700, { x: -20, y: 130, scale: 0.8 }), sparkle(510, 130, 56, COLOURS.white)], {
+    opens: { motion: 'glide', x: -620, after: 1300, ms: 220 },
+    tap: 'glimmer',
   }),
-  gertie('keen', { x: 136, y: 420, scale: 0.9, rotate: 18, helmet: true, wing: 140, headAt: [-40, -120] }),
-  speedLines({ x: 330, y: 530, spread: 40 }),
+  speedLines({ x: 110, y: 250, length: 110, spread: 50 }),
+  speedLines({ x: 360, y: 530, spread: 40 }),
+  actor(
+    'pushing',
+    [
+      liveCarrot(
+        { x: 366, y: 360, scale: 1.05, rotate: 88, kiko: 'straining', ears: 'flat' },
+        { idle: undefined, tap: { motion: 'hold', sound: 'whoosh' }, tapped: { kiko: 'grumpy' } },
+      ),
+      liveGertie(
+        { mood: 'straining', x: 130, y: 396, scale: 0.9, rotate: 24, helmet: true, wing: 140, headAt: [-30, -120] },
+        { tap: 'shiver', tapped: { mood: 'honking' } },
+      ),
+    ],
+    { opens: { motion: 'glide', x: -90, ms: 3000, sound: 'hum' } },
+  ),
 );
 
 const twoSnails = picture(
-  cockpit(space(14), { x: 220, y: 190, r: 120 }),
-  speechBubble({
-    x: 420,
-    y: 220,
-    width: 220,
-    height: 170,
-    towards: [430, 370],
-    content: [
-      mo('calm', { x: -48, y: 40, scale: 0.6 }),
-      ink.path('M6 40q10-10 30-12h50v12Z', '#FFF8F0', { width: 3 }),
-      ink.circle(38, 12, 22, '#F2688C', { width: 3 }),
-      stroke('M38 14c6-2 4-10-3-9c-11 2-9 18 3 18', INK, 3),
-      kikoHead({ x: 72, y: -2, size: 80 }),
-    ],
-  }),
-  kikoWithEars('knotted', { pose: 'hold', mood: 'laughing' }, { x: 210, y: 320, scale: 1.9, rotate: -20 }),
-  droplet({ x: 84, y: 300, rotate: -70, scale: 0.7 }),
-  mo('fond', { x: 430, y: 520, scale: 1.3, flip: true }),
+  cockpit(space(14), 110, 190, 74),
+  actor(
+    'two snails',
+    speechBubble({
+      x: 430,
+      y: 200,
+      width: 240,
+      height: 170,
+      towards: [420, 330],
+      content: [
+        mo({ mood: 'calm', x: -56, y: 40, scale: 0.6 }),
+        ink.path('M-4 40q10-10 30-12h50v12Z', '#FFF8F0', { width: 3 }),
+        ink.circle(28, 12, 22, '#F2688C', { width: 3 }),
+        stroke('M28 14c6-2 4-10-3-9c-11 2-9 18 3 18', INK, 3),
+        kikoHead({ x: 66, y: -2, size: 80, view: 'threeQuarter' }),
+      ],
+    }),
+    { opens: 'appear', tap: 'swell', pivot: [420, 330] },
+  ),
+  shadow(220, 540, 230),
+  liveKiko(
+    { x: 220, y: 345, size: 390, pose: 'landOnBottom', view: 'threeQuarter', ears: 'knotted', mood: 'laughing' },
+    { opens: { motion: 'wiggle', after: 900, ms: 1800 }, tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
+  droplet({ x: 86, y: 350, rotate: -70, scale: 0.7 }),
+  backSeat({ x: 450, y: 450, flip: true, scale: 0.9 }),
+  liveMo(
+    { mood: 'happy', x: 440, y: 450, flip: true, lookAt: [200, 360] },
+    { tap: 'squash', tapped: { mood: 'thrilled' } },
+  ),
 );
 
 const message = picture(
   meadow('night', 420),
-  stroke('M470 130L300 290', '#FFE478', 14, { dash: '26 30' }),
-  glow(480, 122, 90, COLOURS.gold, 0.9),
-  sparkle(480, 122, 42, COLOURS.white),
-  thoughtBubble({
-    x: 190,
-    y: 150,
-    width: 190,
-    height: 140,
-    towards: [160, 262],
-    colour: COLOURS.lilac,
-    content: [kikoHead({ x: -30, y: 4, size: 100, helmet: true }), lamp({ x: 66, y: 14, scale: 0.5 }, true)],
+  actor('flashes', stroke('M470 130L350 300', '#FFE478', 14, { dash: '26 30' }), {
+    opens: { motion: 'glide', scale: 0.05, ms: 1400, sound: null },
+    pivot: [480, 122],
   }),
+  actor('lamp', [glow(480, 122, 90, COLOURS.gold, 0.9), sparkle(480, 122, 42, COLOURS.white)], {
+    idle: 'shimmer',
+    opens: 'glimmer',
+    tap: 'glimmer',
+  }),
+  actor(
+    'news',
+    thoughtBubble({
+      x: 210,
+      y: 150,
+      width: 190,
+      height: 130,
+      towards: [176, 262],
+      colour: COLOURS.lilac,
+      content: [
+        kikoHead({ x: -30, y: 4, size: 96, view: 'threeQuarter', helmet: true }),
+        lamp({ x: 66, y: 14, scale: 0.5 }, true),
+      ],
+    }),
+    { opens: { motion: 'appear', after: 1800 }, pivot: [176, 262] },
+  ),
   burrow({ x: 500, y: 490, scale: 0.75 }),
-  shadow(190, 548, 240),
-  telescope({ x: 264, y: 540, scale: 1.25, aim: 40 }),
-  grandma({ x: 136, y: 545, scale: 1.1 }),
+  shadow(200, 548, 260),
+  telescope({ x: 280, y: 540, scale: 1.2, aim: 50 }),
+  liveGrandma(
+    { mood: 'excited', gaze: [0.8, -0.6], x: 136, y: 545, scale: 1.1 },
+    {
+      opens: { motion: 'hop', after: 1800, sound: null },
+      before: { mood: 'curious' },
+      tap: 'wiggle',
+      tapped: { mood: 'laughing' },
+    },
+  ),
 );
 
 const patience = picture(
-  cockpit([space(16), milkyWay(), earth({ x: 420, y: 170, r: 44 }), moon({ x: 330, y: 110, r: 13 })], {
-    y: 250,
-    r: 270,
-  }),
-  kiko({ x: 190, y: 400, size: 520, pose: 'hold', mood: 'happy', look: 'right', tilt: 8 }),
-  mo('talking', { x: 440, y: 530, scale: 1.35, flip: true }),
-  unfinished(450, 310, [416, 376]),
+  cockpit([space(16), milkyWay(), earth({ x: 420, y: 160, r: 44 }), moon({ x: 330, y: 120, r: 13 })], 360, 250, 196),
+  shadow(190, 552, 240),
+  liveKiko(
+    { x: 186, y: 335, size: 430, pose: 'sit', mood: 'happy', lookAt: [420, 420] },
+    {
+      opens: { motion: 'hold', after: 900, ms: 1400 },
+      before: { mood: 'talking' },
+      tap: 'hold',
+      tapped: { mood: 'calm' },
+    },
+  ),
+  liveMo(
+    { mood: 'talking', x: 450, y: 540, scale: 1.35, flip: true, lookAt: [220, 350] },
+    { tap: 'hold', tapped: { mood: 'fond' } },
+  ),
+  unfinished(450, 320, [416, 386]),
 );
 
 const bestFriend = picture(
   sky(['#141040', '#4A3C9E', '#F2A2B0', '#FFE3A8']),
   stars({ height: 260 }),
-  moon({ x: 130, y: 160, r: 46 }),
+  moon({ x: 120, y: 160, r: 46 }),
   times(4, (i) => cloud({ x: i * 200, y: 420 + (i % 2) * 40, scale: 1.3, colour: '#FFD0D0' })),
-  stroke('M380 76L340 230L560 190M340 230L440 114M340 230L500 152', COLOURS.paper, 4),
-  place(
+  actor(
+    'landing',
     [
-      ink.path('M-120 30C-110-90 110-90 120 30Q80 4 40 30Q0 4-40 30Q-80 4-120 30Z', COLOURS.coral),
-      ink.path('M-40 30Q-40-40 0-60Q40-40 40 30Q0 4-40 30Z', COLOURS.paper),
+      stroke('M170 84L236 330M430 84L364 330M258 84L280 200M342 84L320 200', COLOURS.paper, 4),
+      place(
+        [
+          ink.path('M-120 30C-110-90 110-90 120 30Q80 4 40 30Q0 4-40 30Q-80 4-120 30Z', COLOURS.coral),
+          ink.path('M-40 30Q-40-40 0-60Q40-40 40 30Q0 4-40 30Z', COLOURS.paper),
+        ],
+        { x: 300, y: 62, scale: 1.1 },
+      ),
+      liveCarrot(
+        { x: 300, y: 410, scale: 1.36, kiko: 'shy', mo: 'fond', lookAt: [-60, 10] },
+        {
+          idle: undefined,
+          opens: { motion: 'hold', ms: 3000, sound: null },
+          before: { kiko: 'happy', mo: 'talking' },
+          tap: { motion: 'hold', sound: 'giggle' },
+          tapped: { kiko: 'laughing' },
+        },
+      ),
     ],
-    { x: 484, y: 110, rotate: 32, scale: 0.9 },
+    { idle: 'sway', opens: { motion: 'glide', y: -130, ms: 3000, sound: 'hum' }, pivot: [300, 200] },
   ),
-  carrotRocket({ x: 280, y: 400, scale: 1.55, rotate: 12, inside: crew('shy', 'fond') }),
-  hearts({ x: 466, y: 370, scale: 1.2 }),
+  actor('hearts', hearts({ x: 456, y: 400, scale: 1.2 }), {
+    idle: 'float',
+    opens: { motion: 'appear', after: 3000, sound: 'twinkle' },
+    tap: 'swell',
+  }),
   times(4, (i) => cloud({ x: 30 + i * 180, y: 600, scale: 1.4 })),
 );
 
+const riding = (mood: MoMood): { head: string } => ({ head: mo({ mood, x: 2, y: 44, scale: 0.48 }) });
+
 const whee = picture(
   meadow('dusk', 370),
-  burrow({ x: 460, y: 420, scale: 0.9 }),
-  flat.path('M426 420Q330 470-10 510V600H400Q400 490 496 420Z', '#F3C98B'),
-  grandma({ x: 460, y: 436, scale: 0.6 }),
-  carrotRocket({ x: 70, y: 356, scale: 0.32 }),
-  shadow(240, 544, 170),
+  burrow({ x: 470, y: 420, scale: 0.9 }),
+  flat.path('M436 420Q330 470-10 510V600H400Q400 490 506 420Z', '#F3C98B'),
+  carrotRocket({ x: 60, y: 366, scale: 0.32 }),
   glow(240, 280, 230, COLOURS.gold, 0.4),
-  kikoWithEars('parted', { pose: 'walk', look: 'up' }, { x: 236, y: 350, scale: 2.05 }),
-  mo('thrilled', { x: 244, y: 242, scale: 0.95 }),
-  speedLines({ x: 116, y: 190, length: 50, spread: 50 }),
+  liveGrandma(
+    { mood: 'laughing', x: 466, y: 462, scale: 0.8, flip: true },
+    { tap: 'hop', tapped: { mood: 'excited' } },
+  ),
+  actor(
+    'stroll',
+    [
+      shadow(230, 544, 170),
+      speedLines({ x: 116, y: 200, length: 50, spread: 50 }),
+      liveKiko(
+        {
+          x: 226,
+          y: 350,
+          size: 390,
+          pose: 'tiptoe',
+          view: 'threeQuarter',
+          ears: 'parted',
+          look: 'up',
+          wearing: riding('thrilled'),
+        },
+        { tap: 'wiggle', tapped: { mood: 'giggling', wearing: riding('amazed') } },
+      ),
+    ],
+    { opens: { motion: 'walk', x: -90, y: 12, ms: 4600 } },
+  ),
   [470, 530].map((x) => carrot({ x, y: 580, scale: 1.1 })),
 );
 
@@ -163,8 +295,7 @@ export const pictures: ChapterPictures = {
   cover: cover(
     ['#6B429F', '#FFB877'],
     beam(800, { x: -20, y: 330, rotate: -24, scale: 1.4 }),
-    kikoWithEars('parted', { mood: 'laughing' }, { x: 290, y: 490, scale: 3.8 }),
-    mo('thrilled', { x: 296, y: 290, scale: 1.7 }),
+    kiko({ x: 290, y: 490, size: 720, ears: 'parted', mood: 'laughing', wearing: riding('thrilled') }),
   ),
   pages: [challenge, click, tryingAgain, twoSnails, message, patience, bestFriend, whee],
 };

@@ -1,5 +1,4 @@
 import {
-  cabin,
   COLOURS,
   craters,
   dots,
@@ -7,7 +6,6 @@ import {
   flat,
   glow,
   ground,
-  ink,
   join,
   nebula,
   place,
@@ -17,11 +15,8 @@ import {
   sparkles,
   stars,
   asteroid,
-  type Fragment,
   type Placement,
 } from '../../../kit';
-import { flag } from './props';
-import { LEAF } from './rockets';
 
 const ICE = '#B9D3EC';
 
@@ -50,13 +45,12 @@ export function cometTail(at: Placement): string {
   return place(parts, at);
 }
 
-/** The whole comet, with the flag on its head at x,y. */
-export function finishComet(at: Placement): string {
+/** The whole comet, with its head at x,y. */
+export function wholeComet(at: Placement): string {
   const parts = [
     cometTail({}),
     sparkles({ x: 70, y: -70, width: 380, height: 140, colour: COLOURS.white }),
     glow(0, 0, 120, COLOURS.white, 0.9),
-    flag({ y: -36, scale: 0.55 }),
     asteroid({ r: 48, colour: ICE, seed: 4 }),
   ];
   return place(parts, at);
@@ -72,30 +66,4 @@ export function cometGround(y: number): string {
     craters({ y: y + 40, height: 560 - y, count: 4, colour: ICE }),
     sparkles({ y: y + 20, height: 580 - y, colour: COLOURS.white }),
   );
-}
-
-/** Inside the carrot. The window's centre and radius are the caller's. */
-export function cockpit(view: Fragment, window: { x?: number; y?: number; r?: number } = {}): string {
-  return cabin({ view, wall: '#FFD3A0', trim: LEAF, ...window });
-}
-
-/** The big green button on its desk, whose top is at x,y. */
-export function goButton(at: Placement): string {
-  const parts = [
-    ink.path('M-96 0H96L120 190H-120Z', COLOURS.violet),
-    ink.ellipse(0, 0, 96, 24, COLOURS.lilac),
-    glow(0, -24, 100, '#9CFFA8'),
-    ink.path('M-50-4C-54-64 54-64 50-4Q0 16-50-4Z', '#38D15F'),
-    flat.path('M-14-40L20-24L-14-8Z', COLOURS.white),
-    dots(
-      [
-        [-50, 54],
-        [0, 60],
-        [50, 54],
-      ],
-      COLOURS.gold,
-      18,
-    ),
-  ];
-  return place(parts, at);
 }

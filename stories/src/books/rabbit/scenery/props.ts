@@ -1,4 +1,5 @@
 import {
+  actor,
   COLOURS,
   dots,
   fade,
@@ -12,7 +13,6 @@ import {
   stroke,
   times,
   tube,
-  type Fragment,
   type Placement,
   type Point,
 } from '../../../kit';
@@ -25,7 +25,11 @@ export function unfinished(x: number, y: number, towards: Point): string {
     INK,
     13,
   );
-  return speechBubble({ x, y, width: 112, height: 72, towards, content });
+  const bubble = speechBubble({ x, y, width: 112, height: 72, towards, content });
+  return actor('unfinished', bubble, {
+    opens: { motion: 'appear', after: 500, ms: 1400, sound: null },
+    pivot: towards,
+  });
 }
 
 export function carrot(at: Placement): string {
@@ -70,7 +74,6 @@ export function balloon(at: Placement): string {
 /** The station's bell, hung from a bracket above it. */
 export function bell(at: Placement): string {
   const parts = [
-    glow(0, 0, 100, COLOURS.gold),
     tube('M0-40V-86', COLOURS.steel, 9),
     ink.rect(-30, -98, 60, 16, COLOURS.steel, { radius: 6 }),
     ink.circle(0, 42, 12, COLOURS.orange),
@@ -119,20 +122,6 @@ export function lamp(at: Placement, lit = false): string {
     ink.path('M0-44Q-84-40-84 0T0 44Z', COLOURS.coral),
     lit && glow(10, 0, 120, '#FFF3B0', 0.9),
     ink.ellipse(0, 0, 15, 45, lit ? COLOURS.white : '#FFE9AE'),
-  ];
-  return place(parts, at);
-}
-
-/** The radio's screen, about 170 wide, with the caller drawn about 0,0. */
-export function radio(caller: Fragment, at: Placement): string {
-  const parts = [
-    tube('M48-70L66-112', COLOURS.steel, 4, 3),
-    ink.circle(67, -114, 9, COLOURS.coral, { width: 4 }),
-    ink.rect(-88, -72, 176, 160, COLOURS.teal, { radius: 24 }),
-    ink.rect(-74, -58, 148, 116, '#2C2A7A', { radius: 16, width: 4 }),
-    caller,
-    stroke('M-60 73h60', INK, 5, { dash: '1 11' }),
-    ink.circle(52, 73, 7, COLOURS.gold, { width: 3 }),
   ];
   return place(parts, at);
 }

@@ -1,7 +1,20 @@
 import { type Mood } from '../../../heroes';
-import { COLOURS, flat, glow, ink, linear, place, porthole, stroke, type Fragment, type Placement } from '../../../kit';
+import {
+  COLOURS,
+  flat,
+  glow,
+  ink,
+  linear,
+  place,
+  porthole,
+  stroke,
+  type Fragment,
+  type Placement,
+  type Point,
+} from '../../../kit';
 import { GOOSE_BLUE, gertieHead, type GertieMood } from '../cast/gertie';
-import { kikoHead } from '../cast/kiko';
+import { kiko, type Ears } from '../cast/kiko';
+import { living } from '../cast/living';
 import { mo, type MoMood } from '../cast/mo';
 
 export const CARROT = '#FF8A2B';
@@ -22,18 +35,24 @@ function fire(y: number): string {
   return place(layers, { y });
 }
 
-/** Who shows in the carrot's window. */
-export function crew(kikoMood: Mood, moMood?: MoMood): Fragment {
-  const x = moMood ? -21 : 0;
+export interface Crew {
+  kiko?: Mood;
+  ears?: Ears;
+  mo?: MoMood;
+  /** What Kiko looks at, measured from the middle of the window. He faces it, and Mo sits behind him. */
+  lookAt?: Point;
+}
+
+function crew({ kiko: mood, ears, mo: moMood, lookAt = [200, 0] }: Crew): Fragment {
+  const [x, size] = moMood ? [19, 158] : [0, 176];
   return [
-    ink.rect(x - 24, 34, 48, 40, '#F2688C', { radius: 14, width: 3 }),
-    kikoHead({ x, y: -2, size: moMood ? 98 : 110, mood: kikoMood }),
-    moMood && mo(moMood, { x: 34, y: 44, scale: 0.48, flip: true }),
+    mood && kiko({ x, y: 30, size, mood, ears, lookAt }),
+    moMood && mo({ mood: moMood, x: -42, y: 42, scale: 0.5, lookAt: [x, 10] }),
   ];
 }
 
 /** Kiko's rocket. Its tip is at -232 and its leaves end at 205; the crew stays upright however it turns. */
-export function carrotRocket({ flame, inside, ...at }: Flight & { inside?: Fragment }): string {
+export function carrotRocket({ flame, ...at }: Flight & Crew): string {
   const fin = [
     ink.path('M60 70Q140 70 146 160Q120 160 112 146Q70 140 60 70Z', '#35A457'),
     ink.path('M34 104Q112 110 100 205Q78 200 74 182Q36 170 34 104Z', LEAF),
@@ -49,13 +68,13 @@ export function carrotRocket({ flame, inside, ...at }: Flight & { inside?: Fragm
       linear(['#FFAE55', CARROT, '#EC6A1E'], 0),
     ),
     stroke('M-32-168q16 7 30 4M50-122q-20 9-40 6M-60-88q18 8 36 6M84 76q-14 10-34 12M-80 88q14 8 28 9', '#C2501A', 5),
-    place(porthole(0, 0, 62, inside, COLOURS.paper), { y: 14, rotate: -(at.rotate ?? 0) }),
+    place(porthole(0, 0, 62, crew(at), COLOURS.paper), { y: 14, rotate: -(at.rotate ?? 0) }),
   ];
   return place(parts, at);
 }
 
 /** Gertie's winged egg. Its tip is at -140, and she looks the way it leans. */
-export function eggRocket(mood: GertieMood | undefined, { flame, ...at }: Flight): string {
+export function eggRocket({ mood, flame, ...at }: Flight & { mood?: GertieMood }): string {
   const { rotate = 0 } = at;
   const wing = ink.path('M60-10Q130 10 160 110q-22 6-34-12q-14 14-32-4q-20 6-40-14Z', COLOURS.white);
   const pilot = mood && gertieHead(mood, { x: rotate < 0 ? 12 : -12, y: 4, scale: 1.05, flip: rotate < 0 });
@@ -70,3 +89,6 @@ export function eggRocket(mood: GertieMood | undefined, { flame, ...at }: Flight
   ];
   return place(parts, at);
 }
+
+export const liveCarrot = living('carrot rocket', carrotRocket, 'float', 'middle');
+export const liveEgg = living('egg rocket', eggRocket, 'float', 'middle');

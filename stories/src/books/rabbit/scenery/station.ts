@@ -72,7 +72,7 @@ export function spaceGarden(at: Placement): string {
 }
 
 /** A module seen down its length, with `far` showing through the hatch at its end. */
-export function moduleTunnel(wall: string, far: Fragment, hatch = 80): string {
+export function moduleTunnel(wall: string, far: Fragment, opening = 80): string {
   return join(
     flat.rect(0, 0, 600, 600, darken(wall, 0.28)),
     [340, 260, 195].map((r, i) =>
@@ -89,7 +89,7 @@ export function moduleTunnel(wall: string, far: Fragment, hatch = 80): string {
         { x: 300, y: 300, rotate: i * 60 },
       ),
     ),
-    porthole(300, 300, hatch, far, COLOURS.steel),
+    porthole(300, 300, opening, far, COLOURS.steel),
   );
 }
 
@@ -127,6 +127,16 @@ export function station(at: Placement): string {
     [-52, 0, 52].map((x) => ink.circle(x, 0, 15, COLOURS.gold, { width: 4 })),
   ];
   return place(parts, at);
+}
+
+/** The round way out, with a wheel in its middle. */
+export function hatch(x: number, y: number): string {
+  return join(
+    ink.circle(x, y, 122, COLOURS.gold),
+    flat.circle(x, y, 112, 'none', { stroke: INK, width: 14, dash: '22 22' }),
+    ink.circle(x, y, 102, COLOURS.steel),
+    tube(`M${x - 50} ${y}h100M${x} ${y - 50}v100m0 0a50 50 0 1 1 .1 0`, COLOURS.coral, 9, 4),
+  );
 }
 
 /** A sleeping bag strapped to the wall, with its opening at x,y. */

@@ -1,0 +1,14 @@
+import type { IdleMotion } from '@space-visitors/domain';
+import { character, type Directions } from '../../../kit';
+
+type Living<Options> = (options: Options, directions?: Parameters<typeof character<Options>>[3]) => string;
+
+/** Makes a member of the cast an actor, with the name and the idle motion that it has on every page. */
+export function living<Options>(
+  name: string,
+  draw: (options: Options) => string,
+  idle: IdleMotion = 'breathe',
+  pivot?: Directions['pivot'],
+): Living<Options> {
+  return (options, directions) => character(name, draw, options, { idle, pivot, ...directions });
+}
