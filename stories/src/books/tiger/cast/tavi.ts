@@ -1,31 +1,48 @@
-import { hero, heroHead, type HeroOptions, type Mood, type Pose } from '../../../heroes';
-import { JACKET } from '../../../heroes/rig/limbs';
+import { HERO_COLOURS, heroHead, heroPoints, type HeroOptions, type Mood } from '../../../heroes';
+import { tiger } from '../../../heroes/animals/tiger';
+import { characterIn } from '../../../heroes/characters';
+import { drawCharacter, drawHeadOf } from '../../../heroes/fragments';
+import { suited } from '../../../heroes/rig/suited';
 import {
+  character,
   COLOURS,
   dots,
-  flat,
   INK,
   ink,
   join,
   place,
-  simpleFace,
-  sparkle,
   stroke,
   tag,
   tube,
-  type Fragment,
   type Placement,
+  type Point,
 } from '../../../kit';
 
-const FUR = '#FFB62E';
 export const SCARF_RED = '#F0483E';
+export const FROST = '#F4FBFF';
 
-type Extras = Omit<HeroOptions, 'x' | 'y' | 'size' | 'pose' | 'mood' | 'holding'> & {
-  holding?: Fragment;
-  scarf?: boolean;
-  medalGiven?: boolean;
+const COAT = HERO_COLOURS.tiger;
+const FROSTY_COAT = { fur: FROST, pale: COLOURS.ice, shade: COLOURS.ice, trim: FROST, suit: '#D5ECFC' };
+const FROSTY_TAIL = tube('M0 0c-24 10-42 2-42-16q0-14-10-18', FROST, 9, 4);
+const LOOKS = {
+  usual: characterIn('tiger', COAT),
+  medalGiven: characterIn('tiger', { ...COAT, emblem: stroke('M0 14V42', COAT.suit, 3) }),
+  // Frost hides his stripes and makes a fine polar bear.
+  frosty: suited((coat) => ({ ...tiger(coat), tail: FROSTY_TAIL }), FROSTY_COAT),
 };
-type DrawTavi = (x: number, y: number, size: number, pose: Pose, mood: Mood, extras?: Extras) => string;
+
+export interface TaviOptions extends HeroOptions {
+  scarf?: boolean;
+  dress?: keyof typeof LOOKS;
+}
+
+/** How he goes out, once he has learned to like the scarf. */
+export const OUTSIDE = { helmet: true, scarf: true };
+
+const SNOW_AND_ICICLES = join(
+  ink.path('M-53 84l3 17 6-15ZM43 87l4 14 4-16Z', COLOURS.ice, { width: 2 }),
+  ink.path('M-22 30q-2-12 10-11q6-12 16-3q14-3 14 12q-8 7-14 2q-6 8-13 1q-8 4-13-1Z', COLOURS.white, { width: 2.5 }),
+);
 
 const WORN_SCARF = join(
   ink.path('M-24 8Q-34 26-36 44L-19 48Q-16 30-8 12Z', SCARF_RED, { width: 3.2 }),
@@ -45,16 +62,30 @@ const WORN_SCARF = join(
   ),
 );
 
-export const tavi: DrawTavi = (x, y, size, pose, mood, { scarf, medalGiven, holding, ...options } = {}) => {
-  const body = scarf && [medalGiven && flat.rect(-11, 12, 22, 27, JACKET), WORN_SCARF];
-  return hero('tiger', { x, y, size, pose, mood, holding: join(holding), wearing: { body }, ...options });
-};
+export function drawTavi({ scarf, dress = 'usual', ...options }: TaviOptions): string {
+  const wearing = { body: scarf && WORN_SCARF, head: dress === 'frosty' && SNOW_AND_ICICLES, ...options.wearing };
+  return drawCharacter(LOOKS[dress], { ...options, wearing }, true);
+}
 
-export const taviOutside: DrawTavi = (x, y, size, pose, mood, extras) =>
-  tavi(x, y, size, pose, mood, { helmet: true, ...extras });
+export function tavi(options: TaviOptions, directions?: Parameters<typeof character<TaviOptions>>[3]): string {
+  return character('tavi', drawTavi, options, directions);
+}
 
-export function taviFace(size: number, mood: Mood, helmet = false): string {
-  return heroHead('tiger', { x: 0, y: 0, size, mood, helmet });
+/** Where the others look when they look at him. */
+export function faceOf(options: TaviOptions): Point {
+  return heroPoints('tiger', options).face;
+}
+
+/** His head alone about 0,0, for mirrors, photographs and daydreams. */
+export function taviFace(size: number, mood: Mood, turn: Pick<HeroOptions, 'view' | 'flip'> = {}): string {
+  return heroHead('tiger', { x: 0, y: 0, size, mood, ...turn });
+}
+
+export function frostyFace(size: number, mood: Mood): string {
+  return (
+    drawHeadOf(LOOKS.frosty, { x: 0, y: 0, size, mood }, true) +
+    place(SNOW_AND_ICICLES, { y: -size / 2, scale: size / 120 })
+  );
 }
 
 /** The tail alone, curling up to the right from x,y. */
@@ -62,43 +93,8 @@ export function taviTail(at: Placement): string {
   const curl = 'M0 0C60 24 110 0 108-46Q106-84 134-96';
   return place(
     [
-      tube(curl, FUR, 26),
+      tube(curl, COAT.fur, 26),
       tag('path', { d: curl, fill: 'none', stroke: INK, 'stroke-width': 26, 'stroke-dasharray': '11 22' }),
-    ],
-    at,
-  );
-}
-
-const FROST = '#F4FBFF';
-
-/** Tavi's frosted-over helmet, 130 across, which makes a fine polar bear. */
-export function frostyHead(mood: 'surprised' | 'sad'): string {
-  return join(
-    [-42, 42].map((x) => [ink.circle(x, -48, 18, FROST, { width: 4 }), flat.circle(x, -48, 9, COLOURS.ice)]),
-    ink.path('M-56-26Q-44-62 0-60T56-26Q70-14 62 2Q70 20 54 30Q44 58 0 56T-54 30Q-70 20-62 2Q-70-14-56-26Z', FROST, {
-      width: 4,
-    }),
-    flat.ellipse(0, 22, 24, 19, COLOURS.ice),
-    [-19, 19].map((x) => flat.circle(x, 1, 13, FUR)),
-    flat.ellipse(0, 9, 7, 4.5, INK),
-    simpleFace({ mood, y: 3, scale: 0.92, cheeks: false }),
-    stroke('M-24-40q8-7 16-2M12-44q10-2 16 5M-52 14l7 6M52 14l-7 6', '#A9D8F2', 3),
-  );
-}
-
-/** All of Tavi under cloud frost, 190 tall about x,y. */
-export function frostyTavi(mood: 'surprised' | 'sad', at: Placement): string {
-  const limbs = 'M-26 56C-56 66-70 50-68 30M-14 60L-17 86h-8M14 60L17 86h8M-26 18Q-50 20-60 6M26 18Q50 22 62 8';
-  return place(
-    [
-      tube(limbs, FROST, 17, 4),
-      ink.ellipse(0, 34, 35, 38, FROST, { width: 4 }),
-      flat.path('M8 22a8 8 0 1 1-14 6q8 0 14-6Z', COLOURS.gold, { stroke: INK, width: 2.5 }),
-      stroke('M-22 48q6 7 13 4M8 56q8 1 13-6', '#A9D8F2', 3),
-      ink.path('M-62 17l4 14 5-11ZM50 25l5 15 5-18Z', COLOURS.ice, { width: 2 }),
-      place(frostyHead(mood), { y: -46 }),
-      sparkle(-76, -56, 9, COLOURS.white),
-      sparkle(78, -22, 7, COLOURS.white),
     ],
     at,
   );

@@ -1,5 +1,7 @@
 import {
+  actor,
   burst,
+  character,
   COLOURS,
   earth,
   exclamationMark,
@@ -7,15 +9,14 @@ import {
   glow,
   hills,
   ink,
+  INK,
   jupiter,
   picture,
-  questionMark,
   rays,
   shadow,
   sky,
   space,
   sparkle,
-  sparkles,
   speechBubble,
   speedLines,
   stars,
@@ -24,128 +25,254 @@ import {
   telescope,
   times,
   tree,
+  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { polka } from '../cast/polka';
-import { tavi, taviFace, taviOutside } from '../cast/tavi';
-import { cloudBank, cloudWall, RUST, wigglyJupiter } from '../scenery/clouds';
-import { card, polkasRocket, leaves, snapshot, tabletop } from '../scenery/home';
+import { drawTavi, faceOf, SCARF_RED, tavi, taviFace, type TaviOptions } from '../cast/tavi';
+import { cloudBank, cloudWall, rope, RUST, wigglyJupiter } from '../scenery/clouds';
+import { card, floor, leaves, polkasRocket, snapshot, spottyWall, table } from '../scenery/home';
 import { camera, comb, mirror } from '../scenery/tools';
 
 const cover = picture(
   sky('space'),
   jupiter({ x: 370, y: 250, r: 215, spot: false }),
-  taviOutside(205, 450, 460, 'wave', 'proud', { holding: camera({ x: 56, y: -34, scale: 1.4, rotate: 10 }) }),
+  drawTavi({
+    x: 205,
+    y: 450,
+    size: 460,
+    helmet: true,
+    pose: 'wave',
+    mood: 'proud',
+    holding: camera({ x: 56, y: -34, scale: 1.4, rotate: 10 }),
+  }),
 );
 
+const admiring: TaviOptions = {
+  x: 225,
+  y: 300,
+  size: 350,
+  pose: 'wave',
+  mood: 'proud',
+  lookAt: [400, 240],
+  holding: mirror({ rotate: 14, scale: 1.1 }, taviFace(74, 'proud', { view: 'threeQuarter', flip: true })),
+};
 const bestStripes = picture(
   sky('day'),
-  sun({ x: 480, y: 140, r: 44 }),
+  sun({ x: 490, y: 130, r: 40 }),
   hills({ y: 350 }),
-  tree({ x: 70, y: 410, scale: 1.5 }),
-  rays({ x: 250, y: 260, opacity: 0.22 }),
-  ink.path('M150 470V530Q250 566 350 530V470Z', COLOURS.wood),
-  ink.ellipse(250, 470, 100, 24, '#F0C78A'),
-  tavi(250, 300, 350, 'wave', 'proud', { holding: mirror({ rotate: 18, scale: 1.1 }, taviFace(74, 'proud')) }),
-  sparkles({ x: 100, y: 60, width: 300, height: 50, count: 5, colour: COLOURS.white }),
-  leaves('#2E9459', { x: 20, y: 630 }),
-  leaves('#2E9459', { x: 590, y: 640 }),
-  ink.rect(440, 480, 40, 66, COLOURS.paper, { radius: 14 }),
-  ink.path('M384 492Q392 440 460 440T536 492Z', COLOURS.gold),
-  polka('thinking', { x: 460, y: 446, scale: 0.9, flip: true, waving: true }),
+  tree({ x: 50, y: 410, scale: 1.5 }),
+  rays({ x: 225, y: 260, opacity: 0.22 }),
+  ink.path('M125 470V530Q225 566 325 530V470Z', COLOURS.wood),
+  ink.ellipse(225, 470, 100, 24, '#F0C78A'),
+  tavi(admiring, { opens: 'swell', before: { mood: 'happy' }, tap: 'swell', tapped: { mood: 'wonder' } }),
+  actor(
+    'gleam',
+    [sparkle(266, 352, 15, COLOURS.white), sparkle(120, 150, 16, COLOURS.white), sparkle(322, 130, 12, COLOURS.white)],
+    { idle: 'shimmer', opens: { motion: 'dawn', sound: null } },
+  ),
+  leaves('#2E9459', { x: 20, y: 640 }),
+  leaves('#2E9459', { x: 600, y: 650 }),
+  ink.rect(430, 490, 40, 66, COLOURS.paper, { radius: 14 }),
+  ink.path('M374 502Q382 450 450 450T526 502Z', COLOURS.gold),
+  polka(
+    { x: 450, y: 456, scale: 0.85, mood: 'talking', lookAt: faceOf(admiring), waving: true },
+    { opens: { motion: 'leap', x: 220, y: 40, after: 900 }, tap: 'wiggle', tapped: { mood: 'proud' } },
+  ),
 );
 
+const startled: TaviOptions = { x: 455, y: 392, size: 290, pose: 'jump', mood: 'surprised', lookAt: [190, 230] };
 const stripesInTheSky = picture(
   sky('night'),
   stars({ height: 400 }),
   hills({ y: 420, far: '#33559A', near: '#1F5A66' }),
-  speechBubble({
-    x: 185,
-    y: 205,
-    width: 190,
-    height: 170,
-    towards: [140, 370],
-    colour: '#FFF3D6',
-    content: jupiter({ r: 62, spot: false }),
+  glow(500, 130, 30, COLOURS.gold),
+  sparkle(500, 130, 13),
+  actor(
+    'jupiter',
+    speechBubble({
+      x: 185,
+      y: 205,
+      width: 190,
+      height: 170,
+      towards: [140, 380],
+      colour: '#FFF3D6',
+      content: jupiter({ r: 62, spot: false }),
+    }),
+    { opens: 'appear', tap: 'swell', pivot: [140, 380] },
+  ),
+  ink.path('M62 532Q80 510 76 486H160Q156 510 176 532Z', COLOURS.wood),
+  ink.ellipse(118, 486, 42, 11, '#F0C78A'),
+  telescope({ x: 236, y: 530, scale: 1.05, aim: 38 }),
+  polka(
+    { x: 112, y: 490, scale: 0.75, mood: 'curious', lookAt: [230, 400] },
+    { tap: 'hop', tapped: { mood: 'excited' } },
+  ),
+  shadow(455, 540, 160),
+  tavi(startled, { opens: { motion: 'hop', after: 900 }, tap: 'shiver', tapped: { mood: 'shouting' } }),
+  actor('comb', comb({ x: 318, y: 528, rotate: 70 }), {
+    opens: { motion: 'fall', x: 26, y: -160, turn: -70, after: 1000 },
+    tap: 'wiggle',
+    pivot: [318, 528],
   }),
-  ink.path('M62 532Q80 510 76 476H160Q156 510 176 532Z', COLOURS.wood),
-  ink.ellipse(118, 476, 42, 11, '#F0C78A'),
-  telescope({ x: 228, y: 530, scale: 1.15, aim: 38 }),
-  polka('excited', { x: 108, y: 480, scale: 0.72, look: [1, 0] }),
-  glow(390, 110, 30, COLOURS.gold),
-  sparkle(390, 110, 13),
-  shadow(450, 540, 160),
-  tavi(450, 372, 290, 'jump', 'surprised', { flip: true, look: 'left' }),
-  comb({ x: 330, y: 450, rotate: 150 }),
-  stroke('M326 396v26M346 404v30', COLOURS.white, 4, { opacity: 0.7 }),
-  exclamationMark({ x: 450, y: 170, scale: 1.2, rotate: 10 }),
+  actor('shock', exclamationMark({ x: 360, y: 200, scale: 1.2, rotate: -16 }), {
+    opens: { motion: 'appear', after: 900, sound: null },
+  }),
 );
 
 const offTheyZoom = picture(
   space('off'),
-  earth({ x: 70, y: 220, r: 30 }),
+  earth({ x: 80, y: 250, r: 30 }),
   glow(470, 160, 150, COLOURS.orange, 0.4),
-  jupiter({ x: 470, y: 160, r: 74, spot: false, rotate: -12 }),
-  speedLines({ x: 130, y: 320, rotate: -18 }),
+  actor('jupiter', jupiter({ x: 470, y: 160, r: 74, spot: false, rotate: -12 }), { tap: 'swell', pivot: 'middle' }),
   speedLines({ x: 440, y: 510, rotate: -18 }),
-  polkasRocket('happy', { x: 300, y: 405, scale: 1.5, rotate: 72, flame: 1.1 }),
-  taviOutside(240, 222, 230, 'point', 'determined', { look: 'right', tilt: -14 }),
+  actor(
+    'flight',
+    [
+      rope('M225 325Q90 300 150 420'),
+      character(
+        'rocket',
+        polkasRocket,
+        { x: 300, y: 405, scale: 1.5, rotate: 72, flame: 1.1, mood: 'determined', gaze: [0.8, -0.6] },
+        { idle: undefined, tap: 'hold', tapped: { mood: 'laughing' } },
+      ),
+      tavi(
+        { x: 240, y: 232, size: 230, helmet: true, pose: 'sit', tilt: -14, mood: 'determined', pointAt: [470, 170] },
+        { tap: 'squash', tapped: { mood: 'laughing' } },
+      ),
+    ],
+    { idle: 'float', opens: { motion: 'glide', x: -300, y: 110 }, pivot: 'middle' },
+  ),
 );
 
+const tooClose = snapshot(
+  cloudBank(-40, RUST, 130),
+  cloudBank(200, RUST, 150),
+  cloudBank(430, RUST, 150),
+  drawTavi({ x: 290, y: 350, size: 400, helmet: true, pose: 'hips', mood: 'proud', view: 'threeQuarter' }),
+);
 const orangeWall = picture(
-  tabletop(500),
-  card(
-    snapshot(
-      cloudBank(-40, RUST, 130),
-      cloudBank(200, RUST, 150),
-      cloudBank(430, RUST, 150),
-      taviOutside(290, 350, 400, 'hips', 'proud'),
-    ),
-    { x: 262, y: 270, scale: 1.65, rotate: -6 },
+  spottyWall('day'),
+  table(490),
+  actor('photo', card(tooClose, { x: 250, y: 270, scale: 1.5, rotate: -6 }), {
+    opens: { motion: 'glide', x: -110, y: 220, scale: 0.15, after: 400, ms: 1300 },
+    tap: 'wiggle',
+    pivot: 'middle',
+  }),
+  actor('flash', burst({ x: 168, y: 468, r: 40 }), { opens: 'appear', pivot: 'middle' }),
+  actor('camera', camera({ x: 140, y: 500, rotate: -6 }), { tap: { motion: 'squash', sound: 'pop' } }),
+  shadow(450, 530, 160),
+  polka(
+    { x: 450, y: 530, scale: 1.15, mood: 'thinking', lookAt: [260, 280] },
+    {
+      opens: { motion: 'hold', ms: 1900, sound: null },
+      before: { mood: 'excited' },
+      tap: 'squash',
+      tapped: { mood: 'giggling' },
+    },
   ),
-  burst({ x: 150, y: 478, r: 46 }),
-  camera({ x: 130, y: 510, rotate: -6 }),
-  polka('thinking', { x: 450, y: 540, scale: 1.15, flip: true, look: [1, -1] }),
-  questionMark({ x: 496, y: 360, rotate: 12 }),
 );
 
 // Eleven Earths span Jupiter's width exactly.
 const elevenEarths = picture(
   space('eleven'),
   jupiter({ x: 310, y: 260, r: 209, spot: false }),
-  times(11, (i) => earth({ x: 120 + i * 38, y: 260, r: 19 })),
-  speedLines({ x: 290, y: 478, rotate: 166, length: 110, spread: 70 }),
-  polkasRocket('surprised', { x: 160, y: 490, scale: 1, rotate: 72 }),
+  actor(
+    'earths',
+    times(11, (i) => earth({ x: 120 + i * 38, y: 260, r: 19 })),
+    { opens: { motion: 'dawn', after: 2200 }, tap: 'hop' },
+  ),
+  speedLines({ x: 310, y: 440, rotate: 156, length: 90, spread: 70 }),
+  character(
+    'rocket',
+    polkasRocket,
+    { x: 170, y: 478, rotate: 66, mood: 'wonder', gaze: [0.7, -0.7] },
+    {
+      idle: 'float',
+      opens: { motion: 'glide', x: 190, y: -120, scale: 0.2, ms: 2400 },
+      before: { mood: 'thinking' },
+      tap: { motion: 'lunge', x: -50, y: 22 },
+      tapped: { mood: 'calling' },
+      pivot: 'middle',
+    },
+  ),
 );
 
 const asBigAsHeCan = picture(
   cloudWall(130),
   rays({ opacity: 0.3 }),
-  taviOutside(310, 335, 410, 'cheer', 'determined'),
-  stroke('M112 262l-24-22M140 240l-10-30M508 262l24-22M484 240l10-30M196 530l-26 14M424 530l26 14', COLOURS.white, 8),
+  tavi(
+    { x: 305, y: 335, size: 380, helmet: true, pose: 'cheer', mood: 'straining' },
+    {
+      opens: { motion: 'glide', scale: 0.7, sound: 'hum' },
+      before: { mood: 'determined' },
+      tap: 'swell',
+      tapped: { mood: 'proud' },
+    },
+  ),
+  actor('effort', stroke('M122 282l-24-22M142 256l-10-30M488 282l24-22M468 256l10-30', COLOURS.white, 8), {
+    opens: { motion: 'appear', after: 2000 },
+    pivot: 'middle',
+  }),
+  // The corners of Polka's viewfinder: he is posing for her camera.
+  stroke('M84 150V90h60M516 150V90h-60M84 460v60h60M516 460v60h-60', INK, 9),
 );
 
+const TINY_SPOT: Point = [324, 321];
+const peering: TaviOptions = { x: 452, y: 400, size: 320, pose: 'shrug', mood: 'worried', lookAt: TINY_SPOT };
 const thatTinySpot = picture(
-  tabletop(520, '#FFE0B8'),
+  spottyWall('lamp'),
+  floor(490),
   card(
     snapshot(
       sky('space'),
       stars({ count: 14, height: 200 }),
       jupiter({ x: 270, y: 280, r: 235, spot: false }),
-      flat.circle(510, 500, 7, COLOURS.gold),
+      flat.circle(510, 500, 8, COLOURS.gold),
     ),
-    { x: 230, y: 235, scale: 1.4, rotate: -4 },
+    { x: 220, y: 235, scale: 1.4, rotate: -4 },
   ),
-  flat.circle(334, 321, 17, 'none', { stroke: COLOURS.coral, width: 4 }),
-  polka('laughing', { x: 236, y: 420, scale: 0.95, flying: true, waving: true, rotate: -20 }),
-  tavi(456, 420, 310, 'shrug', 'surprised', { look: 'left' }),
-  questionMark({ x: 462, y: 210, rotate: 10 }),
+  ink.circle(209, 88, 8, SCARF_RED, { width: 3 }),
+  actor('spot', flat.circle(...TINY_SPOT, 19, 'none', { stroke: COLOURS.coral, width: 5 }), {
+    opens: { motion: 'appear', after: 1700 },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
+  shadow(452, 558, 170),
+  tavi(peering, {
+    opens: { motion: 'hold', ms: 2000, sound: null },
+    before: { mood: 'curious' },
+    tap: 'squash',
+    tapped: { mood: 'sulking' },
+  }),
+  polka(
+    {
+      x: 228,
+      y: 446,
+      scale: 0.85,
+      rotate: -14,
+      mood: 'talking',
+      flying: true,
+      lookAt: faceOf(peering),
+      reachFor: [306, 346],
+    },
+    { opens: { motion: 'glide', x: -130, y: 80, ms: 1600 }, tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
 );
 
 const secondBest = picture(
   space('grand'),
-  wigglyJupiter(380, 250, 290),
-  taviOutside(170, 440, 180, 'float', 'wonder', { view: 'back', tilt: 20 }),
+  wigglyJupiter(390, 240, 270, 2000),
+  tavi(
+    { x: 150, y: 455, size: 170, helmet: true, pose: 'float', mood: 'wonder', lookAt: [340, 190] },
+    {
+      idle: 'float',
+      opens: { motion: 'glide', x: -50, y: 40, sound: 'twinkle' },
+      tap: { motion: 'lunge', x: 26, y: -26 },
+      tapped: { mood: 'surprised' },
+      pivot: 'middle',
+    },
+  ),
 );
 
 export const pictures: ChapterPictures = {

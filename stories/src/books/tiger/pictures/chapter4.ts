@@ -1,176 +1,370 @@
 import {
+  actor,
   COLOURS,
   cycle,
   flat,
   glow,
-  hearts,
+  ink,
+  join,
   jupiter,
   nebula,
   picture,
-  place,
-  questionMark,
+  rays,
   shadow,
   sky,
   sleepMarks,
   space,
   sparkle,
-  speedLines,
   stars,
-  stroke,
-  times,
+  thoughtBubble,
+  tube,
+  type Directions,
   type Fragment,
+  type Placement,
+  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { polka } from '../cast/polka';
-import { tavi, taviFace, taviOutside } from '../cast/tavi';
-import { woolly } from '../cast/woolly';
-import { card, tabletop } from '../scenery/home';
-import { callisto, europa, ganymede, io, moonTop, potatoMoon, potatoMoons, volcano } from '../scenery/moons';
-import { mirror, pencil } from '../scenery/tools';
+import { drawTavi, OUTSIDE, tavi, taviFace, type TaviOptions } from '../cast/tavi';
+import { drawWoolly, woolly } from '../cast/woolly';
+import { card } from '../scenery/home';
+import { callisto, europa, ganymede, io, moonRing, moonTop, tomatoMoon, volcano } from '../scenery/moons';
+import { pizza } from '../scenery/tools';
 
-const PORTRAIT = [flat.rect(-100, -100, 200, 200, COLOURS.blue), taviFace(190, 'proud')];
+function snores(x: number, y: number, after: number, scale = 1): string {
+  return actor('snores', sleepMarks({ x, y, scale }), {
+    idle: 'float',
+    opens: { motion: 'dawn', after, sound: 'hum' },
+  });
+}
+
+function portrait(content: Fragment, at: Placement, colour: string = COLOURS.blue): string {
+  return card([flat.rect(-100, -100, 200, 200, colour), content], at);
+}
+const FROM_THE_LEFT = taviFace(190, 'proud', { view: 'side', flip: true });
+const FROM_THE_RIGHT = taviFace(190, 'proud', { view: 'side' });
+const BABY_TAVI = [
+  ink.circle(0, 6, 90, COLOURS.white, { width: 4, stroke: COLOURS.blue, dash: '14 8' }),
+  taviFace(160, 'excited'),
+  ink.ellipse(0, 38, 26, 17, COLOURS.blue, { width: 4 }),
+  tube('M0 42a15 15 0 1 0 .1 0', COLOURS.pink, 5, 3),
+];
 
 const cover = picture(
   sky('night'),
   io({ x: 150, y: 125, r: 90 }),
-  woolly('sleepy', { x: 500, y: 300, scale: 1.6 }),
-  taviOutside(160, 490, 350, 'shrug', 'curious', { scarf: true }),
+  drawWoolly({ x: 500, y: 300, scale: 1.6, mood: 'sleepy' }),
+  drawTavi({ x: 170, y: 490, size: 350, ...OUTSIDE, mood: 'excited', pose: 'wave', view: 'threeQuarter' }),
 );
 
+const arriving: TaviOptions = {
+  x: 150,
+  y: 405,
+  size: 230,
+  ...OUTSIDE,
+  pose: 'tiptoe',
+  mood: 'curious',
+  lookAt: [370, 370],
+};
 const theSnorer = picture(
   sky('night'),
   stars({ seed: 'snore' }),
-  jupiter({ x: 90, y: 90, r: 130, rotate: 10 }),
-  moonTop(470),
-  shadow(430, 490, 220),
-  woolly('sleepy', { x: 420, y: 372, scale: 1.2 }),
-  sleepMarks({ x: 420, y: 220, scale: 1.1 }),
-  shadow(150, 525, 130),
-  taviOutside(150, 410, 230, 'tiptoe', 'curious', { scarf: true, look: 'right' }),
-  polka('thinking', { x: 270, y: 235, scale: 0.58, bubble: true, look: [1, 1], rotate: 14 }),
-);
-
-const soManyMoons = picture(
-  space('many'),
-  potatoMoons(300, 290),
-  ganymede({ x: 440, y: 170, r: 96 }),
-  io({ x: 150, y: 200, r: 62 }),
-  callisto({ x: 500, y: 400, r: 70 }),
-  europa({ x: 285, y: 115, r: 40 }),
-  potatoMoon(0, 100, 370, 46),
-  potatoMoon(4, 300, 240, 34),
-  taviOutside(290, 450, 230, 'cheer', 'surprised', { view: 'back' }),
-);
-
-const comeBack = picture(
-  space('circles'),
-  place(
-    [
-      [105, 145, 190, 240].map((r) =>
-        flat.ellipse(0, 0, r, r * 0.55, 'none', { stroke: COLOURS.lilac, width: 3, dash: '8 10' }),
-      ),
-      jupiter({ r: 62 }),
-      io({ x: -99, y: 20, r: 18 }),
-      europa({ x: 125, y: -40, r: 16 }),
-      ganymede({ x: -122, y: -80, r: 26 }),
-      potatoMoon(2, 60, -150, 13),
-    ],
-    { x: 300, y: 215, rotate: -8 },
-  ),
-  speedLines({ x: 420, y: 308, rotate: -26, spread: 44, length: 70 }),
-  callisto({ x: 470, y: 282, r: 40 }),
-  taviOutside(250, 470, 220, 'fly', 'worried', { scarf: true }),
-  questionMark({ x: 150, y: 390, rotate: -20, scale: 0.8 }),
-  questionMark({ x: 110, y: 460, rotate: -30, scale: 0.6 }),
-  polka('grumpy', { x: 460, y: 520, scale: 0.72, bubble: true, flip: true, waving: true }),
-);
-
-const turningThemOver = picture(
-  tabletop(430, '#E9DBFF', [
-    card(PORTRAIT, { x: 110, y: 190, scale: 0.5, rotate: -8 }),
-    card(PORTRAIT, { x: 490, y: 200, scale: 0.5, rotate: 7 }),
-    tavi(290, 305, 370, 'wave', 'happy', {
-      scarf: true,
-      look: 'down',
-      holding: pencil({ rotate: 16, scale: 1.1 }),
+  jupiter({ x: 40, y: 130, r: 130, rotate: 10 }),
+  [io, europa, ganymede, callisto].map((draw, i) =>
+    actor(`moon ${i + 1}`, draw({ x: 225 + i * 78, y: 140 + Math.abs(i - 1.5) * 12, r: cycle([22, 20, 31, 28], i) }), {
+      opens: { motion: 'swell', after: 600 + i * 550, ms: 600, sound: 'pop' },
+      pivot: 'middle',
     }),
-  ]),
-  times(4, (i) =>
-    card(i === 3 && PORTRAIT, { x: 126, y: 510 - i * 14, scale: 0.52, rotate: cycle([8, -10, 4, -6], i) }),
   ),
-  card(
-    stroke(
-      'M0-64a64 64 0 1 0 .1 0M-22-34a14 14 0 1 0 .1 0M24 4a18 18 0 1 0 .1 0M-24 22a8 8 0 1 0 .1 0',
-      COLOURS.coral,
-      7,
-    ),
-    { x: 300, y: 490, scale: 0.62, rotate: 4 },
+  moonTop(470),
+  shadow(430, 502, 240),
+  woolly(
+    { x: 415, y: 386, scale: 1.2, mood: 'sleepy' },
+    {
+      opens: { motion: 'hold', ms: 3000, sound: null },
+      before: { mood: 'talking', lookAt: [320, 140] },
+      tap: { motion: 'squash', sound: 'hum' },
+    },
   ),
-  polka('excited', { x: 460, y: 520, scale: 0.9, flip: true, look: [1, -1] }),
+  sleepMarks({ x: 450, y: 285, scale: 0.8 }),
+  shadow(150, 520, 130),
+  tavi(arriving, { tap: 'wiggle', tapped: { mood: 'giggling' } }),
+  polka(
+    { x: 262, y: 530, scale: 0.55, mood: 'curious', bubble: true, lookAt: [360, 360] },
+    { tap: 'hop', tapped: { mood: 'talking' } },
+  ),
 );
 
-const reallyLooking = picture(
+const PICTURES_OF_ME = join(
+  portrait(false, { x: 30, y: -26, scale: 0.28, rotate: 30 }),
+  portrait(taviFace(190, 'proud'), { x: 18, y: -38, scale: 0.32, rotate: 10 }),
+);
+const volunteering: TaviOptions = {
+  x: 160,
+  y: 380,
+  size: 300,
+  ...OUTSIDE,
+  pose: 'wave',
+  mood: 'proud',
+  lookAt: [420, 300],
+  holding: PICTURES_OF_ME,
+};
+const pictureMe = picture(
+  space('five'),
+  glow(175, 330, 240, COLOURS.gold, 0.5),
+  moonTop(480),
+  woolly(
+    { x: 505, y: 440, scale: 1.3, pose: 'lie', mood: 'sleepy' },
+    { tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'asleep' } },
+  ),
+  polka(
+    { x: 445, y: 282, scale: 0.72, rotate: -12, mood: 'worried', bubble: true, lookAt: [400, 420] },
+    {
+      opens: { motion: 'bounce', x: 30, sound: 'bump' },
+      tap: { motion: 'hop', sound: 'bump' },
+      tapped: { mood: 'calling' },
+    },
+  ),
+  shadow(160, 530, 190),
+  tavi(volunteering, {
+    opens: { motion: 'swell', after: 1900 },
+    before: { mood: 'thinking' },
+    tap: 'swell',
+    tapped: { mood: 'determined' },
+  }),
+);
+
+const showing: TaviOptions = {
+  x: 140,
+  y: 395,
+  size: 240,
+  ...OUTSIDE,
+  pose: 'point',
+  mood: 'proud',
+  pointAt: [300, 340],
+};
+const babyTavi = picture(
+  sky('night'),
+  stars({ seed: 'show', height: 460 }),
+  moonTop(460),
+  tube('M250 480L330 220M380 480L310 220', COLOURS.wood, 7, 4),
+  actor('left', portrait(FROM_THE_LEFT, { x: 160, y: 140, scale: 0.46, rotate: -12 }), {
+    idle: 'float',
+    opens: { motion: 'glide', x: 160, y: 150, turn: 12, ms: 1200 },
+    pivot: 'middle',
+  }),
+  actor('right', portrait(FROM_THE_RIGHT, { x: 440, y: 145, scale: 0.46, rotate: 12 }, COLOURS.teal), {
+    idle: 'float',
+    opens: { motion: 'glide', x: -120, y: 150, turn: -12, after: 900, ms: 1200 },
+    pivot: 'middle',
+  }),
+  actor('baby', portrait(BABY_TAVI, { x: 325, y: 280, scale: 0.62 }, COLOURS.pink), {
+    opens: { motion: 'appear', after: 2000 },
+    tap: 'wiggle',
+    pivot: 'middle',
+  }),
+  shadow(150, 515, 150),
+  tavi(showing, { tap: 'swell', tapped: { mood: 'talking' } }),
+  woolly({ x: 485, y: 470, scale: 0.95, pose: 'lie', mood: 'sleepy' }, { tap: { motion: 'squash', sound: 'hum' } }),
+  polka(
+    { x: 318, y: 528, scale: 0.58, rotate: -14, mood: 'sleepy', bubble: true, flip: true },
+    {
+      opens: { motion: 'glide', turn: 14, after: 2400, ms: 1200, sound: 'hum' },
+      before: { mood: 'thinking' },
+      tap: 'wiggle',
+      tapped: { mood: 'surprised' },
+      pivot: 'middle',
+    },
+  ),
+  snores(455, 350, 2800, 0.8),
+);
+
+const PIZZA_MOON: Point = [390, 170];
+const likeAPizza = picture(
+  space('pizza'),
+  actor('io', [glow(...PIZZA_MOON, 140, COLOURS.gold), io({ x: PIZZA_MOON[0], y: PIZZA_MOON[1], r: 78 })], {
+    opens: { motion: 'glide', x: 200, y: 60, sound: 'twinkle' },
+    tap: 'spin',
+    pivot: 'middle',
+  }),
+  moonTop(470),
+  portrait(FROM_THE_LEFT, { x: 70, y: 545, scale: 0.3, rotate: -70 }),
+  shadow(170, 515, 170),
+  tavi(
+    { x: 165, y: 385, size: 260, ...OUTSIDE, pose: 'sit', mood: 'curious', lookAt: PIZZA_MOON },
+    {
+      opens: { motion: 'hold', ms: 1500, sound: null },
+      before: { mood: 'sulking' },
+      tap: 'squash',
+      tapped: { mood: 'excited' },
+    },
+  ),
+  actor(
+    'pizza',
+    thoughtBubble({ x: 180, y: 150, width: 140, height: 130, towards: [170, 250], content: pizza({ scale: 0.95 }) }),
+    { opens: { motion: 'appear', after: 2000 } },
+  ),
+  woolly(
+    { x: 455, y: 445, scale: 1.25, pose: 'lie', mood: 'peeking', lookAt: [180, 300] },
+    {
+      opens: { motion: 'squash', after: 2600, ms: 500, sound: 'pop' },
+      before: { mood: 'sleepy' },
+      tap: 'wiggle',
+      tapped: { mood: 'curious' },
+    },
+  ),
+  polka(
+    { x: 520, y: 378, scale: 0.5, mood: 'sleepy', bubble: true, flip: true },
+    { tap: { motion: 'swell', sound: 'hum' } },
+  ),
+);
+
+const arrives = (after: number): Directions => ({ idle: 'float', opens: { motion: 'appear', after }, pivot: 'middle' });
+const fourMoons = picture(
   space('look'),
-  ganymede({ x: 200, y: 150, r: 108 }),
-  volcano({ x: 400, y: 128, rotate: -14, scale: 0.9 }),
-  volcano({ x: 480, y: 150, rotate: 42, scale: 0.7 }),
-  io({ x: 420, y: 200, r: 77 }),
-  callisto({ x: 485, y: 478, r: 98 }),
-  polka('proud', { x: 462, y: 376, scale: 0.62, bubble: true, flip: true, waving: true }),
-  card(io({ r: 76 }), { x: 318, y: 440, scale: 0.48, rotate: 10 }),
-  taviOutside(180, 440, 250, 'wave', 'wonder', {
-    scarf: true,
-    look: 'right',
-    holding: pencil({ rotate: 84, scale: 0.7 }),
-  }),
+  actor(
+    'io',
+    [
+      volcano({ x: 118, y: 150, rotate: -16, scale: 0.75 }),
+      volcano({ x: 176, y: 156, rotate: 40, scale: 0.6 }),
+      io({ x: 134, y: 200, r: 55 }),
+    ],
+    { opens: 'squash', tap: { motion: 'squash', sound: 'whoosh' }, pivot: 'middle' },
+  ),
+  actor('ganymede', ganymede({ x: 305, y: 160, r: 84 }), arrives(900)),
+  actor('callisto', callisto({ x: 465, y: 200, r: 66 }), arrives(1600)),
+  actor('europa', europa({ x: 350, y: 305, r: 42 }), arrives(2300)),
+  moonTop(490),
+  shadow(170, 535, 140),
+  tavi(
+    { x: 170, y: 425, size: 220, ...OUTSIDE, pose: 'reach', mood: 'excited', pointAt: [350, 260] },
+    { tap: 'hop', tapped: { mood: 'wonder' } },
+  ),
+  woolly(
+    { x: 450, y: 470, scale: 1.05, pose: 'lie', mood: 'drowsy', lookAt: [200, 480] },
+    {
+      opens: { motion: 'hold', after: 2600 },
+      before: { mood: 'curious', lookAt: [300, 160] },
+      tap: { motion: 'squash', sound: 'hum' },
+      tapped: { mood: 'sleepy' },
+    },
+  ),
+  polka(
+    { x: 275, y: 535, scale: 0.52, mood: 'proud', bubble: true, waving: true, lookAt: [465, 200] },
+    { tap: 'wiggle', tapped: { mood: 'excited' } },
+  ),
 );
 
-const DRAWINGS: Fragment[] = [
-  io({ r: 76 }),
-  potatoMoon(2, 0, 0, 70),
-  ganymede({ r: 90 }),
-  potatoMoon(3, 0, 0, 56),
-  callisto({ r: 82 }),
-  potatoMoon(0, 0, 0, 66),
-  europa({ r: 70 }),
-  potatoMoon(5, 0, 0, 74),
-  potatoMoon(6, 0, 0, 50),
-  potatoMoon(8, 0, 0, 72),
-];
-
-const noTwoAlike = picture(
-  tabletop(540, '#FFD9C2'),
-  stroke('M0 70Q300 130 600 70M0 200Q300 260 600 200', COLOURS.wood, 4),
-  DRAWINGS.map((drawing, i) => {
-    const along = (i % 5) - 2;
-    return card(drawing, {
-      x: 300 + along * 108,
-      y: (i < 5 ? 140 : 270) - along * along * 4,
-      scale: 0.4,
-      rotate: along * -4,
-    });
+const TOMATO: Point = [430, 145];
+const five = picture(
+  sky(['#3D2B86', '#5B389A', '#241C66']),
+  rays({ x: TOMATO[0], y: TOMATO[1], opacity: 0.16 }),
+  stars({ seed: 'tomato', count: 40, height: 440 }),
+  [io, ganymede, callisto, europa].map((draw, i) => draw({ x: 120 + i * 60, y: 140, r: cycle([19, 27, 25, 17], i) })),
+  actor('tomato', tomatoMoon({ x: TOMATO[0], y: TOMATO[1], scale: 1.2, rotate: -10 }), {
+    idle: 'float',
+    opens: { motion: 'glide', x: 260, y: -30, turn: 120, ms: 1400 },
+    tap: 'squash',
+    pivot: 'middle',
   }),
-  shadow(260, 556, 160),
-  tavi(260, 430, 250, 'think', 'happy', { scarf: true, look: 'up' }),
-  hearts({ x: 130, y: 450 }),
-  polka('happy', { x: 440, y: 470, scale: 0.85, flip: true, flying: true, look: [1, 0] }),
+  moonTop(490),
+  shadow(150, 530, 150),
+  tavi(
+    { x: 150, y: 400, size: 260, ...OUTSIDE, pose: 'point', mood: 'excited', pointAt: TOMATO },
+    { tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+  shadow(430, 520, 170),
+  woolly(
+    { x: 425, y: 355, scale: 1.05, rotate: 12, pose: 'leap', mood: 'excited', lookAt: [390, 145] },
+    {
+      idle: 'float',
+      opens: { motion: 'glide', y: 80, turn: -12, after: 1400, ms: 600, sound: 'boing' },
+      before: { mood: 'surprised' },
+      tap: 'spin',
+      tapped: { mood: 'laughing' },
+      pivot: 'middle',
+    },
+  ),
+  polka(
+    { x: 290, y: 530, scale: 0.58, mood: 'laughing', bubble: true, waving: true, lookAt: [400, 340] },
+    { opens: { motion: 'hop', after: 1900, sound: 'giggle' }, before: { mood: 'surprised' }, tap: 'hop' },
+  ),
 );
 
+const HUB: Point = [300, 235];
+const pastNinety = picture(
+  space('many'),
+  actor(
+    'inner moons',
+    [
+      moonRing(HUB, 150, 10),
+      io({ x: 225, y: 200, r: 13 }),
+      europa({ x: 385, y: 275, r: 12 }),
+      ganymede({ x: 345, y: 140, r: 18 }),
+      callisto({ x: 235, y: 325, r: 17 }),
+    ],
+    { opens: { motion: 'glide', turn: 80, ms: 4500, sound: 'twinkle' }, pivot: HUB },
+  ),
+  // Most of the far moons really do go the other way round.
+  actor('backward moons', moonRing(HUB, 222, 18), { idle: 'turn', pivot: HUB }),
+  actor('jupiter', jupiter({ x: HUB[0], y: HUB[1], r: 58 }), { tap: 'swell', pivot: 'middle' }),
+  moonTop(490),
+  tavi(
+    { x: 150, y: 440, size: 190, ...OUTSIDE, pose: 'arch', mood: 'sleepy', lookAt: HUB },
+    {
+      opens: { motion: 'swell', after: 2800, ms: 1500, sound: 'hum' },
+      before: { mood: 'wonder' },
+      tap: 'wiggle',
+    },
+  ),
+  polka(
+    { x: 275, y: 535, scale: 0.5, mood: 'talking', bubble: true, lookAt: [160, 400] },
+    { tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
+  woolly({ x: 440, y: 458, scale: 0.8, mood: 'excited', lookAt: HUB }, { tap: 'hop', tapped: { mood: 'laughing' } }),
+);
+
+const WHITE_MOON: Point = [390, 160];
 const aSecret = picture(
   sky(['#141040', '#27308A']),
-  nebula({ x: 420, y: 160, colours: ['#4F8DF5', '#2EC4B0'] }),
+  nebula({ x: 300, y: 160, colours: ['#4F8DF5', '#2EC4B0'] }),
   stars({ seed: 'secret' }),
-  glow(310, 150, 150, COLOURS.ice),
-  europa({ x: 310, y: 150, r: 70 }),
-  sparkle(384, 96, 18, COLOURS.white),
-  moonTop(470),
-  woolly('peeking', { x: 440, y: 378, scale: 1.1 }),
-  taviOutside(170, 375, 240, 'sit', 'wonder', { scarf: true, look: 'right' }),
-  polka('calm', { x: 300, y: 510, scale: 0.6, bubble: true, flip: true }),
-  mirror({ x: 200, y: 535, scale: 0.7, rotate: -96 }),
+  actor(
+    'europa',
+    [
+      glow(...WHITE_MOON, 130, COLOURS.ice),
+      europa({ x: WHITE_MOON[0], y: WHITE_MOON[1], r: 62 }),
+      sparkle(456, 110, 18, COLOURS.white),
+    ],
+    {
+      opens: { motion: 'glide', x: 120, y: 90, scale: 0.6, ms: 3000, sound: 'twinkle' },
+      tap: 'glimmer',
+      pivot: 'middle',
+    },
+  ),
+  moonTop(460),
+  shadow(310, 515, 460),
+  woolly(
+    { x: 215, y: 425, scale: 1.2, pose: 'lie', mood: 'happy', lookAt: WHITE_MOON },
+    {
+      opens: { motion: 'hold', ms: 2200, sound: null },
+      before: { lookAt: [380, 470] },
+      tap: 'swell',
+      tapped: { mood: 'calm' },
+    },
+  ),
+  tavi(
+    { x: 420, y: 410, size: 230, ...OUTSIDE, pose: 'sleep' },
+    { tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'calm' } },
+  ),
+  polka(
+    { x: 485, y: 385, scale: 0.58, mood: 'shy', bubble: true, lookAt: [370, 460] },
+    { idle: 'float', tap: { motion: 'lunge', x: -20, y: 8, sound: 'twinkle' }, tapped: { mood: 'calm' } },
+  ),
+  snores(350, 345, 0, 0.55),
 );
 
 export const pictures: ChapterPictures = {
   cover,
-  pages: [theSnorer, soManyMoons, comeBack, turningThemOver, reallyLooking, noTwoAlike, aSecret],
+  pages: [theSnorer, pictureMe, babyTavi, likeAPizza, fourMoons, five, pastNinety, aSecret],
 };

@@ -1,29 +1,29 @@
 import {
+  actor,
   COLOURS,
+  flat,
   glow,
   heart,
   INK,
   ink,
   jupiter,
-  linear,
   picture,
   questionMark,
   shadow,
   sky,
-  sleepMarks,
   soundWaves,
   space,
-  sparkle,
   stars,
   stroke,
   type Fragment,
+  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { polka } from '../cast/polka';
-import { taviFace, taviOutside, taviTail } from '../cast/tavi';
-import { woolly } from '../cast/woolly';
-import { card, polkasRocket, medal, snapshot, tabletop } from '../scenery/home';
-import { europa, iceBump, icePlain, oceanSlice } from '../scenery/moons';
+import { drawPolka, polka } from '../cast/polka';
+import { drawTavi, faceOf, OUTSIDE, tavi, taviFace, taviTail, type TaviOptions } from '../cast/tavi';
+import { drawWoolly, woolly } from '../cast/woolly';
+import { card, floor, medal, polkasRocket, snapshot, spottyWall } from '../scenery/home';
+import { europa, iceBump, icePlain, iceSlice, ocean } from '../scenery/moons';
 import { iceScanner, mirror } from '../scenery/tools';
 
 const DISH = mirror({ scale: 0.8, y: 6 });
@@ -40,117 +40,256 @@ function onEuropa(skyline: number, x: number, y: number, r: number): Fragment {
 
 const cover = picture(
   sky(['#1C5CB0', '#2FB6DA']),
-  taviOutside(300, 295, 380, 'cheer', 'wonder', { scarf: true }),
+  drawTavi({ x: 300, y: 295, size: 380, ...OUTSIDE, pose: 'cheer', mood: 'wonder' }),
   europa({ x: 300, y: 590, r: 250 }),
   heart({ x: 300, y: 490, scale: 3.4, colour: COLOURS.blue }),
 );
 
 const scribbles = picture(
-  onEuropa(330, 400, 210, 170),
-  polkasRocket('happy', { x: 110, y: 280, scale: 0.62, window: false }),
-  woolly('sleepy', { x: 480, y: 370, scale: 0.62 }),
-  shadow(250, 535, 160),
-  taviOutside(250, 405, 260, 'point', 'determined', { scarf: true, look: 'right' }),
-  polka('excited', { x: 420, y: 520, scale: 0.6, bubble: true }),
-  iceBump({ x: 30, y: 610, scale: 1.1 }),
+  onEuropa(330, 420, 190, 150),
+  polkasRocket({ x: 105, y: 272, scale: 0.52, mood: 'happy', window: false }),
+  shadow(140, 482, 150),
+  woolly(
+    { x: 145, y: 420, scale: 0.62, flip: true, mood: 'drowsy', lookAt: [400, 400] },
+    { tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'sleepy' } },
+  ),
+  actor(
+    'march',
+    [
+      shadow(330, 530, 150),
+      tavi(
+        { x: 330, y: 405, size: 250, ...OUTSIDE, pose: 'walk', mood: 'determined', pointAt: [560, 420] },
+        { tap: 'hop', tapped: { mood: 'excited' } },
+      ),
+    ],
+    { opens: { motion: 'walk', x: -70, y: -10 } },
+  ),
+  polka(
+    { x: 470, y: 522, scale: 0.6, mood: 'curious', bubble: true, lookAt: [540, 560] },
+    { opens: { motion: 'bounce', x: -90, after: 500 }, tap: 'spin', tapped: { mood: 'laughing' }, pivot: 'middle' },
+  ),
+  iceBump({ x: 30, y: 620, scale: 1.1 }),
 );
 
 const lookingEverywhere = picture(
-  onEuropa(230, 300, 130, 60),
-  iceBump({ x: 540, y: 260 }),
-  iceBump({ x: 50, y: 260, scale: 0.8 }),
-  shadow(380, 408, 220),
-  woolly('sleepy', { x: 372, y: 312, scale: 1.05, flip: true, rotate: 28 }),
-  sleepMarks({ x: 430, y: 190, scale: 0.8 }),
-  shadow(170, 440, 140),
-  taviOutside(170, 325, 230, 'point', 'curious', { scarf: true, look: 'down' }),
-  ink.path('M150 610L290 520L390 510L480 470L610 450V500L510 520L430 560L380 610Z', linear(['#27308A', '#5F9BE0'])),
-  polka('thinking', { x: 256, y: 524, scale: 0.6, bubble: true, rotate: 26, look: [1, 1] }),
-  questionMark({ x: 375, y: 462, scale: 0.6, rotate: 16 }),
+  onEuropa(260, 330, 140, 50),
+  polka(
+    { x: 140, y: 196, scale: 0.58, mood: 'thinking', bubble: true, lookAt: [260, 300] },
+    {
+      opens: { motion: 'glide', y: 106, ms: 1200, sound: 'pop' },
+      tap: { motion: 'lunge', y: 90 },
+      tapped: { mood: 'giggling' },
+    },
+  ),
+  iceBump({ x: 140, y: 320, scale: 1.15 }),
+  iceBump({ x: 560, y: 290, scale: 0.8 }),
+  shadow(420, 498, 220),
+  woolly(
+    { x: 425, y: 368, scale: 1.05, rotate: 30, mood: 'surprised', lookAt: [250, 430] },
+    {
+      opens: { motion: 'glide', turn: -30, after: 1200, ms: 1100, sound: 'boing' },
+      before: { mood: 'sleepy' },
+      tap: { motion: 'lunge', turn: 9, sound: 'giggle' },
+      tapped: { mood: 'giggling' },
+      pivot: [440, 490],
+    },
+  ),
+  shadow(180, 530, 170),
+  tavi(
+    { x: 180, y: 405, size: 250, ...OUTSIDE, pose: 'crouch', view: 'side', mood: 'curious', lookAt: [400, 490] },
+    { tap: { motion: 'lunge', turn: 8 }, tapped: { mood: 'thinking' } },
+  ),
 );
 
-const creak = picture(
+const JIGGLING: Point = [385, 262];
+const rumble = picture(
   space('creak'),
-  jupiter({ x: 440, y: 150, r: 70, rotate: -10 }),
-  iceBump({ x: 550, y: 424, scale: 0.8 }),
-  ink.rect(-10, 420, 620, 200, linear([COLOURS.white, '#6FAEE8'])),
-  stroke('M80 424l24 40-22 30 30 46-12 64M420 424l-20 50 30 36-14 90M430 510l60 10 20 36', '#3C56A8', 5),
-  soundWaves({ x: 220, y: 580, rotate: -90, gap: 32, count: 4, colour: COLOURS.violet }),
-  taviOutside(320, 322, 330, 'run', 'surprised', { scarf: true, tilt: -92 }),
-  polka('surprised', { x: 300, y: 170, scale: 0.6, bubble: true, flip: true, look: [1, 1], rotate: -14 }),
-);
-
-const useThis = picture(
-  onEuropa(420, 440, 130, 80),
-  glow(350, 230, 170, COLOURS.gold),
-  shadow(180, 552, 190),
-  taviOutside(185, 385, 330, 'wave', 'shy', {
-    scarf: true,
-    look: 'right',
-    holding: mirror({ rotate: 28, scale: 1.2 }, taviFace(72, 'happy')),
+  iceSlice(310, 560, 175),
+  flat.rect(0, 572, 600, 30, '#151F6B'),
+  actor('rumble', soundWaves({ x: 385, y: 545, rotate: -90, gap: 42, count: 4, colour: COLOURS.violet }), {
+    idle: 'shimmer',
+    opens: { motion: 'dawn', sound: 'hum' },
+    tap: { motion: 'swell', sound: 'hum' },
   }),
-  sparkle(410, 240, 16),
-  shadow(410, 545, 170),
-  iceScanner({ x: 404, y: 545, scale: 1.1 }),
-  polka('surprised', { x: 484, y: 414, scale: 0.56, bubble: true, flip: true, look: [1, -1] }),
+  ink.path('M150 310L160 272L236 266L250 310ZM330 310L340 284L426 280L440 310Z', '#E9F7FF', { width: 4 }),
+  tavi(
+    { x: 210, y: 168, size: 210, ...OUTSIDE, pose: 'sit', mood: 'surprised', lookAt: JIGGLING },
+    {
+      opens: { motion: 'hold', ms: 2200, sound: null },
+      before: { mood: 'thinking', lookAt: [400, 60] },
+      tap: 'shiver',
+      tapped: { mood: 'excited' },
+    },
+  ),
+  actor(
+    'mirror',
+    [
+      mirror({ x: 350, y: 272, rotate: 66, scale: 0.6 }),
+      stroke('M356 222l-8-14M392 208v-16M426 222l10-14', COLOURS.white, 4),
+    ],
+    { opens: { motion: 'shiver', after: 1400, ms: 1800 }, tap: 'shiver' },
+  ),
+  polka(
+    { x: 490, y: 297, scale: 0.5, mood: 'curious', bubble: true, lookAt: JIGGLING },
+    { tap: 'hop', tapped: { mood: 'surprised' } },
+  ),
 );
 
+const giving: TaviOptions = {
+  x: 175,
+  y: 375,
+  size: 320,
+  ...OUTSIDE,
+  pose: 'wave',
+  mood: 'shy',
+  lookAt: [450, 370],
+  holding: mirror({ rotate: 30, scale: 1.05 }, taviFace(70, 'calm', { view: 'threeQuarter', flip: true })),
+};
+const useThis = picture(
+  onEuropa(420, 450, 140, 70),
+  glow(340, 300, 170, COLOURS.gold),
+  shadow(175, 537, 190),
+  tavi(giving, {
+    opens: { motion: 'glide', x: -24, turn: -6, after: 1200, ms: 1200, sound: 'twinkle' },
+    before: { mood: 'worried' },
+    tap: { motion: 'lunge', turn: 5, sound: 'twinkle' },
+    tapped: { mood: 'happy' },
+  }),
+  shadow(400, 540, 160),
+  actor('scanner', iceScanner({ x: 400, y: 540 }), { tap: { motion: 'shiver', sound: 'hum' } }),
+  polka(
+    { x: 470, y: 400, scale: 0.66, mood: 'wonder', bubble: true, lookAt: faceOf(giving), waving: true },
+    {
+      idle: 'float',
+      opens: { motion: 'hold', ms: 2400, sound: null },
+      before: { mood: 'thinking' },
+      tap: 'swell',
+      tapped: { mood: 'shy' },
+    },
+  ),
+);
+
+const FAR_BELOW: Point = [300, 480];
 const hiddenOcean = picture(
   space('ping'),
-  oceanSlice(210, 310),
-  soundWaves({ x: 300, y: 210, rotate: 90, gap: 50, count: 6, colour: COLOURS.gold }),
-  iceScanner({ x: 300, y: 210, scale: 0.6 }, DISH),
-  taviOutside(195, 148, 125, 'cheer', 'wonder', { scarf: true, look: 'down' }),
-  polka('excited', { x: 372, y: 200, scale: 0.36, bubble: true, flip: true }),
-  woolly('surprised', { x: 462, y: 166, scale: 0.45 }),
+  flat.rect(0, 300, 600, 300, '#151F6B'),
+  actor('ocean', ocean(350), { opens: { motion: 'dawn', after: 1300 }, tap: 'glimmer' }),
+  iceSlice(200, 350, 130),
+  actor('ping', soundWaves({ x: 300, y: 200, rotate: 90, gap: 46, count: 5, colour: COLOURS.gold }), {
+    opens: { motion: 'glide', scale: 0.05, ms: 1600, sound: 'pop' },
+    pivot: [300, 200],
+  }),
+  iceScanner({ x: 300, y: 200, scale: 0.5 }, DISH),
+  tavi(
+    { x: 205, y: 140, size: 120, ...OUTSIDE, pose: 'cheer', mood: 'wonder', lookAt: FAR_BELOW },
+    { tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+  polka(
+    { x: 366, y: 191, scale: 0.34, mood: 'excited', bubble: true, lookAt: FAR_BELOW },
+    { tap: 'spin', pivot: 'middle' },
+  ),
+  woolly(
+    { x: 455, y: 156, scale: 0.44, mood: 'surprised', lookAt: FAR_BELOW },
+    { opens: { motion: 'hop', after: 2200 }, before: { mood: 'sleepy' }, tap: 'wiggle' },
+  ),
 );
 
 const justInCase = picture(
   space('hello'),
-  oceanSlice(365, 440),
-  woolly('excited', { x: 450, y: 272, scale: 0.95 }),
-  taviOutside(180, 240, 250, 'wave', 'happy', { scarf: true, look: 'down' }),
-  stroke('M292 196q14 10 14 28M306 182q20 14 20 40', COLOURS.white, 4),
-  polka('happy', { x: 300, y: 354, scale: 0.42, bubble: true, waving: true, look: [0, 1] }),
-  glow(300, 500, 110, COLOURS.ice, 0.5),
-  questionMark({ x: 300, y: 495, scale: 1.1, colour: COLOURS.ice }),
-);
-
-const bestFriend = picture(
-  onEuropa(470, 440, 160, 95),
-  glow(400, 400, 240, COLOURS.gold, 0.7),
-  iceBump({ x: 450, y: 560, scale: 1.15 }),
-  shadow(200, 560, 210),
-  taviOutside(200, 375, 370, 'point', 'laughing', { scarf: true, look: 'right', medalGiven: true }),
-  polka('laughing', { x: 440, y: 404, scale: 0.95, bubble: true, flip: true }),
-  medal({ x: 410, y: 396, scale: 1.1 }),
-  heart({ x: 350, y: 250, rotate: -10 }),
-);
-
-const stripesAreNiceToo = picture(
-  tabletop(560, '#A9A0E8'),
-  glow(300, 230, 300, COLOURS.gold),
-  stroke('M240 90L300 50L360 90', INK, 4),
-  card(
-    snapshot(
-      onEuropa(400, 330, 190, 160),
-      woolly('laughing', { x: 430, y: 390, scale: 1.35 }),
-      polka('laughing', { x: 200, y: 540, scale: 1, bubble: true, waving: true }),
-      taviTail({ x: -40, y: 360, scale: 1.6 }),
-    ),
-    { x: 300, y: 225, scale: 1.3, rotate: -3 },
+  ocean(470),
+  iceSlice(330, 470, 480),
+  woolly(
+    { x: 445, y: 236, scale: 0.95, mood: 'talking', lookAt: [200, 190] },
+    { tap: 'wiggle', tapped: { mood: 'wonder' } },
   ),
-  medal({ x: 496, y: 250, scale: 0.9 }),
-  ink.rect(404, 420, 26, 150, COLOURS.wood, { radius: 12 }),
-  ink.rect(160, 470, 26, 100, COLOURS.wood, { radius: 12 }),
-  ink.ellipse(370, 486, 46, 26, COLOURS.white),
-  polka('calm', { x: 310, y: 520, scale: 1.1 }),
-  ink.path('M180 500Q230 470 316 498H410V546H180Z', '#FFB62E'),
-  stroke('M214 496v40M254 492v44M294 500v36M334 506v30M374 506v30', INK, 9),
-  heart({ x: 140, y: 420, scale: 0.7, rotate: -14 }),
+  tavi(
+    { x: 170, y: 212, size: 235, ...OUTSIDE, pose: 'wave', mood: 'happy', lookAt: [290, 500] },
+    {
+      opens: { motion: 'swing', turn: 5, after: 1200, sound: 'twinkle' },
+      tap: { motion: 'swing', turn: 5 },
+      tapped: { mood: 'calling' },
+    },
+  ),
+  stroke('M278 176q14 10 14 28M292 162q20 14 20 40', COLOURS.white, 4),
+  polka(
+    { x: 290, y: 318, scale: 0.48, mood: 'happy', bubble: true, waving: true, flip: false, lookAt: [320, 520] },
+    { tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+  actor(
+    'who',
+    [glow(290, 515, 80, COLOURS.ice, 0.5), questionMark({ x: 290, y: 515, scale: 0.8, colour: COLOURS.ice })],
+    { idle: 'float', opens: 'dawn', tap: 'glimmer' },
+  ),
+);
+
+const honouring: TaviOptions = {
+  x: 175,
+  y: 365,
+  size: 340,
+  ...OUTSIDE,
+  dress: 'medalGiven',
+  mood: 'happy',
+  reachFor: [370, 400],
+  lookAt: [420, 340],
+};
+const bestFriend = picture(
+  onEuropa(460, 440, 150, 80),
+  glow(410, 380, 240, COLOURS.gold, 0.7),
+  iceBump({ x: 440, y: 545, scale: 1.15 }),
+  shadow(175, 537, 200),
+  tavi(honouring, { tap: 'swell', tapped: { mood: 'laughing' } }),
+  polka(
+    { x: 430, y: 398, scale: 0.85, mood: 'shy', bubble: true, lookAt: faceOf(honouring) },
+    {
+      opens: { motion: 'hold', ms: 2300, sound: null },
+      before: { mood: 'surprised' },
+      tap: 'squash',
+      tapped: { mood: 'proud' },
+    },
+  ),
+  actor('medal', medal({ x: 400, y: 376, scale: 1 }), {
+    opens: { motion: 'glide', x: -96, y: 26, after: 600, ms: 1500, sound: 'twinkle' },
+    tap: { motion: 'swing', turn: 16, sound: 'twinkle' },
+    pivot: 'top',
+  }),
+  actor('heart', heart({ x: 352, y: 250, rotate: -10 }), { idle: 'float', opens: { motion: 'appear', after: 2300 } }),
+);
+
+const lastPhoto = snapshot(
+  onEuropa(400, 330, 190, 160),
+  drawWoolly({ x: 430, y: 390, scale: 1.35, mood: 'laughing', lookAt: [100, 350] }),
+  drawPolka({ x: 200, y: 540, mood: 'laughing', bubble: true, waving: true }),
+  taviTail({ x: -40, y: 360, scale: 1.6 }),
+);
+const stripesAreNiceToo = picture(
+  spottyWall('evening'),
+  floor(530),
+  glow(300, 230, 300, COLOURS.gold),
+  actor(
+    'photo',
+    [stroke('M230 100L280 66L330 100', INK, 4), card(lastPhoto, { x: 280, y: 232, scale: 1.22, rotate: -3 })],
+    { opens: { motion: 'swing', turn: 6, ms: 2600 }, tap: { motion: 'swing', turn: 5 }, pivot: [280, 66] },
+  ),
+  actor('medal', medal({ x: 480, y: 250, scale: 0.9 }), {
+    tap: { motion: 'swing', turn: 16, sound: 'twinkle' },
+    pivot: 'top',
+  }),
+  ink.rect(444, 420, 26, 140, COLOURS.wood, { radius: 12 }),
+  ink.rect(200, 470, 26, 90, COLOURS.wood, { radius: 12 }),
+  ink.ellipse(410, 480, 42, 26, COLOURS.white),
+  polka(
+    { x: 350, y: 512, scale: 1.1, mood: 'happy', flip: false, lookAt: [200, 260] },
+    { tap: { motion: 'squash', sound: 'twinkle' }, tapped: { mood: 'calm' } },
+  ),
+  ink.path('M220 496Q270 466 356 492H450V540H220Z', '#FFB62E'),
+  stroke('M254 492v38M294 488v42M334 494v36M374 502v28M414 502v28', INK, 9),
+  actor('heart', heart({ x: 150, y: 430, scale: 0.8, rotate: -14 }), {
+    idle: 'float',
+    opens: { motion: 'appear', after: 2400, sound: 'twinkle' },
+  }),
 );
 
 export const pictures: ChapterPictures = {
   cover,
-  pages: [scribbles, lookingEverywhere, creak, useThis, hiddenOcean, justInCase, bestFriend, stripesAreNiceToo],
+  pages: [scribbles, lookingEverywhere, rumble, useThis, hiddenOcean, justInCase, bestFriend, stripesAreNiceToo],
 };

@@ -1,4 +1,5 @@
 import {
+  actor,
   clip,
   cloud,
   COLOURS,
@@ -64,15 +65,33 @@ export function cloudWall(height: number): string {
   );
 }
 
-/** The Great Red Spot, 400 wide. It turns anticlockwise, and the stripes bend round it. */
-export function redSpot(at: Placement): string {
+/** The storm's arms, 180 from the middle. `squash` is 1 from straight above. */
+export function stormArms(squash: number): string {
   const arm = (start: number): string =>
     curveThrough(
       times(9, (i) => {
         const [x, y] = polar(start + i * 42, 16 + i * 20);
-        return [x, y * 0.64];
+        return [x, y * squash];
       }),
     );
+  return stroke(arm(0) + arm(180), '#FFB48C', 9) + stroke(arm(90) + arm(270), '#B23238', 6);
+}
+
+/** The Great Red Spot, 400 wide. It turns anticlockwise. */
+export function redSpot(at: Placement): string {
+  return place(
+    [
+      flat.ellipse(0, 0, 206, 134, '#F28A5B'),
+      flat.ellipse(0, 0, 180, 115, '#E25A42'),
+      flat.ellipse(0, 0, 104, 66, '#C93F3B'),
+      stormArms(0.64),
+    ],
+    at,
+  );
+}
+
+/** The pale stripe that bends round a `redSpot` in the same place. */
+export function curlingStripe(at: Placement): string {
   return place(
     [
       flat.path('M-520 0Q-330-10-240-90Q0-250 240-90Q330-10 520 0Q330 14 240 94Q0 250-240 94Q-330 14-520 0Z', CREAM),
@@ -80,11 +99,6 @@ export function redSpot(at: Placement): string {
       [-1, 1].map((side) =>
         stroke(`M${side * 236} 20q${side * 40} 10 ${side * 46}-18t${side * -24}-18q${side * -14} 8 0 18`, RUST, 6),
       ),
-      flat.ellipse(0, 0, 206, 134, '#F28A5B'),
-      flat.ellipse(0, 0, 180, 115, '#E25A42'),
-      flat.ellipse(0, 0, 104, 66, '#C93F3B'),
-      stroke(arm(0) + arm(180), '#FFB48C', 9),
-      stroke(arm(90) + arm(270), '#B23238', 6),
     ],
     at,
   );
@@ -113,12 +127,12 @@ export function rope(d: string): string {
   return tube(d, '#F3D9A0', 5, 3);
 }
 
-/** Jupiter with the wiggly orange stripe that Tavi wants. */
-export function wigglyJupiter(x: number, y: number, r: number): string {
-  const wiggle = clip(
-    flat.circle(0, 0, 98.5),
-    flat.rect(-100, -40, 200, 36, CREAM),
-    stroke(`M-110-22q14-11 28 0${'t28 0'.repeat(7)}`, '#F58A3C', 17),
+/** Jupiter with the wiggly orange stripe that Tavi wants. It starts to wiggle `after` so many milliseconds. */
+export function wigglyJupiter(x: number, y: number, r: number, after: number): string {
+  const stripe = place(stroke(`M-84-22q12-12 24 0${'t24 0'.repeat(6)}`, '#F58A3C', 15), { x, y, scale: r / 100 });
+  const wiggle = { motion: 'swing', x: r * 0.02, y: r * 0.03, turn: 2.5, sound: 'giggle' } as const;
+  return join(
+    jupiter({ x, y, r, spot: false, face: clip(flat.circle(0, 0, 98.5), flat.rect(-100, -40, 200, 36, CREAM)) }),
+    actor('stripe', stripe, { opens: { ...wiggle, after }, tap: wiggle, pivot: 'middle' }),
   );
-  return jupiter({ x, y, r, spot: false, face: wiggle });
 }

@@ -1,5 +1,4 @@
 import {
-  cabin,
   clip,
   COLOURS,
   cycle,
@@ -16,7 +15,6 @@ import {
   stroke,
   times,
   tube,
-  type CabinOptions,
   type FaceMood,
   type Fragment,
   type Placement,
@@ -26,32 +24,81 @@ import {
 import { polkaFace } from '../cast/polka';
 import { SCARF_RED } from '../cast/tavi';
 
-const WALL = '#CDEFE4';
-
-/** Polka's rocket, with her at the window unless `window` says otherwise. */
-export function polkasRocket(mood: FaceMood, options: RocketOptions): string {
+/** Polka's rocket, with her at the window looking ahead unless `window` says otherwise. */
+export function polkasRocket({
+  mood,
+  gaze = [1, 0],
+  ...options
+}: RocketOptions & { mood: FaceMood; gaze?: Point }): string {
   return rocket({
     colour: SCARF_RED,
-    window: place(polkaFace(mood), { y: 6, scale: 0.8, rotate: -(options.rotate ?? 0) }),
+    window: place(polkaFace(mood, gaze), { scale: 0.8, rotate: -(options.rotate ?? 0) }),
     ...options,
   });
 }
 
-export function polkasCabin(options: CabinOptions): string {
-  return cabin({ wall: WALL, trim: COLOURS.coral, ...options });
+/** The one wall of Polka's rocket, by the light of each hour and mood. */
+const LIGHTS = { day: '#CDEFE4', morning: '#E9F3C8', lamp: '#FFE0B8', evening: '#8E9BD6' };
+
+/** Inside Polka's rocket, which she has papered with spots and hung with spotty bunting. */
+export function spottyWall(light: keyof typeof LIGHTS): string {
+  const wall = LIGHTS[light];
+  const flags = times(8, (i): Point => [34 + i * 76, Math.round(62 - (i - 3.5) ** 2 * 2.6)]);
+  return join(
+    sky([wall, darken(wall, 0.12)]),
+    dots(
+      times(56, (i) => [(i % 7) * 96 + (Math.floor(i / 7) % 2) * 48, 30 + Math.floor(i / 7) * 76]),
+      COLOURS.white,
+      24,
+      0.3,
+    ),
+    stroke('M0 20Q300 104 600 20', darken(wall, 0.45), 3),
+    flat.path(
+      flags.map(([x, y]) => `M${x - 22} ${y + (x < 300 ? -2 : 2)}l44 ${x < 300 ? 4 : -4}l-22 38Z`).join(''),
+      COLOURS.coral,
+    ),
+    dots(
+      flags.map(([x, y]) => [x, y + 13]),
+      INK,
+      10,
+      0.7,
+    ),
+  );
 }
 
-/** A close view of the cabin's wall, with a table top from `top` down. */
-export function tabletop(top: number, wall = WALL, behind?: Fragment): string {
+/** Her shelf of knitting wool and a pot plant, 150 wide, from x,y. */
+export function woolShelf(x: number, y: number): string {
+  const wool = [SCARF_RED, COLOURS.gold].map((colour, i) => [
+    ink.circle(26 + i * 42, -20, 19, colour, { width: 3.5 }),
+    stroke(`M${12 + i * 42}-28q16-2 28 10M${10 + i * 42}-17q14-2 24 9`, darken(colour, 0.25), 3),
+  ]);
+  return place(
+    [
+      wool,
+      ink.path('M120-28Q92-50 100-72Q122-58 120-28Q122-66 146-70Q148-44 120-28Z', COLOURS.green, { width: 3.5 }),
+      ink.path('M102-30H138L133 0H107Z', COLOURS.blue, { width: 3.5 }),
+      ink.rect(0, 0, 150, 11, COLOURS.wood, { radius: 5, width: 3.5 }),
+    ],
+    { x, y },
+  );
+}
+
+/** The floor from `top` down, with a rug like a leaf. */
+export function floor(top: number): string {
   return join(
-    sky([wall, darken(wall, 0.15)]),
-    stroke('M110 0V600M490 0V600M0 130H600', darken(wall, 0.2), 3),
-    dots(
-      times(12, (i) => [i % 2 ? 126 : 474, 40 + Math.floor(i / 2) * 70]),
-      darken(wall, 0.28),
-      7,
+    ink.rect(-10, top, 620, 300, linear(['#8378C9', '#5F52A8'])),
+    flat.path(`M50 ${top + 62}Q270 ${top - 30} 570 ${top + 56}Q300 ${top + 160} 50 ${top + 62}Z`, '#5FBF8A'),
+    stroke(
+      `M24 ${top + 62}L520 ${top + 57}${[150, 260, 370].map((x) => `M${x + 50} ${top + 34}l-50 26 50 28`).join('')}`,
+      '#459F73',
+      4,
     ),
-    behind,
+  );
+}
+
+/** The table top from `top` down. */
+export function table(top: number): string {
+  return join(
     ink.rect(-10, top, 620, 300, linear(['#F0B777', '#C98446'])),
     stroke(`M20 ${top + 40}h130M380 ${top + 62}h170M120 ${top + 110}h190`, COLOURS.wood, 4, { opacity: 0.5 }),
   );

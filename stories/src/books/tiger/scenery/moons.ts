@@ -1,5 +1,5 @@
 import {
-  asteroid,
+  blobPath,
   clip,
   COLOURS,
   crater,
@@ -18,6 +18,7 @@ import {
   times,
   type Globe,
   type Placement,
+  type Point,
 } from '../../../kit';
 
 const CRACK = '#C9805E';
@@ -56,21 +57,39 @@ export function callisto(globe: Globe): string {
   return sphere({ ...globe, colour: '#76647A', surface: [spots(0, 18), spots(52, 8)] });
 }
 
-/** A small lumpy moon. Each number gives another one. */
-export function potatoMoon(kind: number, x: number, y: number, r: number): string {
-  return asteroid({
-    x,
-    y,
-    r,
-    seed: kind,
-    lumpiness: 0.36,
-    colour: cycle(['#D9A66B', '#B3A9CC', '#D98268', '#9DB4C9'], kind),
-  });
+/** Amalthea, the fifth moon to be found: small, red and far from round. It is 120 wide. */
+export function tomatoMoon(at: Placement): string {
+  const colour = '#E8553F';
+  return place(
+    [
+      ink.path('M-60 4Q-62-34-22-36Q0-26 18-38Q62-38 60 2Q62 38 10 36Q-56 44-60 4Z', colour, { width: 4 }),
+      crater(-2, -14, 14, colour, 0.55),
+      crater(32, 12, 9, colour, 0.9),
+      stroke('M-48-4q2-16 16-20', COLOURS.white, 4, { opacity: 0.6 }),
+    ],
+    at,
+  );
 }
 
-/** A swarm of small moons spiralling out from x,y. */
-export function potatoMoons(x: number, y: number): string {
-  return join(times(16, (i) => potatoMoon(i, ...polar(i * 137, 150 + i * 10, [x, y]), cycle([15, 10, 20], i))));
+/** A ring of small moons round x,y, no two alike. */
+export function moonRing([x, y]: Point, radius: number, count: number): string {
+  const along = (i: number, out: number): Point => polar((i * 360) / count, radius + out, [x, y]);
+  return join(
+    flat.circle(x, y, radius, 'none', { stroke: COLOURS.lilac, width: 2, dash: '6 10', opacity: 0.6 }),
+    dots(
+      times(count * 2, (i) => along(i / 2 + 0.25, cycle([-22, 20, 12, -14, 24], i))),
+      '#E3D6C4',
+      7,
+    ),
+    times(count, (i) => {
+      const [atX, atY] = along(i, cycle([0, 8, -8], i));
+      const colour = cycle(['#D9A66B', '#B3A9CC', '#D98268', '#9DB4C9', '#E8D9B0'], i);
+      return place(ink.path(blobPath(cycle([14, 9, 17, 11], i), radius + i, 0.36), colour, { width: 3 }), {
+        x: atX,
+        y: atY,
+      });
+    }),
+  );
 }
 
 /** The top of a small moon, to stand on at height `y`. */
@@ -112,14 +131,28 @@ export function iceBump(at: Placement): string {
   );
 }
 
-/** A slice through Europa: thick ice from `top` to `shore`, then ocean down to a rocky floor. */
-export function oceanSlice(top: number, shore: number): string {
-  const ripples = times(9, (i) => `M${cycle([40, 400, 210, 480, 90], i)} ${shore + 44 + i * 22}q14-12 28 0t28 0t28 0`);
+/** The dark, salty ocean from `shore` down. */
+export function ocean(shore: number): string {
+  const ripples = times(7, (i) => `M${cycle([40, 400, 210, 480, 90], i)} ${shore + 40 + i * 24}q14-12 28 0t28 0t28 0`);
   return join(
-    flat.rect(0, shore - 40, 600, 600, linear(['#2FB6DA', '#1C5CB0', '#151F6B', '#151F6B'])),
+    flat.rect(0, shore - 20, 600, 620 - shore, linear(['#2FB6DA', '#1C5CB0', '#151F6B'])),
     stroke(ripples.join(''), '#8FE3FF', 4, { opacity: 0.45 }),
-    ink.path('M-10 570Q50 520 110 562T250 566T400 556T610 540V610H-10Z', '#4B3F7E'),
-    ink.path(`M-10 ${top}H610V${shore}${'l-36 14l-42-14'.repeat(8)}Z`, linear([COLOURS.white, '#9FD0F5'])),
-    stroke(`M70 ${top + 4}l18 28-12 22 16 26M530 ${top + 4}l-16 26 14 24-10 24M300 ${top + 4}l-10 22 10 18`, CRACK, 4),
+  );
+}
+
+/** A slice through Europa's ice from `top` to `shore`. Two mountains, one on the other, show how thick it is. */
+export function iceSlice(top: number, shore: number, mountainsAt: number): string {
+  const height = (shore - top - 8) / 2;
+  const mountain = [
+    flat.path('M-80 0L-36-58L-24-48L0-100L80 0Z', '#8186C9'),
+    flat.path('M0-100L29-64L12-70L2-56L-8-70L-17-63Z', COLOURS.white),
+    stroke('M-80 0L-36-58L-24-48L0-100L80 0Z', '#4B4F9E', 4),
+  ];
+  return join(
+    ink.path(`M-10 ${top}H610V${shore}${'l-36 10l-42-10'.repeat(8)}Z`, linear(['#E4F4FF', '#8FC4F0'])),
+    stroke(times(3, (i) => `M0 ${top + (i + 1) * height * 0.52}q150-14 300 0t300 0`).join(''), COLOURS.white, 4, {
+      opacity: 0.5,
+    }),
+    [1, 2].map((n) => place(mountain, { x: mountainsAt, y: top + 5 + n * height, scale: height / 100 })),
   );
 }

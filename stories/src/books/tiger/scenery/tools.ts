@@ -1,4 +1,18 @@
-import { clip, COLOURS, dots, flat, INK, ink, place, stroke, tube, type Fragment, type Placement } from '../../../kit';
+import {
+  clip,
+  COLOURS,
+  dots,
+  flat,
+  INK,
+  ink,
+  place,
+  polar,
+  stroke,
+  times,
+  tube,
+  type Fragment,
+  type Placement,
+} from '../../../kit';
 
 // Each tool is drawn upright, with 0,0 where a paw grips it.
 
@@ -71,11 +85,18 @@ export function bucket(at: Placement): string {
   );
 }
 
-export function pencil(at: Placement): string {
+/** A pizza, 110 across. */
+export function pizza(at: Placement): string {
   return place(
     [
-      ink.path('M-8 22V-50L0-72L8-50V22Z', COLOURS.coral, { width: 3.5 }),
-      ink.path('M-8-50L0-72L8-50Z', COLOURS.paper, { width: 3 }),
+      ink.circle(0, 0, 54, '#E39A4C', { width: 4 }),
+      flat.circle(0, 0, 44, '#FFE066'),
+      dots(
+        times(6, (i) => polar(i * 60 + 30, 27)),
+        '#D8402F',
+        17,
+      ),
+      stroke('M-52 0H52M-26-45L26 45M26-45L-26 45', '#B86F32', 2.5),
     ],
     at,
   );
