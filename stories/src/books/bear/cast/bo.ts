@@ -1,27 +1,75 @@
-import { hero, HERO_COLOURS, heroHead, type HeroOptions, type Look, type Mood } from '../../../heroes';
-import { clip, COLOURS, darken, flat, ink, INK, linear, place, shadow, stroke, type Placement } from '../../../kit';
+import {
+  hero,
+  HERO_COLOURS,
+  heroHead,
+  heroPoints,
+  type HeroHeadOptions,
+  type HeroOptions,
+  type HeroPoints,
+} from '../../../heroes';
+import {
+  actor,
+  character,
+  clip,
+  COLOURS,
+  flat,
+  ink,
+  INK,
+  linear,
+  place,
+  shadow,
+  stroke,
+  type Placement,
+} from '../../../kit';
 
 const SUIT = HERO_COLOURS.bear.suit;
 
-type Acting = Omit<HeroOptions, 'x' | 'y' | 'size'>;
+type Directions<Options> = Parameters<typeof character<Options>>[3];
 
-/** Bo with his feet at x,y. */
-export function bo(x: number, y: number, size: number, acting: Acting = {}): string {
-  return hero('bear', { x, y: y - size / 2, size, ...acting });
+/** In this book, Bo's x,y is where his feet are. */
+function centred(options: HeroOptions): HeroOptions {
+  return { ...options, y: options.y - options.size / 2 };
 }
 
-export function boOnGround(x: number, y: number, size: number, acting: Acting = {}): string {
-  return shadow(x, y - 3, size * 0.7) + bo(x, y, size, acting);
+function shadowOf({ x, y, size }: HeroOptions): string {
+  return shadow(x, y - 3, size * 0.7);
 }
 
-export function boHead(x: number, y: number, size: number, mood: Mood, look?: Look, tilt?: number): string {
-  return heroHead('bear', { x, y, size, mood, look, tilt });
+export function bo(options: HeroOptions): string {
+  return hero('bear', centred(options));
 }
 
-/** Asleep on one side of his face, and wide awake on the other. */
-export function boPeeking(x: number, y: number, size: number): string {
-  const openEye = flat.rect(x + size * 0.04, y - size * 0.2, size * 0.25, size * 0.29);
-  return boHead(x, y, size, 'asleep') + clip(openEye, boHead(x, y, size, 'surprised'));
+export function boPoints(options: HeroOptions): HeroPoints {
+  return heroPoints('bear', centred(options));
+}
+
+export function livingBo(options: HeroOptions, directions: Directions<HeroOptions>): string {
+  return character('bo', bo, options, directions);
+}
+
+/** For a Bo who stays where he is. */
+export function boOnGround(options: HeroOptions, directions: Directions<HeroOptions>): string {
+  return shadowOf(options) + livingBo(options, directions);
+}
+
+/** For a Bo who travels, and takes his shadow along. */
+export function boOnTheMove(options: HeroOptions, directions: Directions<HeroOptions>): string {
+  return character('bo', (now: HeroOptions) => shadowOf(now) + bo(now), options, directions);
+}
+
+export function boHead(options: HeroHeadOptions): string {
+  return heroHead('bear', options);
+}
+
+export function livingBoHead(options: HeroHeadOptions, directions: Directions<HeroHeadOptions>): string {
+  return character('bo', boHead, options, directions);
+}
+
+/** Asleep on the far side of his face, and awake on the near one. */
+export function boPeeking(head: HeroHeadOptions): string {
+  const { x, y, size } = head;
+  const nearEye = flat.rect(x - size * 0.17, y - size * 0.13, size * 0.24, size * 0.21);
+  return boHead({ ...head, mood: 'calm' }) + clip(nearEye, boHead({ ...head, mood: 'happy' }));
 }
 
 /** A gloved paw gripping the edge of something. */
@@ -47,32 +95,7 @@ export function pillow(at: Placement = {}): string {
   );
 }
 
-/** Bo from the side, facing right, so that it is plain which way his nose points. */
-export function boInProfile(mood: 'basking' | 'amazed', at: Placement): string {
-  const fur = '#B87945';
-  const face =
-    mood === 'basking'
-      ? stroke('M26-14q11-14 22 0M62 40q12 10 28 4', INK, 5)
-      : [
-          ink.ellipse(36, -16, 12, 15, COLOURS.white, { width: 4 }),
-          flat.circle(39, -16, 6, INK),
-          ink.ellipse(76, 44, 7, 8, INK),
-          stroke('M24-44q12-8 24 0', INK, 4),
-        ];
-  return place(
-    [
-      ink.path('M-40 70Q-70 100-66 185H62Q66 100 36 70Z', COLOURS.white),
-      ink.rect(-48, 62, 92, 26, SUIT, { radius: 13 }),
-      ink.circle(8, -70, 24, darken(fur)),
-      ink.circle(0, 0, 76, fur),
-      ink.circle(-30, -66, 26, fur),
-      flat.circle(-26, -66, 13, '#F0C795'),
-      flat.ellipse(72, 28, 40, 30, '#F6DAB0'),
-      stroke('M74-2C124 0 126 58 62 58'),
-      flat.ellipse(104, 12, 14, 11, INK),
-      flat.ellipse(10, 22, 14, 10, '#FF7E93', { opacity: 0.7 }),
-      face,
-    ],
-    at,
-  );
+/** The pillow as an actor. A tap only plumps it. */
+export function livingPillow(at: Placement): string {
+  return actor('pillow', pillow(at), { tap: 'squash' });
 }

@@ -1,3 +1,4 @@
+import { blinking } from '../../../heroes/rig/blinking';
 import { COLOURS, dots, flat, ink, INK, place, stroke, tube, type Placement } from '../../../kit';
 
 /** Nuka's letter, sealed with her paw print and capped with snow. */
@@ -27,10 +28,12 @@ export function letter(at: Placement): string {
   );
 }
 
-/** The post goose faces left, with her head at x,y. */
-export function goose(at: Placement): string {
+/** The mail goose faces left, with her head at x,y and her feet 250 below it. */
+export function goose({ beaming, ...at }: Placement & { beaming?: boolean }): string {
+  const smilingEye = stroke('M-13 0q7-10 14 0', INK, 4);
   return place(
     [
+      tube('M62 220V248H40M98 220V248H78', COLOURS.orange, 7, 4),
       ink.path('M0 170Q0 120 70 124Q130 128 170 96Q176 226 80 226Q0 226 0 170Z', COLOURS.white),
       tube('M8 10Q40 60 28 110', COLOURS.white, 38),
       flat.ellipse(36, 142, 25, 42, COLOURS.white),
@@ -39,7 +42,8 @@ export function goose(at: Placement): string {
       ink.circle(0, 0, 36, COLOURS.white),
       letter({ x: -84, y: 66, rotate: 10, scale: 0.95 }),
       ink.path('M-26-4Q-60 2-80 18Q-50 30-24 20Z', COLOURS.orange),
-      flat.ellipse(-6, -2, 5.5, 7, INK),
+      flat.ellipse(8, 14, 9, 6, COLOURS.pink),
+      beaming ? smilingEye : blinking(flat.ellipse(-6, -2, 5.5, 7, INK), smilingEye),
       ink.path('M-26-26l-4-26q34-14 62 0l-4 28ZM-26-26l-22 8q34 4 76-6Z', COLOURS.blue, { width: 4 }),
     ],
     at,

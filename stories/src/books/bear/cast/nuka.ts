@@ -1,17 +1,5 @@
-import {
-  COLOURS,
-  dots,
-  flat,
-  ink,
-  INK,
-  place,
-  simpleFace,
-  stroke,
-  tube,
-  type FaceMood,
-  type Placement,
-  type Point,
-} from '../../../kit';
+import { character, COLOURS, dots, flat, ink, INK, place, stroke, tube, type Placement } from '../../../kit';
+import { facing, type Looking } from './facing';
 
 const FUR = '#FBFCFF';
 const JUMPER = COLOURS.teal;
@@ -38,9 +26,9 @@ const PAWS = {
   ],
 } as const;
 
-interface HeadOptions extends Placement {
-  mood?: FaceMood;
-  look?: Point;
+interface NukaOptions extends Looking {
+  paws?: keyof typeof PAWS;
+  seated?: boolean;
 }
 
 /** As straight-faced as the pillow. Its cuff is at x,y. */
@@ -65,28 +53,20 @@ export function mitten(at: Placement): string {
   );
 }
 
-export function nukaHead({ mood = 'happy', look = [0, 0], ...at }: HeadOptions): string {
-  return place(
-    [
-      SKULL,
-      [-45, 45].map((x) => flat.circle(x, -46, 6.5, '#FFC9D8')),
-      flat.ellipse(look[0] * 7, 20 + look[1] * 6, 25, 21, '#DFE8FB'),
-      simpleFace({ mood, look, y: 4 }),
-      flat.ellipse(look[0] * 7, 9 + look[1] * 6, 7.5, 5.5, INK),
-      BOW,
-    ],
-    at,
-  );
+function head({ turn, nod, face }: ReturnType<typeof facing>): string {
+  const innerEars = [-45, 45].map((x) => flat.circle(x + turn / 5, -46, 6.5, '#FFC9D8'));
+  const features = place([flat.ellipse(turn, 16, 25, 21, '#DFE8FB'), face], { x: turn / 2, y: 4 });
+  return place([SKULL, innerEars, features, BOW], { rotate: nod });
+}
+
+export function nukaHead(looking: Looking): string {
+  const turned = facing(looking, INK, 7);
+  return place(head(turned), turned.at);
 }
 
 /** Bo's polar cousin, with her face at x,y. Her feet are 165 below it, or 148 when she sits. */
-export function nuka({
-  mood,
-  look,
-  paws = 'down',
-  seated,
-  ...at
-}: HeadOptions & { paws?: keyof typeof PAWS; seated?: boolean }): string {
+export function nuka({ paws = 'down', seated, ...looking }: NukaOptions): string {
+  const turned = facing(looking, INK, 7);
   const [[rightX, rightY], [leftX, leftY]] = PAWS[paws];
   const sole = (x: number): string => ink.ellipse(x, 128, 20, 22, FUR) + flat.circle(x, 132, 9, '#FFC9D8');
   return place(
@@ -97,11 +77,15 @@ export function nuka({
       ink.path('M-30 46Q-52 90-44 132Q0 146 44 132Q52 90 30 46Z', JUMPER),
       stroke('M-38 96l13-11 12 11 13-11 13 11 12-11 13 11', COLOURS.paper, 5),
       seated && [sole(-38), sole(38)],
-      nukaHead({ mood, look }),
+      head(turned),
       mitten({ x: rightX, y: rightY, scale: paws === 'showing' ? 1 : 0.65, rotate: rightY < 60 ? 14 : 200 - rightX }),
     ],
-    at,
+    turned.at,
   );
+}
+
+export function livingNuka(options: NukaOptions, directions: Parameters<typeof character<NukaOptions>>[3]): string {
+  return character('nuka', nuka, options, directions);
 }
 
 export function nukaFromBehind(at: Placement): string {

@@ -1,17 +1,21 @@
+import type { HeroOptions } from '../../../heroes';
 import {
+  actor,
   blobPath,
-  clip,
+  character,
   cloud,
   COLOURS,
   dottedTrail,
   droplet,
+  earth,
   fade,
   flat,
   ground,
   hills,
-  ink,
   INK,
+  ink,
   linear,
+  nightSidePath,
   picture,
   place,
   questionMark,
@@ -22,33 +26,34 @@ import {
   sleepMarks,
   soundWaves,
   space,
-  speedLines,
   sphere,
+  starPath,
   stars,
   stroke,
   sun,
-  tree,
+  thoughtBubble,
   tube,
   type FaceMood,
+  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { bo, boHead, boInProfile, boOnGround, paw, pillow } from '../cast/bo';
-import { flit } from '../cast/flit';
+import { bo, boOnGround, boPoints, livingBo, livingBoHead, livingPillow, paw } from '../cast/bo';
+import { flyingFlit, hangingFlit, perchedFlit } from '../cast/flit';
 import { curtainedWindow, DARK_WALL, headboard, quilt, room } from '../scenery/indoors';
 import { branch, forest, logHouse, meadow, nightSky, tufts } from '../scenery/outdoors';
 import { lamp, wagon } from '../scenery/props';
 
 const SUNSET = ['#7B5CC4', '#F2859B', '#FFC477', '#FFE6A0'];
 
-function settingSun(x: number, y: number, r: number, mood: FaceMood = 'calm'): string {
-  return sun({ x, y, r, face: simpleFace({ mood, scale: 1.4 }) });
+function smilingSun({ mood = 'calm', ...globe }: { x: number; y: number; r: number; mood?: FaceMood }): string {
+  return sun({ ...globe, face: simpleFace({ mood, scale: 1.4 }) });
 }
 
 const cover = picture(
   sky(SUNSET),
-  settingSun(400, 240, 125),
+  smilingSun({ x: 430, y: 240, r: 110 }),
   ground({ y: 450, colour: '#4E9A6B' }),
-  bo(205, 560, 390, { pose: 'run', mood: 'surprised', look: 'right' }),
+  bo({ x: 170, y: 570, size: 390, pose: 'run', mood: 'calling', reachFor: [430, 330], lookAt: [430, 240] }),
 );
 
 const wideAwake = picture(
@@ -57,125 +62,242 @@ const wideAwake = picture(
   headboard(70, 170, 330),
   ink.rect(440, 420, 130, 170, COLOURS.wood, { radius: 10 }),
   ink.rect(458, 445, 94, 46, '#D58E4C', { radius: 6, width: 4 }),
-  lamp({ x: 490, y: 288, scale: 1.1 }),
-  pillow({ x: 335, y: 365, rotate: 12, scale: 0.95 }),
-  boHead(190, 318, 260, 'worried', 'right'),
+  actor('lamp', lamp({ x: 490, y: 288, scale: 1.1 }), { tap: 'glimmer' }),
+  livingPillow({ x: 345, y: 380, rotate: 12, scale: 0.9 }),
+  livingBoHead(
+    { x: 185, y: 335, size: 260, mood: 'worried', lookAt: [495, 190] },
+    {
+      opens: { motion: 'shiver', after: 400, ms: 1400 },
+      before: { mood: 'scared' },
+      tap: 'shiver',
+      tapped: { mood: 'embarrassed', lookAt: [345, 380] },
+    },
+  ),
   quilt(50, 425, 370),
   paw(125, 425),
   paw(250, 415),
 );
 
+const running: HeroOptions = {
+  x: 320,
+  y: 540,
+  size: 260,
+  pose: 'run',
+  view: 'side',
+  mood: 'calling',
+  lookAt: [475, 290],
+};
+
 const chase = picture(
   sky(SUNSET),
   cloud({ x: 170, y: 130, colour: '#FFD3C4' }),
-  settingSun(470, 265, 72),
+  character(
+    'sun',
+    smilingSun,
+    { x: 485, y: 275, r: 62 },
+    {
+      opens: { motion: 'glide', y: -100, ms: 3200, sound: null },
+      tap: 'swell',
+      tapped: { mood: 'sleepy' },
+      pivot: 'middle',
+    },
+  ),
   hills({ y: 345, far: '#C98A9E', near: '#5FA85E' }),
   logHouse({ x: 95, y: 362, scale: 0.36 }),
-  flat.path('M-10 560Q260 540 400 450T500 380Q520 420 450 480T120 610H-10Z', '#F6D79B'),
-  tufts(500, '#3C8350'),
-  speedLines({ x: 245, y: 345, length: 50, spread: 50 }),
-  wagon({ x: 135, y: 548, rotate: -6, scale: 0.95 }),
-  boOnGround(328, 535, 270, { pose: 'run', mood: 'worried', look: 'right' }),
-  droplet({ x: 268, y: 262, rotate: 130, scale: 0.7 }),
+  flat.path('M-10 500Q260 510 400 450T500 380Q540 430 470 500T200 610H-10Z', '#F6D79B'),
+  actor(
+    'bo and wagon',
+    [
+      wagon({ x: 135, y: 552, rotate: -3, scale: 0.9 }, boPoints(running).otherHand),
+      boOnGround(running, { tap: 'squash', tapped: { mood: 'straining' } }),
+      droplet({ x: 255, y: 300, rotate: 130, scale: 0.7 }),
+    ],
+    { opens: { motion: 'walk', x: -230, y: 14 } },
+  ),
 );
 
-const treetop = picture(
+const hilltop = picture(
   sky('dusk'),
   stars({ count: 16, height: 150 }),
-  sun({ x: 470, y: 475, r: 55, outline: false }),
+  actor('sun', sun({ x: 470, y: 472, r: 55, outline: false }), { opens: { motion: 'glide', y: -95, ms: 2600 } }),
   ground({ y: 462, colour: '#8A5A9C', roll: 8 }),
   flat.path('M330 610Q470 440 640 560V610Z', '#54579A'),
-  flat.path('M-60 610Q210 340 480 610Z', '#35706F'),
+  flat.path('M-110 610Q190 220 480 610Z', '#35706F'),
   tufts(555, '#4FA893'),
-  dottedTrail('M590 545Q490 490 420 560Q340 500 250 492'),
-  tree({ x: 210, y: 495, scale: 1.1, colour: '#2F8F6B' }),
-  wagon({ x: 130, y: 520, scale: 0.5, rotate: -14 }),
-  bo(218, 318, 215, { pose: 'reach', mood: 'sad', look: 'right', tilt: 8 }),
-  stroke('M150 305q-14 2-20 14M280 312q14 2 18 14', COLOURS.paper, 3),
-  questionMark({ x: 360, y: 150, rotate: 12 }),
+  dottedTrail('M590 545Q490 490 420 560Q330 470 260 445'),
+  wagon({ x: 85, y: 470, scale: 0.65, rotate: -18 }, [160, 440]),
+  livingBo(
+    { x: 215, y: 422, size: 270, pose: 'reach', view: 'side', mood: 'sad', reachFor: [470, 330], lookAt: [470, 440] },
+    {
+      opens: { motion: 'swing', turn: 4, ms: 2600, sound: null },
+      before: { mood: 'calling' },
+      tap: 'hop',
+      tapped: { mood: 'calling' },
+    },
+  ),
+  actor('question', questionMark({ x: 370, y: 180, rotate: 12 }), { opens: { motion: 'appear', after: 2700 } }),
 );
 
 const meeting = picture(
   sky(['#2B2273', '#6B429F', '#DB6F96']),
   stars({ count: 30, seed: 4, height: 350 }),
-  forest(540, '#43307F', 110),
+  forest(500, '#43307F', 110),
+  ground({ y: 505, colour: '#35706F' }),
   branch(105),
-  flit({ x: 405, y: 255, scale: 1.35, rotate: 180, flip: true, mood: 'excited', wings: 'folded' }),
-  bo(180, 640, 410, { pose: 'shrug', mood: 'surprised', look: 'right', tilt: -6 }),
-  [40, 200, 370].map((x) => cloud({ x, y: 585, scale: 1.35, colour: '#2F8F6B', outline: true })),
+  hangingFlit(
+    { x: 420, y: 103, scale: 1.3, mood: 'excited', lookAt: [190, 340] },
+    { opens: { motion: 'swing', turn: 14 }, tapped: { mood: 'laughing' } },
+  ),
+  boOnGround(
+    { x: 200, y: 555, size: 340, pose: 'landOnBottom', mood: 'surprised', lookAt: [420, 250] },
+    { opens: { motion: 'fall', y: -50, turn: 16, after: 300 }, tap: 'squash', tapped: { mood: 'curious' } },
+  ),
 );
+
+const LAMP_HOOK: Point = [385, 118];
 
 const lesson = picture(
   nightSky(5, 30),
   meadow(470),
-  branch(150),
-  flit({ x: 465, y: 385, scale: 0.78, mood: 'proud', wings: 'pointing', flip: true }),
-  stroke('M372 150v50', COLOURS.paper, 4),
-  lamp({ x: 372, y: 198, scale: 1.15 }),
-  boOnGround(195, 535, 320, { pose: 'tiptoe', mood: 'curious', look: 'right' }),
-  tube('M88 400Q60 462 200 468Q300 466 318 436m-26 0l28-4 2 28', COLOURS.gold, 7, 3.5),
-  pillow({ x: 400, y: 520, scale: 0.55 }),
+  branch(120),
+  actor(
+    'lamp',
+    [
+      stroke(`M${LAMP_HOOK}v80`, COLOURS.paper, 4),
+      place(flat.path(starPath(12, 84, 62), COLOURS.gold, { opacity: 0.55 }), { x: 385, y: 275 }),
+      lamp({ x: 385, y: 196, scale: 1.1 }),
+    ],
+    { opens: { motion: 'swing', turn: 10 }, tap: { motion: 'swing', turn: 8 }, pivot: LAMP_HOOK },
+  ),
+  actor(
+    'earth',
+    thoughtBubble({ x: 140, y: 180, width: 120, height: 110, towards: [185, 268], content: earth({ r: 40 }) }),
+    {
+      opens: { motion: 'appear', after: 1600 },
+    },
+  ),
+  stroke('M130 440Q215 410 300 440', COLOURS.gold, 7, { opacity: 0.5 }),
+  boOnGround(
+    { x: 215, y: 550, size: 290, pose: 'shrug', mood: 'curious', lookAt: [385, 275] },
+    { tap: 'wiggle', tapped: { mood: 'dizzy' } },
+  ),
+  tube('M112 455Q110 492 215 494Q300 492 322 466m-26-2l28-2 2 28', COLOURS.gold, 7, 3.5),
+  flyingFlit(
+    { x: 462, y: 425, scale: 0.72, mood: 'talking', wings: 'raised', lookAt: [215, 340] },
+    { tap: 'spin', tapped: { mood: 'proud' } },
+  ),
 );
 
-/** Half a page: the lamp stays where it is, and Bo's head is dark on the side away from it. */
-function headAsEarth(top: number, head: string): string {
-  return clip(
-    flat.rect(0, top, SIZE, 300),
-    flat.rect(0, top, 385, 300, linear(['#FFE9A8', '#F7A95C'], 0)),
-    flat.rect(385, top, 215, 300, '#5A50B8'),
-    stars({ seed: top, count: 24, x: 400, y: top, width: 200, height: 300 }),
-    lamp({ x: 140, y: 118 + top * 0.78, scale: 1.1 }),
-    head,
-    flat.rect(385, top, 215, 300, INK, { opacity: 0.42 }),
-  );
-}
+// The shade stays where it is while Bo turns, as night does while Earth turns.
+const NIGHT_SIDE = linear(
+  [
+    [0, INK, 0],
+    [0.14, INK, 0.55],
+    [1, INK, 0.55],
+  ],
+  0,
+);
 
 const dayAndNight = picture(
-  headAsEarth(0, boInProfile('basking', { x: 385, y: 190, flip: true })),
-  headAsEarth(300, boInProfile('amazed', { x: 385, y: 425 })),
-  soundWaves({ x: 190, y: 200, colour: COLOURS.coral, gap: 16 }),
-  soundWaves({ x: 200, y: 405, colour: COLOURS.coral, rotate: -10 }),
-  tube('M-10 300H610', COLOURS.paper, 8),
+  sky(['#2B2273', '#5A50B8']),
+  flat.rect(
+    0,
+    0,
+    400,
+    SIZE,
+    linear(
+      [
+        [0, '#FFE9A8'],
+        [0.75, '#F7A95C'],
+        [1, '#F7A95C', 0],
+      ],
+      0,
+    ),
+  ),
+  actor('lamp', [stroke('M120-10V175', COLOURS.wood, 5), lamp({ x: 120, y: 170, scale: 1.25 })], {
+    tap: { motion: 'swing', turn: 6 },
+    pivot: [120, 0],
+  }),
+  livingBo(
+    { x: 375, y: 680, size: 540, view: 'side', mood: 'surprised', look: 'left' },
+    {
+      opens: { motion: 'hold', ms: 2400 },
+      before: { flip: true, mood: 'calm' },
+      tap: 'hold',
+      tapped: { flip: true, mood: 'calm' },
+    },
+  ),
+  flat.rect(350, 0, 250, SIZE, NIGHT_SIDE),
+  stars({ seed: 6, count: 16, x: 430, width: 170, height: 170 }),
+  actor('warmth', soundWaves({ x: 165, y: 235, colour: COLOURS.coral, gap: 20, rotate: -18 }), { idle: 'shimmer' }),
 );
 
 // Seen from above the North Pole, where Earth turns anticlockwise.
 const ARCTIC = [
-  place(flat.path(blobPath(52, 'asia', 0.4), COLOURS.green), { x: 34, y: -46 }),
-  place(flat.path(blobPath(40, 'america', 0.4), COLOURS.green), { x: -46, y: 38 }),
-  place(flat.path(blobPath(24, 'europe', 0.4), COLOURS.green), { x: 66, y: 50 }),
-  flat.path(blobPath(21, 'ice', 0.3), COLOURS.white),
+  place(flat.path(blobPath(38, 'asia', 0.4), COLOURS.green), { x: 28, y: -44 }),
+  place(flat.path(blobPath(32, 'america', 0.4), COLOURS.green), { x: -42, y: 32 }),
+  place(flat.path(blobPath(20, 'europe', 0.4), COLOURS.green), { x: 48, y: 44 }),
+  flat.path(blobPath(19, 'ice', 0.3), COLOURS.white),
 ];
+const WORLD = { x: 310, y: 410, scale: 1.6 };
 
 const ridingTheWorld = picture(
   space(7),
-  sun({ x: 20, y: 400, r: 80 }),
-  flat.path('M310 235H600V565H310Z', fade('#07052A', 0.85, 0)),
-  sphere({ colour: COLOURS.blue, surface: ARCTIC, x: 310, y: 400, r: 165, phase: 0.75, darkness: 0.62 }),
-  place(
+  sun({ x: 20, y: 410, r: 80 }),
+  flat.path('M310 250H600V570H310Z', fade('#07052A', 0.85, 0)),
+  sphere({ colour: COLOURS.blue, x: WORLD.x, y: WORLD.y, r: 160 }),
+  tube('M255 225Q180 240 138 305m-4-34l3 36 34-12', COLOURS.gold, 8, 4),
+  actor(
+    'world',
     [
-      pillow({ x: -82, y: -14, scale: 0.48, rotate: -22 }),
-      bo(0, 0, 190, { pose: 'sit', mood: 'wonder', look: 'left' }),
-      flit({ x: 82, y: -42, scale: 0.52, wings: 'folded', mood: 'calm', rotate: 20 }),
+      place(ARCTIC, WORLD),
+      place(
+        [
+          livingPillow({ x: -84, y: -8, scale: 0.5, rotate: -26 }),
+          livingBo(
+            { x: 0, y: 4, size: 200, pose: 'sit', mood: 'talking', lookAt: [-100, -30] },
+            { tap: 'squash', tapped: { mood: 'laughing' } },
+          ),
+          perchedFlit(
+            { x: 96, y: -36, scale: 0.5, mood: 'happy', rotate: 28, lookAt: [0, -110] },
+            { tap: 'wiggle', tapped: { mood: 'giggling' } },
+          ),
+        ],
+        { x: 390, y: 271, rotate: 30 },
+      ),
     ],
-    { x: 402, y: 270, rotate: 35 },
+    { opens: { motion: 'glide', turn: 55, ms: 4200, sound: 'hum' }, pivot: [WORLD.x, WORLD.y] },
   ),
-  tube('M275 208Q185 220 138 295m-4-34l3 36 34-12', COLOURS.gold, 8, 4),
+  place(flat.path(nightSidePath(0.75), '#1E1859', { opacity: 0.6 }), WORLD),
 );
 
 const sunrise = picture(
   sky('dawn'),
   rays({ x: 150, y: 350, opacity: 0.25 }),
-  settingSun(150, 335, 80, 'laughing'),
+  character(
+    'sun',
+    smilingSun,
+    { x: 150, y: 310, r: 72, mood: 'laughing' },
+    {
+      opens: { motion: 'glide', y: 150, sound: 'twinkle' },
+      before: { mood: 'calm' },
+      tap: 'swell',
+      pivot: 'middle',
+    },
+  ),
   hills({ y: 400, far: '#A9D49A', near: '#58B368' }),
   tufts(500, '#3C8350'),
-  branch(120, '#58B368'),
-  flit({ x: 450, y: 212, scale: 0.85, rotate: 180, wings: 'folded', mood: 'sleepy' }),
-  sleepMarks({ x: 330, y: 230, scale: 0.7, flip: true }),
-  boOnGround(335, 550, 270, { pose: 'cheer', mood: 'laughing' }),
-  pillow({ x: 170, y: 515, scale: 0.65, rotate: -6 }),
+  branch(110, '#58B368'),
+  sleepMarks({ x: 375, y: 215, scale: 0.7, flip: true }),
+  hangingFlit({ x: 455, y: 108, scale: 0.8, mood: 'sleepy' }, { tapped: { mood: 'happy' } }),
+  livingPillow({ x: 180, y: 505, scale: 0.65, rotate: -6 }),
+  boOnGround(
+    { x: 350, y: 555, size: 270, pose: 'cheer', mood: 'laughing', lookAt: [150, 310] },
+    { opens: { motion: 'hop', after: 1700 }, before: { mood: 'wonder' }, tap: 'hop' },
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover,
-  pages: [wideAwake, chase, treetop, meeting, lesson, dayAndNight, ridingTheWorld, sunrise],
+  pages: [wideAwake, chase, hilltop, meeting, lesson, dayAndNight, ridingTheWorld, sunrise],
 };

@@ -1,193 +1,302 @@
+import type { HeroOptions } from '../../../heroes';
 import {
+  actor,
+  character,
   COLOURS,
   dottedTrail,
   flat,
   glow,
-  haze,
   ink,
   lighten,
   milkyWay,
   picture,
   place,
-  shadow,
+  SIZE,
   sky,
   sparkle,
-  sparkles,
+  speechBubble,
   star,
   stars,
   stroke,
   sun,
-  thoughtBubble,
-  tube,
+  type FaceMood,
+  type Placement,
   type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { bo, boOnGround, boPeeking, paw, pillow } from '../cast/bo';
-import { flit } from '../cast/flit';
-import { curtainedWindow, DARK_WALL, headboard, quilt, room } from '../scenery/indoors';
-import { forest, lake, logHouse, meadow, NIGHT_GRASS, nightBubble, nightSky } from '../scenery/outdoors';
-import { boat, jar, lamp, LAMPLIGHT, leaf, net, sock } from '../scenery/props';
-import { AS_MONSTER, brightStars, dipper } from '../scenery/starPictures';
-
-const CAUGHT_STARS: Point[] = [
-  [-14, -28],
-  [16, -46],
-  [-6, -66],
-];
+import { bo, boHead, boOnGround, boOnTheMove, boPeeking, boPoints, livingBo, livingPillow, paw } from '../cast/bo';
+import { flit, flyingFlit, hangingFlit, perchedFlit } from '../cast/flit';
+import { curtainedWindow, headboard, quilt, room } from '../scenery/indoors';
+import {
+  branch,
+  forest,
+  logHouse,
+  longPath,
+  meadow,
+  NIGHT_GRASS,
+  nightBubble,
+  nightSky,
+  tufts,
+} from '../scenery/outdoors';
+import { jar, lamp, net, NET_ON_HEAD, smallerAndSmaller } from '../scenery/props';
+import { brightStars } from '../scenery/starPictures';
 
 const cover = picture(
   sky('night'),
   glow(430, 370, 260, COLOURS.gold),
-  bo(190, 690, 560, { mood: 'wonder', look: 'right' }),
+  bo({ x: 170, y: 700, size: 560, mood: 'wonder', lookAt: [448, 400] }),
   ink.rect(-10, 530, 620, 80, COLOURS.wood),
-  jar({ x: 445, y: 545, scale: 2.6 }),
-  star(448, 440, 68),
+  jar({ x: 455, y: 545, scale: 2.5 }),
+  star(458, 440, 66),
 );
+
+const customer: HeroOptions = {
+  x: 235,
+  y: 550,
+  size: 290,
+  pose: 'walk',
+  mood: 'talking',
+  grip: [335, 425],
+  lookAt: [455, 300],
+};
+const [NET_X, NET_Y] = boPoints(customer).otherHand;
 
 const shopping = picture(
   sky(['#2B2273', '#6B429F', '#DB6F96']),
   stars({ count: 24, height: 250 }),
   meadow(450),
-  logHouse({ x: 60, y: 470, scale: 0.8 }),
-  thoughtBubble({
-    x: 415,
-    y: 190,
-    width: 200,
-    height: 160,
-    towards: [315, 290],
-    content: [sun({ y: 12, r: 24 }), jar({ y: 58, scale: 1.1 })],
-  }),
-  net(false, { x: 150, y: 470, rotate: -8 }),
-  boOnGround(235, 545, 310, { pose: 'wave', holding: jar({ x: 8, y: 4, scale: 0.8 }) }),
-  pillow({ x: 450, y: 505, scale: 0.7, rotate: 6 }),
-  flit({ x: 455, y: 385, scale: 0.7, wings: 'folded', mood: 'thinking', look: [-1, 0] }),
+  branch(205),
+  hangingFlit({ x: 465, y: 200, scale: 0.8, mood: 'thinking', lookAt: [330, 380] }, { tapped: { mood: 'giggling' } }),
+  livingPillow({ x: 455, y: 505, scale: 0.62, rotate: 6 }),
+  actor(
+    'bo and net',
+    [
+      net({ x: NET_X, y: NET_Y, rotate: -20, scale: 0.85 }),
+      boOnGround(
+        { ...customer, holding: jar({ x: 8, y: -4, scale: 0.8 }) },
+        { tap: 'squash', tapped: { mood: 'shy' } },
+      ),
+    ],
+    { opens: { motion: 'walk', x: -220 } },
+  ),
+  actor(
+    'wish',
+    speechBubble({
+      x: 290,
+      y: 150,
+      width: 160,
+      height: 150,
+      towards: [275, 262],
+      content: [sun({ y: 8, r: 22 }), jar({ y: 52, scale: 1.05 })],
+    }),
+    { opens: { motion: 'appear', after: 1900 }, tap: 'swell' },
+  ),
 );
 
 const crumbs = picture(
-  nightSky(22, 150),
+  nightSky(22, 110),
   milkyWay({ y: 190 }),
   meadow(490),
-  flit({ x: 395, y: 205, scale: 0.95, mood: 'excited', wings: 'raised', look: [0, -1], rotate: 10 }),
-  boOnGround(190, 565, 320, { pose: 'shrug', mood: 'curious', look: 'up', holding: lamp({ scale: 0.85 }) }),
+  actor(
+    'stars',
+    brightStars(
+      [
+        [215, 125],
+        [275, 165],
+        [310, 100],
+        [160, 180],
+        [370, 135],
+      ],
+      8,
+    ),
+    {
+      opens: { motion: 'dawn', after: 900 },
+      tap: 'glimmer',
+    },
+  ),
+  flyingFlit(
+    { x: 445, y: 265, scale: 0.85, mood: 'excited', wings: 'pointing', lookAt: [280, 130], rotate: 16 },
+    { opens: { motion: 'glide', x: 70, y: 130, ms: 1300 }, tap: 'spin', tapped: { mood: 'laughing' } },
+  ),
+  boOnGround(
+    {
+      x: 185,
+      y: 565,
+      size: 320,
+      pose: 'hips',
+      mood: 'thinking',
+      grip: [305, 405],
+      lookAt: [300, 130],
+      holding: lamp({ y: -6, scale: 0.9 }),
+    },
+    { tap: 'squash', tapped: { mood: 'proud' } },
+  ),
 );
 
 const swishing = picture(
   nightSky(23, 70, 'teal'),
-  meadow(480),
-  stroke('M110 250Q150 120 280 96M140 262Q175 160 265 132', COLOURS.white, 5, { opacity: 0.5 }),
-  shadow(200, 558, 170),
-  net(
-    [
-      leaf({ x: -50, y: -52, rotate: -30, scale: 0.7 }),
-      flit({ y: -56, scale: 0.58, wings: 'folded', mood: 'surprised' }),
-      sock({ x: 56, y: -42, scale: 0.7, rotate: 150 }),
-    ],
-    { x: 292, y: 388, rotate: 34, scale: 1.12 },
+  meadow(470),
+  stroke('M110 280Q140 130 290 110Q400 110 420 200M150 270Q175 170 285 150Q355 150 378 205', COLOURS.white, 5, {
+    opacity: 0.45,
+  }),
+  jar({ x: 100, y: 545, scale: 0.75 }),
+  boOnGround(
+    {
+      x: 275,
+      y: 545,
+      size: 330,
+      pose: 'landOnBottom',
+      view: 'threeQuarter',
+      mood: 'dizzy',
+      wearing: { head: NET_ON_HEAD },
+    },
+    {
+      opens: { motion: 'swing', turn: 13, ms: 2400, sound: 'whoosh' },
+      before: { pose: 'reach', mood: 'determined', wearing: {}, holding: net({ rotate: 14, scale: 0.95 }) },
+      tap: 'wiggle',
+      tapped: { mood: 'embarrassed' },
+    },
   ),
-  bo(205, 540, 280, { pose: 'jump', mood: 'surprised', look: 'right' }),
-  jar({ x: 450, y: 535, scale: 0.7 }),
+  flyingFlit(
+    { x: 465, y: 300, scale: 0.68, mood: 'giggling', lookAt: [260, 340] },
+    { tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
 );
+
+/** Flit with the lamp in her toes. */
+function lampInFlight({ mood = 'laughing', lookAt, ...at }: Placement & { mood?: FaceMood; lookAt?: Point }): string {
+  return lamp({ ...at, pivot: [0, -104] }) + flit({ ...at, mood, lookAt, wings: 'raised' });
+}
 
 const talkingNet = picture(
   nightSky(24, 40, 'plum'),
   forest(560, undefined, 130),
-  nightBubble({
-    x: 250,
-    y: 150,
-    width: 230,
-    height: 170,
-    towards: [345, 270],
-    content: sun({ r: 50 }),
+  actor('sun', nightBubble({ x: 235, y: 140, width: 190, height: 140, towards: [360, 205], content: sun({ r: 40 }) }), {
+    opens: 'appear',
+    tap: 'swell',
   }),
-  net(
-    [
-      flit({ y: -50, scale: 0.66, wings: 'folded', mood: 'grumpy', look: [-1, 0] }),
-      sock({ x: 4, y: -84, scale: 0.6, rotate: 70 }),
-    ],
-    { x: 400, y: 735, scale: 1.6, rotate: 4 },
+  livingBo(
+    { x: 190, y: 660, size: 390, pose: 'foldArms', mood: 'grumpy', lookAt: [440, 280], wearing: { head: NET_ON_HEAD } },
+    { tap: 'shiver', tapped: { mood: 'surprised' } },
   ),
-  bo(180, 690, 420, { pose: 'think', mood: 'curious', look: 'right' }),
+  character(
+    'flit',
+    lampInFlight,
+    { x: 435, y: 255, scale: 0.9, mood: 'determined', lookAt: [190, 370] },
+    {
+      idle: 'float',
+      opens: { motion: 'glide', y: 140, after: 1200 },
+      before: { mood: 'talking' },
+      tap: { motion: 'swing', turn: 10 },
+      tapped: { mood: 'giggling' },
+      pivot: 'top',
+    },
+  ),
 );
-
-function lampInFlight(x: number, y: number, scale: number): string {
-  return place([lamp({ y: 108 }), flit({ mood: 'laughing', wings: 'raised' })], { x, y, scale });
-}
 
 const shrinking = picture(
-  nightSky(25, 50),
-  lake(330),
-  dottedTrail('M230 170Q380 130 500 290', COLOURS.lilac, 4),
-  lampInFlight(275, 135, 0.62),
-  lampInFlight(410, 205, 0.32),
-  lampInFlight(480, 268, 0.13),
-  [
-    [275, 410, 46],
-    [410, 372, 26],
-    [480, 345, 11],
-  ].map(([x = 0, y = 0, r = 0]) => flat.ellipse(x, y, r, r / 4, haze(LAMPLIGHT, 1))),
-  flat.path('M-10 470Q220 450 400 610H-10Z', NIGHT_GRASS),
-  tube('M470 610Q474 540 462 500M505 610Q500 560 516 520', NIGHT_GRASS, 5, 3),
-  tube('M462 500l-7-28M516 520l9-26', COLOURS.wood, 12, 3),
-  boOnGround(165, 560, 270, { pose: 'cheer', mood: 'surprised', look: 'right' }),
-);
-
-const farShore = picture(
-  nightSky(26, 40),
-  lake(250),
-  logHouse({ x: 110, y: 252, scale: 0.2 }),
-  stroke('M115 265Q30 330 90 470', COLOURS.ice, 4, { dash: '14 16', opacity: 0.6 }),
-  flat.path('M610 380Q380 390 370 470T430 610H610Z', NIGHT_GRASS),
-  lamp({ x: 450, y: 270, scale: 1.6 }),
-  flit({ x: 450, y: 190, scale: 0.72, mood: 'proud' }),
-  boat(
-    [
-      pillow({ x: 105, y: -88, scale: 0.5, rotate: 8 }),
-      bo(0, 0, 270, { pose: 'stand', mood: 'wonder', look: 'right' }),
-    ],
-    { x: 215, y: 510 },
+  nightSky(25, 40),
+  longPath(),
+  actor(
+    'sizes',
+    [dottedTrail('M150 190Q380 150 470 265', COLOURS.lilac, 4), smallerAndSmaller([250, 125], [355, 150], [432, 190])],
+    { opens: { motion: 'dawn', after: 2200, sound: null } },
+  ),
+  actor('flit', lampInFlight({ x: 480, y: 278, scale: 0.18 }), {
+    idle: 'float',
+    opens: { motion: 'glide', x: -200, y: -120, scale: 3.4, ms: 3400 },
+    tap: 'glimmer',
+    pivot: 'middle',
+  }),
+  boOnGround(
+    { x: 170, y: 565, size: 290, pose: 'stomp', view: 'side', mood: 'shouting', pointAt: [480, 300] },
+    { opens: { motion: 'hop', after: 3000 }, before: { mood: 'surprised' }, tap: 'hop', tapped: { mood: 'crying' } },
   ),
 );
+
+const asBigAsEver = picture(
+  nightSky(26, 40),
+  place(longPath(), { x: SIZE, flip: true }),
+  logHouse({ x: 112, y: 336, scale: 0.2 }),
+  ink.path('M385 545Q402 500 398 455H502Q498 500 518 545Z', '#7A4A3C'),
+  ink.ellipse(450, 455, 52, 14, '#D9A66B'),
+  actor('lamp', lamp({ x: 450, y: 290, scale: 1.4 }), { tap: 'glimmer' }),
+  perchedFlit(
+    { x: 450, y: 213, scale: 0.72, mood: 'happy', lookAt: [270, 330] },
+    { tap: 'wiggle', tapped: { mood: 'proud' } },
+  ),
+  boOnTheMove(
+    { x: 265, y: 560, size: 290, mood: 'wonder', reachFor: [420, 400] },
+    {
+      opens: { motion: 'walk', x: -90, y: -170, scale: 0.35, ms: 2400 },
+      before: { pose: 'run', mood: 'straining', reachFor: undefined, view: 'threeQuarter' },
+      tap: 'squash',
+      tapped: { mood: 'thinking' },
+    },
+  ),
+);
+
+const FARAWAY_SUNS = [
+  [130, 170, COLOURS.gold],
+  [300, 100, COLOURS.ice],
+  [450, 150, COLOURS.orange],
+  [490, 290, COLOURS.gold],
+  [230, 225, COLOURS.coral],
+  [95, 300, COLOURS.ice],
+  [385, 245, COLOURS.paper],
+] as const;
 
 const thousandSuns = picture(
   sky('space'),
   milkyWay({ y: 200, seed: 3 }),
-  lake(420),
-  stars({ seed: 27, count: 170, height: 380 }),
-  (
-    [
-      [130, 170, COLOURS.gold],
-      [300, 100, COLOURS.ice],
-      [450, 150, COLOURS.orange],
-      [490, 290, COLOURS.gold],
-      [220, 255, COLOURS.coral],
-      [95, 310, COLOURS.ice],
-      [375, 235, COLOURS.paper],
-    ] as const
-  ).map(([x, y, colour]) => glow(x, y, 46, colour, 0.9) + sparkle(x, y, 17, lighten(colour, 0.6))),
-  sparkles({ y: 440, height: 150, count: 12 }),
-  boat(
-    [
-      pillow({ x: -95, y: -86, scale: 0.55, rotate: -14 }),
-      bo(0, -30, 230, { pose: 'point', view: 'back', tilt: -12 }),
-      flit({ x: 128, y: -128, scale: 0.5, wings: 'folded', mood: 'calm' }),
-    ],
-    { x: 300, y: 535, scale: 0.85 },
+  stars({ seed: 27, count: 170, height: 440 }),
+  forest(540, '#1A2160', 60),
+  flat.path('M-60 610Q280 430 660 610Z', NIGHT_GRASS),
+  tufts(575, '#4FA893'),
+  actor(
+    'suns',
+    FARAWAY_SUNS.map(([x, y, colour]) => glow(x, y, 46, colour, 0.9) + sparkle(x, y, 17, lighten(colour, 0.6))),
+    { idle: 'shimmer', opens: { motion: 'dawn', ms: 2600 }, tap: 'glimmer' },
   ),
+  livingPillow({ x: 345, y: 500, scale: 0.55, rotate: -12 }),
+  livingBo(
+    { x: 215, y: 540, size: 240, pose: 'sit', view: 'side', mood: 'wonder', pointAt: [450, 150] },
+    { tap: 'squash', tapped: { mood: 'calm' } },
+  ),
+  perchedFlit({ x: 455, y: 475, scale: 0.55, lookAt: [300, 100] }, { tap: 'wiggle', tapped: { mood: 'calm' } }),
 );
 
+const CAUGHT_STARS: Point[] = [
+  [-14, -24],
+  [16, -44],
+  [-8, -66],
+];
+const JAR = { x: 425, y: 362, scale: 1.45 };
+const drowsy: HeroOptions = { x: 175, y: 400, size: 280, view: 'threeQuarter', look: 'right' };
+
 const oneEye = picture(
-  room(DARK_WALL, 560),
-  curtainedWindow(255, 100, 290, 260, [nightSky(28, 30), dipper(AS_MONSTER, { x: 500, y: 205, scale: 1.1 })]),
-  place([glow(0, -46, 90, COLOURS.gold), jar({}), brightStars(CAUGHT_STARS, 11)], { x: 420, y: 362 }),
+  room('#54439C', 560),
+  curtainedWindow(285, 100, 270, 260, nightSky(28, 60)),
   headboard(-20, 270, 300),
-  pillow({ x: 325, y: 470, rotate: 14, scale: 0.8 }),
-  boPeeking(180, 395, 280),
-  quilt(0, 505, 420),
-  paw(100, 512),
-  paw(250, 500),
+  actor('suns', place([glow(0, -46, 150, COLOURS.gold, 0.7), brightStars(CAUGHT_STARS, 12)], JAR), {
+    opens: 'dawn',
+    tap: 'glimmer',
+  }),
+  jar(JAR),
+  livingPillow({ x: 345, y: 470, rotate: 14, scale: 0.8 }),
+  actor('bo', boPeeking(drowsy), {
+    idle: 'breathe',
+    opens: { motion: 'hold', after: 1400 },
+    before: boHead({ ...drowsy, mood: 'wonder' }),
+    tap: 'hold',
+    tapped: boHead({ ...drowsy, mood: 'sleepy' }),
+  }),
+  quilt(0, 500, 430),
+  paw(100, 507),
+  paw(250, 497),
 );
 
 export const pictures: ChapterPictures = {
   cover,
-  pages: [shopping, crumbs, swishing, talkingNet, shrinking, farShore, thousandSuns, oneEye],
+  pages: [shopping, crumbs, swishing, talkingNet, shrinking, asBigAsEver, thousandSuns, oneEye],
 };

@@ -1,10 +1,12 @@
+import type { HeroOptions } from '../../../heroes';
 import {
+  actor,
+  character,
   COLOURS,
-  exclamationMark,
+  dots,
   flat,
   glow,
   ink,
-  linear,
   picture,
   place,
   rays,
@@ -13,15 +15,15 @@ import {
   soundWaves,
   star,
   stars,
-  stroke,
   times,
   tube,
+  type Placement,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { bo, boHead, boOnGround, paw, pillow } from '../cast/bo';
-import { flit } from '../cast/flit';
+import { bo, boOnTheMove, livingBo, livingBoHead, livingPillow, paw } from '../cast/bo';
+import { flyingFlit, perchedFlit } from '../cast/flit';
 import { goose } from '../cast/goose';
-import { curtainedWindow, DARK_WALL, headboard, quilt, room } from '../scenery/indoors';
+import { curtainedWindow, DARK_WALL, headboard, quilt, room, rug } from '../scenery/indoors';
 import { forest, logHouse, meadow, NIGHT_GRASS, nightSky, tufts } from '../scenery/outdoors';
 import { lamp, LAMPLIGHT } from '../scenery/props';
 import {
@@ -34,29 +36,40 @@ import {
   sandwich,
   SAUCEPAN,
   swan,
+  TEETH,
 } from '../scenery/starPictures';
 
-/** The saucepan upside down, with the middle of its rim at x,y. */
-function panHat(x: number, y: number, scale: number): string {
-  return place(place(SAUCEPAN, { x: -53 }), { x, y, scale, rotate: 172, flip: true });
-}
+const PAN_HAT = { head: place(SAUCEPAN, { y: 39, scale: 0.66, rotate: 174, flip: true, pivot: [53, 0] }) };
+const TOOTHY = [AS_MONSTER, TEETH];
 
 const cover = picture(
   sky('night'),
-  dipper(AS_LINES, { x: 345, y: 135, scale: 1.4 }),
-  bo(330, 850, 620, { mood: 'surprised' }),
-  panHat(330, 322, 2),
+  dipper(AS_LINES, { x: 370, y: 135, scale: 1.4 }),
+  bo({ x: 290, y: 830, size: 580, mood: 'curious', lookAt: [520, 150], wearing: PAN_HAT }),
 );
 
 const underTheBed = picture(
   room(DARK_WALL, 430),
-  curtainedWindow(170, 70, 300, 170, [nightSky(31, 20), dipper(AS_MONSTER, { x: 325, y: 155, scale: 0.72 })]),
+  curtainedWindow(190, 70, 310, 170, nightSky(31, 20)),
+  place([actor('monster', AS_MONSTER, { opens: 'dawn', tap: 'wiggle', pivot: 'middle' }), dipper(false, {})], {
+    x: 350,
+    y: 152,
+    scale: 0.7,
+  }),
   flat.rect(50, 350, 500, 175, '#17123F'),
   glow(280, 460, 210, LAMPLIGHT, 0.45),
-  boHead(240, 445, 215, 'worried', 'up'),
-  paw(150, 522),
-  paw(320, 522),
-  pillow({ x: 425, y: 475, scale: 0.72, rotate: -5 }),
+  livingBoHead(
+    { x: 225, y: 445, size: 215, mood: 'calling', lookAt: [380, 150] },
+    {
+      opens: { motion: 'shiver', after: 1300 },
+      before: { mood: 'worried' },
+      tap: 'shiver',
+      tapped: { mood: 'embarrassed' },
+    },
+  ),
+  paw(145, 522),
+  paw(305, 522),
+  livingPillow({ x: 425, y: 475, scale: 0.72, rotate: -5 }),
   ink.path(
     'M50 300Q160 280 250 268Q380 284 550 300V372q-31 22-62 0t-63 0t-62-6t-63-6t-62 0t-63 6t-62 6t-63 0Z',
     '#E8607A',
@@ -65,92 +78,217 @@ const underTheBed = picture(
   tube('M48 535V250M552 535V270', '#D58E4C', 22),
 );
 
+const ON_PAPER = { x: 232, y: 262, scale: 0.92 };
+
 const drawing = picture(
-  room('#8A5F9E', 250),
-  lamp({ x: 335, y: 182, scale: 0.95 }),
-  bo(190, 420, 350, { mood: 'worried', look: 'down' }),
-  flit({ x: 440, y: 195, scale: 0.85, mood: 'thinking', wings: 'folded', look: [-1, 1] }),
-  ink.path('M-10 296H610V610H-10Z', linear(['#E0A463', COLOURS.wood])),
-  ink.rect(85, 300, 430, 245, '#23266E', { rotate: -3, radius: 6, stroke: COLOURS.paper }),
-  dipper([AS_MONSTER, AS_LINES], { x: 310, y: 420, scale: 1.15, rotate: -3 }),
-  tube('M60 570l80 6', COLOURS.pink, 12, 4),
-  tube('M440 574l80-14', COLOURS.gold, 12, 4),
-  tube('M262 276L288 358', COLOURS.pink, 11, 4),
-  paw(270, 305),
-  paw(112, 305),
+  room('#8A5F9E', 470),
+  rug(300, 540, 250, COLOURS.teal),
+  ink.rect(62, 150, 340, 225, '#23266E', { rotate: -2, radius: 6, stroke: COLOURS.paper }),
+  dots(
+    [
+      [78, 170],
+      [384, 160],
+    ],
+    COLOURS.coral,
+    14,
+  ),
+  actor(
+    'monster',
+    place([AS_MONSTER, actor('teeth', TEETH, { opens: { motion: 'appear', after: 2300 }, pivot: 'middle' })], ON_PAPER),
+    { opens: { motion: 'dawn', after: 500 }, tap: 'glimmer' },
+  ),
+  dipper(AS_LINES, ON_PAPER),
+  tube('M250 545l60 6', COLOURS.gold, 10, 4),
+  lamp({ x: 290, y: 415, scale: 0.75 }),
+  perchedFlit(
+    { x: 145, y: 445, scale: 0.8, mood: 'thinking', lookAt: [300, 270] },
+    { tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
+  livingBo(
+    {
+      x: 475,
+      y: 545,
+      size: 300,
+      pose: 'stand',
+      view: 'side',
+      mood: 'determined',
+      grip: [372, 365],
+      lookAt: [340, 290],
+      holding: tube('M-3 12L14-56', COLOURS.white, 10, 4),
+    },
+    { opens: { motion: 'swing', turn: 2.5, ms: 2800, sound: 'patter' }, tap: 'shiver', tapped: { mood: 'scared' } },
+  ),
 );
 
 const shoo = picture(
   nightSky(33, 40, 'plum'),
-  dipper(AS_MONSTER, { x: 275, y: 175, scale: 1.3, rotate: 4 }),
   meadow(480),
-  logHouse({ x: 55, y: 510, scale: 0.75 }),
-  boOnGround(290, 555, 225, { pose: 'point', mood: 'worried', look: 'up' }),
-  panHat(287, 364, 0.9),
-  pillow({ x: 245, y: 500, scale: 0.5, rotate: -12 }),
-  stroke('M345 520q8 8 0 16M358 516q10 12 0 24', COLOURS.ice, 3),
-  soundWaves({ x: 362, y: 402, scale: 0.35, rotate: -40, count: 2 }),
+  logHouse({ x: 560, y: 510, scale: 0.75 }),
+  place([actor('monster', TOOTHY, { idle: 'breathe', tap: 'wiggle', pivot: 'middle' }), dipper(false, {})], {
+    x: 260,
+    y: 185,
+    scale: 1.1,
+    rotate: 6,
+  }),
+  livingPillow({ x: 465, y: 520, scale: 0.5, rotate: 8 }),
+  boOnTheMove(
+    {
+      x: 335,
+      y: 560,
+      size: 240,
+      pose: 'cower',
+      view: 'threeQuarter',
+      mood: 'calling',
+      pointAt: [200, 300],
+      lookAt: [270, 220],
+      wearing: PAN_HAT,
+    },
+    {
+      opens: { motion: 'walk', x: 190, y: -10 },
+      before: { pose: 'stomp', mood: 'determined' },
+      tap: 'shiver',
+      tapped: { mood: 'scared' },
+    },
+  ),
+  actor('squeak', soundWaves({ x: 262, y: 375, scale: 0.4, rotate: 225, count: 2 }), {
+    opens: { motion: 'appear', after: 1900 },
+  }),
 );
 
 const duck = picture(
   nightSky(34, 40, 'teal'),
-  dipper(AS_DUCK, { x: 335, y: 185, scale: 1.3 }),
   meadow(530),
-  flit({ x: 440, y: 375, scale: 0.9, mood: 'laughing', wings: 'raised', rotate: 10 }),
-  bo(215, 680, 380, { pose: 'think', mood: 'curious', look: 'up' }),
-  panHat(207, 356, 1.4),
+  place(
+    [
+      actor('duck', AS_DUCK, {
+        opens: { motion: 'hold', ms: 1500, sound: 'giggle' },
+        before: TOOTHY,
+        tap: 'wiggle',
+        pivot: 'middle',
+      }),
+      dipper(false, {}),
+    ],
+    { x: 325, y: 180, scale: 1.15 },
+  ),
+  livingBo(
+    { x: 205, y: 680, size: 360, pose: 'think', mood: 'thinking', lookAt: [400, 190], wearing: PAN_HAT },
+    { tap: 'squash', tapped: { mood: 'embarrassed' } },
+  ),
+  flyingFlit(
+    { x: 455, y: 385, scale: 0.85, mood: 'talking', wings: 'pointing', lookAt: [340, 200], rotate: 20 },
+    { tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
 );
+
+const comparing: HeroOptions = {
+  x: 150,
+  y: 560,
+  size: 300,
+  pose: 'reach',
+  mood: 'wonder',
+  grip: [262, 385],
+  lookAt: [430, 240],
+};
+const HELD_UP: Placement = { x: 262, y: 385, rotate: -52, scale: 0.95, pivot: [-150, -49] };
 
 const itFits = picture(
   nightSky(35, 40),
-  rays({ x: 445, y: 250, opacity: 0.08 }),
-  glow(445, 250, 200, COLOURS.ice, 0.4),
+  rays({ x: 445, y: 260, opacity: 0.08 }),
+  glow(445, 260, 200, COLOURS.ice, 0.4),
   meadow(520),
-  boOnGround(165, 560, 300, {
-    pose: 'reach',
-    mood: 'wonder',
-    look: 'right',
-    holding: place(dipper(SAUCEPAN, { x: 150, y: 49 }), { rotate: -46, scale: 1 }),
+  shadow(150, 557, 200),
+  actor('pan', place(SAUCEPAN, HELD_UP), {
+    opens: { motion: 'glide', turn: 50, after: 400, sound: 'twinkle' },
+    tap: { motion: 'swing', turn: 8 },
+    pivot: [262, 385],
   }),
-  flit({ x: 425, y: 440, scale: 0.62, mood: 'excited', look: [0, -1] }),
+  dipper(false, HELD_UP),
+  livingBo(comparing, {
+    opens: { motion: 'hold', ms: 2400, sound: null },
+    before: { mood: 'curious' },
+    tap: 'hold',
+    tapped: { mood: 'laughing' },
+  }),
+  flyingFlit({ x: 440, y: 450, scale: 0.62, mood: 'excited', lookAt: [400, 260] }, { tap: 'spin' }),
 );
 
 const laughing = picture(
   nightSky(36, 40),
-  swan({ x: 155, y: 235, scale: 1.05 }),
-  crown({ x: 300, y: 125 }),
-  sandwich({ x: 440, y: 230, scale: 1.1, rotate: 8 }),
   meadow(400),
-  shadow(230, 525, 290),
-  bo(230, 560, 280, { pose: 'jump', mood: 'laughing', tilt: -62 }),
-  flit({ x: 455, y: 420, scale: 0.8, wings: 'folded', mood: 'laughing', rotate: 55 }),
-  place(SAUCEPAN, { x: 440, y: 555, scale: 0.55, rotate: -8 }),
+  place(SAUCEPAN, { x: 440, y: 560, scale: 0.55, rotate: -8 }),
+  actor('swan', swan({ x: 155, y: 235, scale: 1.05 }), { opens: { motion: 'appear', after: 1400 }, pivot: 'middle' }),
+  actor('crown', crown({ x: 300, y: 125 }), { opens: { motion: 'appear', after: 2100 }, pivot: 'middle' }),
+  actor('sandwich', sandwich({ x: 440, y: 230, scale: 1.1, rotate: 8 }), {
+    opens: { motion: 'appear', after: 2800 },
+    tap: 'squash',
+    pivot: 'middle',
+  }),
+  shadow(225, 522, 290),
+  livingBo(
+    { x: 225, y: 540, size: 280, pose: 'slip', view: 'threeQuarter', tilt: -18, mood: 'laughing' },
+    { opens: { motion: 'fall', turn: 55, y: -40 }, tap: 'wiggle', tapped: { mood: 'giggling' }, pivot: 'middle' },
+  ),
+  perchedFlit(
+    { x: 480, y: 445, scale: 0.72, mood: 'laughing', rotate: 62, lookAt: [200, 400] },
+    {
+      opens: { motion: 'fall', turn: -60, y: -30, after: 300, sound: 'giggle' },
+      tap: 'wiggle',
+      tapped: { mood: 'giggling' },
+      pivot: 'middle',
+    },
+  ),
 );
 
 const greatBear = picture(
   sky('space'),
   stars({ seed: 37 }),
-  dipper(AS_GREAT_BEAR, { x: 232, y: 180, scale: 0.96 }),
   forest(540),
-  flat.path('M20 610Q300 440 600 610Z', NIGHT_GRASS),
-  tufts(570, '#4FA893'),
-  bo(300, 545, 190, { pose: 'wave', view: 'back' }),
-  flit({ x: 430, y: 430, scale: 0.5, look: [0, -1], wings: 'raised' }),
-  pillow({ x: 205, y: 522, scale: 0.42, rotate: -14 }),
+  flat.path('M-80 610Q220 440 600 610Z', NIGHT_GRASS),
+  tufts(575, '#4FA893'),
+  place(
+    [
+      actor('great bear', AS_GREAT_BEAR, { opens: { motion: 'dawn', after: 500 }, tap: 'glimmer' }),
+      dipper(AS_LINES, {}),
+    ],
+    { x: 232, y: 165, scale: 0.96 },
+  ),
+  livingPillow({ x: 115, y: 520, scale: 0.42, rotate: -14 }),
+  livingBo(
+    { x: 225, y: 545, size: 200, pose: 'wave', view: 'side', mood: 'happy', lookAt: [470, 160] },
+    { opens: { motion: 'wiggle', after: 2300 }, before: { mood: 'wonder' }, tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+  flyingFlit({ x: 420, y: 435, scale: 0.55, mood: 'talking', wings: 'raised', lookAt: [460, 160] }, { tap: 'spin' }),
 );
 
-const post = picture(
-  room(DARK_WALL, 560),
-  curtainedWindow(245, 100, 300, 290, [nightSky(38), goose({ x: 425, y: 195 })]),
-  soundWaves({ x: 335, y: 195, rotate: 215, scale: 0.55, colour: COLOURS.gold }),
+const mail = picture(
+  room('#54439C', 560),
+  curtainedWindow(275, 100, 280, 290, nightSky(38)),
+  glow(410, 280, 200, LAMPLIGHT, 0.5),
+  character(
+    'goose',
+    goose,
+    { x: 400, y: 185, scale: 0.82 },
+    {
+      opens: { motion: 'lunge', turn: -12, after: 1200, sound: 'giggle' },
+      tap: 'wiggle',
+      tapped: { beaming: true },
+    },
+  ),
   headboard(-30, 290, 270),
-  pillow({ x: 320, y: 485, scale: 0.7, rotate: 10 }),
-  bo(160, 660, 380, { mood: 'surprised', look: 'right' }),
-  quilt(0, 520, 420),
-  exclamationMark({ x: 160, y: 215, rotate: -8 }),
+  livingPillow({ x: 335, y: 490, scale: 0.7, rotate: 10 }),
+  livingBo(
+    { x: 150, y: 630, size: 350, mood: 'excited', reachFor: [330, 280], lookAt: [350, 240] },
+    {
+      opens: { motion: 'hold', ms: 1700, sound: null },
+      before: { mood: 'asleep', reachFor: undefined, lookAt: [400, 460] },
+      tap: 'squash',
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  quilt(0, 525, 420),
 );
 
 export const pictures: ChapterPictures = {
   cover,
-  pages: [underTheBed, drawing, shoo, duck, itFits, laughing, greatBear, post],
+  pages: [underTheBed, drawing, shoo, duck, itFits, laughing, greatBear, mail],
 };

@@ -1,4 +1,6 @@
+import type { HeroOptions } from '../../../heroes';
 import {
+  actor,
   COLOURS,
   dottedTrail,
   earth,
@@ -12,23 +14,24 @@ import {
   questionMark,
   rays,
   sky,
-  sparkle,
   sparkles,
   stars,
   stroke,
   thoughtBubble,
-  tube,
+  toPlaced,
   type FaceMood,
+  type Placement,
+  type Point,
   type Seed,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { bo, boOnGround, pillow } from '../cast/bo';
-import { flit } from '../cast/flit';
+import { bo, boOnGround, boOnTheMove, boPoints, pillow } from '../cast/bo';
+import { flyingFlit, perchedFlit } from '../cast/flit';
 import { letter } from '../cast/goose';
 import { nukaHead } from '../cast/nuka';
 import { forest, logHouse, nightBubble, POLAR_SKY, SNOW, snowfield, snowyFir } from '../scenery/outdoors';
 import { lamp, LAMPLIGHT, sled } from '../scenery/props';
-import { AS_POINTER, brightStars, dipper, northStar, starTrails } from '../scenery/starPictures';
+import { AS_LINES, brightStars, dipper, northStar, POINTER, POLE, starTrails } from '../scenery/starPictures';
 
 const LUGGAGE = [pillow({ x: -28, y: -82, scale: 0.65 }), lamp({ x: 52, y: -128, scale: 0.7 })];
 
@@ -38,11 +41,15 @@ function polarNight(seed: Seed, count = 60): string {
   return sky(POLAR_SKY) + stars({ seed, count });
 }
 
-function tuckedIn(mood: FaceMood): string {
+/** The sled's load when Flit is in bed on it. */
+function tuckedIn(mood: FaceMood, tapped: FaceMood): string {
   return join(
-    pillow({ x: -30, y: -84, scale: 0.72, rotate: -14 }),
-    flit({ x: 22, y: -104, scale: 0.6, wings: 'folded', mood, rotate: 8 }),
-    ink.path('M-14-44Q-14-84 30-78Q80-84 80-44Z', '#E8607A'),
+    pillow({ x: -36, y: -84, scale: 0.72, rotate: -14 }),
+    perchedFlit(
+      { x: 22, y: -108, scale: 0.56, mood, lookAt: [150, -150] },
+      { tap: 'shiver', tapped: { mood: tapped } },
+    ),
+    ink.path('M-18-44Q-18-88 30-82Q80-88 80-44Z', '#E8607A'),
   );
 }
 
@@ -52,10 +59,10 @@ function tracks(d: string, size = 11): string {
 
 const cover = picture(
   sky(POLAR_SKY),
-  starTrails([410, 170], 16),
-  northStar(410, 170, 70),
+  starTrails([430, 160], 16),
+  northStar(430, 160, 26),
   ground({ y: 500, colour: SNOW }),
-  bo(225, 570, 390, { pose: 'reach', mood: 'wonder', look: 'up' }),
+  bo({ x: 205, y: 580, size: 390, mood: 'wonder', pointAt: [430, 160] }),
 );
 
 const packing = picture(
@@ -63,131 +70,259 @@ const packing = picture(
   forest(420, '#6B4A94', 90),
   ground({ y: 430, colour: '#F3D9EC' }),
   snowyFir(545, 450, 1.1),
-  thoughtBubble({
-    x: 385,
-    y: 175,
-    width: 210,
-    height: 165,
-    towards: [285, 262],
-    colour: '#34459A',
-    content: [sparkles({ x: -80, y: -55, width: 160, height: 110 }), nukaHead({ y: 6, mood: 'worried', scale: 0.9 })],
-  }),
-  sled(LUGGAGE, { x: 405, y: 560 }),
-  boOnGround(190, 545, 330, {
-    pose: 'shrug',
-    mood: 'surprised',
-    look: 'right',
-    holding: letter({ x: 34, y: -30, scale: 0.85, rotate: 10 }),
-  }),
+  actor(
+    'nuka',
+    thoughtBubble({
+      x: 400,
+      y: 175,
+      width: 200,
+      height: 160,
+      towards: [335, 325],
+      colour: '#34459A',
+      content: [
+        sparkles({ x: -80, y: -55, width: 160, height: 110 }),
+        nukaHead({ y: 6, mood: 'worried', scale: 0.9, lookAt: [-200, 100] }),
+      ],
+    }),
+    { opens: 'appear', tap: 'shiver' },
+  ),
+  sled(
+    [
+      lamp({ x: 52, y: -128, scale: 0.7 }),
+      actor('pillow', pillow({ x: -28, y: -82, scale: 0.65 }), {
+        opens: { motion: 'leap', x: -150, y: 20, turn: -90, after: 1300 },
+        tap: 'squash',
+      }),
+    ],
+    { x: 420, y: 560 },
+  ),
+  boOnGround(
+    {
+      x: 180,
+      y: 545,
+      size: 320,
+      pose: 'walk',
+      mood: 'determined',
+      grip: [280, 410],
+      lookAt: [320, 385],
+      holding: letter({ x: 38, y: -28, scale: 0.8, rotate: 10 }),
+    },
+    {
+      opens: { motion: 'hold', ms: 1300, sound: null },
+      before: { mood: 'curious' },
+      tap: 'hop',
+      tapped: { mood: 'excited' },
+    },
+  ),
 );
+
+const BRIGHTEST: Point = [465, 150];
+const leader: HeroOptions = { x: 320, y: 545, size: 280, pose: 'walk', mood: 'determined', pointAt: BRIGHTEST };
 
 const choosing = picture(
   polarNight(42),
-  brightStars([[465, 150]], 36),
   snowfield(410),
-  snowyFir(520, 470, 0.7),
-  sled(LUGGAGE, { x: 110, y: 535, scale: 0.85 }),
-  boOnGround(305, 545, 290, { pose: 'point', mood: 'proud', tilt: -10 }),
-  flit({ x: 150, y: 215, scale: 0.72, mood: 'thinking', look: [1, 0] }),
-  questionMark({ x: 250, y: 140, scale: 0.8 }),
+  snowyFir(530, 470, 0.7),
+  actor('star', brightStars([BRIGHTEST], 38), {
+    opens: { motion: 'swell', after: 1500 },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
+  sled(LUGGAGE, { x: 120, y: 545, scale: 0.85 }, boPoints(leader).otherHand),
+  boOnGround(leader, { tap: 'squash', tapped: { mood: 'proud' } }),
+  flyingFlit(
+    { x: 150, y: 235, scale: 0.7, mood: 'thinking', lookAt: [320, 330] },
+    { opens: { motion: 'swing', x: 26 }, tap: 'spin', tapped: { mood: 'dizzy' } },
+  ),
+  questionMark({ x: 245, y: 150, scale: 0.8 }),
 );
+
+const wanderer: HeroOptions = {
+  x: 440,
+  y: 510,
+  size: 210,
+  pose: 'walk',
+  view: 'threeQuarter',
+  mood: 'worried',
+  grip: [508, 415],
+  lookAt: [520, 450],
+};
 
 const banana = picture(
   polarNight(43, 40),
-  dottedTrail('M130 150Q290 50 460 140', COLOURS.gold, 4),
-  [
-    [130, 150],
-    [240, 103],
-    [355, 102],
-  ].map(([x = 0, y = 0], i) => place(sparkle(x, y, 17), { opacity: 0.3 + i * 0.15 })),
-  brightStars([[460, 140]], 28),
+  dottedTrail('M150 130Q310 80 460 140', COLOURS.gold, 4),
   snowfield(275),
-  stroke('M125 610C50 420 170 340 320 425', '#A9B8EC', 44),
-  tracks('M116 610C38 412 170 328 322 416'),
-  tracks('M132 596C68 420 176 354 312 432'),
-  thoughtBubble({ x: 205, y: 255, width: 130, height: 100, towards: [298, 262], content: BANANA }),
+  stroke('M125 610C50 420 170 340 320 435', '#A9B8EC', 44),
+  tracks('M116 610C38 412 170 328 322 426'),
+  tracks('M132 596C68 420 176 354 312 442'),
   snowyFir(250, 575, 0.6),
-  snowyFir(530, 340, 0.45),
+  snowyFir(545, 330, 0.45),
   snowyFir(40, 380, 0.5),
-  sled([pillow({ y: -82, scale: 0.65 })], { x: 345, y: 440, scale: 0.5, rotate: 14 }),
-  boOnGround(455, 500, 200, {
-    pose: 'walk',
-    mood: 'worried',
-    look: 'right',
-    holding: lamp({ lit: false, scale: 0.45 }),
+  actor('star', brightStars([[460, 140]], 30), {
+    opens: { motion: 'glide', x: -310, y: -12, ms: 3000 },
+    tap: 'swell',
+    pivot: 'middle',
   }),
-  flit({ x: 340, y: 270, scale: 0.45, mood: 'worried' }),
+  actor('banana', thoughtBubble({ x: 160, y: 260, width: 125, height: 100, towards: [255, 272], content: BANANA }), {
+    opens: { motion: 'appear', after: 1800 },
+    tap: 'wiggle',
+  }),
+  sled(pillow({ y: -82, scale: 0.65 }), { x: 325, y: 455, scale: 0.5, rotate: 14 }, boPoints(wanderer).otherHand),
+  boOnGround(
+    { ...wanderer, holding: lamp({ lit: false, scale: 0.55 }) },
+    {
+      opens: { motion: 'hold', after: 3000, ms: 400, sound: 'pop' },
+      before: { mood: 'happy', holding: lamp({ scale: 0.55 }) },
+      tap: 'shiver',
+      tapped: { mood: 'surprised' },
+    },
+  ),
+  flyingFlit(
+    { x: 315, y: 285, scale: 0.48, mood: 'worried', wings: 'drooping', lookAt: [130, 450] },
+    { tap: 'shiver' },
+  ),
 );
 
 const lost = picture(
-  sky(['#0B0A30', '#1B2A72']),
-  stars({ seed: 44, count: 30 }),
-  forest(400, '#26357F', 210),
-  ground({ y: 410, colour: '#7F8DD0' }),
-  sled(tuckedIn('worried'), { x: 215, y: 540, scale: 1.55 }),
-  boOnGround(420, 550, 360, { pose: 'walk', flip: true, mood: 'worried', look: 'up' }),
-  stroke('M500 490q9 10 0 20M514 484q12 16 0 32', COLOURS.ice, 4),
-  lamp({ x: 85, y: 490, scale: 0.7, lit: false, rotate: -10 }),
+  sky(['#12124A', '#27398A']),
+  stars({ seed: 44, count: 60 }),
+  forest(400, '#26357F', 150),
+  ground({ y: 410, colour: '#8F9DDC' }),
+  lamp({ x: 60, y: 480, scale: 0.7, lit: false, rotate: -10 }),
+  sled(tuckedIn('worried', 'shy'), { x: 205, y: 540, scale: 1.5 }),
+  boOnGround(
+    { x: 420, y: 550, size: 340, pose: 'stand', mood: 'determined', grip: [305, 440], lookAt: [250, 60] },
+    {
+      opens: { motion: 'shiver', ms: 2000 },
+      before: { mood: 'worried', lookAt: [240, 400] },
+      tap: 'hold',
+      tapped: { mood: 'happy', lookAt: [240, 400] },
+    },
+  ),
+  stroke('M490 495q9 10 0 20M504 489q12 16 0 32', COLOURS.white, 4),
 );
+
+const HUB: Point = [300, 215];
 
 const wheeling = picture(
   sky(POLAR_SKY),
-  starTrails([300, 190], 70),
-  northStar(300, 190),
+  // Facing north, the sky turns anticlockwise.
+  actor('sky', [starTrails(HUB, 38, 270), brightStars([[470, 150]], 26), brightStars([[135, 290]], 18)], {
+    opens: { motion: 'glide', turn: 80, ms: 4800, sound: 'hum' },
+    pivot: HUB,
+  }),
+  actor('north star', northStar(...HUB), { tap: 'swell', pivot: 'middle' }),
   snowfield(490),
-  sled(tuckedIn('sleepy'), { x: 170, y: 550, scale: 0.75 }),
-  boOnGround(345, 555, 225, { pose: 'sit', view: 'back' }),
+  sled(tuckedIn('asleep', 'sleepy'), { x: 160, y: 545, scale: 0.8 }),
+  boOnGround(
+    { x: 400, y: 555, size: 225, pose: 'sit', view: 'side', mood: 'wonder', lookAt: HUB },
+    {
+      opens: { motion: 'hold', ms: 3800, sound: null },
+      before: { mood: 'thinking' },
+      tap: 'squash',
+      tapped: { mood: 'excited' },
+    },
+  ),
 );
+
+const HIGH_UP: Placement = { x: 215, y: 300, scale: 0.72, rotate: -10 };
+const POLE_STAR = toPlaced(POLE, HIGH_UP);
 
 const pointing = picture(
   polarNight(46, 40),
   snowfield(500),
-  dipper(AS_POINTER, { x: 235, y: 290, scale: 0.62, rotate: -22 }),
-  boOnGround(170, 565, 245, { pose: 'reach', mood: 'wonder', look: 'up' }),
-  flit({ x: 410, y: 440, scale: 0.72, mood: 'excited', wings: 'raised', look: [0, -1] }),
-  nightBubble({
-    x: 432,
-    y: 235,
-    width: 180,
-    height: 200,
-    towards: [412, 372],
-    content: [
-      stroke('M0-44V66', COLOURS.gold, 3, { dash: '5 7' }),
-      earth({ y: 24, r: 36 }),
-      northStar(0, -52, 14),
-      stroke('M-50 20Q0 52 50 20l-2 14m2-14l-14-1', COLOURS.white, 4),
-    ],
+  dipper(AS_LINES, HIGH_UP),
+  actor('pointer', place(POINTER, HIGH_UP), { opens: 'dawn' }),
+  actor('north star', northStar(...POLE_STAR, 9), {
+    opens: { motion: 'swell', after: 1500 },
+    tap: 'swell',
+    pivot: 'middle',
   }),
+  actor(
+    'earth',
+    nightBubble({
+      x: 440,
+      y: 235,
+      width: 165,
+      height: 190,
+      towards: [435, 375],
+      content: [
+        stroke('M0-30V66', COLOURS.gold, 3, { dash: '5 7' }),
+        earth({ y: 24, r: 36 }),
+        northStar(0, -54, 8),
+        stroke('M-50 20Q0 52 50 20l-2 14m2-14l-14-1', COLOURS.white, 4),
+      ],
+    }),
+    { opens: { motion: 'appear', after: 2600 } },
+  ),
+  boOnGround(
+    { x: 150, y: 575, size: 235, pose: 'reach', mood: 'excited', pointAt: POLE_STAR },
+    { tap: 'hop', tapped: { mood: 'proud' } },
+  ),
+  flyingFlit(
+    { x: 420, y: 445, scale: 0.7, mood: 'excited', wings: 'raised', lookAt: POLE_STAR },
+    { tap: 'spin', tapped: { mood: 'laughing' } },
+  ),
 );
+
+const marching: HeroOptions = {
+  x: 365,
+  y: 500,
+  size: 235,
+  pose: 'walk',
+  view: 'side',
+  mood: 'happy',
+  lookAt: [490, 130],
+};
 
 const straightOn = picture(
   polarNight(47),
-  northStar(300, 105, 26),
-  snowfield(300),
-  tracks('M262 610L290 420', 14),
-  tracks('M338 596L310 420', 14),
-  stroke('M215 610L262 470M385 610L338 470', '#8F9FDC', 5),
-  snowyFir(175, 345, 0.45),
-  snowyFir(440, 355, 0.5),
-  snowyFir(100, 450, 0.95),
-  snowyFir(520, 480, 1.1),
-  boOnGround(300, 405, 205, { pose: 'walk', view: 'back' }),
-  stroke('M243 352L262 470M360 347L338 470', COLOURS.orange, 4),
-  tube('M245 490V540M355 490V540', COLOURS.coral, 8, 4),
-  ink.path('M255 462H345L372 520H228Z', COLOURS.wood),
-  pillow({ x: 280, y: 472, scale: 0.55, rotate: -4 }),
-  lamp({ x: 345, y: 440, scale: 0.6, lit: false }),
-  flit({ x: 420, y: 205, scale: 0.55, mood: 'laughing', rotate: 12 }),
+  snowfield(340),
+  snowyFir(130, 375, 0.55),
+  snowyFir(545, 400, 0.8),
+  stroke('M-10 545L330 500', '#A9B8EC', 34),
+  tracks('M-10 538L330 494M0 551L330 507', 9),
+  actor('north star', northStar(490, 130), { tap: 'swell', pivot: 'middle' }),
+  actor(
+    'bo and sled',
+    [
+      sled(
+        [pillow({ x: -28, y: -82, scale: 0.65 }), lamp({ x: 52, y: -128, scale: 0.7, lit: false })],
+        { x: 200, y: 520, scale: 0.7, rotate: -7 },
+        boPoints(marching).otherHand,
+      ),
+      boOnGround(marching, { tap: 'squash', tapped: { mood: 'singing' } }),
+    ],
+    { opens: { motion: 'walk', x: -230, y: 30, ms: 2800 } },
+  ),
+  flyingFlit(
+    { x: 190, y: 265, scale: 0.6, mood: 'talking', lookAt: [365, 320] },
+    { opens: { motion: 'glide', x: -200, y: 20, ms: 2800, sound: null }, tap: 'spin', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const arrival = picture(
   polarNight(48, 30),
   snowfield(410),
   rays({ x: 385, y: 340, colour: LAMPLIGHT, opacity: 0.25 }),
-  logHouse({ x: 385, y: 450, scale: 1.1, snowy: true, blazing: true }),
   flat.path('M297 452H363L400 600H170Z', fade(LAMPLIGHT, 0.9)),
-  boOnGround(150, 565, 290, { pose: 'think', mood: 'shy', look: 'right' }),
-  flit({ x: 175, y: 175, scale: 0.6, mood: 'surprised', look: [1, 0] }),
+  actor('house', logHouse({ x: 385, y: 450, scale: 1.1, snowy: true, blazing: true }), {
+    tap: 'swell',
+    pivot: [385, 450],
+  }),
+  boOnTheMove(
+    { x: 150, y: 565, size: 280, pose: 'think', mood: 'shy', lookAt: [385, 360] },
+    {
+      opens: { motion: 'walk', x: -160 },
+      before: { pose: 'walk', mood: 'curious' },
+      tap: 'squash',
+      tapped: { mood: 'calm' },
+    },
+  ),
+  flyingFlit(
+    { x: 160, y: 185, scale: 0.6, mood: 'surprised', lookAt: [385, 340] },
+    { tap: 'shiver', tapped: { mood: 'dizzy' } },
+  ),
 );
 
 export const pictures: ChapterPictures = {

@@ -77,14 +77,14 @@ export function snowyFir(x: number, y: number, scale = 1): string {
   );
 }
 
-export function lake(y: number): string {
-  const ripples = scatter({ seed: y, count: 16, y: y + 16, height: SIZE - y }).map(
-    (spot) => `M${spot}h${Math.round(14 + (spot[1] - y) / 5)}`,
-  );
+/** The meadow from a hilltop, with the path that crosses it from the front left to the far right. */
+export function longPath(): string {
   return join(
-    forest(y, '#1A2160', 50),
-    flat.rect(0, y, SIZE, SIZE - y, linear(['#4A6BD0', '#22308A'])),
-    stroke(ripples.join(''), '#9DB8FF', 3, { opacity: 0.5 }),
+    forest(325, '#1A2160', 40),
+    ground({ y: 330, colour: '#24606F', roll: 8 }),
+    ground({ y: 410, colour: NIGHT_GRASS, seed: 3 }),
+    flat.path('M20 610Q120 470 330 440T400 380T474 334Q410 352 440 380T380 470T300 610Z', '#8E9CC0'),
+    tufts(470, '#4FA893'),
   );
 }
 
@@ -125,7 +125,7 @@ export function logHouse({ snowy, blazing, ...at }: Placement & { snowy?: boolea
 export function aurora(hem: readonly Point[], colour: string, height = 170): string {
   const columns = hem.slice(1).flatMap(([toX, toY], span) => {
     const [fromX, fromY] = cycle(hem, span);
-    const count = Math.round((toX - fromX) / 10);
+    const count = Math.round((toX - fromX) / 14);
     return times(count, (i): Point => [
       Math.round(fromX + ((toX - fromX) * i) / count),
       Math.round(fromY + ((toY - fromY) * (1 - Math.cos((Math.PI * i) / count))) / 2),
@@ -140,7 +140,7 @@ export function aurora(hem: readonly Point[], colour: string, height = 170): str
   ]);
   const beams = columns.map(([x, y]) => {
     const reach = Math.round(height * between(0.75, 1.1));
-    return tag('rect', { x, y: y - reach, width: 15, height: reach });
+    return tag('rect', { x, y: y - reach, width: 21, height: reach });
   });
   return tag('g', { fill: light }, beams);
 }

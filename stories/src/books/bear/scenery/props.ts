@@ -13,9 +13,11 @@ import {
   radial,
   stroke,
   times,
+  toPlaced,
   tube,
   type Fragment,
   type Placement,
+  type Point,
 } from '../../../kit';
 import { pillow } from '../cast/bo';
 
@@ -64,31 +66,36 @@ export function tableLamps(spots: readonly (readonly [x: number, y: number, scal
   );
 }
 
-/** Stands on x,y with the pillow aboard. Its handle ends at 135,-85. */
-export function wagon(at: Placement): string {
-  return place(
-    [
-      tube('M70-44L135-85', COLOURS.steel, 6, 4),
-      pillow({ x: -22, y: -106, scale: 0.64, rotate: -10 }),
-      lamp({ x: 52, y: -142, scale: 0.62 }),
-      ink.path('M-80-78H80L70-28H-70Z', COLOURS.coral),
-      stroke('M-60-56H60', COLOURS.paper, 6),
-      [-44, 44].map((x) => ink.circle(x, -21, 21, COLOURS.paper) + flat.circle(x, -21, 6, INK)),
-    ],
-    at,
+/** Stands on x,y with the pillow aboard. Its handle runs to `handle`, a point of the picture. */
+export function wagon(at: Placement, handle: Point): string {
+  return (
+    tube(`M${toPlaced([70, -44], at)}L${handle}`, COLOURS.steel, 6, 4) +
+    place(
+      [
+        pillow({ x: -22, y: -106, scale: 0.64, rotate: -10 }),
+        lamp({ x: 52, y: -142, scale: 0.62 }),
+        ink.path('M-80-78H80L70-28H-70Z', COLOURS.coral),
+        stroke('M-60-56H60', COLOURS.paper, 6),
+        [-44, 44].map((x) => ink.circle(x, -21, 21, COLOURS.paper) + flat.circle(x, -21, 6, INK)),
+      ],
+      at,
+    )
   );
 }
 
-/** Stands on x,y. Its seat is at -42 and its rope ends at 170,-70. */
-export function sled(load: Fragment, at: Placement): string {
-  return place(
-    [
-      stroke('M100-34Q140-36 170-70', COLOURS.orange, 5),
-      tube('M-50-34V-6M44-34V-6M-92-6H80Q112-8 100-40', COLOURS.coral, 7, 4),
-      load,
-      ink.rect(-90, -44, 172, 16, COLOURS.wood, { radius: 7 }),
-    ],
-    at,
+/** Stands on x,y. Its seat is at -42. Its rope runs to a `hand` in the picture, or else lies on the snow. */
+export function sled(load: Fragment, at: Placement, hand: Point = toPlaced([150, 0], at)): string {
+  const [x, y] = toPlaced([100, -34], at);
+  return (
+    stroke(`M${x} ${y}Q${(x + hand[0]) / 2} ${Math.max(y, hand[1]) + 4} ${hand}`, COLOURS.orange, 5) +
+    place(
+      [
+        tube('M-50-34V-6M44-34V-6M-92-6H80Q112-8 100-40', COLOURS.coral, 7, 4),
+        load,
+        ink.rect(-90, -44, 172, 16, COLOURS.wood, { radius: 7 }),
+      ],
+      at,
+    )
   );
 }
 
@@ -106,8 +113,8 @@ export function jar(at: Placement): string {
   );
 }
 
-/** Held at x,y, with the middle of the bag 190 above. The `haul` is drawn about that middle. */
-export function net(haul: Fragment, at: Placement): string {
+/** Held at x,y, with the middle of the bag 190 above. */
+export function net(at: Placement): string {
   const bag = 'M-62-30C-70 90 70 90 62-30Z';
   const mesh = times(8, (i) => `M${i * 24 - 130} -30l100 100M${130 - i * 24} -30l-100 100`).join('');
   return place(
@@ -117,7 +124,6 @@ export function net(haul: Fragment, at: Placement): string {
         [
           flat.path(bag, '#8F9BE0', { opacity: 0.55 }),
           tube('M-62-30Q0-62 62-30', COLOURS.gold, 6, 4),
-          haul,
           clip(flat.path(bag), stroke(mesh, COLOURS.paper, 2, { opacity: 0.8 })),
           ink.path(bag, 'none', { width: 4 }),
           tube('M-62-30Q0-10 62-30', COLOURS.gold, 6, 4),
@@ -129,7 +135,7 @@ export function net(haul: Fragment, at: Placement): string {
   );
 }
 
-export function sock(at: Placement): string {
+function sock(at: Placement): string {
   return place(
     [
       ink.path('M-14-36H14V8Q12 34-26 34Q-44 26-30 12L-14 4Z', COLOURS.paper, { width: 4 }),
@@ -139,21 +145,35 @@ export function sock(at: Placement): string {
   );
 }
 
-export function leaf(at: Placement): string {
+function leaf(at: Placement): string {
   return place([ink.path('M0 22Q-32-6 0-38Q32-6 0 22Z', COLOURS.green, { width: 4 }), stroke('M0 34V-18', INK, 3)], at);
 }
 
-/** A rowing boat whose waterline is at x,y. The crew is drawn in the boat's coordinates. */
-export function boat(crew: Fragment, at: Placement): string {
-  return place(
-    [
-      flat.ellipse(0, 4, 175, 20, COLOURS.ice, { opacity: 0.25 }),
-      crew,
-      ink.path('M-150-66Q0-44 160-78Q140-10 100 6H-112Q-144-20-150-66Z', COLOURS.teal),
-      stroke('M-130-42Q0-24 138-50', COLOURS.paper, 7),
-      tube('M-52-78L-130 14', COLOURS.wood, 8, 4),
-      ink.ellipse(-142, 28, 14, 32, COLOURS.wood, { rotate: 40 }),
-    ],
-    at,
+/** The net and its haul, for Bo to wear on his head. */
+export const NET_ON_HEAD = join(
+  tube('M-56 92L-128 150', COLOURS.wood, 6, 3),
+  flat.path('M-58 92C-78-34 78-34 58 92Q0 116-58 92Z', '#C9D0FF', { opacity: 0.3 }),
+  stroke(
+    'M-38 99Q-50 30-14-1M-13 104Q-18 40-4-2M13 104Q18 40 4-2M38 99Q50 30 14-1M-44 20Q0 32 44 20M-57 44Q0 58 57 44M-60 69Q0 86 60 69',
+    COLOURS.paper,
+    1.2,
+    { opacity: 0.75 },
+  ),
+  ink.path('M-58 92C-78-34 78-34 58 92', 'none', { width: 2.5 }),
+  tube('M-58 92Q0 118 58 92', COLOURS.gold, 4, 2.5),
+  leaf({ x: 26, y: -6, scale: 0.5, rotate: 40 }),
+  sock({ x: -38, y: 14, scale: 0.6, rotate: 40 }),
+);
+
+/** An apple, a pea and a crumb, each on its spot. */
+export function smallerAndSmaller(apple: Point, pea: Point, crumb: Point): string {
+  const fruit = [
+    leaf({ x: 14, y: -38, scale: 0.4, rotate: 50 }),
+    ink.path('M0-22C40-46 48 36 0 30C-48 36-40-46 0-22V-36', COLOURS.coral, { width: 4 }),
+  ];
+  return join(
+    place(fruit, { x: apple[0], y: apple[1] }),
+    ink.circle(...pea, 14, COLOURS.green, { width: 4 }),
+    place(ink.path('M-6-3l6-4 7 4-2 8-9 1Z', '#F6DAB0', { width: 2 }), { x: crumb[0], y: crumb[1] }),
   );
 }

@@ -1,6 +1,7 @@
 import {
   COLOURS,
   cycle,
+  dots,
   dottedTrail,
   flat,
   glow,
@@ -31,7 +32,7 @@ const DIPPER: readonly Point[] = [
   [106, -4],
 ];
 /** Where the two stars at the end of the pan point, in the same coordinates. */
-const POLE: Point = [172, -278];
+export const POLE: Point = [161, -264];
 const HANDLE = 'M-158-49L-89-51L-50-27L0 0';
 const PAN = 'M0 0L11 45L95 48L106-4Z';
 const CHALK = '#A9E4FF';
@@ -51,16 +52,44 @@ export function dipper(imagined: Fragment, at: Placement): string {
 
 export const AS_LINES = stroke(HANDLE + PAN, CHALK, 3);
 
+/** Round and goggle-eyed, so that it worries Bo and not the reader. */
 export const AS_MONSTER = join(
+  dots(
+    [
+      [-84, -62],
+      [-42, -44],
+      [2, -38],
+      [46, -52],
+    ],
+    '#F08CD8',
+    26,
+  ),
   flat.path(
-    'M-172-52L-92-66L-78-88L-60-54L-38-68L-30-36L-4-54L4-24L26-56L42-26L56-62L72-30L150-34L158-4L84 20L146 42L128 66L96 66L92 92H70L66 68H36L30 92H8L2 50Q-40-4-92-38Z',
-    '#8B3FA8',
+    'M-170-50Q-110-74-62-50Q-20-28 10-34Q70-70 128-40Q168-20 156 4Q130 18 92 20Q116 44 146 42Q140 72 98 70Q104 94 70 92L66 70H38Q42 94 6 92L2 50Q-40-4-92-36Q-140-34-170-50Z',
+    '#9A4FBA',
     { stroke: '#F08CD8', width: 3.5 },
   ),
-  flat.path('M100 15l12 14 4-19 13 14 4-19 14 15 6-23ZM104 27l16-2 1 8 14-9 5 16Z', COLOURS.white),
-  flat.circle(70, -6, 12, COLOURS.gold),
-  flat.circle(72, -3, 5, INK),
-  stroke('M54-24L86-12', INK, 5),
+  dots(
+    [
+      [72, -42],
+      [104, -48],
+    ],
+    COLOURS.white,
+    32,
+  ),
+  dots(
+    [
+      [77, -37],
+      [106, -41],
+    ],
+    INK,
+    12,
+  ),
+);
+
+export const TEETH = flat.path(
+  'M100 19q8 22 15-2q9 22 15-3q10 20 14-5q12 16 12-5ZM108 33q14-14 14 7q12-16 12 3q12-18 12-1Q124 46 108 33Z',
+  COLOURS.white,
 );
 
 export const AS_DUCK = join(
@@ -102,18 +131,23 @@ export const SAUCEPAN = join(
   tube('M-4-1L110-4', '#E9EDFA', 5, 3.5),
 );
 
-export function northStar(x: number, y: number, r = 22): string {
-  return glow(x, y, r * 3, COLOURS.ice, 0.7) + sparkle(x, y, r, COLOURS.white);
+/** No brighter than the Dipper's stars, so a ring picks it out. */
+export function northStar(x: number, y: number, r = 11): string {
+  return join(
+    glow(x, y, r * 2, COLOURS.ice),
+    sparkle(x, y, r, COLOURS.white),
+    flat.circle(x, y, r * 2.4, 'none', { stroke: COLOURS.gold, width: 3, dash: '7 7' }),
+  );
 }
 
-export const AS_POINTER = join(AS_LINES, dottedTrail(`M106-4L${POLE}`, COLOURS.gold), northStar(...POLE));
+export const POINTER = dottedTrail('M109-20L153-226', COLOURS.gold, 7);
 
 /** The arcs that stars seem to draw round the pole as Earth turns. */
-export function starTrails(pole: Point, count: number): string {
+export function starTrails(pole: Point, count: number, reach = 400): string {
   const between = randomFrom('trails');
   return join(
     times(count, (i) => {
-      const r = Math.round(48 + (i * 400) / count);
+      const r = Math.round(48 + (i * reach) / count);
       const start = i * 137.5 + between(0, 20);
       const [from, to] = [polar(start + 48, r, pole).map(Math.round), polar(start, r, pole).map(Math.round)];
       const colour = cycle([CHALK, COLOURS.gold, COLOURS.lilac, COLOURS.paper], i);
