@@ -32,7 +32,7 @@ const SEVEN_SPOTS: Point[] = [
 const HEAD: Point = [34, -58];
 const DROOPING: FaceMood[] = ['sad', 'crying', 'worried', 'sleepy', 'asleep'];
 
-export interface PolkaOptions extends Placement {
+interface PolkaOptions extends Placement {
   mood: FaceMood;
   /** She turns towards it, or looks over her shoulder if `flip` says otherwise. */
   lookAt?: Point;

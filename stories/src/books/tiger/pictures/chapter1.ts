@@ -30,7 +30,7 @@ import {
 import type { ChapterPictures } from '../../book';
 import { polka } from '../cast/polka';
 import { drawTavi, faceOf, SCARF_RED, tavi, taviFace, type TaviOptions } from '../cast/tavi';
-import { cloudBank, cloudWall, rope, RUST, wigglyJupiter } from '../scenery/clouds';
+import { cloudBank, cloudWall, RUST, wigglyJupiter } from '../scenery/clouds';
 import { card, floor, leaves, polkasRocket, snapshot, spottyWall, table } from '../scenery/home';
 import { camera, comb, mirror } from '../scenery/tools';
 
@@ -109,9 +109,14 @@ const stripesInTheSky = picture(
     { tap: 'hop', tapped: { mood: 'excited' } },
   ),
   shadow(455, 540, 160),
-  tavi(startled, { opens: { motion: 'hop', after: 900 }, tap: 'shiver', tapped: { mood: 'shouting' } }),
+  tavi(startled, {
+    opens: { motion: 'squash', after: 600, ms: 400 },
+    before: { pose: 'wave', mood: 'proud' },
+    tap: 'shiver',
+    tapped: { mood: 'shouting' },
+  }),
   actor('comb', comb({ x: 318, y: 528, rotate: 70 }), {
-    opens: { motion: 'fall', x: 26, y: -160, turn: -70, after: 1000 },
+    opens: { motion: 'fall', x: 26, y: -135, turn: -70, after: 1000 },
     tap: 'wiggle',
     pivot: [318, 528],
   }),
@@ -129,7 +134,6 @@ const offTheyZoom = picture(
   actor(
     'flight',
     [
-      rope('M225 325Q90 300 150 420'),
       character(
         'rocket',
         polkasRocket,

@@ -101,7 +101,7 @@ const noGround = picture(
   tavi(
     { x: 242, y: 400, size: 220, helmet: true, pose: 'float', mood: 'curious', grip: [340, 420], lookAt: [330, 560] },
     {
-      opens: { motion: 'glide', y: -110, ms: 2400 },
+      opens: { motion: 'glide', y: -64, ms: 2400 },
       before: { mood: 'determined' },
       tap: { motion: 'lunge', y: 36 },
       tapped: { mood: 'surprised' },
@@ -254,7 +254,7 @@ const nobody = picture(
   polka(
     { x: 450, y: 490, scale: 1.1, mood: 'happy', flying: true, lookAt: [250, 260], reachFor: [372, 400] },
     {
-      opens: { motion: 'glide', x: 200, y: 20, after: 1400, ms: 1400, sound: null },
+      opens: { motion: 'glide', x: 270, y: 20, after: 1400, ms: 1400, sound: null },
       tap: { motion: 'lunge', x: -22, y: -16, sound: 'twinkle' },
       tapped: { mood: 'calm' },
     },

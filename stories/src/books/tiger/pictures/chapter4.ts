@@ -1,5 +1,6 @@
 import {
   actor,
+  character,
   COLOURS,
   cycle,
   flat,
@@ -26,7 +27,7 @@ import {
 import type { ChapterPictures } from '../../book';
 import { polka } from '../cast/polka';
 import { drawTavi, OUTSIDE, tavi, taviFace, type TaviOptions } from '../cast/tavi';
-import { drawWoolly, woolly } from '../cast/woolly';
+import { drawWoolly, woolly, type WoollyOptions } from '../cast/woolly';
 import { card } from '../scenery/home';
 import { callisto, europa, ganymede, io, moonRing, moonTop, tomatoMoon, volcano } from '../scenery/moons';
 import { pizza } from '../scenery/tools';
@@ -66,7 +67,7 @@ const arriving: TaviOptions = {
   mood: 'curious',
   lookAt: [370, 370],
 };
-const theSnorer = picture(
+const neverFive = picture(
   sky('night'),
   stars({ seed: 'snore' }),
   jupiter({ x: 40, y: 130, r: 130, rotate: 10 }),
@@ -78,7 +79,12 @@ const theSnorer = picture(
   ),
   moonTop(470),
   shadow(430, 502, 240),
-  woolly(
+  character(
+    'woolly',
+    (options: WoollyOptions) => [
+      drawWoolly(options),
+      options.mood === 'sleepy' && sleepMarks({ x: 450, y: 285, scale: 0.8 }),
+    ],
     { x: 415, y: 386, scale: 1.2, mood: 'sleepy' },
     {
       opens: { motion: 'hold', ms: 3000, sound: null },
@@ -86,7 +92,6 @@ const theSnorer = picture(
       tap: { motion: 'squash', sound: 'hum' },
     },
   ),
-  sleepMarks({ x: 450, y: 285, scale: 0.8 }),
   shadow(150, 520, 130),
   tavi(arriving, { tap: 'wiggle', tapped: { mood: 'giggling' } }),
   polka(
@@ -366,5 +371,5 @@ const aSecret = picture(
 
 export const pictures: ChapterPictures = {
   cover,
-  pages: [theSnorer, pictureMe, babyTavi, likeAPizza, fourMoons, five, pastNinety, aSecret],
+  pages: [neverFive, pictureMe, babyTavi, likeAPizza, fourMoons, five, pastNinety, aSecret],
 };

@@ -4,8 +4,8 @@ import {
   flat,
   glow,
   heart,
-  INK,
   ink,
+  INK,
   jupiter,
   picture,
   questionMark,
@@ -87,7 +87,7 @@ const lookingEverywhere = picture(
   woolly(
     { x: 425, y: 368, scale: 1.05, rotate: 30, mood: 'surprised', lookAt: [250, 430] },
     {
-      opens: { motion: 'glide', turn: -30, after: 1200, ms: 1100, sound: 'boing' },
+      opens: { motion: 'glide', x: 40, turn: -30, after: 1200, ms: 1100, sound: 'boing' },
       before: { mood: 'sleepy' },
       tap: { motion: 'lunge', turn: 9, sound: 'giggle' },
       tapped: { mood: 'giggling' },
