@@ -145,7 +145,7 @@ test('a catch, a hint and each turn of a download reach the live region', async 
   const hears = (...lines) => expect.poll(() => heard).toEqual(expect.arrayContaining(lines));
 
   await tap(page, 'row-1');
-  await hears('You caught a hero! A new chapter for Tavi the Tiger');
+  await hears(expect.stringMatching(/^You caught a hero! \w+ brought you a chapter of Tavi’s book/));
 
   await tap(page, 'say-hello', 'back', 'tab-play', 'free-game-4');
   await page.getByTestId('card-0').waitFor();
