@@ -1,4 +1,20 @@
-import { COLOURS, dots, flat, ink, INK, place, stroke, tube, type Fragment, type Placement } from '../../../kit';
+import { blinking } from '../../../heroes/rig/blinking';
+import {
+  actor,
+  COLOURS,
+  dots,
+  flat,
+  ink,
+  INK,
+  place,
+  stroke,
+  thoughtBubble,
+  tube,
+  type Bubble,
+  type Fragment,
+  type Placement,
+  type Point,
+} from '../../../kit';
 
 const SCALES = '#6FD37F';
 const THIN = { width: 4 };
@@ -22,14 +38,7 @@ export function dragon({
       ? ink.path('M-18-48c-16-18 2-28 8-16c0-22 22-20 18-2c14-12 24 6 8 18Z', COLOURS.coral, THIN)
       : ink.path('M-18-44l-6-24l18 16M2-52l6-20l10 24', COLOURS.gold, THIN),
     ink.path('M-24-26C-26-60 18-62 24-38C62-44 64-2 30-2H0Q-24-2-24-26Z', SCALES, THIN),
-    dots(
-      [
-        [-6, -34],
-        [10, -37],
-      ],
-      INK,
-      8,
-    ),
+    blinking(stroke('M-6-34h.1M10-37h.1', INK, 8), stroke('M-10-34h8M6-37h8', INK, 3)),
     dots(
       [
         [38, -28],
@@ -44,6 +53,15 @@ export function dragon({
     holding && [place(holding, { x: 58, y: 22 }), tube('M22 18L54 24', SCALES, 9, 4)],
   ];
   return place(parts, at);
+}
+
+/** A thought that pops out of someone's head, `after` so many milliseconds. */
+export function imagined(bubble: Bubble & { towards: Point }, after: number): string {
+  return actor('thought', thoughtBubble(bubble), {
+    opens: { motion: 'appear', after },
+    tap: 'wiggle',
+    pivot: bubble.towards,
+  });
 }
 
 export function paintbrush(at: Placement): string {

@@ -1,5 +1,7 @@
-import { heroHead } from '../../../heroes';
 import {
+  actor,
+  character,
+  clip,
   cloud,
   crater,
   dottedTrail,
@@ -10,19 +12,16 @@ import {
   picture,
   place,
   questionMark,
-  shadow,
   simpleFace,
   sleepMarks,
   sparkle,
-  speechBubble,
   stroke,
-  thoughtBubble,
   times,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { bolt } from '../cast/bolt';
-import { dragon } from '../cast/dragon';
-import { juno } from '../cast/juno';
+import { dragon, imagined } from '../cast/dragon';
+import { juno, junoPoints, stillJuno, type JunoOptions } from '../cast/juno';
 import { feather, trail, treads } from '../scenery/clues';
 import { everest, pointyVolcano, shieldVolcano } from '../scenery/landmarks';
 import { boulder, cover, dustPuff, landscape, smallSun } from '../scenery/mars';
@@ -30,17 +29,26 @@ import { magnifier, peaCan, poster } from '../scenery/props';
 
 const settingOut = picture(
   landscape({ light: 'morning', horizon: 370, seed: 21 }),
-  trail([400, 520], [590, 390]),
-  bolt({ x: 125, y: 490, scale: 0.85, look: [1, -0.5] }),
-  juno({ x: 295, y: 540, size: 240, pose: 'point', look: 'right' }),
-  thoughtBubble({
-    x: 385,
-    y: 165,
-    width: 240,
-    height: 165,
-    towards: [340, 282],
-    content: [pointyVolcano({ x: 42, y: 58, scale: 0.95 }), dragon({ x: -50, y: 10, scale: 0.68 })],
-  }),
+  trail([410, 520], [590, 390]),
+  bolt(
+    { x: 130, y: 480, scale: 0.8, mood: 'curious', lookAt: [370, 180] },
+    { opens: { motion: 'glide', x: -150, sound: null }, tap: 'squash', tapped: { mood: 'deadpan' } },
+  ),
+  juno(
+    { x: 310, y: 540, size: 235, pose: 'walk', view: 'side', mood: 'excited', pointAt: [560, 400] },
+    { opens: { motion: 'walk', x: -130 }, tap: 'wiggle', tapped: { mood: 'proud' } },
+  ),
+  imagined(
+    {
+      x: 385,
+      y: 160,
+      width: 240,
+      height: 160,
+      towards: [356, 272],
+      content: [pointyVolcano({ x: 42, y: 58, scale: 0.95 }), dragon({ x: -50, y: 10, scale: 0.68 })],
+    },
+    1800,
+  ),
   boulder(40, 600, 70, 'morning'),
 );
 
@@ -51,131 +59,255 @@ const longWalk = picture(
     bare: true,
     slope: 4,
     beyond: [
-      dottedTrail('M60 210Q300 0 540 190', '#FFFFFF'),
-      place([smallSun(140, 152), smallSun(300, 100)], { opacity: 0.4 }),
-      smallSun(460, 138),
+      dottedTrail('M40 230Q300-10 560 200', '#FFFFFF'),
+      [
+        [140, 154],
+        [300, 102],
+      ].map(([x = 0, y = 0]) => flat.circle(x, y, 20, '#FFFFFF', { opacity: 0.6 })),
+      actor('sun', smallSun(470, 140), { opens: { motion: 'glide', x: -170, y: -38, ms: 3000, sound: null } }),
     ],
   }),
-  treads('M-10 502L120 490', 12),
-  bolt({ x: 125, y: 490, scale: 0.85, rotate: -4, mood: 'deadpan', look: [1, -1], hand: [106, -190] }),
-  juno({ x: 395, y: 650, size: 390, pose: 'walk', mood: 'sleepy', look: 'up' }),
-  sparkle(314, 256, 20, '#FFFFFF'),
-  sparkle(488, 264, 20, '#FFFFFF'),
+  treads('M-10 512L120 502', 12),
+  bolt(
+    { x: 150, y: 505, scale: 0.95, rotate: -4, mood: 'deadpan', lookAt: [380, 260], claw: [268, 318] },
+    {
+      opens: { motion: 'glide', x: -120, y: 8, ms: 2600, sound: null },
+      before: { claw: undefined },
+      tap: 'squash',
+      tapped: { mood: 'giggling' },
+    },
+  ),
+  juno(
+    { x: 385, y: 535, size: 285, pose: 'slump', mood: 'sleepy', look: 'up' },
+    {
+      opens: { motion: 'walk', x: -120, y: 8, ms: 2600 },
+      before: { pose: 'walk', view: 'threeQuarter', look: 'right' },
+      tap: 'squash',
+      tapped: { mood: 'grumpy' },
+    },
+  ),
+  actor('points', [sparkle(388, 238, 17, '#FFFFFF'), sparkle(490, 282, 17, '#FFFFFF')], {
+    idle: 'shimmer',
+    opens: { motion: 'dawn', after: 2600, ms: 600 },
+  }),
 );
 
 const posters = picture(
   landscape({ horizon: 340, seed: 23, bare: true, slope: 3 }),
-  poster({ x: 30, y: 375, scale: 0.4 }),
-  poster({ x: 580, y: 360, scale: 0.4, rotate: 8 }),
-  bolt({ x: 110, y: 490, scale: 0.8, mood: 'deadpan', look: [1, 0] }),
-  poster({ x: 135, y: 335, scale: 0.45, rotate: -6 }),
-  poster({ x: 392, y: 540, scale: 1.12, rotate: 24 }),
-  juno({ x: 305, y: 545, size: 235, pose: 'point', mood: 'determined', look: 'right' }),
-  dustPuff({ x: 400, y: 545, scale: 0.6 }),
-  thoughtBubble({
-    x: 310,
-    y: 145,
-    width: 230,
-    height: 145,
-    towards: [305, 262],
-    content: dragon({ x: -14, y: 4, scale: 0.8, rotate: 8, holding: pointyVolcano({ x: 18, y: -4, scale: 0.66 }) }),
+  actor('far posters', [poster({ x: 30, y: 380, scale: 0.4 }), poster({ x: 205, y: 352, scale: 0.45, rotate: -6 })], {
+    opens: 'appear',
   }),
+
+  bolt(
+    { x: 120, y: 505, scale: 0.8, mood: 'deadpan', lookAt: [320, 360] },
+    { tap: 'shiver', tapped: { mood: 'talking' } },
+  ),
+  actor('poster', poster({ x: 392, y: 550, scale: 1.3, rotate: 25 }), {
+    opens: { motion: 'squash', after: 500, sound: 'bump' },
+    tap: { motion: 'wiggle', sound: 'boing' },
+  }),
+  juno(
+    { x: 338, y: 545, size: 225, pose: 'push', view: 'side', mood: 'cross', grip: [424, 478], lookAt: [470, 360] },
+    {
+      opens: { motion: 'squash', after: 500, sound: null },
+      before: { mood: 'straining' },
+      tap: 'squash',
+      tapped: { mood: 'shouting' },
+    },
+  ),
+  dustPuff({ x: 402, y: 556, scale: 0.6 }),
+  imagined(
+    {
+      x: 300,
+      y: 160,
+      width: 230,
+      height: 145,
+      towards: [330, 278],
+      content: dragon({ x: -14, y: 4, scale: 0.8, rotate: 8, holding: pointyVolcano({ x: 18, y: -4, scale: 0.66 }) }),
+    },
+    1500,
+  ),
 );
 
 const underBolt = picture(
-  landscape({ light: 'morning', horizon: 300, seed: 24, bare: true, slope: 3 }),
-  poster({ x: 510, y: 330, scale: 0.6, rotate: 6 }),
-  bolt({ x: 215, y: 510, scale: 1.4, rear: 24, mood: 'deadpan', look: [1, 1], nod: 30 }),
-  juno({
-    x: 420,
-    y: 530,
-    size: 260,
-    pose: 'point',
-    mood: 'curious',
-    look: 'left',
-    flip: true,
-    tilt: -24,
-    holding: magnifier({ rotate: 84 }),
-  }),
-  questionMark({ x: 400, y: 190, rotate: 10 }),
-  boulder(570, 570, 80, 'morning'),
+  landscape({ light: 'morning', horizon: 280, seed: 24, bare: true, slope: 3 }),
+  poster({ x: 400, y: 285, scale: 0.5, rotate: 6 }),
+  boulder(500, 305, 52, 'morning'),
+  dottedTrail('M556 312Q590 380 540 420'),
+  bolt(
+    { x: 190, y: 505, scale: 1.2, rear: 30, mood: 'deadpan', lookAt: [370, 420], nod: 34 },
+    {
+      opens: { motion: 'squash', after: 900 },
+      before: { rear: 0, nod: 12, mood: 'surprised' },
+      tap: 'wiggle',
+      tapped: { mood: 'giggling' },
+    },
+  ),
+  juno(
+    {
+      x: 415,
+      y: 535,
+      size: 255,
+      pose: 'lieOnTummy',
+      view: 'side',
+      mood: 'curious',
+      lookAt: [200, 480],
+      holding: magnifier({ rotate: 84, scale: 1.05 }),
+    },
+    {
+      opens: { motion: 'glide', x: 90, ms: 1400, sound: 'patter' },
+      tap: { motion: 'lunge', x: -24, ms: 900 },
+      tapped: { mood: 'thinking' },
+    },
+  ),
+  questionMark({ x: 300, y: 200, rotate: 10 }),
 );
 
 const runawayPeas = picture(
-  landscape({ horizon: 340, seed: 25, bare: true, slope: 8, beyond: smallSun(160, 150) }),
-  bolt({ x: 225, y: 395, scale: 0.75, rotate: -7, flip: true, mood: 'thinking', look: [1, 1], hand: [110, -60] }),
+  landscape({ horizon: 340, seed: 25, bare: true, slope: 7, beyond: smallSun(160, 150) }),
+  bolt(
+    { x: 240, y: 400, scale: 0.72, rotate: -7, flip: true, mood: 'talking', lookAt: [135, 485], claw: [150, 372] },
+    { tap: 'squash', tapped: { mood: 'deadpan' } },
+  ),
   flat.path('M350 452L540 428L590 500L360 530Z', '#FFFBEF'),
   stroke('M400 448l18 72M450 442l26 70M500 436l34 70M356 478l198-26M360 506l212-28', '#FF6F61', 9, { opacity: 0.6 }),
-  juno({ x: 425, y: 495, size: 240, pose: 'reach', mood: 'surprised', look: 'left', flip: true, tilt: -14 }),
-  dottedTrail('M350 500Q310 450 280 506Q240 460 200 500'),
-  shadow(135, 535, 110),
-  peaCan({ x: 135, y: 485, rotate: -62, scale: 1.2 }),
-  stroke('M84 440q26-26 62-22M190 520q-10 14-24 18', '#FFFFFF', 5),
+  dottedTrail('M345 514L205 534'),
+  actor('peas', peaCan({ x: 135, y: 495, rotate: -62, scale: 1.05 }), {
+    opens: { motion: 'glide', x: 190, y: -26, turn: 540, ms: 2200, sound: 'patter' },
+    tap: 'spin',
+    pivot: 'middle',
+  }),
+  juno(
+    { x: 430, y: 495, size: 240, pose: 'sit', mood: 'calling', reachFor: [135, 470], tilt: -9 },
+    {
+      opens: { motion: 'hop', after: 500, sound: null },
+      before: { mood: 'calm', reachFor: undefined, flip: true, view: 'threeQuarter' },
+      tap: 'shiver',
+      tapped: { mood: 'shouting' },
+    },
+  ),
 );
 
 const aboveTheClouds = picture(
   landscape({ light: 'high', horizon: 230, seed: 26, bare: true }),
-  [crater(120, 290, 26, '#D9714F'), crater(330, 275, 16, '#D9714F'), crater(240, 390, 30, '#D9714F')],
+  [crater(120, 280, 26, '#D9714F'), crater(330, 275, 16, '#D9714F'), crater(180, 460, 30, '#D9714F')],
   flat.rect(0, 228, 600, 372, '#FBD5AE', { opacity: 0.45 }),
-  times(4, (i) => cloud({ x: 40 + i * 165, y: 300 + (i % 2) * 18, scale: 0.5, opacity: 0.9 })),
-  [cloud({ x: 100, y: 400, scale: 1.1 }), cloud({ x: 270, y: 370, scale: 0.75 }), cloud({ x: 540, y: 390 })],
-  ink.path('M-10 540Q260 470 610 430V610H-10Z', '#C95C3C'),
-  treads('M0 560Q120 530 220 528', 12),
-  bolt({ x: 255, y: 535, scale: 0.75, fromBehind: true, flip: true, rotate: -5 }),
-  juno({ x: 425, y: 545, size: 260, pose: 'cheer', view: 'back' }),
-  exclamationMark({ x: 425, y: 180, scale: 1.1 }),
+  times(4, (i) => cloud({ x: 40 + i * 165, y: 300 + (i % 2) * 18, scale: 0.4, opacity: 0.9 })),
+  actor('clouds', [cloud({ x: 105, y: 420, scale: 1 }), cloud({ x: 160, y: 345, scale: 0.55 })], {
+    idle: 'drift',
+    opens: { motion: 'glide', x: -120 },
+    tap: 'swell',
+  }),
+  ink.path('M-10 520Q260 486 610 456V610H-10Z', '#C95C3C'),
+  treads('M0 565Q150 548 260 540', 12),
+  bolt(
+    { x: 485, y: 505, scale: 0.76, flip: true, rotate: -6, mood: 'proud', lookAt: [200, 400] },
+    { tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+  juno(
+    { x: 315, y: 540, size: 250, view: 'side', mood: 'surprised', pointAt: [110, 480], lookAt: [110, 430] },
+    {
+      opens: { motion: 'hop', after: 900, ms: 600 },
+      before: { pose: 'shrug', mood: 'thinking', pointAt: undefined, lookAt: [520, 360] },
+      tap: 'shiver',
+      tapped: { mood: 'wonder' },
+    },
+  ),
+  actor('surprise', exclamationMark({ x: 300, y: 180, scale: 1.2, rotate: -12 }), {
+    opens: { motion: 'appear', after: 1500 },
+  }),
 );
 
+/** Two of Earth's highest mountain, one on the other, still fall short of the volcano's top. */
+const twiceAsTall = [
+  ink.circle(0, 0, 88, '#FFF0CE'),
+  clip(
+    flat.circle(0, 0, 86),
+    ink.path('M-100-46L0-58L100-46V100H-100Z', '#F59B62', { width: 4 }),
+    flat.rect(-90, 56, 180, 40, '#A8472F'),
+  ),
+  everest({ y: 56, scale: 0.62 }),
+  everest({ y: 7, scale: 0.62 }),
+  earth({ x: 66, y: 56, r: 24 }),
+];
+
+// They are a speck on it, so a circle shows them close up.
 const wholeVolcano = picture(
-  landscape({ light: 'high', horizon: 390, seed: 27, bare: true }),
-  shieldVolcano({ x: 300, y: 440 }),
-  [cloud({ x: 40, y: 392, scale: 0.6 }), cloud({ x: 565, y: 384, scale: 0.55 })],
-  dottedTrail('M130 410Q150 380 190 346'),
-  bolt({ x: 190, y: 342, scale: 0.3, mood: 'excited', rotate: -12 }),
-  juno({ x: 245, y: 322, size: 70, pose: 'cheer', mood: 'laughing' }),
-  speechBubble({
-    x: 310,
-    y: 155,
-    width: 170,
-    height: 160,
-    towards: [262, 246],
-    content: heroHead('fox', { x: 0, y: 4, size: 116, helmet: true, mood: 'wonder' }),
+  landscape({ light: 'high', horizon: 424, seed: 27, bare: true }),
+  actor('volcano', shieldVolcano({ x: 300, y: 366 }), {
+    opens: { motion: 'glide', scale: 1.7, ms: 2200 },
+    pivot: [215, 392],
   }),
-  ink.circle(420, 462, 60, '#DDF3FF'),
-  everest({ x: 420, y: 490, scale: 0.78 }),
-  earth({ x: 472, y: 504, r: 22 }),
+  actor(
+    'clouds',
+    [
+      cloud({ x: 50, y: 462, scale: 0.55 }),
+      cloud({ x: 190, y: 502, scale: 0.45 }),
+      cloud({ x: 400, y: 506, scale: 0.5 }),
+      cloud({ x: 550, y: 460, scale: 0.55 }),
+    ],
+    { idle: 'drift' },
+  ),
+  ink.path('M172 322L215 392L250 322Z', '#FFF0CE'),
+  ink.circle(210, 215, 125, '#FFF0CE'),
+  flat.path('M115 292L312 282A122.5 122.5 0 0 1 115 292Z', '#F59B62'),
+  bolt(
+    { x: 165, y: 296, scale: 0.5, mood: 'excited', lookAt: [255, 200] },
+    { tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
+  juno(
+    { x: 255, y: 298, size: 135, pose: 'cheer', mood: 'wonder', lookAt: [160, 240] },
+    { opens: { motion: 'hop', after: 2100 }, tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
+  actor('mountains', place(twiceAsTall, { x: 434, y: 250 }), {
+    opens: { motion: 'appear', after: 2900 },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
 );
+
+const CATCHING: JunoOptions = {
+  x: 175,
+  y: 550,
+  size: 275,
+  pose: 'stand',
+  mood: 'curious',
+  reachFor: [300, 430],
+  lookAt: [310, 390],
+};
+const [featherX, featherY] = junoPoints(CATCHING).hand;
 
 const theFeather = picture(
-  landscape({ light: 'high', horizon: 310, seed: 28, bare: true }),
-  crater(400, 370, 210, '#D9714F', 0.24),
-  simpleFace({ x: 400, y: 368, mood: 'sleepy', scale: 1.3 }),
-  sleepMarks({ x: 462, y: 338, scale: 0.8 }),
-  bolt({ x: 480, y: 560, scale: 0.62, flip: true, mood: 'deadpan', look: [1, 0] }),
-  juno({
-    x: 180,
-    y: 570,
-    size: 290,
-    pose: 'point',
-    mood: 'determined',
-    look: 'right',
-    holding: feather({ x: 28, y: -44, rotate: 32, scale: 1.1 }),
+  landscape({ light: 'high', horizon: 300, seed: 28, bare: true }),
+  crater(450, 352, 170, '#D9714F', 0.24),
+  character(
+    'volcano',
+    simpleFace,
+    { x: 440, y: 348, mood: 'asleep', scale: 1.05 },
+    { tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'sleepy' } },
+  ),
+  actor('snores', sleepMarks({ x: 490, y: 320, scale: 0.7 }), { idle: 'float' }),
+  bolt(
+    { x: 455, y: 570, scale: 0.85, flip: true, mood: 'deadpan', lookAt: [200, 380] },
+    { tap: 'shiver', tapped: { mood: 'giggling' } },
+  ),
+  juno(CATCHING, { tap: 'squash', tapped: { mood: 'determined' } }),
+  actor('feather', feather({ x: featherX + 24, y: featherY - 40, rotate: 32 }), {
+    opens: { motion: 'glide', x: 130, y: -200, turn: -110 },
+    pivot: 'middle',
   }),
-  thoughtBubble({
-    x: 350,
-    y: 160,
-    width: 230,
-    height: 165,
-    towards: [246, 262],
-    content: dragon({ chicken: true, y: 6 }),
-  }),
+  imagined(
+    { x: 350, y: 160, width: 220, height: 160, towards: [256, 268], content: dragon({ chicken: true, y: 6 }) },
+    2200,
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
     { light: 'high' },
-    shieldVolcano({ x: 300, y: 550 }),
-    juno({ x: 300, y: 440, size: 310, pose: 'shrug', mood: 'curious' }),
+    shieldVolcano({ x: 300, y: 415 }),
+    stillJuno({ x: 250, y: 530, size: 370, pose: 'shrug', mood: 'curious', lookAt: [600, 200] }),
+    questionMark({ x: 500, y: 200, scale: 2, rotate: 12 }),
   ),
   pages: [settingOut, longWalk, posters, underBolt, runawayPeas, aboveTheClouds, wholeVolcano, theFeather],
 };

@@ -1,172 +1,292 @@
 import {
+  actor,
   dottedTrail,
   glow,
   picture,
-  place,
   polar,
   questionMark,
   shadow,
   sparkle,
-  speechBubble,
-  speedLines,
+  spell,
   stroke,
-  thoughtBubble,
   times,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { bolt } from '../cast/bolt';
-import { blueCrayon, dragon } from '../cast/dragon';
-import { juno } from '../cast/juno';
+import { blueCrayon, dragon, imagined } from '../cast/dragon';
+import { juno, stillJuno } from '../cast/juno';
 import { drawing, skate, trail } from '../scenery/clues';
-import { blueSun, cover, dustPuff, gust, landscape, smallSun, soilFromAbove, twinRocks } from '../scenery/mars';
+import { blueSun, cover, dustPuff, gust, landscape, seat, smallSun, soilFromAbove, twinRocks } from '../scenery/mars';
 import { magnifier } from '../scenery/props';
 
 const sweptAway = picture(
   landscape({ light: 'windy', horizon: 370, seed: 41 }),
-  place(trail([20, 570], [330, 520], { count: 5, far: 0.7 }), { opacity: 0.4 }),
-  dustPuff({ x: 290, y: 540, scale: 1.4 }),
+  actor('footprints', trail([500, 530], [600, 500], { count: 2, near: 0.7, far: 0.6 }), {
+    opens: { motion: 'hold', ms: 1000, sound: null },
+    before: trail([100, 575], [640, 490], { count: 10, far: 0.7 }),
+  }),
+  bolt(
+    { x: 115, y: 480, scale: 0.72, mood: 'surprised', lookAt: [425, 205] },
+    {
+      opens: { motion: 'shiver', after: 300, sound: null },
+      before: { mood: 'straining' },
+      tap: 'shiver',
+      tapped: { mood: 'dizzy' },
+    },
+  ),
+  juno(
+    { x: 300, y: 505, size: 225, pose: 'reach', mood: 'surprised', lookAt: [425, 205] },
+    {
+      opens: { motion: 'shiver', after: 500, sound: null },
+      before: { pose: 'cower', mood: 'straining' },
+      tap: 'hop',
+      tapped: { mood: 'calling' },
+    },
+  ),
+  actor('wind', [gust({ x: 470, y: 455, scale: 0.7 }), dustPuff({ x: 470, y: 530, scale: 1.5 })], {
+    opens: { motion: 'glide', x: -520 },
+  }),
   gust({ x: 190, y: 160 }),
-  gust({ x: 480, y: 470, scale: 0.8 }),
-  bolt({ x: 105, y: 500, scale: 0.72, mood: 'surprised', nod: 14, look: [1, -1] }),
-  juno({ x: 275, y: 500, size: 230, pose: 'reach', mood: 'surprised', look: 'right' }),
-  drawing({ x: 425, y: 205, rotate: 14 }),
+  actor('drawing', drawing({ x: 420, y: 195, rotate: 14, scale: 0.9 }), {
+    idle: 'float',
+    opens: { motion: 'glide', x: -540, y: -60, turn: -200, after: 700, sound: null },
+    tap: 'spin',
+    pivot: 'middle',
+  }),
 );
 
 const noGood = picture(
   landscape({ horizon: 390, seed: 42 }),
-  bolt({
-    x: 465,
-    y: 540,
-    scale: 1,
-    flip: true,
-    mood: 'thinking',
-    look: [1, 1],
-    hand: [84, -70],
-    holding: drawing({ x: 46, y: 4, scale: 0.6, rotate: 8, flip: true }),
+  juno(
+    { x: 170, y: 545, size: 255, pose: 'foldArms', view: 'side', flip: true, mood: 'proud', tilt: 4 },
+    {
+      opens: { motion: 'squash', ms: 700, sound: null },
+      before: { pose: 'cheer', mood: 'grumpy' },
+      tap: 'shiver',
+      tapped: { mood: 'sulking' },
+    },
+  ),
+  dottedTrail('M262 330Q320 300 330 372'),
+  actor('drawing', drawing({ x: 335, y: 440, scale: 0.62, rotate: -8 }), {
+    opens: { motion: 'leap', x: -110, y: -60, turn: -300, sound: 'whoosh' },
+    tap: { motion: 'wiggle', sound: 'twinkle' },
+    pivot: 'middle',
   }),
-  juno({ x: 165, y: 550, size: 270, pose: 'hips', mood: 'proud', tilt: -5 }),
-  thoughtBubble({
-    x: 330,
-    y: 160,
-    width: 220,
-    height: 160,
-    towards: [245, 268],
-    content: [
-      dragon({ x: -14, y: 4, scale: 0.92, holding: blueCrayon({ rotate: 18 }) }),
-      questionMark({ x: 74, y: -26, scale: 0.6, colour: '#FF9A45' }),
-    ],
-  }),
+  bolt(
+    { x: 480, y: 540, flip: true, mood: 'thinking', lookAt: [335, 440], claw: [394, 462] },
+    {
+      opens: { motion: 'hold', sound: null },
+      before: { mood: 'surprised' },
+      tap: { motion: 'hold' },
+      tapped: { mood: 'happy' },
+    },
+  ),
+  imagined(
+    {
+      x: 330,
+      y: 160,
+      width: 220,
+      height: 160,
+      towards: [226, 262],
+      content: [
+        dragon({ x: -14, y: 4, scale: 0.92, holding: blueCrayon({ rotate: 18 }) }),
+        questionMark({ x: 74, y: -26, scale: 0.6, colour: '#FF9A45' }),
+      ],
+    },
+    1600,
+  ),
 );
 
 const bootPrints = times(64, (i) => {
-  const [x, y] = polar(i * 13, 270 - i * 2.3 + (i % 2) * 18, [300, 320]);
-  return place(stroke('M0-7V3M0 14h.1', '#8E3426', 10), {
-    x: Math.round(x),
-    y: Math.round(y),
-    rotate: i * 13,
-    opacity: 0.6,
-  });
-});
+  const heel = polar(i * 13, 270 - i * 2.3 + (i % 2) * 18, [300, 330]);
+  const ahead = (by: number): string => spell(polar(i * 13 - 90, by, heel));
+  return `M${spell(heel)}h.1M${ahead(11)}L${ahead(21)}`;
+}).join('');
 
 const inCircles = picture(
   soilFromAbove('windy', 43),
-  bootPrints,
-  bolt({ x: 440, y: 215, scale: 0.55, flip: true, mood: 'deadpan', look: [1, 1] }),
-  place(juno({ x: 140, y: 270, size: 130, pose: 'run', mood: 'determined', flip: true }), { opacity: 0.55 }),
-  place(juno({ x: 480, y: 500, size: 140, pose: 'run', mood: 'worried' }), { opacity: 0.55 }),
-  dustPuff({ x: 150, y: 470, scale: 0.8 }),
-  speedLines({ x: 190, y: 400, length: 80 }),
-  juno({
-    x: 280,
-    y: 490,
-    size: 230,
-    pose: 'run',
-    mood: 'surprised',
-    look: 'down',
-    holding: magnifier({ rotate: 120, scale: 0.85 }),
-  }),
+  stroke(bootPrints, '#8E3426', 10, { opacity: 0.6 }),
+  bolt(
+    { x: 445, y: 265, scale: 0.68, flip: true, mood: 'deadpan', lookAt: [280, 340] },
+    {
+      opens: { motion: 'hold', ms: 2600, sound: null },
+      before: { mood: 'dizzy' },
+      tap: 'wiggle',
+      tapped: { mood: 'dizzy' },
+    },
+  ),
+  dustPuff({ x: 130, y: 440, scale: 0.8 }),
+  dustPuff({ x: 470, y: 470, scale: 0.7, flip: true }),
+  juno(
+    {
+      x: 265,
+      y: 475,
+      size: 235,
+      pose: 'stomp',
+      mood: 'embarrassed',
+      lookAt: [380, 480],
+      holding: magnifier({ rotate: 120, scale: 0.85 }),
+    },
+    {
+      opens: { motion: 'swing', x: 170, y: 20, ms: 2600, sound: 'patter' },
+      before: { pose: 'run', mood: 'determined' },
+      tap: 'wiggle',
+      tapped: { mood: 'dizzy' },
+    },
+  ),
 );
 
 const givingUp = picture(
-  landscape({ light: 'evening', horizon: 420, seed: 44 }),
-  juno({ x: 205, y: 640, size: 430, mood: 'sad', look: 'down', tilt: -3 }),
-  bolt({ x: 495, y: 640, scale: 1.6, flip: true, look: [1, 0.3], nod: 10, hand: [136, -104] }),
-  speechBubble({
-    x: 430,
-    y: 175,
-    width: 150,
-    height: 140,
-    towards: [440, 290],
-    content: juno({ x: 4, y: 46, size: 100, pose: 'sit', mood: 'proud' }),
+  landscape({ light: 'evening', horizon: 400, seed: 44 }),
+  juno(
+    { x: 165, y: 535, size: 330, pose: 'slump', mood: 'sad', lookAt: [340, 480] },
+    {
+      opens: { motion: 'shiver', ms: 1500, sound: 'hum' },
+      before: { mood: 'crying' },
+      tap: { motion: 'squash', sound: 'hum' },
+      tapped: { mood: 'shy' },
+    },
+  ),
+  actor('seat', [seat({ x: 345, y: 545, scale: 0.9 }), stroke('M318 474l-10-16M340 466v-18', '#FFF0D2', 5)], {
+    opens: { motion: 'squash', after: 1500, sound: 'bump' },
+    tap: { motion: 'squash', sound: 'bump' },
   }),
+  bolt(
+    { x: 485, y: 505, scale: 1.2, flip: true, mood: 'talking', lookAt: [240, 310], claw: [372, 490] },
+    {
+      opens: { motion: 'hold', ms: 1500, sound: null },
+      before: { mood: 'worried', claw: undefined },
+      tap: 'squash',
+      tapped: { mood: 'calm' },
+    },
+  ),
 );
 
 const sitting = picture(
   landscape({
     light: 'evening',
-    horizon: 400,
+    horizon: 390,
     seed: 45,
     bare: true,
     beyond: [
-      place([smallSun(330, 120), smallSun(395, 210)], { opacity: 0.45 }),
-      dottedTrail('M345 140L378 186M408 236L428 280'),
-      glow(442, 320, 170, '#8FC4FF', 0.7),
-      smallSun(442, 320),
+      dottedTrail('M350 110Q420 190 442 300'),
+      actor('sun', [glow(450, 345, 150, '#8FC4FF', 0.7), smallSun(450, 345)], {
+        opens: { motion: 'glide', x: -90, y: -220, ms: 4500, sound: 'hum' },
+      }),
     ],
   }),
-  twinRocks({ x: 450, y: 420, scale: 0.55, colour: '#8A5668' }),
-  juno({ x: 215, y: 550, size: 340, pose: 'sit', mood: 'worried', look: 'right' }),
-  stroke('M72 400q-14 22-6 48M52 394q-18 30-8 62M112 240q-16 8-20 26M318 240q16 8 20 26', '#FFF0D2', 5),
-  bolt({ x: 460, y: 570, scale: 0.7, mood: 'calm' }),
+  twinRocks({ x: 452, y: 410, scale: 0.55, colour: '#8A5668' }),
+  seat({ x: 200, y: 545, scale: 1.15 }),
+  stroke('M72 380q-14 22-6 48M52 374q-18 30-8 62M96 222q-16 10-20 28M290 204q16 8 20 26', '#FFF0D2', 5),
+  juno(
+    { x: 190, y: 502, size: 290, pose: 'sit', view: 'threeQuarter', mood: 'straining' },
+    {
+      opens: { motion: 'swing', turn: 5, ms: 2600, sound: 'patter' },
+      before: { mood: 'sulking' },
+      tap: 'shiver',
+      tapped: { mood: 'calm' },
+    },
+  ),
+  bolt(
+    { x: 440, y: 590, scale: 0.88, mood: 'calm', nod: -6 },
+    { tap: { motion: 'hold' }, tapped: { mood: 'happy', lookAt: [190, 340] } },
+  ),
 );
 
 const blueSunset = picture(
-  landscape({ light: 'sunset', horizon: 400, seed: 46, bare: true, beyond: blueSun(310, 335) }),
-  twinRocks({ x: 310, y: 418, scale: 0.8 }),
-  glow(310, 470, 200, '#7FC4FF', 0.4),
-  juno({ x: 130, y: 570, size: 200, pose: 'sit', view: 'back' }),
-  bolt({ x: 490, y: 570, scale: 0.75, flip: true, fromBehind: true, nod: 8 }),
+  landscape({
+    light: 'sunset',
+    horizon: 370,
+    seed: 46,
+    bare: true,
+    beyond: actor('sunset', blueSun(345, 374, 320), { opens: { motion: 'dawn', ms: 2400 }, tap: 'glimmer' }),
+  }),
+  twinRocks({ x: 345, y: 388, scale: 0.8 }),
+  glow(345, 450, 190, '#7FC4FF', 0.4),
+  seat({ x: 160, y: 580, scale: 0.85 }),
+  juno(
+    { x: 150, y: 548, size: 215, pose: 'sit', view: 'side', mood: 'wonder', lookAt: [330, 280] },
+    {
+      opens: { motion: 'hold', ms: 1600, sound: null },
+      before: { mood: 'calm' },
+      tap: 'swell',
+      tapped: { mood: 'excited' },
+    },
+  ),
+  bolt(
+    { x: 465, y: 570, scale: 0.84, flip: true, view: 'side', mood: 'talking', lookAt: [300, 320] },
+    { tap: 'squash', tapped: { mood: 'calm' } },
+  ),
 );
 
 const theSameView = picture(
-  landscape({ light: 'sunset', horizon: 290, seed: 47, bare: true, beyond: blueSun(300, 235, 240) }),
-  twinRocks({ x: 300, y: 305, scale: 0.85 }),
-  bolt({
-    x: 490,
-    y: 560,
-    scale: 1,
-    flip: true,
-    mood: 'proud',
-    hand: [92, -116],
-    holding: drawing({ x: 92, y: -14, flip: true, scale: 0.95 }),
+  landscape({ light: 'sunset', horizon: 270, seed: 47, bare: true, beyond: blueSun(310, 268, 230) }),
+  actor('rocks', twinRocks({ x: 310, y: 285, scale: 0.85 }), {
+    opens: { motion: 'squash', after: 1300, sound: 'twinkle' },
+    tap: 'squash',
   }),
-  juno({ x: 125, y: 560, size: 220, pose: 'reach', mood: 'wonder', look: 'right' }),
-  sparkle(392, 356, 16),
+  actor('drawing', [drawing({ x: 312, y: 410, scale: 0.9 }), sparkle(392, 336, 16)], {
+    opens: 'appear',
+    tap: 'swell',
+    pivot: 'right',
+  }),
+  bolt(
+    { x: 485, y: 555, scale: 0.92, flip: true, mood: 'happy', lookAt: [150, 390], claw: [398, 462] },
+    { tap: { motion: 'hold', sound: 'giggle' }, tapped: { mood: 'proud' } },
+  ),
+  juno(
+    { x: 130, y: 555, size: 230, pose: 'point', mood: 'excited', pointAt: [310, 330], lookAt: [310, 230] },
+    {
+      opens: { motion: 'hop', after: 1500 },
+      before: { pose: 'think', mood: 'curious', pointAt: undefined, lookAt: [310, 420] },
+      tap: 'hop',
+      tapped: { mood: 'laughing' },
+    },
+  ),
 );
 
 const hmm = picture(
-  landscape({ light: 'sunset', horizon: 330, seed: 48, bare: true, beyond: blueSun(370, 322, 250) }),
+  landscape({ light: 'sunset', horizon: 330, seed: 48, bare: true, beyond: blueSun(370, 334, 250) }),
   twinRocks({ x: 350, y: 400, scale: 1.7 }),
   glow(380, 470, 170, '#DDF6FF', 0.6),
-  trail([335, 570], [385, 350], { count: 9, near: 1 }),
-  bolt({ x: 500, y: 450, scale: 0.62, flip: true, mood: 'surprised', look: [1, 0.5] }),
-  juno({ x: 185, y: 550, size: 300, pose: 'think', mood: 'curious', look: 'right' }),
-  shadow(450, 532, 120),
-  skate({ x: 445, y: 496, scale: 1.15 }),
-  thoughtBubble({
-    x: 335,
-    y: 160,
-    width: 130,
-    height: 80,
-    towards: [272, 232],
-    content: stroke('M-28 0h.1M0 0h.1M28 0h.1', undefined, 14),
-  }),
+  trail([320, 570], [375, 350], { count: 9, near: 1 }),
+  bolt(
+    { x: 490, y: 450, scale: 0.78, flip: true, mood: 'surprised', lookAt: [190, 320] },
+    {
+      opens: { motion: 'hold', ms: 2400, sound: null },
+      before: { mood: 'deadpan' },
+      tap: 'hop',
+      tapped: { mood: 'proud' },
+    },
+  ),
+  juno(
+    { x: 175, y: 545, size: 280, pose: 'think', mood: 'thinking', lookAt: [420, 500] },
+    {
+      opens: { motion: 'swell', after: 400, ms: 1300, sound: 'hum' },
+      before: { pose: 'point', mood: 'calling' },
+      tap: { motion: 'squash', sound: 'hum' },
+      tapped: { mood: 'curious' },
+    },
+  ),
+  shadow(425, 530, 100),
+  actor('skate', skate({ x: 420, y: 500, scale: 0.95 }), { tap: { motion: 'lunge', x: 40 } }),
+  imagined(
+    {
+      x: 325,
+      y: 160,
+      width: 130,
+      height: 80,
+      towards: [262, 238],
+      content: stroke('M-28 0h.1M0 0h.1M28 0h.1', undefined, 14),
+    },
+    1900,
+  ),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    { light: 'sunset', beyond: blueSun(460, 410, 420) },
-    juno({ x: 200, y: 570, size: 380, pose: 'point', mood: 'wonder', look: 'right' }),
+    { light: 'sunset', beyond: blueSun(460, 462, 420) },
+    stillJuno({ x: 200, y: 570, size: 380, pose: 'point', mood: 'wonder', pointAt: [520, 380], lookAt: [520, 240] }),
   ),
   pages: [sweptAway, noGood, inCircles, givingUp, sitting, blueSunset, theSameView, hmm],
 };

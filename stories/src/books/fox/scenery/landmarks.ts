@@ -25,16 +25,16 @@ export function pointyVolcano(at: Placement): string {
   return place(parts, at);
 }
 
-/** Olympus Mons, a shield ringed by cliffs, 660 wide and 150 tall on x,y. */
+/** Olympus Mons from far away: a low shield whose top, at x,y, is 60 above flanks that end 330 to each side. */
 export function shieldVolcano(at: Placement): string {
+  const skyline = 'M-330 60C-220 46-130 12-52 0H52C130 12 220 46 330 60';
+  const flows =
+    'M-56 20Q-130 34-170 52t-80 26M-36 28Q-80 50-96 70t-50 36M-6 30Q-20 60-14 80t-10 40M28 29Q60 50 66 72t44 40M54 21Q120 36 150 56t80 30';
   const parts = [
-    ink.path('M-330 0l16-44H314L330 0Q0 50-330 0Z', '#A8472F'),
-    stroke('M-270-20l-6 24M-200-12l-4 24M-120-8l-2 26M-30-4v26M60-6l2 26M150-8l4 24M240-16l6 22', '#7E3430', 5),
-    ink.path('M-314-44C-210-80-130-142-56-150H56C130-142 210-80 314-44Q0 6-314-44Z', linear(['#F59B62', '#D9633C'])),
-    stroke('M-76-126Q-130-90-200-56M-26-116Q-44-80-76-42M36-116Q56-80 86-42M84-124Q136-88 206-56', '#C2532F', 4, {
-      opacity: 0.6,
-    }),
-    crater(0, -136, 42, '#D9633C', 0.2),
+    flat.path(`${skyline}C280 160-280 160-330 60Z`, linear(['#8E3A2E', '#B94E33', '#D2694A'])),
+    stroke(flows, '#E98B5E', 7, { opacity: 0.7 }),
+    stroke(skyline, undefined, 4),
+    crater(0, 10, 46, '#A8472F', 0.22),
   ];
   return place(parts, at);
 }

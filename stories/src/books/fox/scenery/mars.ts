@@ -7,6 +7,7 @@ import {
   ground,
   haze,
   ink,
+  INK,
   join,
   lighten,
   linear,
@@ -26,11 +27,19 @@ import {
   type Seed,
 } from '../../../kit';
 
-export const RUST = '#D9532C';
+export const RUST = '#E8481F';
+
+/** A drawing under a coat of dust. Its outlines stay dark. */
+export function dusted(drawing: string): string {
+  return drawing
+    .replaceAll('"#FFF"', '"#FFFFFF"')
+    .replace(/#[0-9A-F]{6}\b/gi, (colour) => (colour === INK ? colour : mix(colour, RUST, 0.62)));
+}
 
 /** Daytime skies on Mars are butterscotch, and turn blue only around the setting Sun. */
 const LIGHTS = {
   day: { sky: ['#E9AE72', '#FBDDA6', '#FFF0CE'], far: '#E39B72', soil: '#EC8450' },
+  rusty: { sky: ['#E39A62', '#F8C992', '#FFE3B8'], far: '#D2603F', soil: '#E2643C' },
   morning: { sky: ['#DE9DA4', '#FBCDB4', '#FFEBD2'], far: '#D48B86', soil: '#E87D5C' },
   windy: { sky: ['#C97F52', '#EDB279', '#F8D49C'], far: '#DA9868', soil: '#DD7444' },
   high: { sky: ['#54407F', '#C08A98', '#FBD5AE', '#FBD5AE'], far: '#D9977C', soil: '#D9714F' },
@@ -134,6 +143,11 @@ export function twinRocks({ colour = '#6A4064', ...at }: Placement & { colour?: 
     stroke('M-132-96h24M-130-50h32M100-84h24M104-36h22', darken(colour, 0.3), 4),
   ];
   return place(parts, at);
+}
+
+/** A flat stone to sit on, 170 wide, whose top is 40 above x,y. */
+export function seat(at: Placement): string {
+  return place([ink.path('M-88 0l10-40H78L88 0Q0 20-88 0Z', '#8E4A48'), ink.ellipse(0, -40, 78, 16, '#D68C74')], at);
 }
 
 export function dustPuff(at: Placement): string {

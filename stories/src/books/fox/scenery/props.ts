@@ -2,8 +2,8 @@ import {
   clip,
   COLOURS,
   dots,
+  fade,
   flat,
-  glow,
   ink,
   linear,
   place,
@@ -86,29 +86,14 @@ export function dustyLump({ swished, ...at }: Placement & { swished?: boolean })
   return place(parts, at);
 }
 
-/** A boot caked in dust, to go over the right-hand boot of a standing Juno of size 181 whose soles are at x,y. */
-export function redBoot(at: Placement): string {
-  return place(
-    [
-      ink.path('M5-22q4 4 8 0q5 4 10 0v7q11 3 11 11q0 3-3 3H8q-3 0-3-3Z', '#E8401F', { width: 3.5 }),
-      dots(
-        [
-          [11, -13],
-          [18, -8],
-          [27, -7],
-        ],
-        '#FFB38A',
-        2.5,
-      ),
-    ],
-    at,
-  );
+/** Held at x,y, shining to the right. */
+export function torch(at: Placement = {}): string {
+  return place(ink.path('M-12-8H20L36-16V16L20 8H-12Z', COLOURS.gold, THIN), at);
 }
 
-/** A coat of dust over something about 100 across. */
-export function powder(at: Placement): string {
-  const area = { x: -40, y: -40, width: 80, height: 80 };
-  return place([glow(0, 0, 74, '#DD6A30', 1), dots(scatter({ ...area, count: 40 }), '#F9B283', 3.5)], at);
+/** Lamplight spreading to the right of x,y. */
+export function beam(at: Placement): string {
+  return place(flat.path('M0-12L260-90V90L0 12Z', fade('#FFF3B8', 0.85, 0)), at);
 }
 
 /** A "lost volcano" sign on a stick, 200 tall on x,y. */
