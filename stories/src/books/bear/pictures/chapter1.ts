@@ -51,9 +51,9 @@ function smilingSun({ mood = 'calm', ...globe }: { x: number; y: number; r: numb
 
 const cover = picture(
   sky(SUNSET),
-  smilingSun({ x: 430, y: 240, r: 110 }),
+  smilingSun({ x: 445, y: 215, r: 100 }),
   ground({ y: 450, colour: '#4E9A6B' }),
-  bo({ x: 170, y: 570, size: 390, pose: 'run', mood: 'calling', reachFor: [430, 330], lookAt: [430, 240] }),
+  bo({ x: 205, y: 570, size: 360, pose: 'run', mood: 'calling', reachFor: [430, 330], lookAt: [430, 240] }),
 );
 
 const wideAwake = picture(
@@ -65,7 +65,7 @@ const wideAwake = picture(
   actor('lamp', lamp({ x: 490, y: 288, scale: 1.1 }), { tap: 'glimmer' }),
   livingPillow({ x: 345, y: 380, rotate: 12, scale: 0.9 }),
   livingBoHead(
-    { x: 185, y: 335, size: 260, mood: 'worried', lookAt: [495, 190] },
+    { x: 185, y: 322, size: 260, mood: 'worried', lookAt: [495, 190] },
     {
       opens: { motion: 'shiver', after: 400, ms: 1400 },
       before: { mood: 'scared' },
@@ -75,11 +75,11 @@ const wideAwake = picture(
   ),
   quilt(50, 425, 370),
   paw(125, 425),
-  paw(250, 415),
+  paw(280, 420),
 );
 
 const running: HeroOptions = {
-  x: 320,
+  x: 345,
   y: 540,
   size: 260,
   pose: 'run',
@@ -108,9 +108,9 @@ const chase = picture(
   actor(
     'bo and wagon',
     [
-      wagon({ x: 135, y: 552, rotate: -3, scale: 0.9 }, boPoints(running).otherHand),
+      wagon({ x: 125, y: 552, rotate: -3, scale: 0.9 }, boPoints(running).otherHand),
       boOnGround(running, { tap: 'squash', tapped: { mood: 'straining' } }),
-      droplet({ x: 255, y: 300, rotate: 130, scale: 0.7 }),
+      droplet({ x: 268, y: 345, rotate: 130, scale: 0.7 }),
     ],
     { opens: { motion: 'walk', x: -230, y: 14 } },
   ),
@@ -119,15 +119,15 @@ const chase = picture(
 const hilltop = picture(
   sky('dusk'),
   stars({ count: 16, height: 150 }),
-  actor('sun', sun({ x: 470, y: 472, r: 55, outline: false }), { opens: { motion: 'glide', y: -95, ms: 2600 } }),
+  actor('sun', sun({ x: 485, y: 472, r: 55, outline: false }), { opens: { motion: 'glide', y: -95, ms: 2600 } }),
   ground({ y: 462, colour: '#8A5A9C', roll: 8 }),
-  flat.path('M330 610Q470 440 640 560V610Z', '#54579A'),
-  flat.path('M-110 610Q190 220 480 610Z', '#35706F'),
+  flat.path('M-60 610V540Q110 410 280 610Z', '#54579A'),
+  flat.path('M90 610Q290 220 500 610Z', '#35706F'),
   tufts(555, '#4FA893'),
-  dottedTrail('M590 545Q490 490 420 560Q330 470 260 445'),
-  wagon({ x: 85, y: 470, scale: 0.65, rotate: -18 }, [160, 440]),
+  dottedTrail('M10 540Q90 490 150 560Q200 480 260 440'),
+  wagon({ x: 105, y: 503, scale: 0.62, rotate: 6 }, [180, 500]),
   livingBo(
-    { x: 215, y: 422, size: 270, pose: 'reach', view: 'side', mood: 'sad', reachFor: [470, 330], lookAt: [470, 440] },
+    { x: 290, y: 422, size: 270, pose: 'reach', view: 'side', mood: 'sad', reachFor: [470, 330], lookAt: [470, 440] },
     {
       opens: { motion: 'swing', turn: 4, ms: 2600, sound: null },
       before: { mood: 'calling' },
@@ -135,7 +135,7 @@ const hilltop = picture(
       tapped: { mood: 'calling' },
     },
   ),
-  actor('question', questionMark({ x: 370, y: 180, rotate: 12 }), { opens: { motion: 'appear', after: 2700 } }),
+  actor('question', questionMark({ x: 430, y: 180, rotate: 12 }), { opens: { motion: 'appear', after: 2700 } }),
 );
 
 const meeting = picture(
@@ -184,7 +184,7 @@ const lesson = picture(
   tube('M112 455Q110 492 215 494Q300 492 322 466m-26-2l28-2 2 28', COLOURS.gold, 7, 3.5),
   flyingFlit(
     { x: 462, y: 425, scale: 0.72, mood: 'talking', wings: 'raised', lookAt: [215, 340] },
-    { tap: 'spin', tapped: { mood: 'proud' } },
+    { tap: 'wiggle', tapped: { mood: 'proud' } },
   ),
 );
 
@@ -266,7 +266,7 @@ const ridingTheWorld = picture(
         { x: 390, y: 271, rotate: 30 },
       ),
     ],
-    { opens: { motion: 'glide', turn: 55, ms: 4200, sound: 'hum' }, pivot: [WORLD.x, WORLD.y] },
+    { opens: { motion: 'glide', turn: 38, ms: 4200, sound: 'hum' }, pivot: [WORLD.x, WORLD.y] },
   ),
   place(flat.path(nightSidePath(0.75), '#1E1859', { opacity: 0.6 }), WORLD),
 );

@@ -139,12 +139,12 @@ const swishing = picture(
   stroke('M110 280Q140 130 290 110Q400 110 420 200M150 270Q175 170 285 150Q355 150 378 205', COLOURS.white, 5, {
     opacity: 0.45,
   }),
-  jar({ x: 100, y: 545, scale: 0.75 }),
+
   boOnGround(
     {
-      x: 275,
+      x: 245,
       y: 545,
-      size: 330,
+      size: 320,
       pose: 'landOnBottom',
       view: 'threeQuarter',
       mood: 'dizzy',
@@ -157,8 +157,8 @@ const swishing = picture(
       tapped: { mood: 'embarrassed' },
     },
   ),
-  flyingFlit(
-    { x: 465, y: 300, scale: 0.68, mood: 'giggling', lookAt: [260, 340] },
+  perchedFlit(
+    { x: 480, y: 440, scale: 0.75, mood: 'giggling', lookAt: [260, 340] },
     { tap: 'wiggle', tapped: { mood: 'laughing' } },
   ),
 );
@@ -171,18 +171,18 @@ function lampInFlight({ mood = 'laughing', lookAt, ...at }: Placement & { mood?:
 const talkingNet = picture(
   nightSky(24, 40, 'plum'),
   forest(560, undefined, 130),
-  actor('sun', nightBubble({ x: 235, y: 140, width: 190, height: 140, towards: [360, 205], content: sun({ r: 40 }) }), {
+  actor('sun', nightBubble({ x: 285, y: 125, width: 170, height: 140, towards: [360, 205], content: sun({ r: 40 }) }), {
     opens: 'appear',
     tap: 'swell',
   }),
   livingBo(
-    { x: 190, y: 660, size: 390, pose: 'foldArms', mood: 'grumpy', lookAt: [440, 280], wearing: { head: NET_ON_HEAD } },
+    { x: 195, y: 670, size: 390, pose: 'foldArms', mood: 'grumpy', lookAt: [440, 280], wearing: { head: NET_ON_HEAD } },
     { tap: 'shiver', tapped: { mood: 'surprised' } },
   ),
   character(
     'flit',
     lampInFlight,
-    { x: 435, y: 255, scale: 0.9, mood: 'determined', lookAt: [190, 370] },
+    { x: 435, y: 255, scale: 0.9, mood: 'excited', lookAt: [190, 370] },
     {
       idle: 'float',
       opens: { motion: 'glide', y: 140, after: 1200 },

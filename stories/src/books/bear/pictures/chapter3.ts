@@ -111,7 +111,7 @@ const drawing = picture(
       size: 300,
       pose: 'stand',
       view: 'side',
-      mood: 'determined',
+      mood: 'worried',
       grip: [372, 365],
       lookAt: [340, 290],
       holding: tube('M-3 12L14-56', COLOURS.white, 10, 4),
@@ -126,11 +126,11 @@ const shoo = picture(
   logHouse({ x: 560, y: 510, scale: 0.75 }),
   place([actor('monster', TOOTHY, { idle: 'breathe', tap: 'wiggle', pivot: 'middle' }), dipper(false, {})], {
     x: 260,
-    y: 185,
+    y: 165,
     scale: 1.1,
     rotate: 6,
   }),
-  livingPillow({ x: 465, y: 520, scale: 0.5, rotate: 8 }),
+  livingPillow({ x: 165, y: 510, scale: 0.5, rotate: 8 }),
   boOnTheMove(
     {
       x: 335,
@@ -198,7 +198,7 @@ const itFits = picture(
   meadow(520),
   shadow(150, 557, 200),
   actor('pan', place(SAUCEPAN, HELD_UP), {
-    opens: { motion: 'glide', turn: 50, after: 400, sound: 'twinkle' },
+    opens: { motion: 'glide', turn: 26, after: 400, sound: 'twinkle' },
     tap: { motion: 'swing', turn: 8 },
     pivot: [262, 385],
   }),
@@ -209,7 +209,10 @@ const itFits = picture(
     tap: 'hold',
     tapped: { mood: 'laughing' },
   }),
-  flyingFlit({ x: 440, y: 450, scale: 0.62, mood: 'excited', lookAt: [400, 260] }, { tap: 'spin' }),
+  flyingFlit(
+    { x: 450, y: 465, scale: 0.62, mood: 'excited', lookAt: [400, 260] },
+    { tap: 'spin', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const laughing = picture(
@@ -223,9 +226,9 @@ const laughing = picture(
     tap: 'squash',
     pivot: 'middle',
   }),
-  shadow(225, 522, 290),
+  shadow(215, 518, 290),
   livingBo(
-    { x: 225, y: 540, size: 280, pose: 'slip', view: 'threeQuarter', tilt: -18, mood: 'laughing' },
+    { x: 225, y: 562, size: 280, pose: 'slip', view: 'threeQuarter', tilt: -18, mood: 'laughing' },
     { opens: { motion: 'fall', turn: 55, y: -40 }, tap: 'wiggle', tapped: { mood: 'giggling' }, pivot: 'middle' },
   ),
   perchedFlit(
@@ -254,10 +257,13 @@ const greatBear = picture(
   ),
   livingPillow({ x: 115, y: 520, scale: 0.42, rotate: -14 }),
   livingBo(
-    { x: 225, y: 545, size: 200, pose: 'wave', view: 'side', mood: 'happy', lookAt: [470, 160] },
+    { x: 225, y: 545, size: 200, pose: 'wave', mood: 'happy', reachFor: [320, 330], lookAt: [470, 160] },
     { opens: { motion: 'wiggle', after: 2300 }, before: { mood: 'wonder' }, tap: 'hop', tapped: { mood: 'laughing' } },
   ),
-  flyingFlit({ x: 420, y: 435, scale: 0.55, mood: 'talking', wings: 'raised', lookAt: [460, 160] }, { tap: 'spin' }),
+  flyingFlit(
+    { x: 420, y: 435, scale: 0.55, mood: 'talking', wings: 'raised', lookAt: [460, 160] },
+    { tap: 'hop', tapped: { mood: 'proud' } },
+  ),
 );
 
 const mail = picture(

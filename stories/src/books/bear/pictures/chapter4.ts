@@ -90,7 +90,7 @@ const packing = picture(
     [
       lamp({ x: 52, y: -128, scale: 0.7 }),
       actor('pillow', pillow({ x: -28, y: -82, scale: 0.65 }), {
-        opens: { motion: 'leap', x: -150, y: 20, turn: -90, after: 1300 },
+        opens: { motion: 'leap', x: -215, y: -40, turn: -90, after: 1300 },
         tap: 'squash',
       }),
     ],
@@ -102,7 +102,7 @@ const packing = picture(
       y: 545,
       size: 320,
       pose: 'walk',
-      mood: 'determined',
+      mood: 'talking',
       grip: [280, 410],
       lookAt: [320, 385],
       holding: letter({ x: 38, y: -28, scale: 0.8, rotate: 10 }),
@@ -117,7 +117,7 @@ const packing = picture(
 );
 
 const BRIGHTEST: Point = [465, 150];
-const leader: HeroOptions = { x: 320, y: 545, size: 280, pose: 'walk', mood: 'determined', pointAt: BRIGHTEST };
+const leader: HeroOptions = { x: 320, y: 545, size: 280, pose: 'walk', mood: 'talking', pointAt: BRIGHTEST };
 
 const choosing = picture(
   polarNight(42),
@@ -131,7 +131,7 @@ const choosing = picture(
   sled(LUGGAGE, { x: 120, y: 545, scale: 0.85 }, boPoints(leader).otherHand),
   boOnGround(leader, { tap: 'squash', tapped: { mood: 'proud' } }),
   flyingFlit(
-    { x: 150, y: 235, scale: 0.7, mood: 'thinking', lookAt: [320, 330] },
+    { x: 150, y: 205, scale: 0.7, mood: 'thinking', lookAt: [320, 330] },
     { opens: { motion: 'swing', x: 26 }, tap: 'spin', tapped: { mood: 'dizzy' } },
   ),
   questionMark({ x: 245, y: 150, scale: 0.8 }),
@@ -188,10 +188,20 @@ const lost = picture(
   stars({ seed: 44, count: 60 }),
   forest(400, '#26357F', 150),
   ground({ y: 410, colour: '#8F9DDC' }),
-  lamp({ x: 60, y: 480, scale: 0.7, lit: false, rotate: -10 }),
+  lamp({ x: 545, y: 440, scale: 0.7, lit: false, rotate: 8 }),
+  actor(
+    'stars',
+    brightStars([
+      [150, 190],
+      [240, 115],
+      [305, 175],
+      [395, 105],
+    ]),
+    { opens: { motion: 'dawn', after: 2000 }, tap: 'glimmer' },
+  ),
   sled(tuckedIn('worried', 'shy'), { x: 205, y: 540, scale: 1.5 }),
   boOnGround(
-    { x: 420, y: 550, size: 340, pose: 'stand', mood: 'determined', grip: [305, 440], lookAt: [250, 60] },
+    { x: 420, y: 550, size: 340, pose: 'stand', mood: 'curious', grip: [305, 440], lookAt: [250, 60] },
     {
       opens: { motion: 'shiver', ms: 2000 },
       before: { mood: 'worried', lookAt: [240, 400] },
@@ -280,8 +290,8 @@ const straightOn = picture(
   snowfield(340),
   snowyFir(130, 375, 0.55),
   snowyFir(545, 400, 0.8),
-  stroke('M-10 545L330 500', '#A9B8EC', 34),
-  tracks('M-10 538L330 494M0 551L330 507', 9),
+  stroke('M-10 545L210 516', '#A9B8EC', 34),
+  tracks('M-10 538L210 510M0 551L210 523', 9),
   actor('north star', northStar(490, 130), { tap: 'swell', pivot: 'middle' }),
   actor(
     'bo and sled',
@@ -293,11 +303,11 @@ const straightOn = picture(
       ),
       boOnGround(marching, { tap: 'squash', tapped: { mood: 'singing' } }),
     ],
-    { opens: { motion: 'walk', x: -230, y: 30, ms: 2800 } },
+    { opens: { motion: 'walk', x: -120, y: 16, ms: 2800 } },
   ),
   flyingFlit(
-    { x: 190, y: 265, scale: 0.6, mood: 'talking', lookAt: [365, 320] },
-    { opens: { motion: 'glide', x: -200, y: 20, ms: 2800, sound: null }, tap: 'spin', tapped: { mood: 'laughing' } },
+    { x: 185, y: 205, scale: 0.6, mood: 'talking', lookAt: [365, 320] },
+    { opens: { motion: 'glide', x: -200, y: 20, ms: 2800, sound: null }, tap: 'wiggle', tapped: { mood: 'laughing' } },
   ),
 );
 

@@ -44,7 +44,7 @@ export function curtainedWindow(x: number, y: number, width: number, height: num
 
 export function headboard(x: number, y: number, width: number): string {
   return (
-    ink.path(`M${x} 610V${y + 50}q${width / 2} -100 ${width} 0V610Z`, COLOURS.wood) +
+    ink.path(`M${x} 610V${y + 50}q${width / 2} -100 ${width} 0V610Z`, '#4F8FB8') +
     tube(`M${x} 610V${y + 20}M${x + width} 610V${y + 20}`, '#D58E4C', 20)
   );
 }

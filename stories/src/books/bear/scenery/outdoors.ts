@@ -83,7 +83,7 @@ export function longPath(): string {
     forest(325, '#1A2160', 40),
     ground({ y: 330, colour: '#24606F', roll: 8 }),
     ground({ y: 410, colour: NIGHT_GRASS, seed: 3 }),
-    flat.path('M20 610Q120 470 330 440T400 380T474 334Q410 352 440 380T380 470T300 610Z', '#8E9CC0'),
+    flat.path('M20 610Q120 470 330 440T400 380T474 334Q410 352 440 380T380 470T300 610Z', '#B8A284'),
     tufts(470, '#4FA893'),
   );
 }

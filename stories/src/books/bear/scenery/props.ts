@@ -113,10 +113,17 @@ export function jar(at: Placement): string {
   );
 }
 
+function mesh(top: number, depth: number, width: number): string {
+  const strings = times(
+    12,
+    (i) => `M${i * 22 - 180} ${top}l${depth} ${depth}M${180 - i * 22} ${top}l${-depth} ${depth}`,
+  );
+  return stroke(strings.join(''), COLOURS.paper, width, { opacity: 0.8 });
+}
+
 /** Held at x,y, with the middle of the bag 190 above. */
 export function net(at: Placement): string {
   const bag = 'M-62-30C-70 90 70 90 62-30Z';
-  const mesh = times(8, (i) => `M${i * 24 - 130} -30l100 100M${130 - i * 24} -30l-100 100`).join('');
   return place(
     [
       tube('M0 40V-150', COLOURS.wood, 8, 4),
@@ -124,7 +131,7 @@ export function net(at: Placement): string {
         [
           flat.path(bag, '#8F9BE0', { opacity: 0.55 }),
           tube('M-62-30Q0-62 62-30', COLOURS.gold, 6, 4),
-          clip(flat.path(bag), stroke(mesh, COLOURS.paper, 2, { opacity: 0.8 })),
+          clip(flat.path(bag), mesh(-30, 100, 2)),
           ink.path(bag, 'none', { width: 4 }),
           tube('M-62-30Q0-10 62-30', COLOURS.gold, 6, 4),
         ],
@@ -149,17 +156,13 @@ function leaf(at: Placement): string {
   return place([ink.path('M0 22Q-32-6 0-38Q32-6 0 22Z', COLOURS.green, { width: 4 }), stroke('M0 34V-18', INK, 3)], at);
 }
 
-/** The net and its haul, for Bo to wear on his head. */
+const NET_DOME = 'M-58 92C-78-34 78-34 58 92';
+
+/** The net and its haul, for Bo to wear on his head. It is open mesh, so that it cannot be taken for a bag. */
 export const NET_ON_HEAD = join(
   tube('M-56 92L-128 150', COLOURS.wood, 6, 3),
-  flat.path('M-58 92C-78-34 78-34 58 92Q0 116-58 92Z', '#C9D0FF', { opacity: 0.3 }),
-  stroke(
-    'M-38 99Q-50 30-14-1M-13 104Q-18 40-4-2M13 104Q18 40 4-2M38 99Q50 30 14-1M-44 20Q0 32 44 20M-57 44Q0 58 57 44M-60 69Q0 86 60 69',
-    COLOURS.paper,
-    1.2,
-    { opacity: 0.75 },
-  ),
-  ink.path('M-58 92C-78-34 78-34 58 92', 'none', { width: 2.5 }),
+  clip(flat.path(`${NET_DOME}Q0 116-58 92Z`), mesh(-20, 130, 1.3)),
+  stroke(NET_DOME, COLOURS.paper, 2),
   tube('M-58 92Q0 118 58 92', COLOURS.gold, 4, 2.5),
   leaf({ x: 26, y: -6, scale: 0.5, rotate: 40 }),
   sock({ x: -38, y: 14, scale: 0.6, rotate: 40 }),
