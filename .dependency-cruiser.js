@@ -15,7 +15,7 @@ module.exports = {
     {
       name: 'no-screen-uses-another',
       severity: 'error',
-      from: { path: '^mobile/src/components/screens/([^/]+)/' },
+      from: { path: '^mobile/src/components/screens/([^/]+)/', pathNot: 'shell/laterScreens\\.ts$' },
       to: { path: '^mobile/src/components/screens/', pathNot: '^mobile/src/components/screens/$1/' },
     },
     { name: 'no-circles', severity: 'error', from: {}, to: { circular: true } },

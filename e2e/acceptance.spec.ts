@@ -12,8 +12,8 @@ test('1. Fresh install, online', async ({ page, stack }) => {
 test('2. Airplane mode on first launch', async ({ page, context, stack }) => {
   stack.failSky('drop');
   // A phone has the first chapters from installation. A browser has them once the page has fetched them.
-  const [books] = await Promise.all([page.waitForResponse(/bundledBooks/), page.goto(stack.url)]);
-  await books.finished();
+  const files = [/bundledBooks/, /laterScreens/].map(async (name) => (await page.waitForResponse(name)).finished());
+  await Promise.all([...files, page.goto(stack.url)]);
   await context.setOffline(true);
   await tap(page, 'start', 'guide-skip');
   await expect(page.getByTestId('practice-badge')).toHaveText('Practice sky');

@@ -1,4 +1,4 @@
-import { test as base } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { startTestStack, type TestStack, type TestStackOptions } from '../backend/standin';
 import { seed } from './seeds';
 
@@ -44,4 +44,10 @@ export async function giveVoice(page, lang) {
 /** The data of one record of the save, or undefined if there is none. */
 export function saved(page, name) {
   return page.evaluate((key) => JSON.parse(localStorage[key] ?? '{}').data, `space-visitors/${name}`);
+}
+
+/** Waits until the service worker has all of the app's files. */
+export async function whenInstalled(page) {
+  const state = () => page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.active?.state);
+  await expect.poll(state, { timeout: 60_000 }).toBe('activated');
 }

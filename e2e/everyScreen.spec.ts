@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { sep } from 'node:path';
 import { expect } from '@playwright/test';
-import { saved, tap, test } from './app';
+import { saved, tap, test, whenInstalled } from './app';
 import { ROUTES, takeTour } from './tour';
 
 /** Playwright's own `networkidle` can come in the pause while a busy machine starts the script. */
@@ -37,9 +37,9 @@ test('every route opens after the network has gone', async ({ page, context, sta
 
 /** What a browser sends with any request, whatever the page does. */
 const BROWSER_HEADER =
-  /^(host|connection|accept.*|user-agent|sec-.*|origin|referer|range|if-.*|cache-control|pragma|upgrade-insecure-requests)$/;
+  /^(host|connection|accept.*|user-agent|sec-.*|origin|referer|range|if-.*|cache-control|pragma|upgrade-insecure-requests|service-worker)$/;
 const API_REQUEST = /^\/sky\?date=\d{4}-\d\d-\d\d$|^\/chapters\/[a-z]+\/[2-5]\?lang=en$/;
-const APP_FILE = /^\/(favicon\.ico|(_expo|assets)\/[^?]+)?$/;
+const APP_FILE = /^\/(favicon\.ico|index\.html|sw\.js|manifest\.webmanifest|(_expo|assets|icons)\/[^?]+)?$/;
 
 test('a whole visit asks only our backend, and no request carries an identifier', async ({ page, context, stack }) => {
   const asked = [];
@@ -53,6 +53,7 @@ test('a whole visit asks only our backend, and no request carries an identifier'
 
   await page.goto(stack.url);
   await takeTour(page, ROUTES);
+  await whenInstalled(page);
   await tap(page, 'back', 'chapter-fox-2');
   await expect.poll(() => saved(page, 'downloads')).toHaveProperty('fox-2');
 

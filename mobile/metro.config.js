@@ -6,6 +6,11 @@ const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('woff2', 'txt');
 
+// A module runs when it is first used, so the first screen waits only for its own.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Both are written into the code, and Metro's cache would not notice a change to either.
 config.cacheVersion = JSON.stringify([apiUrl, app]);
 

@@ -30,7 +30,8 @@ export function makeAssets(): void {
 
 export function exportWeb(): void {
   const sources = filesIn('domain/src', 'stories/src', 'mobile/src', 'mobile/scripts', 'mobile/public');
-  whenChanged('build', [...sources, 'mobile/app.json', 'mobile/metro.config.js'], ['mobile/dist/index.html'], () => {
+  const settings = ['mobile/app.json', 'mobile/babel.config.js', 'mobile/metro.config.js'];
+  whenChanged('build', [...sources, ...settings], ['mobile/dist/index.html'], () => {
     run('expo export --platform web', 'mobile');
     run('tsx scripts/finishWeb.ts', 'mobile');
   });

@@ -5,3 +5,4 @@ export * from './family';
 export * from './play';
 export * from './sky';
 export * from './visitors';
+export * from './pages';

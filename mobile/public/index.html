@@ -6,6 +6,8 @@
     <meta name="theme-color" content="#241C66" />
     <meta name="color-scheme" content="only light" />
     <meta name="google" content="notranslate" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/web-192.png" />
     <title>Space Visitors</title>
     <style>
       html,

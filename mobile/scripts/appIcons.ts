@@ -27,9 +27,9 @@ const FOX_ON_THE_RADAR =
   inset(heroFace('fox'), MIDDLE, 490, 720) +
   inset(EARTH, 812, 812, 250);
 
-/** Android crops an icon to any shape, and keeps only a middle circle 61% across. */
-const shrunk = (content: string): string =>
-  `<g transform="translate(${MIDDLE} ${MIDDLE}) scale(.56) translate(${-MIDDLE} ${-MIDDLE})">${content}</g>`;
+/** Android crops an icon to any shape, and keeps only a middle circle 61% across, or 80% of a web app's. */
+const shrunk = (content: string, scale = 0.56): string =>
+  `<g transform="translate(${MIDDLE} ${MIDDLE}) scale(${scale}) translate(${-MIDDLE} ${-MIDDLE})">${content}</g>`;
 const silhouette = inset(heroSilhouette('fox', COLOURS.white), MIDDLE, MIDDLE, SIDE);
 
 const ICONS: Record<string, [content: string, pixels: number]> = {
@@ -39,9 +39,12 @@ const ICONS: Record<string, [content: string, pixels: number]> = {
   splash: [FOX_ON_THE_RADAR, SIDE],
   notification: [silhouette, 96],
   favicon: [inset(heroFace('fox'), MIDDLE, MIDDLE, SIDE), 48],
+  'web-192': [NIGHT + FOX_ON_THE_RADAR, 192],
+  'web-512': [NIGHT + FOX_ON_THE_RADAR, 512],
+  'web-maskable': [NIGHT + shrunk(FOX_ON_THE_RADAR, 0.74), 512],
 };
 
-/** The pictures that app.json names. */
+/** The pictures that app.json and the web app's manifest name. */
 export async function writeAppIcons(generated: string): Promise<void> {
   const folder = join(generated, 'icons');
   await mkdir(folder, { recursive: true });

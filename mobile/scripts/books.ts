@@ -3,15 +3,23 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ANIMALS } from '@space-visitors/domain';
 
+const pathOf = (file: string): string => `@space-visitors/stories/packed/${file}.json`;
+
 function packed(file: string): unknown {
-  return JSON.parse(readFileSync(require.resolve(`@space-visitors/stories/packed/${file}.json`), 'utf8'));
+  return JSON.parse(readFileSync(require.resolve(pathOf(file)), 'utf8'));
 }
 
-/** The catalogue and first chapters. Metro builds a .json file into the code, and leaves a .txt file beside it. */
+/**
+ * The catalogue and first chapters. A browser fetches them as one file, which Metro leaves beside the code because it ends
+ * in .txt. A phone has them in its bundle, and reads a chapter only when it is opened.
+ */
 export async function writeBooks(folder: string): Promise<void> {
   const firstChapters = Object.fromEntries(ANIMALS.map((animal) => [animal, packed(`chapters/${animal}-1`)]));
-  const json = JSON.stringify({ catalogue: packed('catalogue'), firstChapters });
+  const getters = ANIMALS.map((animal) => `get ${animal}() { return require('${pathOf(`chapters/${animal}-1`)}'); }`);
   await mkdir(folder, { recursive: true });
-  await writeFile(join(folder, 'bundledBooks.json'), json);
-  await writeFile(join(folder, 'bundledBooks.txt'), json);
+  await writeFile(join(folder, 'bundledBooks.txt'), JSON.stringify({ catalogue: packed('catalogue'), firstChapters }));
+  await writeFile(
+    join(folder, 'phoneBooks.ts'),
+    `export const BUNDLED_BOOKS = { catalogue: require('${pathOf('catalogue')}'), firstChapters: { ${getters.join(', ')} } };\n`,
+  );
 }

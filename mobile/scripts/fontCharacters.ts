@@ -11,6 +11,7 @@ import {
 } from '@space-visitors/domain';
 import type { FontRole } from '../src/constants/fonts';
 import { formatDayAndMonth, formatDayAndTime } from '../src/i18n/dates';
+import { LANGUAGE_NAMES } from '../src/i18n/languageNames';
 import { LOCALES } from '../src/i18n/locales';
 
 // Numbers are formatted as the app runs, and expo-font measures these letters to see that a web font has loaded.
@@ -46,6 +47,7 @@ export function charactersFor(language: Language, role: FontRole): string[] {
     ALWAYS,
     REGIONAL[language] ?? '',
     formatDayAndMonth('2001-01-06', language),
+    LANGUAGE_NAMES[language],
     ...stringsIn(LOCALES[language]),
     ...NAME_LISTS[language].nicknames,
     ...ANIMALS.flatMap((animal) => [heroName(animal, language), childName({ id: '', animal }, language)]),

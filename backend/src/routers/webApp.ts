@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { isAppPage } from '@space-visitors/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { sendError } from './guards';
 
@@ -19,11 +20,10 @@ export const PAGE_POLICY = [
 ].join('; ');
 
 const HASHED_FILE = /^\/(_expo\/static|assets)\//;
-const NEVER_A_PAGE = /^\/(sky|chapters|health|docs|_expo|assets)(\/|$)|\.\w+$/;
 
 function isPageNavigation({ method, url, headers }: FastifyRequest): boolean {
   const [pathname = ''] = url.split('?');
-  return ['GET', 'HEAD'].includes(method) && !!headers.accept?.includes('text/html') && !NEVER_A_PAGE.test(pathname);
+  return ['GET', 'HEAD'].includes(method) && !!headers.accept?.includes('text/html') && isAppPage(pathname);
 }
 
 /** Serves the single-page export, and answers every path that no other router knows. */

@@ -1,3 +1,6 @@
+// These act as they load, which an import by name would put off until its first use.
+import '@/i18n';
+import '@/services/splash';
 import { ErrorScreen } from '@/components/screens/shell/ErrorScreen';
 
 export { AppShell as default } from '@/components/screens/shell/AppShell';

@@ -1,1 +1,3 @@
-export { GateScreen as default } from '@/components/screens/gate/GateScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('GateScreen');

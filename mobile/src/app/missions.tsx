@@ -1,1 +1,3 @@
-export { MissionsScreen as default } from '@/components/screens/missions/MissionsScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('MissionsScreen');

@@ -1,1 +1,3 @@
-export { ShieldScreen as default } from '@/components/screens/shield/ShieldScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('ShieldScreen');

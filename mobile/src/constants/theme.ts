@@ -41,6 +41,8 @@ const LIP = 7;
 /** The least that anything tappable measures, outside the Radar. */
 export const TOUCH = 56;
 export const GAP = 12;
+/** The shorter side of the smallest tablet. */
+export const TABLET = 600;
 /** The widest that a column of cards grows on a tablet. */
 export const COLUMN = 560;
 /** The list of visitors beside the Radar. */

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { TABLET } from '@/constants/theme';
 
 export interface ScreenShape {
   width: number;
@@ -13,7 +14,7 @@ export interface ScreenShape {
 
 export function useScreenShape(): ScreenShape {
   const { width, height } = useWindowDimensions();
-  const isTablet = Math.min(width, height) >= 600;
+  const isTablet = Math.min(width, height) >= TABLET;
   const isWide = width > height;
   return { width, height, isTablet, isWide, isShort: height < 700, isSideways: isWide && !isTablet };
 }

@@ -1,12 +1,12 @@
-// First, because Hermes has no Intl.PluralRules and i18next looks for it as it starts.
-import 'intl-pluralrules';
-import { perLanguage, type IsoDate } from '@space-visitors/domain';
+// First, because i18next looks for them as it starts.
+import './pluralRules';
+import type { IsoDate, Language } from '@space-visitors/domain';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { formatDayAndMonth } from './dates';
-import { LOCALES } from './locales';
-import type { en } from './locales/en';
+import { en } from './locales/en/en';
 import { formatNumber } from './numbers';
+import type { Translation } from './translation';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,10 +14,22 @@ declare module 'i18next' {
   }
 }
 
+// On the web each is a script of its own, named after its file. English is always there to fall back on.
+const STRINGS: Record<Language, () => Promise<Translation<typeof en>>> = {
+  en: async () => en,
+  tr: async () => (await import('./locales/tr/tr')).tr,
+  ja: async () => (await import('./locales/ja/ja')).ja,
+  ko: async () => (await import('./locales/ko/ko')).ko,
+  'zh-Hans': async () => (await import('./locales/zh-Hans/zh-Hans')).zhHans,
+  fr: async () => (await import('./locales/fr/fr')).fr,
+  de: async () => (await import('./locales/de/de')).de,
+  es: async () => (await import('./locales/es/es')).es,
+};
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: perLanguage((language) => ({ translation: LOCALES[language] })),
+  resources: { en: { translation: en } },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
@@ -27,3 +39,9 @@ void i18n.use(initReactI18next).init({
 
 i18n.services.formatter?.add('number', (value: number, language) => formatNumber(value, language ?? 'en'));
 i18n.services.formatter?.add('dayAndMonth', (date: IsoDate, language) => formatDayAndMonth(date, language ?? 'en'));
+
+/** Fails in a browser that cannot reach the server. */
+export async function loadStrings(language: Language): Promise<void> {
+  if (i18n.hasResourceBundle(language, 'translation')) return;
+  i18n.addResourceBundle(language, 'translation', await STRINGS[language]());
+}

@@ -10,7 +10,7 @@ const flatten = (strings, prefix = '') =>
   Object.entries(strings).flatMap(([key, value]) =>
     typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
   );
-const stringsOf = (language) => new Map(flatten(Object.values(require(`./locales/${language}`))[0]));
+const stringsOf = (language) => new Map(flatten(Object.values(require(`./locales/${language}/${language}`))[0]));
 const placeholders = (text) => [...new Set(text.match(/{{.*?}}/g))].sort();
 
 const english = stringsOf('en');

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { before, test } from 'node:test';
 import { formatClockTime, formatDayAndMonth } from './dates';
-import { i18n } from './index';
+import { i18n, loadStrings } from './index';
 import { formatNumber } from './numbers';
 import { setDeviceLocales } from './region';
+
+before(() => loadStrings('es'));
 
 function useDevice(...tags) {
   setDeviceLocales(

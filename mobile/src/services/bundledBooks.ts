@@ -1,5 +1,6 @@
+import { BUNDLED_BOOKS } from '@generated/phoneBooks';
 import type { BundledBooks } from './bundledBooksTypes';
 
 export async function readBundledBooks(): Promise<BundledBooks> {
-  return require('@generated/bundledBooks.json');
+  return BUNDLED_BOOKS;
 }

@@ -13,8 +13,8 @@ export async function discardPostcard(): Promise<void> {
   if (picture.exists) picture.delete();
 }
 
-/** At launch: clears a picture left by an app that was closed while writing. */
-export const preparePostcards = discardPostcard;
+/** A phone has all that a postcard needs. */
+export async function preparePostcards(): Promise<void> {}
 
 export async function handOverPostcard({ card, subject, message }: Postcard): Promise<PostcardOutcome> {
   if (!(await isAvailableAsync())) return 'noMail';

@@ -9,7 +9,7 @@ const loadCapture = (): Promise<typeof import('react-native-view-shot')> => impo
 /** A browser holds the picture only in memory. */
 export async function discardPostcard(): Promise<void> {}
 
-/** At launch: fetches the capture's script, so that a postcard can be made offline. */
+/** Fetches the capture's script, so that a postcard can be made offline. */
 export async function preparePostcards(): Promise<void> {
   await loadCapture();
 }

@@ -5,10 +5,8 @@ import { applyLanguage } from './language';
 
 export const useLaunch = create<SaveState | 'reading'>(() => 'reading');
 
-/** No screen shows until all of the save has been read, and the language's fonts are there. */
+/** No screen shows until all of the save has been read, and the language's strings and fonts are there. */
 export async function readSave(): Promise<void> {
-  // Asked for at once, so that a browser which loses the network straight after loading has the first chapters.
-  void stores.loadBundledBooks();
   const state = await stores.openSave();
   await applyLanguage();
   useLaunch.setState(state, true);

@@ -1,10 +1,7 @@
-import { LANGUAGES } from '@space-visitors/domain';
-import { loadFonts } from '@/services/fonts';
 import { watchForeground } from '@/services/foreground';
 import { watchConnection } from '@/services/network';
 import { watchOtherWindows } from '@/services/otherWindows';
-import { preparePostcards } from '@/services/postcard';
-import { prepareSounds } from '@/services/sound';
+import { discardPostcard } from '@/services/postcard';
 import { watchVoices } from '@/services/voiceChanges';
 import { askToKeepStorage, tidyStorage } from '@/services/storage';
 import { stores, useLastCheckFailed, useSettings, useToday } from './index';
@@ -17,13 +14,6 @@ import { syncReminder } from './reminders';
 // Polled, because a timer set for midnight is wrong as soon as the clock or the time zone changes.
 const CLOCK_CHECK_MS = 1000;
 
-/** What the first screen does not wait for. Each is tried again on reconnecting. */
-async function fetchTheRest(): Promise<void> {
-  await Promise.allSettled([stores.loadBundledBooks(), prepareSounds()]);
-  for (const language of LANGUAGES) await loadFonts(language);
-  await stores.reviseDownloads().catch(() => {});
-}
-
 function checkClock(): void {
   stores.checkDate();
   stores.checkPlus();
@@ -31,9 +21,7 @@ function checkClock(): void {
 
 function onConnection(isOnline: boolean): void {
   stores.noteConnection(isOnline);
-  if (!isOnline) return;
-  void fetchTheRest();
-  if (useLastCheckFailed.getState()) void stores.checkEntitlement();
+  if (isOnline && useLastCheckFailed.getState()) void stores.checkEntitlement();
 }
 
 function onForeground(isInForeground: boolean): void {
@@ -58,9 +46,8 @@ export function watchDevice(): () => void {
     askToKeepStorage(),
     syncReminder(),
     loadVoices(),
-    fetchTheRest(),
-    // On a slow connection, a child's books come first.
-    stores.loadBundledBooks().finally(preparePostcards),
+    // An app that was closed while a postcard was written has left its picture.
+    discardPostcard(),
   ]);
   const clock = setInterval(checkClock, CLOCK_CHECK_MS);
   const stoppers = [

@@ -1,1 +1,3 @@
-export { JournalScreen as default } from '@/components/screens/journal/JournalScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('JournalScreen');

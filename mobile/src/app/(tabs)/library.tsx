@@ -1,1 +1,3 @@
-export { LibraryScreen as default } from '@/components/screens/library/LibraryScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('LibraryScreen');

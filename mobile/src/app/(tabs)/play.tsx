@@ -1,1 +1,3 @@
-export { PlayScreen as default } from '@/components/screens/play/PlayScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('PlayScreen');

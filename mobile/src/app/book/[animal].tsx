@@ -1,1 +1,3 @@
-export { BookScreen as default } from '@/components/screens/book/BookScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('BookScreen');

@@ -1,1 +1,3 @@
-export { GameScreen as default } from '@/components/screens/game/GameScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('GameScreen');

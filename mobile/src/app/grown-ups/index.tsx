@@ -1,1 +1,3 @@
-export { GrownUpsScreen as default } from '@/components/screens/grownUps/GrownUpsScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('GrownUpsScreen');

@@ -1,1 +1,3 @@
-export { MissionScreen as default } from '@/components/screens/missions/MissionScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('MissionScreen');

@@ -1,1 +1,3 @@
-export { VisitorScreen as default } from '@/components/screens/visitor/VisitorScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('VisitorScreen');

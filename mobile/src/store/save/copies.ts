@@ -3,7 +3,6 @@ import type { TextStorage } from '@/services/storageTypes';
 import { dataOf, openText, type RecordKind } from './format';
 import { salvage } from './salvage';
 
-export const KEY_PREFIX = 'space-visitors/';
 export const COPY = '#copy';
 /** Where a text that failed is kept: if no copy was whole, and if one was. */
 export const DAMAGED = '#damaged';

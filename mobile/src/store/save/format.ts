@@ -3,6 +3,8 @@ import * as v from 'valibot';
 /** Raising this needs a fixture of the released format, and a test that opens it. */
 export const SAVE_FORMAT = 2;
 
+export const KEY_PREFIX = 'space-visitors/';
+
 /** What one stored record holds. */
 export interface RecordKind<T> {
   schema: v.GenericSchema<unknown, T>;

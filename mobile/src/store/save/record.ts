@@ -2,8 +2,8 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { backoffMs } from '@/services/backoff';
 import { createQueue } from '@/services/queue';
 import type { Device } from '../device';
-import { COPY, KEY_PREFIX, readCopies, REPLACED, setAside, type FailedText } from './copies';
-import { NewerSaveError, openText, textOf, type RecordKind } from './format';
+import { COPY, readCopies, REPLACED, setAside, type FailedText } from './copies';
+import { KEY_PREFIX, NewerSaveError, openText, textOf, type RecordKind } from './format';
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;

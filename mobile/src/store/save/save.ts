@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Device } from '../device';
-import { DAMAGED, KEY_PREFIX } from './copies';
-import type { RecordKind } from './format';
+import { DAMAGED } from './copies';
+import { KEY_PREFIX, type RecordKind } from './format';
 import { createRecord, type RecordHost, type SavedRecord, type Store } from './record';
 import { writeMakingRoom } from './room';
 

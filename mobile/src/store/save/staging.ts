@@ -1,5 +1,5 @@
 import type { TextStorage } from '@/services/storageTypes';
-import { KEY_PREFIX } from './copies';
+import { KEY_PREFIX } from './format';
 
 const COUNT_KEY = `${KEY_PREFIX}restoring`;
 const CHUNK_KEYS = `${COUNT_KEY}/`;

@@ -1,1 +1,3 @@
-export { FactsScreen as default } from '@/components/screens/grownUps/FactsScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('FactsScreen');

@@ -1,1 +1,3 @@
-export { PostcardScreen as default } from '@/components/screens/grownUps/PostcardScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('PostcardScreen');

@@ -1,1 +1,3 @@
-export { ReaderScreen as default } from '@/components/screens/reader/ReaderScreen';
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('ReaderScreen');

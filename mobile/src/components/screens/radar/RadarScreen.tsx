@@ -1,7 +1,7 @@
 import type { IsoDate, Visitor } from '@space-visitors/domain';
 import { visitorRider } from '@space-visitors/stories/heroes';
 import { useIsFocused } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +43,8 @@ export function RadarScreen(): ReactElement {
   const isCovered = showsGuide || report.isOpen;
   const sky = useRef<SkyControls>(null);
   const arrangement = area && arrange(area, { isWide, isTablet });
+  // The visitors are drawn first, and what lies round them a moment later.
+  const furnished = useDeferredValue(arrangement);
   const isWeekOpen = arrangement?.kind === 'folded' && day.isLookingAhead;
 
   function answerVisitor(visitor: Visitor): void {
@@ -79,9 +81,10 @@ export function RadarScreen(): ReactElement {
               )}
             </View>
             <View testID="radar-box" style={[styles.area, isSideways && { marginTop: insets.top }]} onLayout={measure}>
-              {arrangement && (
+              {furnished && (
                 <SkyFurniture
-                  {...{ day, arrangement, note, isWeekOpen }}
+                  arrangement={furnished}
+                  {...{ day, note, isWeekOpen }}
                   onToggleWeek={() => (isWeekOpen ? peek(day.today) : lookAt(day.today))}
                   onPeek={peek}
                   onTicks={report.open}

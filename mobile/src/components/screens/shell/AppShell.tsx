@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TapPause } from '@/components/common/TapPause';
@@ -10,13 +10,15 @@ import { readSave, useLaunch } from '@/store/launch';
 import { SaveTrouble } from './components/SaveTrouble';
 import { Screens } from './components/Screens';
 import { UnsavedNotice } from './components/UnsavedNotice';
+import { loadWhileOnline } from './loadTheRest';
 
 export function AppShell(): ReactElement | null {
   const launch = useLaunch();
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (launch === 'reading') void readSave();
     else hideSplash();
   }, [launch]);
+  useEffect(() => loadWhileOnline(), []);
   useEffect(() => scrollBesideThumb(), []);
 
   if (launch === 'reading') return null;

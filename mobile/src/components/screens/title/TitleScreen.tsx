@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,17 +10,26 @@ import { COLOURS } from '@/constants/theme';
 import { useNarrator } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { onTwoLines } from '@/i18n/onTwoLines';
+import { wasStartTapped } from '@/services/splash';
 import { useExplorerList } from '@/store';
 import { TitlePicture } from './components/TitlePicture';
+import { START_BUTTON, TITLE_MARGIN } from './titleLayout';
 
 export function TitleScreen(): ReactElement {
+  const next = useExplorerList((list) => list.numbers.length > 1) ? '/explorers' : '/radar';
+  const [hasStarted] = useState(wasStartTapped);
+  return hasStarted ? <Redirect href={next} /> : <Title onStart={() => router.replace(next)} />;
+}
+
+function Title({ onStart }: { onStart: () => void }): ReactElement {
   const { t } = useTranslation();
   useNarrator(`${t('title.name')}\n${t('title.line')}`);
   const insets = useSafeAreaInsets();
   const { width, height, isWide, isTablet } = useScreenShape();
-  const hasPicker = useExplorerList((list) => list.numbers.length > 1);
+  const { textSize, ...startSize } = START_BUTTON[isTablet ? 'tablet' : 'phone'];
+  const margin = height * TITLE_MARGIN;
   const nameSize = Math.round(Math.min(width * 0.15, height * (isWide ? 0.11 : 0.082)));
-  const edges = { paddingTop: Math.max(insets.top + 8, height * 0.055), paddingBottom: insets.bottom + height * 0.055 };
+  const edges = { paddingTop: Math.max(insets.top + 8, margin), paddingBottom: insets.bottom + margin };
 
   return (
     <NightSky style={[styles.screen, edges]}>
@@ -41,9 +50,9 @@ export function TitleScreen(): ReactElement {
         testID="start"
         icon="rocket"
         label={t('title.start')}
-        textSize={isTablet ? 38 : 30}
-        onPress={() => router.replace(hasPicker ? '/explorers' : '/radar')}
-        style={isTablet ? styles.tabletStart : styles.start}
+        textSize={textSize}
+        onPress={onStart}
+        style={startSize}
       />
     </NightSky>
   );
@@ -52,6 +61,4 @@ export function TitleScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { alignItems: 'center', justifyContent: 'space-between' },
   name: { transform: [{ rotate: '-3deg' }] },
-  start: { minWidth: 240, minHeight: 72 },
-  tabletStart: { minWidth: 340, minHeight: 92 },
 });

@@ -42,3 +42,11 @@ export const TITLE_SCENES: Record<'tall' | 'wide', TitleScene> = {
     },
   },
 };
+
+/** Above the name and under Start, as a fraction of the height. */
+export const TITLE_MARGIN = 0.055;
+
+export const START_BUTTON = {
+  phone: { minWidth: 240, minHeight: 72, textSize: 30 },
+  tablet: { minWidth: 340, minHeight: 92, textSize: 38 },
+};

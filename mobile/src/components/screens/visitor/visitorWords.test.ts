@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { before, test } from 'node:test';
 import { LANGUAGES, SAMPLE_VISITORS, visitorFromFlyby } from '@space-visitors/domain';
-import { i18n } from '@/i18n';
+import { i18n, loadStrings } from '@/i18n';
 import { momentOf } from '@/services/clock';
 import { arrivalLine, sceneLine, TOPICS, visitorWords } from './visitorWords';
 
 process.env.TZ = 'America/New_York';
+
+before(() => Promise.all(LANGUAGES.map(loadStrings)));
 
 const pathless = visitorFromFlyby({
   ...SAMPLE_VISITORS[0],

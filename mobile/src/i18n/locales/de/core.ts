@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { core as english } from '../en/core';
 
 export const core: Translation<typeof english> = {
-  languageName: 'Deutsch',
   common: {
     back: 'Zurück',
     next: 'Weiter',

@@ -1,5 +1,4 @@
 export const core = {
-  languageName: 'English',
   common: {
     back: 'Back',
     next: 'Next',

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { core as english } from '../en/core';
 
 export const core: Translation<typeof english> = {
-  languageName: '简体中文',
   common: {
     back: '返回',
     next: '下一步',

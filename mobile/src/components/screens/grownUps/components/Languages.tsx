@@ -7,6 +7,7 @@ import { Icon } from '@/components/common/Icon';
 import { Squashy } from '@/components/common/Squashy';
 import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
+import { LANGUAGE_NAMES } from '@/i18n/languageNames';
 import { stores } from '@/store';
 import { useLanguage } from '@/store/language';
 import { Section } from './Section';
@@ -19,7 +20,7 @@ export function Languages(): ReactElement {
     <Section icon="globe" title={t('grownUps.language')}>
       <View role="radiogroup" aria-label={t('grownUps.language')} style={styles.choices}>
         {LANGUAGES.map((language) => {
-          const name = t('languageName', { lng: language });
+          const name = LANGUAGE_NAMES[language];
           const isChosen = language === current;
           return (
             <Squashy

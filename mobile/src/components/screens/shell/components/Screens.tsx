@@ -4,10 +4,12 @@ import { COLOURS } from '@/constants/theme';
 import { STACK_OPTIONS } from '@/hooks/navigation';
 import { useMotion } from '@/hooks/useMotion';
 import { watchDevice } from '@/store/watchDevice';
+import { loadTheRest } from '../loadTheRest';
 
 export function Screens(): ReactElement {
   const { isStill } = useMotion();
   useEffect(() => watchDevice(), []);
+  useEffect(() => loadTheRest(), []);
   return (
     <Stack
       screenOptions={{

@@ -1,0 +1,73 @@
+import { LANGUAGES } from '@space-visitors/domain';
+import { create } from 'zustand';
+import { loadStrings } from '@/i18n';
+import { clock } from '@/services/clock';
+import { loadFonts } from '@/services/fonts';
+import { install, isInstalled, restartIfReplaced } from '@/services/installation';
+import { watchConnection } from '@/services/network';
+import { preparePostcards } from '@/services/postcard';
+import { prepareSounds } from '@/services/sound';
+import { stores } from '@/store';
+import { applyLanguage } from '@/store/language';
+
+export type LaterScreens = typeof import('./laterScreens');
+
+/** How long the first screen has the processor and the network to itself. */
+const HEAD_START_MS = 1000;
+
+export const useLaterScreens = create<{ screens?: LaterScreens; hasFailed?: boolean }>(() => ({}));
+
+async function loadLaterScreens(): Promise<void> {
+  if (useLaterScreens.getState().screens) return;
+  try {
+    useLaterScreens.setState({ screens: await import('./laterScreens') });
+  } catch (error) {
+    useLaterScreens.setState({ hasFailed: true });
+    throw error;
+  }
+}
+
+/** Whether every one of them arrived. */
+async function arrive(...loads: Promise<unknown>[]): Promise<boolean> {
+  const hasAll = (await Promise.allSettled(loads)).every(({ status }) => status === 'fulfilled');
+  if (!hasAll) await restartIfReplaced().catch(() => {});
+  return hasAll;
+}
+
+/** What a child's next tap may need. */
+export function loadWhatComesNext(): Promise<boolean> {
+  return arrive(loadLaterScreens(), stores.loadBundledBooks());
+}
+
+/** A step at a time, so that a slow connection stays free for what the child asks for. */
+async function loadFiles(): Promise<boolean> {
+  const hasNext = await loadWhatComesNext();
+  void prepareSounds().catch(() => {});
+  if (!hasNext || !(await arrive(...LANGUAGES.map(loadStrings)))) return false;
+  for (const language of LANGUAGES) await loadFonts(language);
+  return arrive(preparePostcards());
+}
+
+async function loadEverything(): Promise<void> {
+  const [hasFiles] = await Promise.all([loadFiles(), applyLanguage()]);
+  if (hasFiles) await Promise.allSettled([install(), stores.reviseDownloads()]);
+}
+
+/** Only a browser on its first visit hurries: it may lose the network straight after loading. */
+export function loadWhileOnline(): void {
+  if (!isInstalled()) void loadFiles();
+}
+
+/** Loads all that the first screen did not wait for, and tries again on reconnecting. Gives the way to stop. */
+export function loadTheRest(): () => void {
+  let wasOnline = true;
+  const cancel = clock.after(HEAD_START_MS, () => void loadEverything());
+  const stopWatching = watchConnection((isOnline) => {
+    if (isOnline && !wasOnline) void loadEverything();
+    wasOnline = isOnline;
+  });
+  return () => {
+    cancel();
+    stopWatching();
+  };
+}
