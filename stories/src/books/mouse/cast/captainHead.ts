@@ -1,11 +1,30 @@
-import { COLOURS, flat, ink, INK, place, stroke, tube, type Fragment, type Placement, type Point } from '../../../kit';
+import { blinking } from '../../../heroes/rig/blinking';
+import {
+  COLOURS,
+  flat,
+  ink,
+  INK,
+  join,
+  place,
+  round,
+  stroke,
+  tube,
+  type Fragment,
+  type Placement,
+  type Point,
+} from '../../../kit';
 
 const FUR = '#A8673C';
 const MUZZLE = '#E0A873';
 const ANTLER =
   'M26-46Q50-50 72-50C130-36 176-66 182-116C183-134 162-134 159-118Q156-102 146-100Q140-102 142-124C142-142 120-142 119-124Q119-100 108-98Q100-98 99-116C97-134 76-132 77-114Q80-84 66-74Q48-68 28-66Z';
 
-// Each eye and brow is the right-hand one.
+const EYES: readonly Point[] = [
+  [-8, -21],
+  [26, -23],
+];
+export const HELMET_RADIUS = 92;
+
 const SHUT = stroke('M-9 2Q0-9 9 2', INK, 4.5);
 const SMILE = stroke('M-30 46Q0 66 30 46');
 const GRIN = ink.path('M-30 44Q0 52 30 44Q24 72 0 72T-30 44Z', INK) + flat.ellipse(0, 65, 14, 7, '#FF7E93');
@@ -18,6 +37,7 @@ interface Expression {
   shut?: boolean;
   /** Degrees by which the ears drop. */
   ears?: number;
+  blushing?: boolean;
 }
 
 const EXPRESSIONS = {
@@ -29,18 +49,21 @@ const EXPRESSIONS = {
   booming: { mouth: ROAR, brow: -20 },
   singing: { mouth: ROAR, brow: 14, shut: true },
   surprised: { mouth: ink.ellipse(0, 55, 9, 10, INK), brow: 14, ears: -12 },
+  talking: { mouth: ink.path('M-20 47Q0 53 20 47Q14 66 0 66T-20 47Z', INK), brow: 14 },
+  puzzled: { mouth: stroke('M-18 56L20 50'), brow: -10, ears: 20 },
+  alarmed: { mouth: ROAR, brow: 26, ears: -20 },
+  sheepish: { mouth: stroke('M-22 54q7-7 14 0t15 0t15 0'), brow: 26, ears: 36, blushing: true },
+  touched: { mouth: SMILE, brow: 24, shut: true, ears: 16, blushing: true },
   sad: { mouth: stroke('M-20 59Q0 45 20 59'), brow: 28, ears: 62 },
 } satisfies Record<string, Expression>;
 
-export interface HeadOptions extends Placement {
+export interface HeadOptions {
   mood?: keyof typeof EXPRESSIONS;
-  /** Where he looks, each from -1 to 1. */
-  look?: Point;
+  /** The way that his pupils point, at most 1 long. */
+  gaze?: Point;
   helmet?: boolean;
   /** Stands on the top of the helmet. */
   aerial?: Fragment;
-  /** Drawn about 0,0, a seat on his right-hand antler. */
-  rider?: Fragment;
 }
 
 /** The radio's antenna, with its foot on x,y. */
@@ -51,53 +74,49 @@ export function antenna(at: Placement = {}): string {
   );
 }
 
-/** Captain Moose's head about x,y: 370 across the antlers, in a helmet of radius 88 with a glass sleeve for each. */
-export function captainHead(options: HeadOptions = {}): string {
-  const { mood = 'happy', look = [0, 0], helmet, aerial = antenna(), rider, ...at } = options;
-  const { mouth, brow, shut, ears = 0 }: Expression = EXPRESSIONS[mood];
-  const side = [
+/** Captain Moose's head about 0,0, turned to the right: 360 across the antlers, which have a glass sleeve each. */
+export function captainHead({ mood = 'happy', gaze = [1, 0], helmet, aerial = antenna() }: HeadOptions): Fragment {
+  const { mouth, brow, shut, ears = 0, blushing }: Expression = EXPRESSIONS[mood];
+  const antler = [
     helmet && flat.path(ANTLER, COLOURS.ice, { stroke: COLOURS.ice, width: 20, opacity: 0.4 }),
     ink.path(ANTLER, '#FBE0A6'),
     stroke('M84-62Q134-56 158-86', '#E5B970', 5),
-    place([ink.path('M0 0Q20-22 42-8Q28 18 0 12Z', FUR), flat.ellipse(22, -1, 11, 5, '#F0A79A', { rotate: -16 })], {
-      x: 40,
-      y: -26,
-      rotate: ears,
-    }),
   ];
-  const eyes = [-1, 1].map((way) => [
-    place(
-      shut
-        ? SHUT
-        : [
-            ink.ellipse(0, 0, 11, 13, COLOURS.white, { width: 3 }),
-            flat.circle(look[0] * 4, look[1] * 5, 6.5, INK),
-            flat.circle(look[0] * 4 + 2, look[1] * 5 - 2, 2, COLOURS.white),
-          ],
-      { x: way * 20, y: -16 },
-    ),
-    place(tube('M-9 0H10', COLOURS.paper, 5, 2.5), { x: way * 22, y: -35, rotate: way * brow }),
-    flat.ellipse(way * 25, 22, 6, 9, '#6E3B2A', { rotate: way * -24 }),
-  ]);
-  const head = [
-    side,
-    place(side, { flip: true }),
-    helmet && flat.circle(0, 0, 88, COLOURS.ice, { opacity: 0.25 }),
-    ink.path('M-46 20C-58-80 58-80 46 20Z', FUR),
-    ink.path('M0-2C36-2 60 12 60 40C60 68 30 78 0 78S-60 68-60 40C-60 12-36-2 0-2Z', MUZZLE),
-    stroke('M-16 7Q0 4 16 7', '#F6D2A6', 5),
-    eyes,
-    mouth,
-    ink.path('M-28-54L-36-72Q0-90 36-72L28-54Z', COLOURS.white, { width: 4 }),
-    ink.path('M-30-56Q0-62 30-56Q0-38-30-56Z', '#2F57C9', { width: 4 }),
-    ink.circle(0, -69, 5, COLOURS.gold, { width: 2.5 }),
+  const ear = place(
+    [ink.path('M0 0Q20-22 42-8Q28 18 0 12Z', FUR), flat.ellipse(22, -1, 11, 5, '#F0A79A', { rotate: -16 })],
+    { x: 38, y: -30, rotate: ears },
+  );
+  const shutEyes = join(EYES.map(([x, y]) => place(SHUT, { x, y })));
+  const openEyes = join(
+    EYES.map(([x, y]) => [
+      ink.ellipse(x, y, 11.5, 13.5, COLOURS.white, { width: 3 }),
+      flat.circle(round(x + gaze[0] * 5), round(y + gaze[1] * 6), 6.5, INK),
+      flat.circle(round(x + gaze[0] * 5 + 2), round(y + gaze[1] * 6 - 2), 2, COLOURS.white),
+    ]),
+  );
+  return [
+    place(antler, { x: -10 }),
+    place(antler, { flip: true }),
+    helmet && flat.circle(0, 0, HELMET_RADIUS, COLOURS.ice, { opacity: 0.25 }),
+    place(ear, { x: -8 }),
+    place(ear, { flip: true }),
+    ink.path('M-10 68Q-46 62-48 14C-58-84 58-84 46 20Z', FUR),
+    ink.path('M-6 2C16-10 52-12 70 6C88 26 80 60 50 69C20 80-28 76-32 44C-33 24-22 10-6 2Z', MUZZLE),
+    stroke('M20 3Q36-2 50 2', '#F6D2A6', 5),
+    flat.ellipse(40, 21, 6, 9, '#6E3B2A', { rotate: 24 }),
+    flat.ellipse(66, 20, 4.5, 8, '#6E3B2A', { rotate: -18 }),
+    ink.path('M-28-56L-38-72Q-2-90 32-74L28-56Z', COLOURS.white, { width: 4 }),
+    ink.path('M-28-57Q6-65 46-57Q20-44-28-57Z', '#2F57C9', { width: 4 }),
+    ink.circle(8, -71, 5, COLOURS.gold, { width: 2.5 }),
+    blushing && flat.ellipse(-31, 6, 10, 7, '#FF6F8B'),
+    place(mouth, { x: 16, y: 3, scale: 0.88 }),
+    EYES.map(([x, y], i) => place(tube('M-9 0H9', COLOURS.paper, 5, 2.5), { x, y: y - 19, rotate: i ? brow : -brow })),
+    shut ? shutEyes : blinking(openEyes, shutEyes),
     helmet && [
-      place(aerial, { y: -88 }),
-      ink.circle(0, 0, 88, 'none', { width: 8 }),
-      flat.circle(0, 0, 88, 'none', { stroke: COLOURS.ice, width: 3.5 }),
-      stroke('M-76 8q1 16 8 28', COLOURS.white, 5),
+      place(aerial, { y: -HELMET_RADIUS }),
+      ink.circle(0, 0, HELMET_RADIUS, 'none', { width: 8 }),
+      flat.circle(0, 0, HELMET_RADIUS, 'none', { stroke: COLOURS.ice, width: 3.5 }),
+      stroke('M-79 8q1 16 8 28', COLOURS.white, 5),
     ],
-    place(rider, { x: 126, y: -84 }),
   ];
-  return place(head, at);
 }

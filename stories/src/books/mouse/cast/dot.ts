@@ -1,7 +1,28 @@
-import { COLOURS, dots, ink, INK, place, simpleFace, stroke, type FaceMood, type Placement } from '../../../kit';
+import {
+  character,
+  COLOURS,
+  dots,
+  gazeAt,
+  ink,
+  INK,
+  place,
+  simpleFace,
+  stroke,
+  type FaceMood,
+  type Placement,
+  type Point,
+} from '../../../kit';
+import type { Cues } from './onStage';
+
+interface DotOptions extends Placement {
+  lookAt: Point;
+  mood?: FaceMood;
+  waving?: boolean;
+}
 
 /** Dot the ladybug, about 110 tall, standing on x,y. */
-export function ladybug({ mood, waving, ...at }: Placement & { mood?: FaceMood; waving?: boolean } = {}): string {
+export function drawDot({ lookAt, mood, waving, ...spot }: DotOptions): string {
+  const at = { ...spot, flip: lookAt[0] < (spot.x ?? 0) };
   const half = [
     stroke('M9-12V-2h8'),
     ink.path('M0-62C44-66 54-20 36-10Q16-12 0-40Z', '#F2483F', { width: 4 }),
@@ -23,7 +44,11 @@ export function ladybug({ mood, waving, ...at }: Placement & { mood?: FaceMood; 
     waving && stroke('M16-40Q44-46 52-76', INK, 5) + ink.circle(52, -78, 5, '#FFE2C4', { width: 3 }),
     ink.ellipse(0, -68, 30, 26, '#FFE2C4', { width: 4 }),
     ink.path('M-28-77Q-20-94 0-94T28-77Q10-86 0-79Q-10-86-28-77Z', '#3A2C7A', { width: 3 }),
-    simpleFace({ y: -68, scale: 0.54, mood }),
+    simpleFace({ y: -68, scale: 0.54, mood, view: 'threeQuarter', gaze: gazeAt(lookAt, at, [0, -68]) }),
   ];
   return place(figure, at);
+}
+
+export function dot(options: DotOptions, cues: Cues<DotOptions>): string {
+  return character('dot', drawDot, options, cues);
 }

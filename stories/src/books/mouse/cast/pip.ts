@@ -1,13 +1,17 @@
 import { hero, type HeroOptions } from '../../../heroes';
+import { onStage, type Footing } from './onStage';
 
-type Acting = Omit<HeroOptions, 'x' | 'y' | 'size'>;
+/** She comes up to the Captain's belt. */
+const HEIGHT = 90;
 
-/** Pip with her feet on x,y. */
-export function pip(x: number, y: number, size: number, acting: Acting = {}): string {
-  return hero('mouse', { x, y: y - size / 2, size, ...acting });
+export type PipOptions = Footing & Omit<HeroOptions, 'size'>;
+
+export function drawPip({ y, scale, ...acting }: PipOptions): string {
+  const size = HEIGHT * scale;
+  return hero('mouse', { ...acting, y: y - size / 2, size });
 }
+
+export const pip = onStage('pip', drawPip, 60);
 
 /** Pip out on the Moon, where she always wears her helmet. */
-export function moonPip(x: number, y: number, size: number, acting: Acting = {}): string {
-  return pip(x, y, size, { helmet: true, ...acting });
-}
+export const moonPip: typeof pip = (options, cues) => pip({ helmet: true, ...options }, cues);

@@ -7,19 +7,15 @@ import {
   fade,
   flat,
   glow,
-  ink,
   moon,
   picture,
   place,
-  polar,
-  porthole,
   questionMark,
+  rock,
   rocket,
   shadow,
   sky,
   speechBubble,
-  speedLines,
-  star,
   stars,
   sun,
   thoughtBubble,
@@ -27,163 +23,274 @@ import {
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { captain } from '../cast/captain';
-import { ladybug } from '../cast/dot';
-import { pip } from '../cast/pip';
+import { cockpit } from '../cast/cockpit';
+import { dot } from '../cast/dot';
+import { mama } from '../cast/mama';
+import { drawPip, pip } from '../cast/pip';
 import { BEFORE_DAWN, daisy, garden, MIDNIGHT, shed, shedInside } from '../scenery/garden';
-import { cheese, flowerpot, gardenMoon, lamp, pea, teacup } from '../scenery/props';
+import { cheese, gardenMoon, lamp, pea, teacup } from '../scenery/props';
+
+const FULL_MOON: Point = [440, 160];
 
 const teacupBed = picture(
-  garden(MIDNIGHT, 440),
-  actor('moon', gardenMoon(430, 160, 76, 0.5), {
-    opens: { motion: 'glide', x: -40, y: 120 },
-    tap: 'swell',
-    pivot: 'middle',
-  }),
-  daisy({ x: 60, y: 560, scale: 1.35, rotate: 3 }),
-  daisy({ x: 548, y: 600, scale: 1.05, flip: true, colour: COLOURS.pink }),
+  garden(
+    MIDNIGHT,
+    440,
+    actor('moon', gardenMoon(...FULL_MOON, 76, 0.5), {
+      opens: { motion: 'glide', x: -40, y: 200, ms: 3000, sound: 'twinkle' },
+      tap: 'swell',
+      pivot: 'middle',
+    }),
+  ),
+  daisy({ x: 50, y: 560, scale: 1.35, rotate: 3 }),
+  daisy({ x: 568, y: 620, scale: 1.05, flip: true, colour: COLOURS.pink }),
   teacup({
-    x: 290,
+    x: 270,
     y: 525,
     scale: 1.1,
-    sleeper: actor('pip', pip(-18, -62, 230, { pose: 'think', mood: 'shy', look: 'right' }), {
-      idle: 'breathe',
-      tap: 'wiggle',
-      tapped: pip(-18, -62, 230, { pose: 'think', mood: 'laughing', look: 'right' }),
-    }),
+    sleeper: pip(
+      { x: -24, y: -66, scale: 2.5, aloft: true, pose: 'think', mood: 'happy', lookAt: [155, -330] },
+      {
+        opens: { motion: 'hold', ms: 2200, sound: null },
+        before: { mood: 'worried' },
+        tap: 'wiggle',
+        tapped: { mood: 'giggling' },
+      },
+    ),
   }),
-  actor('dot', ladybug({ x: 405, y: 392, scale: 0.8, rotate: 8 }), { tap: 'hop' }),
+  dot({ x: 384, y: 392, scale: 0.72, rotate: 4, lookAt: FULL_MOON }, { tap: 'hop', tapped: { mood: 'laughing' } }),
 );
 
+const NIGHTS = [
+  [128, 200, 0.6],
+  [250, 138, 0.72],
+  [372, 138, 0.81],
+  [490, 200, 0.89],
+] as const;
+const LAST_SLIVER: Point = [470, 200];
+
 const thinningMoon = picture(
-  garden(BEFORE_DAWN, 500),
-  gardenMoon(128, 200, 48, 0.6),
-  gardenMoon(255, 138, 48, 0.72),
-  gardenMoon(372, 138, 48, 0.81),
-  gardenMoon(484, 200, 48, 0.89),
-  flowerpot({ x: 290, y: 640, scale: 1.25 }),
-  pip(285, 492, 240, { pose: 'reach', mood: 'worried', look: 'up' }),
-  daisy({ x: 450, y: 690, scale: 0.85, colour: COLOURS.pink }),
-  ladybug({ x: 462, y: 458, scale: 0.85, mood: 'surprised' }),
-  daisy({ x: 50, y: 680, scale: 0.9 }),
+  garden(BEFORE_DAWN, 470),
+  NIGHTS.map(([x, y, phase], night) =>
+    actor(`night ${night + 1}`, gardenMoon(x, y, 48, phase), {
+      opens: { motion: 'dawn', after: night * 600, ms: 700, sound: night === 0 ? 'twinkle' : null },
+      tap: night === NIGHTS.length - 1 ? 'shiver' : undefined,
+    }),
+  ),
+  daisy({ x: 110, y: 690, scale: 0.85, colour: COLOURS.pink }),
+  dot(
+    { x: 122, y: 462, scale: 0.75, mood: 'surprised', lookAt: LAST_SLIVER },
+    { tap: 'shiver', tapped: { mood: 'scared' } },
+  ),
+  pip(
+    { x: 290, y: 530, scale: 2.7, pose: 'point', mood: 'calling', pointAt: LAST_SLIVER },
+    { opens: { motion: 'hop', after: 2300 }, before: { mood: 'worried' }, tap: 'shiver', tapped: { mood: 'scared' } },
+  ),
 );
 
 const accused = picture(
   garden(MIDNIGHT, 430),
-  shadow(400, 532, 260),
-  captain({
-    x: 392,
-    y: 530,
-    scale: 1.05,
-    rotate: -4,
-    pose: 'carry',
-    mood: 'booming',
-    look: [-1, 1],
-    nod: -6,
-    inLeft: lamp({ y: 6, scale: 0.85 }),
-    inRight: cheese(-8, -34, 54),
+  glow(170, 490, 170, COLOURS.gold, 0.45),
+  captain(
+    {
+      x: 402,
+      y: 532,
+      scale: 1.12,
+      rotate: -7,
+      pose: 'stomp',
+      mood: 'booming',
+      lookAt: [120, 460],
+      nod: 12,
+      inLeading: lamp({ y: 6, scale: 0.85, rotate: -7 }),
+      inTrailing: cheese(-8, -34, 54),
+    },
+    {
+      opens: { motion: 'walk', x: 260, ms: 2000, sound: 'bump' },
+      before: { mood: 'puzzled' },
+      tap: 'squash',
+      tapped: { mood: 'surprised' },
+    },
+  ),
+  pip(
+    {
+      x: 122,
+      y: 524,
+      scale: 1.15,
+      pose: 'hold',
+      mood: 'surprised',
+      tilt: -6,
+      lookAt: [350, 250],
+      holding: pea(6, 4, 14),
+    },
+    {
+      opens: { motion: 'hop', after: 1900 },
+      before: { mood: 'curious' },
+      tap: 'shiver',
+      tapped: { mood: 'embarrassed' },
+    },
+  ),
+  actor('me?', questionMark({ x: 108, y: 372, rotate: -12, scale: 0.8 }), {
+    opens: { motion: 'appear', after: 2400, sound: null },
   }),
-  shadow(130, 530, 130),
-  pip(128, 528, 170, { pose: 'hold', mood: 'surprised', look: 'up', holding: pea(0, 10, 25) }),
-  questionMark({ x: 112, y: 306, rotate: -12 }),
 );
 
 const tumble = picture(
-  garden(BEFORE_DAWN, 390),
-  shed({ x: 455, y: 410, scale: 0.95 }),
-  speedLines({ x: 440, y: 424, length: 50, spread: 24, rotate: -30 }),
-  cheese(466, 374, 40),
-  lamp({ x: 396, y: 342, scale: 0.7 }),
-  shadow(235, 508, 320),
-  captain({ x: 350, y: 448, scale: 0.7, rotate: -80, pose: 'sprawl', mood: 'proud', nod: 62 }),
-  star(104, 300, 15),
-  star(156, 272, 12, COLOURS.pink, 20),
-  star(214, 246, 14, COLOURS.gold, 40),
-  pip(462, 548, 130, { pose: 'run', mood: 'determined', look: 'up' }),
+  garden(BEFORE_DAWN, 370),
+  shed({ x: 470, y: 385, scale: 1 }),
+  actor('lamp', lamp({ x: 448, y: 312, scale: 0.55 }), {
+    opens: { motion: 'leap', x: -230, y: 20, turn: -360, after: 300, sound: null },
+    pivot: 'middle',
+  }),
+  actor('cheese', cheese(484, 362, 38), {
+    opens: { motion: 'bounce', x: -280, y: 20, turn: -540, after: 400 },
+    tap: 'spin',
+    pivot: 'middle',
+  }),
+  shadow(220, 512, 340),
+  rock({ x: 62, y: 512, r: 26 }),
+  captain(
+    { x: 86, y: 462, scale: 0.8, rotate: 84, aloft: true, pose: 'sprawl', mood: 'proud', lookAt: [480, 560], nod: -62 },
+    {
+      opens: { motion: 'fall', turn: -70, y: 20 },
+      pivot: [86, 490],
+      before: { mood: 'alarmed' },
+      tap: 'squash',
+      tapped: { mood: 'sheepish' },
+    },
+  ),
+  pip(
+    { x: 492, y: 520, scale: 0.95, pose: 'cower', mood: 'surprised', lookAt: [310, 440] },
+    { tap: 'wiggle', tapped: { mood: 'giggling' } },
+  ),
 );
 
 const thinSlice = picture(
-  shedInside(420),
-  ink.path('M70 420V230Q140 140 210 230V420Z', '#4A50AC'),
-  flat.path('M70 420H210L470 600H60Z', fade(COLOURS.gold, 0.4)),
-  lamp({ x: 136, y: 325 }),
-  flat.path('M250 478L480 600H640V540L350 462Z', '#1F1957', { opacity: 0.6 }),
-  cheese(300, 356, 124, 0.86),
+  shedInside(400),
+  flat.path('M90 420H170L420 600H-40Z', fade(COLOURS.gold, 0.4)),
+  actor('lamp', lamp({ x: 128, y: 282, scale: 1.4 }), { tap: 'glimmer' }),
+  flat.path('M230 478L440 600H640V540L330 462Z', '#1F1957', { opacity: 0.6 }),
+  actor('cheese', cheese(280, 356, 124, 0.86), { tap: { motion: 'swing', turn: 6, x: 10 }, pivot: 'middle' }),
   glow(450, 440, 150, COLOURS.lilac, 0.25),
-  pip(455, 545, 215, { pose: 'tiptoe', flip: true, mood: 'worried', look: 'left' }),
+  pip(
+    { x: 470, y: 530, scale: 2.3, pose: 'tiptoe', view: 'side', mood: 'surprised', lookAt: [180, 340] },
+    {
+      opens: { motion: 'walk', x: 190, ms: 2400 },
+      before: { mood: 'curious' },
+      tap: 'shiver',
+      tapped: { mood: 'scared' },
+    },
+  ),
 );
 
-/** What Pip sees of the cheese from one place on her way round. */
-function glimpse(x: number, y: number, towards: Point, phase: number): string {
-  return thoughtBubble({
-    x,
-    y,
-    width: 100,
-    height: 100,
-    towards,
-    colour: '#D9D0FF',
-    content: [flat.circle(0, 0, 43, '#1E1859'), cheese(0, 0, 35, phase)],
-  });
-}
+const GLIMPSES = [0.86, 0.75, 0.5];
 
+// We go round with Pip, so the cheese fills out before our eyes.
 const aroundTheCheese = picture(
-  shedInside(190),
-  glow(120, 330, 330, COLOURS.gold, 0.55),
-  flat.path('M320 340L600 320V410L320 366Z', '#1F1957', { opacity: 0.6 }),
-  dottedTrail('M480 360Q470 520 330 520Q190 520 184 400', COLOURS.gold),
-  lamp({ x: 92, y: 255, scale: 0.9 }),
-  cheese(330, 300, 66, 0.75),
-  pip(478, 345, 120, { pose: 'tiptoe', flip: true, mood: 'worried', look: 'left' }),
-  glimpse(455, 142, [474, 216], 0.88),
-  pip(325, 526, 135, { pose: 'tiptoe', flip: true, mood: 'curious', look: 'up' }),
-  glimpse(470, 462, [392, 446], 0.75),
-  pip(190, 400, 165, { pose: 'cheer', mood: 'laughing' }),
-  glimpse(205, 138, [192, 222], 0.5),
+  shedInside(400),
+  glow(330, 400, 340, COLOURS.gold, 0.55),
+  shadow(420, 462, 230),
+  dottedTrail('M530 440Q590 520 420 530Q330 534 280 522', COLOURS.gold),
+  cheese(410, 350, 112, 0.86),
+  actor('half', cheese(410, 350, 112, 0.75), { opens: { motion: 'dawn', after: 700, ms: 600, sound: null } }),
+  actor('cheese', cheese(410, 350, 112), {
+    opens: { motion: 'dawn', after: 1900, ms: 600 },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
+  thoughtBubble({
+    x: 290,
+    y: 138,
+    width: 320,
+    height: 116,
+    towards: [222, 280],
+    colour: '#8F80DC',
+    content: GLIMPSES.map((phase, i) => cheese(i * 92 - 92, 0, 36, phase)),
+  }),
+  pip(
+    { x: 212, y: 526, scale: 2.3, pose: 'cheer', mood: 'excited', lookAt: [410, 350] },
+    {
+      opens: { motion: 'walk', x: 300, ms: 2600 },
+      before: { pose: 'tiptoe', mood: 'curious', lookAt: [100, 330] },
+      tap: 'hop',
+      tapped: { mood: 'laughing' },
+    },
+  ),
+  lamp({ x: 62, y: 400, scale: 1.75 }),
 );
 
-// The Sun is at the left, so that is the lit half of the Earth and of the Moon all the way round.
+const ONE_MONTH = { motion: 'glide', after: 900, ms: 3800, sound: null } as const;
+
+// The Moon turns back by as much as it is carried round, so that its lit half always faces the Sun.
 const orbit = [
-  sun({ x: -120, r: 34 }),
-  flat.circle(55, 0, 76, 'none', { stroke: COLOURS.lilac, width: 3, dash: '4 8' }),
-  earth({ x: 55, r: 30, phase: 0.75, darkness: 0.6 }),
-  [0, 90, 180, 270].map((angle) => {
-    const [x, y] = polar(angle, 76, [55, 0]);
-    return moon({ x, y, r: 17, phase: 0.75, darkness: 0.7 });
-  }),
+  sun({ x: -112, r: 34 }),
+  flat.circle(50, 0, 68, 'none', { stroke: COLOURS.lilac, width: 3, dash: '4 8' }),
+  earth({ x: 50, r: 30, phase: 0.75, darkness: 0.6 }),
+  actor(
+    'month',
+    actor('moon', moon({ x: 50, y: -68, r: 20, phase: 0.75, darkness: 0.7 }), {
+      opens: { ...ONE_MONTH, turn: -360 },
+      tap: 'swell',
+      pivot: [50, -68],
+    }),
+    { opens: { ...ONE_MONTH, turn: 360 }, pivot: [50, 0] },
+  ),
 ];
 
 const sunnySide = picture(
   sky(['#7766C9', '#D987B0', '#FFD29A']),
   cloud({ x: 520, y: 540, colour: '#FFE0D2', scale: 1.3 }),
-  speechBubble({ x: 290, y: 172, width: 390, height: 226, towards: [384, 312], colour: '#28206E', content: orbit }),
-  captain({ x: 250, y: 830, scale: 1.35, mood: 'surprised', look: [1, -1], nod: 16 }),
-  pip(452, 432, 150, { pose: 'point', flip: true, mood: 'laughing' }),
+  speechBubble({ x: 256, y: 160, width: 360, height: 200, towards: [384, 272], colour: '#28206E', content: orbit }),
+  captain(
+    {
+      x: 235,
+      y: 856,
+      scale: 1.55,
+      aloft: true,
+      mood: 'surprised',
+      lookAt: [450, 330],
+      nod: 12,
+      rider: pip(
+        { x: 0, y: 0, scale: 1, aloft: true, pose: 'point', mood: 'talking', pointAt: [-110, -110] },
+        { opens: { motion: 'leap', x: -70, y: 190, ms: 1000 }, tap: 'hop', tapped: { mood: 'proud' } },
+      ),
+    },
+    { tap: 'hold', tapped: { mood: 'eager' } },
+  ),
 );
 
+const LIFTING: Point = [250, 220];
+
 const liftOff = picture(
-  garden(BEFORE_DAWN, 560),
-  gardenMoon(500, 130, 40, 0.88),
-  place(
-    [
-      rocket({ scale: 1.75, flame: 1.1 }),
-      porthole(
-        0,
-        -40,
-        118,
-        captain({
-          x: -40,
-          y: 190,
-          scale: 0.76,
-          mood: 'proud',
-          rider: pip(0, 24, 128, { pose: 'wave', mood: 'laughing' }),
+  garden(BEFORE_DAWN, 500),
+  gardenMoon(500, 150, 40, 0.88),
+  actor(
+    'rocket',
+    place(
+      [
+        rocket({ scale: 1.75, flame: 1.1 }),
+        place(cockpit({ mood: 'eager', lookAt: [200, -60] }, { pose: 'sit', mood: 'excited', reachFor: [130, -10] }), {
+          y: -36,
         }),
-      ),
-    ],
-    { x: 290, y: 262, rotate: 20 },
+      ],
+      { x: 236, y: 262, rotate: 14 },
+    ),
+    {
+      opens: { motion: 'glide', x: -50, y: 190, ms: 2600 },
+      idle: 'float',
+      tap: { motion: 'lunge', x: 10, y: -40 },
+      pivot: 'middle',
+    },
   ),
-  cloud({ x: 70, y: 580, scale: 1.4, colour: '#FFE6D8' }),
-  cloud({ x: 270, y: 606, scale: 1.4, colour: '#FFD6D0' }),
-  daisy({ x: 474, y: 770, scale: 0.9 }),
-  ladybug({ x: 486, y: 526, scale: 0.85, mood: 'excited', waving: true }),
+  cloud({ x: 50, y: 580, scale: 1.4, colour: '#FFE6D8' }),
+  cloud({ x: 220, y: 606, scale: 1.4, colour: '#FFD6D0' }),
+  mama(
+    { x: 492, y: 534, scale: 1.2, lookAt: LIFTING, waving: true },
+    { idle: 'sway', tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
+  dot(
+    { x: 392, y: 536, scale: 0.42, mood: 'excited', waving: true, lookAt: LIFTING },
+    { tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
 );
 
 export const pictures: ChapterPictures = {
@@ -191,7 +298,7 @@ export const pictures: ChapterPictures = {
     sky(MIDNIGHT),
     stars({ count: 24 }),
     gardenMoon(280, 290, 235, 0.83),
-    pip(365, 560, 410, { pose: 'think', mood: 'curious', look: 'left' }),
+    drawPip({ x: 375, y: 560, scale: 4.5, pose: 'think', mood: 'curious', lookAt: [90, 200] }),
   ),
   pages: [teacupBed, thinningMoon, accused, tumble, thinSlice, aroundTheCheese, sunnySide, liftOff],
 };

@@ -1,38 +1,38 @@
-import { HERO_COLOURS, heroHead } from '../../../heroes';
+import { HERO_COLOURS } from '../../../heroes';
 import {
-  cabin,
+  actor,
   clip,
   COLOURS,
   earth,
   flat,
   glow,
-  hearts,
   ink,
   moon,
   picture,
   place,
-  porthole,
   rays,
   rocket,
-  shadow,
   sky,
   sleepMarks,
   soundWaves,
-  speechBubble,
   space,
   sparkles,
+  speechBubble,
+  star,
   stroke,
   thoughtBubble,
-  type Fragment,
+  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { captain, moonCaptain } from '../cast/captain';
-import { captainHead } from '../cast/captainHead';
-import { ladybug } from '../cast/dot';
-import { moonPip, pip } from '../cast/pip';
+import { cockpit } from '../cast/cockpit';
+import { dot, drawDot } from '../cast/dot';
+import { drawMama, mama } from '../cast/mama';
+import { drawPip, moonPip, pip } from '../cast/pip';
+import { galley, TABLE } from '../scenery/galley';
 import { BEFORE_DAWN, daisy, garden, MIDNIGHT } from '../scenery/garden';
 import { blackSky, DUST, hilltop, moonscape } from '../scenery/moonscape';
-import { crumb, teacup } from '../scenery/props';
+import { crumb, SPOON_AERIAL, teacup } from '../scenery/props';
 import { lander } from '../scenery/vehicles';
 
 /** Earth as it looks from the Moon, not quite full. */
@@ -40,14 +40,20 @@ function marble(x: number, y: number, r: number): string {
   return glow(x, y, r * 2.4, COLOURS.blue, 0.45) + earth({ x, y, r, phase: 0.6, darkness: 0.6 });
 }
 
+const HOME: Point = [450, 150];
+
 const fromTheHill = picture(
   moonscape(500, DUST.dim),
-  marble(440, 150, 42),
+  actor('earth', marble(...HOME, 42), { opens: { motion: 'dawn', after: 600 }, tap: 'swell', pivot: 'middle' }),
   hilltop(260, 470),
-  shadow(190, 490, 170),
-  moonCaptain({ x: 190, y: 490, scale: 0.72, pose: 'show', mood: 'tender', look: [1, -1] }),
-  shadow(395, 498, 90),
-  moonPip(395, 496, 140, { view: 'back', pose: 'reach' }),
+  moonCaptain(
+    { x: 212, y: 498, scale: 0.88, pose: 'show', mood: 'talking', lookAt: HOME, nod: -8, aerial: SPOON_AERIAL },
+    { tap: 'squash', tapped: { mood: 'touched' } },
+  ),
+  moonPip(
+    { x: 412, y: 502, scale: 1, pose: 'point', mood: 'wonder', pointAt: [480, 300], lookAt: HOME },
+    { opens: { motion: 'walk', x: -70, y: -10 }, before: { mood: 'curious' }, tap: 'hop', tapped: { mood: 'excited' } },
+  ),
 );
 
 const paw = [
@@ -62,10 +68,16 @@ const paw = [
 
 const behindOnePaw = picture(
   moonscape(480, DUST.dim),
-  moonCaptain({ x: 165, y: 600, scale: 0.68, pose: 'show', mood: 'surprised', look: [1, -1] }),
-  glow(325, 185, 210, COLOURS.blue, 0.9),
-  earth({ x: 328, y: 178, r: 60 }),
-  place(paw, { x: 356, y: 208, rotate: -20 }),
+  moonCaptain(
+    { x: 165, y: 600, scale: 0.72, pose: 'hail', mood: 'eager', lookAt: [330, 300], aerial: SPOON_AERIAL },
+    { tap: 'wiggle', tapped: { mood: 'laughing' } },
+  ),
+  glow(335, 185, 210, COLOURS.blue, 0.9),
+  earth({ x: 346, y: 190, r: 54 }),
+  actor('paw', place(paw, { x: 356, y: 208, rotate: -20 }), {
+    opens: { motion: 'glide', x: 100, y: 240, after: 900 },
+    tap: { motion: 'lunge', x: 70, y: 140, ms: 2000 },
+  }),
   // The edge of Pip's own helmet, since we look through her eyes.
   flat.circle(300, 300, 400, 'none', { stroke: COLOURS.ice, width: 130, opacity: 0.3 }),
   flat.circle(300, 300, 335, 'none', { stroke: COLOURS.ice, width: 7 }),
@@ -74,117 +86,211 @@ const behindOnePaw = picture(
 
 const tooSmall = picture(
   blackSky('small'),
-  marble(455, 135, 20),
+  actor('earth', marble(...HOME, 20), {
+    opens: { motion: 'glide', scale: 2, ms: 2800, sound: 'hum' },
+    tap: 'glimmer',
+    pivot: 'middle',
+  }),
   hilltop(230, 490),
-  place(flat.rect(0, 0, 600, 600, '#241C66'), { opacity: 0.3 }),
-  shadow(230, 508, 190),
-  moonPip(230, 510, 280, { pose: 'sit', mood: 'sad', look: 'down', tilt: -4 }),
+  moonPip(
+    { x: 220, y: 510, scale: 3.3, pose: 'curl', mood: 'sad', lookAt: HOME },
+    {
+      opens: { motion: 'hold', ms: 2400, sound: null },
+      before: { mood: 'worried' },
+      tap: { motion: 'squash', sound: 'hum' },
+      tapped: { mood: 'shy' },
+    },
+  ),
 );
 
-const emptyCup: Fragment = [
+const emptyCup = [
   place(garden(MIDNIGHT, 400), { x: 200, y: 60, scale: 0.58 }),
   daisy({ x: 250, y: 340, scale: 0.62, rotate: 10 }),
-  teacup({ x: 318, y: 310, scale: 0.46 }),
-  ink.rect(452, 258, 44, 52, COLOURS.gold, { radius: 8, width: 4 }),
-  stroke('M484 258V208', COLOURS.ice, 4),
-  stroke('M462 276h24M462 290h24', undefined, 4),
-  soundWaves({ x: 484, y: 210, rotate: -110, gap: 12, colour: COLOURS.gold }),
-  ladybug({ x: 408, y: 345, scale: 1, mood: 'sad', waving: true }),
+  teacup({ x: 322, y: 314, scale: 0.56 }),
+  ink.rect(462, 268, 44, 52, COLOURS.gold, { radius: 8, width: 4 }),
+  stroke('M494 268V218', COLOURS.ice, 4),
+  stroke('M472 286h24M472 300h24', undefined, 4),
+  soundWaves({ x: 494, y: 220, rotate: -120, gap: 12, colour: COLOURS.gold }),
 ];
 
 const dotCalls = picture(
   blackSky('call'),
   hilltop(200, 490),
-  speechBubble({ x: 375, y: 232, width: 330, height: 330, towards: [222, 392], colour: COLOURS.gold }),
-  clip(flat.circle(375, 232, 150), emptyCup),
-  shadow(150, 537, 130),
-  moonPip(145, 535, 195, { pose: 'shrug', mood: 'surprised', look: 'right' }),
+  actor(
+    'call',
+    [
+      speechBubble({ x: 375, y: 232, width: 330, height: 330, towards: [232, 392], colour: COLOURS.gold }),
+      clip(flat.circle(375, 232, 150), emptyCup),
+      dot(
+        { x: 412, y: 350, scale: 0.85, mood: 'calling', waving: true, lookAt: [490, 280] },
+        { tap: 'wiggle', tapped: { mood: 'laughing' } },
+      ),
+    ],
+    { opens: { motion: 'appear', after: 500, ms: 900, sound: 'patter' }, pivot: [232, 392] },
+  ),
+  moonPip(
+    { x: 150, y: 530, scale: 2.2, pose: 'shrug', mood: 'surprised', lookAt: [400, 280] },
+    { opens: { motion: 'hop', after: 900 }, before: { mood: 'sad' }, tap: 'wiggle', tapped: { mood: 'shy' } },
+  ),
 );
+
+const BELOVED: Point = [390, 190];
 
 const mattersMost = picture(
   blackSky('most'),
-  rays({ x: 300, y: 175, colour: COLOURS.gold, opacity: 0.13 }),
-  glow(300, 175, 220, COLOURS.pink, 0.6),
-  flat.path('M300 282C120 170 200 40 300 104C400 40 480 170 300 282Z', '#FF6F91', {
-    opacity: 0.45,
-    stroke: COLOURS.pink,
-  }),
-  marble(300, 175, 56),
-  thoughtBubble({
-    x: 135,
-    y: 300,
-    width: 110,
-    height: 104,
-    towards: [205, 360],
-    content: ladybug({ y: 38, scale: 0.68, mood: 'laughing' }),
-  }),
-  thoughtBubble({
-    x: 468,
-    y: 300,
-    width: 116,
-    height: 104,
-    towards: [395, 360],
-    content: teacup({ x: 4, y: 24, scale: 0.28 }),
-  }),
-  hilltop(300, 520),
-  shadow(300, 542, 140),
-  moonPip(300, 540, 215, { pose: 'cheer', mood: 'wonder', look: 'up' }),
+  rays({ x: 390, y: 190, colour: COLOURS.gold, opacity: 0.13 }),
+  glow(...BELOVED, 220, COLOURS.pink, 0.6),
+  actor(
+    'heart',
+    flat.path('M390 297C210 185 290 55 390 119C490 55 570 185 390 297Z', '#FF6F91', {
+      opacity: 0.6,
+      stroke: COLOURS.pink,
+    }),
+    {
+      opens: { motion: 'appear', after: 1500, ms: 1100, sound: 'twinkle' },
+      tap: 'swell',
+      pivot: BELOVED,
+    },
+  ),
+  earth({ x: 390, y: 190, r: 56 }),
+  actor(
+    'loved ones',
+    thoughtBubble({
+      x: 160,
+      y: 190,
+      width: 176,
+      height: 140,
+      towards: [196, 306],
+      content: [
+        drawMama({ x: -26, y: 52, scale: 0.85, lookAt: [60, 0], mood: 'laughing', waving: true }),
+        drawDot({ x: 44, y: 48, scale: 0.48, lookAt: [0, 0], mood: 'laughing' }),
+      ],
+    }),
+    { opens: { motion: 'appear', after: 400 }, idle: 'float', tap: 'wiggle' },
+  ),
+  hilltop(260, 510),
+  moonPip(
+    { x: 250, y: 530, scale: 2.3, pose: 'cheer', mood: 'wonder', lookAt: BELOVED },
+    {
+      opens: { motion: 'hop', after: 1700, sound: null },
+      before: { mood: 'thinking' },
+      tap: 'hop',
+      tapped: { mood: 'laughing' },
+    },
+  ),
 );
 
 const homeward = picture(
   space('home'),
-  moon({ x: 120, y: 190, r: 40 }),
-  earth({ x: 490, y: 150, r: 190 }),
-  rocket({ x: 275, y: 345, scale: 1.3, rotate: 52, flame: 0.8 }),
-  porthole(292, 330, 72, [
-    captainHead({ x: 262, y: 336, scale: 0.5 }),
-    heroHead('mouse', { x: 326, y: 348, size: 76, mood: 'laughing' }),
-  ]),
+  moon({ x: 100, y: 170, r: 34 }),
+  actor('earth', earth({ x: 500, y: 130, r: 170 }), {
+    opens: { motion: 'glide', scale: 0.2, ms: 3600 },
+    tap: 'swell',
+    pivot: 'middle',
+  }),
+  actor(
+    'rocket',
+    [
+      rocket({ x: 238, y: 386, scale: 1.7, rotate: 50, flame: 0.8 }),
+      place(cockpit({ mood: 'talking', lookAt: [70, 20] }, { pose: 'sit', mood: 'shy', lookAt: [-40, -10] }), {
+        x: 262,
+        y: 366,
+      }),
+    ],
+    {
+      opens: { motion: 'glide', x: -90, y: 75, ms: 3000, sound: null },
+      idle: 'float',
+      tap: { motion: 'lunge', x: 36, y: -30 },
+      pivot: 'middle',
+    },
+  ),
 );
 
-const littleHelmet = [
-  flat.circle(0, 0, 44, '#A8E0FA'),
-  ink.circle(0, 0, 44),
-  stroke('M-30-10q6-18 22-22', COLOURS.white, 6),
-  flat.circle(0, 0, 36, 'none', { stroke: COLOURS.white, width: 2 }),
-  ink.ellipse(0, 36, 32, 10, HERO_COLOURS.mouse.suit, { width: 4 }),
-  sparkles({ x: -60, y: -80, width: 120, height: 40, count: 3, colour: COLOURS.orange }),
-];
-
 const meantIt = picture(
-  cabin({ view: [space(), earth({ x: 340, y: 150, r: 78 })], x: 300, y: 140, r: 105, wall: '#FFD9B8' }),
-  captain({
-    x: 295,
-    y: 640,
-    scale: 1.12,
-    pose: 'present',
-    mood: 'tender',
-    look: [1, 0.4],
-    nod: 5,
-    inLeft: place(littleHelmet, { x: -6, y: -60 }),
+  galley(490, 262, 62, [space(), earth({ x: 506, y: 274, r: 54 })]),
+  captain(
+    {
+      x: 160,
+      y: 655,
+      scale: 1.45,
+      aloft: true,
+      pose: 'palm',
+      mood: 'laughing',
+      lookAt: [440, 420],
+      nod: 10,
+      starless: true,
+    },
+    {
+      opens: { motion: 'hold', ms: 2300, sound: null },
+      before: { mood: 'tender' },
+      tap: 'hold',
+      tapped: { mood: 'touched' },
+    },
+  ),
+  TABLE,
+  pip(
+    { x: 452, y: 518, scale: 1.6, pose: 'hips', mood: 'proud', lookAt: [220, 330] },
+    {
+      opens: { motion: 'swell', after: 1400 },
+      before: { mood: 'wonder' },
+      tap: { motion: 'hold', sound: 'giggle' },
+      tapped: { mood: 'giggling' },
+    },
+  ),
+  actor('star', star(447, 478, 19), {
+    opens: { motion: 'leap', x: -298, y: -20, turn: -360, after: 300, sound: 'twinkle' },
+    tap: 'spin',
+    pivot: 'middle',
   }),
-  pip(470, 436, 150, { pose: 'hold', mood: 'wonder', look: 'left' }),
-  hearts({ x: 488, y: 195, scale: 0.8 }),
+  sparkles({ x: 380, y: 350, width: 150, height: 30, count: 3, colour: COLOURS.white }),
 );
 
 const goodNight = picture(
-  garden(BEFORE_DAWN, 430),
   // Earthshine shows the rest of the Moon, faintly.
-  glow(400, 160, 150, '#FFF1C9', 0.25),
-  moon({ x: 420, y: 160, r: 74, phase: 0.86, darkness: 0.72, outline: false }),
-  lander({ x: 110, y: 436, scale: 0.62 }),
-  daisy({ x: 560, y: 600, flip: true, colour: COLOURS.pink }),
+  garden(
+    BEFORE_DAWN,
+    430,
+    actor(
+      'moon',
+      [
+        glow(390, 150, 150, '#FFF1C9', 0.25),
+        moon({ x: 410, y: 150, r: 68, phase: 0.86, darkness: 0.72, outline: false }),
+      ],
+      {
+        opens: { motion: 'glide', x: -20, y: 90, ms: 3600, sound: 'twinkle' },
+        tap: 'swell',
+        pivot: 'middle',
+      },
+    ),
+  ),
+  lander({ x: 70, y: 436, scale: 0.62 }),
+  mama({ x: 486, y: 528, scale: 2.2, lookAt: [250, 370] }, { tap: 'hold', tapped: { mood: 'calm' } }),
   teacup({
-    x: 300,
-    y: 535,
-    scale: 1.15,
+    x: 256,
+    y: 530,
+    scale: 1.05,
     sleeper: [
-      pip(-22, -46, 215, { pose: 'hold', mood: 'asleep', tilt: 14 }),
-      ladybug({ x: 84, y: -112, scale: 0.72, rotate: -16, mood: 'calm' }),
+      pip(
+        { x: -26, y: -46, scale: 2.4, aloft: true, view: 'threeQuarter', pose: 'hold', mood: 'asleep', tilt: 14 },
+        {
+          opens: { motion: 'hold', ms: 2000, sound: null },
+          before: { mood: 'sleepy' },
+          tap: 'hold',
+          tapped: { mood: 'calm' },
+        },
+      ),
+      dot(
+        { x: 82, y: -110, scale: 0.66, rotate: -16, mood: 'asleep', lookAt: [0, -160] },
+        { tap: 'hold', tapped: { mood: 'sleepy' } },
+      ),
     ],
   }),
-  crumb({ x: 440, y: 534, scale: 0.8 }),
-  sleepMarks({ x: 190, y: 225 }),
+  star(222, 428, 20),
+  crumb({ x: 130, y: 530, scale: 0.8 }),
+  actor('sleep', sleepMarks({ x: 150, y: 250 }), {
+    opens: { motion: 'dawn', after: 2000, sound: null },
+    idle: 'float',
+  }),
 );
 
 export const pictures: ChapterPictures = {
@@ -192,7 +298,7 @@ export const pictures: ChapterPictures = {
     sky(['#0A0828', '#2F3FA0']),
     sparkles({ count: 10 }),
     marble(400, 200, 150),
-    moonPip(200, 590, 360, { pose: 'reach', mood: 'wonder', look: 'right' }),
+    drawPip({ x: 200, y: 580, scale: 3.7, helmet: true, pose: 'reach', mood: 'wonder', lookAt: [400, 200] }),
   ),
   pages: [fromTheHill, behindOnePaw, tooSmall, dotCalls, mattersMost, homeward, meantIt, goodNight],
 };

@@ -13,6 +13,7 @@ import {
   times,
   tree,
   tube,
+  type Fragment,
   type Placement,
   type Stop,
 } from '../../../kit';
@@ -21,12 +22,13 @@ export const MIDNIGHT: Stop[] = ['#15174F', '#27308A', '#5560BC'];
 /** A waning Moon is up in the hours before sunrise. */
 export const BEFORE_DAWN: Stop[] = ['#1C1A5E', '#40348F', '#9A5AA8', '#FFB08A'];
 
-/** Sky, far trees, a fence and a lawn that starts at `lawn`. */
-export function garden(stops: readonly Stop[], lawn: number): string {
+/** Sky, far trees, a fence and a lawn that starts at `lawn`. `inSky` is behind the trees. */
+export function garden(stops: readonly Stop[], lawn: number, inSky?: Fragment): string {
   const fence = times(14, (i) => `M${i * 46 - 8} ${lawn + 30}v-86l17-18 17 18v86z`).join('');
   return join(
     sky(stops),
     stars({ seed: lawn, height: lawn - 100, count: 60 }),
+    inSky,
     flat.path(
       `M0 ${lawn}v-96q50-50 96 0q50-24 84 20q60-30 110 8q60-44 120-8q30-56 90-26q50-44 100-6V${lawn}z`,
       '#29407F',

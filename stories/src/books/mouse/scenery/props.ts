@@ -52,7 +52,7 @@ export function lamp(at: Placement = {}): string {
     glow(0, 60, 150, COLOURS.gold, 0.75),
     stroke('M-18 26C-22-8 22-8 18 26'),
     ink.rect(-24, 32, 48, 56, '#FFF6C8', { radius: 14 }),
-    flat.path('M0 44Q18 70 0 78Q-18 70 0 44Z', COLOURS.orange),
+    flat.circle(0, 60, 13, COLOURS.gold),
     ink.path('M-28 36Q0 6 28 36ZM-26 86H26L30 100H-30Z', COLOURS.teal),
   ];
   return place(parts, at);
@@ -144,3 +144,6 @@ export function crumb(at: Placement = {}): string {
   ];
   return place(parts, at);
 }
+
+/** What the Captain's helmet has for an antenna, once Pip has mended it. */
+export const SPOON_AERIAL = spoon({ y: -6, scale: 0.62 });

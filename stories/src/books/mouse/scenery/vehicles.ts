@@ -1,7 +1,5 @@
 import {
-  clip,
   COLOURS,
-  flat,
   glow,
   ink,
   place,
@@ -31,7 +29,8 @@ export function lander(at: Placement = {}): string {
     stroke('M-66-117l-2 18M-61-117l-2 18M-56-117l-2 18', COLOURS.wood, 1.5),
     tube('M-74-120V-99M-48-120V-99', COLOURS.teal, 2.5, 2),
     tube('M-68-100q-14 4-12 18', ROPE, 3, 1.5),
-    ink.circle(-2, -122, 7, COLOURS.green, { width: 2 }),
+    ink.rect(-44, -111, 9, 15, COLOURS.steel, { radius: 2, width: 1.2 }),
+    ink.circle(-38, -106, 3.4, COLOURS.green, { width: 1 }),
   ];
   return place(parts, at);
 }
@@ -55,7 +54,7 @@ function wheel(x: number, r: number): Fragment {
 /** Stands on x,y and drives to the right, 340 long. `crew` is drawn behind its side, which is 120 high. */
 export function buggy({ crew, ...at }: Placement & { crew?: Fragment } = {}): string {
   const parts = [
-    clip(flat.rect(-300, -500, 600, 440), crew),
+    crew,
     ink.path('M-160-130H-110Q-100-104-70-104H50Q76-104 84-130H130Q172-122 172-76V-50H-160Z', COLOURS.teal),
     stroke('M-140-84H140', COLOURS.paper, 8),
     ink.ellipse(168, -96, 10, 16, COLOURS.gold),
