@@ -2,7 +2,6 @@ import {
   actor,
   burst,
   COLOURS,
-  crater,
   darken,
   dots,
   dottedTrail,
@@ -215,11 +214,8 @@ const WINCH: Point = [346, 312];
 const popping = { x: 205, y: 128, scale: 0.66, rotate: -165, flip: false };
 
 const pop = picture(
-  moonscape(450),
-  crater(170, 505, 100, DUST.noon),
-  actor('pop', [spray({ x: 170, y: 505, scale: 1.2 }), burst({ x: 170, y: 468, r: 52 })], {
-    opens: { motion: 'appear', after: 1100 },
-  }),
+  moonscape(420),
+
   // He swings up about the winch, so the rope stays tied at both ends.
   actor(
     'rope',
@@ -237,6 +233,10 @@ const pop = picture(
     ],
     { opens: { motion: 'glide', turn: -34, after: 1000, ms: 700, sound: null }, pivot: WINCH },
   ),
+  dustHeap(DUST.noon, { x: 190, y: 510, scale: 1.6 }),
+  actor('pop', [spray({ x: 170, y: 484, scale: 1.1 }), burst({ x: 170, y: 462, r: 44 })], {
+    opens: { motion: 'appear', after: 1100 },
+  }),
   lander({ x: 600, y: 764, scale: 4.2 }),
   moonPip(
     {
@@ -266,14 +266,18 @@ const supper = picture(
   ),
   TABLE,
   actor('soup', [soupPot({ x: 215, y: 526, scale: 0.72 }), pea(198, 450, 13), pea(228, 450, 13)], { tap: 'wiggle' }),
-  ink.ellipse(322, 518, 36, 10, COLOURS.white, { width: 4 }),
-  dots(
-    [
-      [314, 517],
-      [330, 519],
-    ],
-    '#7ADB5E',
-    4,
+  ink.ellipse(312, 518, 36, 10, COLOURS.white, { width: 4 }),
+  actor(
+    'pea',
+    dots(
+      [
+        [304, 517],
+        [320, 519],
+      ],
+      '#7ADB5E',
+      4,
+    ),
+    { opens: { motion: 'hold', ms: 900, sound: null }, before: pea(312, 504, 13) },
   ),
   pip(
     { x: 392, y: 512, scale: 1.3, pose: 'point', mood: 'curious', pointAt: [450, 280] },

@@ -38,7 +38,7 @@ function crew(lookAt: Point, aerial?: Fragment): Fragment {
       { x: -56, y: -32, scale: 0.8, aloft: true, pose: 'sit', mood: 'eager', lookAt, aerial },
       { tap: 'hold', tapped: { mood: 'singing' } },
     ),
-    ink.rect(54, -184, 46, 90, COLOURS.coral, { radius: 14, width: 4 }),
+    ink.rect(50, -156, 22, 60, COLOURS.coral, { radius: 10, width: 4 }),
     moonPip(
       { x: 88, y: -118, scale: 0.95, aloft: true, pose: 'wave', mood: 'excited', lookAt },
       { tap: 'wiggle', tapped: { mood: 'laughing' } },
@@ -111,7 +111,7 @@ const slide = picture(
   moonCaptain(
     { x: 305, y: 500, scale: 0.88, rotate: 12, aloft: true, pose: 'slide', mood: 'alarmed', lookAt: [600, 480] },
     {
-      opens: { motion: 'fall', x: -230, y: -250, turn: 22, after: 300, ms: 2200, sound: 'whoosh' },
+      opens: { motion: 'fall', x: -180, y: -190, turn: 18, after: 300, ms: 2200, sound: 'whoosh' },
       before: { mood: 'surprised' },
       tap: { motion: 'lunge', x: 30, y: 18 },
       tapped: { mood: 'proud' },

@@ -163,8 +163,8 @@ const feelingSmall = picture(
     {
       opens: silently('fall', { y: -34, after: 900, ms: 1400 }),
       before: { mood: 'alarmed' },
-      tap: silently('squash'),
-      tapped: { mood: 'sheepish' },
+      tap: silently('hold'),
+      tapped: { mood: 'alarmed' },
     },
   ),
   actor('tear', droplet({ x: 366, y: 296, scale: 0.42 }), { opens: silently('dawn', { after: 2300, ms: 900 }) }),
@@ -185,7 +185,7 @@ const tink = picture(
     {
       opens: silently('leap', { x: 150, y: 190, ms: 1600 }),
       before: { mood: 'determined' },
-      tap: { motion: 'lunge', turn: 9, ms: 700, sound: 'twinkle' },
+      tap: { motion: 'lunge', turn: -5, ms: 700, sound: 'twinkle' },
       tapped: { mood: 'calm' },
     },
   ),
@@ -254,7 +254,7 @@ const mended = picture(
         { tap: 'hop', tapped: { mood: 'proud' } },
       ),
     },
-    { tap: 'hold' },
+    { tap: 'hold', tapped: { mood: 'sheepish' } },
   ),
 );
 

@@ -87,15 +87,15 @@ const behindOnePaw = picture(
 const tooSmall = picture(
   blackSky('small'),
   actor('earth', marble(...HOME, 20), {
-    opens: { motion: 'glide', scale: 2, ms: 2800, sound: 'hum' },
-    tap: 'glimmer',
+    opens: { motion: 'glimmer', ms: 2000 },
+    tap: 'swell',
     pivot: 'middle',
   }),
   hilltop(230, 490),
   moonPip(
     { x: 220, y: 510, scale: 3.3, pose: 'curl', mood: 'sad', lookAt: HOME },
     {
-      opens: { motion: 'hold', ms: 2400, sound: null },
+      opens: { motion: 'squash', after: 1400, ms: 1600, sound: null },
       before: { mood: 'worried' },
       tap: { motion: 'squash', sound: 'hum' },
       tapped: { mood: 'shy' },
@@ -183,7 +183,7 @@ const mattersMost = picture(
 const homeward = picture(
   space('home'),
   moon({ x: 100, y: 170, r: 34 }),
-  actor('earth', earth({ x: 500, y: 130, r: 170 }), {
+  actor('earth', earth({ x: 500, y: 96, r: 128 }), {
     opens: { motion: 'glide', scale: 0.2, ms: 3600 },
     tap: 'swell',
     pivot: 'middle',
@@ -191,16 +191,16 @@ const homeward = picture(
   actor(
     'rocket',
     [
-      rocket({ x: 238, y: 386, scale: 1.7, rotate: 50, flame: 0.8 }),
+      rocket({ x: 206, y: 402, scale: 1.7, rotate: 62, flame: 0.8 }),
       place(cockpit({ mood: 'talking', lookAt: [70, 20] }, { pose: 'sit', mood: 'shy', lookAt: [-40, -10] }), {
-        x: 262,
-        y: 366,
+        x: 236,
+        y: 386,
       }),
     ],
     {
-      opens: { motion: 'glide', x: -90, y: 75, ms: 3000, sound: null },
+      opens: { motion: 'glide', x: -90, y: 48, ms: 3000, sound: null },
       idle: 'float',
-      tap: { motion: 'lunge', x: 36, y: -30 },
+      tap: { motion: 'lunge', x: 30, y: -14 },
       pivot: 'middle',
     },
   ),
