@@ -1,9 +1,8 @@
-import { COLOURS, darken, INK, lighten } from './colours';
+import { COLOURS, darken, INK } from './colours';
 import { polar, times } from '../svg/geometry';
-import { clip, glow, linear } from './paint';
+import { clip, glow } from './paint';
 import { dots, flat, ink, stroke, tube } from './shapes';
-import { space } from './skies';
-import { join, place, SIZE, type Fragment, type Placement } from './svg';
+import { join, place, type Fragment, type Placement } from './svg';
 
 /** A round riveted window. `view` is drawn in the same coordinates as x and y, and is cut off at the glass. */
 export function porthole(x: number, y: number, r: number, view: Fragment, frame: string = COLOURS.gold): string {
@@ -64,61 +63,6 @@ export function rocket({ colour = COLOURS.coral, hull = '#FFF8EA', flame, window
     place(porthole(0, 0, 36, window), { y: -20 }),
   ];
   return place(parts, at);
-}
-
-export interface CabinOptions {
-  /** What is outside, in the picture's own coordinates. Stars by default. */
-  view?: Fragment;
-  /** The window's centre and radius. */
-  x?: number;
-  y?: number;
-  r?: number;
-  wall?: string;
-  trim?: string;
-}
-
-function controlDesk(trim: string): string {
-  return join(
-    tube('M34-70L48-104', COLOURS.steel, 5, 4),
-    ink.circle(49, -106, 10, COLOURS.coral, { width: 4 }),
-    ink.rect(-72, -76, 144, 82, trim, { radius: 16 }),
-    ink.rect(-58, -62, 66, 40, '#23306E', { radius: 8, width: 4 }),
-    stroke('M-50-40h10l6-13 9 22 7-12h16', '#8CF5C8', 3),
-    ink.circle(28, -50, 8, COLOURS.gold, { width: 3 }),
-    ink.circle(52, -50, 8, COLOURS.pink, { width: 3 }),
-    stroke('M22-26h36M22-16h36', darken(trim, 0.4), 4),
-  );
-}
-
-/** Fills the picture with the inside of a rocket. The floor starts at y 480. */
-export function cabin({
-  view = space(),
-  x = 300,
-  y = 240,
-  r = 150,
-  wall = '#F6E3C5',
-  trim = COLOURS.teal,
-}: CabinOptions = {}): string {
-  const side = [
-    flat.path('M-300 0H-196Q-270 220-236 490H-300Z', darken(wall, 0.12)),
-    tube('M-196-10Q-270 220-236 490', trim, 14, 4),
-    dots(
-      times(5, (i) => [-282, 150 + i * 56]),
-      darken(wall, 0.35),
-      7,
-    ),
-  ];
-  return join(
-    flat.rect(0, 0, SIZE, SIZE, linear([lighten(wall, 0.2), darken(wall, 0.08)])),
-    stroke('M0 120Q300 84 600 120M0 400Q300 416 600 400', darken(wall, 0.14), 3),
-    place(side, { x: 300 }),
-    place(side, { x: 300, flip: true }),
-    flat.circle(x, y + 9, r * 1.15, INK, { opacity: 0.12 }),
-    porthole(x, y, r, view),
-    ink.path('M-10 492Q300 466 610 492V610H-10Z', linear(['#8378C9', '#5F52A8'])),
-    stroke('M150 486L90 600M300 482V600M450 486L510 600M0 545Q300 524 600 545', INK, 3, { opacity: 0.18 }),
-    place(controlDesk(trim), { x: 92, y: 500 }),
-  );
 }
 
 /** Stands on x,y and is about 190 tall. It looks to the right, `aim` degrees above level. */
