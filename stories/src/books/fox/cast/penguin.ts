@@ -38,6 +38,11 @@ const FOOT = {
   }),
   skating: skate({ x: 30, y: -14, scale: 0.55 }),
 };
+const OPEN_BEAKED: readonly FaceMood[] = ['surprised', 'excited', 'laughing', 'giggling', 'wonder', 'crying'];
+const LOWER_BEAK =
+  flat.ellipse(16, -122, 16, 12, COLOURS.white) +
+  ink.path('M10-132L34-130L31-119Z', '#B8324F', { width: 2 }) +
+  ink.path('M10-129L35-119Q14-110 10-129Z', COLOURS.orange, { width: 3 });
 const RISE = { standing: 0, sitting: 10, skating: -16 };
 
 function head(mood: FaceMood, gaze?: Point): Fragment {
@@ -46,6 +51,7 @@ function head(mood: FaceMood, gaze?: Point): Fragment {
     ink.ellipse(0, -142, 50, 45, FEATHERS),
     flat.path('M13-160C2-184-32-168-29-136C-26-94 44-94 46-138C46-166 24-180 13-160Z', COLOURS.white),
     simpleFace({ mood, gaze, view: 'threeQuarter', x: 2, y: -143, scale: 0.88 }),
+    OPEN_BEAKED.includes(mood) && LOWER_BEAK,
     ink.path('M9-135Q20-143 42-133Q24-124 11-128Z', COLOURS.orange, { width: 3 }),
   ];
   return [

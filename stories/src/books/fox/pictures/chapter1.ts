@@ -40,7 +40,9 @@ const arrival = picture(
     ],
     { opens: { motion: 'walk', x: -180, after: 1000 }, tap: 'wiggle' },
   ),
-  speedLines({ x: 262, y: 470, length: 80, spread: 70 }),
+  actor('speed', speedLines({ x: 262, y: 470, length: 80, spread: 70 }), {
+    opens: { motion: 'dawn', after: 600, ms: 400, sound: null },
+  }),
   juno(
     {
       x: 345,
@@ -229,7 +231,7 @@ const theWind = picture(
       tapped: { mood: 'giggling', dusty: undefined },
     },
   ),
-  actor('wind', [whirlwind({ x: 480, y: 530, scale: 0.95 }), dustPuff({ x: 484, y: 535 })], {
+  actor('wind', [whirlwind({ x: 505, y: 530, scale: 0.88 }), dustPuff({ x: 505, y: 535 })], {
     idle: 'sway',
     opens: { motion: 'glide', x: -480, ms: 2100 },
     tap: { motion: 'wiggle', sound: 'whoosh' },

@@ -104,7 +104,7 @@ const posters = picture(
   ),
   actor('poster', poster({ x: 392, y: 550, scale: 1.3, rotate: 25 }), {
     opens: { motion: 'squash', after: 500, sound: 'bump' },
-    tap: { motion: 'wiggle', sound: 'boing' },
+    tap: { motion: 'squash', sound: 'bump' },
   }),
   juno(
     { x: 338, y: 545, size: 225, pose: 'push', view: 'side', mood: 'cross', grip: [424, 478], lookAt: [470, 360] },
@@ -233,7 +233,7 @@ const twiceAsTall = [
 
 // They are a speck on it, so a circle shows them close up.
 const wholeVolcano = picture(
-  landscape({ light: 'high', horizon: 424, seed: 27, bare: true }),
+  landscape({ light: 'high', horizon: 408, seed: 27, bare: true }),
   actor('volcano', shieldVolcano({ x: 300, y: 366 }), {
     opens: { motion: 'glide', scale: 1.7, ms: 2200 },
     pivot: [215, 392],

@@ -21,7 +21,7 @@ import { magnifier } from '../scenery/props';
 
 const sweptAway = picture(
   landscape({ light: 'windy', horizon: 370, seed: 41 }),
-  actor('footprints', trail([500, 530], [600, 500], { count: 2, near: 0.7, far: 0.6 }), {
+  actor('footprints', trail([460, 545], [540, 520], { count: 2, near: 0.8, far: 0.8 }), {
     opens: { motion: 'hold', ms: 1000, sound: null },
     before: trail([100, 575], [640, 490], { count: 10, far: 0.7 }),
   }),
@@ -169,17 +169,17 @@ const sitting = picture(
     seed: 45,
     bare: true,
     beyond: [
-      dottedTrail('M350 110Q420 190 442 300'),
-      actor('sun', [glow(450, 345, 150, '#8FC4FF', 0.7), smallSun(450, 345)], {
+      dottedTrail('M350 110Q430 190 454 295'),
+      actor('sun', [glow(462, 340, 150, '#8FC4FF', 0.7), smallSun(462, 340)], {
         opens: { motion: 'glide', x: -90, y: -220, ms: 4500, sound: 'hum' },
       }),
     ],
   }),
-  twinRocks({ x: 452, y: 410, scale: 0.55, colour: '#8A5668' }),
+  twinRocks({ x: 462, y: 405, scale: 0.55, colour: '#8A5668' }),
   seat({ x: 200, y: 545, scale: 1.15 }),
-  stroke('M72 380q-14 22-6 48M52 374q-18 30-8 62M96 222q-16 10-20 28M290 204q16 8 20 26', '#FFF0D2', 5),
+  stroke('M72 380q-14 22-6 48M52 374q-18 30-8 62M78 212q-16 10-22 28M256 214q16 8 22 26', '#FFF0D2', 5),
   juno(
-    { x: 190, y: 502, size: 290, pose: 'sit', view: 'threeQuarter', mood: 'straining' },
+    { x: 190, y: 502, size: 290, pose: 'sit', flip: false, mood: 'grumpy', lookAt: [60, 410] },
     {
       opens: { motion: 'swing', turn: 5, ms: 2600, sound: 'patter' },
       before: { mood: 'sulking' },
@@ -188,7 +188,7 @@ const sitting = picture(
     },
   ),
   bolt(
-    { x: 440, y: 590, scale: 0.88, mood: 'calm', nod: -6 },
+    { x: 405, y: 575, scale: 0.85, mood: 'calm', nod: -6 },
     { tap: { motion: 'hold' }, tapped: { mood: 'happy', lookAt: [190, 340] } },
   ),
 );

@@ -350,7 +350,7 @@ const threeFriends = picture(
     { x: 145, y: 525, size: 232, pose: 'arch', mood: 'laughing', lookAt: [460, 330] },
     {
       opens: { motion: 'wiggle', after: 1300, ms: 600 },
-      before: { pose: 'stand', mood: 'surprised' },
+      before: { mood: 'surprised' },
       tap: 'hop',
       tapped: { mood: 'giggling' },
     },

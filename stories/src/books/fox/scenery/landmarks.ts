@@ -25,16 +25,16 @@ export function pointyVolcano(at: Placement): string {
   return place(parts, at);
 }
 
-/** Olympus Mons from far away: a low shield whose top, at x,y, is 60 above flanks that end 330 to each side. */
+/** Olympus Mons from far away: a low shield whose top, at x,y, is 44 above flanks that end 330 to each side. */
 export function shieldVolcano(at: Placement): string {
-  const skyline = 'M-330 60C-220 46-130 12-52 0H52C130 12 220 46 330 60';
+  const skyline = 'M-330 44C-220 34-130 9-52 0H52C130 9 220 34 330 44';
   const flows =
     'M-56 20Q-130 34-170 52t-80 26M-36 28Q-80 50-96 70t-50 36M-6 30Q-20 60-14 80t-10 40M28 29Q60 50 66 72t44 40M54 21Q120 36 150 56t80 30';
   const parts = [
-    flat.path(`${skyline}C280 160-280 160-330 60Z`, linear(['#8E3A2E', '#B94E33', '#D2694A'])),
-    stroke(flows, '#E98B5E', 7, { opacity: 0.7 }),
+    flat.path(`${skyline}C280 160-280 160-330 44Z`, linear(['#A3432F', '#BE5536', '#D2694A'])),
+    stroke(flows, '#74302C', 6, { opacity: 0.5 }),
     stroke(skyline, undefined, 4),
-    crater(0, 10, 46, '#A8472F', 0.22),
+    crater(0, 14, 50, '#B94E33', 0.24),
   ];
   return place(parts, at);
 }

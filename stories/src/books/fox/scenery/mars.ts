@@ -147,7 +147,14 @@ export function twinRocks({ colour = '#6A4064', ...at }: Placement & { colour?: 
 
 /** A flat stone to sit on, 170 wide, whose top is 40 above x,y. */
 export function seat(at: Placement): string {
-  return place([ink.path('M-88 0l10-40H78L88 0Q0 20-88 0Z', '#8E4A48'), ink.ellipse(0, -40, 78, 16, '#D68C74')], at);
+  return place(
+    [
+      ink.path('M-94-2l6-24l14-14H70l18 22l4 16L30 10L-50 8Z', '#8E4A48'),
+      ink.path('M-80-36l26-18l74-4l52 14l-16 18l-80 4Z', '#D68C74', { width: 4 }),
+      stroke('M-24-20l-8 14l6 12M56-24l8 20', INK, 3),
+    ],
+    at,
+  );
 }
 
 export function dustPuff(at: Placement): string {
