@@ -36,7 +36,7 @@ const FACES = {
   calm: { eye: calmEye, mouth: SMILE, sweep: 0 },
   talking: { eye: calmEye, mouth: ROUND_MOUTH, sweep: 0 },
   happy: { eye: openEye, mouth: SMILE, sweep: 0 },
-  wistful: { eye: wistfulEye, mouth: line('M37-42q6-4 12 0', 3), sweep: -6 },
+  wistful: { eye: wistfulEye, mouth: line('M33-41q9-11 18 0', 3), sweep: -6 },
   amazed: { eye: openEye, mouth: ROUND_MOUTH, sweep: 0 },
   fond: { eye: merryEye, mouth: SMILE, sweep: 0 },
   asleep: { eye: shutEye, mouth: SMILE, sweep: -8 },

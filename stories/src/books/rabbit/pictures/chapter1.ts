@@ -1,5 +1,6 @@
 import {
   actor,
+  burst,
   cloud,
   COLOURS,
   comet,
@@ -153,20 +154,19 @@ const planted = picture(
 
 const balloonLesson = picture(
   meadow('day', 440),
+  actor('balloon', [stroke('M408 236q-8 34-30 52M452 236q8 34 30 52', COLOURS.white, 6), balloon({ x: 430, y: 156 })], {
+    idle: 'float',
+    opens: { motion: 'glide', y: 170, scale: 1.15, after: 600, ms: 1100 },
+    tap: { motion: 'lunge', y: -90 },
+    pivot: 'middle',
+  }),
   actor(
-    'balloon',
+    'arrows',
     [
       tube('M430 244V312M408 292L430 316L452 292', COLOURS.ice, 10, 4),
-      stroke('M408 236q-8 34-30 52M452 236q8 34 30 52', COLOURS.white, 6),
-      balloon({ x: 430, y: 156 }),
-      tube('M342 190V110M320 132L342 106L364 132', COLOURS.gold, 10, 4),
+      tube('M508 190V120M486 142L508 116L530 142', COLOURS.gold, 10, 4),
     ],
-    {
-      idle: 'float',
-      opens: { motion: 'glide', y: 190, scale: 1.15, after: 600, ms: 1100 },
-      tap: { motion: 'lunge', y: -90 },
-      pivot: 'middle',
-    },
+    { opens: { motion: 'dawn', after: 1500, ms: 600, sound: null } },
   ),
   shadow(180, 540, 200),
   liveKiko(
@@ -197,6 +197,7 @@ const heave = (mood: 'straining' | 'laughing' | 'excited'): string[] => [
 const pop = picture(
   meadow('dawn', 340),
   ink.ellipse(486, 432, 70, 16, '#4A2A22'),
+  actor('pop', burst({ x: 486, y: 392, r: 56 }), { opens: { motion: 'appear', after: 1450, sound: null } }),
   shadow(190, 520, 190),
   actor('heave', heave('laughing'), {
     idle: 'breathe',
@@ -206,13 +207,13 @@ const pop = picture(
     tapped: heave('excited'),
     pivot: [200, 520],
   }),
-  ink.path('M376 500Q384 440 418 434Q486 462 556 434Q600 450 610 520Q480 540 376 500Z', SOIL),
+  ink.path('M350 496q4-30 34-30q4-34 34-32Q486 460 556 434q34-2 36 28q24 4 24 46Q480 530 350 496Z', SOIL),
   actor('soil', place(flyingSoil(0, 0), { x: 486, y: 440, scale: 0.62 }), {
     opens: { motion: 'appear', after: 1450, sound: null },
   }),
-  ink.ellipse(380, 548, 86, 18, COLOURS.pink),
+  ink.ellipse(440, 552, 86, 18, COLOURS.pink),
   liveMo(
-    { mood: 'calm', x: 384, y: 550, scale: 0.85, flip: true, lookAt: [180, 340] },
+    { mood: 'calm', x: 444, y: 554, scale: 0.85, flip: true, lookAt: [180, 340] },
     { tap: 'hold', tapped: { mood: 'asleep' } },
   ),
 );

@@ -1,6 +1,8 @@
+import type { Mood } from '../../../heroes';
 import {
   actor,
   burst,
+  character,
   COLOURS,
   dots,
   dottedTrail,
@@ -59,8 +61,8 @@ const arrival = picture(
     },
   ),
   liveCarrot(
-    { x: 200, y: 430, scale: 0.86, rotate: 62, flame: true, kiko: 'determined', mo: 'calm', lookAt: [200, -200] },
-    { opens: { motion: 'glide', x: -260, y: 140 }, tap: { motion: 'lunge', x: 40, y: -22 }, tapped: { kiko: 'proud' } },
+    { x: 180, y: 446, scale: 0.82, rotate: 62, flame: true, kiko: 'determined', mo: 'calm', lookAt: [200, -200] },
+    { opens: { motion: 'glide', x: -260, y: 140 }, tap: { motion: 'lunge', x: 26, y: -14 }, tapped: { kiko: 'proud' } },
   ),
 );
 
@@ -68,10 +70,10 @@ const greatBigHop = picture(
   moduleTunnel(WALLS.mint, [flat.circle(300, 300, 80, '#4A3C9E'), bell({ x: 300, y: 304, scale: 0.6 })], 60),
   speedLines({ x: 470, y: 430, rotate: -96, colour: COLOURS.white }),
   floatingKiko(
-    { x: 450, y: 240, size: 310, pose: 'jump', view: 'side', mood: 'laughing', lookAt: [300, 250], tilt: -8 },
+    { x: 450, y: 240, size: 310, pose: 'jump', mood: 'laughing', lookAt: [300, 250], tilt: -8 },
     {
       opens: { motion: 'glide', x: 20, y: 190, after: 1500, ms: 700, sound: 'boing' },
-      before: { mood: 'determined' },
+      before: { mood: 'determined', pose: 'crouch' },
       tap: 'squash',
       tapped: { mood: 'excited' },
     },
@@ -112,7 +114,7 @@ const splat = picture(
     { x: 250, y: 310, size: 290, pose: 'dive', view: 'threeQuarter', mood: 'dizzy', tilt: -14, wearing: NOODLY },
     {
       opens: { motion: 'bounce', x: -170, y: -60, turn: -200, ms: 1400 },
-      before: { mood: 'scared' },
+      before: { mood: 'scared', wearing: {} },
       tap: 'spin',
       tapped: { mood: 'surprised' },
     },
@@ -124,7 +126,12 @@ const splat = picture(
       noodle('M372 436q-50-10-14-50t20-60t10-60M364 446q-50 36-70 0t-50 10M340 210q10-50 44-34t30-36'),
       dots(scatter({ x: 330, y: 150, width: 80, height: 280, count: 8, seed: 4 }), '#3FA565', 15),
     ],
-    { idle: 'float', opens: { motion: 'appear', after: 1100, sound: 'bump' }, pivot: [390, 456] },
+    {
+      idle: 'float',
+      opens: { motion: 'shiver', after: 900, ms: 400, sound: 'bump' },
+      before: bowl({ x: 380, y: 350, scale: 1.1 }, '#FFE08A'),
+      pivot: [390, 456],
+    },
   ),
   liveMo(
     { mood: 'talking', x: 120, y: 508, scale: 0.8, lookAt: [280, 320] },
@@ -187,14 +194,16 @@ const overtaken = picture(
       tapped: { mood: 'sulking' },
     },
   ),
-  stroke('M20 504H330', '#E4FFB0', 12),
-  liveMo(
-    { mood: 'calm', x: 400, y: 508, scale: 1.4 },
-    {
-      opens: { motion: 'glide', x: -170, ms: 4000, sound: 'hum' },
-      tap: { motion: 'lunge', x: 26, sound: 'pop' },
-      tapped: { mood: 'thrilled' },
-    },
+  actor(
+    'sliding',
+    [
+      stroke('M-10 504H350', '#E4FFB0', 12),
+      liveMo(
+        { mood: 'calm', x: 400, y: 508, scale: 1.4 },
+        { tap: { motion: 'lunge', x: 26, sound: 'pop' }, tapped: { mood: 'thrilled' } },
+      ),
+    ],
+    { opens: { motion: 'glide', x: -170, ms: 4000, sound: 'hum' } },
   ),
 );
 
@@ -215,8 +224,11 @@ const lifeline = picture(
   floatingKiko({ ...reaching, mood: 'embarrassed', wearing: NOODLY }, { tap: 'squash', tapped: { mood: 'shy' } }),
 );
 
-const sailing = { x: 236, y: 350, size: 360, pose: 'float', tilt: 16, lookAt: [430, 230] } as const;
+const sailing = { x: 276, y: 358, size: 360, pose: 'float', tilt: 16, lookAt: [430, 230] } as const;
 const tugging = kikoPoints(sailing).hand;
+
+const withNoodle = ({ mood }: { mood: Mood }): string =>
+  noodle(`M${spell(tugging)}q30 30-6 50t-50 30`) + kiko({ ...sailing, mood, wearing: NOODLY });
 
 const ding = picture(
   zoom(moduleWall(WALLS.sunny), { x: 330, y: 250, scale: 1.25 }),
@@ -238,14 +250,15 @@ const ding = picture(
     opens: { motion: 'appear', after: 2800, sound: null },
     pivot: 'left',
   }),
-  actor(
+  character(
     'kiko',
-    [noodle(`M${spell(tugging)}q50 20 20 60t-10 50`), kiko({ ...sailing, mood: 'wonder', wearing: NOODLY })],
+    withNoodle,
+    { mood: 'wonder' },
     {
-      idle: 'breathe',
-      opens: { motion: 'glide', x: -150, y: 40, ms: 3000, sound: 'hum' },
-      before: [noodle(`M${spell(tugging)}q50 20 20 60t-10 50`), kiko({ ...sailing, mood: 'calm', wearing: NOODLY })],
+      opens: { motion: 'glide', x: -170, y: 40, ms: 3000, sound: 'hum' },
+      before: { mood: 'calm' },
       tap: 'wiggle',
+      tapped: { mood: 'giggling' },
       pivot: 'middle',
     },
   ),

@@ -10,6 +10,7 @@ import {
   linear,
   picture,
   polar,
+  porthole,
   sky,
   sleepMarks,
   soundWaves,
@@ -84,7 +85,7 @@ const firstBreakfast = picture(
     },
     { opens: { motion: 'shiver', after: 1600, ms: 1400 }, tap: 'squash', tapped: { mood: 'giggling' } },
   ),
-  actor('toast', [toast({ x: 520, y: 190, rotate: 30 }), carrot({ x: 530, y: 280, rotate: -50, scale: 0.6 })], {
+  actor('toast', [toast({ x: 520, y: 440, rotate: 30 }), carrot({ x: 550, y: 290, rotate: -50, scale: 0.6 })], {
     idle: 'float',
   }),
   unfinished(250, 400, [214, 446]),
@@ -95,15 +96,22 @@ const atTheDoor = { x: 310, y: 340, size: 310, pose: 'float', flip: true, tilt: 
 const nightAndDay = picture(
   moduleWall(WALLS.sunny),
   hatch(140, 370),
-  actor('sunrise', orbitWindow('sunrise', 470, 200, 70), { tap: 'glimmer' }),
-  actor('bowl', bowl({ x: 490, y: 440, rotate: 130, scale: 0.7 }), { idle: 'turn', pivot: 'middle' }),
+  orbitWindow('night', 160, 160, 60),
+  actor('sunrise', orbitWindow('sunrise', 160, 160, 60), {
+    opens: { motion: 'dawn', after: 1400, ms: 700 },
+    tap: 'glimmer',
+  }),
+  actor('bowl', bowl({ x: 490, y: 210, rotate: 130, scale: 0.7 }), { idle: 'turn', pivot: 'middle' }),
   liveKiko(
     {
       ...atTheDoor,
       mood: 'curious',
-      grip: [200, 366],
+      grip: [
+        [200, 366],
+        [392, 376],
+      ],
       lookAt: [520, 400],
-      holding: toast({ x: -196, y: -6, scale: 1.2, rotate: -20 }),
+      holding: toast({ x: -222, y: -6, scale: 1.2, rotate: -20 }),
     },
     {
       opens: { motion: 'swing', turn: 6 },
@@ -126,11 +134,18 @@ const gertieInBed = ({ mood }: { mood: GertieMood }): string =>
 const goodMorning = picture(
   moduleWall(WALLS.lilac),
   times(4, (i) =>
-    i === 0
-      ? orbitWindow('sunrise', 135, 140, 36)
-      : actor(`window ${i}`, orbitWindow(i % 2 ? 'night' : 'sunrise', 135 + i * 110, 140, 36), {
-          opens: { motion: 'dawn', after: i * 500, ms: 400, sound: null },
-        }),
+    porthole(
+      135 + i * 110,
+      140,
+      36,
+      [flat.circle(135 + i * 110, 140, 36, '#1B1660'), flat.circle(135 + i * 110, 210, 61, '#2B3A66')],
+      COLOURS.paper,
+    ),
+  ),
+  [0, 2].map((i) =>
+    actor(`sunrise ${i}`, orbitWindow('sunrise', 135 + i * 110, 140, 36), {
+      opens: { motion: 'dawn', after: i * 600, ms: 400, sound: null },
+    }),
   ),
   bowl({ x: 84, y: 270, rotate: -40, scale: 0.7 }),
   bowl({ x: 320, y: 470, rotate: 160, scale: 0.7 }),
@@ -169,7 +184,7 @@ const fifteenBowls = picture(
   actor(
     'bowls',
     times(15, (i) => {
-      const [x, y] = polar(i * 21 + 104, 205, [300, 300]);
+      const [x, y] = polar(i * 21 + 88, 205, [300, 300]);
       return bowl({ x, y, scale: 0.62, rotate: i * 67 });
     }),
     { idle: 'sway', pivot: [300, 300] },
@@ -192,9 +207,9 @@ const fifteenBowls = picture(
       tapped: { mood: 'surprised' },
     },
   ),
-  handle({ x: 420, y: 590, scale: 1.4 }),
+  handle({ x: 466, y: 590, scale: 1.4 }),
   liveMo(
-    { mood: 'talking', x: 420, y: 532, scale: 0.95, flip: true, lookAt: [260, 260] },
+    { mood: 'talking', x: 466, y: 532, scale: 0.95, flip: true, lookAt: [260, 260] },
     { tap: 'hold', tapped: { mood: 'fond' } },
   ),
 );
@@ -206,13 +221,14 @@ const waiting = picture(
   floatingKiko(
     {
       x: 190,
-      y: 330,
+      y: 256,
       size: 340,
       pose: 'curl',
       view: 'threeQuarter',
       ears: 'drooping',
       mood: 'thinking',
-      lookAt: [420, 360],
+      lookAt: [420, 320],
+      tilt: -10,
     },
     {
       opens: { motion: 'glide', x: -150, y: -20, ms: 3000, sound: 'hum' },
@@ -222,7 +238,7 @@ const waiting = picture(
     },
   ),
   liveMo(
-    { mood: 'calm', x: 420, y: 508, scale: 0.85, flip: true, lookAt: [220, 340] },
+    { mood: 'calm', x: 420, y: 508, scale: 0.85, flip: true, lookAt: [220, 280] },
     { tap: 'hold', tapped: { mood: 'fond' } },
   ),
 );
@@ -246,13 +262,13 @@ const sixteenthSunrise = picture(
   flat.ellipse(420, 262, 150, 18, haze(COLOURS.white, 1), { rotate: 12 }),
   flat.circle(300, 290, 400, 'none', { stroke: '#8A5FA8', width: 170 }),
   ink.circle(300, 290, 315, 'none'),
-  glow(240, 300, 190, COLOURS.gold, 0.6),
+  glow(220, 280, 190, COLOURS.gold, 0.6),
   liveKiko(
     {
-      x: 220,
-      y: 430,
+      x: 200,
+      y: 400,
       size: 440,
-      pose: 'hold',
+      pose: 'float',
       view: 'threeQuarter',
       flip: true,
       mood: 'calm',
@@ -262,18 +278,18 @@ const sixteenthSunrise = picture(
     { opens: { motion: 'swell', after: 2600, ms: 1800, sound: 'hum' }, tap: 'wiggle', tapped: { mood: 'singing' } },
   ),
   liveMo(
-    { mood: 'asleep', x: 456, y: 562, scale: 1.25, flip: true, rotate: -30 },
+    { mood: 'asleep', x: 486, y: 540, scale: 1.05, flip: true, rotate: -38 },
     { tap: 'squash', tapped: { mood: 'fond' } },
   ),
 );
 
 const lettuceGreen = picture(
-  moduleTunnel(WALLS.sunny, [space(8), wholeComet({ x: 330, y: 230, scale: 0.3, rotate: -30 })], 150),
+  moduleTunnel(WALLS.sunny, [space(8), wholeComet({ x: 368, y: 262, scale: 0.3, rotate: -30 })], 150),
   floatingKiko(
     {
-      x: 196,
+      x: 180,
       y: 330,
-      size: 370,
+      size: 350,
       pose: 'cower',
       ears: 'drooping',
       fur: '#BFE88A',

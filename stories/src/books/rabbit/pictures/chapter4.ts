@@ -3,6 +3,11 @@ import {
   asteroid,
   COLOURS,
   confetti,
+  fade,
+  flat,
+  sky,
+  soundWaves,
+  sparkle,
   picture,
   questionMark,
   rays,
@@ -27,7 +32,7 @@ import { cover } from './cover';
 // The Sun and the comet's head are to the left on every page, so the tail always streams to the right.
 const onlyATail = picture(
   cometSky(1),
-  actor('tail', cometTail({ x: -340, y: 190, scale: 1.7, rotate: 4 }), { idle: 'shimmer' }),
+  cometTail({ x: -340, y: 190, scale: 1.7, rotate: 4 }),
   actor(
     'wish',
     thoughtBubble({
@@ -94,9 +99,13 @@ const iKnow = picture(
 
 const tipOfTheTail = picture(
   cometSky(3),
-  cometTail({ x: -700, y: 300, scale: 1.6 }),
+  flat.path(
+    'M-10 60Q200 170 400 210Q330 226 290 250Q420 250 500 330Q380 310 320 340Q380 370 410 420Q200 440-10 560Z',
+    fade('#BFF6FA', 0.85, 0),
+  ),
+  stroke('M-10 250q140 40 260 20t190 30q40 20 44-8t-26-12', COLOURS.white, 7, { opacity: 0.8 }),
   liveCarrot(
-    { x: 250, y: 410, scale: 1.1, rotate: 86, kiko: 'surprised', mo: 'calm' },
+    { x: 230, y: 440, scale: 0.95, rotate: 80, kiko: 'surprised', mo: 'calm' },
     {
       opens: { motion: 'glide', x: -300, ms: 1300 },
       before: { kiko: 'determined' },
@@ -105,7 +114,7 @@ const tipOfTheTail = picture(
     },
   ),
   liveEgg(
-    { mood: 'honking', x: 310, y: 170, scale: 0.78, rotate: 84 },
+    { mood: 'honking', x: 270, y: 160, scale: 0.72, rotate: 100 },
     {
       opens: { motion: 'glide', x: -340, ms: 1500, sound: null },
       before: { mood: 'keen' },
@@ -115,7 +124,7 @@ const tipOfTheTail = picture(
   ),
   actor(
     'puzzle',
-    [questionMark({ x: 462, y: 260, scale: 1.3, rotate: -10 }), questionMark({ x: 510, y: 290, rotate: 14 })],
+    [questionMark({ x: 450, y: 190, scale: 1.3, rotate: -10 }), questionMark({ x: 500, y: 220, rotate: 14 })],
     {
       opens: { motion: 'appear', after: 1500 },
     },
@@ -156,69 +165,66 @@ const earsFirst = picture(
 );
 
 const tailFirst = picture(
-  cometSky(5),
-  actor('sun', sun({ x: 110, y: 200, r: 48 }), { tap: 'swell', pivot: 'middle' }),
+  sky(['#FFC382', '#FF9A45']),
+  rays({ x: 190, y: 440, opacity: 0.25 }),
+  speechBubble({ x: 310, y: 190, width: 520, height: 250, towards: [290, 380], colour: '#16316E' }),
+  actor('sun', sun({ x: 140, y: 196, r: 42 }), { tap: 'swell', pivot: 'middle' }),
   actor(
     'wind',
-    stroke([160, 200, 240].map((y) => `M186 ${y}q12-10 24 0t24 0m-10-10l12 10l-12 10`).join(''), COLOURS.gold, 5),
-    { idle: 'drift' },
+    stroke([160, 196, 232].map((y) => `M206 ${y}q10-10 20 0t20 0m-10-10l12 10l-12 10`).join(''), COLOURS.gold, 5),
+    { idle: 'shimmer' },
   ),
   actor(
     'comet',
-    [wholeComet({ x: 310, y: 200, scale: 0.6 }), tube('M290 120H390M370 100L392 120L370 140', COLOURS.ice, 8, 4)],
+    [
+      wholeComet({ x: 330, y: 204, scale: 0.34 }),
+      asteroid({ x: 330, y: 204, r: 26, colour: '#B9D3EC', seed: 4 }),
+      tube('M340 124H430M412 106L432 124L412 142', COLOURS.ice, 8, 4),
+    ],
     {
-      opens: { motion: 'glide', x: -60, ms: 3000 },
-      tap: { motion: 'lunge', x: 40 },
+      opens: { motion: 'glide', x: -44, ms: 3000 },
+      tap: { motion: 'lunge', x: 20 },
     },
   ),
-  liveCarrot(
-    { x: 310, y: 430, scale: 1.2, rotate: 90, kiko: 'excited', mo: 'happy', lookAt: [-60, 10] },
-    {
-      opens: { motion: 'hop', after: 900 },
-      before: { kiko: 'thinking' },
-      tap: 'wiggle',
-      tapped: { kiko: 'proud', mo: 'fond' },
-    },
+  liveKiko(
+    { x: 180, y: 470, size: 360, pose: 'point', mood: 'excited', pointAt: [340, 400], lookAt: [440, 440] },
+    { opens: { motion: 'hop', after: 500 }, before: { mood: 'surprised' }, tap: 'hop', tapped: { mood: 'proud' } },
+  ),
+  backSeat({ x: 460, y: 520, flip: true }),
+  liveMo(
+    { mood: 'happy', x: 450, y: 520, scale: 1.1, flip: true, lookAt: [330, 200] },
+    { tap: 'squash', tapped: { mood: 'fond' } },
   ),
 );
 
-const pressing = [392, 400] as const;
-
 const backwards = picture(
   cockpit(
-    [cometSky(6), cometTail({ x: 200, y: 200, scale: 0.7 }), speedLines({ x: 410, y: 200, flip: true })],
-    470,
-    200,
-    88,
+    [cometSky(6), cometTail({ x: 160, y: 200, scale: 0.7 }), speedLines({ x: 420, y: 196, flip: true, spread: 120 })],
+    450,
+    196,
+    96,
   ),
-  backSeat({ x: 120, y: 450, scale: 0.8 }),
+  actor('reversing', tube('M500 196H404M432 166L400 196L432 226', COLOURS.coral, 13, 4), {
+    opens: { motion: 'appear', after: 1400, sound: 'whoosh' },
+    pivot: 'right',
+  }),
+  backSeat({ x: 130, y: 470, scale: 0.8, flip: true }),
   liveMo(
-    { mood: 'thrilled', x: 130, y: 450, scale: 0.85, flip: true },
+    { mood: 'thrilled', x: 126, y: 470, scale: 0.85, flip: true },
     {
       opens: { motion: 'squash', after: 1800, sound: 'pop' },
       before: { mood: 'calm' },
       tap: { motion: 'squash', sound: 'pop' },
     },
   ),
-  actor(
-    'backwards',
-    speechBubble({
-      x: 210,
-      y: 150,
-      width: 210,
-      height: 120,
-      towards: [120, 340],
-      content: [
-        carrotRocket({ x: 22, scale: 0.27, rotate: 90 }),
-        tube('M-46 0H-80M-68-14L-82 0L-68 14', COLOURS.coral, 6, 3),
-      ],
-    }),
-    { opens: { motion: 'appear', after: 1800, sound: null }, pivot: [120, 340] },
-  ),
-  buttonDesk({ x: 456, y: 440 }),
-  shadow(290, 546, 170),
+  actor('beeps', soundWaves({ x: 84, y: 430, flip: true, colour: COLOURS.white, scale: 0.7 }), {
+    opens: { motion: 'appear', after: 1900 },
+    pivot: 'right',
+  }),
+  buttonDesk({ x: 476, y: 446 }),
+  shadow(280, 536, 170),
   liveKiko(
-    { x: 290, y: 380, size: 330, pose: 'tiptoe', mood: 'worried', pointAt: pressing },
+    { x: 280, y: 370, size: 330, pose: 'tiptoe', mood: 'worried', pointAt: [420, 424] },
     {
       opens: { motion: 'lunge', turn: 5, after: 600, sound: 'pop' },
       tap: { motion: 'lunge', turn: 5, sound: 'pop' },
@@ -229,7 +235,7 @@ const backwards = picture(
 
 const neverWon = picture(
   cometSky(7),
-  carrotRocket({ x: 540, y: 300, scale: 0.6 }),
+  carrotRocket({ x: 566, y: 350, scale: 0.36 }),
   cometGround(420),
   actor('flag', flag({ x: 110, y: 470, scale: 1.6 }), { tap: { motion: 'swing', turn: 4 }, pivot: [110, 470] }),
   shadow(410, 526, 190),
@@ -243,7 +249,7 @@ const neverWon = picture(
     },
   ),
   liveMo(
-    { mood: 'wistful', helmet: true, x: 240, y: 530, scale: 0.9, flip: true, lookAt: [160, 240] },
+    { mood: 'wistful', helmet: true, x: 226, y: 534, scale: 1.05, flip: true, lookAt: [160, 240] },
     { tap: 'hold', tapped: { mood: 'happy' } },
   ),
 );
@@ -255,14 +261,14 @@ const wonByASnail = picture(
   actor('confetti', confetti({ count: 26, x: 60, y: 70, width: 480, height: 200 }), {
     opens: { motion: 'appear', after: 3000, sound: 'twinkle' },
   }),
-  flag({ x: 130, y: 520, scale: 1.9 }),
+  flag({ x: 140, y: 520, scale: 1.6 }),
   cup({ x: 84, y: 486, scale: 0.8 }),
   liveGertie(
     {
       mood: 'laughing',
       x: 500,
-      y: 250,
-      scale: 0.85,
+      y: 226,
+      scale: 0.8,
       flip: true,
       helmet: true,
       wing: 70,
@@ -276,14 +282,14 @@ const wonByASnail = picture(
       tapped: { mood: 'talking' },
     },
   ),
-  stroke('M280 534H440', '#E4FFB0', 9),
+  actor('touch', sparkle(146, 470, 40, COLOURS.white), { opens: { motion: 'appear', after: 3000 }, pivot: 'middle' }),
   shadow(390, 510, 150),
   liveKiko(
     { x: 386, y: 380, size: 260, pose: 'cheer', helmet: true, mood: 'laughing', lookAt: [200, 470] },
     { opens: { motion: 'hop', after: 3000 }, before: { mood: 'calling' }, tap: 'hop', tapped: { mood: 'calling' } },
   ),
   liveMo(
-    { mood: 'thrilled', helmet: true, x: 228, y: 538, scale: 1.05, flip: true },
+    { mood: 'thrilled', helmet: true, x: 236, y: 538, scale: 1.05, flip: true },
     {
       opens: { motion: 'glide', x: 70, ms: 3000, sound: 'hum' },
       before: { mood: 'happy' },

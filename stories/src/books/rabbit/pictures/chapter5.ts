@@ -46,32 +46,32 @@ const challenge = picture(
     pivot: 'middle',
   }),
   cometGround(440),
-  tube('M206 500L240 400L274 500', COLOURS.steel, 7, 4),
-  actor('lamp', lamp({ x: 276, y: 362, rotate: -44 }), {
+  tube('M216 490L248 330L284 490', COLOURS.steel, 7, 4),
+  actor('lamp', lamp({ x: 286, y: 290, rotate: -38 }), {
     opens: { motion: 'glide', turn: 40, ms: 1300, sound: 'hum' },
-    pivot: [240, 396],
+    pivot: [248, 322],
   }),
   shadow(126, 490, 130),
   liveGertie(
-    { mood: 'talking', x: 130, y: 400, scale: 1.1, helmet: true, wing: 165, headAt: [10, -130], lookAt: [420, 330] },
+    { mood: 'talking', x: 124, y: 400, scale: 1.1, helmet: true, wing: 165, headAt: [10, -130], lookAt: [420, 330] },
     { tap: 'squash', tapped: { mood: 'keen' } },
   ),
-  shadow(420, 532, 140),
+  shadow(444, 532, 140),
   liveKiko(
     {
-      x: 416,
-      y: 396,
-      size: 270,
+      x: 440,
+      y: 402,
+      size: 260,
       pose: 'point',
       mood: 'determined',
       helmet: true,
-      pointAt: [560, 250],
+      pointAt: [580, 280],
       lookAt: [500, 130],
     },
     { opens: { motion: 'hop', after: 1500 }, before: { mood: 'curious' }, tap: 'hop', tapped: { mood: 'excited' } },
   ),
   liveMo(
-    { mood: 'calm', helmet: true, x: 280, y: 552, scale: 0.66, lookAt: [420, 360] },
+    { mood: 'calm', helmet: true, x: 300, y: 552, scale: 0.66, lookAt: [420, 360] },
     { tap: 'hold', tapped: { mood: 'fond' } },
   ),
 );
@@ -85,11 +85,14 @@ const click = picture(
     pivot: [140, 270],
   }),
   tube('M66 520L104 300L142 520', COLOURS.steel, 7, 4),
-  lamp({ x: 140, y: 270, rotate: -20 }, true),
-  stroke('M400 506L376 590', '#F0457A', 12),
-  shadow(290, 546, 170),
+  actor('lamp', lamp({ x: 140, y: 270, rotate: -20 }, true), {
+    opens: { motion: 'hold', ms: 1100, sound: null },
+    before: lamp({ x: 140, y: 270, rotate: -20 }),
+  }),
+  stroke('M436 506L412 590', '#F0457A', 12),
+  shadow(326, 546, 170),
   liveKiko(
-    { x: 280, y: 400, size: 290, pose: 'crouch', mood: 'surprised', helmet: true, lookAt: [520, 140] },
+    { x: 316, y: 400, size: 290, pose: 'crouch', mood: 'surprised', helmet: true, lookAt: [520, 140] },
     {
       opens: { motion: 'hold', ms: 1700, sound: null },
       before: { mood: 'determined' },
@@ -97,13 +100,13 @@ const click = picture(
       tapped: { mood: 'sulking' },
     },
   ),
-  actor('gasp', exclamationMark({ x: 470, y: 330, rotate: 14 }), { opens: { motion: 'appear', after: 1700 } }),
+  actor('gasp', exclamationMark({ x: 490, y: 330, rotate: 14 }), { opens: { motion: 'appear', after: 1700 } }),
 );
 
 const tryingAgain = picture(
   sky(['#241C66', '#5A3A9E']),
   stars({ seed: 13 }),
-  actor('light', [beam(700, { x: -20, y: 130, scale: 0.8 }), sparkle(510, 130, 56, COLOURS.white)], {
+  actor('light', [beam(660, { x: -20, y: 130, scale: 0.8 }), sparkle(510, 130, 56, COLOURS.white)], {
     opens: { motion: 'glide', x: -620, after: 1300, ms: 220 },
     tap: 'glimmer',
   }),
@@ -113,7 +116,7 @@ const tryingAgain = picture(
     'pushing',
     [
       liveCarrot(
-        { x: 366, y: 360, scale: 1.05, rotate: 88, kiko: 'straining', ears: 'flat' },
+        { x: 356, y: 360, scale: 1, rotate: 88, kiko: 'straining', ears: 'flat' },
         { idle: undefined, tap: { motion: 'hold', sound: 'whoosh' }, tapped: { kiko: 'grumpy' } },
       ),
       liveGertie(
@@ -147,13 +150,13 @@ const twoSnails = picture(
   ),
   shadow(220, 540, 230),
   liveKiko(
-    { x: 220, y: 345, size: 390, pose: 'landOnBottom', view: 'threeQuarter', ears: 'knotted', mood: 'laughing' },
+    { x: 204, y: 355, size: 370, pose: 'landOnBottom', view: 'threeQuarter', ears: 'knotted', mood: 'laughing' },
     { opens: { motion: 'wiggle', after: 900, ms: 1800 }, tap: 'wiggle', tapped: { mood: 'giggling' } },
   ),
-  droplet({ x: 86, y: 350, rotate: -70, scale: 0.7 }),
-  backSeat({ x: 450, y: 450, flip: true, scale: 0.9 }),
+  droplet({ x: 76, y: 350, rotate: -70, scale: 0.7 }),
+  backSeat({ x: 470, y: 450, flip: true, scale: 0.9 }),
   liveMo(
-    { mood: 'happy', x: 440, y: 450, flip: true, lookAt: [200, 360] },
+    { mood: 'happy', x: 460, y: 450, flip: true, lookAt: [200, 360] },
     { tap: 'squash', tapped: { mood: 'thrilled' } },
   ),
 );
