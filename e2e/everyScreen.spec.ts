@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { sep } from 'node:path';
 import { expect } from '@playwright/test';
 import { saved, tap, test, whenInstalled } from './app';
-import { ROUTES, takeTour } from './tour';
+import { ROUTES, STATES, takeTour } from './tour';
 
 /** Playwright's own `networkidle` can come in the pause while a busy machine starts the script. */
 async function loadWhole(page, stack) {
@@ -23,7 +23,7 @@ test('the tour has every route', () => {
   const routes = readdirSync('mobile/src/app', { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.tsx') && !/[_+]/.test(path))
     .map((path) => `/${path.replaceAll(sep, '/')}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
-  expect(new Set(ROUTES.map(([route]) => route))).toEqual(new Set(routes));
+  expect(new Set([...ROUTES, ...STATES].map(([route]) => route))).toEqual(new Set(routes));
 });
 
 test('every route opens after the network has gone', async ({ page, context, stack }) => {

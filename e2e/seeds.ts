@@ -1,4 +1,12 @@
-import { DEFAULT_SETTINGS, NEW_PROGRESS, NEW_SHIELD_RECORD, rowOfEntry, SAMPLE_VISITORS } from '@space-visitors/domain';
+import {
+  ALL_CHAPTERS,
+  chapterKey,
+  DEFAULT_SETTINGS,
+  NEW_PROGRESS,
+  NEW_SHIELD_RECORD,
+  rowOfEntry,
+  SAMPLE_VISITORS,
+} from '@space-visitors/domain';
 
 const DEFAULTS = { progress: NEW_PROGRESS, settings: DEFAULT_SETTINGS, shield: NEW_SHIELD_RECORD };
 
@@ -26,4 +34,13 @@ export function journalRecords(visitorCount, others = []) {
     (records[`journal/${addedAt.slice(0, 7)}`] ??= []).push(row);
   });
   return records;
+}
+
+/** Progress with every chapter open, and read but for the given keys. */
+export function everyChapterRead(...unread) {
+  const unlockedAt = Object.fromEntries(ALL_CHAPTERS.map((chapter) => [chapterKey(chapter), '2026-01-01T00:00:00Z']));
+  return {
+    unlockedAt,
+    readAt: Object.fromEntries(Object.entries(unlockedAt).filter(([key]) => !unread.includes(key))),
+  };
 }

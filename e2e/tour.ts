@@ -3,7 +3,7 @@ import { tap, test } from './app';
 import { answerGate } from './gate';
 import { grant } from './plans';
 import { cardLabels } from './player';
-import { journalRecords, seed } from './seeds';
+import { everyChapterRead, journalRecords, seed } from './seeds';
 
 /** One walk through the app. Each stop is a route, the testID that shows it is open, and the steps that lead there. */
 export const ROUTES = [
@@ -44,7 +44,7 @@ async function tapBySize(page, ...places) {
   await tap(page, ...places.map((place) => `card-${smallestFirst[place]}`));
 }
 
-/** Starts again as a family with Plus, a full Journal, no sky and one visitor to go in Earth Shield. */
+/** Starts again as a family with Plus, a full Journal, every book read, no sky and one visitor to go in Earth Shield. */
 async function comeBackWithPlus(page) {
   await page.evaluate(() => localStorage.clear());
   await grant(page, { plus: true });
@@ -53,6 +53,7 @@ async function comeBackWithPlus(page) {
       ['fact', 'distance-3'],
       ['sticker', 'book-elephant'],
     ]),
+    progress: everyChapterRead(),
     preferences: { guideSeen: true },
     shield: { nudged: { 1: 7 } },
   });
@@ -82,7 +83,10 @@ export const STATES = [
   ['/game/[id]', 'hint', 'pick-game', 'free-game-4', (page) => tapBySize(page, 0)],
   ['/game/[id]', 'next-round', (page) => tapBySize(page, 2, 1, 0)],
   ['/radar', 'practice-badge', comeBackWithPlus],
-  ['/journal', 'entry-distance-3', 'tab-journal', 'journal-facts'],
+  ['/library', 'library-finale', 'tab-library'],
+  ['/finale', 'finale', 'library-finale'],
+  ['/journal', 'record-biggest', 'finale-done', 'tab-journal'],
+  ['/journal', 'entry-distance-3', 'journal-facts'],
   ['/journal', 'decoration-tray', 'journal-stickers', 'decorate'],
   ['/game/[id]', 'clue', 'tab-play', 'free-game-2'],
   ['/game/[id]', 'card-5', 'back', 'free-game-3'],

@@ -10,7 +10,7 @@ import {
   type Language,
 } from '@space-visitors/domain';
 import type { FontRole } from '../src/constants/fonts';
-import { formatDayAndMonth, formatDayAndTime } from '../src/i18n/dates';
+import { formatDay, formatDayAndMonth, formatDayAndTime } from '../src/i18n/dates';
 import { LANGUAGE_NAMES } from '../src/i18n/languageNames';
 import { LOCALES } from '../src/i18n/locales';
 
@@ -47,8 +47,9 @@ export function charactersFor(language: Language, role: FontRole): string[] {
     ALWAYS,
     REGIONAL[language] ?? '',
     formatDayAndMonth('2001-01-06', language),
+    ...(role === 'title' ? SAMPLE_TIMES.map((at) => formatDay(at, language)) : []),
     LANGUAGE_NAMES[language],
-    ...stringsIn(LOCALES[language]),
+    ...stringsIn(role === 'body' ? LOCALES[language] : { ...LOCALES[language], ideas: {} }),
     ...NAME_LISTS[language].nicknames,
     ...ANIMALS.flatMap((animal) => [heroName(animal, language), childName({ id: '', animal }, language)]),
     ...chapters.map((chapter) => chapter.title[language]),

@@ -29,8 +29,10 @@ export function isBundled({ index }: ChapterRef): boolean {
   return index === 1;
 }
 
+export const ALL_CHAPTERS: readonly ChapterRef[] = ANIMALS.flatMap(chaptersOf);
+
 /** Every chapter that has to be downloaded. */
-export const LATER_CHAPTERS: readonly ChapterRef[] = ANIMALS.flatMap(chaptersOf).filter((ref) => !isBundled(ref));
+export const LATER_CHAPTERS: readonly ChapterRef[] = ALL_CHAPTERS.filter((ref) => !isBundled(ref));
 
 /** The most that the app accepts as one chapter, uncompressed. */
 export const MAX_CHAPTER_BYTES = 1_000_000;

@@ -5,7 +5,8 @@ import { catchOutcome } from './catching';
 import { isBundled, type ChapterRef } from './chapters';
 import { chapterToRead } from './reading';
 
-export type Offer = { kind: 'radar' } | { kind: 'read'; chapter: ChapterRef } | { kind: 'library' };
+export type Offer =
+  { kind: 'radar' } | { kind: 'read'; chapter: ChapterRef } | { kind: 'library' } | { kind: 'finale' };
 
 /** A waiting chapter: this hero's if there is one, then one that was caught, then a known hero's, then any. */
 export function unreadChapter(progress: Progress, animal?: AnimalType): ChapterRef | undefined {

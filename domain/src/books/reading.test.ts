@@ -3,7 +3,17 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { afterCatching, forAll, stampOn } from '../../test/arbitraries';
 import { chapterStates } from '../explorer/progress';
-import { afterChapter, chapterToRead, lastReadAt, markRead } from './reading';
+import { ALL_CHAPTERS, chapterKey } from './chapters';
+import {
+  afterChapter,
+  chapterMark,
+  chapterToRead,
+  isEveryBookFinished,
+  lastReadAt,
+  latelyRead,
+  markRead,
+  opensFinale,
+} from './reading';
 
 const fox = (index) => ({ animal: 'fox', index });
 const book = (open, read) =>
@@ -59,4 +69,28 @@ test('the last time that a chapter was read is kept', () => {
     [1, 2, 3].map((index) => lastReadAt(progress, fox(index))),
     [stampOn(11).at, stampOn(10).at, undefined],
   );
+});
+
+test('only an open chapter that is begun and was never finished is half read', () => {
+  const bookmarks = { 'fox-1': 3, 'fox-2': 3, 'fox-3': 0, 'fox-5': 3 };
+  const marks = INDEXES.map((index) => chapterMark(book(4, [1]), bookmarks, fox(index)));
+  assert.deepEqual(marks, ['read', 'halfRead', 'unlocked', 'unlocked', 'locked']);
+});
+
+test('the last three chapters that were read, or read again, come latest first', () => {
+  const lately = (read) => latelyRead(book(5, read)).map(({ chapter }) => chapter.index);
+  assert.deepEqual([lately([]), lately([1, 2]), lately([1, 2, 3, 4, 1])], [[], [2, 1], [1, 4, 3]]);
+});
+
+test('whichever chapter is the fortieth opens the finale, once', () => {
+  const unlockedAt = Object.fromEntries(ALL_CHAPTERS.map((chapter) => [chapterKey(chapter), stampOn(1).at]));
+  forAll(fc.shuffledSubarray([...ALL_CHAPTERS], { minLength: 40 }), (order) => {
+    let progress = { ...book(1, []), unlockedAt };
+    const opened = [...order, order[39], order[0]].map((chapter, turn) => {
+      progress = markRead(progress, chapter, stampOn(turn));
+      assert.equal(isEveryBookFinished(progress), turn >= 39);
+      return opensFinale(progress, chapter);
+    });
+    assert.deepEqual(opened, [...Array(39).fill(false), true, false, false]);
+  });
 });

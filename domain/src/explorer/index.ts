@@ -1,3 +1,4 @@
+export * from './album';
 export * from './dailyCatches';
 export * from './journal';
 export * from './progress';

@@ -59,17 +59,6 @@ export function withoutRepeats(entries: readonly JournalEntry[]): JournalEntry[]
   return [...kept.values()];
 }
 
-/** One kind of entry, newest first, but with followed visitors ahead of the rest. `entries` come oldest first. */
-export function journalPage(
-  entries: readonly JournalEntry[],
-  kind: JournalKind,
-  followedAt: Readonly<Record<string, unknown>>,
-): JournalEntry[] {
-  const page = entries.filter((entry) => entry.kind === kind).reverse();
-  const leads = ({ refId }: JournalEntry): boolean => kind === 'visitor' && Object.hasOwn(followedAt, refId);
-  return [...page.filter(leads), ...page.filter((entry) => !leads(entry))];
-}
-
 export function decorationOf({ decorationId }: JournalEntry): Decoration | undefined {
   return DECORATIONS.find((decoration) => decoration === decorationId);
 }

@@ -23,7 +23,7 @@ const LOOKS: LevelLook[] = [
   { sky: ['#3A2070', '#DB9A35'], colour: '#5FE0D2', host: 'mouse', icon: 'moon' },
   { sky: ['#0F4A55', '#9460DD'], colour: '#FFB257', host: 'fox', icon: 'rocket' },
   { sky: ['#6A1B72', '#3C8CE7'], colour: '#8FE388', host: 'tiger', icon: 'globe' },
-  { sky: ['#1B1449', '#C94BC0'], colour: '#FFD66E', host: 'whale', icon: 'star' },
+  { sky: ['#1B1449', '#C94BC0'], colour: '#FFD66E', host: 'whale', icon: 'cup' },
 ];
 
 export function lookOf({ number }: ShieldLevel): LevelLook {

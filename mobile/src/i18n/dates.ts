@@ -28,6 +28,12 @@ export function formatDayAndMonth(date: IsoDate, language: string): string {
   return format(new Date(`${date}T12:00:00Z`), language, { month, day: 'numeric', timeZone: 'UTC' });
 }
 
+/** "6 January", with its year if that is not today's. */
+export function formatCalendarDay(date: IsoDate, today: IsoDate, language: string): string {
+  const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+  return format(new Date(`${date}T12:00:00Z`), language, { ...DAY, year, timeZone: 'UTC' });
+}
+
 /** An `HH:mm` time, in the region's own kind of clock. */
 export function formatClockTime(time: string, language: string): string {
   const { hour, minute } = clockParts(time);

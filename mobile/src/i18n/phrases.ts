@@ -12,6 +12,7 @@ import {
   type Visitor,
 } from '@space-visitors/domain';
 import type { TFunction } from 'i18next';
+import { formatCalendarDay } from './dates';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'] as const;
 
@@ -64,6 +65,13 @@ export function speedText(t: TFunction, { speedKmh }: Visitor): string {
 /** "tomorrow", or "on Friday". */
 export function whenText(t: TFunction, date: IsoDate, today: IsoDate): string {
   return daysBetween(today, date) === 1 ? t('when.tomorrow') : t(`when.${weekdayKey(date)}`);
+}
+
+/** "Today", "Yesterday", "Monday" within the week, and then the date. */
+export function pastDayText(t: TFunction, date: IsoDate, today: IsoDate, language: string): string {
+  const daysAgo = daysBetween(date, today);
+  if (daysAgo < 0 || daysAgo >= WEEKDAYS.length) return formatCalendarDay(date, today, language);
+  return t(`journal.days.${daysAgo === 0 ? 'today' : daysAgo === 1 ? 'yesterday' : weekdayKey(date)}`);
 }
 
 /** "Whale comes on Friday!" */

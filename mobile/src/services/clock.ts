@@ -1,9 +1,13 @@
-import type { IsoDate, Moment } from '@space-visitors/domain';
+import type { IsoDate, IsoTime, Moment } from '@space-visitors/domain';
 
 const MINUTE_MS = 60_000;
 
 function localDate(instant: Date): IsoDate {
   return new Date(instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);
+}
+
+export function localDateOf(at: IsoTime): IsoDate {
+  return localDate(new Date(at));
 }
 
 export function momentOf(instant: Date): Moment {

@@ -30,6 +30,10 @@ export function OfferButton({ offer, from, turnsItself }: OfferButtonProps): Rea
       />
     );
   }
+  if (offer.kind === 'finale')
+    return (
+      <ChunkyButton testID="to-finale" icon="cup" label={t('finale.name')} onPress={() => router.replace('/finale')} />
+    );
   const { animal, index } = offer.chapter;
   return (
     <ChunkyButton

@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Squashy } from './Squashy';
 
-const TAB_ICONS = { radar: 'radar', library: 'book', play: 'shield', journal: 'star' } satisfies Record<
+const TAB_ICONS = { radar: 'radar', library: 'book', play: 'shield', journal: 'journal' } satisfies Record<
   string,
   IconName
 >;

@@ -16,7 +16,7 @@ import {
   type Visitor,
 } from '@space-visitors/domain';
 import { create } from 'zustand';
-import { momentOf } from '@/services/clock';
+import { localDateOf } from '@/services/clock';
 import type { Device } from '../device';
 import type { SavedRecord, Store } from '../save/record';
 import type { JournalStore } from './journal';
@@ -65,7 +65,7 @@ export function createProgress(
     const entries = journal.useJournal.getState();
     if (!entries) return;
     const { date } = clock.now();
-    void progress.update((before) => recount(before, entries, date, (at) => momentOf(new Date(at)).date));
+    void progress.update((before) => recount(before, entries, date, localDateOf));
   }
 
   /** Nobody, if the Journal cannot be read. */

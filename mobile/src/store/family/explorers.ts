@@ -15,6 +15,8 @@ export interface ExplorersStore {
   useExplorerList: Store<ExplorerList>;
   /** The stores of the child who is playing. Each tab of a browser has its own. */
   useExplorer: Store<Explorer>;
+  /** An explorer's stores, once read, whether or not the child is playing. */
+  openExplorer: (number: ExplorerNumber) => Promise<Explorer>;
   /** Rejects, and changes nothing, if that child's records cannot be read. */
   pickExplorer: (number: ExplorerNumber) => Promise<void>;
   /** Does nothing if there are four. Rejects if storage fails. */
@@ -26,8 +28,7 @@ export interface ExplorersStore {
 /** What the launch and backups need beside the actions. */
 export interface Explorers {
   actions: ExplorersStore;
-  /** An explorer's stores, once read, whether or not the child is playing. */
-  open: (number: ExplorerNumber) => Promise<Explorer>;
+  open: ExplorersStore['openExplorer'];
   openLastPicked: () => Promise<void>;
   /** Safe to cut short or repeat. Rejects if storage fails. */
   eraseRemoved: () => Promise<void>;
@@ -84,6 +85,7 @@ export function createExplorers(
   const actions: ExplorersStore = {
     useExplorerList: list.useValue,
     useExplorer,
+    openExplorer: open,
     pickExplorer: (number) =>
       inTurn(async () => {
         if (!list.get().numbers.includes(number)) return;

@@ -8,6 +8,7 @@ import { DownloadedChapters } from './components/DownloadedChapters';
 import { Explorers } from './components/Explorers';
 import { GrownUpPage } from './components/GrownUpPage';
 import { Languages } from './components/Languages';
+import { LatelyRead } from './components/LatelyRead';
 import { PackForTrip } from './components/PackForTrip';
 import { ReadingHelp } from './components/ReadingHelp';
 import { Reminders } from './components/Reminders';
@@ -31,6 +32,7 @@ export function GrownUpsScreen(): ReactElement {
       }
       second={
         <>
+          <LatelyRead />
           <Subscription />
           <PackForTrip />
           <DownloadedChapters />

@@ -27,7 +27,7 @@ export function JournalScreen(): ReactElement {
       >
         <ChunkyButton
           testID="to-journal"
-          icon="star"
+          icon="journal"
           label={t('missions.toJournal')}
           onPress={() => setAsksGrownUp(false)}
         />

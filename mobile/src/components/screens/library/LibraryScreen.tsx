@@ -1,47 +1,79 @@
-import { ANIMALS } from '@space-visitors/domain';
+import { ANIMALS, isEveryBookFinished } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NightSky } from '@/components/common/NightSky';
 import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { TabHeader } from '@/components/common/TabHeader';
-import { useBoxSize } from '@/hooks/useBoxSize';
+import { COLOURS, OUTLINE } from '@/constants/theme';
+import { useBoxSize, type BoxSize } from '@/hooks/useBoxSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { HeroTile } from './components/HeroTile';
-
-const MARGINS = 30;
+import { useTextScale } from '@/hooks/useTextScale';
+import { useProgress } from '@/store';
+import { FinaleBook } from './components/FinaleBook';
+import { HeroBook } from './components/HeroBook';
+import { SHELF, shelfLayout } from './shelfLayout';
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isWide, isTablet } = useScreenShape();
+  const { width, height } = useScreenShape();
   const [box, measure] = useBoxSize();
-  const columns = isWide ? 4 : 2;
-  const rows = Array.from({ length: ANIMALS.length / columns }, (_, row) =>
-    ANIMALS.slice(row * columns, (row + 1) * columns),
-  );
-  const gap = isTablet ? 18 : 10;
-  // All eight fit without scrolling wherever their faces stay large enough.
-  const tileHeight = box ? (box.height - MARGINS + gap) / rows.length - gap : 0;
-
   return (
     <NightSky testID="library-screen">
       <TabHeader title={t('tabs.library')} line={t('library.pickBook')} />
-      <View style={styles.shelves} onLayout={measure}>
-        <ScrollingColumn centred={isTablet} clears="none" maxWidth={isWide ? 1100 : 720} style={{ gap }}>
-          {rows.map((row) => (
-            <View key={row[0]} style={[styles.row, { gap }]}>
-              {row.map((animal) => (
-                <HeroTile key={animal} animal={animal} height={tileHeight} large={isTablet} />
-              ))}
-            </View>
-          ))}
-        </ScrollingColumn>
+      <View style={[styles.room, !box && styles.unmeasured]} onLayout={measure}>
+        <Shelves room={box ?? { width, height }} />
       </View>
     </NightSky>
   );
 }
 
+function Shelves({ room }: { room: BoxSize }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const books = useProgress(isEveryBookFinished) ? [...ANIMALS, 'finale' as const] : ANIMALS;
+  const width = room.width - insets.left - insets.right;
+  const { columns, bookWidth } = shelfLayout(books.length, { ...room, width }, useTextScale());
+  const shelves = Array.from({ length: Math.ceil(books.length / columns) }, (_, shelf) =>
+    books.slice(shelf * columns, (shelf + 1) * columns),
+  );
+  return (
+    <ScrollingColumn
+      centred
+      clears="none"
+      maxWidth={columns * (bookWidth + SHELF.gap) + SHELF.gap}
+      style={styles.shelves}
+    >
+      {shelves.map((shelf) => (
+        <View key={shelf[0]}>
+          <View style={styles.books}>
+            {shelf.map((book) =>
+              book === 'finale' ? (
+                <FinaleBook key={book} width={bookWidth} />
+              ) : (
+                <HeroBook key={book} animal={book} width={bookWidth} />
+              ),
+            )}
+          </View>
+          <View style={styles.plank} />
+        </View>
+      ))}
+    </ScrollingColumn>
+  );
+}
+
 const styles = StyleSheet.create({
-  shelves: { flex: 1 },
-  row: { flexDirection: 'row' },
+  room: { flex: 1 },
+  unmeasured: { opacity: 0 },
+  shelves: { gap: SHELF.gap },
+  books: { flexDirection: 'row', justifyContent: 'center', gap: SHELF.gap },
+  plank: {
+    height: SHELF.plank + OUTLINE,
+    marginTop: -OUTLINE,
+    marginHorizontal: -6,
+    borderRadius: 7,
+    borderWidth: OUTLINE,
+    borderColor: COLOURS.ink,
+    backgroundColor: COLOURS.wood,
+  },
 });

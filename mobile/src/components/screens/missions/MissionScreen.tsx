@@ -70,7 +70,7 @@ function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
     >
       <ChunkyButton
         testID="mission-journal"
-        icon="star"
+        icon="journal"
         label={t('missions.toJournal')}
         onPress={() => router.dismissTo('/journal?page=fact')}
       />

@@ -1,4 +1,4 @@
-import { afterChapter, type AfterChapter, type ChapterRef, type Offer } from '@space-visitors/domain';
+import { afterChapter, opensFinale, type AfterChapter, type ChapterRef, type Offer } from '@space-visitors/domain';
 import { useTranslation } from 'react-i18next';
 import { useLockedChapter } from '@/hooks/useLockedChapter';
 import { useWhereabouts } from '@/hooks/useWhereabouts';
@@ -15,7 +15,8 @@ export interface Ending {
 
 export function useEnding(chapter: ChapterRef): Ending {
   const { t } = useTranslation();
-  const after = afterChapter(useProgress(), chapter);
+  const progress = useProgress();
+  const after = afterChapter(progress, chapter);
   const locked = useLockedChapter(chapter.animal);
   const whereabouts = useWhereabouts(chapter.animal);
   const { kind } = after;
@@ -24,8 +25,14 @@ export function useEnding(chapter: ChapterRef): Ending {
     after.kind === 'read-on'
       ? { offer: { kind: 'read', chapter: after.chapter } }
       : after.kind === 'book-finished'
-        ? { message: t('reader.sticker'), offer: { kind: 'library' } }
+        ? { message: t('reader.sticker'), offer: { kind: opensFinale(progress, chapter) ? 'finale' : 'library' } }
         : locked;
-  const lines = [title, message, kind === 'find-hero' && whereabouts, offer.kind === 'read' && t('reader.tapGreen')];
+  const lines = [
+    title,
+    message,
+    kind === 'find-hero' && whereabouts,
+    offer.kind === 'read' && t('reader.tapGreen'),
+    offer.kind === 'finale' && t('finale.tapGreen'),
+  ];
   return { kind, title, message, offer, spoken: lines.filter(Boolean).join('\n') };
 }

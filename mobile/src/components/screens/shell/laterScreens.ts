@@ -8,6 +8,7 @@ export { PostcardScreen } from '../grownUps/PostcardScreen';
 export { JournalScreen } from '../journal/JournalScreen';
 export { LibraryScreen } from '../library/LibraryScreen';
 export { MissionScreen } from '../missions/MissionScreen';
+export { FinaleScreen } from '../finale/FinaleScreen';
 export { MissionsScreen } from '../missions/MissionsScreen';
 export { PlayScreen } from '../play/PlayScreen';
 export { ReaderScreen } from '../reader/ReaderScreen';

@@ -4,7 +4,7 @@ import type { books as english } from '../en/books';
 export const books: Translation<typeof english> = {
   library: {
     chapter: 'Kapitel {{index}}',
-    state: { locked: 'Verschlossen', unlocked: 'Bereit zum Lesen', read: 'Gelesen' },
+    state: { locked: 'Verschlossen', unlocked: 'Bereit zum Lesen', halfRead: 'Halb gelesen', read: 'Gelesen' },
     notMet: 'Noch nicht getroffen',
     summary: '{{unlocked}} von 5 Kapiteln offen, {{read}} gelesen',
     lookFor: {
@@ -22,6 +22,12 @@ export const books: Translation<typeof english> = {
     pickChapter: 'Tippe auf ein helles Bild und lies die Geschichte.',
     hereNow: '{{animal}} ist jetzt auf dem Radar!',
     allOpen: 'Du hast alle fünf Kapitel gefunden!',
+  },
+  finale: {
+    name: 'Party!',
+    title: 'Du hast alle vierzig Kapitel gelesen!',
+    message: 'Alle acht Freunde sagen Danke. Tippe sie an! Und jeden Tag kommen neue Besucher vorbei.',
+    tapGreen: 'Tippe auf den grünen Knopf. Alle warten auf dich!',
   },
   reader: {
     downloading: 'Deine Geschichte kommt',

@@ -8,6 +8,22 @@ export const journal: Translation<typeof english> = {
       fact: 'Wissen',
       sticker: 'Sticker',
     },
+    records: 'Meine Rekorde',
+    record: { biggest: 'Am größten', nearest: 'Am nächsten', fastest: 'Am schnellsten' },
+    following: 'Gemerkt',
+    showAll: 'Alle {{total, number}} zeigen',
+    showFewer: 'Weniger zeigen',
+    days: {
+      today: 'Heute',
+      yesterday: 'Gestern',
+      monday: 'Montag',
+      tuesday: 'Dienstag',
+      wednesday: 'Mittwoch',
+      thursday: 'Donnerstag',
+      friday: 'Freitag',
+      saturday: 'Samstag',
+      sunday: 'Sonntag',
+    },
     empty: {
       visitor: {
         title: 'Noch keine Besucher',

@@ -1,7 +1,7 @@
 export const books = {
   library: {
     chapter: 'Chapter {{index}}',
-    state: { locked: 'Locked', unlocked: 'Ready to read', read: 'Finished' },
+    state: { locked: 'Locked', unlocked: 'Ready to read', halfRead: 'Half read', read: 'Finished' },
     notMet: 'Not met yet',
     summary: '{{unlocked}} of 5 chapters open, {{read}} finished',
     lookFor: {
@@ -19,6 +19,12 @@ export const books = {
     pickChapter: 'Tap a bright picture to read its story.',
     hereNow: '{{animal}} is on the Radar now!',
     allOpen: 'You found all five chapters!',
+  },
+  finale: {
+    name: 'Party!',
+    title: 'You read all forty stories!',
+    message: 'All eight friends came to say thank you. Tap them! New visitors still fly by every day.',
+    tapGreen: 'Tap the green button. Everyone is waiting for you!',
   },
   reader: {
     downloading: 'Your story is on its way',

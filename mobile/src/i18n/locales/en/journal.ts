@@ -5,6 +5,22 @@ export const journal = {
       fact: 'Facts',
       sticker: 'Stickers',
     },
+    records: 'My record visitors',
+    record: { biggest: 'Biggest', nearest: 'Nearest', fastest: 'Fastest' },
+    following: 'Following',
+    showAll: 'Show all {{total, number}}',
+    showFewer: 'Show fewer',
+    days: {
+      today: 'Today',
+      yesterday: 'Yesterday',
+      monday: 'Monday',
+      tuesday: 'Tuesday',
+      wednesday: 'Wednesday',
+      thursday: 'Thursday',
+      friday: 'Friday',
+      saturday: 'Saturday',
+      sunday: 'Sunday',
+    },
     empty: {
       visitor: {
         title: 'No visitors yet',

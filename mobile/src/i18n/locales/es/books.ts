@@ -4,7 +4,7 @@ import type { books as english } from '../en/books';
 export const books: Translation<typeof english> = {
   library: {
     chapter: 'Capítulo {{index}}',
-    state: { locked: 'Cerrado', unlocked: 'Listo para leer', read: 'Terminado' },
+    state: { locked: 'Cerrado', unlocked: 'Listo para leer', halfRead: 'A medio leer', read: 'Terminado' },
     notMet: 'Aún por conocer',
     summary: 'Capítulos abiertos: {{unlocked}} de 5, terminados: {{read}}',
     lookFor: {
@@ -22,6 +22,12 @@ export const books: Translation<typeof english> = {
     pickChapter: 'Toca un dibujo de colores para leer su cuento.',
     hereNow: '¡{{animal}} está en el radar!',
     allOpen: '¡Encontraste los cinco capítulos!',
+  },
+  finale: {
+    name: '¡Fiesta!',
+    title: '¡Leíste los cuarenta cuentos!',
+    message: 'Los ocho amigos vienen a darte las gracias. ¡Tócalos! Y cada día pasan visitantes nuevos.',
+    tapGreen: 'Toca el botón verde. ¡Todos te esperan!',
   },
   reader: {
     downloading: 'Tu cuento ya viene',

@@ -7,6 +7,7 @@ import { grownUps } from './grownUps';
 import { journal } from './journal';
 import { radar } from './radar';
 import { shield } from './shield';
+import { talk } from './talk';
 import { visitor } from './visitor';
 
 export const es = {
@@ -19,5 +20,6 @@ export const es = {
   ...journal,
   ...radar,
   ...shield,
+  ...talk,
   ...visitor,
 };

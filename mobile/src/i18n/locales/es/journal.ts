@@ -8,6 +8,22 @@ export const journal: Translation<typeof english> = {
       fact: 'Curiosidades',
       sticker: 'Calcomanías',
     },
+    records: 'Mis visitantes récord',
+    record: { biggest: 'Más grande', nearest: 'Más cercano', fastest: 'Más rápido' },
+    following: 'Los que sigo',
+    showAll: 'Ver los {{total, number}}',
+    showFewer: 'Ver menos',
+    days: {
+      today: 'Hoy',
+      yesterday: 'Ayer',
+      monday: 'Lunes',
+      tuesday: 'Martes',
+      wednesday: 'Miércoles',
+      thursday: 'Jueves',
+      friday: 'Viernes',
+      saturday: 'Sábado',
+      sunday: 'Domingo',
+    },
     empty: {
       visitor: {
         title: 'Aún no hay visitantes',

@@ -4,7 +4,7 @@ import type { books as english } from '../en/books';
 export const books: Translation<typeof english> = {
   library: {
     chapter: 'Chapitre {{index}}',
-    state: { locked: 'Fermé', unlocked: 'Prêt à lire', read: 'Terminé' },
+    state: { locked: 'Fermé', unlocked: 'Prêt à lire', halfRead: 'Commencé', read: 'Terminé' },
     notMet: 'Pas encore rencontré',
     summary: 'Chapitres ouverts : {{unlocked}} sur 5, terminés : {{read}}',
     lookFor: {
@@ -22,6 +22,12 @@ export const books: Translation<typeof english> = {
     pickChapter: 'Touche une image en couleurs pour lire son histoire.',
     hereNow: '{{animal}} est sur le radar !',
     allOpen: 'Tu as trouvé les cinq chapitres !',
+  },
+  finale: {
+    name: 'La fête !',
+    title: 'Tu as lu les quarante histoires !',
+    message: 'Les huit amis viennent te dire merci. Touche-les ! Et de nouveaux visiteurs passent chaque jour.',
+    tapGreen: 'Touche le bouton vert. Tout le monde t’attend !',
   },
   reader: {
     downloading: 'Ton histoire arrive',

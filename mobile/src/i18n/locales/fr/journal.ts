@@ -8,6 +8,22 @@ export const journal: Translation<typeof english> = {
       fact: 'Découvertes',
       sticker: 'Autocollants',
     },
+    records: 'Mes visiteurs records',
+    record: { biggest: 'Le plus grand', nearest: 'Le plus proche', fastest: 'Le plus rapide' },
+    following: 'Mes visiteurs suivis',
+    showAll: 'Voir les {{total, number}}',
+    showFewer: 'En voir moins',
+    days: {
+      today: 'Aujourd’hui',
+      yesterday: 'Hier',
+      monday: 'Lundi',
+      tuesday: 'Mardi',
+      wednesday: 'Mercredi',
+      thursday: 'Jeudi',
+      friday: 'Vendredi',
+      saturday: 'Samedi',
+      sunday: 'Dimanche',
+    },
     empty: {
       visitor: {
         title: 'Pas encore de visiteur',

@@ -4,7 +4,7 @@ import type { books as english } from '../en/books';
 export const books: Translation<typeof english> = {
   library: {
     chapter: 'だい{{index}}わ',
-    state: { locked: 'まだ よめない', unlocked: 'よめるよ', read: 'よんだ' },
+    state: { locked: 'まだ よめない', unlocked: 'よめるよ', halfRead: 'よみかけ', read: 'よんだ' },
     notMet: 'まだ あって いない',
     summary: '5わの うち {{unlocked}}わ よめる、 {{read}}わ よんだ',
     lookFor: {
@@ -22,6 +22,13 @@ export const books: Translation<typeof english> = {
     pickChapter: 'あかるい えを おして、 おはなしを よもう。',
     hereNow: '{{animal}}が いま レーダーに いるよ！',
     allOpen: '5わ ぜんぶ みつけた！',
+  },
+  finale: {
+    name: 'おいわい',
+    title: '40わ ぜんぶ よめたね！',
+    message:
+      'みんなが ありがとうを いいに きたよ。 タッチして みてね！ あたらしい おきゃくさんは これからも まいにち くるよ。',
+    tapGreen: 'みどりの ボタンを おしてね。 みんなが まってるよ！',
   },
   reader: {
     downloading: 'おはなしが くるよ',

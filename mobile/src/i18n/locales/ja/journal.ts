@@ -8,6 +8,22 @@ export const journal: Translation<typeof english> = {
       fact: 'はっけん',
       sticker: 'シール',
     },
+    records: 'いちばんの おきゃくさん',
+    record: { biggest: 'いちばん おおきい', nearest: 'いちばん ちかい', fastest: 'いちばん はやい' },
+    following: 'おきにいり',
+    showAll: '{{total, number}}にん ぜんぶ みる',
+    showFewer: 'とじる',
+    days: {
+      today: 'きょう',
+      yesterday: 'きのう',
+      monday: 'げつようび',
+      tuesday: 'かようび',
+      wednesday: 'すいようび',
+      thursday: 'もくようび',
+      friday: 'きんようび',
+      saturday: 'どようび',
+      sunday: 'にちようび',
+    },
     empty: {
       visitor: {
         title: 'おきゃくさんは まだ いないよ',

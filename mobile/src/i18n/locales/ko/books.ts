@@ -4,7 +4,7 @@ import type { books as english } from '../en/books';
 export const books: Translation<typeof english> = {
   library: {
     chapter: '{{index}}장',
-    state: { locked: '잠김', unlocked: '읽을 수 있어요', read: '다 읽음' },
+    state: { locked: '잠김', unlocked: '읽을 수 있어요', halfRead: '읽는 중', read: '다 읽음' },
     notMet: '아직 못 만났어요',
     summary: '5편 중 {{unlocked}}편 열림, {{read}}편 읽음',
     lookFor: {
@@ -22,6 +22,12 @@ export const books: Translation<typeof english> = {
     pickChapter: '밝은 그림을 눌러 이야기를 읽어요.',
     hereNow: '{{animal}} 손님이 지금 레이더에 있어요!',
     allOpen: '1장부터 5장까지 모두 찾았어요!',
+  },
+  finale: {
+    name: '파티!',
+    title: '이야기 마흔 편을 다 읽었어요!',
+    message: '여덟 친구가 고맙다고 인사하러 왔어요. 눌러 보세요! 새 손님은 앞으로도 매일 찾아와요.',
+    tapGreen: '초록 버튼을 눌러요. 모두 기다리고 있어요!',
   },
   reader: {
     downloading: '이야기가 오고 있어요',

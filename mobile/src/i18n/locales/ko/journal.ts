@@ -8,6 +8,22 @@ export const journal: Translation<typeof english> = {
       fact: '배운 것',
       sticker: '스티커',
     },
+    records: '나의 최고 손님',
+    record: { biggest: '가장 커요', nearest: '가장 가까워요', fastest: '가장 빨라요' },
+    following: '별을 단 손님',
+    showAll: '{{total, number}}명 모두 보기',
+    showFewer: '접기',
+    days: {
+      today: '오늘',
+      yesterday: '어제',
+      monday: '월요일',
+      tuesday: '화요일',
+      wednesday: '수요일',
+      thursday: '목요일',
+      friday: '금요일',
+      saturday: '토요일',
+      sunday: '일요일',
+    },
     empty: {
       visitor: {
         title: '아직 손님이 없어요',

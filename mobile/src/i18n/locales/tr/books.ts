@@ -4,7 +4,7 @@ import type { books as english } from '../en/books';
 export const books: Translation<typeof english> = {
   library: {
     chapter: 'Bölüm {{index}}',
-    state: { locked: 'Kilitli', unlocked: 'Okumaya hazır', read: 'Bitti' },
+    state: { locked: 'Kilitli', unlocked: 'Okumaya hazır', halfRead: 'Yarısı okundu', read: 'Bitti' },
     notMet: 'Henüz tanışmadınız',
     summary: '5 bölümden {{unlocked}} tanesi açık, {{read}} tanesi bitti',
     lookFor: {
@@ -22,6 +22,12 @@ export const books: Translation<typeof english> = {
     pickChapter: 'Öyküsünü okumak için parlak bir resme dokun.',
     hereNow: '{{animal}} şimdi Radar’da!',
     allOpen: 'Beş bölümü de buldun!',
+  },
+  finale: {
+    name: 'Parti!',
+    title: 'Kırk hikâyenin hepsini okudun!',
+    message: 'Sekiz arkadaş sana teşekkür etmeye geldi. Onlara dokun! Her gün yeni misafirler gelmeye devam edecek.',
+    tapGreen: 'Yeşil düğmeye dokun. Herkes seni bekliyor!',
   },
   reader: {
     downloading: 'Öykün yolda',

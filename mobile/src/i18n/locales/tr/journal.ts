@@ -8,6 +8,22 @@ export const journal: Translation<typeof english> = {
       fact: 'Bilgiler',
       sticker: 'Çıkartmalar',
     },
+    records: 'Rekortmen misafirlerim',
+    record: { biggest: 'En büyük', nearest: 'En yakın', fastest: 'En hızlı' },
+    following: 'Takip ettiklerim',
+    showAll: 'Hepsini göster ({{total, number}})',
+    showFewer: 'Daha az göster',
+    days: {
+      today: 'Bugün',
+      yesterday: 'Dün',
+      monday: 'Pazartesi',
+      tuesday: 'Salı',
+      wednesday: 'Çarşamba',
+      thursday: 'Perşembe',
+      friday: 'Cuma',
+      saturday: 'Cumartesi',
+      sunday: 'Pazar',
+    },
     empty: {
       visitor: {
         title: 'Henüz misafir yok',

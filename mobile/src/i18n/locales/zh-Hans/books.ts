@@ -4,7 +4,7 @@ import type { books as english } from '../en/books';
 export const books: Translation<typeof english> = {
   library: {
     chapter: '第{{index}}章',
-    state: { locked: '未解锁', unlocked: '可以读了', read: '读完了' },
+    state: { locked: '未解锁', unlocked: '可以读了', halfRead: '读到一半', read: '读完了' },
     notMet: '还没见过',
     summary: '5章里打开了{{unlocked}}章，读完了{{read}}章',
     lookFor: {
@@ -22,6 +22,12 @@ export const books: Translation<typeof english> = {
     pickChapter: '点一张亮亮的图，读一读故事。',
     hereNow: '{{animal}}现在就在雷达上！',
     allOpen: '五章都找到啦！',
+  },
+  finale: {
+    name: '庆祝会',
+    title: '四十个故事\u200B全读完啦！',
+    message: '八个好朋友都来谢谢你。点点他们吧！以后每天还会有新访客飞过。',
+    tapGreen: '点一下绿色按钮，大家都在等你！',
   },
   reader: {
     downloading: '故事马上就到',

@@ -8,6 +8,22 @@ export const journal: Translation<typeof english> = {
       fact: '知识',
       sticker: '贴纸',
     },
+    records: '我的访客之最',
+    record: { biggest: '最大', nearest: '最近', fastest: '最快' },
+    following: '我的关注',
+    showAll: '看全部{{total, number}}位',
+    showFewer: '收起',
+    days: {
+      today: '今天',
+      yesterday: '昨天',
+      monday: '星期一',
+      tuesday: '星期二',
+      wednesday: '星期三',
+      thursday: '星期四',
+      friday: '星期五',
+      saturday: '星期六',
+      sunday: '星期日',
+    },
     empty: {
       visitor: {
         title: '还没有访客',

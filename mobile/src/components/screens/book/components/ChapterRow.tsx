@@ -1,4 +1,4 @@
-import { chapterKey, chapterState, type ChapterRef } from '@space-visitors/domain';
+import { chapterKey, chapterMark, type ChapterRef } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,14 +12,14 @@ import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, GAP, OUTLINE } from '@/constants/theme';
 import { chapterHref } from '@/hooks/navigation';
 import { useLargeText } from '@/hooks/useTextScale';
-import { useCatalogue, useProgress } from '@/store';
+import { useBookmarks, useCatalogue, useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
 
 /** A locked chapter opens too: the Reader then says which animal to look for. */
 export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boolean }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const state = useProgress((progress) => chapterState(progress, chapter));
+  const state = chapterMark(useProgress(), useBookmarks(), chapter);
   const listing = useCatalogue((catalogue) => catalogue[chapterKey(chapter)]);
   const number = t('library.chapter', { index: chapter.index });
   const title = listing?.title[language] ?? '';

@@ -1,4 +1,5 @@
 import { decorationOf, type Decoration, type JournalEntry } from '@space-visitors/domain';
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -8,32 +9,36 @@ import { Squashy } from '@/components/common/Squashy';
 import { explorer } from '@/store';
 import { decorationSvg } from '../decorationArt';
 
-export interface EntryProps {
-  entry: JournalEntry;
+export const ENTRY_PAPER = { ...PAPER, borderRadius: 18 } as const;
+
+export interface EntryProps<Entry = JournalEntry> {
+  entry: Entry;
+  width: number;
   /** While the child is decorating: what a tap places. */
   decoration: Decoration | undefined;
 }
 
 interface EntryCardProps extends EntryProps {
   label: string;
-  onOpen?: () => void;
-  style: StyleProp<ViewStyle>;
+  testID?: string;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The paper under any entry, with the decoration that was placed on it. */
-export function EntryCard({ entry, decoration, label, onOpen, style, children }: EntryCardProps): ReactElement {
+/** The paper under any entry, with the decoration that was placed on it. A visitor's opens it: only the Radar catches. */
+export function EntryCard({ entry, width, decoration, label, testID, style, children }: EntryCardProps): ReactElement {
   const { t } = useTranslation();
   const placed = decorationOf(entry);
+  const onOpen = entry.visitor && ((): void => router.push(`/visitor/${entry.refId}`));
   const onPress = decoration ? () => void explorer().decorateEntry(entry, decoration) : onOpen;
-  const card = { testID: `entry-${entry.refId}`, style: [styles.card, style] };
+  const card = { testID: testID ?? `entry-${entry.refId}`, style: [styles.card, { width }, style] };
   const placedName = placed && t(`journal.decorations.${placed}`);
   const content = (
     <>
       {children}
       {placed && (
         <View testID={`placed-${placed}`} accessible role="img" aria-label={placedName} style={styles.placed}>
-          <Drawing svg={decorationSvg(placed)} size={46} />
+          <Drawing svg={decorationSvg(placed)} size={40} />
         </View>
       )}
     </>
@@ -47,6 +52,6 @@ export function EntryCard({ entry, decoration, label, onOpen, style, children }:
 }
 
 const styles = StyleSheet.create({
-  card: { ...PAPER, flexGrow: 1, alignItems: 'center', borderRadius: 18 },
-  placed: { position: 'absolute', top: -8, left: -6, transform: [{ rotate: '-14deg' }], pointerEvents: 'none' },
+  card: { ...ENTRY_PAPER, alignItems: 'center' },
+  placed: { position: 'absolute', top: -6, left: -6, transform: [{ rotate: '-14deg' }], pointerEvents: 'none' },
 });

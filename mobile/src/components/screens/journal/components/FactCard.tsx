@@ -11,14 +11,20 @@ import { COLOURS, GAP } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
 import { EntryCard, type EntryProps } from './EntryCard';
 
-export function FactCard({ entry, decoration }: EntryProps): ReactElement | null {
+export function FactCard({ entry, width, decoration }: EntryProps): ReactElement | null {
   const { t } = useTranslation();
   const hasLargeText = useLargeText();
   const mission = MISSIONS.find(({ id }) => id === entry.refId);
   if (!mission) return null;
   const fact = t(`missions.facts.${mission.id}`);
   return (
-    <EntryCard entry={entry} decoration={decoration} label={fact} style={[styles.card, hasLargeText && styles.stacked]}>
+    <EntryCard
+      entry={entry}
+      width={width}
+      decoration={decoration}
+      label={fact}
+      style={[styles.card, hasLargeText && styles.stacked]}
+    >
       <View style={[styles.pictures, hasLargeText && styles.inARow]}>
         <Drawing svg={GAME_ART[MISSION_ART[mission.id]]} size={60} />
         {!decoration && <SpeakerButton text={fact} onlyWhenAsked />}

@@ -1,7 +1,6 @@
 import {
   DECORATIONS,
   JOURNAL_KINDS,
-  journalPage,
   type Decoration,
   type JournalEntry,
   type JournalKind,
@@ -11,11 +10,11 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { usePlus, useProgress } from '@/store';
+import { usePlus } from '@/store';
 import { DecorateButton } from './DecorateButton';
 import { DecorationTray } from './DecorationTray';
 import { EmptyPage } from './EmptyPage';
-import { EntryList } from './EntryList';
+import { PageList } from './PageList';
 import { PageTabs, useSideTabsWidth } from './PageTabs';
 
 interface OpenJournalProps {
@@ -29,7 +28,6 @@ export function OpenJournal({ entries, onLocked }: OpenJournalProps): ReactEleme
   const { width, isSideways } = useScreenShape();
   const insets = useSafeAreaInsets();
   const plus = usePlus();
-  const followedAt = useProgress((progress) => progress.followedAt);
   const linked = useLocalSearchParams().page;
   const sideTabsWidth = useSideTabsWidth();
   const [turned, setTurned] = useState<{ to: JournalKind; newestId?: string }>();
@@ -38,7 +36,7 @@ export function OpenJournal({ entries, onLocked }: OpenJournalProps): ReactEleme
   const newest = entries.at(-1);
   const lastOpen = turned && turned.newestId === newest?.id ? turned.to : newest?.kind;
   const kind = JOURNAL_KINDS.find((known) => known === linked) ?? lastOpen ?? 'visitor';
-  const page = journalPage(entries, kind, followedAt);
+  const page = entries.filter((entry) => entry.kind === kind);
   const decoration = plus ? picked : undefined;
   const edges = { paddingLeft: insets.left, paddingRight: insets.right };
   const pageWidth = width - insets.left - insets.right - (isSideways ? sideTabsWidth : 0);
@@ -55,7 +53,7 @@ export function OpenJournal({ entries, onLocked }: OpenJournalProps): ReactEleme
         <EmptyPage kind={kind} />
       ) : (
         <View style={styles.fill}>
-          <EntryList
+          <PageList
             key={`${kind}/${newest?.id}`}
             kind={kind}
             entries={page}

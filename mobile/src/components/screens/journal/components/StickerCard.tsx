@@ -12,7 +12,7 @@ import { EntryCard, type EntryProps } from './EntryCard';
 const STICKER_SIZE = 88;
 
 /** For an Earth Shield level or a finished book. */
-export function StickerCard({ entry, decoration }: EntryProps): ReactElement | null {
+export function StickerCard({ entry, width, decoration }: EntryProps): ReactElement | null {
   const { t } = useTranslation();
   const language = useLanguage();
   const level = SHIELD_LEVELS.find(({ stickerId }) => stickerId === entry.refId);
@@ -20,7 +20,7 @@ export function StickerCard({ entry, decoration }: EntryProps): ReactElement | n
   const name = level ? t('shield.level', { number: level.number }) : hero && heroFullName(hero, language);
   if (!name) return null;
   return (
-    <EntryCard entry={entry} decoration={decoration} label={name} style={styles.card}>
+    <EntryCard entry={entry} width={width} decoration={decoration} label={name} style={styles.card}>
       {level && <LevelSticker level={level} size={STICKER_SIZE} />}
       {hero && <Sticker animal={hero} icon="book" size={STICKER_SIZE} />}
       <AppText font="title" size={17} centred>

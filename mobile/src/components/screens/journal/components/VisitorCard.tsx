@@ -1,62 +1,41 @@
-import { childName, isFollowed } from '@space-visitors/domain';
-import { HERO_COLOURS } from '@space-visitors/stories/heroes';
-import { router } from 'expo-router';
+import { childName, isFollowed, nickname, type VisitorEntry } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/common/AppText';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
-import { COLOURS, OUTLINE } from '@/constants/theme';
+import { useScreenShape } from '@/hooks/useScreenShape';
 import { useTextScale } from '@/hooks/useTextScale';
 import { moonsAwayText } from '@/i18n/phrases';
 import { useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
-import { EntryCard, type EntryProps } from './EntryCard';
+import { useEntryInTurn } from '../useEntryInTurn';
+import { CardName } from './CardName';
+import { ENTRY_PAPER, EntryCard, type EntryProps } from './EntryCard';
 
-/** Fits two lines of name. */
-export function useVisitorCardHeight(): number {
-  return Math.max(156, Math.ceil(106 + 40 * useTextScale()));
+const pictureSize = (cardWidth: number): number => Math.min(120, cardWidth - 26);
+
+export function VisitorCard({ entry, width, decoration }: EntryProps<VisitorEntry>): ReactElement {
+  const shown = useEntryInTurn(entry);
+  // The same for a blank card, so that the rows stay where they are.
+  const height = pictureSize(width) + 17 + Math.ceil((useScreenShape().isTablet ? 28 : 22) * useTextScale());
+  if (!shown) return <View style={[ENTRY_PAPER, { width, height }]} />;
+  return <DrawnCard entry={shown} width={width} height={height} decoration={decoration} />;
 }
 
-/** Opens the visitor as it was. Only the Radar catches. */
-export function VisitorCard({ entry, decoration }: EntryProps): ReactElement | null {
+function DrawnCard({ height, ...props }: EntryProps<VisitorEntry> & { height: number }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const isStarred = useProgress((progress) => isFollowed(progress, entry.refId));
-  const height = useVisitorCardHeight();
-  const { visitor } = entry;
-  if (!visitor) return null;
-  const name = childName(visitor, language);
+  const { visitor } = props.entry;
+  const isStarred = useProgress((progress) => isFollowed(progress, visitor.id));
+  const label = [childName(visitor, language), moonsAwayText(t, visitor.lunarDist), isStarred && t('radar.followed')];
   return (
-    <EntryCard
-      entry={entry}
-      decoration={decoration}
-      label={[name, moonsAwayText(t, visitor.lunarDist), isStarred && t('radar.followed')].filter(Boolean).join(', ')}
-      onOpen={() => router.push(`/visitor/${visitor.id}`)}
-      style={[styles.card, { height }]}
-    >
-      <View style={[styles.portrait, { backgroundColor: HERO_COLOURS[visitor.animal].tint }]}>
-        <VisitorBadge visitor={visitor} size={76} isStarred={isStarred} />
-      </View>
-      <View style={styles.caption}>
-        <AppText font="title" size={17} centred>
-          {name}
-        </AppText>
-      </View>
+    <EntryCard {...props} label={label.filter(Boolean).join(', ')} style={[styles.card, { minHeight: height }]}>
+      <VisitorBadge visitor={visitor} size={pictureSize(props.width)} isStarred={isStarred} markSize={28} />
+      <CardName name={nickname(visitor.id, language)} cardWidth={props.width} />
     </EntryCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'stretch' },
-  portrait: {
-    alignItems: 'center',
-    paddingTop: 9,
-    paddingBottom: 5,
-    borderTopLeftRadius: 15,
-    borderTopRightRadius: 15,
-    borderBottomWidth: OUTLINE,
-    borderColor: COLOURS.ink,
-  },
-  caption: { flex: 1, justifyContent: 'center', paddingHorizontal: 4 },
+  card: { justifyContent: 'space-between', paddingTop: 3, paddingBottom: 4 },
 });

@@ -1,0 +1,3 @@
+import { laterScreen } from '@/components/screens/shell/laterScreen';
+
+export default laterScreen('FinaleScreen');
