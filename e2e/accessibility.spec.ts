@@ -42,7 +42,7 @@ for (const [width, height, locale] of [
 test.describe(() => {
   test.use({ locale: 'de', contextOptions: { reducedMotion: 'reduce' } });
 
-  /** Labels with no room to double. LOOK.md says where each is given in full. */
+  /** Labels with no room to double. docs/look.md says where each is given in full. */
   const REPEATED = ['tab-', 'row-', 'week-day-', 'coming-line', 'postcard-card']
     .map((id) => `[data-testid^=${id}]`)
     .join();
