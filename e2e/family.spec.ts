@@ -78,6 +78,9 @@ test('a wrong, cut-off, newer or oversized file is refused by its cause, and cha
   await page.addInitScript(() => {
     navigator.storage.persist = async () => !(window.wasAskedToKeep = true);
   });
+  await openRadar(page, stack);
+  await tap(page, 'row-1', 'say-hello');
+  expect(await page.evaluate(() => window.wasAskedToKeep), 'a child is asked nothing').toBeUndefined();
   await openGrownUps(page, stack);
   await expect(page.getByTestId('storage-not-kept')).toBeVisible();
   expect(await page.evaluate(() => window.wasAskedToKeep)).toBe(true);

@@ -29,7 +29,7 @@ export async function tidyStorage(): Promise<void> {
   for (const key of Object.keys(localStorage).filter(isBulky)) await updateBulky(key, (text) => text ?? '');
 }
 
-/** Safari can erase a site's data after a week away. Only a page served over https may ask. */
+/** Only for behind the gate, since Firefox puts the question to whoever is there. A page on plain http cannot ask. */
 export async function askToKeepStorage(): Promise<boolean> {
   return isSecureContext && navigator.storage.persist();
 }

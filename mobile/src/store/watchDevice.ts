@@ -3,7 +3,7 @@ import { watchConnection } from '@/services/network';
 import { watchOtherWindows } from '@/services/otherWindows';
 import { discardPostcard } from '@/services/postcard';
 import { watchVoices } from '@/services/voiceChanges';
-import { askToKeepStorage, tidyStorage } from '@/services/storage';
+import { tidyStorage } from '@/services/storage';
 import { stores, useLastCheckFailed, useSettings, useToday } from './index';
 import { applyLanguage, useLanguage } from './language';
 import { useLaunch } from './launch';
@@ -43,7 +43,6 @@ function onForeground(isInForeground: boolean): void {
 export function watchDevice(): () => void {
   void Promise.allSettled([
     tidyStorage().finally(stores.catchUp),
-    askToKeepStorage(),
     syncReminder(),
     loadVoices(),
     // An app that was closed while a postcard was written has left its picture.
