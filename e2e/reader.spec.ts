@@ -52,7 +52,7 @@ test('there is a way back while the first chapters stall', async ({ page, stack 
 test('Pack for a trip resumes after losing the network, and unlocks nothing', async ({ page, stack }) => {
   await page.goto(`${stack.url}/gate`);
   await answerGate(page);
-  await expect(page.getByTestId('download-all')).toHaveText(/Download all \([\d.]+\sMB\)/);
+  await expect(page.getByTestId('download-all-size')).toHaveText(/Still to download: [\d.]+\sMB/);
   stack.failChapters('cut-off');
   await tap(page, 'download-all');
   await expect(page.getByTestId('download-all-note')).toContainText('stopped');

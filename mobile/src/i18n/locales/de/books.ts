@@ -59,8 +59,9 @@ export const books: Translation<typeof english> = {
   trip: {
     title: 'Für die Reise packen',
     hint: 'Lädt alle Kapitel, damit jedes ohne Internet aufgeht. Freigeschaltet wird dabei nichts.',
-    start: 'Alle laden ({{size}})',
-    resume: 'Fortsetzen (noch {{size}})',
+    start: 'Alle laden',
+    resume: 'Fortsetzen',
+    size: 'Noch zu laden: {{size}}',
     cancel: 'Abbrechen',
     progress: '{{done}} von {{total}} Kapiteln',
     done: 'Alle Kapitel sind auf diesem Gerät.',

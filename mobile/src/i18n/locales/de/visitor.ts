@@ -63,9 +63,9 @@ export const visitor: Translation<typeof english> = {
     },
     spotted: {
       just: '{{name}} wurde gerade erst entdeckt!',
-      weeks: '{{name}} wurde vor {{amount, number}} Wochen entdeckt.',
-      months: '{{name}} wurde vor {{amount, number}} Monaten entdeckt.',
-      years: '{{name}} wurde vor {{amount, number}} Jahren entdeckt.',
+      weeks: '{{name}} wurde vor {{amount, number}} Wochen zum ersten Mal gesehen.',
+      months: '{{name}} wurde vor {{amount, number}} Monaten zum ersten Mal gesehen.',
+      years: '{{name}} wurde vor {{amount, number}} Jahren zum ersten Mal gesehen.',
     },
     trip: {
       months: 'Für eine Runde um die Sonne braucht {{name}} etwa {{amount, number}} Monate.',

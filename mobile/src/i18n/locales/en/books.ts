@@ -56,8 +56,9 @@ export const books = {
   trip: {
     title: 'Pack for a trip',
     hint: 'Downloads every chapter, so that each one opens without internet. It unlocks nothing.',
-    start: 'Download all ({{size}})',
-    resume: 'Resume ({{size}} left)',
+    start: 'Download all',
+    resume: 'Resume',
+    size: 'Still to download: {{size}}',
     cancel: 'Cancel',
     progress: '{{done}} of {{total}} chapters',
     done: 'Every chapter is on this device.',

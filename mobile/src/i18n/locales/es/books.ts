@@ -59,8 +59,9 @@ export const books: Translation<typeof english> = {
   trip: {
     title: 'Preparar un viaje',
     hint: 'Descarga todos los capítulos para que se abran sin internet. No desbloquea nada.',
-    start: 'Descargar todo ({{size}})',
-    resume: 'Continuar (faltan {{size}})',
+    start: 'Descargar todo',
+    resume: 'Continuar',
+    size: 'Falta descargar: {{size}}',
     cancel: 'Cancelar',
     progress: '{{done}} de {{total}} capítulos',
     done: 'Todos los capítulos están en este dispositivo.',

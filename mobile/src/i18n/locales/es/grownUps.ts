@@ -17,7 +17,7 @@ export const grownUps: Translation<typeof english> = {
     title: 'Adultos',
     language: 'Idioma',
     wrongClock:
-      'La fecha de este dispositivo parece incorrecta. El Radar sigue mostrando a los visitantes reales de hoy, pero los días y las horas pueden no coincidir. Corrige la fecha en los ajustes del dispositivo.',
+      'La fecha de este dispositivo parece incorrecta. El radar sigue mostrando a los visitantes reales de hoy, pero los días y las horas pueden no coincidir. Corrige la fecha en los ajustes del dispositivo.',
     comfort: {
       title: 'Sonido y movimiento',
       sound: 'Sonidos',

@@ -63,9 +63,9 @@ export const visitor: Translation<typeof english> = {
     },
     spotted: {
       just: '¡Acaban de descubrir a {{name}}!',
-      weeks: 'Descubrieron a {{name}} hace {{amount, number}} semanas.',
-      months: 'Descubrieron a {{name}} hace {{amount, number}} meses.',
-      years: 'Descubrieron a {{name}} hace {{amount, number}} años.',
+      weeks: 'Vieron a {{name}} por primera vez hace {{amount, number}} semanas.',
+      months: 'Vieron a {{name}} por primera vez hace {{amount, number}} meses.',
+      years: 'Vieron a {{name}} por primera vez hace {{amount, number}} años.',
     },
     trip: {
       months: '{{name}} tarda unos {{amount, number}} meses en dar una vuelta al Sol.',

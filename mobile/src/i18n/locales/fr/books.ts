@@ -59,8 +59,9 @@ export const books: Translation<typeof english> = {
   trip: {
     title: 'Préparer un voyage',
     hint: 'Télécharge tous les chapitres, pour qu’ils s’ouvrent sans Internet. Rien n’est débloqué.',
-    start: 'Tout télécharger ({{size}})',
-    resume: 'Reprendre (reste {{size}})',
+    start: 'Tout télécharger',
+    resume: 'Reprendre',
+    size: 'Reste à télécharger\u00A0: {{size}}',
     cancel: 'Annuler',
     progress: 'Chapitres\u00A0: {{done}} sur {{total}}',
     done: 'Tous les chapitres sont sur cet appareil.',

@@ -63,9 +63,9 @@ export const visitor: Translation<typeof english> = {
     },
     spotted: {
       just: 'On vient tout juste de découvrir {{name}}\u00A0!',
-      weeks: 'On a découvert {{name}} il y a {{amount, number}} semaines.',
-      months: 'On a découvert {{name}} il y a {{amount, number}} mois.',
-      years: 'On a découvert {{name}} il y a {{amount, number}} ans.',
+      weeks: 'On a vu {{name}} pour la première fois il y a {{amount, number}} semaines.',
+      months: 'On a vu {{name}} pour la première fois il y a {{amount, number}} mois.',
+      years: 'On a vu {{name}} pour la première fois il y a {{amount, number}} ans.',
     },
     trip: {
       months: '{{name}} fait le tour du Soleil en {{amount, number}} mois environ.',

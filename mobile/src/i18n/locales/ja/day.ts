@@ -30,14 +30,14 @@ export const day: Translation<typeof english> = {
   },
   gift: {
     brought: '{{name}}が {{hero}}の おはなしを もってきたよ。',
-    startsAtOne: 'この ほんは 1わから はじまるよ。',
-    readFirst: 'さきに {{index}}わを よもう。',
+    startsAtOne: 'この ほんは だい1わから はじまるよ。',
+    readFirst: 'さきに だい{{index}}わを よもう。',
   },
   report: {
     everyone: 'みんなに あえたね！',
     handful: 'ともだちが いっぱい！',
     soFar: 'きょう あった おきゃくさん',
-    nobodyYet: 'みんな まだ ねているよ。 タッチして みよう！',
+    nobodyYet: 'みんな まだ ねて いるよ。 タッチして みよう！',
     biggest: 'いちばん おおきい： {{name}}',
     nearest: 'いちばん ちかい： {{name}}',
     fastest: 'いちばん はやい： {{name}}',

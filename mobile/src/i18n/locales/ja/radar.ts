@@ -18,7 +18,7 @@ export const radar: Translation<typeof english> = {
     hasStory: 'あたらしい おはなしが あるよ',
     later_other: '{{when}} {{count, number}}にん',
     onTheirWay: 'きょうの おきゃくさんは もうすぐ くるよ！',
-    moonRing: 'つきまで',
+    moonRing: 'つき',
     asleep: 'ねて いるよ',
     awake: 'きょう あいさつ したよ',
     ticks: 'きょうの まとめ： {{needed}}にんの うち {{done}}にんに あったよ',

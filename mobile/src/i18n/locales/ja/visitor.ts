@@ -62,9 +62,9 @@ export const visitor: Translation<typeof english> = {
     },
     spotted: {
       just: '{{name}}は みつかった ばかり！',
-      weeks: '{{name}}は {{amount, number}}しゅうかん まえに みつかったよ。',
-      months: '{{name}}は {{amount, number}}かげつ まえに みつかったよ。',
-      years: '{{name}}は {{amount, number}}ねん まえに みつかったよ。',
+      weeks: '{{name}}が はじめて みえたのは {{amount, number}}しゅうかん まえだよ。',
+      months: '{{name}}が はじめて みえたのは {{amount, number}}かげつ まえだよ。',
+      years: '{{name}}が はじめて みえたのは {{amount, number}}ねん まえだよ。',
     },
     trip: {
       months: '{{name}}は {{amount, number}}かげつ くらいで たいようを ひとまわり するよ。',

@@ -59,8 +59,9 @@ export const books: Translation<typeof english> = {
   trip: {
     title: '여행 준비',
     hint: '모든 이야기를 다운로드해 인터넷 없이도 열 수 있게 합니다. 잠금은 풀리지 않습니다.',
-    start: '모두 받기 ({{size}})',
-    resume: '이어 받기 ({{size}} 남음)',
+    start: '모두 받기',
+    resume: '이어 받기',
+    size: '남은 다운로드: {{size}}',
     cancel: '취소',
     progress: '{{total}}개 중 {{done}}개',
     done: '모든 이야기가 이 기기에 있습니다.',

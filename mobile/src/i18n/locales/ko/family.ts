@@ -17,7 +17,7 @@ export const family: Translation<typeof english> = {
     who: '누구 차례예요?',
     switch: '{{name}} 차례예요. 탐험가 바꾸기',
     title: '탐험가',
-    about: '이 기기를 여러 아이가 함께 쓰나요? 네 명까지 각자의 이야기와 기록을 가질 수 있습니다.',
+    about: '이 기기를 여러 아이가 함께 쓰나요? 네 명까지 각자의 이야기와 일기를 가질 수 있습니다.',
     howToSwitch: '시작할 때 자기 그림을 고릅니다. 바꿀 때는 레이더 위쪽의 그림을 누르면 됩니다.',
     add: '탐험가 추가',
     remove: '{{name}} 삭제',

@@ -29,7 +29,7 @@ export const visitor: Translation<typeof english> = {
     },
     oneMoon: '지구에서 달까지 가는 거리로 재요.',
     speed_other: '자동차보다 {{count, number}}배 빨라요',
-    race: '초록 버튼을 눌러 자동차, 비행기와 경주해요!',
+    race: '초록 단추를 눌러 자동차, 비행기와 경주해요!',
     timeTravel: '화살표를 누르면 빙글빙글 돌아요.',
     flyby: '{{name}} 손님이 지구 곁을 지나는 길',
     pathUnknown: '그다음에 가는 길은 여기서 볼 수 없어요.',
@@ -62,9 +62,9 @@ export const visitor: Translation<typeof english> = {
     },
     spotted: {
       just: '{{name}} 손님은 이제 막 발견됐어요!',
-      weeks: '{{name}} 손님은 {{amount, number}}주 전에 처음 발견됐어요.',
-      months: '{{name}} 손님은 {{amount, number}}개월 전에 처음 발견됐어요.',
-      years: '{{name}} 손님은 {{amount, number}}년 전에 처음 발견됐어요.',
+      weeks: '{{name}} 손님은 {{amount, number}}주 전에 처음 보였어요.',
+      months: '{{name}} 손님은 {{amount, number}}개월 전에 처음 보였어요.',
+      years: '{{name}} 손님은 {{amount, number}}년 전에 처음 보였어요.',
     },
     trip: {
       months: '{{name}} 손님은 해를 한 바퀴 도는 데 {{amount, number}}개월쯤 걸려요.',

@@ -59,8 +59,9 @@ export const books: Translation<typeof english> = {
   trip: {
     title: 'Yolculuğa hazırlan',
     hint: 'İnternetsiz açılsınlar diye bütün bölümleri indirir. Hiçbir kilidi açmaz.',
-    start: 'Hepsini indir ({{size}})',
-    resume: 'Sürdür ({{size}} kaldı)',
+    start: 'Hepsini indir',
+    resume: 'Sürdür',
+    size: 'İndirilecek: {{size}}',
     cancel: 'Vazgeç',
     progress: '{{done}}/{{total}} bölüm',
     done: 'Bütün bölümler bu cihazda.',

@@ -18,8 +18,8 @@ export const family: Translation<typeof english> = {
     switch: 'Sıradaki kâşif: {{name}}. Kâşifi değiştir',
     title: 'Kâşifler',
     about:
-      'Bu cihazı birkaç çocuk mu kullanıyor? Her biri kendi hikâyeleri ve günlüğü olan bir kâşif olabilir. Dört kişilik yer var.',
-    howToSwitch: 'Çocuklar başlarken kendi resmini seçer. Değiştirmek için radarın üstündeki resme dokunur.',
+      'Bu cihazı birkaç çocuk mu kullanıyor? Her biri kendi öyküleri ve günlüğü olan bir kâşif olabilir. Dört kişilik yer var.',
+    howToSwitch: 'Çocuklar başlarken kendi resmini seçer. Değiştirmek için Radar’ın üstündeki resme dokunur.',
     add: 'Kâşif ekle',
     remove: 'Kaldır: {{name}}',
     warning:

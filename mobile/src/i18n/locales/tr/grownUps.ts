@@ -17,7 +17,7 @@ export const grownUps: Translation<typeof english> = {
     title: 'Büyükler',
     language: 'Dil',
     wrongClock:
-      'Bu cihazın tarihi yanlış görünüyor. Radar yine de bugünün gerçek ziyaretçilerini gösteriyor, ancak gün ve saatler şaşabilir. Lütfen cihaz ayarlarından tarihi düzeltin.',
+      'Bu cihazın tarihi yanlış görünüyor. Radar yine de bugünün gerçek misafirlerini gösteriyor, ancak gün ve saatler şaşabilir. Lütfen cihaz ayarlarından tarihi düzeltin.',
     comfort: {
       title: 'Ses ve hareket',
       sound: 'Sesler',

@@ -16,7 +16,7 @@ export const visitor: Translation<typeof english> = {
       today: 'Bugün',
       closest: 'En yakın',
     },
-    realRock: 'Gerçek bir uzay kayası, {{length}}!',
+    realRock: 'Gerçek bir uzay taşı, {{length}}!',
     size: {
       mouse: 'En küçük misafir: fare!',
       rabbit: 'Fare misafirden büyük, tilki misafirden küçük',
@@ -63,9 +63,9 @@ export const visitor: Translation<typeof english> = {
     },
     spotted: {
       just: '{{name}} daha yeni keşfedildi!',
-      weeks: '{{name}} {{amount, number}} hafta önce keşfedildi.',
-      months: '{{name}} {{amount, number}} ay önce keşfedildi.',
-      years: '{{name}} {{amount, number}} yıl önce keşfedildi.',
+      weeks: '{{name}} ilk kez {{amount, number}} hafta önce görüldü.',
+      months: '{{name}} ilk kez {{amount, number}} ay önce görüldü.',
+      years: '{{name}} ilk kez {{amount, number}} yıl önce görüldü.',
     },
     trip: {
       months: '{{name}} Güneş’in çevresini yaklaşık {{amount, number}} ayda dolaşır.',

@@ -58,8 +58,9 @@ export const books: Translation<typeof english> = {
   trip: {
     title: '出行准备',
     hint: '下载全部章节，没有网络也能打开。这不会解锁任何章节。',
-    start: '全部下载（{{size}}）',
-    resume: '继续（还剩{{size}}）',
+    start: '全部下载',
+    resume: '继续',
+    size: '还需下载：{{size}}',
     cancel: '取消',
     progress: '共{{total}}章，已下载{{done}}章',
     done: '全部章节都已在这台设备上。',

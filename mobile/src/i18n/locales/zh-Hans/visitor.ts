@@ -16,7 +16,7 @@ export const visitor: Translation<typeof english> = {
       today: '今天',
       closest: '离得最近',
     },
-    realRock: '真正的太空岩石，{{length}}！',
+    realRock: '真正的太空石头，{{length}}！',
     size: {
       mouse: '老鼠访客是最小的！',
       rabbit: '比老鼠访客大，比狐狸访客小',
@@ -62,9 +62,9 @@ export const visitor: Translation<typeof english> = {
     },
     spotted: {
       just: '人们刚刚才发现{{name}}！',
-      weeks: '人们在{{amount, number}}个星期前发现了{{name}}。',
-      months: '人们在{{amount, number}}个月前发现了{{name}}。',
-      years: '人们在{{amount, number}}年前发现了{{name}}。',
+      weeks: '人们在{{amount, number}}个星期前第一次看到{{name}}。',
+      months: '人们在{{amount, number}}个月前第一次看到{{name}}。',
+      years: '人们在{{amount, number}}年前第一次看到{{name}}。',
     },
     trip: {
       months: '{{name}}绕太阳一圈大约要{{amount, number}}个月。',

@@ -17,12 +17,11 @@ export function PackForTrip(): ReactElement {
   const total = LATER_CHAPTERS.length;
   const done = total - missing.length;
   const isDone = missing.length === 0;
-  // The size comes with the catalogue.
-  const size = bytes > 0 ? sizeText(t, bytes) : '?';
 
   return (
     <Section testID="pack-for-trip" icon="rocket" title={t('trip.title')}>
       {isDone ? <Note testID="download-all-done">{t('trip.done')}</Note> : <Caption>{t('trip.hint')}</Caption>}
+      {bytes > 0 && <Caption testID="download-all-size">{t('trip.size', { size: sizeText(t, bytes) })}</Caption>}
       {!isDone && packing !== 'idle' && (
         <>
           <ProgressBar testID="download-all-progress" fraction={done / total} label={t('trip.title')} />
@@ -47,7 +46,7 @@ export function PackForTrip(): ReactElement {
             testID="download-all"
             icon="book"
             textSize={18}
-            label={t(packing === 'idle' ? 'trip.start' : 'trip.resume', { size })}
+            label={t(packing === 'idle' ? 'trip.start' : 'trip.resume')}
             onPress={() => void stores.packForTrip()}
           />
         ))}
