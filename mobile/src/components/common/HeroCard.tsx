@@ -6,6 +6,7 @@ import { POP_IN, PULSE } from '@/constants/keyframes';
 import { GAP, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { LivelyHero } from './LivelyHero';
@@ -23,7 +24,7 @@ export interface HeroCardProps {
   visitor?: Someone;
   /** Above the title. */
   ribbon?: ReactNode;
-  /** Beside the message. */
+  /** Beside the message, unless large text needs the width. */
   picture?: ReactNode;
   title: string;
   message?: string;
@@ -39,12 +40,14 @@ export interface HeroCardProps {
 
 /** A message on a paper card, with a hero breaking its top edge, or beside it on a phone held sideways. A screen reader announces it. */
 export function HeroCard(props: HeroCardProps): ReactElement {
-  const { animal, visitor, ribbon, picture, title, message, twinkles, corner, silent, children } = props;
+  const { animal, visitor, ribbon, title, message, twinkles, corner, silent, children } = props;
+  const hasLargeText = useLargeText();
+  const picture = !hasLargeText && props.picture;
   const { width, height, isTablet, isSideways } = useScreenShape();
   const isCramped = !isTablet && height < 600;
   // A visitor shares its square with its rock, and its card has more to say.
   const tallest = visitor
-    ? Math.min(height - (isTablet ? 440 : 430), 420)
+    ? Math.min(height - (hasLargeText ? 680 : isTablet ? 440 : 430), 420)
     : Math.min(height * 0.29, isTablet ? 320 : 240);
   const heroSize = Math.round(isSideways ? width * 0.23 : Math.min(Math.max(tallest, 120), width * 0.8));
   const overlap = isSideways ? 0 : heroSize * (visitor ? ROCK_OVERLAP : OVERLAP);
@@ -123,6 +126,6 @@ const styles = StyleSheet.create({
   message: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP },
   shrinks: { flexShrink: 1 },
   corner: { position: 'absolute' },
-  onTopEdge: { top: -24, right: 10 },
+  onTopEdge: { top: -38, right: 10 },
   onSideEdge: { top: 6, right: 12 - TOUCH },
 });

@@ -36,7 +36,7 @@ function WellDone({ onNext, scale }: { onNext: () => void; scale: number }): Rea
 }
 
 /** Under the cards: the host's hint after a slip, or the way on once the round is solved. */
-export function Feedback({ play, host, scale }: { play: Play; host: AnimalType; scale: number }): ReactElement | null {
+export function Feedback({ play, host, scale }: { play: Play; host?: AnimalType; scale: number }): ReactElement | null {
   const { t } = useTranslation();
   const { round, attempt } = play;
   if (isSolved(round, attempt)) return <WellDone onNext={play.next} scale={scale} />;
@@ -47,7 +47,7 @@ export function Feedback({ play, host, scale }: { play: Play; host: AnimalType; 
   return (
     <SpokenLine
       testID="hint"
-      picture={<HeroFace animal={host} size={44 * scale} />}
+      picture={host && <HeroFace animal={host} size={44 * scale} />}
       text={`${cheer} ${t(`games.hints.${TASKS[round.task].hint}`)}`}
       size={16 * scale}
       colour={COLOURS.gold}

@@ -14,7 +14,7 @@ import { Board } from './boards/Board';
 import { CardGrid } from './CardGrid';
 import { Feedback } from './Feedback';
 import { StarRow } from './StarRow';
-import { boardShare, tableUnit } from './tableLayout';
+import { boardShare, hasNarrowLines, tableUnit } from './tableLayout';
 import { SidewaysPhoneTable, TallTable } from './Tables';
 import { TASKS } from './tasks';
 import { usePlay } from './usePlay';
@@ -37,7 +37,8 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
   const { round, roundIndex, attempt } = play;
   const { art, instruction } = TASKS[round.task];
   const unit = tableUnit(shape, insets);
-  const scale = shape.isTablet ? 1.4 : 1;
+  const isNarrow = hasNarrowLines(shape);
+  const scale = shape.isTablet ? 1.4 : isNarrow ? 0.88 : 1;
   const Table = shape.isSideways ? SidewaysPhoneTable : TallTable;
   const roundsWon = roundIndex + (isSolved(round, attempt) ? 1 : 0);
 
@@ -54,7 +55,7 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
           instruction={
             <SpokenLine
               testID="instruction"
-              picture={<Drawing svg={GAME_ART[art]} size={52 * scale} />}
+              picture={!isNarrow && <Drawing svg={GAME_ART[art]} size={52 * scale} />}
               text={t(`games.tasks.${instruction}`)}
               size={18 * scale}
             />
@@ -65,7 +66,7 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
             )
           }
           cards={<CardGrid round={round} attempt={attempt} unit={unit} onTap={play.tap} />}
-          feedback={<Feedback play={play} host={host} scale={scale} />}
+          feedback={<Feedback play={play} host={isNarrow ? undefined : host} scale={scale} />}
         />
       </Covered>
       {play.isOver && ending}

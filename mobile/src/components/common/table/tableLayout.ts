@@ -16,6 +16,7 @@ const FIXED_HEIGHT = { bothTabletLines: 350, onePhoneLine: 178, noLine: 94 };
 /** The smallest still leaves a card wider than a touch target. */
 const [SMALLEST_UNIT, LARGEST_UNIT] = [0.8, 1.9];
 const SMALLEST_BOARD_SHARE = 0.65;
+const ROOM_FOR_PICTURES = 700;
 
 function unitForHeight(height: number, { isWide, isTablet }: ScreenShape): number {
   if (!isWide) return Math.max(1, height / UPRIGHT_HEIGHT);
@@ -30,10 +31,19 @@ export function tableUnit(shape: ScreenShape, insets: EdgeInsets): number {
   return Math.min(room / BOARD.width, Math.max(SMALLEST_UNIT, byHeight), LARGEST_UNIT);
 }
 
-/** An upright screen that is too low shrinks the board alone, so that the cards and the hand stay above the hint. */
-export function boardShare({ height, isWide }: ScreenShape, insets: EdgeInsets): number {
-  const missing = isWide ? 0 : UPRIGHT_HEIGHT - (height - insets.top - insets.bottom);
-  return Math.min(1, Math.max(SMALLEST_BOARD_SHARE, 1 - missing / BOARD.height));
+/** On a small phone held sideways, the instruction and the hint give up their pictures to stay short. */
+export function hasNarrowLines({ width, isSideways }: ScreenShape): boolean {
+  return isSideways && width < ROOM_FOR_PICTURES;
+}
+
+/** A phone that is too low shrinks the board alone, so that it stays in view with the cards, the hand and the hint. */
+export function boardShare(shape: ScreenShape, insets: EdgeInsets): number {
+  const height = shape.height - insets.top - insets.bottom;
+  if (shape.isWide && shape.isTablet) return 1;
+  const share = shape.isWide
+    ? (height - FIXED_HEIGHT.onePhoneLine) / (BOARD.height * tableUnit(shape, insets))
+    : 1 - (UPRIGHT_HEIGHT - height) / BOARD.height;
+  return Math.min(1, Math.max(SMALLEST_BOARD_SHARE, share));
 }
 
 function hasWords(card: GameCard): boolean {

@@ -47,7 +47,7 @@ export function ExplorersScreen(): ReactElement {
               style={[styles.card, { width: cardWidth }]}
             >
               <ExplorerPicture number={number} size={Math.round(cardWidth * 0.8)} />
-              <AppText font="button" size={isTablet ? 28 : cardWidth < 130 ? 17 : 21} maxScale={1.2} centred>
+              <AppText font="button" size={isTablet ? 28 : cardWidth < 130 ? 17 : 21} maxScale={1.4} centred>
                 {t(`explorers.names.${number}`)}
               </AppText>
             </Squashy>

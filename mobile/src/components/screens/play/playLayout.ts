@@ -4,8 +4,8 @@ import type { ScreenShape } from '@/hooks/useScreenShape';
 export const TILE_GAP = 10;
 export const HALVES_GAP = 2 * GAP;
 
-/** A narrower half would squeeze Earth Shield's levels. */
-const SIDE_BY_SIDE_FROM = 700;
+/** A narrower half has no room for Earth Shield's levels to wind, or for large text. */
+export const ROOMY_FROM = 700;
 /** A tile's outline, and the space around and between its two pictures. */
 const TILE_TRIM = 24;
 
@@ -20,7 +20,7 @@ export interface PlayLayout {
 }
 
 export function playLayout({ width, isTablet, isWide }: ScreenShape, hasLargeText: boolean): PlayLayout {
-  const isSideBySide = isWide && width >= SIDE_BY_SIDE_FROM;
+  const isSideBySide = isWide && (width >= ROOMY_FROM || !hasLargeText);
   const maxWidth = isSideBySide ? 1156 : isTablet ? 760 : COLUMN;
   const gamesShare = isSideBySide ? (isTablet ? 0.6 : 0.5) : 1;
   const columns = (isTablet ? 4 : 2) / (hasLargeText ? 2 : 1);

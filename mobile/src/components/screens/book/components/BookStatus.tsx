@@ -10,11 +10,13 @@ import { Sticker } from '@/components/common/Sticker';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useLockedChapter } from '@/hooks/useLockedChapter';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useProgress } from '@/store';
 
 /** The hero, and how to get the next chapter. */
 export function BookStatus({ animal, line }: { animal: AnimalType; line: string }): ReactElement {
   const { height, isWide, isTablet, isSideways } = useScreenShape();
+  const isBeside = !useLargeText() && !isWide;
   const progress = useProgress();
   const size = Math.round(height * (isSideways ? 0.3 : isWide ? 0.4 : isTablet ? 0.2 : 0.14));
   const isFinished = isBookFinished(progress, animal);
@@ -24,7 +26,7 @@ export function BookStatus({ animal, line }: { animal: AnimalType; line: string 
 
   return (
     <View style={styles.status}>
-      <View style={[styles.hero, !isWide && styles.beside]}>
+      <View style={[styles.hero, isBeside && styles.beside]}>
         {hasCaught(progress, animal) ? (
           <LivelyHero animal={animal} size={size} />
         ) : (
@@ -32,7 +34,7 @@ export function BookStatus({ animal, line }: { animal: AnimalType; line: string 
             <HeroFace animal={animal} size={size * 0.68} silhouette />
           </View>
         )}
-        <AppText size={isTablet ? 24 : 17} colour={COLOURS.paper} centred={isWide} style={styles.words}>
+        <AppText size={isTablet ? 24 : 17} colour={COLOURS.paper} centred={!isBeside} style={styles.words}>
           {line}
         </AppText>
         {isFinished && <Sticker animal={animal} icon="book" size={isTablet ? 96 : 64} />}

@@ -19,9 +19,7 @@ export function ExplorerRow({ number, details = [], children }: ExplorerRowProps
     <View style={styles.row}>
       <ExplorerPicture number={number} size={48} />
       <View style={styles.words}>
-        <AppText size={17} maxScale={1.5}>
-          {t(`explorers.names.${number}`)}
-        </AppText>
+        <AppText size={17}>{t(`explorers.names.${number}`)}</AppText>
         {details.map((detail) => (
           <Caption key={detail}>{detail}</Caption>
         ))}

@@ -10,6 +10,7 @@ import { Squashy } from '@/components/common/Squashy';
 import { lookOf } from '@/constants/levelLooks';
 import { CHUNKY, COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { ROOMY_FROM } from '../playLayout';
 
 const STATE_WORDS = { won: 'done', next: 'available', locked: 'locked' } as const;
 const PATH_WIDTH = 6;
@@ -62,9 +63,9 @@ function Stop({ level, state, size, onPlay }: StopProps): ReactElement {
  * On a short screen that would push every game out of view, so it is one row that slides, opened at the next level.
  */
 export function LevelTrail({ levelsWon, onPlay }: Pick<StopProps, 'onPlay'> & { levelsWon: number }): ReactElement {
-  const { isTablet, isWide, isShort } = useScreenShape();
+  const { isTablet, isWide, isShort, width } = useScreenShape();
   const slider = useRef<ScrollView>(null);
-  const isOneRow = isShort && !isWide && !isTablet;
+  const isOneRow = isShort && !isTablet && width < ROOMY_FROM;
   const size = isTablet ? 76 : TOUCH;
   const columns = isOneRow ? SHIELD_LEVELS.length : isTablet && !isWide ? 6 : 4;
   const rows = Array.from({ length: SHIELD_LEVELS.length / columns }, (_, row) =>

@@ -41,7 +41,6 @@ function DayTile({ day, onPeek, date, mostWanted }: WeekStripProps & Omit<WeekDa
         isWayBack && styles.wayBack,
       ]}
     >
-      {isShown && <View style={styles.pointer} />}
       {isWayBack ? (
         <Icon name="back" size={30} />
       ) : (
@@ -109,15 +108,4 @@ const styles = StyleSheet.create({
   shown: { backgroundColor: COLOURS.gold },
   wayBack: { backgroundColor: COLOURS.land },
   face: { marginBottom: -1 },
-  pointer: {
-    position: 'absolute',
-    bottom: -10,
-    left: '50%',
-    marginLeft: -10,
-    borderTopWidth: 11,
-    borderLeftWidth: 10,
-    borderRightWidth: 10,
-    borderColor: 'transparent',
-    borderTopColor: COLOURS.gold,
-  },
 });

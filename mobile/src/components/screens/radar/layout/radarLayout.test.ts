@@ -167,3 +167,11 @@ test('an upright phone’s Radar keeps the full width, and a small sideways one 
   const buttonMiddle = Math.hypot(238 / 2 - inset - 28, 253 / 2 - inset / 2 - 28);
   assert.ok(buttonMiddle - 28 >= sky.side / 2);
 });
+
+test('at the side of a phone most of the Sun shows, unless a visitor is in its place', () => {
+  const frame = { ...PHONE, height: 480 };
+  const { sun } = layOutRadar(skyOf([[150, sunBearing(AT) + 180]]), frame, AT);
+  const { x } = placeOnScreen(sun, { ...AT_REST, spin: -sun.angle });
+  assert.ok(x + sun.size / 4 < frame.width / 2);
+  assert.ok(layOutRadar(skyOf([[150, sunBearing(AT)]]), frame, AT).sun.radius > sun.radius);
+});

@@ -1,7 +1,7 @@
 import { ANIMALS, moonAt, nearestFirst, sizeRank, sunBearing, type Visitor } from '@space-visitors/domain';
 import type { SkyFrame } from './arrangement';
 import { EARTH_SIZE, fitVisitors, MOON_SIZE, PHONE_SIDE } from './fitVisitors';
-import { roomiestAngle, type Disc } from './orbit';
+import { distanceBetween, roomiestAngle, type Disc } from './orbit';
 import type { RadarScale } from './radarScale';
 import type { Rider } from './radarView';
 
@@ -10,6 +10,9 @@ const MOST_ON_RADAR = 31;
 /** The Radar opens turned so that the Sun is high on the right. */
 const SUN_ANGLE = -1.2;
 const SUN_SIZE = 54;
+/** In Radar widths. Beyond every visitor's ring, and at the first of them its whole face is on a narrow screen. */
+const SUN_RADII = [0.455, 0.475];
+const SUN_ON_THE_RIM = 0.495;
 
 /** Each ring, and how wide its label is. The Moon's is in words. */
 const RINGS = [
@@ -60,12 +63,15 @@ function labelledRings(scale: RadarScale, taken: readonly Disc[]): Ring[] {
   return rings;
 }
 
-/** It peeps in from the rim where the screen is tight, and stands clear of the Radar where there is room. */
-function placeSun({ side, width, height, clearRadius }: SkyFrame): Rider {
+/** Where the screen is tight it comes in as far as its neighbours allow. Where there is room it stands clear. */
+function placeSun({ side, width, height, clearRadius }: SkyFrame, others: readonly Disc[]): Rider {
   const size = (SUN_SIZE * side) / PHONE_SIDE;
   const radius = Math.min(side / 2 + size / 2, clearRadius - size / 2);
   const room = { x: (width - size) / 2, y: (height - size) / 2, radius };
-  return { radius: side * 0.495, angle: SUN_ANGLE, size, room };
+  const at = (share: number): Disc => ({ radius: side * share, angle: SUN_ANGLE, size });
+  const isClear = (sun: Disc): boolean =>
+    others.every((other) => distanceBetween(sun, other) >= (size + other.size) / 2);
+  return { ...(SUN_RADII.map(at).find(isClear) ?? at(SUN_ON_THE_RIM)), room };
 }
 
 /** `atMs` is the time that the Sun and the Moon are drawn for. Without one, the sky claims no bearings. */
@@ -88,6 +94,7 @@ export function layOutRadar(sky: readonly Visitor[], frame: SkyFrame, atMs?: num
 
   const growth = side / PHONE_SIDE;
   const grown = <T extends Disc>(disc: T): T => ({ ...disc, radius: disc.radius * growth, size: disc.size * growth });
+  const rings = labelledRings(scale, [...discs, moon]).map(grown);
   return {
     side,
     tokens: discs.map(grown).map((disc, i) => ({
@@ -96,9 +103,9 @@ export function layOutRadar(sky: readonly Visitor[], frame: SkyFrame, atMs?: num
       artSize: disc.size * (1.02 + 0.02 * sizeRank(visitors[i]!.animal)),
       way: paths[i] ? (paths[i].clockwise ? 1 : -1) : 0,
     })),
-    rings: labelledRings(scale, [...discs, moon]).map(grown),
+    rings,
     earth: grown({ radius: 0, angle: 0, size: EARTH_SIZE }),
     moon: grown(moon),
-    sun: isTrue ? placeSun(frame) : undefined,
+    sun: isTrue ? placeSun(frame, [...discs.map(grown), ...rings]) : undefined,
   };
 }

@@ -77,7 +77,14 @@ export function DayReport({ sky, onClose }: { sky: ShownSky; onClose: () => void
           >
             <View style={styles.row}>
               <SpeakerButton text={spoken.filter(Boolean).join('\n')} />
-              <AppText role="heading" font="title" size={22 * scale} centred maxScale={1.3} style={styles.grows}>
+              <AppText
+                role="heading"
+                font="title"
+                size={Math.max(20, 22 * scale)}
+                centred
+                maxScale={1.45}
+                style={styles.grows}
+              >
                 {title}
               </AppText>
               {isSideways && read}

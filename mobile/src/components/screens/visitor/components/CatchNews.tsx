@@ -13,13 +13,7 @@ export function SpecialRibbon({ text }: { text: string }): ReactElement {
   const size = useScreenShape().isTablet ? 21 : 16;
   return (
     <Moving keyframes={POP_IN} ms={700} once style={styles.ribbon}>
-      <Pill
-        testID="catch-special"
-        picture={<Icon name="sparkle" size={size + 6} />}
-        text={text}
-        size={size}
-        maxScale={1.3}
-      />
+      <Pill testID="catch-special" picture={<Icon name="sparkle" size={size + 6} />} text={text} size={size} />
     </Moving>
   );
 }
@@ -30,7 +24,7 @@ export function TomorrowLine(): ReactElement {
   return (
     <View testID="story-tomorrow" style={styles.line}>
       <Icon name="moon" size={size + 4} />
-      <AppText size={size} colour={COLOURS.softInk} maxScale={1.5} style={styles.words}>
+      <AppText size={size} colour={COLOURS.softInk} style={styles.words}>
         {t('catch.tomorrow')}
       </AppText>
     </View>

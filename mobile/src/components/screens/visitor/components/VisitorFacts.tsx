@@ -9,6 +9,9 @@ import { useLargeText } from '@/hooks/useTextScale';
 import type { Line, Topic, VisitorWords } from '../visitorWords';
 import { TopicPicture } from './TopicPicture';
 
+/** Beside the stage, the words grow with the screen up to this height. */
+const TALLEST = 1100;
+
 function Fact({ picture, line, size }: { picture: ReactNode; line: Line; size: number }): ReactElement {
   const hasLargeText = useLargeText();
   return (
@@ -29,8 +32,8 @@ interface VisitorFactsProps {
 }
 
 export function VisitorFacts({ visitor, words, topic }: VisitorFactsProps): ReactElement {
-  const { isTablet, isWide, isShort } = useScreenShape();
-  const size = !isTablet ? 15 : isWide && !isShort ? 22 : 20;
+  const { isTablet, isWide, height } = useScreenShape();
+  const size = !isTablet ? 15 : isWide ? Math.max(18, Math.round(Math.min(height, TALLEST) / 37)) : 20;
   const { headline, note } = words.topics[topic];
   const others = (['path', 'distance', 'speed', 'size'] as const).filter(
     (other) => other !== topic && (other !== 'path' || words.isTracked),

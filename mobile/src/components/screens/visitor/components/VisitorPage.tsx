@@ -8,6 +8,7 @@ import { PAPER } from '@/components/common/PaperCard';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { GAP } from '@/constants/theme';
+import { useMoreBelow } from '@/hooks/useMoreBelow';
 import { useNow } from '@/hooks/useNow';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLanguage } from '@/store/language';
@@ -15,6 +16,7 @@ import { Stage, type Showing } from '../stage/Stage';
 import { arrivalLine, sceneLine, visitorWords, type Topic } from '../visitorWords';
 import { SpecialRibbon, TomorrowLine } from './CatchNews';
 import { GrownUpButton } from './GrownUpButton';
+import { MoreFacts } from './MoreFacts';
 import { SceneButtons } from './SceneButtons';
 import { VisitorActions } from './VisitorActions';
 import { VisitorFacts } from './VisitorFacts';
@@ -48,6 +50,7 @@ export function VisitorPage({
   const [showing, setShowing] = useState<Showing>({ topic: words.isTracked ? 'path' : 'size', take: 0 });
   const [hasPicked, setHasPicked] = useState(false);
   const facts = useRef<ScrollView>(null);
+  const { listProps, hasMore, showMore } = useMoreBelow(facts);
   const { topic } = showing;
   const play = (next: Topic): void => setShowing(({ take }) => ({ topic: next, take: take + 1 }));
   const line = hasPicked ? sceneLine(words, topic) : arrivalLine(name, special, words, topic);
@@ -94,13 +97,14 @@ export function VisitorPage({
         </View>
         <View style={[styles.fill, { gap }, isWide ? styles.beside : styles.under]}>
           <View style={styles.card}>
-            <ScrollView ref={facts} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
+            <ScrollView ref={facts} {...listProps} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
               <View style={styles.words}>
                 {isStoryTomorrow && <TomorrowLine />}
                 <VisitorFacts visitor={visitor} words={words} topic={topic} />
               </View>
               <GrownUpButton visitorId={visitor.id} />
             </ScrollView>
+            {hasMore && <MoreFacts onPress={showMore} />}
           </View>
           <VisitorActions visitor={visitor} />
         </View>
