@@ -51,3 +51,16 @@ export async function whenInstalled(page) {
   const state = () => page.evaluate(async () => (await navigator.serviceWorker.getRegistration())?.active?.state);
   await expect.poll(state, { timeout: 60_000 }).toBe('activated');
 }
+
+/** From now until `window.isMended`, no screen that shows a figure can be drawn. */
+export function breakFigures(page) {
+  return page.evaluate(() => {
+    const format = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get() {
+        if (window.isMended) return format.get.call(this);
+        throw new Error('broken');
+      },
+    });
+  });
+}

@@ -14,7 +14,7 @@ function addTools() {
     isDrawn,
     controls: () => all('button, a, input, textarea, [role=tab], [role=radio], [role=switch]').filter(isExposed),
     labelled: () => all('[aria-label]').filter(isExposed),
-    texts: () => all('#root div[dir], #root [role=heading]').filter((text) => isExposed(text) && text.textContent),
+    texts: () => all('#root :is(div, [role=heading])[dir]').filter((text) => isExposed(text) && text.textContent),
     scrolls: (element, axis) => /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]),
     name: (element) => `"${element.ariaLabel ?? element.textContent.slice(0, 40)}"`,
   };
@@ -182,8 +182,9 @@ export function cappedTexts(page, repeated) {
   return page.evaluate((repeated) => {
     const { name, texts } = window.tools;
     return texts().flatMap((text) => {
-      const usual = 16 * Number(text.style.fontSize.match(/([\d.]+)rem/)?.[1]);
       const size = parseFloat(getComputedStyle(text).fontSize);
+      // The Reader sets its words in px, already enlarged, so they are held to the floor for large type.
+      const usual = 16 * Number(text.style.fontSize.match(/([\d.]+)rem/)?.[1] ?? Infinity);
       const isEnough = size >= (usual >= 20 ? 28 : 2 * usual - 0.1);
       return isEnough || text.closest(repeated) ? [] : [`${name(text)} grows from ${usual} to only ${size}`];
     });

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { giveVoice, openRadar, tap, test } from './app';
+import { breakFigures, giveVoice, openRadar, tap, test } from './app';
 
 test('the page refuses translation and forced dark mode', async ({ page, stack }) => {
   await page.goto(stack.url);
@@ -28,15 +28,7 @@ test('read-aloud survives a translator that rewrites the page all the same', asy
 
 test('a screen that cannot be drawn shows a way back, and can be tried again', async ({ page, stack }) => {
   await openRadar(page, stack);
-  await page.evaluate(() => {
-    const format = Object.getOwnPropertyDescriptor(Intl.NumberFormat.prototype, 'format');
-    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
-      get() {
-        if (window.isMended) return format.get.call(this);
-        throw new Error('broken');
-      },
-    });
-  });
+  await breakFigures(page);
   await tap(page, 'tab-journal');
   await expect(page.getByTestId('error-screen')).toBeVisible();
   await tap(page, 'to-radar');

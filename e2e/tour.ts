@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { tap, test } from './app';
+import { breakFigures, tap, test } from './app';
 import { answerGate } from './gate';
 import { grant } from './plans';
 import { cardLabels } from './player';
@@ -70,6 +70,32 @@ async function winTheLevel(page) {
   }).toPass({ intervals: [500] });
 }
 
+async function openBrokenScreen(page) {
+  await page.goto(new URL('/library', page.url()).href);
+  await page.getByTestId('hero-fox').waitFor();
+  await breakFigures(page);
+  await tap(page, 'tab-journal');
+}
+
+/** Only a small screen folds the week away. */
+async function showTheWeek(page) {
+  await page.getByTestId(/^week(-open)?$/).waitFor();
+  if (await page.getByTestId('week-open').count()) await tap(page, 'week-open');
+}
+
+async function peekAtTomorrow(page) {
+  await page
+    .getByTestId(/^week-day-/)
+    .nth(1)
+    .click();
+}
+
+async function chooseOwnBackup(page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'backup-save')]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'backup-restore')]);
+  await chooser.setFiles(await download.path());
+}
+
 /** Goes on from the end of `ROUTES`, to what the routes show only at times. */
 export const STATES = [
   ['/read/[animal]/[index]', 'reader-previous', 'reader-next'],
@@ -77,8 +103,17 @@ export const STATES = [
   ['/read/[animal]/[index]', 'reader-downloading', stallDownloads, 'read-on'],
   ['/read/[animal]/[index]', 'reader-offline', 'reader-leave', loseTheBackend, 'chapter-fox-2'],
   ['/visitor/[id]', 'story-tomorrow', 'reader-leave', 'back', 'tab-radar', 'row-1'],
-  ['/journal', 'journal-empty', 'say-hello', 'back', 'tab-journal', 'journal-facts'],
-  ['/gate', 'gate-locked', 'gear', missTheGate, missTheGate, missTheGate],
+  ['/visitor/[id]', 'stage', 'say-hello', 'stage-distance'],
+  ['/visitor/[id]', 'race-start', 'stage-speed'],
+  ['/visitor/[id]', 'time-shown', 'stage-path'],
+  ['/radar', 'day-report', 'back'],
+  ['/radar', 'week', 'report-close', showTheWeek],
+  ['/radar', 'back-to-today', peekAtTomorrow],
+  ['/journal', 'journal-empty', 'back-to-today', 'tab-journal', 'journal-facts'],
+  ['/grown-ups', 'explorer-warning', 'gear', answerGate, 'explorer-remove-2'],
+  ['/grown-ups', 'backup-contents', 'explorer-keep', chooseOwnBackup],
+  ['/grown-ups', 'backup-note', 'backup-confirm'],
+  ['/gate', 'gate-locked', 'back', 'gear', missTheGate, missTheGate, missTheGate],
   ['/game/[id]', 'ask-grown-up', 'back', 'tab-play', 'plus-game-1'],
   ['/game/[id]', 'hint', 'pick-game', 'free-game-4', (page) => tapBySize(page, 0)],
   ['/game/[id]', 'next-round', (page) => tapBySize(page, 2, 1, 0)],
@@ -93,6 +128,7 @@ export const STATES = [
   ['/game/[id]', 'card-2', 'back', 'plus-game-1'],
   ['/game/[id]', 'hop-goal', 'back', 'plus-game-2'],
   ['/shield', 'shield-won', 'back', 'shield-play', winTheLevel],
+  ['/journal', 'error-screen', openBrokenScreen],
 ];
 
 export async function takeTour(page, stops, lookAround = async (_stop) => {}) {
