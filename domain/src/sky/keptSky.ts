@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { addDays, daysBetween, IsoDateSchema, IsoTimeSchema, type Moment } from '../common/dates';
+import { addDays, daysBetween, IsoDateSchema, IsoTimeSchema, type IsoDate, type Moment } from '../common/dates';
 import { ComingDaySchema, isFresh, SkySchema, type ComingDay, type Sky } from './sky';
 import { animalsAmong } from '../visitors/animals';
 
@@ -25,10 +25,23 @@ function daysIn({ day, visitors, coming, others }: KeptSky): ComingDay[] {
   return [answered, ...coming, ...others].sort((a, b) => daysBetween(b.date, a.date));
 }
 
+function daysClockIsOut(kept: KeptSky | null): number {
+  return kept?.wrongClock ? daysBetween(kept.day.date, kept.wrongClock.date) : 0;
+}
+
+/** The device still has the date that the backend refused. */
+export function isClockWrong(kept: KeptSky | null, today: IsoDate): boolean {
+  return kept?.wrongClock?.date === today;
+}
+
+/** The date on which a day of `keptDays` really falls, and so the one that its Sun and Moon belong to. */
+export function trueDateOf(kept: KeptSky | null, date: IsoDate): IsoDate {
+  return addDays(date, -daysClockIsOut(kept));
+}
+
 /** Every kept day, oldest first. Under a wrong clock they move to the device's calendar, so "tomorrow" stays true. */
 export function keptDays(kept: KeptSky): ComingDay[] {
-  const daysOut = kept.wrongClock ? daysBetween(kept.day.date, kept.wrongClock.date) : 0;
-  return daysIn(kept).map((day) => ({ ...day, date: addDays(day.date, daysOut) }));
+  return daysIn(kept).map((day) => ({ ...day, date: addDays(day.date, daysClockIsOut(kept)) }));
 }
 
 /** Old days are let go, but never the last one with visitors. */

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { anyAnimal, forAll, sample } from '../../test/arbitraries';
 import { addDays } from '../common/dates';
-import { keepAnswer, keptDays, KeptSkySchema } from './keptSky';
+import { isClockWrong, keepAnswer, keptDays, KeptSkySchema, trueDateOf } from './keptSky';
 import { SAMPLE_VISITORS } from './sampleSky';
 import { skyToShow } from './shownSky';
 
@@ -67,6 +67,16 @@ test('under a wrong clock the answer is live, and the week follows the device’
     assert.match(shown(kept, 0, false), /awaiting/);
     assert.equal(keepAnswer(kept, answer(0, ['fox']), moment(0)).wrongClock, undefined);
   }
+});
+
+test('a day that was moved to a wrong clock’s calendar still knows its true date', () => {
+  for (const daysOut of [0, -3, 3, -9000]) {
+    const kept = keepAnswer(null, answer(0, ['fox', 'dino']), moment(daysOut));
+    const sky = skyToShow({ kept, today: date(daysOut), isCutOff: false });
+    assert.deepEqual([trueDateOf(kept, sky.date), trueDateOf(kept, sky.coming[0].date)], [date(0), date(1)]);
+    assert.deepEqual([isClockWrong(kept, date(daysOut)), isClockWrong(kept, date(0))], [daysOut !== 0, false]);
+  }
+  assert.equal(trueDateOf(null, date(0)), date(0));
 });
 
 test('a new answer replaces its own days, and keeps later and recent ones', () => {

@@ -8,6 +8,7 @@ import {
   weekdayOf,
   type IsoDate,
   type Moment,
+  type RecordKind,
   type Visit,
   type Visitor,
 } from '@space-visitors/domain';
@@ -34,7 +35,7 @@ export function moonsText(t: TFunction, lunarDist: number): string {
 }
 
 /** "Passed by 44.8 Moons away", or "Came closer than the Moon". */
-export function passedText(t: TFunction, lunarDist: number): string {
+function passedText(t: TFunction, lunarDist: number): string {
   return isCloserThanMoon(lunarDist) ? t('distance.cameCloser') : t('distance.came', { count: lunarDist });
 }
 
@@ -60,6 +61,12 @@ export function lengthText(t: TFunction, visitor: Visitor): string {
 /** "655 times as fast as a car". */
 export function speedText(t: TFunction, { speedKmh }: Visitor): string {
   return t('visitor.speed', { count: timesFasterThanCar(speedKmh) });
+}
+
+/** The figure that wins a record. Without `now`, a visitor is taken to be passing, as it is on the Radar. */
+export function recordText(t: TFunction, visitor: Visitor, kind: RecordKind, now?: Moment): string {
+  if (kind === 'nearest') return now ? closestText(t, visitor, now) : moonsAwayText(t, visitor.lunarDist);
+  return (kind === 'biggest' ? lengthText : speedText)(t, visitor);
 }
 
 /** "tomorrow", or "on Friday". */

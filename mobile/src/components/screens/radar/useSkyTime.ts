@@ -1,8 +1,8 @@
-import { DAY_MS, daysBetween, HOUR_MS, type IsoDate } from '@space-visitors/domain';
+import { DAY_MS, daysBetween, HOUR_MS, trueDateOf, type IsoDate } from '@space-visitors/domain';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { clock } from '@/services/clock';
-import { useToday } from '@/store';
+import { useSavedSky, useToday } from '@/store';
 
 /** The Moon moves half a degree in an hour. */
 function nearestHour(): number {
@@ -12,6 +12,7 @@ function nearestHour(): number {
 /** The time that the Sun and the Moon are drawn for: this hour, on the sky's own date. The sample sky has none. */
 export function useSkyTime(date: IsoDate | null): number | undefined {
   const today = useToday();
+  const trueDate = useSavedSky((kept) => (date === null ? null : trueDateOf(kept, date)));
   const [hour, setHour] = useState(nearestHour);
   useFocusEffect(
     useCallback(() => {
@@ -21,5 +22,5 @@ export function useSkyTime(date: IsoDate | null): number | undefined {
       return () => clearInterval(timer);
     }, []),
   );
-  return date === null ? undefined : hour + daysBetween(today, date) * DAY_MS;
+  return trueDate === null ? undefined : hour + daysBetween(today, trueDate) * DAY_MS;
 }

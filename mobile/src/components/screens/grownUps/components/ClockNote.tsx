@@ -1,3 +1,4 @@
+import { isClockWrong } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSavedSky, useToday } from '@/store';
@@ -7,6 +8,6 @@ import { Note } from './Section';
 export function ClockNote(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const isWrong = useSavedSky((sky) => sky?.wrongClock?.date === today);
+  const isWrong = useSavedSky((kept) => isClockWrong(kept, today));
   return isWrong ? <Note testID="clock-note">{t('grownUps.wrongClock')}</Note> : null;
 }

@@ -6,7 +6,8 @@ import { Drawing } from '@/components/common/Drawing';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { GAME_ART } from '@/constants/art/games';
 import { COLOURS } from '@/constants/theme';
-import { lengthText, passedText, speedText } from '@/i18n/phrases';
+import { useNow } from '@/hooks/useNow';
+import { recordText } from '@/i18n/phrases';
 import { useLanguage } from '@/store/language';
 import { CardName } from './CardName';
 import { EntryCard, type EntryProps } from './EntryCard';
@@ -20,11 +21,7 @@ export function RecordCard({ kind, ...props }: EntryProps<VisitorEntry> & { kind
   const { t } = useTranslation();
   const { visitor } = props.entry;
   const title = t(`report.${kind}`, { name: nickname(visitor.id, useLanguage()) });
-  const fact = {
-    biggest: lengthText(t, visitor),
-    nearest: passedText(t, visitor.lunarDist),
-    fastest: speedText(t, visitor),
-  }[kind];
+  const fact = recordText(t, visitor, kind, useNow());
   const isWide = props.width >= WIDE_FROM;
   const picture = (
     <View>

@@ -1,12 +1,13 @@
 import {
   childName,
+  isClockWrong,
   isMoonLitOnRight,
   moonAt,
   moonPhaseName,
   nickname,
   RECORD_KINDS,
   recordHolder,
-  type RecordKind,
+  trueDateOf,
   type Visitor,
 } from '@space-visitors/domain';
 import { getLocales } from 'expo-localization';
@@ -14,8 +15,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Drawing } from '@/components/common/Drawing';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
-import { lengthText, moonsAwayText, speedText } from '@/i18n/phrases';
-import { useToday } from '@/store';
+import { recordText } from '@/i18n/phrases';
+import { useSavedSky, useToday } from '@/store';
 import { useLanguage } from '@/store/language';
 import { moonPhaseSvg } from './moonArt';
 
@@ -32,14 +33,11 @@ export interface ReportLine {
 export function useReportLines(caught: readonly Visitor[]): ReportLine[] {
   const { t } = useTranslation();
   const language = useLanguage();
+  const today = useToday();
+  const tonight = useSavedSky((kept) => (isClockWrong(kept, today) ? trueDateOf(kept, today) : today));
   // With no zone, a date and time is the device's own.
-  const { phase, lit } = moonAt(new Date(`${useToday()}T20:00:00`).getTime());
+  const { phase, lit } = moonAt(new Date(`${tonight}T20:00:00`).getTime());
 
-  const facts = (visitor: Visitor): Record<RecordKind, string> => ({
-    biggest: lengthText(t, visitor),
-    nearest: moonsAwayText(t, visitor.lunarDist),
-    fastest: speedText(t, visitor),
-  });
   const badge = (visitor: Visitor): ReportLine['picture'] =>
     function Badge(size) {
       return <VisitorBadge visitor={visitor} size={size} />;
@@ -51,12 +49,12 @@ export function useReportLines(caught: readonly Visitor[]): ReportLine[] {
           id: 'visitor',
           picture: badge(visitor),
           heading: childName(visitor, language),
-          fact: Object.values(facts(visitor)).join('\n'),
+          fact: RECORD_KINDS.map((kind) => recordText(t, visitor, kind)).join('\n'),
         }))
       : RECORD_KINDS.map((kind) => {
           const holder = recordHolder(caught, kind)!;
           const heading = t(`report.${kind}`, { name: nickname(holder.id, language) });
-          return { id: kind, picture: badge(holder), heading, fact: facts(holder)[kind] };
+          return { id: kind, picture: badge(holder), heading, fact: recordText(t, holder, kind) };
         });
   const name = moonPhaseName(phase);
   const moon = moonPhaseSvg(
