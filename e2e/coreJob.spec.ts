@@ -1,11 +1,11 @@
 import { expect } from '@playwright/test';
 import { childName, LANGUAGES } from '@space-visitors/domain';
 import { openRadar, saved, tap, test } from './app';
+import { middleOf } from './hand';
 
-const middleOf = async (locator) => {
+const hoverOver = async (locator) => {
   await locator.hover();
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  return middleOf(locator);
 };
 
 async function expectOneCatchAndOneScreen(page) {
@@ -24,7 +24,7 @@ test.describe('on a touch screen', () => {
   for (const target of ['visitor-1', 'row-1']) {
     test(`two taps on ${target} make one catch and one screen`, async ({ page, stack }) => {
       await openRadar(page, stack);
-      const { x, y } = await middleOf(page.getByTestId(target));
+      const { x, y } = await hoverOver(page.getByTestId(target));
       await page.mouse.dblclick(x, y);
       await expect(page.getByTestId('catch-moment')).toBeVisible();
       await expectOneCatchAndOneScreen(page);
@@ -39,7 +39,8 @@ test.describe('on a touch screen', () => {
     test(`two fingers on ${targets.join(' and ')} make one catch and one screen`, async ({ page, context, stack }) => {
       await openRadar(page, stack);
       const fingers = [];
-      for (const [id, target] of targets.entries()) fingers.push({ id, ...(await middleOf(page.getByTestId(target))) });
+      for (const [id, target] of targets.entries())
+        fingers.push({ id, ...(await hoverOver(page.getByTestId(target))) });
       const device = await context.newCDPSession(page);
       const touch = (type, touchPoints) => device.send('Input.dispatchTouchEvent', { type, touchPoints });
       await Promise.all([

@@ -1,3 +1,8 @@
+export async function middleOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 /** Real touches, several at once, sent through the browser's own input. Needs `test.use({ hasTouch: true })`. */
 export async function handOn(page) {
   const device = await page.context().newCDPSession(page);
@@ -11,8 +16,7 @@ export async function handOn(page) {
     const element = page.getByTestId(place).last();
     await element.scrollIntoViewIfNeeded();
     await page.getByTestId('tap-pause').waitFor({ state: 'detached' });
-    const { x, y, width, height } = await element.boundingBox();
-    return { x: x + width / 2, y: y + height / 2 };
+    return middleOf(element);
   }
 
   /** Moves fingers together: each of `moves` is `[finger, to]`. */

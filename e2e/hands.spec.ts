@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { openRadar, saved, tap, test } from './app';
 import { answerGate } from './gate';
-import { handOn } from './hand';
+import { handOn, middleOf } from './hand';
 import { grant } from './plans';
 import { seed } from './seeds';
 
@@ -40,10 +40,9 @@ test('a button answers the keyboard and a bare click', async ({ page, stack }) =
   await expect(page).toHaveURL(/play/);
 });
 
-async function middleOf(page, testID) {
+async function pointToTap(page, testID) {
   await page.getByTestId(testID).last().click({ trial: true });
-  const { x, y, width, height } = await page.getByTestId(testID).last().boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
+  return middleOf(page.getByTestId(testID).last());
 }
 
 /** Stops the page's clock, so that the gap between taps is exact however busy the computer is. */
@@ -77,8 +76,8 @@ test('quick taps on two switches both count, and a double tap on one counts once
   await page.clock.install();
   await page.goto(`${stack.url}/grown-ups`);
   await answerGate(page);
-  await middleOf(page, 'calm-switch');
-  const [sounds, calm] = [await middleOf(page, 'sound-switch'), await middleOf(page, 'calm-switch')];
+  await pointToTap(page, 'calm-switch');
+  const [sounds, calm] = [await pointToTap(page, 'sound-switch'), await pointToTap(page, 'calm-switch')];
   await tapEvery(page, 200, [sounds, calm, calm]);
   await expect.poll(() => saved(page, 'settings')).toMatchObject({ soundOn: false, calmMotion: true });
 });
@@ -90,16 +89,16 @@ test('taps on +1, 0.3 s apart, all hop', async ({ page, stack }) => {
   const toGo = async () => parseInt(await page.getByTestId('hops-to-go').innerText());
   const goal = await toGo();
   const hops = Math.min(8, goal - 1);
-  await tapEvery(page, 300, Array(hops).fill(await middleOf(page, 'card-0')));
+  await tapEvery(page, 300, Array(hops).fill(await pointToTap(page, 'card-0')));
   await expect.poll(toGo).toBe(goal - hops);
 });
 
 test('a second tap turns no second page, and lands nowhere on the next screen', async ({ page, stack }) => {
   await page.clock.install();
   await page.goto(`${stack.url}/book/fox`);
-  const [chapter, back] = [await middleOf(page, 'chapter-fox-1'), await middleOf(page, 'back')];
+  const [chapter, back] = [await pointToTap(page, 'chapter-fox-1'), await pointToTap(page, 'back')];
   await tapEvery(page, 200, [chapter, back]);
-  const next = await middleOf(page, 'reader-next');
+  const next = await pointToTap(page, 'reader-next');
   await tapEvery(page, 200, [next, next]);
   await expect(page.getByTestId('page-dots')).toHaveAccessibleName(/^Page 1 /);
 });

@@ -85,7 +85,7 @@ test.describe('in Tokyo', () => {
     const followedAt = { v1: '2025-01-03T00:00:00Z', v2: '2025-01-02T00:00:00Z', v3: '2025-01-01T00:00:00Z' };
     await seed(page, { ...journalRecords(10), progress: { followedAt } });
     await page.goto(`${stack.url}/journal`);
-    // The tenth was met at 21:36 UTC on the 1st.
+    // The tenth was caught at 21:36 UTC on the 1st.
     const headings = ['My record visitors', 'Following', 'Thursday', 'January 1'];
     await expect(page.getByTestId('journal-list').getByRole('heading')).toHaveText(headings);
     await expect(page.getByTestId('record-fastest')).toHaveAccessibleName(/^Fastest: .* times as fast as a car$/);

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { addDays, utcDate } from '@space-visitors/domain';
 import { giveVoice, openRadar, saved, tap, test } from './app';
-import { handOn } from './hand';
+import { handOn, middleOf } from './hand';
 
 test('a drag spins the Radar and never catches, and a tap still finds its visitor when zoomed', async ({
   page,
@@ -75,10 +75,6 @@ test('the day’s catch takes the book off every visitor, and midnight puts it b
   await expect(withStory).toHaveCount(4);
 });
 
-const middleOf = async (page, testID) => {
-  const { x, y, width, height } = await page.getByTestId(testID).boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-};
 const caughtIds = async (page) => (await saved(page, 'progress'))?.caught?.visitorIds ?? [];
 
 test('a visitor dozes until it is caught, flies to the child, and keeps its tick until midnight', async ({
@@ -163,7 +159,10 @@ test.describe('under a child’s hands', () => {
       await hand.tap(`radar-${body}`);
       await expect(page.getByTestId('radar-note')).toContainText(line);
     }
-    const [earth, fox] = [await middleOf(page, 'radar-earth'), await middleOf(page, 'visitor-2')];
+    const [earth, fox] = [
+      await middleOf(page.getByTestId('radar-earth')),
+      await middleOf(page.getByTestId('visitor-2')),
+    ];
     await hand.tap({ x: earth.x + (fox.x - earth.x) * 0.33, y: earth.y + (fox.y - earth.y) * 0.33 });
     await hand.tap('visitor-1');
     await expect.poll(() => caughtIds(page)).toEqual(['1']);
@@ -178,14 +177,14 @@ test.describe('under a child’s hands', () => {
     const hand = await handOn(page);
     const resting = await hand.hold('visitor-2');
     const token = page.getByTestId('visitor-1');
-    const [before, { x, y }] = [await token.boundingBox(), await middleOf(page, 'radar')];
+    const [before, { x, y }] = [await token.boundingBox(), await middleOf(page.getByTestId('radar'))];
     await hand.drag({ x: x + 150, y }, { x: x + 110, y: y + 110 });
     await expect.poll(() => token.boundingBox()).not.toEqual(before);
     expect((await token.boundingBox()).width).toBeCloseTo(before.width, 0);
     await resting.lift();
 
     await hand.hold();
-    const near = await middleOf(page, 'visitor-1');
+    const near = await middleOf(page.getByTestId('visitor-1'));
     const [upper, lower] = [await hand.hold({ ...near, y: near.y - 10 }), await hand.hold({ ...near, y: near.y + 10 })];
     await hand.slide([
       [upper, { ...near, y: near.y - 70 }],
@@ -204,7 +203,7 @@ test.describe('under a child’s hands', () => {
     const hand = await handOn(page);
     await page.getByTestId('tap-pause').waitFor({ state: 'detached' });
     await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
-    const { x, y } = await middleOf(page, 'radar');
+    const { x, y } = await middleOf(page.getByTestId('radar'));
     await hand.drag({ x: x + 150, y }, { x: x + 110, y: y + 110 });
     await page.clock.runFor(1200);
     await hand.tap('visitor-2');

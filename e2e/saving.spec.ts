@@ -7,7 +7,7 @@ import { answerGate } from './gate';
 const PROGRESS = 'space-visitors/progress';
 const FOX_AS_SAVED = 'Juno the Fox, 2 of 5 chapters open, 1 finished';
 
-async function seed(page, records) {
+async function storeTexts(page, records) {
   await page.addInitScript((records) => localStorage.length === 0 && Object.assign(localStorage, records), records);
 }
 
@@ -87,7 +87,7 @@ test('a format 1 save opens with its chapters, heroes and follows, even with a d
   stack,
 }) => {
   const { data } = JSON.parse(fixture[PROGRESS]);
-  await seed(page, { ...fixture, [PROGRESS]: JSON.stringify({ format: 1, data: { ...data, unlockedAt: 7 } }) });
+  await storeTexts(page, { ...fixture, [PROGRESS]: JSON.stringify({ format: 1, data: { ...data, unlockedAt: 7 } }) });
   await page.goto(`${stack.url}/library`);
   await expect(page.getByLabel(FOX_AS_SAVED)).toBeVisible();
   await expect(page.getByLabel('Oona the Whale, 1 of 5 chapters open')).toBeVisible();
@@ -100,7 +100,7 @@ test('while the save cannot be read, the app says so and writes nothing; then it
   page,
   stack,
 }) => {
-  await seed(page, fixture);
+  await storeTexts(page, fixture);
   await breakStorage(page, 'Storage', 'getItem');
   await page.goto(`${stack.url}/library`);
   await expect(page.getByTestId('save-trouble')).toContainText('Your stories are safe');

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { NEW_SHIELD_RECORD } from '@space-visitors/domain';
 import { saved, tap, test } from './app';
-import { handOn } from './hand';
+import { handOn, middleOf } from './hand';
 import { grant } from './plans';
 import { seed } from './seeds';
 
@@ -32,11 +32,6 @@ async function startLevel(page) {
 
 async function pass(page, seconds) {
   for (let half = 0; half < seconds * 2; half++) await page.clock.fastForward(500);
-}
-
-async function middleOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return [x + width / 2, y + height / 2];
 }
 
 /** Taps the ring where the next visitor will arrive, until `isDone`. */
@@ -149,7 +144,7 @@ test('a pause keeps each visitor where it was, and one after the last nudge show
   await expect(page.getByTestId('shield-waiting')).toContainText(/pretend.*Real visitors pass safely/s);
   await startLevel(page);
   const after = await middleOf(page.getByTestId('flyer-coming'));
-  expect(Math.hypot(after[0] - before[0], after[1] - before[1])).toBeLessThan(15);
+  expect(Math.hypot(after.x - before.x, after.y - before.y)).toBeLessThan(15);
 
   await followTheRing(page, async () => (await saved(page, 'shield')).levelsWon === 1);
   await tap(page, 'shield-pause');
@@ -172,7 +167,7 @@ test.describe(() => {
   test('a thumb that holds the device takes no part in steering', async ({ page, stack }) => {
     await grant(page, { legacyShield: true });
     await page.goto(`${stack.url}/shield?level=1`);
-    const shieldX = async () => Math.round((await middleOf(page.getByTestId('shield')))[0]);
+    const shieldX = async () => Math.round((await middleOf(page.getByTestId('shield'))).x);
     await expect.poll(shieldX).toBe(180);
     const hand = await handOn(page);
     const thumb = await hand.hold();
@@ -210,7 +205,7 @@ test('the shield follows a drag, a tap and the arrow buttons, with reduce-motion
   await grant(page, { legacyShield: true });
   await page.goto(`${stack.url}/shield?level=9`);
   await expect(page.getByRole('heading', { name: 'Level 1' })).toBeVisible();
-  const shieldX = async () => Math.round((await middleOf(page.getByTestId('shield')))[0]);
+  const shieldX = async () => Math.round((await middleOf(page.getByTestId('shield'))).x);
   await expect.poll(shieldX).toBe(180);
 
   await page.mouse.move(180, 400);

@@ -11,7 +11,6 @@ import { rawRequest } from '../standin/rawRequest';
 export const KEY = 'secret0key0for0tests';
 export const TODAY = '2027-03-10';
 export const NOON = Date.parse(`${TODAY}T12:00:00Z`);
-export const MINUTE_MS = 60_000;
 
 /** A temporary folder holding `files`, removed when the test ends. */
 export async function folderWith(t, files = {}) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR_MS } from '@space-visitors/domain';
-import { MINUTE_MS, startBackend, TODAY } from '../../test/harness';
+import { HOUR_MS, MINUTE_MS } from '@space-visitors/domain';
+import { startBackend, TODAY } from '../../test/harness';
 
 test("health gives the sky's age, and turns degraded when a call fails", async (t) => {
   const backend = await startBackend(t);

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { DAY_MS, HOUR_MS, MAX_VISITORS_A_DAY } from '@space-visitors/domain';
+import { DAY_MS, HOUR_MS, MAX_VISITORS_A_DAY, MINUTE_MS } from '@space-visitors/domain';
 import { RETRY_AFTER_SECONDS } from '../../standin/faults';
-import { KEY, MINUTE_MS, NOON, startBackend, TODAY, until } from '../../test/harness';
+import { KEY, NOON, startBackend, TODAY, until } from '../../test/harness';
 
 const rocks = (count) => Array.from({ length: count }, (_, id) => ({ id, metres: 30, moons: id + 1, hasOrbit: false }));
 

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@space-visitors/domain';
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -6,7 +7,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { test } from 'node:test';
 import format1 from '../../test/fixtures/skyFormat1.json';
-import { folderWith, MINUTE_MS, startBackend, TODAY } from '../../test/harness';
+import { folderWith, startBackend, TODAY } from '../../test/harness';
 import { SkyFile } from './skyFile';
 
 const DAMAGE = {

@@ -9,7 +9,7 @@ import {
   type Progress,
   type Stamp,
 } from '../explorer/progress';
-import type { Bookmarks } from './shelf';
+import type { Bookmarks } from './bookmarks';
 
 /** The lowest unread chapter that is unlocked, else the newest. */
 export function chapterToRead(progress: Progress, animal: AnimalType): ChapterRef {

@@ -4,7 +4,7 @@ import { HOUR_MS, utcDate } from '../common/dates';
 import { SAMPLE_VISITORS } from '../sky/sampleSky';
 import { albumOf } from './album';
 
-const met = (id, addedAt, figures = {}) => ({
+const caught = (id, addedAt, figures = {}) => ({
   id: `entry-${id}`,
   kind: 'visitor',
   refId: id,
@@ -18,10 +18,10 @@ const daysOf = (entries, hours) =>
   albumOf(entries, {}, inZone(hours)).days.map(({ date, entries }) => [date, ...ids(entries)]);
 
 const ENTRIES = [
-  met('a', '2027-01-01T10:00:00Z'),
-  met('constructor', '2027-01-06T10:00:00Z', { missKm: 1 }),
+  caught('a', '2027-01-01T10:00:00Z'),
+  caught('constructor', '2027-01-06T10:00:00Z', { missKm: 1 }),
   { id: 'fact', kind: 'fact', refId: 'a', addedAt: '2027-01-06T11:00:00Z', decorationId: null },
-  met('c', '2027-01-06T16:00:00Z', { speedKmh: 1e6 }),
+  caught('c', '2027-01-06T16:00:00Z', { speedKmh: 1e6 }),
 ];
 
 test('days are the child’s own, newest first, with nothing for a missed one', () => {
@@ -37,7 +37,7 @@ test('days are the child’s own, newest first, with nothing for a missed one', 
 });
 
 test('a clock set back adds to the day that is there', () => {
-  assert.deepEqual(daysOf([...ENTRIES, met('d', '2027-01-01T09:00:00Z')], 0).at(-1), ['2027-01-01', 'd', 'a']);
+  assert.deepEqual(daysOf([...ENTRIES, caught('d', '2027-01-01T09:00:00Z')], 0).at(-1), ['2027-01-01', 'd', 'a']);
 });
 
 test('each record has its holder, the earlier of equals, and a lone visitor holds none', () => {

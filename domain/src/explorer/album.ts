@@ -11,7 +11,7 @@ export interface Album {
   records: { kind: RecordKind; entry: VisitorEntry }[];
   /** The last to be followed comes first. */
   followed: VisitorEntry[];
-  /** Newest first, and only days on which somebody was met. */
+  /** Newest first, and only days on which somebody joined the Journal. */
   days: { date: IsoDate; entries: VisitorEntry[] }[];
 }
 
@@ -25,19 +25,19 @@ export function albumOf(
   followedAt: Readonly<Record<string, IsoTime>>,
   dateOf: (at: IsoTime) => IsoDate,
 ): Album {
-  const met = entries.filter(hasVisitor);
-  const visitors = met.map(({ visitor }) => visitor);
-  const records = (met.length < 2 ? [] : RECORD_KINDS).map((kind) => ({
+  const kept = entries.filter(hasVisitor);
+  const visitors = kept.map(({ visitor }) => visitor);
+  const records = (kept.length < 2 ? [] : RECORD_KINDS).map((kind) => ({
     kind,
-    entry: met[visitors.indexOf(recordHolder(visitors, kind)!)]!,
+    entry: kept[visitors.indexOf(recordHolder(visitors, kind)!)]!,
   }));
 
-  const followed = met
+  const followed = kept
     .filter(({ refId }) => Object.hasOwn(followedAt, refId))
     .sort((a, b) => Date.parse(followedAt[b.refId]!) - Date.parse(followedAt[a.refId]!));
 
   const byDate = new Map<IsoDate, VisitorEntry[]>();
-  for (const entry of met) {
+  for (const entry of kept) {
     const date = dateOf(entry.addedAt);
     if (!byDate.has(date)) byDate.set(date, []);
     byDate.get(date)!.unshift(entry);

@@ -8,7 +8,7 @@ import type { Visitor } from '../visitors/visitor';
 import { AU_KM, bearingOfLongitude, degreesOf, julianDay, RADIANS_PER_DEGREE, type SpacePoint } from './ecliptic';
 
 /** Gauss's constant: the radians a day of an orbit whose semi-major axis is 1 au. */
-export const SUN_RADIANS_A_DAY = 0.01720209895;
+const SUN_RADIANS_A_DAY = 0.01720209895;
 
 /** An ellipse round the Sun, and the instant at which its mean anomaly holds. */
 export interface Orbit {

@@ -24,7 +24,7 @@ export const COLOURS = {
   land: '#63CB7C',
 } as const;
 
-/** A visitor's own colour, which tells namesakes apart. */
+/** For confetti and decorations. */
 export const ACCENTS = [
   '#FF8FB1',
   '#FFB257',

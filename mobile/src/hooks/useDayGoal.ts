@@ -2,7 +2,7 @@ import { caughtOn, dayGoal, type DayGoal, type Visitor } from '@space-visitors/d
 import { useProgress, useToday } from '@/store';
 
 /** The ids of the visitors that this explorer has caught today. */
-export function useCaughtToday(): readonly string[] {
+function useCaughtToday(): readonly string[] {
   const today = useToday();
   return useProgress((progress) => caughtOn(progress, today));
 }

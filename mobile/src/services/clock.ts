@@ -1,6 +1,4 @@
-import type { IsoDate, IsoTime, Moment } from '@space-visitors/domain';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS, type IsoDate, type IsoTime, type Moment } from '@space-visitors/domain';
 
 function localDate(instant: Date): IsoDate {
   return new Date(instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);

@@ -56,13 +56,16 @@ export function actor(name: string, drawing: Fragment, directions: Directions): 
   return marked('actor', JSON.stringify(role), join(looks, drawing));
 }
 
-/** An actor that breathes, drawn from options. Its other looks are changes to those options, such as a mood. */
+/** A character's other looks are changes to its options, such as a mood. */
+export type CharacterDirections<Options> = Omit<Directions, 'before' | 'tapped'> &
+  Partial<Record<'before' | 'tapped', Partial<Options>>>;
+
+/** An actor that breathes, drawn from options. */
 export function character<Options>(
   name: string,
   draw: (options: Options) => Fragment,
   options: NoInfer<Options>,
-  directions: Omit<Directions, 'before' | 'tapped'> &
-    Partial<Record<'before' | 'tapped', Partial<NoInfer<Options>>>> = {},
+  directions: CharacterDirections<NoInfer<Options>> = {},
 ): string {
   const look = (changes?: Partial<Options>): Fragment => changes && draw({ ...options, ...changes });
   const [before, tapped] = [look(directions.before), look(directions.tapped)];

@@ -63,10 +63,6 @@ export function stroke(d: string, colour = INK, width = OUTLINE_WIDTH, style: St
   return flat.path(d, 'none', { stroke: colour, width, ...style });
 }
 
-export function line(from: Point, to: Point, colour?: string, width?: number, style?: Style): string {
-  return stroke(`M${from.join(' ')}L${to.join(' ')}`, colour, width, style);
-}
-
 /** A thick outlined stroke along a path: an arm, a tail, a hose, a pole. */
 export function tube(d: string, colour: string, thickness = 14, outline = OUTLINE_WIDTH): string {
   return stroke(d, INK, thickness + outline * 2) + stroke(d, colour, thickness);

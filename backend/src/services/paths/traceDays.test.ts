@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { readFile, writeFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { HOUR_MS } from '@space-visitors/domain';
-import { MINUTE_MS, startBackend, TODAY } from '../../../test/harness';
+import { HOUR_MS, MINUTE_MS } from '@space-visitors/domain';
+import { startBackend, TODAY } from '../../../test/harness';
 
 const FOX = { id: 1, metres: 70, moons: 5, bearing: 120, clockwise: true, firstObservedOn: '2027-03-12' };
 const only = (...rocks) => ({ [TODAY]: rocks });

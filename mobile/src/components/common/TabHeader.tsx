@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useExplorerList } from '@/store';
+import { useIsShared } from '@/hooks/useIsShared';
 import { ExplorerButton } from './ExplorerButton';
 import { RoundButton } from './RoundButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -15,7 +15,7 @@ interface TabHeaderProps extends Omit<ScreenHeaderProps, 'left' | 'right'> {
 /** The header of each tab, with the gear that leads to the Parent Gate, and whose turn it is on a shared device. */
 export function TabHeader({ line, ...props }: TabHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const isShared = useExplorerList((list) => list.numbers.length > 1);
+  const isShared = useIsShared();
   const gear = <RoundButton testID="gear" icon="gear" label={t('gate.title')} onPress={() => router.push('/gate')} />;
   return (
     <ScreenHeader

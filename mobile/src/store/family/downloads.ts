@@ -1,5 +1,6 @@
 import {
   chapterKey,
+  HOUR_MS,
   LATER_CHAPTERS,
   type Catalogue,
   type ChapterPackage,
@@ -12,7 +13,7 @@ import type { Device } from '../device';
 import type { SavedRecord, Store } from '../save/record';
 
 /** As long as a shared cache may keep the backend's answer. */
-const CURRENT_FOR_MS = 3_600_000;
+const CURRENT_FOR_MS = HOUR_MS;
 
 export interface OpenedChapter {
   chapter: ChapterPackage;

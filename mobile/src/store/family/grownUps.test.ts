@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { NO_ENTITLEMENT, purchasePlan, purchasesAt } from '@space-visitors/domain';
+import { MINUTE_MS, NO_ENTITLEMENT, purchasePlan, purchasesAt } from '@space-visitors/domain';
 import { Phone } from '../../../test/headless/phone';
-
-const MINUTE_MS = 60_000;
 
 test('Plus is never off for an instant at a renewal', async () => {
   const phone = new Phone();

@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDays, DAY_MS, HOUR_MS, SAMPLE_VISITORS } from '@space-visitors/domain';
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, SAMPLE_VISITORS } from '@space-visitors/domain';
 import format1 from '../../../test/fixtures/saveFormat1.json';
 import { Phone } from '../../../test/headless/phone';
 import { sample } from '../../../test/headless/possessions';
 
 process.env.TZ = 'UTC';
-const MINUTE_MS = 60_000;
 const [fox, whale] = ['fox', 'whale'].map((animal) => ({ ...sample(animal), source: 'live' }));
 
 /**

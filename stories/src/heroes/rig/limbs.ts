@@ -3,7 +3,7 @@ import { STANDARD_LEG, type Arm, type Leg } from './poses';
 import type { Aim, Build, Dressed, Hand } from './types';
 
 export const JACKET = '#F7F5FF';
-export const SHOULDER_Y = 18;
+const SHOULDER_Y = 18;
 /** From the ankle to the ground, outline included. */
 export const FOOT_HEIGHT = 12;
 export const HIP_INSET = 6;

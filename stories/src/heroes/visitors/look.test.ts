@@ -10,7 +10,7 @@ import { coatOf } from './look';
 const LOOKS = 6552;
 const inARow = (count, animal) => times(count, (i) => ({ id: String(3_542_519 + i), animal }));
 
-test('the looks that children have met stay as they are', () => {
+test('the looks that children have caught stay as they are', () => {
   // 13 ids in a row take in every coat, marking, hat and colour.
   const drawn = ANIMALS.map((animal) => {
     const visitors = [...inARow(13, animal), { id: 'not a number', animal }];

@@ -13,7 +13,7 @@ const COLOURS = ['#FF7FA8', '#4FD8C4', '#FFA040', '#6DB9FF', '#FFD84D', '#C08CFF
 /**
  * A look is the remainders of this number by 9 furs, 13 hats, 7 markings and 8 colours. Those share no factor, so any
  * 6,552 ids in a row all differ, and neighbours differ in everything. To add to a list or reorder it would change
- * every visitor that a child has met.
+ * every visitor that a child has caught.
  */
 function serial(id: string): number {
   return /^\d{1,15}$/.test(id) ? Number(id) : hashText(id);

@@ -1,4 +1,4 @@
-import type { Album, IsoDate, JournalEntry, VisitorEntry } from '@space-visitors/domain';
+import { inRows, type Album, type IsoDate, type JournalEntry, type VisitorEntry } from '@space-visitors/domain';
 
 /** One row of a page. A row of cards has `columns` places, which it may not fill. */
 export type Row =
@@ -24,7 +24,7 @@ export interface Room {
   isTablet: boolean;
 }
 
-export function columnsOf(type: CardType, { width, textScale, isTablet }: Room): number {
+function columnsOf(type: CardType, { width, textScale, isTablet }: Room): number {
   const isSmall = type === 'visitor' || type === 'record';
   const growth = Math.max(1, textScale / ROOMY_UP_TO[type]) * (isTablet ? (isSmall ? 1.4 : 1.1) : 1);
   const fitting = Math.max(1, Math.floor(width / (LEAST_WIDTHS[type] * growth)));
@@ -38,12 +38,7 @@ export function cardRows<Type extends CardType, Card>(
   room: Room,
 ): { type: Type; key: string; columns: number; cards: Card[] }[] {
   const columns = columnsOf(type, room);
-  return Array.from({ length: Math.ceil(cards.length / columns) }, (_, row) => ({
-    type,
-    key: `${group}/${row}`,
-    columns,
-    cards: cards.slice(row * columns, (row + 1) * columns),
-  }));
+  return inRows(cards, columns).map((inRow, row) => ({ type, key: `${group}/${row}`, columns, cards: inRow }));
 }
 
 export function albumRows({ records, followed, days }: Album, room: Room, showsAllFollowed: boolean): Row[] {

@@ -1,4 +1,4 @@
-import { ANIMALS, isEveryBookFinished } from '@space-visitors/domain';
+import { ANIMALS, inRows, isEveryBookFinished } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -34,9 +34,7 @@ function Shelves({ room }: { room: BoxSize }): ReactElement {
   const books = useProgress(isEveryBookFinished) ? [...ANIMALS, 'finale' as const] : ANIMALS;
   const width = room.width - insets.left - insets.right;
   const { columns, bookWidth } = shelfLayout(books.length, { ...room, width }, useTextScale());
-  const shelves = Array.from({ length: Math.ceil(books.length / columns) }, (_, shelf) =>
-    books.slice(shelf * columns, (shelf + 1) * columns),
-  );
+  const shelves = inRows(books, columns);
   return (
     <ScrollingColumn
       centred

@@ -1,8 +1,8 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, LIST_WIDTH, TOUCH } from '@/constants/theme';
+import { useIsShared } from '@/hooks/useIsShared';
 import { useHasVoice } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { useExplorerList } from '@/store';
 
 export const HEADER_GAP = 6;
 /** The list narrows on a small phone held sideways, so that the corner buttons still clear the Radar. */
@@ -19,7 +19,7 @@ interface HeaderRoom {
 export function useHeaderRoom(): HeaderRoom {
   const insets = useSafeAreaInsets();
   const { width, isSideways } = useScreenShape();
-  const isShared = useExplorerList((list) => list.numbers.length > 1);
+  const isShared = useIsShared();
   const buttons = 1 + Number(useHasVoice()) + Number(isShared);
   const taken = buttons * (TOUCH + HEADER_GAP) + 2 * GAP;
   const fullWidth = width - insets.left - insets.right;

@@ -1,6 +1,6 @@
 import { isBundled, type ChapterPackage, type ChapterRef } from '@space-visitors/domain';
 import { useEffect, useState } from 'react';
-import { watchConnection } from '@/services/network';
+import { watchReconnection } from '@/services/reconnection';
 import { stores, useCatalogue } from '@/store';
 import { useLanguage } from '@/store/language';
 
@@ -41,12 +41,8 @@ export function useChapter({ animal, index }: ChapterRef): ChapterLoad {
   const retry = load.status === 'failed' ? load.retry : undefined;
   useEffect(() => {
     if (!retry) return;
-    let wasOnline = true;
     const stoppers = [
-      watchConnection((isOnline) => {
-        if (isOnline && !wasOnline) retry();
-        wasOnline = isOnline;
-      }),
+      watchReconnection(retry),
       // The first chapters come with the catalogue, which may only have been slow.
       useCatalogue.subscribe(() => isBundled({ animal, index }) && retry()),
     ];

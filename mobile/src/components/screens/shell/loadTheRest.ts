@@ -4,8 +4,8 @@ import { loadStrings } from '@/i18n';
 import { clock } from '@/services/clock';
 import { loadFonts } from '@/services/fonts';
 import { install, isInstalled, restartIfReplaced } from '@/services/installation';
-import { watchConnection } from '@/services/network';
 import { preparePostcards } from '@/services/postcard';
+import { watchReconnection } from '@/services/reconnection';
 import { prepareSounds } from '@/services/sound';
 import { stores } from '@/store';
 import { applyLanguage } from '@/store/language';
@@ -60,12 +60,8 @@ export function loadWhileOnline(): void {
 
 /** Loads all that the first screen did not wait for, and tries again on reconnecting. Gives the way to stop. */
 export function loadTheRest(): () => void {
-  let wasOnline = true;
   const cancel = clock.after(HEAD_START_MS, () => void loadEverything());
-  const stopWatching = watchConnection((isOnline) => {
-    if (isOnline && !wasOnline) void loadEverything();
-    wasOnline = isOnline;
-  });
+  const stopWatching = watchReconnection(() => void loadEverything());
   return () => {
     cancel();
     stopWatching();

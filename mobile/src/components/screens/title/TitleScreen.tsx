@@ -7,16 +7,16 @@ import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { NightSky } from '@/components/common/NightSky';
 import { COLOURS } from '@/constants/theme';
+import { useIsShared } from '@/hooks/useIsShared';
 import { useNarrator } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { onTwoLines } from '@/i18n/onTwoLines';
 import { wasStartTapped } from '@/services/splash';
-import { useExplorerList } from '@/store';
 import { TitlePicture } from './components/TitlePicture';
 import { START_BUTTON, TITLE_MARGIN } from './titleLayout';
 
 export function TitleScreen(): ReactElement {
-  const next = useExplorerList((list) => list.numbers.length > 1) ? '/explorers' : '/radar';
+  const next = useIsShared() ? '/explorers' : '/radar';
   const [hasStarted] = useState(wasStartTapped);
   return hasStarted ? <Redirect href={next} /> : <Title onStart={() => router.replace(next)} />;
 }

@@ -19,12 +19,11 @@ import {
   place,
   shadow,
   stroke,
+  type CharacterDirections,
   type Placement,
 } from '../../../kit';
 
 const SUIT = HERO_COLOURS.bear.suit;
-
-type Directions<Options> = Parameters<typeof character<Options>>[3];
 
 /** In this book, Bo's x,y is where his feet are. */
 function centred(options: HeroOptions): HeroOptions {
@@ -43,17 +42,17 @@ export function boPoints(options: HeroOptions): HeroPoints {
   return heroPoints('bear', centred(options));
 }
 
-export function livingBo(options: HeroOptions, directions: Directions<HeroOptions>): string {
+export function livingBo(options: HeroOptions, directions: CharacterDirections<HeroOptions>): string {
   return character('bo', bo, options, directions);
 }
 
 /** For a Bo who stays where he is. */
-export function boOnGround(options: HeroOptions, directions: Directions<HeroOptions>): string {
+export function boOnGround(options: HeroOptions, directions: CharacterDirections<HeroOptions>): string {
   return shadowOf(options) + livingBo(options, directions);
 }
 
 /** For a Bo who travels, and takes his shadow along. */
-export function boOnTheMove(options: HeroOptions, directions: Directions<HeroOptions>): string {
+export function boOnTheMove(options: HeroOptions, directions: CharacterDirections<HeroOptions>): string {
   return character('bo', (now: HeroOptions) => shadowOf(now) + bo(now), options, directions);
 }
 
@@ -61,7 +60,7 @@ export function boHead(options: HeroHeadOptions): string {
   return heroHead('bear', options);
 }
 
-export function livingBoHead(options: HeroHeadOptions, directions: Directions<HeroHeadOptions>): string {
+export function livingBoHead(options: HeroHeadOptions, directions: CharacterDirections<HeroHeadOptions>): string {
   return character('bo', boHead, options, directions);
 }
 

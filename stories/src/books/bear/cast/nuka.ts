@@ -65,7 +65,7 @@ export function nukaHead(looking: Looking): string {
 }
 
 /** Bo's polar cousin, with her face at x,y. Her feet are 165 below it, or 148 when she sits. */
-export function nuka({ paws = 'down', seated, ...looking }: NukaOptions): string {
+function nuka({ paws = 'down', seated, ...looking }: NukaOptions): string {
   const turned = facing(looking, INK, 7);
   const [[rightX, rightY], [leftX, leftY]] = PAWS[paws];
   const sole = (x: number): string => ink.ellipse(x, 128, 20, 22, FUR) + flat.circle(x, 132, 9, '#FFC9D8');

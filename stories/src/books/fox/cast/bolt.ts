@@ -11,7 +11,6 @@ import {
   simpleFace,
   stroke,
   toLocal,
-  toPlaced,
   tube,
   type FaceMood,
   type Fragment,
@@ -122,10 +121,6 @@ function figure(options: BoltOptions): string {
   ];
   const clean = place(place(machine, rearing), options);
   return options.dusty ? dusted(clean) : clean;
-}
-
-export function boltFace(options: BoltOptions): Point {
-  return toPlaced([NECK[0], NECK[1] - 44], options);
 }
 
 /** Bolt the rover, standing on x,y and facing right. At scale 1 he is in proportion to a Juno of size 250. */

@@ -1,16 +1,14 @@
 import type { ActionMotion } from '@space-visitors/domain';
-import { character, type Directions } from '../../../kit';
+import { character, type CharacterDirections } from '../../../kit';
 
 const ALONG_THE_GROUND: readonly ActionMotion[] = ['walk', 'glide', 'lunge', 'swing'];
-
-type Acting<Options> = Omit<Directions, 'before' | 'tapped'> & Partial<Record<'before' | 'tapped', Partial<Options>>>;
 
 /** A character with a shadow, which goes along on a journey and otherwise stays on the ground. */
 export function grounded<Options>(
   name: string,
   figure: (options: Options) => string,
   shade: (options: Options) => string,
-): (options: Options, acting: Acting<Options>) => string {
+): (options: Options, acting: CharacterDirections<Options>) => string {
   return (options, acting) => {
     const { opens } = acting;
     const travels = typeof opens === 'object' && ALONG_THE_GROUND.includes(opens.motion) && opens.x;

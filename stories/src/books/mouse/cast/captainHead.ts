@@ -23,7 +23,7 @@ const EYES: readonly Point[] = [
   [-8, -21],
   [26, -23],
 ];
-export const HELMET_RADIUS = 92;
+const HELMET_RADIUS = 92;
 
 const SHUT = stroke('M-9 2Q0-9 9 2', INK, 4.5);
 const SMILE = stroke('M-30 46Q0 66 30 46');

@@ -8,11 +8,11 @@ import {
   place,
   simpleFace,
   stroke,
+  type CharacterDirections,
   type FaceMood,
   type Placement,
   type Point,
 } from '../../../kit';
-import type { Cues } from './onStage';
 
 interface DotOptions extends Placement {
   lookAt: Point;
@@ -49,6 +49,6 @@ export function drawDot({ lookAt, mood, waving, ...spot }: DotOptions): string {
   return place(figure, at);
 }
 
-export function dot(options: DotOptions, cues: Cues<DotOptions>): string {
+export function dot(options: DotOptions, cues: CharacterDirections<DotOptions>): string {
   return character('dot', drawDot, options, cues);
 }

@@ -1,4 +1,4 @@
-import { character, shadow, type Directions, type Fragment } from '../../../kit';
+import { character, shadow, type CharacterDirections, type Fragment } from '../../../kit';
 
 export interface Footing {
   /** Between the feet. */
@@ -10,15 +10,12 @@ export interface Footing {
   aloft?: boolean;
 }
 
-export type Cues<Options> = Omit<Directions, 'before' | 'tapped'> &
-  Partial<Record<'before' | 'tapped', Partial<Options>>>;
-
 /** Makes a drawing into a character with a shadow, which comes along on a walk and stays behind in a hop. */
 export function onStage<Options extends Footing>(
   name: string,
   draw: (options: Options) => Fragment,
   shadowWidth: number,
-): (options: Options, cues?: Cues<Options>) => string {
+): (options: Options, cues?: CharacterDirections<Options>) => string {
   return (options, cues = {}) => {
     const patch = options.aloft ? '' : shadow(options.x, options.y, shadowWidth * options.scale);
     const walks = typeof cues.opens === 'object' && cues.opens.motion === 'walk';

@@ -19,12 +19,12 @@ import {
   times,
   toPlaced,
   tube,
+  type CharacterDirections,
   type Fragment,
   type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { captain, moonCaptain, type CaptainOptions } from '../cast/captain';
-import type { Cues } from '../cast/onStage';
 import { drawPip, moonPip, pip } from '../cast/pip';
 import { galley, TABLE } from '../scenery/galley';
 import { craterField, DUST, dustHeap, moonscape, spray } from '../scenery/moonscape';
@@ -32,7 +32,11 @@ import { flowerpot, pea, soupPot } from '../scenery/props';
 import { ladder, lander, ROPE } from '../scenery/vehicles';
 
 /** The Captain upside down, with his antlers in the ground at x,y. */
-function stuck({ x, y, scale, ...acting }: CaptainOptions, dust: string, cues: Cues<CaptainOptions>): Fragment {
+function stuck(
+  { x, y, scale, ...acting }: CaptainOptions,
+  dust: string,
+  cues: CharacterDirections<CaptainOptions>,
+): Fragment {
   return [
     moonCaptain(
       {

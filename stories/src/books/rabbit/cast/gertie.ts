@@ -60,7 +60,7 @@ interface GertieOptions extends Placement {
 }
 
 /** Gertie Goose, about 240 tall, facing right from the middle of her body. */
-export function gertie(options: GertieOptions): string {
+function gertie(options: GertieOptions): string {
   const { mood, lookAt, headAt = [34, -120], wing = 0, helmet } = options;
   const pitch = lookAt ? gazeAt(lookAt, options, headAt)[1] * 45 : 0;
   const foot = (x: number): string => tube(`M${x} 36v32`, 5, BEAK) + shape(`M${x - 8} 66h14l24 14h-40z`, BEAK, 3.5);

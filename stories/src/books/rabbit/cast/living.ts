@@ -1,7 +1,7 @@
 import type { IdleMotion } from '@space-visitors/domain';
-import { character, type Directions } from '../../../kit';
+import { character, type CharacterDirections, type Directions } from '../../../kit';
 
-type Living<Options> = (options: Options, directions?: Parameters<typeof character<Options>>[3]) => string;
+type Living<Options> = (options: Options, directions?: CharacterDirections<Options>) => string;
 
 /** Makes a member of the cast an actor, with the name and the idle motion that it has on every page. */
 export function living<Options>(

@@ -22,14 +22,14 @@ import { useLanguage } from '@/store/language';
 import { captionSizes } from '../shelfLayout';
 import { ShelfBook } from './ShelfBook';
 
-/** It wears its first chapter's cover once its hero has been met, and a silhouette until then. */
+/** It wears its first chapter's cover once its hero has been caught, and a silhouette until then. */
 export function HeroBook({ animal, width }: { animal: AnimalType; width: number }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const progress = useProgress();
   const bookmarks = useBookmarks();
   const cover = useCatalogue((catalogue) => catalogue[chapterKey({ animal, index: 1 })]?.cover);
-  const isMet = hasCaught(progress, animal);
+  const isCaught = hasCaught(progress, animal);
   const marks = chaptersOf(animal).map((chapter) => chapterMark(progress, bookmarks, chapter));
   const isHalfRead = marks.includes('halfRead');
   const summary = t('library.summary', {
@@ -38,7 +38,7 @@ export function HeroBook({ animal, width }: { animal: AnimalType; width: number 
   });
   const label = [
     heroFullName(animal, language),
-    !isMet && t('library.notMet'),
+    !isCaught && t('library.notMet'),
     summary,
     isHalfRead && t('library.state.halfRead'),
   ];
@@ -50,14 +50,14 @@ export function HeroBook({ animal, width }: { animal: AnimalType; width: number 
       onPress={() => router.push(`/book/${animal}`)}
       width={width}
       name={heroName(animal, language)}
-      colour={isMet ? COLOURS.paper : COLOURS.mist}
-      spineColour={isMet ? HERO_COLOURS[animal].suit : COLOURS.shadowGrey}
+      colour={isCaught ? COLOURS.paper : COLOURS.mist}
+      spineColour={isCaught ? HERO_COLOURS[animal].suit : COLOURS.shadowGrey}
       cover={
         <>
-          {isMet && cover ? (
+          {isCaught && cover ? (
             <Drawing svg={cover} crop style={StyleSheet.absoluteFill} />
           ) : (
-            <HeroFace animal={animal} size={width * 0.72} silhouette={!isMet} style={{ marginLeft: width * 0.07 }} />
+            <HeroFace animal={animal} size={width * 0.72} silhouette={!isCaught} style={{ marginLeft: width * 0.07 }} />
           )}
           {isHalfRead && <Icon name="bookmark" size={width * 0.34} style={[styles.ribbon, { top: -width * 0.04 }]} />}
         </>

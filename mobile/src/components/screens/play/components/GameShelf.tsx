@@ -1,4 +1,4 @@
-import type { GameId } from '@space-visitors/domain';
+import { inRows, type GameId } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SkyHeading } from '@/components/common/SkyHeading';
@@ -19,9 +19,9 @@ export function GameShelf({ title, games, testIDPrefix }: GameShelfProps): React
   return (
     <View style={styles.shelf}>
       <SkyHeading text={title} />
-      {Array.from({ length: games.length / columns }, (_, row) => (
+      {inRows(games, columns).map((ids, row) => (
         <View key={row} style={styles.row}>
-          {games.slice(row * columns, (row + 1) * columns).map((id) => (
+          {ids.map((id) => (
             <GameTile key={id} id={id} size={pictureSize} testID={`${testIDPrefix}-${games.indexOf(id) + 1}`} />
           ))}
         </View>

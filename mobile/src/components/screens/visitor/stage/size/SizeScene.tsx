@@ -40,12 +40,12 @@ export function SizeScene({ visitor, box, label }: SceneProps): ReactElement {
   const unitAspect = UNIT_METRES[length.unit] / UNIT_HEIGHTS_M[length.unit];
   const countMs = Math.min(SLOWEST_COUNT_MS, COUNTING_MS / numbers.length);
 
-  // The animal is made up, and so is not to scale: it greets the child, and then flies up to its rock.
-  const greeter = Math.max(figure, Math.min(box.width * 0.36, box.height * 0.5));
+  // The animal is made up, and so is not to scale: it waves to the child, and then flies up to its rock.
+  const closeUp = Math.max(figure, Math.min(box.width * 0.36, box.height * 0.5));
   const flight = sampled(opening.ms, endMs + 200, 16, (share) => ({
     x: lerp(box.width * 0.2, box.width / 2, eased(share)),
     y: lerp(box.height * 0.62, rock.bottom - rock.height * 0.95, eased(shareOf(share, 0, 0.7))),
-    scale: lerp(1, figure / greeter, eased(shareOf(share, 0, 0.7))),
+    scale: lerp(1, figure / closeUp, eased(shareOf(share, 0, 0.7))),
   }));
 
   return (
@@ -107,8 +107,8 @@ export function SizeScene({ visitor, box, label }: SceneProps): ReactElement {
           </Played>
         );
       })}
-      <Played cues={flight} width={greeter} height={greeter} anchor={[0.5, FEET_LINE]}>
-        <WavingFigure layers={visitorLayers(visitor)} size={greeter} />
+      <Played cues={flight} width={closeUp} height={closeUp} anchor={[0.5, FEET_LINE]}>
+        <WavingFigure layers={visitorLayers(visitor)} size={closeUp} />
       </Played>
     </ScenePicture>
   );
