@@ -27,7 +27,7 @@ export const books: Translation<typeof english> = {
     name: '파티!',
     title: '이야기 마흔 편을 다 읽었어요!',
     message: '여덟 친구가 고맙다고 인사하러 왔어요. 눌러 보세요! 새 손님은 앞으로도 매일 찾아와요.',
-    tapGreen: '초록 버튼을 눌러요. 모두 기다리고 있어요!',
+    tapGreen: '초록 단추를 눌러요. 모두 기다리고 있어요!',
   },
   reader: {
     downloading: '이야기가 오고 있어요',

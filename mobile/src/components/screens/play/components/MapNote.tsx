@@ -8,7 +8,7 @@ import { useLargeText } from '@/hooks/useTextScale';
 interface MapNoteProps extends ViewProps {
   picture: ReactNode;
   title: string;
-  note: string;
+  note?: string;
 }
 
 export function MapNote({ picture, title, note, style, ...props }: MapNoteProps): ReactElement {
@@ -21,9 +21,11 @@ export function MapNote({ picture, title, note, style, ...props }: MapNoteProps)
         <AppText font="title" size={isTablet ? 22 : 18}>
           {title}
         </AppText>
-        <AppText size={isTablet ? 18 : 15} colour={COLOURS.softInk}>
-          {note}
-        </AppText>
+        {note && (
+          <AppText size={isTablet ? 18 : 15} colour={COLOURS.softInk}>
+            {note}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -12,6 +12,7 @@ import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useShieldIsOpen } from '@/hooks/useShieldIsOpen';
 import { useShield } from '@/store';
+import { ROOMY_FROM } from '../playLayout';
 import { LevelTrail } from './LevelTrail';
 import { MapNote } from './MapNote';
 
@@ -22,7 +23,7 @@ function play({ number }: ShieldLevel): void {
 /** Earth Shield's card on the Play tab. */
 export function ShieldMap(): ReactElement {
   const { t } = useTranslation();
-  const { isTablet, isSideways } = useScreenShape();
+  const { isTablet, isSideways, width } = useScreenShape();
   const isOpen = useShieldIsOpen();
   // The tab stays mounted under the game, which has a button and a notice of the same names.
   const isFocused = useIsFocused();
@@ -31,6 +32,7 @@ export function ShieldMap(): ReactElement {
   const isUnderWay = useShield((record) => nudgedSoFar(record, level) > 0);
   const hasAll = levelsWon === SHIELD_LEVELS.length;
   const pictureSize = isTablet ? 68 : 52;
+  const note = hasAll ? t('shield.replay') : t('shield.howToEarn', { number: level.number });
   // On a phone held sideways it comes last, or it would push the reward and the button out of view.
   const trail = <LevelTrail levelsWon={levelsWon} onPlay={play} />;
 
@@ -47,7 +49,7 @@ export function ShieldMap(): ReactElement {
         testID="shield-reward"
         picture={<LevelSticker level={level} size={pictureSize} />}
         title={t(hasAll ? 'shield.allStickers' : 'shield.nextSticker')}
-        note={hasAll ? t('shield.replay') : t('shield.howToEarn', { number: level.number })}
+        note={isSideways && width < ROOMY_FROM ? undefined : note}
       />
       {isOpen ? (
         <ChunkyButton
