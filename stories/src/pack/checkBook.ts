@@ -26,7 +26,6 @@ function pageCountFaults(count: number, englishCount = count): string[] {
 }
 
 function wordFaults({ words }: Book, language: Language): string[] {
-  const marksSpeakers = words.en.some(({ pages }) => pages.some((text) => text.includes('\n')));
   const chapters = (words[language] ?? []).flatMap(({ title, pages }, chapter) => {
     const where = `${language}, chapter ${chapter + 1}`;
     const english = words.en[chapter]?.pages;
@@ -38,7 +37,7 @@ function wordFaults({ words }: Book, language: Language): string[] {
           `${where}, page ${page + 1}`,
           language !== 'en' && text === english?.[page]
             ? ['is the English text']
-            : [...textFaults(text, language, 'page'), ...(marksSpeakers ? speakerFaults(text, language) : [])],
+            : [...textFaults(text, language, 'page'), ...speakerFaults(text, language)],
         ),
       ),
     ];

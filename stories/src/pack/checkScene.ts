@@ -47,7 +47,7 @@ function actorFaults(actor: Actor, page: LivingPage): string[] {
 /** What is wrong with the way that a page moves. */
 export function sceneFaults(page: LivingPage): string[] {
   const { picture, scene } = page;
-  if (!scene) return [];
+  if (!scene) return ['has no actors'];
   if (!v.parse(SceneSchema, scene)) return ['has a scene that the app cannot play'];
   const actors = actorsOf(scene);
   const cutouts = cutoutsOf(scene);

@@ -3,6 +3,7 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, utimesSync } 
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterEach, beforeEach, test } from 'node:test';
+import { unmarked } from '../kit';
 import { packBooks } from './packBooks';
 import { smallBook } from './test/smallBook';
 
@@ -23,12 +24,12 @@ test('writes typeset chapters and their catalogue', async () => {
   assert.deepEqual([chapter.animal, chapter.index, chapter.lang], ['fox', 2, 'en']);
   assert.deepEqual(
     chapter.pages.map((page) => page.picture),
-    book.pictures[1].pages,
+    book.pictures[1].pages.map(unmarked),
   );
   assert.match(chapter.pages[0].text.fr, /^«\u00A0Bonjour/);
   assert.deepEqual(read('catalogue.json')['fox-2'], {
     title: chapter.title,
-    cover: book.pictures[1].cover,
+    cover: unmarked(book.pictures[1].cover),
     revision: chapter.revision,
     bytes: statSync(join(folder, 'chapters/fox-2.json')).size,
   });

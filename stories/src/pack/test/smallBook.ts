@@ -1,6 +1,6 @@
 import { CHAPTER_INDEXES, perLanguage } from '@space-visitors/domain';
 import type { Book } from '../../books/book';
-import { ink, picture, sky, times } from '../../kit';
+import { actor, ink, picture, sky, times } from '../../kit';
 
 const PAGE = {
   en: '“Hello, Moon!” said Pip.',
@@ -15,7 +15,8 @@ const PAGE = {
 
 /** A fresh book that is within every limit, for a test to spoil. */
 export function smallBook(): Book {
-  const draw = (chapter: number, page: number) => picture(sky(), ink.circle(chapter * 50, page * 50, 20));
+  const draw = (chapter: number, page: number) =>
+    picture(sky(), actor('ball', ink.circle(100 + chapter * 50, 100 + page * 50, 20), { opens: 'appear', tap: 'hop' }));
   return {
     pictures: CHAPTER_INDEXES.map((index) => ({ cover: draw(index, 0), pages: times(6, (i) => draw(index, i + 1)) })),
     words: perLanguage((language) =>
