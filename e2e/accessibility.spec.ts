@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
-import { giveVoice, openRadar, tap, test, unlock } from './app';
+import { openRadar, tap, test, unlock } from './app';
 import * as audits from './audits';
 import { cardLabels, leastFirst } from './player';
 import { ROUTES, STATES, takeTour } from './tour';
+import { giveVoice } from './voices';
 
 async function auditEveryScreen(page, stack, locale, checks) {
   test.setTimeout(300_000);

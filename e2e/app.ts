@@ -31,16 +31,6 @@ export async function unlock(page, keys) {
   await seed(page, { progress: { unlockedAt } });
 }
 
-/** A voice that gets as far as the first word. Without one, the app shows no speaker buttons. */
-export async function giveVoice(page, lang) {
-  await page.addInitScript((lang) => {
-    window.SpeechSynthesisUtterance = class {};
-    const voices = [{ voiceURI: 'local', lang, localService: true }];
-    const speak = (utterance) => utterance.onboundary({ charIndex: 0 });
-    Object.defineProperty(window, 'speechSynthesis', { value: { getVoices: () => voices, cancel() {}, speak } });
-  }, lang);
-}
-
 /** The data of one record of the save, or undefined if there is none. */
 export function saved(page, name) {
   return page.evaluate((key) => JSON.parse(localStorage[key] ?? '{}').data, `space-visitors/${name}`);

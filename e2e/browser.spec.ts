@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { breakFigures, giveVoice, openRadar, tap, test } from './app';
+import { breakFigures, openRadar, tap, test } from './app';
+import { giveVoice } from './voices';
 
 test('the page refuses translation and forced dark mode', async ({ page, stack }) => {
   await page.goto(stack.url);

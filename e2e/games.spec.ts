@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { FREE_GAMES, MISSION_THEMES, NEW_SHIELD_RECORD, PLUS_GAMES } from '@space-visitors/domain';
-import { giveVoice, openRadar, tap, test } from './app';
+import { openRadar, tap, test } from './app';
 import { grant } from './plans';
 import { cardLabels, leastFirst, playToTheEnd, solveRound } from './player';
 import { journalRecords, seed } from './seeds';
+import { giveVoice } from './voices';
 
 async function openPlay(page, stack) {
   await openRadar(page, stack);

@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { addDays, utcDate } from '@space-visitors/domain';
-import { giveVoice, openRadar, saved, tap, test } from './app';
+import { openRadar, saved, tap, test } from './app';
 import { handOn, middleOf } from './hand';
+import { giveVoice } from './voices';
 
 test('a drag spins the Radar and never catches, and a tap still finds its visitor when zoomed', async ({
   page,

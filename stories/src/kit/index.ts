@@ -1,6 +1,7 @@
 export * from './actor';
 export * from './bubbles';
 export * from './colours';
+export * from './cover';
 export * from './face';
 export * from '../svg/geometry';
 export * from './land';

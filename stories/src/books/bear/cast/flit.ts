@@ -1,4 +1,14 @@
-import { character, COLOURS, flat, ink, place, stroke, tube, type Fragment } from '../../../kit';
+import {
+  character,
+  COLOURS,
+  flat,
+  ink,
+  place,
+  stroke,
+  tube,
+  type CharacterDirections,
+  type Fragment,
+} from '../../../kit';
 import { facing, type Looking } from './facing';
 
 const FUR = '#B08CF0';
@@ -52,18 +62,19 @@ export function flit({ wings = 'spread', ...looking }: FlitOptions): string {
   );
 }
 
-type Directions = Parameters<typeof character<FlitOptions>>[3];
-
-export function perchedFlit(options: FlitOptions, directions: Directions): string {
+export function perchedFlit(options: FlitOptions, directions: CharacterDirections<FlitOptions>): string {
   return character('flit', flit, { wings: 'folded', ...options }, directions);
 }
 
-export function flyingFlit(options: FlitOptions, directions: Directions): string {
+export function flyingFlit(options: FlitOptions, directions: CharacterDirections<FlitOptions>): string {
   return character('flit', flit, options, { idle: 'float', pivot: 'middle', ...directions });
 }
 
 /** Here x,y is where her toes hold on. A tap swings her. */
-export function hangingFlit({ x = 0, y = 0, scale = 1, ...options }: FlitOptions, directions: Directions): string {
+export function hangingFlit(
+  { x = 0, y = 0, scale = 1, ...options }: FlitOptions,
+  directions: CharacterDirections<FlitOptions>,
+): string {
   return perchedFlit(
     { x, y: y + 110 * scale, scale, rotate: 180, ...options },
     { idle: 'sway', pivot: [x, y], tap: { motion: 'swing', turn: 12 }, ...directions },

@@ -1,4 +1,16 @@
-import { character, COLOURS, dots, flat, ink, INK, place, stroke, tube, type Placement } from '../../../kit';
+import {
+  character,
+  COLOURS,
+  dots,
+  flat,
+  ink,
+  INK,
+  place,
+  stroke,
+  tube,
+  type CharacterDirections,
+  type Placement,
+} from '../../../kit';
 import { facing, type Looking } from './facing';
 
 const FUR = '#FBFCFF';
@@ -84,7 +96,7 @@ function nuka({ paws = 'down', seated, ...looking }: NukaOptions): string {
   );
 }
 
-export function livingNuka(options: NukaOptions, directions: Parameters<typeof character<NukaOptions>>[3]): string {
+export function livingNuka(options: NukaOptions, directions: CharacterDirections<NukaOptions>): string {
   return character('nuka', nuka, options, directions);
 }
 

@@ -1,5 +1,19 @@
-import { character, COLOURS, dots, INK, ink, join, place, simpleFace, stroke, tube } from '../../../kit';
-import type { FaceMood, Fragment, Point } from '../../../kit';
+import {
+  character,
+  COLOURS,
+  dots,
+  INK,
+  ink,
+  join,
+  place,
+  simpleFace,
+  stroke,
+  tube,
+  type CharacterDirections,
+  type FaceMood,
+  type Fragment,
+  type Point,
+} from '../../../kit';
 import { helmet, sleeve, SUIT, turnToLook, type Acting } from './gear';
 
 export const FEATHERS = '#FFDD55';
@@ -106,6 +120,6 @@ function drawDilly(options: DillyOptions): string {
   return place(body, at);
 }
 
-export function dilly(options: DillyOptions, directions: Parameters<typeof character<DillyOptions>>[3]): string {
+export function dilly(options: DillyOptions, directions: CharacterDirections<DillyOptions>): string {
   return character('dilly', drawDilly, options, directions);
 }

@@ -1,4 +1,15 @@
-import { character, COLOURS, flat, INK, ink, place, simpleFace, stroke, tube } from '../../../kit';
+import {
+  character,
+  COLOURS,
+  flat,
+  INK,
+  ink,
+  place,
+  simpleFace,
+  stroke,
+  tube,
+  type CharacterDirections,
+} from '../../../kit';
 import { woolly } from '../scenery/ice';
 import { helmet, sleeve, SUIT, turnToLook, type Acting } from './gear';
 
@@ -46,7 +57,7 @@ function drawMoss({ mood = 'happy', lookAt, indoors, hand = 'down', ...spot }: M
   return place(body, at);
 }
 
-export function moss(options: MossOptions, directions: Parameters<typeof character<MossOptions>>[3]): string {
+export function moss(options: MossOptions, directions: CharacterDirections<MossOptions>): string {
   return character('moss', drawMoss, options, directions);
 }
 
@@ -82,7 +93,7 @@ export function drawLamb({ mood, lookAt, indoors, legs = 'stand', boots = BOW, .
   return place(body, at);
 }
 
-export function bobbin(options: LambOptions, directions: Parameters<typeof character<LambOptions>>[3]): string {
+export function bobbin(options: LambOptions, directions: CharacterDirections<LambOptions>): string {
   return character('bobbin', drawLamb, options, directions);
 }
 

@@ -2,8 +2,21 @@ import { HERO_COLOURS, heroPoints, type HeroOptions, type HeroPoints } from '../
 import { dino } from '../../../heroes/animals/dino';
 import { drawCharacter } from '../../../heroes/fragments';
 import { suited } from '../../../heroes/rig/suited';
-import { actor, character, COLOURS, ink, join, place, stroke, tag, tube } from '../../../kit';
-import type { Directions, Fragment, Placement } from '../../../kit';
+import {
+  actor,
+  character,
+  COLOURS,
+  ink,
+  join,
+  place,
+  stroke,
+  tag,
+  tube,
+  type CharacterDirections,
+  type Directions,
+  type Fragment,
+  type Placement,
+} from '../../../kit';
 import { chunk } from '../scenery/ice';
 
 export const TAPE = '#FFE9A0';
@@ -33,7 +46,7 @@ export function drawRumi({ tail = {}, ...options }: RumiOptions): string {
   return drawCharacter(rig, { helmet: true, ...options }, true);
 }
 
-export function rumi(options: RumiOptions, directions: Parameters<typeof character<RumiOptions>>[3]): string {
+export function rumi(options: RumiOptions, directions: CharacterDirections<RumiOptions>): string {
   return character('rumi', drawRumi, options, directions);
 }
 

@@ -4,6 +4,7 @@ import {
   cloud,
   COLOURS,
   comet,
+  cover,
   flat,
   glow,
   ground,
@@ -30,7 +31,6 @@ import { alarmClock } from '../scenery/cockpit';
 import { carrotRow, flyingSoil, meadow, SOIL, stump } from '../scenery/farm';
 import { balloon, bowl, carrot, flag, toast, unfinished } from '../scenery/props';
 import { carrotRocket, eggRocket, liveCarrot, liveEgg } from '../scenery/rockets';
-import { cover } from './cover';
 
 const brushing = {
   x: 290,

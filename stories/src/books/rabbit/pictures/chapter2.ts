@@ -4,6 +4,7 @@ import {
   burst,
   character,
   COLOURS,
+  cover,
   dots,
   dottedTrail,
   droplet,
@@ -39,7 +40,6 @@ import {
   station,
   WALLS,
 } from '../scenery/station';
-import { cover } from './cover';
 
 /** Kiko wears some of Gertie's lunch from the splat onwards. */
 const NOODLY = {

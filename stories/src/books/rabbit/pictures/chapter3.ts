@@ -3,6 +3,7 @@ import {
   actor,
   character,
   COLOURS,
+  cover,
   flat,
   glow,
   haze,
@@ -37,7 +38,6 @@ import {
   spaceGarden,
   WALLS,
 } from '../scenery/station';
-import { cover } from './cover';
 
 const PORRIDGE = '#FFF1D0';
 

@@ -3,15 +3,16 @@ import {
   asteroid,
   COLOURS,
   confetti,
+  cover,
   fade,
   flat,
-  sky,
-  soundWaves,
-  sparkle,
   picture,
   questionMark,
   rays,
   shadow,
+  sky,
+  soundWaves,
+  sparkle,
   speechBubble,
   speedLines,
   stroke,
@@ -27,7 +28,6 @@ import { backSeat, buttonDesk, cockpit } from '../scenery/cockpit';
 import { cometGround, cometSky, cometTail, wholeComet } from '../scenery/deepSpace';
 import { cup, flag, unfinished } from '../scenery/props';
 import { carrotRocket, eggRocket, liveCarrot, liveEgg } from '../scenery/rockets';
-import { cover } from './cover';
 
 // The Sun and the comet's head are to the left on every page, so the tail always streams to the right.
 const onlyATail = picture(

@@ -2,6 +2,7 @@ import {
   actor,
   cloud,
   COLOURS,
+  cover,
   droplet,
   earth,
   exclamationMark,
@@ -37,7 +38,6 @@ import { cometGround, cometSky } from '../scenery/deepSpace';
 import { burrow, meadow } from '../scenery/farm';
 import { beam, carrot, lamp, unfinished } from '../scenery/props';
 import { carrotRocket, liveCarrot } from '../scenery/rockets';
-import { cover } from './cover';
 
 const challenge = picture(
   cometSky(11),

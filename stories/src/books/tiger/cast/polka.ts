@@ -12,6 +12,7 @@ import {
   simpleFace,
   stroke,
   toLocal,
+  type CharacterDirections,
   type FaceMood,
   type Placement,
   type Point,
@@ -101,6 +102,6 @@ export function drawPolka({ mood, lookAt, reachFor, flying, bubble, waving, ...p
   );
 }
 
-export function polka(options: PolkaOptions, directions?: Parameters<typeof character<PolkaOptions>>[3]): string {
+export function polka(options: PolkaOptions, directions?: CharacterDirections<PolkaOptions>): string {
   return character('polka', drawPolka, options, { ...(options.flying && { idle: 'float' }), ...directions });
 }

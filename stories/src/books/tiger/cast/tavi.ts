@@ -14,6 +14,7 @@ import {
   stroke,
   tag,
   tube,
+  type CharacterDirections,
   type Placement,
   type Point,
 } from '../../../kit';
@@ -67,7 +68,7 @@ export function drawTavi({ scarf, dress = 'usual', ...options }: TaviOptions): s
   return drawCharacter(LOOKS[dress], { ...options, wearing }, true);
 }
 
-export function tavi(options: TaviOptions, directions?: Parameters<typeof character<TaviOptions>>[3]): string {
+export function tavi(options: TaviOptions, directions?: CharacterDirections<TaviOptions>): string {
   return character('tavi', drawTavi, options, directions);
 }
 

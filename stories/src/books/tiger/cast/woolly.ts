@@ -13,6 +13,7 @@ import {
   stroke,
   times,
   tube,
+  type CharacterDirections,
   type FaceMood,
   type Placement,
   type Point,
@@ -102,6 +103,6 @@ export function drawWoolly({ mood, lookAt, pose = 'stand', ...at }: WoollyOption
   );
 }
 
-export function woolly(options: WoollyOptions, directions?: Parameters<typeof character<WoollyOptions>>[3]): string {
+export function woolly(options: WoollyOptions, directions?: CharacterDirections<WoollyOptions>): string {
   return character('woolly', drawWoolly, options, directions);
 }

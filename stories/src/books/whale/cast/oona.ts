@@ -1,6 +1,20 @@
 import { hero, type HeroOptions } from '../../../heroes';
-import { actor, character, COLOURS, flat, glow, ink, place, soundWaves, stroke, tube } from '../../../kit';
-import type { Cue, Directions, Fragment, Placement } from '../../../kit';
+import {
+  actor,
+  character,
+  COLOURS,
+  flat,
+  glow,
+  ink,
+  place,
+  soundWaves,
+  stroke,
+  tube,
+  type CharacterDirections,
+  type Cue,
+  type Fragment,
+  type Placement,
+} from '../../../kit';
 import { barnaby, type BarnabyOptions } from './barnaby';
 
 /** How Barnaby is taking it, and how he took it for the first `ms` of the page. */
@@ -80,7 +94,7 @@ export function stillOona(options: OonaOptions): string {
   return dressed(options, barnaby(options.rider));
 }
 
-type Acting = Omit<Directions, 'before' | 'tapped'> & Partial<Record<'before' | 'tapped', Partial<OonaOptions>>>;
+type Acting = CharacterDirections<OonaOptions>;
 
 /** Oona as an actor who floats, with Barnaby riding on her. He blushes when he is tapped. */
 export function oona(options: OonaOptions, acting: Acting): string {

@@ -3,6 +3,7 @@ import {
   character,
   cloud,
   COLOURS,
+  cover,
   dottedTrail,
   fade,
   flat,
@@ -33,7 +34,7 @@ import { grandpa } from '../cast/grandpa';
 import { oona, stillOona } from '../cast/oona';
 import { rock } from '../cast/rock';
 import { voyager } from '../cast/voyager';
-import { cover, farSun, starscape } from '../scenery/outerSpace';
+import { farSun, starscape } from '../scenery/outerSpace';
 import { ball, popping, singing, song, unfinished } from '../scenery/props';
 import { bubbles, lighthouse, openSea, seabed, splash, underwater, waves } from '../scenery/sea';
 
@@ -349,8 +350,7 @@ const firstPing = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    '#5B34A8',
-    '#E8798F',
+    ['#5B34A8', '#E8798F'],
     rock({ x: 485, y: 440, scale: 1.1 }),
     song(
       [

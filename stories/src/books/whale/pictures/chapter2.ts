@@ -2,6 +2,7 @@ import {
   actor,
   character,
   COLOURS,
+  cover,
   dottedTrail,
   earth,
   glow,
@@ -27,7 +28,7 @@ import {
 import type { ChapterPictures } from '../../book';
 import { oona, stillOona } from '../cast/oona';
 import { lyingUranus } from '../cast/uranus';
-import { cover, starscape } from '../scenery/outerSpace';
+import { starscape } from '../scenery/outerSpace';
 import { ball, popping, turnArrow, unfinished } from '../scenery/props';
 
 /** The near half of a spin round an upright axis, 200 wide. */
@@ -349,8 +350,7 @@ const diving = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    '#14466E',
-    '#2FB5B0',
+    ['#14466E', '#2FB5B0'],
     lyingUranus({ x: 420, y: 235, r: 145, mood: 'laughing' }),
     stillOona({ x: 175, y: 405, size: 220, pose: 'cheer', tilt: 84, mood: 'laughing', rider: { mood: 'dizzy' } }),
   ),

@@ -2,6 +2,7 @@ import {
   actor,
   character,
   COLOURS,
+  cover,
   dottedTrail,
   exclamationMark,
   glow,
@@ -18,7 +19,7 @@ import {
 import type { ChapterPictures } from '../../book';
 import { gale } from '../cast/gale';
 import { oona, stillOona } from '../cast/oona';
-import { cloudBank, cover, farSun, gust, neptuneClouds, starscape } from '../scenery/outerSpace';
+import { cloudBank, farSun, gust, neptuneClouds, starscape } from '../scenery/outerSpace';
 import { ball, popping, singing, unfinished } from '../scenery/props';
 
 const whoosh = picture(
@@ -343,8 +344,7 @@ const noPing = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    '#2A7590',
-    '#A8E0E6',
+    ['#2A7590', '#A8E0E6'],
     gale({ x: 170, y: 175, scale: 1.15, rotate: 14 }),
     stillOona({
       x: 395,

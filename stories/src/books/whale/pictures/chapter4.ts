@@ -3,6 +3,7 @@ import {
   clip,
   cloud,
   COLOURS,
+  cover,
   dottedTrail,
   flat,
   glow,
@@ -20,7 +21,7 @@ import {
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { oona, stillOona } from '../cast/oona';
-import { cover, farSun, starscape } from '../scenery/outerSpace';
+import { farSun, starscape } from '../scenery/outerSpace';
 import { iceMountain, plain, plainFromAbove, pluto } from '../scenery/pluto';
 import { ball, popping } from '../scenery/props';
 
@@ -289,8 +290,7 @@ const notGoingAnywhere = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    '#3A2585',
-    '#E070A5',
+    ['#3A2585', '#E070A5'],
     pluto({ x: 380, y: 400, r: 195 }),
     stillOona({
       x: 170,

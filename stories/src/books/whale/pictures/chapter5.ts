@@ -3,6 +3,7 @@ import {
   character,
   cloud,
   COLOURS,
+  cover,
   dottedTrail,
   droplet,
   glow,
@@ -26,7 +27,7 @@ import { grandpa } from '../cast/grandpa';
 import { oona, stillOona } from '../cast/oona';
 import { songbird } from '../cast/songbird';
 import { voyager } from '../cast/voyager';
-import { cover, farSun, starscape } from '../scenery/outerSpace';
+import { farSun, starscape } from '../scenery/outerSpace';
 import { ball, earmuffs, goldenRecord, popping, singing, song, songSheet, turnArrow } from '../scenery/props';
 import { lighthouse, openSea, waves } from '../scenery/sea';
 
@@ -364,8 +365,7 @@ const listening = picture(
 
 export const pictures: ChapterPictures = {
   cover: cover(
-    '#6B3566',
-    '#F5A95A',
+    ['#6B3566', '#F5A95A'],
     goldenRecord({ x: 395, y: 225, scale: 1.8 }),
     stillOona({
       x: 205,

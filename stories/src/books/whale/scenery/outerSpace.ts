@@ -8,10 +8,8 @@ import {
   linear,
   mix,
   nebula,
-  picture,
   place,
   randomFrom,
-  rays,
   sky,
   sparkle,
   stars,
@@ -36,10 +34,6 @@ export function starscape(tint: Tint, seed: Seed): Fragment {
 /** The Sun from the outer planets: tiny, but far brighter than any star. */
 export function farSun(x: number, y: number, r = 22): Fragment {
   return [glow(x, y, r * 3.4, COLOURS.gold, 0.8), sparkle(x, y, r * 1.3), flat.circle(x, y, r * 0.4, COLOURS.white)];
-}
-
-export function cover(top: string, bottom: string, ...subject: Fragment[]): string {
-  return picture(sky([top, bottom]), rays(), subject);
 }
 
 /** A bank of billows from height `y` to the foot of the picture. */

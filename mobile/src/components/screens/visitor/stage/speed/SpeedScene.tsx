@@ -19,7 +19,7 @@ import { ScenePicture, type SceneProps } from '../ScenePicture';
 import { TimesTag } from '../TimesTag';
 import { Lane, READY_MS, type LaneProps, type Track } from './Lane';
 import { raceTimes, type Racer } from './race';
-import { CUP, PLANE } from './raceArt';
+import { PLANE } from './raceArt';
 
 const GAP = 6;
 
@@ -65,7 +65,7 @@ export function SpeedScene({ visitor, box, label }: SceneProps): ReactElement {
                 height={textSize * 1.6}
                 style={styles.result}
               >
-                {times.visitor === winner && <Drawing svg={CUP} size={textSize * 1.6} />}
+                {times.visitor === winner && <Icon name="cup" size={textSize * 1.6} />}
                 <TimesTag count={timesFasterThanCar(visitor.speedKmh)} svg={CAR} aspect={2.1} size={textSize} />
               </Played>
             )}

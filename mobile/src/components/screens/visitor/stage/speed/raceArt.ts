@@ -1,22 +1,9 @@
-import {
-  flatSvg,
-  inkedSvg,
-  line,
-  oval,
-  patch,
-  randomFrom,
-  round,
-  shape,
-  starPath,
-  place,
-  times,
-  twinkle,
-} from '@space-visitors/stories/svg';
+import { flatSvg, inkedSvg, oval, patch, randomFrom, round, shape, times, twinkle } from '@space-visitors/stories/svg';
 import { COLOURS } from '@/constants/theme';
 import { stroke } from '../stageArt';
 import type { Racer } from './race';
 
-const { coral, gold, ink, land, paper, water, white } = COLOURS;
+const { coral, ink, land, paper, water, white } = COLOURS;
 
 export const PLANE = inkedSvg(
   120,
@@ -27,15 +14,6 @@ export const PLANE = inkedSvg(
     patch('M99 27q7 1 10 6h-10z' + times(5, (i) => oval(46 + i * 10, 29, 2.4)).join(''), water) +
     shape('M54 35L42 53h10l24-18z', coral),
   3,
-);
-
-export const CUP = inkedSvg(
-  48,
-  48,
-  line('M13 11H6q0 13 11 14M35 11h7q0 13-11 14', 3.5, gold) +
-    shape('M12 5h24v11q0 12-9 15v6h6v7H15v-7h6v-6q-9-3-9-15z', gold) +
-    place(patch(starPath(5, 7, 3.4), white), { x: 24, y: 17 }),
-  2.5,
 );
 
 function scenery(racer: Racer, width: number, height: number): string {
