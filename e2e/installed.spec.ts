@@ -104,6 +104,26 @@ test.describe('when a release is deployed', () => {
     expect(await running(page)).toEqual(['new']);
   });
 
+  deployed('a kept release that cannot run gives way to it', async ({ page, stack, stackOptions: { webDir } }) => {
+    const entry = join(webDir, /\/_expo[^"]*entry-[^"]*/.exec(readFileSync(join(webDir, 'index.html'), 'utf8'))[0]);
+    const working = readFileSync(entry);
+    writeFileSync(entry, 'throw new Error()');
+    await writeServiceWorker(webDir);
+    await page.goto(stack.url);
+    await page.evaluate(() => void navigator.serviceWorker.register('/sw.js'));
+    await whenInstalled(page);
+
+    writeFileSync(entry, working);
+    await deploy(webDir);
+    await expect(async () => {
+      await page.reload();
+      await expect.poll(() => kept(page), { timeout: 20_000 }).toEqual(['new']);
+    }).toPass();
+    await page.reload();
+    await expect(page.getByTestId('start')).toBeVisible({ timeout: 30_000 });
+    expect(await running(page)).toEqual(['new']);
+  });
+
   deployed('a page that was still loading starts again', async ({ page, stack, stackOptions }) => {
     await page.route(/laterScreens/, (route) => deploy(stackOptions.webDir).then(() => route.continue()), { times: 1 });
     await page.goto(`${stack.url}/library`, { waitUntil: 'commit' });

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { ANIMALS } from '@space-visitors/domain';
 
 const pathOf = (file: string): string => `@space-visitors/stories/packed/${file}.json`;
+const getter = (name: string, file: string): string => `get ${name}() { return require('${pathOf(file)}'); }`;
 
 function packed(file: string): unknown {
   return JSON.parse(readFileSync(require.resolve(pathOf(file)), 'utf8'));
@@ -15,11 +16,11 @@ function packed(file: string): unknown {
  */
 export async function writeBooks(folder: string): Promise<void> {
   const firstChapters = Object.fromEntries(ANIMALS.map((animal) => [animal, packed(`chapters/${animal}-1`)]));
-  const getters = ANIMALS.map((animal) => `get ${animal}() { return require('${pathOf(`chapters/${animal}-1`)}'); }`);
+  const getters = ANIMALS.map((animal) => getter(animal, `chapters/${animal}-1`));
   await mkdir(folder, { recursive: true });
   await writeFile(join(folder, 'bundledBooks.txt'), JSON.stringify({ catalogue: packed('catalogue'), firstChapters }));
   await writeFile(
     join(folder, 'phoneBooks.ts'),
-    `export const BUNDLED_BOOKS = { catalogue: require('${pathOf('catalogue')}'), firstChapters: { ${getters.join(', ')} } };\n`,
+    `export const BUNDLED_BOOKS = { ${getter('catalogue', 'catalogue')}, firstChapters: { ${getters.join(', ')} } };\n`,
   );
 }

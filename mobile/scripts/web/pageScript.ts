@@ -35,5 +35,8 @@ if (location.pathname === '/') {
   for (const event of ['pointerdown', 'click']) button.addEventListener(event, () => splash.classList.add('started'));
 }
 
+// The app lets a newer release in. This does it for an app that cannot run, once one that can has had its time.
+setTimeout(async () => (await navigator.serviceWorker?.getRegistration())?.waiting?.postMessage('take-over'), 8000);
+
 // A page's first formatted number loads the browser's locale data, which is slow. On a first visit there is time now.
 (1).toLocaleString(language);
