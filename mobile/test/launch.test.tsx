@@ -9,7 +9,7 @@ test('the Title waits for no book, no other language and no later screen', async
   await screen.findByTestId('start');
   expect(loaded(LATER)).toEqual([]);
 
-  await act(() => jest.advanceTimersByTimeAsync(2000));
+  await act(() => jest.advanceTimersByTimeAsync(4000));
   expect(loaded(/packed\/catalogue|locales\/de\/de|ReaderScreen/)).toHaveLength(3);
   expect(loaded(/packed\/chapters/)).toEqual([]);
 });

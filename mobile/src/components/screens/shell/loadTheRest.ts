@@ -12,8 +12,10 @@ import { applyLanguage } from '@/store/language';
 
 export type LaterScreens = typeof import('./laterScreens');
 
-/** How long the first screen has the processor and the network to itself. */
-const HEAD_START_MS = 1000;
+/** How long the Title and the Radar have a slow processor to themselves. A screen opened sooner loads what it needs. */
+const HEAD_START_MS = 3000;
+/** Sooner, so that the first tap is heard. */
+const SOUNDS_AFTER_MS = 1000;
 
 export const useLaterScreens = create<{ screens?: LaterScreens; hasFailed?: boolean }>(() => ({}));
 
@@ -55,15 +57,20 @@ async function loadEverything(): Promise<void> {
 
 /** Only a browser on its first visit hurries: it may lose the network straight after loading. */
 export function loadWhileOnline(): void {
-  if (!isInstalled()) void loadFiles();
+  if (!isInstalled())
+    loadFiles()
+      .then((hasFiles) => (hasFiles ? install() : undefined))
+      .catch(() => {});
 }
 
 /** Loads all that the first screen did not wait for, and tries again on reconnecting. Gives the way to stop. */
 export function loadTheRest(): () => void {
   const cancel = clock.after(HEAD_START_MS, () => void loadEverything());
+  const cancelSounds = clock.after(SOUNDS_AFTER_MS, () => isInstalled() && void prepareSounds().catch(() => {}));
   const stopWatching = watchReconnection(() => void loadEverything());
   return () => {
     cancel();
+    cancelSounds();
     stopWatching();
   };
 }
