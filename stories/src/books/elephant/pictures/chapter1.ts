@@ -24,7 +24,6 @@ import {
   sky,
   sparkle,
   speechBubble,
-  stroke,
   sun,
   thoughtBubble,
   times,
@@ -34,10 +33,10 @@ import {
 import type { ChapterPictures } from '../../book';
 import { auntieHippo } from '../cast/auntie';
 import { ela, spaceEla } from '../cast/ela';
-import { peepingEyes, pinch, spacePinch } from '../cast/pinch';
+import { pinch, spacePinch } from '../cast/pinch';
 import { AHEM, POPS_UP, reactsAt } from '../cues';
 import { elaRocket, emptySpace, gleamingCrumb, tether } from '../scenery/belt';
-import { bag, find, fullBag, heap, rollingPin } from '../scenery/collection';
+import { bag, find, heap, spyglass } from '../scenery/collection';
 import { beach, bedroom, bun, crumbs, kitchen, kitchenWall, shelfOfFinds, table } from '../scenery/home';
 
 const MAP_SUN = { x: 300, y: 215 };
@@ -254,21 +253,27 @@ export const pictures: ChapterPictures = {
       actor(
         'rocket',
         [
-          stroke('M335 300Q400 330 438 300M280 370Q320 420 362 408', COLOURS.wood, 4),
-          peepingEyes({ x: 448, y: 296, scale: 0.7, rotate: -8 }),
-          fullBag({ x: 462, y: 362, scale: 0.75, rotate: -14 }),
-          fullBag({ x: 380, y: 452, scale: 0.62, rotate: -14 }),
-          rollingPin({ x: 150, y: 190, rotate: 62, scale: 0.8 }),
           elaRocket({
-            x: 285,
-            y: 245,
+            x: 215,
+            y: 255,
             scale: 1.3,
-            rotate: 24,
+            rotate: 14,
             flame: true,
             window: heroHead('elephant', { x: 0, y: 2, size: 78, mood: 'laughing', view: 'threeQuarter' }),
           }),
         ],
         { opens: { motion: 'glide', x: -50, y: 130, turn: -14 }, tap: { motion: 'lunge', x: 22, y: -48 } },
+      ),
+      speechBubble({ x: 435, y: 225, width: 200, height: 230, towards: [262, 300], colour: '#F6E3C5' }),
+      spyglass({ x: 478, y: 300, rotate: -80, scale: 0.65 }),
+      bag(
+        { x: 425, y: 315, scale: 0.72 },
+        character(
+          'pinch',
+          pinch,
+          { x: 4, y: 12, scale: 0.92, mood: 'happy', claws: ['up', 'down'], lookAt: [-200, -60] },
+          { opens: { motion: 'leap', x: 30, y: -10, turn: 20, after: 900 }, tap: AHEM, tapped: { mood: 'smug' } },
+        ),
       ),
       cloud({ x: 110, y: 545, scale: 1.5 }),
       cloud({ x: 250, y: 580, scale: 1.2 }),

@@ -4,20 +4,17 @@ import {
   blobPath,
   character,
   COLOURS,
-  crater,
   cycle,
   dots,
-  dottedTrail,
-  earth,
   flat,
   glow,
   hearts,
   ink,
   INK,
   join,
-  moon,
   picture,
   place,
+  porthole,
   questionMark,
   rays,
   sky,
@@ -29,7 +26,7 @@ import {
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { auntieHippo } from '../cast/auntie';
-import { ela, spaceEla } from '../cast/ela';
+import { curledEla, ela, spaceEla } from '../cast/ela';
 import { pinch, spacePinch } from '../cast/pinch';
 import { AHEM, reactsAt } from '../cues';
 import { elaRocket, emptySpace, oddAsteroid, pebble, planetCrumb, tether } from '../scenery/belt';
@@ -61,45 +58,22 @@ const partyHat = join(
   ink.circle(-2, -20, 6, COLOURS.coral, { width: 3 }),
 );
 
-/** A paper asteroid over her helmet, with a slot for her eyes. */
-const disguise = join(
-  ink.path(
-    'M-72 40Q-74-4-34-16Q-6-34 30-20Q76-14 78 36Q88 78 52 104Q8 124-36 108Q-78 90-72 40ZM-20 44Q-26 58-20 72H42Q48 58 42 44Z',
-    COLOURS.stone,
-    { width: 3.5 },
-  ),
-  crater(-36, 14, 15, COLOURS.stone, 0.9),
-  crater(32, 8, 11, COLOURS.stone, 0.9),
-  crater(-42, 80, 9, COLOURS.stone, 0.9),
-  crater(26, 93, 8, COLOURS.stone, 0.9),
-);
-
-interface Hiding extends Pick<HeroOptions, 'x' | 'y' | 'size'> {
-  isPeeking?: boolean;
+/** Ela, making herself small behind the crumb that she holds at arm's length. */
+function behindCrumb(options: Pick<HeroOptions, 'x' | 'y' | 'size' | 'mood'>): string {
+  const { x, y, size } = options;
+  return spaceEla({
+    ...options,
+    pose: 'cower',
+    reachFor: [x + size * 0.6, y - size * 0.25],
+    lookAt: [x + size, y - size * 0.2],
+    holding: planetCrumb(size * 0.04, -size * 0.08, size * 0.08),
+  });
 }
 
-/** Ela, holding the crumb in front of her face. */
-function behindCrumb({ x, y, size, isPeeking }: Hiding): string {
-  const height = isPeeking ? -0.035 : -0.22;
-  const at = (across: number, down: number): Point => [x + across * size, y + down * size];
-  const grip = [at(0.18, height / 2), at(-0.18, height / 2)] as const;
-  return join(
-    spaceEla({ x, y, size, grip, pose: 'float', view: 'front', flip: false, look: 'right', mood: 'excited' }),
-    planetCrumb(...at(0, height), size * 0.175),
-  );
-}
-
-const farSpeck = join(
-  dottedTrail('M-96-26H-34', COLOURS.violet, 4),
-  earth({ x: -116, y: -26, r: 17 }),
-  moon({ x: -22, y: -26, r: 9 }),
-  dottedTrail('M-90 24H112', COLOURS.coral, 4),
-  elaRocket({ x: -116, y: 24, scale: 0.15, rotate: 90 }),
-  pebble(124, 24, 8),
-);
+const FAR_SPECK: Point = [440, 175];
 
 export const pictures: ChapterPictures = {
-  cover: picture(sky(['#1FA9A8', '#176A94']), rays(), behindCrumb({ x: 300, y: 345, size: 430, isPeeking: true })),
+  cover: picture(sky(['#1FA9A8', '#176A94']), rays(), behindCrumb({ x: 275, y: 345, size: 430, mood: 'giggling' })),
   pages: [
     picture(
       bedroom(),
@@ -114,15 +88,15 @@ export const pictures: ChapterPictures = {
       character(
         'ela',
         ela,
-        { x: 160, y: 335, size: 270, pose: 'cower', mood: 'giggling', lookAt: [400, 290], wearing: { head: partyHat } },
+        { x: 170, y: 370, size: 270, pose: 'cower', mood: 'sad', lookAt: [486, 330], wearing: { head: partyHat } },
         {
-          opens: { motion: 'glide', y: 70, after: 1500, ms: 900, sound: 'giggle' },
-          tap: 'wiggle',
-          tapped: { mood: 'shy' },
+          opens: { motion: 'glide', y: 50, after: 1500, ms: 900, sound: 'hum' },
+          tap: 'hold',
+          tapped: { mood: 'wonder' },
         },
       ),
-      heap(3, { x: 225, y: 520, scale: 1.45 }),
-      heap(4, { x: 110, y: 560, scale: 1.35 }),
+      heap(4, { x: 175, y: 548, scale: 1.3 }),
+      heap(3, { x: 70, y: 480, scale: 1.3 }),
       character(
         'auntie',
         auntieHippo,
@@ -199,19 +173,19 @@ export const pictures: ChapterPictures = {
       character(
         'ela',
         behindCrumb,
-        { x: 230, y: 320, size: 370 },
+        { x: 220, y: 320, size: 350, mood: 'straining' },
         {
           opens: { motion: 'squash', after: 300, ms: 500, sound: 'pop' },
-          before: { isPeeking: true },
+          before: { mood: 'excited' },
           tap: 'wiggle',
-          tapped: { isPeeking: true },
+          tapped: { mood: 'curious' },
           pivot: [225, 400],
         },
       ),
       character(
         'pinch',
         spacePinch,
-        { x: 450, y: 490, scale: 0.88, mood: 'talking', claws: ['out', 'down'], lookAt: [240, 240] },
+        { x: 475, y: 400, scale: 0.7, mood: 'talking', claws: ['out', 'down'], lookAt: [240, 240] },
         { idle: 'float', opens: { motion: 'glide', x: 240, ms: 1000 }, tap: AHEM, tapped: { mood: 'smug' } },
       ),
     ),
@@ -220,22 +194,14 @@ export const pictures: ChapterPictures = {
       tether('M610 590Q420 560 385 370'),
       character(
         'ela',
-        spaceEla,
+        curledEla,
+        { x: 385, y: 320, scale: 1.1, rotate: 14, isPeeping: true },
         {
-          x: 375,
-          y: 270,
-          size: 330,
-          pose: 'curl',
-          mood: 'sulking',
-          tilt: 14,
-          lookAt: [130, 330],
-          wearing: { head: disguise },
-        },
-        {
-          opens: { motion: 'glide', turn: 40, ms: 2600 },
+          opens: { motion: 'glide', turn: 140, ms: 2600 },
+          before: { isPeeping: false },
           tap: 'wiggle',
-          tapped: { mood: 'surprised' },
-          pivot: [385, 360],
+          tapped: { isPeeping: false },
+          pivot: [385, 320],
         },
       ),
       character(
@@ -244,36 +210,35 @@ export const pictures: ChapterPictures = {
         { x: 150, y: 470, scale: 0.85, mood: 'smug', claws: ['out', 'up'], lookAt: [360, 280] },
         { idle: 'float', tap: AHEM, tapped: { mood: 'laughing' } },
       ),
-      questionMark({ x: 135, y: 255, rotate: -10 }),
+      questionMark({ x: 120, y: 285, rotate: -10 }),
+      thoughtBubble({ x: 225, y: 130, width: 130, height: 100, towards: [300, 200], content: pebble(0, 0, 32) }),
     ),
     picture(
       emptySpace('deep'),
-      actor(
-        'distance',
-        thoughtBubble({ x: 285, y: 140, width: 330, height: 140, towards: [205, 250], content: farSpeck }),
-        {
-          opens: { motion: 'appear', after: 1500 },
-        },
-      ),
-      actor('speck', [glow(505, 345, 26, COLOURS.gold, 0.9), pebble(505, 345, 5)], {
+      flat.path('M385 298L340 190L490 265Z', COLOURS.ice, { opacity: 0.2 }),
+      porthole(...FAR_SPECK, 92, flat.circle(...FAR_SPECK, 92, '#0B0930')),
+      actor('speck', [glow(...FAR_SPECK, 30, COLOURS.gold, 0.9), pebble(...FAR_SPECK, 7)], {
         opens: { motion: 'dawn', ms: 1000 },
         tap: 'swell',
         pivot: 'middle',
       }),
-      tether('M-10 590Q120 590 165 490'),
-      spyglass({ x: 266, y: 354, rotate: -2 }),
+      tether('M-10 590Q120 590 185 470'),
+      spyglass({ x: 248, y: 326, rotate: -12 }),
       character(
         'ela',
         spaceEla,
         {
-          x: 165,
-          y: 435,
-          size: 270,
+          x: 180,
+          y: 415,
+          size: 290,
           pose: 'float',
-          view: 'side',
+          tilt: -28,
           mood: 'surprised',
-          grip: [262, 440],
-          lookAt: [505, 345],
+          reachFor: [
+            [305, 328],
+            [268, 340],
+          ],
+          lookAt: [400, 300],
         },
         { opens: reactsAt(1200), before: { mood: 'thinking' }, tap: 'hold', tapped: { mood: 'dizzy' } },
       ),

@@ -1,30 +1,33 @@
-import type { HeroOptions } from '../../../heroes';
+import { heroHead, type HeroHeadOptions } from '../../../heroes';
 import {
   actor,
-  asteroid,
   character,
   COLOURS,
+  crater,
   earth,
-  exclamationMark,
   glow,
   ink,
-  join,
   musicNotes,
   picture,
   place,
+  questionMark,
   rays,
+  shadow,
   sky,
-  speedLines,
-  stroke,
+  soundWaves,
+  speechBubble,
+  stars,
+  flat,
   thoughtBubble,
-  tube,
-  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { ela, elaPoints, spaceEla } from '../cast/ela';
+import { auntieHippo } from '../cast/auntie';
+import { ela, spaceEla } from '../cast/ela';
 import { pinch, spacePinch } from '../cast/pinch';
 import { AHEM, reactsAt } from '../cues';
 import {
+  BONE_COLOUR,
+  boneGround,
   crayoned,
   elaRocket,
   emptySpace,
@@ -35,243 +38,288 @@ import {
   tether,
 } from '../scenery/belt';
 import { cabinOfFinds } from '../scenery/cabin';
-import { bag, crayon, drawing, gallery, rollingPin } from '../scenery/collection';
-import { bun } from '../scenery/home';
-
-/** Ela, bearing down on the rolling pin with both hands. */
-function rolling(options: HeroOptions): string {
-  const { hand, otherHand } = elaPoints(options);
-  const middle = { x: (hand[0] + otherHand[0]) / 2 + 26, y: (hand[1] + otherHand[1]) / 2 + 22 };
-  return rollingPin({ ...middle, pivot: [75, 0], rotate: -32, scale: 1.05 }) + spaceEla(options);
-}
-
-const boneIntoBun = join(
-  oddAsteroid('bone', { x: -52, scale: 0.36, rotate: -20 }),
-  stroke('M-4 0H24M14-10L26 0L14 10', COLOURS.coral),
-  bun({ x: 60, scale: 1.15 }),
-);
-
-const sandwich = join(ink.path('M-34-8L10-30L6 18Z', '#FFE2A8', { width: 3 }), stroke('M-30-4L4 20', COLOURS.green, 5));
-
-const picnic = join(
-  ink.path('M-84-14H84L108 24H-108Z', COLOURS.white, { width: 4 }),
-  stroke('M-56-11L-72 21M0-11V21M56-11L72 21M-92 4H92', COLOURS.coral, 9, { opacity: 0.6 }),
-  ink.rect(66, -48, 26, 54, COLOURS.teal, { radius: 7, width: 3.5 }),
-  [
-    [-84, 6],
-    [-68, 10],
-    [-76, -4],
-  ].map(([x, y]) => ink.circle(x!, y!, 8, COLOURS.violet, { width: 3 })),
-);
+import { bag, crayon, drawing, gallery } from '../scenery/collection';
+import { bun, kitchenWall, table } from '../scenery/home';
+import { AERIAL, giantDog, MARKET_STALL, radio, sofa } from '../scenery/radio';
 
 const bonePortrait = crayoned('bone', { scale: 0.66, rotate: -14 });
-
-const ROPE_PEG: Point = [205, 488];
+const peanutPortrait = crayoned('peanut', { scale: 0.68, rotate: -12 });
 
 export const pictures: ChapterPictures = {
   cover: picture(
     sky(['#7A5AD6', '#43309C']),
     rays(),
-    oddAsteroid('bone', { x: 300, y: 475, scale: 2.6, rotate: -4 }),
-    spaceEla({
-      x: 275,
-      y: 270,
-      size: 350,
-      pose: 'wave',
-      mood: 'determined',
-      lookAt: [500, 420],
-      holding: rollingPin({ rotate: -62 }),
-    }),
+    drawing(bonePortrait, { x: 440, y: 265, scale: 1.45, rotate: 8 }),
+    ela({ x: 185, y: 335, size: 420, pose: 'float', mood: 'excited', reachFor: [370, 360], lookAt: [440, 265] }),
   ),
   pages: [
     picture(
       emptySpace('teal', 2),
-      actor('bone', oddAsteroid('bone', { x: 385, y: 195, scale: 1.85, rotate: 22 }), {
-        idle: 'float',
-        tap: { motion: 'swing', turn: 5 },
-        pivot: 'middle',
+      oddAsteroid('bone', { x: 300, y: 425, scale: 2.6, rotate: -8 }),
+      elaRocket({ x: 345, y: 356, scale: 0.2, rotate: -10 }),
+      actor('speck', [bag({ x: 297, y: 388, scale: 0.11 }), spaceEla({ x: 272, y: 375, size: 34, pose: 'cheer' })], {
+        opens: { motion: 'fall', y: -70, ms: 1400 },
       }),
-      elaRocket({ x: 425, y: 128, scale: 0.09, rotate: 100 }),
       actor(
-        'plan',
-        thoughtBubble({ x: 395, y: 435, width: 220, height: 110, towards: [262, 385], content: boneIntoBun }),
-        {
-          opens: { motion: 'appear', after: 900 },
-          pivot: 'left',
-        },
+        'close-up',
+        [
+          speechBubble({ x: 275, y: 175, width: 330, height: 205, towards: [272, 345], colour: '#1B6E78' }),
+          bag({ x: 362, y: 228, scale: 0.65, rotate: 8 }),
+          character(
+            'ela',
+            (options: HeroHeadOptions) => heroHead('elephant', options),
+            { x: 220, y: 184, size: 150, helmet: true, mood: 'singing', lookAt: [400, 230] },
+            { tap: 'wiggle', tapped: { mood: 'excited' } },
+          ),
+        ],
+        { opens: { motion: 'appear', after: 1400 } },
       ),
-      tether('M-10 580Q110 590 150 470'),
-      character(
-        'ela',
-        spaceEla,
-        { x: 155, y: 425, size: 250, pose: 'float', mood: 'determined', pointAt: [385, 240] },
-        { opens: reactsAt(900), before: { mood: 'thinking' }, tap: 'hop', tapped: { mood: 'excited' } },
-      ),
+      musicNotes({ x: 425, y: 200, scale: 0.6 }),
     ),
     picture(
       emptySpace('plum', 6),
-      tether('M-10 330Q120 440 255 400'),
-      oddAsteroid('bone', { x: 245, y: 528, scale: 3.7 }),
+      boneGround(420),
+      shadow(165, 512, 170),
+      actor('hat', bag({ x: 340, y: 292, rotate: 180, scale: 0.95 }), {
+        opens: { motion: 'fall', y: -50, turn: -10, after: 300 },
+        tap: 'squash',
+      }),
+      ink.path('M255 505Q286 475 282 408Q340 384 398 408Q394 475 425 505', BONE_COLOUR),
+      crater(350, 455, 15, BONE_COLOUR, 0.9),
+      tether('M-10 470Q70 490 150 430'),
       character(
         'ela',
-        rolling,
+        spaceEla,
         {
-          x: 282,
-          y: 340,
-          size: 290,
-          pose: 'push',
+          x: 170,
+          y: 372,
+          size: 280,
+          pose: 'pull',
           mood: 'straining',
           reachFor: [
-            [450, 430],
-            [400, 470],
+            [285, 395],
+            [275, 415],
           ],
+          lookAt: [340, 340],
         },
-        { opens: { motion: 'swing', x: 12, turn: 3, sound: 'patter' }, tap: 'shiver', tapped: { mood: 'curious' } },
+        { opens: { motion: 'shiver', after: 900 }, tap: 'shiver', tapped: { mood: 'grumpy' } },
       ),
+      shadow(480, 530, 100),
       character(
         'pinch',
         spacePinch,
-        { x: 502, y: 345, scale: 0.6, rotate: -10, mood: 'talking', lookAt: [300, 440] },
+        { x: 480, y: 508, scale: 0.62, mood: 'talking', claws: ['up', 'down'], lookAt: [340, 330] },
         { tap: AHEM, tapped: { mood: 'smug' } },
       ),
     ),
     picture(
-      emptySpace('blue', 3),
-      glow(350, 190, 230, COLOURS.coral, 0.6),
-      oddAsteroid('bone', { x: 270, y: 525, scale: 3 }),
-      actor('streaks', speedLines({ x: 318, y: 368, rotate: -62, length: 80, spread: 50 }), {
-        opens: { motion: 'dawn', after: 1400, ms: 800, sound: null },
+      cabinOfFinds('#F6E3C5', {
+        x: 135,
+        y: 160,
+        r: 62,
+        view: oddAsteroid('bone', { x: 135, y: 160, scale: 0.52, rotate: -20 }),
       }),
-      actor('rope', tether(`M${ROPE_PEG}L320 260`), {
-        opens: { motion: 'glide', scale: 0.3, after: 500, sound: null },
-        pivot: ROPE_PEG,
-      }),
-      tube(`M${ROPE_PEG}m-3-12l6 22`, COLOURS.coral, 8, 3.5),
+      actor(
+        'dog',
+        speechBubble({
+          x: 385,
+          y: 195,
+          width: 320,
+          height: 260,
+          towards: [410, 420],
+          colour: '#DFF4FF',
+          content: [
+            giantDog({ x: 42, y: 88, scale: 0.95 }),
+            auntieHippo({ x: -98, y: 50, scale: 0.3, mood: 'puzzled', lookAt: [40, -60] }),
+          ],
+        }),
+        { opens: { motion: 'appear', after: 1300 }, tap: 'shiver' },
+      ),
+      actor('radio', radio({ x: 405, y: 510, rotate: 5 }), { idle: 'float', tap: AHEM }),
       character(
         'ela',
-        spaceEla,
-        { x: 330, y: 220, size: 230, pose: 'stomp', mood: 'shouting', tilt: 24, lookAt: [420, 480] },
+        ela,
+        { x: 175, y: 395, size: 270, pose: 'float', mood: 'surprised', reachFor: [340, 460], lookAt: [400, 260] },
         {
-          opens: { motion: 'glide', x: -88, y: 156, turn: -24, after: 500, sound: 'boing' },
-          tap: 'shiver',
-          tapped: { mood: 'surprised' },
-          pivot: [320, 260],
+          idle: 'float',
+          opens: reactsAt(1600),
+          before: { mood: 'talking', lookAt: [400, 460] },
+          tap: 'wiggle',
+          tapped: { mood: 'giggling' },
         },
-      ),
-      character(
-        'pinch',
-        spacePinch,
-        { x: 485, y: 378, scale: 0.52, mood: 'surprised', lookAt: [345, 220] },
-        { opens: reactsAt(800), before: { mood: 'dry' }, tap: AHEM },
       ),
     ),
     picture(
-      emptySpace('deep', 6),
-      character(
-        'ela',
-        (options: HeroOptions) => tether('M205 250C110 320 280 370 215 430S260 500 250 552') + spaceEla(options),
-        { x: 210, y: 215, size: 240, pose: 'foldArms', mood: 'grumpy', tilt: -12, lookAt: [390, 420] },
-        {
-          idle: undefined,
-          opens: { motion: 'glide', y: -60, ms: 4800, sound: 'hum' },
-          tap: 'hold',
-          tapped: { mood: 'sulking' },
-        },
+      kitchenWall(),
+      actor(
+        'finds',
+        speechBubble({
+          x: 160,
+          y: 255,
+          width: 215,
+          height: 270,
+          towards: [150, 425],
+          colour: '#1D1760',
+          content: [
+            stars({ x: -70, y: -90, width: 140, height: 180, count: 12 }),
+            oddAsteroid('potato', { y: -62, scale: 0.75, rotate: -12 }),
+            oddAsteroid('peanut', { y: 62, scale: 0.75, rotate: 12 }),
+            elaRocket({ x: 50, y: 2, scale: 0.13, rotate: 80 }),
+          ],
+        }),
+        { opens: 'appear', tap: 'wiggle' },
       ),
-      oddAsteroid('bone', { x: 320, y: 530, scale: 3.7 }),
-      place(picnic, { x: 345, y: 500, scale: 1.05 }),
       character(
-        'pinch',
-        spacePinch,
+        'auntie',
+        auntieHippo,
+        { x: 430, y: 600, scale: 0.92, mood: 'talking', lookAt: [160, 440], hands: [[320, 490]] },
+        { opens: reactsAt(1400), before: { mood: 'puzzled' }, tap: 'wiggle', tapped: { mood: 'laughing' } },
+      ),
+      table(500),
+      radio({ x: 160, y: 518 }),
+      [290, 350, 410].map((x) => bun({ x, y: 520 })),
+      actor(
+        'market',
+        thoughtBubble({ x: 410, y: 150, width: 230, height: 180, towards: [492, 290], content: MARKET_STALL }),
         {
-          x: 348,
-          y: 478,
-          scale: 0.8,
-          mood: 'happy',
-          claws: ['up', 'down'],
-          holding: place(sandwich, { x: 4, y: -26, scale: 0.95, rotate: 30 }),
-          lookAt: [190, 220],
+          opens: { motion: 'appear', after: 1400 },
+          tap: 'hop',
         },
-        { tap: 'squash', tapped: { mood: 'laughing' } },
       ),
     ),
     picture(
       emptySpace('teal', 6),
-      rays({ x: 170, y: 420, colour: COLOURS.gold }),
-      thoughtBubble({ x: 330, y: 180, width: 400, height: 220, towards: [285, 325] }),
-      actor('planet', place([earth({ r: 58 }), pullArrows(64, 1)], { x: 255, y: 180 }), {
+      speechBubble({ x: 350, y: 180, width: 370, height: 235, towards: [268, 345] }),
+      actor('planet', place([earth({ r: 58 }), pullArrows(62, 0.9)], { x: 283, y: 180 }), {
         opens: { motion: 'squash', after: 900, ms: 1200 },
-        before: place([asteroid({ r: 60, lumpiness: 0.4, colour: COLOURS.blue }), pullArrows(64, 1)], {
-          x: 255,
-          y: 180,
-        }),
         tap: 'squash',
         pivot: 'middle',
       }),
-      actor('bone', place([oddAsteroid('bone', { scale: 0.36 }), pullArrows(42, 0.38)], { x: 440, y: 180 }), {
-        tap: 'shiver',
-      }),
-      character(
-        'ela',
-        spaceEla,
-        { x: 185, y: 490, size: 300, pose: 'float', mood: 'wonder', pointAt: [380, 380], lookAt: [330, 230] },
-        { opens: reactsAt(2100), before: { mood: 'thinking' }, tap: 'hop', tapped: { mood: 'excited' } },
+      actor(
+        'little worlds',
+        (['bone', 'peanut', 'potato'] as const).map((shape, i) =>
+          oddAsteroid(shape, { x: i === 1 ? 465 : 438, y: 125 + i * 55, scale: 0.38, rotate: i * 20 - 20 }),
+        ),
+        { opens: { motion: 'appear', after: 2000 }, tap: 'wiggle', pivot: 'middle' },
       ),
-      actor('idea', exclamationMark({ x: 400, y: 400, rotate: 14, scale: 1.3 }), {
-        opens: { motion: 'appear', after: 2100 },
+      speechBubble({
+        x: 95,
+        y: 205,
+        width: 115,
+        height: 90,
+        towards: [160, 272],
+        colour: '#FFF3CF',
+        content: [bun({ x: -14 }), questionMark({ x: 28, scale: 0.55 })],
       }),
-    ),
-    picture(
-      emptySpace('plum', 7),
-      glow(280, 330, 300, COLOURS.gold, 0.5),
-      oddAsteroid('bone', { x: 300, y: 435, scale: 3.7 }),
       character(
         'ela',
         spaceEla,
-        { x: 305, y: 258, size: 265, pose: 'lie', view: 'threeQuarter', mood: 'calm', tilt: 12 },
-        {
-          opens: { motion: 'glide', x: -70, y: -130, turn: -10, ms: 2400, sound: 'hum' },
-          before: { mood: 'worried' },
-          tap: { motion: 'swing', turn: 3 },
-          tapped: { mood: 'giggling' },
-          pivot: [290, 200],
-        },
+        { x: 180, y: 465, size: 250, pose: 'shrug', mood: 'talking', lookAt: [400, 330], wearing: { helmet: AERIAL } },
+        { opens: reactsAt(900), before: { mood: 'cross' }, tap: 'shiver', tapped: { mood: 'grumpy' } },
       ),
       character(
         'pinch',
         spacePinch,
-        { x: 498, y: 272, scale: 0.6, rotate: -24, mood: 'smug', lookAt: [220, 330] },
-        { tap: AHEM, tapped: { mood: 'talking' } },
+        { x: 440, y: 490, scale: 0.75, claws: ['eye', 'down'], lookAt: [190, 420] },
+        { idle: 'float', tap: AHEM, tapped: { mood: 'smug' } },
+      ),
+    ),
+    picture(
+      cabinOfFinds('#D9D0F7', {
+        x: 440,
+        y: 165,
+        r: 70,
+        view: oddAsteroid('peanut', { x: 440, y: 165, scale: 0.62, rotate: 62 }),
+      }),
+      radio({ x: 135, y: 520, scale: 0.8, rotate: -6 }),
+      soundWaves({ x: 180, y: 490, gap: 10, count: 2, colour: COLOURS.violet }),
+      questionMark({ x: 110, y: 405, scale: 0.8, colour: COLOURS.violet }),
+      actor(
+        'peanut',
+        [
+          place(
+            flat.path('M-4-36C20-62 96-56 96 0S24 62-4 38C-30 60-94 54-94 0S-28-58-4-36Z', '#F5D9B4', {
+              stroke: COLOURS.wood,
+              width: 2.5,
+              dash: '4 6',
+            }),
+            { x: 245, y: 275, scale: 1.95, rotate: 232 },
+          ),
+          character(
+            'ela',
+            ela,
+            { x: 228, y: 248, size: 290, pose: 'curl', mood: 'straining', tilt: -28 },
+            { tap: 'hold', tapped: { mood: 'embarrassed' } },
+          ),
+        ],
+        { idle: 'float', opens: { motion: 'spin', after: 300 }, pivot: 'middle' },
+      ),
+      character(
+        'pinch',
+        pinch,
+        {
+          x: 460,
+          y: 490,
+          scale: 0.85,
+          mood: 'talking',
+          claws: ['up', 'down'],
+          lookAt: [240, 280],
+          holding: crayon({ y: -30, rotate: -15, scale: 1.2 }, COLOURS.coral),
+        },
+        { opens: { motion: 'glide', x: 200, after: 1500, ms: 1000 }, tap: AHEM, tapped: { mood: 'smug' } },
       ),
     ),
     picture(
       emptySpace('blue', 6),
-      actor('bone', oddAsteroid('bone', { x: 420, y: 160, scale: 1.15, rotate: 12 }), {
-        idle: 'float',
-        tap: { motion: 'swing', turn: 6 },
-        pivot: 'middle',
-      }),
-      tether('M-10 560Q120 570 168 425'),
+      glow(420, 420, 200, COLOURS.gold, 0.5),
+      oddAsteroid('peanut', { x: 140, y: 125, scale: 0.85, rotate: -12 }),
+      tether('M-10 580Q120 590 165 470'),
       character(
         'ela',
         spaceEla,
         {
-          x: 175,
-          y: 370,
-          size: 290,
+          x: 170,
+          y: 420,
+          size: 270,
           pose: 'float',
-          mood: 'singing',
-          lookAt: [410, 350],
-          reachFor: [320, 400],
+          mood: 'excited',
+          lookAt: [410, 390],
+          reachFor: [320, 440],
+          wearing: { helmet: AERIAL },
           holding: crayon({ y: -14, rotate: 25 }, COLOURS.coral),
         },
-        { tap: 'wiggle', tapped: { mood: 'proud' } },
+        { tap: 'wiggle', tapped: { mood: 'singing' } },
       ),
-      musicNotes({ x: 110, y: 130, scale: 0.7 }),
+      actor(
+        'sofa',
+        speechBubble({
+          x: 390,
+          y: 170,
+          width: 290,
+          height: 200,
+          towards: [205, 215],
+          colour: '#FFF3CF',
+          content: [
+            sofa({ x: 50, y: 58, scale: 0.62 }),
+            auntieHippo({
+              x: -62,
+              y: 70,
+              scale: 0.4,
+              mood: 'puzzled',
+              lookAt: [60, 0],
+              hands: [
+                [-6, 0],
+                [-12, 16],
+              ],
+            }),
+          ],
+        }),
+        { opens: { motion: 'appear', after: 2200 }, tap: 'shiver', pivot: 'left' },
+      ),
       bag(
-        { x: 420, y: 545, rotate: 6 },
-        actor('drawing', drawing(bonePortrait, { y: -46, scale: 0.72, rotate: -4 }), {
-          opens: { motion: 'leap', x: -20, y: -62, turn: -8, after: 700 },
+        { x: 420, y: 555, rotate: 6 },
+        actor('drawing', drawing(peanutPortrait, { y: -46, scale: 0.72, rotate: -4 }), {
+          opens: { motion: 'leap', x: -20, y: -62, turn: -8, after: 500 },
           tap: 'hop',
         }),
       ),

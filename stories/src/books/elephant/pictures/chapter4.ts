@@ -88,10 +88,10 @@ export const pictures: ChapterPictures = {
     ),
     picture(
       emptySpace('plum', 3),
-      dottedTrail('M250 95Q450 110 492 300'),
+      dottedTrail('M250 95Q470 110 505 330'),
       actor(
         'moon',
-        [littleMoon(496, 390, 40), spacePinch({ x: 500, y: 346, mood: 'asleep', scale: 0.34, rotate: 12 })],
+        [littleMoon(500, 410, 44), spacePinch({ x: 504, y: 360, mood: 'asleep', scale: 0.34, rotate: 12 })],
         {
           opens: { motion: 'glide', x: -60, y: -220, turn: -25, ms: 4000, sound: null },
           tap: { motion: 'wiggle', sound: 'hum' },
@@ -198,15 +198,15 @@ export const pictures: ChapterPictures = {
       actor(
         'moon',
         [
-          littleMoon(180, 365, 88),
+          littleMoon(180, 305, 76),
           character(
             'pinch',
             spacePinch,
-            { x: 180, y: 267, scale: 0.8, rotate: -6, mood: 'talking', claws: ['up', 'down'], lookAt: [420, 330] },
+            { x: 180, y: 217, scale: 0.8, rotate: -6, mood: 'talking', claws: ['up', 'down'], lookAt: [420, 330] },
             { opens: reactsAt(2800), before: { mood: 'asleep' }, tap: AHEM, tapped: { mood: 'happy' } },
           ),
         ],
-        { opens: { motion: 'glide', x: -10, y: 290, ms: 3000, sound: 'twinkle' } },
+        { opens: { motion: 'glide', x: -10, y: 350, ms: 3000, sound: 'twinkle' } },
       ),
       parentGround(400),
       shadow(420, 535, 170),
@@ -231,33 +231,33 @@ export const pictures: ChapterPictures = {
         'hug',
         [
           character(
+            'pinch',
+            spacePinch,
+            { x: 345, y: 452, scale: 0.8, rotate: 8, mood: 'shy', claws: ['up', 'up'], lookAt: [220, 260] },
+            { tap: 'hold', tapped: { mood: 'laughing' } },
+          ),
+          character(
             'ela',
             spaceEla,
             {
-              x: 190,
+              x: 200,
               y: 350,
               size: 340,
               pose: 'float',
               mood: 'calm',
-              tilt: 12,
+              tilt: 6,
               reachFor: [
-                [350, 440],
-                [330, 480],
+                [335, 340],
+                [315, 475],
               ],
-              lookAt: [380, 380],
+              lookAt: [340, 400],
             },
             { tap: 'hold', tapped: { mood: 'laughing' } },
-          ),
-          character(
-            'pinch',
-            spacePinch,
-            { x: 400, y: 455, scale: 0.9, rotate: -10, mood: 'shy', claws: ['out', 'up'], lookAt: [240, 290] },
-            { tap: 'wiggle', tapped: { mood: 'laughing' } },
           ),
         ],
         { idle: 'float' },
       ),
-      hearts({ x: 480, y: 335, scale: 0.8 }),
+      hearts({ x: 460, y: 380, scale: 0.8 }),
     ),
   ],
 };

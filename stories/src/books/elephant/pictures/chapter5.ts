@@ -62,7 +62,8 @@ function ladenRocket(mood: HeroOptions['mood']): string {
       scale: 1.6,
       window: [
         flat.circle(0, 0, 40, COLOURS.paper),
-        heroHead('elephant', { x: 0, y: 2, size: 76, mood, lookAt: [60, 70] }),
+        heroHead('elephant', { x: -9, y: -4, size: 62, mood, lookAt: [60, 70] }),
+        bag({ x: 17, y: 46, scale: 0.24 }, peepingEyes({ y: 6, scale: 1.3 })),
       ],
     }),
     tube('M176 174Q300 214 424 174M126 312Q300 400 474 312', COLOURS.wood, 4, 2.5),
@@ -164,12 +165,15 @@ export const pictures: ChapterPictures = {
         },
         { opens: reactsAt(1700), before: { mood: 'determined' }, tap: 'wiggle', tapped: { mood: 'giggling' } },
       ),
-      shadow(465, 522, 100),
-      character(
-        'pinch',
-        spacePinch,
-        { x: 465, y: 500, scale: 0.64, mood: 'talking', lookAt: [200, 400] },
-        { tap: AHEM, tapped: { mood: 'smug' } },
+      shadow(465, 548, 120),
+      bag(
+        { x: 465, y: 548, scale: 0.68 },
+        character(
+          'pinch',
+          spacePinch,
+          { x: 0, y: -2, scale: 0.85, mood: 'talking', lookAt: [-300, -40] },
+          { opens: { motion: 'leap', x: -120, y: 60, after: 1800 }, tap: AHEM, tapped: { mood: 'asleep' } },
+        ),
       ),
     ),
     picture(
@@ -244,7 +248,7 @@ export const pictures: ChapterPictures = {
       saltDrift({ x: 520, y: 420, scale: 0.7 }),
       shadow(255, 532, 290),
       bag(
-        { x: 345, y: 500, scale: 0.92, rotate: 14 },
+        { x: 312, y: 518, scale: 0.92, rotate: 24 },
         character(
           'pinch',
           spacePinch,
@@ -262,8 +266,8 @@ export const pictures: ChapterPictures = {
           mood: 'calm',
           tilt: 3,
           reachFor: [
-            [345, 430],
-            [310, 470],
+            [365, 425],
+            [300, 490],
           ],
           lookAt: [380, 330],
         },
@@ -292,10 +296,10 @@ export const pictures: ChapterPictures = {
           mood: 'talking',
           lookAt: [170, 340],
           hands: [
-            [305, 440],
+            [300, 442],
             [520, 372],
           ],
-          holding: [birthdayCake({ x: 300, y: 424, scale: 0.8 }), gleamingCrumb(516, 335, 32)],
+          holding: [birthdayCake({ x: 298, y: 430, scale: 0.8 }), gleamingCrumb(516, 335, 32)],
         },
         { opens: { motion: 'walk', x: 190, ms: 1500 }, tap: 'wiggle', tapped: { mood: 'laughing' } },
       ),

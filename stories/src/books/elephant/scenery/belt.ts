@@ -62,6 +62,8 @@ export function oddAsteroid(shape: keyof typeof SHAPES, at: Placement = {}): str
   );
 }
 
+export const BONE_COLOUR = SHAPES.bone.colour;
+
 const CRAYONS = {
   bone: COLOURS.orange,
   potato: COLOURS.wood,
@@ -98,6 +100,16 @@ export function parentGround(y: number): string {
       linear([PARENT_ROCK, darken(PARENT_ROCK, 0.45)]),
     ),
     craters({ y: y + 80, height: 70, count: 4, colour: darken(PARENT_ROCK, 0.12), seed: y }),
+  );
+}
+
+/** A stretch of the bone's ground, from `y` down, with one of its ends rising far off. */
+export function boneGround(y: number): string {
+  const { colour } = SHAPES.bone;
+  return join(
+    flat.path(`M250 ${y + 20}C290 ${y - 250} 560 ${y - 290} 620 ${y - 190}V600Z`, darken(colour, 0.45)),
+    ink.path(`M-20 ${y - 20}Q300 ${y + 30} 620 ${y - 20}V720H-20Z`, linear([colour, darken(colour, 0.35)])),
+    craters({ y: y + 110, height: 40, count: 3, colour, seed: y }),
   );
 }
 

@@ -12,7 +12,6 @@ import {
   randomFrom,
   stroke,
   times,
-  tube,
 } from '../../../kit';
 import type { Fragment, Placement, Point } from '../../../kit';
 
@@ -111,18 +110,12 @@ export function fullBag(at: Placement): string {
   );
 }
 
-/** Held by a handle at x,y, and 150 long. */
-export function rollingPin(at: Placement): string {
-  return place([tube('M0 0H150', COLOURS.wood, 9, 4), ink.rect(24, -17, 102, 34, '#F2C488', { radius: 12 })], at);
-}
-
-/** Its eyepiece is at x,y, its handle ends 85 below, and it looks 140 to the right. */
+/** Its eyepiece is at x,y, and it looks 140 to the right. */
 export function spyglass(at: Placement): string {
   return place(
     [
-      tube('M50 0Q44 60 0 85', COLOURS.steel, 7, 3.5),
       ink.rect(0, -9, 46, 18, COLOURS.gold, { radius: 4, width: 4 }),
-      ink.path('M40-13L128-20V20L40 13Z', COLOURS.coral, { width: 4 }),
+      ink.path('M20-13L128-20V20L20 13Z', COLOURS.coral, { width: 4 }),
       ink.rect(122, -24, 18, 48, COLOURS.gold, { radius: 6, width: 4 }),
     ],
     at,
