@@ -101,5 +101,17 @@ export function livingNuka(options: NukaOptions, directions: CharacterDirections
 }
 
 export function nukaFromBehind(at: Placement): string {
-  return place([ink.ellipse(0, 112, 58, 70, JUMPER), place(BOW, { flip: true }), SKULL], at);
+  return place(
+    [
+      tube('M-20 120V165M20 120V165', FUR, 22),
+      tube('M28 76L74 48M-28 76L-74 48', JUMPER, 19),
+      ink.circle(-78, 44, 13, FUR),
+      ink.circle(78, 44, 13, COLOURS.coral),
+      ink.path('M-30 46Q-52 90-44 132Q0 146 44 132Q52 90 30 46Z', JUMPER),
+      ink.circle(0, 136, 12, FUR),
+      SKULL,
+      BOW,
+    ],
+    at,
+  );
 }

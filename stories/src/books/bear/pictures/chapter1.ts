@@ -49,11 +49,16 @@ function smilingSun({ mood = 'calm', ...globe }: { x: number; y: number; r: numb
   return sun({ ...globe, face: simpleFace({ mood, scale: 1.4 }) });
 }
 
+/** Low, red and dim, with its face above the horizon that cuts it in half. */
+function settingSun({ mood = 'calm', x, y, r }: Parameters<typeof smilingSun>[0]): string {
+  return ink.circle(x, y, r, '#F4644E') + simpleFace({ mood, x, y: y - r * 0.55, scale: r / 95 });
+}
+
 const cover = picture(
   sky(SUNSET),
-  smilingSun({ x: 445, y: 215, r: 100 }),
+  settingSun({ x: 455, y: 445, r: 135 }),
   ground({ y: 450, colour: '#4E9A6B' }),
-  bo({ x: 205, y: 570, size: 360, pose: 'run', mood: 'calling', reachFor: [430, 330], lookAt: [430, 240] }),
+  bo({ x: 175, y: 570, size: 360, pose: 'run', mood: 'calling', reachFor: [430, 430], lookAt: [450, 370] }),
 );
 
 const wideAwake = picture(
@@ -93,10 +98,10 @@ const chase = picture(
   cloud({ x: 170, y: 130, colour: '#FFD3C4' }),
   character(
     'sun',
-    smilingSun,
-    { x: 485, y: 275, r: 62 },
+    settingSun,
+    { x: 490, y: 322, r: 68 },
     {
-      opens: { motion: 'glide', y: -100, ms: 3200, sound: null },
+      opens: { motion: 'glide', y: -25, ms: 3200, sound: null },
       tap: 'swell',
       tapped: { mood: 'sleepy' },
       pivot: 'middle',
@@ -127,7 +132,7 @@ const hilltop = picture(
   dottedTrail('M10 540Q90 490 150 560Q200 480 260 440'),
   wagon({ x: 105, y: 503, scale: 0.62, rotate: 6 }, [180, 500]),
   livingBo(
-    { x: 290, y: 422, size: 270, pose: 'reach', view: 'side', mood: 'sad', reachFor: [470, 330], lookAt: [470, 440] },
+    { x: 290, y: 443, size: 270, pose: 'reach', view: 'side', mood: 'sad', reachFor: [470, 330], lookAt: [470, 440] },
     {
       opens: { motion: 'swing', turn: 4, ms: 2600, sound: null },
       before: { mood: 'calling' },

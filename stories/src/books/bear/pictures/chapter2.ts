@@ -38,7 +38,7 @@ import {
   nightSky,
   tufts,
 } from '../scenery/outdoors';
-import { jar, lamp, net, NET_ON_HEAD, smallerAndSmaller } from '../scenery/props';
+import { jar, lamp, net, NET_ON_HEAD } from '../scenery/props';
 import { brightStars } from '../scenery/starPictures';
 
 const cover = picture(
@@ -199,7 +199,16 @@ const shrinking = picture(
   longPath(),
   actor(
     'sizes',
-    [dottedTrail('M150 190Q380 150 470 265', COLOURS.lilac, 4), smallerAndSmaller([250, 125], [355, 150], [432, 190])],
+    [
+      dottedTrail('M150 190Q380 150 470 265', COLOURS.lilac, 4),
+      (
+        [
+          [250, 120, 0.75],
+          [350, 165, 0.45],
+          [425, 210, 0.26],
+        ] as const
+      ).map(([x, y, scale]) => lamp({ x, y, scale })),
+    ],
     { opens: { motion: 'dawn', after: 2200, sound: null } },
   ),
   actor('flit', lampInFlight({ x: 480, y: 278, scale: 0.18 }), {

@@ -123,34 +123,34 @@ const drawing = picture(
 const shoo = picture(
   nightSky(33, 40, 'plum'),
   meadow(480),
-  logHouse({ x: 560, y: 510, scale: 0.75 }),
+  logHouse({ x: 30, y: 510, scale: 0.75 }),
   place([actor('monster', TOOTHY, { idle: 'breathe', tap: 'wiggle', pivot: 'middle' }), dipper(false, {})], {
     x: 260,
     y: 165,
     scale: 1.1,
     rotate: 6,
   }),
-  livingPillow({ x: 165, y: 510, scale: 0.5, rotate: 8 }),
+  livingPillow({ x: 440, y: 510, scale: 0.5, rotate: 8 }),
   boOnTheMove(
     {
-      x: 335,
+      x: 235,
       y: 560,
       size: 240,
       pose: 'cower',
       view: 'threeQuarter',
       mood: 'calling',
-      pointAt: [200, 300],
-      lookAt: [270, 220],
+      pointAt: [400, 290],
+      lookAt: [385, 210],
       wearing: PAN_HAT,
     },
     {
-      opens: { motion: 'walk', x: 190, y: -10 },
+      opens: { motion: 'walk', x: -170, y: -10 },
       before: { pose: 'stomp', mood: 'determined' },
       tap: 'shiver',
       tapped: { mood: 'scared' },
     },
   ),
-  actor('squeak', soundWaves({ x: 262, y: 375, scale: 0.4, rotate: 225, count: 2 }), {
+  actor('squeak', soundWaves({ x: 318, y: 365, scale: 0.4, rotate: -55, count: 2 }), {
     opens: { motion: 'appear', after: 1900 },
   }),
 );

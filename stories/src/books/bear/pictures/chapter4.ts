@@ -29,6 +29,7 @@ import { bo, boOnGround, boOnTheMove, boPoints, pillow } from '../cast/bo';
 import { flyingFlit, perchedFlit } from '../cast/flit';
 import { letter } from '../cast/goose';
 import { nukaHead } from '../cast/nuka';
+import { livingPapa } from '../cast/papa';
 import { forest, logHouse, nightBubble, POLAR_SKY, SNOW, snowfield, snowyFir } from '../scenery/outdoors';
 import { lamp, LAMPLIGHT, sled } from '../scenery/props';
 import { AS_LINES, brightStars, dipper, northStar, POINTER, POLE, starTrails } from '../scenery/starPictures';
@@ -44,12 +45,12 @@ function polarNight(seed: Seed, count = 60): string {
 /** The sled's load when Flit is in bed on it. */
 function tuckedIn(mood: FaceMood, tapped: FaceMood): string {
   return join(
-    pillow({ x: -36, y: -84, scale: 0.72, rotate: -14 }),
+    pillow({ x: -36, y: -78, scale: 0.66, rotate: 6 }),
     perchedFlit(
-      { x: 22, y: -108, scale: 0.56, mood, lookAt: [150, -150] },
+      { x: -10, y: -92, scale: 0.52, rotate: -58, mood, lookAt: [150, -250] },
       { tap: 'shiver', tapped: { mood: tapped } },
     ),
-    ink.path('M-18-44Q-18-88 30-82Q80-88 80-44Z', '#E8607A'),
+    ink.path('M-8-44Q-2-80 24-96Q80-92 80-44Z', '#E8607A'),
   );
 }
 
@@ -69,19 +70,19 @@ const packing = picture(
   sky('dusk'),
   forest(420, '#6B4A94', 90),
   ground({ y: 430, colour: '#F3D9EC' }),
-  snowyFir(545, 450, 1.1),
+  livingPapa({ x: 445, y: 262, scale: 1.12, mood: 'happy', lookAt: [200, 330] }),
   actor(
     'nuka',
     thoughtBubble({
-      x: 400,
-      y: 175,
-      width: 200,
-      height: 160,
-      towards: [335, 325],
+      x: 275,
+      y: 140,
+      width: 170,
+      height: 135,
+      towards: [315, 300],
       colour: '#34459A',
       content: [
-        sparkles({ x: -80, y: -55, width: 160, height: 110 }),
-        nukaHead({ y: 6, mood: 'worried', scale: 0.9, lookAt: [-200, 100] }),
+        sparkles({ x: -65, y: -45, width: 130, height: 90 }),
+        nukaHead({ y: 6, mood: 'worried', scale: 0.75, lookAt: [-200, 100] }),
       ],
     }),
     { opens: 'appear', tap: 'shiver' },
@@ -128,13 +129,14 @@ const choosing = picture(
     tap: 'swell',
     pivot: 'middle',
   }),
+  livingPapa({ x: 125, y: 265, scale: 1.05, mood: 'happy', lookAt: [320, 340] }),
   sled(LUGGAGE, { x: 120, y: 545, scale: 0.85 }, boPoints(leader).otherHand),
   boOnGround(leader, { tap: 'squash', tapped: { mood: 'proud' } }),
   flyingFlit(
-    { x: 150, y: 205, scale: 0.7, mood: 'thinking', lookAt: [320, 330] },
+    { x: 265, y: 150, scale: 0.58, mood: 'thinking', lookAt: [320, 330] },
     { opens: { motion: 'swing', x: 26 }, tap: 'spin', tapped: { mood: 'dizzy' } },
   ),
-  questionMark({ x: 245, y: 150, scale: 0.8 }),
+  questionMark({ x: 350, y: 115, scale: 0.8 }),
 );
 
 const wanderer: HeroOptions = {
@@ -163,10 +165,10 @@ const banana = picture(
     tap: 'swell',
     pivot: 'middle',
   }),
-  actor('banana', thoughtBubble({ x: 160, y: 260, width: 125, height: 100, towards: [255, 272], content: BANANA }), {
+  actor('banana', thoughtBubble({ x: 115, y: 205, width: 110, height: 90, towards: [180, 260], content: BANANA }), {
     opens: { motion: 'appear', after: 1800 },
-    tap: 'wiggle',
   }),
+  livingPapa({ x: 232, y: 250, scale: 0.7, mood: 'thinking', lookAt: [100, 450] }),
   sled(pillow({ y: -82, scale: 0.65 }), { x: 325, y: 455, scale: 0.5, rotate: 14 }, boPoints(wanderer).otherHand),
   boOnGround(
     { ...wanderer, holding: lamp({ lit: false, scale: 0.55 }) },
@@ -178,7 +180,7 @@ const banana = picture(
     },
   ),
   flyingFlit(
-    { x: 315, y: 285, scale: 0.48, mood: 'worried', wings: 'drooping', lookAt: [130, 450] },
+    { x: 365, y: 235, scale: 0.45, mood: 'worried', wings: 'drooping', lookAt: [130, 450] },
     { tap: 'shiver' },
   ),
 );
@@ -188,20 +190,21 @@ const lost = picture(
   stars({ seed: 44, count: 60 }),
   forest(400, '#26357F', 150),
   ground({ y: 410, colour: '#8F9DDC' }),
-  lamp({ x: 545, y: 440, scale: 0.7, lit: false, rotate: 8 }),
   actor(
     'stars',
     brightStars([
-      [150, 190],
-      [240, 115],
-      [305, 175],
-      [395, 105],
+      [295, 165],
+      [345, 95],
+      [420, 140],
+      [490, 175],
     ]),
     { opens: { motion: 'dawn', after: 2000 }, tap: 'glimmer' },
   ),
+  livingPapa({ x: 160, y: 200, scale: 1.2, mood: 'happy', lookAt: [420, 320] }),
   sled(tuckedIn('worried', 'shy'), { x: 205, y: 540, scale: 1.5 }),
+  lamp({ x: 85, y: 500, scale: 0.6, lit: false }),
   boOnGround(
-    { x: 420, y: 550, size: 340, pose: 'stand', mood: 'curious', grip: [305, 440], lookAt: [250, 60] },
+    { x: 420, y: 550, size: 340, pose: 'stand', mood: 'curious', grip: [305, 440], lookAt: [320, 60] },
     {
       opens: { motion: 'shiver', ms: 2000 },
       before: { mood: 'worried', lookAt: [240, 400] },
@@ -223,6 +226,7 @@ const wheeling = picture(
   }),
   actor('north star', northStar(...HUB), { tap: 'swell', pivot: 'middle' }),
   snowfield(490),
+  livingPapa({ x: 110, y: 335, scale: 0.8, mood: 'happy', lookAt: HUB }),
   sled(tuckedIn('asleep', 'sleepy'), { x: 160, y: 545, scale: 0.8 }),
   boOnGround(
     { x: 400, y: 555, size: 225, pose: 'sit', view: 'side', mood: 'wonder', lookAt: HUB },
@@ -288,7 +292,6 @@ const marching: HeroOptions = {
 const straightOn = picture(
   polarNight(47),
   snowfield(340),
-  snowyFir(130, 375, 0.55),
   snowyFir(545, 400, 0.8),
   stroke('M-10 545L210 516', '#A9B8EC', 34),
   tracks('M-10 538L210 510M0 551L210 523', 9),
@@ -296,6 +299,7 @@ const straightOn = picture(
   actor(
     'bo and sled',
     [
+      livingPapa({ x: 115, y: 295, scale: 0.88, mood: 'proud', lookAt: [365, 330] }),
       sled(
         [pillow({ x: -28, y: -82, scale: 0.65 }), lamp({ x: 52, y: -128, scale: 0.7, lit: false })],
         { x: 200, y: 520, scale: 0.7, rotate: -7 },
@@ -306,7 +310,7 @@ const straightOn = picture(
     { opens: { motion: 'walk', x: -120, y: 16, ms: 2800 } },
   ),
   flyingFlit(
-    { x: 185, y: 205, scale: 0.6, mood: 'talking', lookAt: [365, 320] },
+    { x: 255, y: 175, scale: 0.6, mood: 'talking', lookAt: [365, 320] },
     { opens: { motion: 'glide', x: -200, y: 20, ms: 2800, sound: null }, tap: 'wiggle', tapped: { mood: 'laughing' } },
   ),
 );
@@ -320,18 +324,19 @@ const arrival = picture(
     tap: 'swell',
     pivot: [385, 450],
   }),
+  livingPapa({ x: 100, y: 255, scale: 1.05, mood: 'happy', lookAt: [260, 360] }),
   boOnTheMove(
-    { x: 150, y: 565, size: 280, pose: 'think', mood: 'shy', lookAt: [385, 360] },
+    { x: 215, y: 570, size: 260, pose: 'wave', mood: 'happy', lookAt: [385, 360] },
     {
-      opens: { motion: 'walk', x: -160 },
+      opens: { motion: 'walk', x: -90, y: 30 },
       before: { pose: 'walk', mood: 'curious' },
       tap: 'squash',
       tapped: { mood: 'calm' },
     },
   ),
   flyingFlit(
-    { x: 160, y: 185, scale: 0.6, mood: 'surprised', lookAt: [385, 340] },
-    { tap: 'shiver', tapped: { mood: 'dizzy' } },
+    { x: 245, y: 150, scale: 0.55, mood: 'wonder', lookAt: [385, 340] },
+    { tap: 'shiver', tapped: { mood: 'happy' } },
   ),
 );
 

@@ -19,17 +19,9 @@ import type { ChapterPictures } from '../../book';
 import { boHead, boOnGround, livingBoHead, livingPillow, paw, pillow } from '../cast/bo';
 import { flyingFlit, hangingFlit } from '../cast/flit';
 import { livingNuka, mitten, nukaHead } from '../cast/nuka';
+import { papa } from '../cast/papa';
 import { curtainedWindow, headboard, quilt, room } from '../scenery/indoors';
-import {
-  aurora,
-  AURORA_GREEN,
-  AURORA_PINK,
-  logHouse,
-  nightBubble,
-  POLAR_SKY,
-  snowfield,
-  snowyFir,
-} from '../scenery/outdoors';
+import { aurora, AURORA_GREEN, AURORA_PINK, logHouse, nightBubble, POLAR_SKY, snowfield } from '../scenery/outdoors';
 import { lamp } from '../scenery/props';
 import { AMONG_THE_LAMPS } from './nukasLamps';
 
@@ -65,7 +57,7 @@ const skyDance = picture(
   }),
   snowfield(470, '#BDEDE6'),
   logHouse({ x: 530, y: 500, scale: 0.42, snowy: true }),
-  snowyFir(60, 540, 0.8),
+  papa({ x: 90, y: 365, scale: 0.7, mood: 'wonder', lookAt: [300, 150] }),
   shadow(355, 548, 90),
   boOnGround(
     { x: 215, y: 550, size: 205, pose: 'cheer', mood: 'wonder', lookAt: [330, 180] },

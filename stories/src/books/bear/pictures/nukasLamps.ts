@@ -1,5 +1,7 @@
+import type { HeroOptions } from '../../../heroes';
 import {
   actor,
+  character,
   clip,
   COLOURS,
   earth,
@@ -15,7 +17,7 @@ import {
   tube,
   type Point,
 } from '../../../kit';
-import { bo, boOnGround, livingBo, livingPillow, pillow } from '../cast/bo';
+import { bo, boOnGround, livingBo, livingPillow, paw, pillow } from '../cast/bo';
 import { hangingFlit } from '../cast/flit';
 import { livingNuka, nukaFromBehind } from '../cast/nuka';
 import { curtainedWindow, DARK_WALL, room, rug } from '../scenery/indoors';
@@ -119,7 +121,7 @@ const storytime = picture(
 const GLASS = '#4A3F78';
 
 const reflections = picture(
-  room(BRIGHT_WALL, 590),
+  room(BRIGHT_WALL, 520),
   curtainedWindow(80, 90, 440, 330, [
     sky([GLASS, '#6B5585']),
     tableLamps([
@@ -128,26 +130,38 @@ const reflections = picture(
       [455, 215, 0.7],
     ]),
     livingBo(
-      { x: 240, y: 530, size: 340, mood: 'thinking' },
-      { opens: 'dawn', tap: 'hold', tapped: { mood: 'giggling' } },
+      { x: 255, y: 440, size: 270, mood: 'thinking' },
+      { opens: { motion: 'hold', ms: 1400 }, before: { mood: 'curious' }, tap: 'hold', tapped: { mood: 'giggling' } },
     ),
     livingNuka(
-      { x: 392, y: 305, mood: 'sad' },
-      { opens: { motion: 'dawn', sound: null }, tap: 'hold', tapped: { mood: 'surprised' } },
+      { x: 395, y: 280, scale: 0.85, mood: 'sad' },
+      {
+        opens: { motion: 'hold', ms: 1400, sound: null },
+        before: { mood: 'curious' },
+        tap: 'hold',
+        tapped: { mood: 'surprised' },
+      },
     ),
     flat.rect(80, 90, 440, 330, GLASS, { opacity: 0.3 }),
     stroke('M130 330L300 110M170 340L250 236', COLOURS.white, 9, { opacity: 0.2 }),
   ]),
-  actor('watchers', [bo({ x: 140, y: 810, size: 420, view: 'back' }), nukaFromBehind({ x: 455, y: 490, scale: 1.2 })], {
-    idle: 'breathe',
-  }),
+  actor(
+    'watchers',
+    [bo({ x: 160, y: 580, size: 270, pose: 'cheer', view: 'back' }), nukaFromBehind({ x: 440, y: 395, scale: 0.95 })],
+    {
+      idle: 'breathe',
+    },
+  ),
 );
 
 const confession = picture(
   room('#F7B98C', 560),
   glow(240, 300, 300, '#FFF6C8', 0.8),
   tube('M370 88H610', COLOURS.wood, 16),
-  livingBo(
+  character(
+    'bo',
+    (options: HeroOptions) =>
+      bo(options) + pillow({ x: 272, y: 480, scale: 1.1, rotate: -3 }) + paw(182, 500) + paw(362, 488),
     {
       x: 190,
       y: 610,
@@ -155,7 +169,6 @@ const confession = picture(
       pose: 'hold',
       mood: 'shy',
       lookAt: [460, 420],
-      holding: pillow({ y: 44, scale: 0.95, rotate: 4 }),
     },
     {
       opens: { motion: 'swell', ms: 1800, sound: 'hum' },

@@ -167,16 +167,3 @@ export const NET_ON_HEAD = join(
   leaf({ x: 26, y: -6, scale: 0.5, rotate: 40 }),
   sock({ x: -38, y: 14, scale: 0.6, rotate: 40 }),
 );
-
-/** An apple, a pea and a crumb, each on its spot. */
-export function smallerAndSmaller(apple: Point, pea: Point, crumb: Point): string {
-  const fruit = [
-    leaf({ x: 14, y: -38, scale: 0.4, rotate: 50 }),
-    ink.path('M0-22C40-46 48 36 0 30C-48 36-40-46 0-22V-36', COLOURS.coral, { width: 4 }),
-  ];
-  return join(
-    place(fruit, { x: apple[0], y: apple[1] }),
-    ink.circle(...pea, 14, COLOURS.green, { width: 4 }),
-    place(ink.path('M-6-3l6-4 7 4-2 8-9 1Z', '#F6DAB0', { width: 2 }), { x: crumb[0], y: crumb[1] }),
-  );
-}

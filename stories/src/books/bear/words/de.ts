@@ -20,7 +20,7 @@ export const words: BookWords = [
       'Am Abend kam Bo mit Marmeladenglas und Kescher. „Eine kleine Sonne für den Nachttisch, bitte. Sie ist für mein Kissen.“',
       '„Guten Morgen, such dir eine aus!“, sagte Flitzi und zeigte auf die Sterne.\n„Die Krümel da?“, fragte Bo. „Da ist ja meine Lampe größer!“',
       'Aber ein Krümel ist besser als nichts. Wusch, wusch, wusch machte der Kescher. Bo fing ein Blatt, eine Socke und einen Bären.',
-      '„Sterne sind riesige, heiße Sonnen“, sagte Flitzi.\n„Sonnen sind nicht winzig“, sagte der Kescher.\nDa flog Flitzi mit Bos Lampe davon!',
+      '„Sterne sind riesige, heiße Sonnen“, sagte Flitzi.\n„Sonnen sind nicht winzig“, brummte Bo.\nDa flog Flitzi mit Bos Lampe davon!',
       'Weit über die Wiese flog die Lampe. Sie sah so klein aus wie ein Apfel, eine Erbse, ein Krümel. „Du hast sie geschrumpft!“, heulte Bo.',
       'Er schnaufte den Weg entlang, und da stand seine Lampe, so groß wie immer. „Sie war gar nicht klein“, sagte er langsam. „Sie war nur weit weg.“',
       'Bo sah nach oben. Tausende ferne Sonnen leuchteten dort, jede Nacht, schon sein Leben lang. „Schau, Kissen, jemand hat für uns das Licht angelassen.“',
@@ -43,14 +43,14 @@ export const words: BookWords = [
   {
     title: 'Der Stern, der stehen blieb',
     pages: [
-      'Der Brief war von Flocke, Bos kleiner Cousine im hohen Norden. „Bitte komm, die Nächte hier sind so lang!“ Sofort packte Bo den Schlitten.',
-      '„Guten Morgen, wo ist denn Norden?“, fragte Flitzi.\n„Ganz einfach, wir folgen einem Stern“, sagte Bo. Er nahm den hellsten.',
+      'Der Brief war von Flocke, Bos kleiner Cousine im hohen Norden. „Bitte komm, die Nächte hier sind so lang!“ Bo fragte Papa, und sie packten zusammen den Schlitten.',
+      '„Guten Morgen, wo ist denn Norden?“, fragte Flitzi.\n„Ganz einfach, wir folgen einem Stern“, sagte Bo. Er nahm den hellsten, und Papa ließ ihn vorangehen.',
       'Sie liefen stundenlang. Doch der Stern wanderte über den Himmel, und ihre Spur wurde krumm wie eine Banane. Dann ging die Lampe aus.',
       '„Bo, ich glaube, wir haben uns verlaufen“, sagte Flitzi ganz leise. Bos Knie zitterten. Aber er deckte sie auf seinem Kissen zu und sah nach oben.',
       'Er schaute lange, lange hin. Die Erde drehte sich, und alle Sterne schienen im Kreis zu ziehen. Alle bis auf einen, und der war nicht mal der hellste!',
       '„Schau, der Rand von meinem Topf zeigt genau auf ihn!“\n„Der Polarstern!“, rief Flitzi. „Er steht über dem Nordpol, darum bleibt er stehen, wenn wir uns drehen.“',
-      'Nacht für Nacht ging Bo voran. Jetzt war ihre Spur so gerade wie Spaghetti. „Die Lampe ist immer noch aus“, sagte Flitzi, doch Bo vermisste sie gar nicht.',
-      'Endlich fanden sie ein Häuschen, aus dem das Licht durch alle Ritzen quoll. „Oje“, sagte Bo. „Ich weiß, was das bedeutet.“',
+      'Nacht für Nacht ging Bo voran. Jetzt war ihre Spur so gerade wie Spaghetti. „Die Lampe ist immer noch aus“, sagte Flitzi, doch Bo brauchte sie gar nicht.',
+      'Endlich fanden sie ein Häuschen, aus dem das Licht durch alle Ritzen quoll. „Da drin hat jemand Angst im Dunkeln“, sagte Bo. „Ich kann helfen.“',
     ],
   },
   {

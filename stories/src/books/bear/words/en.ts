@@ -20,7 +20,7 @@ export const words: BookWords = [
       'That night, Bo brought a jam jar and a net. “One small sun, please, to go by my bed. It’s for my pillow.”',
       '“Good morning, take your pick!” said Flit, and she pointed at the stars.\n“Those crumbs?” said Bo. “Even my lamp is bigger!”',
       'Still, a crumb was better than nothing. Swish, swish, swish went the net. Bo caught one leaf, one sock and one bear.',
-      '“Stars are huge, hot suns,” said Flit.\n“Suns are not teeny,” said the net.\nSo Flit picked up Bo’s lamp and flew off with it!',
+      '“Stars are huge, hot suns,” said Flit.\n“Suns are not teeny,” said Bo.\nSo Flit picked up Bo’s lamp and flew off with it!',
       'Away over the meadow it went. It looked as small as an apple, then a pea, then a crumb. “You shrank it!” howled Bo.',
       'He puffed along the path, and there was his lamp, as big as ever. “It wasn’t small,” he said slowly. “It was just far away.”',
       'Bo looked up. Thousands of faraway suns had been shining there every night of his life. “Look, Pillow, somebody left the lights on for us.”',
@@ -43,14 +43,14 @@ export const words: BookWords = [
   {
     title: 'The Star That Stayed',
     pages: [
-      'The letter was from Nuka, Bo’s little cousin in the far north. “Please come, the nights here are so long!” Bo packed his sled at once.',
-      '“Good morning, which way is north?” asked Flit.\n“Easy, we’ll follow a star,” said Bo. He picked the brightest one.',
+      'The letter was from Nuka, Bo’s little cousin in the far north. “Please come, the nights here are so long!” Bo asked Papa, and they packed the sled together.',
+      '“Good morning, which way is north?” asked Flit.\n“Easy, we’ll follow a star,” said Bo. He picked the brightest one, and Papa let him lead.',
       'They walked for hours. But the star slid slowly across the sky, and their tracks bent like a banana. Then the lamp went out.',
       '“Bo, I think we’re lost,” said Flit in a very small voice. Bo’s knees wobbled. But he tucked her in on his pillow, and he looked up.',
       'He watched for a long, long time. As Earth turned, all the stars seemed to wheel around. All but one, and it wasn’t even the brightest!',
       '“Look, the end of my saucepan points right at it!”\n“The North Star!” cried Flit. “It’s over the top of the world, so it stays put while we spin.”',
-      'Night after night, Bo led the way. Now their tracks were as straight as spaghetti. “The lamp is still out,” said Flit, but Bo did not miss it.',
-      'At last they found a little house, with light bursting out of every crack. “Oh dear,” said Bo. “I know what that means.”',
+      'Night after night, Bo led the way. Now their tracks were as straight as spaghetti. “The lamp is still out,” said Flit, but Bo did not need it.',
+      'At last they found a little house, with light bursting out of every crack. “Somebody in there is scared of the dark,” said Bo. “I can help.”',
     ],
   },
   {

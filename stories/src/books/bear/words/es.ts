@@ -20,7 +20,7 @@ export const words: BookWords = [
       'Esa noche, Bo llegó con un frasco y una red. «Un sol pequeño, por favor, para ponerlo junto a la cama. Es para mi almohada».',
       '«¡Buenos días, elige uno!», dijo Pirueta, señalando las estrellas.\n«¿Esas migas?», dijo Bo. «¡Hasta mi lámpara es más grande!».',
       'Pero una miga es mejor que nada. Zas, zas, zas, hizo la red. Bo atrapó una hoja, un calcetín y un oso.',
-      '«Las estrellas son soles enormes y ardientes», dijo Pirueta.\n«Los soles no son chiquitos», dijo la red.\n¡Entonces Pirueta salió volando con la lámpara de Bo!',
+      '«Las estrellas son soles enormes y ardientes», dijo Pirueta.\n«Los soles no son chiquitos», gruñó Bo.\n¡Entonces Pirueta salió volando con la lámpara de Bo!',
       'La lámpara se alejó sobre el prado. Se veía como una manzana, luego como una uva, luego como una miga. «¡La encogiste!», aulló Bo.',
       'Corrió y corrió por el camino, y allí estaba su lámpara, tan grande como siempre. «No era pequeña», dijo despacio. «Solo estaba lejos».',
       'Bo miró hacia arriba. Miles de soles lejanos habían brillado allí todas las noches de su vida. «Mira, Almohada, alguien nos dejó la luz encendida».',
@@ -43,14 +43,14 @@ export const words: BookWords = [
   {
     title: 'La estrella quieta',
     pages: [
-      'La carta era de Nieves, su primita del lejano norte. «¡Ven, por favor, aquí las noches son larguísimas!». Bo cargó el trineo enseguida.',
-      '«Buenos días, ¿dónde queda el norte?», preguntó Pirueta.\n«Fácil, seguiremos una estrella», dijo Bo. Y eligió la más brillante.',
+      'La carta era de Nieves, su primita del lejano norte. «¡Ven, por favor, aquí las noches son larguísimas!». Bo le preguntó a papá, y juntos cargaron el trineo.',
+      '«Buenos días, ¿dónde queda el norte?», preguntó Pirueta.\n«Fácil, seguiremos una estrella», dijo Bo. Eligió la más brillante, y papá lo dejó ir delante.',
       'Caminaron horas y horas. Pero la estrella se deslizaba por el cielo, y sus huellas se curvaron como un plátano. Entonces se apagó la lámpara.',
       '«Bo, creo que estamos perdidos», dijo Pirueta muy bajito. A Bo le temblaban las rodillas. Pero la arropó sobre su almohada y miró hacia arriba.',
       'Miró mucho, mucho rato. La Tierra giraba, y todas las estrellas parecían dar vueltas. ¡Todas menos una, que ni siquiera era la más brillante!',
       '«¡Mira, el borde de mi cacerola la señala!».\n«¡La Estrella Polar!», gritó Pirueta. «Está justo encima del polo, por eso se queda quieta mientras giramos».',
       'Noche tras noche, Bo fue al frente. Ahora sus huellas iban rectas como espaguetis. «La lámpara sigue apagada», dijo Pirueta, pero a Bo ya no le hacía falta.',
-      'Por fin vieron una casita que echaba luz por todas las rendijas. «Ay, ay, ay», dijo Bo. «Ya sé lo que pasa aquí».',
+      'Por fin vieron una casita que echaba luz por todas las rendijas. «Ahí dentro alguien le tiene miedo a la oscuridad», dijo Bo. «Yo puedo ayudar».',
     ],
   },
   {

@@ -20,7 +20,7 @@ export const words: BookWords = [
       'Le soir venu, Bo apporta un pot à confiture et un filet. « Un petit soleil, s’il te plaît, pour ma table de nuit. C’est pour mon oreiller. »',
       '« Bonjour, fais ton choix ! » dit Zigzag en montrant les étoiles.\n« Ces miettes ? dit Bo. Même ma lampe est plus grosse ! »',
       'Mais une miette, c’est mieux que rien. Zou, zou, zou, fit le filet. Bo attrapa une feuille, une chaussette et un ours.',
-      '« Les étoiles sont d’énormes soleils brûlants », dit Zigzag.\n« Un soleil, ce n’est pas riquiqui », dit le filet.\nAlors Zigzag s’envola avec la lampe de Bo !',
+      '« Les étoiles sont d’énormes soleils brûlants », dit Zigzag.\n« Un soleil, ce n’est pas riquiqui », grogna Bo.\nAlors Zigzag s’envola avec la lampe de Bo !',
       'La lampe fila au-dessus du pré. Elle parut grosse comme une pomme, puis un petit pois, puis une miette. « Tu l’as rétrécie ! » hurla Bo.',
       'Il courut, courut sur le chemin, et retrouva sa lampe, aussi grosse qu’avant. « Elle n’était pas petite, dit-il lentement. Elle était juste loin. »',
       'Bo leva les yeux. Des milliers de soleils lointains brillaient là, chaque nuit, depuis sa naissance. « Regarde, Oreiller, on nous a laissé la lumière allumée. »',
@@ -43,14 +43,14 @@ export const words: BookWords = [
   {
     title: 'L’étoile qui ne bouge pas',
     pages: [
-      'La lettre venait de Nuka, sa petite cousine du Grand Nord. « Viens vite, ici les nuits sont si longues ! » Bo chargea aussitôt sa luge.',
-      '« Bonjour, c’est par où, le nord ? » demanda Zigzag.\n« Facile, on suit une étoile », dit Bo. Il choisit la plus brillante.',
+      'La lettre venait de Nuka, sa petite cousine du Grand Nord. « Viens vite, ici les nuits sont si longues ! » Bo demanda à Papa, et ils chargèrent la luge ensemble.',
+      '« Bonjour, c’est par où, le nord ? » demanda Zigzag.\n« Facile, on suit une étoile », dit Bo. Il choisit la plus brillante, et Papa le laissa passer devant.',
       'Ils marchèrent des heures. Mais l’étoile glissait dans le ciel, et leurs traces se courbaient comme une banane. Puis la lampe s’éteignit.',
       '« Bo, je crois qu’on est perdus », dit Zigzag d’une toute petite voix. Bo avait les genoux qui tremblaient. Mais il la borda sur son oreiller et leva les yeux.',
       'Il regarda longtemps, très longtemps. La Terre tournait, et toutes les étoiles semblaient faire la ronde. Toutes, sauf une, et ce n’était même pas la plus brillante !',
       '« Regarde, le bord de ma casserole pointe vers elle ! »\n« L’étoile Polaire ! cria Zigzag. Elle est au-dessus du pôle, alors elle ne bouge pas quand on tourne. »',
       'Nuit après nuit, Bo ouvrit la route. Leurs traces étaient droites comme des spaghettis. « La lampe est encore éteinte », dit Zigzag, mais Bo s’en passait bien.',
-      'Enfin, ils virent une petite maison qui débordait de lumière. « Oh là là, dit Bo. Je sais ce que ça veut dire. »',
+      'Enfin, ils virent une petite maison qui débordait de lumière. « Là-dedans, quelqu’un a peur du noir, dit Bo. Je peux l’aider. »',
     ],
   },
   {

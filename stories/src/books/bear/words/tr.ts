@@ -20,7 +20,7 @@ export const words: BookWords = [
       'O gece Bo, bir reçel kavanozu ve bir ağ getirdi. “Başucuma küçük bir güneş lütfen. Yastığım için.”',
       '“Günaydın, seç beğen!” dedi Pırpır, yıldızları göstererek.\n“Şu kırıntılar mı?” dedi Bo. “Benim lambam bile daha büyük!”',
       'Yine de bir kırıntı, hiç yoktan iyiydi. Vın, vın, vın etti ağ. Bo bir yaprak, bir çorap, bir de ayı yakaladı.',
-      '“Yıldızlar kocaman, çok sıcak güneşlerdir,” dedi Pırpır.\n“Güneş minicik olmaz,” dedi ağ.\nPırpır da Bo’nun lambasını kaptığı gibi uçtu!',
+      '“Yıldızlar kocaman, çok sıcak güneşlerdir,” dedi Pırpır.\n“Güneş minicik olmaz,” dedi Bo.\nPırpır da Bo’nun lambasını kaptığı gibi uçtu!',
       'Lamba çayırın üstünde uzaklaştı. Önce elma kadar göründü, sonra bezelye, sonra kırıntı kadar. “Onu küçülttün!” diye bağırdı Bo.',
       'Patikada koştu, koştu, bir de baktı ki lambası eskisi kadar büyük. “Küçük değilmiş,” dedi yavaşça. “Sadece uzaktaymış.”',
       'Bo başını kaldırdı. Binlerce uzak güneş, doğduğundan beri her gece orada parlıyordu. “Bak Yastık, biri ışıkları bizim için açık bırakmış.”',
@@ -43,14 +43,14 @@ export const words: BookWords = [
   {
     title: 'Yerinde Duran Yıldız',
     pages: [
-      'Mektup, Bo’nun ta kuzeydeki küçük kuzeni Pamuk’tandı. “Ne olur gel, burada geceler çok uzun!” Bo hemen kızağını yükledi.',
-      '“Günaydın, kuzey ne tarafta?” diye sordu Pırpır.\n“Kolay, bir yıldızı izleriz,” dedi Bo. En parlağını seçti.',
+      'Mektup, Bo’nun ta kuzeydeki küçük kuzeni Pamuk’tandı. “Ne olur gel, burada geceler çok uzun!” Bo babasına sordu, kızağı birlikte yüklediler.',
+      '“Günaydın, kuzey ne tarafta?” diye sordu Pırpır.\n“Kolay, bir yıldızı izleriz,” dedi Bo. En parlağını seçip öne geçti, babası da arkasından yürüdü.',
       'Saatlerce yürüdüler. Ama yıldız gökte yavaş yavaş yer değiştirdi, izleri de muz gibi kıvrıldı. Sonra lamba söndü.',
       '“Bo, galiba kaybolduk,” dedi Pırpır kısık bir sesle. Bo’nun dizleri titriyordu. Yine de onu yastığına yatırıp üstünü örttü ve göğe baktı.',
       'Uzun uzun seyretti. Dünya döndükçe bütün yıldızlar halka olmuş dönüyor gibiydi. Biri hariç, üstelik en parlakları bile değildi!',
       '“Bak, cezvemin kenarı tam onu gösteriyor!”\n“Kutup Yıldızı!” diye bağırdı Pırpır. “Dünya’nın tam tepesinde, o yüzden biz dönerken yerinde duruyor.”',
       'Geceler boyu Bo önden yürüdü. Artık izleri çubuk makarna gibi dümdüzdü. “Lamba hâlâ sönük,” dedi Pırpır, ama Bo ona hiç ihtiyaç duymuyordu.',
-      'Sonunda her aralığından ışık fışkıran küçük bir ev buldular. “Eyvah,” dedi Bo. “Bunun ne demek olduğunu biliyorum.”',
+      'Sonunda her aralığından ışık fışkıran küçük bir ev buldular. “İçeride biri karanlıktan korkuyor,” dedi Bo. “Ben ona yardım edebilirim.”',
     ],
   },
   {
