@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { openRadar, tap, test, unlock } from './app';
 import * as audits from './audits';
 import { cardLabels, leastFirst } from './player';
+import { seed } from './seeds';
 import { ROUTES, STATES, takeTour } from './tour';
 import { giveVoice } from './voices';
 
@@ -57,6 +58,38 @@ test.describe(() => {
       audits.unreachableControls,
       () => audits.cappedTexts(page, REPEATED),
     ]);
+  });
+
+  test('at 320 wide with large text, a shared device’s titles stay whole, and an arrow leads to hidden words', async ({
+    page,
+    stack,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 24 } });
+    await Promise.all([audits.prepareAudits(page), giveVoice(page, 'de')]);
+    await seed(page, { explorers: { numbers: [1, 2], lastPicked: 1, removed: [] } });
+    const arrow = page.getByTestId('more-below');
+    const followTheArrow = () =>
+      expect(async () => {
+        if (await arrow.count()) await arrow.click({ timeout: 2000 });
+        expect(await arrow.count()).toBe(0);
+      }).toPass({ intervals: [100] });
+
+    await page.goto(`${stack.url}/radar`);
+    await expect(arrow).toBeVisible();
+    await followTheArrow();
+    await tap(page, 'guide-skip');
+    for (const tab of ['journal', 'library', 'play', 'radar']) {
+      await tap(page, `tab-${tab}`);
+      await page.getByTestId(`${tab}-screen`).waitFor();
+      await page.evaluate(() => document.fonts.ready);
+      expect((await audits.spoiltTexts(page)).filter((fault) => fault.endsWith('is broken'))).toEqual([]);
+    }
+    await tap(page, 'row-1', 'say-hello');
+    await expect(arrow).toBeVisible();
+    await followTheArrow();
+    await expect(page.getByTestId('visitor-grown-up')).toBeInViewport();
   });
 });
 

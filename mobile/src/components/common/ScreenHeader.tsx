@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 export interface ScreenHeaderProps {
   title: string;
   titleTestID?: string;
+  /** The buttons leave no room for the title to grow with large text. */
+  isTight?: boolean;
   left?: ReactNode;
   right?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -15,7 +17,15 @@ export interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, titleTestID, left, right, style, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  titleTestID,
+  isTight,
+  left,
+  right,
+  style,
+  children,
+}: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isTablet, isShort } = useScreenShape();
   const padding = isShort ? 3 : 10;
@@ -36,7 +46,7 @@ export function ScreenHeader({ title, titleTestID, left, right, style, children 
           size={isTablet ? 32 : isShort ? 22 : 25}
           colour={COLOURS.paper}
           shadow
-          maxScale={1.3}
+          maxScale={isTight ? 1 : 1.3}
           style={styles.title}
         >
           {title}

@@ -68,7 +68,7 @@ function Finale(): ReactElement {
               role="heading"
               font="title"
               size={isTablet ? 36 : isShort ? 20 : 24}
-              maxScale={1.3}
+              maxScale={1.4}
               style={styles.title}
             >
               {t('finale.title')}

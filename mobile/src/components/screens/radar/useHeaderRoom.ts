@@ -1,10 +1,10 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HEADER_GAP } from '@/components/common/TabHeader';
 import { GAP, LIST_WIDTH, TOUCH } from '@/constants/theme';
 import { useIsShared } from '@/hooks/useIsShared';
 import { useHasVoice } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
 
-export const HEADER_GAP = 6;
 /** The list narrows on a small phone held sideways, so that the corner buttons still clear the Radar. */
 const LEAST_RADAR_WIDTH = 300;
 const LEAST_TITLE_WIDTH = 104;

@@ -56,7 +56,7 @@ function Chapters({ progressStore }: { progressStore: Explorer['useProgress'] })
             <View style={styles.heading}>
               <HeroFace animal={animal} size={40} />
               <View style={styles.words}>
-                <AppText font="title" size={17} maxScale={1.7}>
+                <AppText font="title" size={17}>
                   {catalogue[key]?.title[language] ?? heroName(animal, language)}
                 </AppText>
                 <Caption>{`${t('library.chapter', { index })}, ${formatDay(at, language)}`}</Caption>

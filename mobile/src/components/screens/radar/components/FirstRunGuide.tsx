@@ -1,13 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { MoreArrow } from '@/components/common/MoreArrow';
 import { PageDots } from '@/components/common/PageDots';
 import { PaperCard } from '@/components/common/PaperCard';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useMoreBelow } from '@/hooks/useMoreBelow';
 import { useNarrator } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
@@ -34,6 +36,8 @@ export function FirstRunGuide(): ReactElement {
   const finish = (): void => explorer().finishGuide();
   const narrator = useNarrator(text);
   useAnnouncement(text);
+  const words = useRef<ScrollView>(null);
+  const { listProps, hasMore, showMore } = useMoreBelow(words);
 
   const unit = isTablet ? 1.4 : 1;
   const { upright, sideways, offer } = ALL_BUT_THE_PICTURE;
@@ -55,14 +59,17 @@ export function FirstRunGuide(): ReactElement {
       <PaperCard style={[styles.card, isWide && styles.sideBySide, { maxWidth: (isWide ? 680 : 380) * unit }]}>
         {isWide && picture}
         <View style={[styles.stack, styles.shrinks, isWide && styles.wordsBeside]}>
-          <ScrollView style={styles.shrinks} contentContainerStyle={styles.stack}>
-            {!isWide && picture}
-            <View style={[styles.text, { minHeight: FOUR_LINES * unit }]}>
-              <AppText size={(isShort && !isTablet ? 18 : 20) * unit} centred>
-                {text}
-              </AppText>
-            </View>
-          </ScrollView>
+          <View style={styles.shrinks}>
+            <ScrollView ref={words} {...listProps} style={styles.shrinks} contentContainerStyle={styles.stack}>
+              {!isWide && picture}
+              <View style={[styles.text, { minHeight: FOUR_LINES * unit }]}>
+                <AppText size={(isShort && !isTablet ? 18 : 20) * unit} centred>
+                  {text}
+                </AppText>
+              </View>
+            </ScrollView>
+            {hasMore && <MoreArrow onPress={showMore} />}
+          </View>
           <PageDots at={at} count={STEPS.length} />
           <View style={[styles.stack, isWide && styles.inARow]}>
             <ChunkyButton

@@ -11,7 +11,7 @@ import { useScreenShape } from '@/hooks/useScreenShape';
 import { useTextScale } from '@/hooks/useTextScale';
 import { whenText } from '@/i18n/phrases';
 import { useArrivalLine } from '../useArrivalLine';
-import { HEADER_GAP, useHeaderRoom } from '../useHeaderRoom';
+import { useHeaderRoom } from '../useHeaderRoom';
 import type { RadarDay } from '../useRadarDay';
 
 /** The least width for a title that names its day, and for the badge to lie under it. */
@@ -36,6 +36,7 @@ export function RadarHeader({ day, isCovered }: { day: RadarDay; isCovered: bool
   const { titleWidth } = useHeaderRoom();
   const line = useArrivalLine(day);
   const { sky, today } = day;
+  const isTight = titleWidth < ROOM_FOR.day;
   const holdsBadge = titleWidth >= ROOM_FOR.badge * useTextScale();
   const badge = sky?.isPractice && (
     <Pill
@@ -50,9 +51,10 @@ export function RadarHeader({ day, isCovered }: { day: RadarDay; isCovered: bool
   return (
     <>
       <TabHeader
-        title={titleOf(t, day, titleWidth >= ROOM_FOR.day)}
+        title={titleOf(t, day, !isTight)}
+        isTight={isTight}
         line={isCovered ? undefined : line}
-        style={[styles.header, isSideways && styles.overList]}
+        style={isSideways && styles.overList}
       >
         {holdsBadge && badge}
       </TabHeader>
@@ -62,7 +64,6 @@ export function RadarHeader({ day, isCovered }: { day: RadarDay; isCovered: bool
 }
 
 const styles = StyleSheet.create({
-  header: { gap: HEADER_GAP },
   overList: { paddingLeft: GAP / 2, borderBottomRightRadius: 0 },
   hanging: { alignSelf: 'center', marginTop: -4, zIndex: 2 },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/common/BackButton';
+import { MoreArrow } from '@/components/common/MoreArrow';
 import { PAPER } from '@/components/common/PaperCard';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
@@ -16,7 +17,6 @@ import { Stage, type Showing } from '../stage/Stage';
 import { arrivalLine, sceneLine, visitorWords, type Topic } from '../visitorWords';
 import { SpecialRibbon, TomorrowLine } from './CatchNews';
 import { GrownUpButton } from './GrownUpButton';
-import { MoreFacts } from './MoreFacts';
 import { SceneButtons } from './SceneButtons';
 import { VisitorActions } from './VisitorActions';
 import { VisitorFacts } from './VisitorFacts';
@@ -104,7 +104,7 @@ export function VisitorPage({
               </View>
               <GrownUpButton visitorId={visitor.id} />
             </ScrollView>
-            {hasMore && <MoreFacts onPress={showMore} />}
+            {hasMore && <MoreArrow onPress={showMore} />}
           </View>
           <VisitorActions visitor={visitor} />
         </View>

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/common/Icon';
-import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, TOUCH } from '@/constants/theme';
+import { Icon } from './Icon';
+import { Squashy } from './Squashy';
 
-/** A tab in the facts' corner. It is drawn smaller than its target, so that it hides few words. */
-export function MoreFacts({ onPress }: { onPress: () => void }): ReactElement {
+/** In the corner of words that go on below. It is drawn smaller than its target, so that it hides few words. */
+export function MoreArrow({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Squashy testID="more-facts" label={t('reader.more')} repeatable onPress={onPress} style={styles.target}>
-      <View style={styles.tab}>
+    <Squashy testID="more-below" label={t('reader.more')} repeatable onPress={onPress} style={styles.target}>
+      <View style={styles.arrow}>
         <Icon name="down" size={22} />
       </View>
     </Squashy>
@@ -27,12 +27,11 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
   },
-  tab: {
-    paddingVertical: 3,
-    paddingHorizontal: 7,
-    borderTopLeftRadius: 14,
-    borderTopWidth: 2,
-    borderLeftWidth: 2,
+  arrow: {
+    margin: 3,
+    padding: 3,
+    borderRadius: 16,
+    borderWidth: 2,
     borderColor: COLOURS.ink,
     backgroundColor: COLOURS.mist,
   },
