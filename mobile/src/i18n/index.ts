@@ -1,5 +1,5 @@
-// First, because i18next looks for them as it starts.
-import './pluralRules';
+// First, because Hermes has no Intl.PluralRules and i18next looks for it as it starts.
+import 'intl-pluralrules';
 import type { IsoDate, Language } from '@space-visitors/domain';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -1,2 +1,0 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
