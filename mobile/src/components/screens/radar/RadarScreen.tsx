@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '@/components/common/Covered';
 import { NightSky } from '@/components/common/NightSky';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { visitText } from '@/i18n/phrases';
@@ -59,6 +60,8 @@ export function RadarScreen(): ReactElement {
     showNote(null);
     lookAt(date === day.today ? null : date);
   }
+  const endPeek = day.isLookingAhead ? () => peek(day.today) : undefined;
+  useAndroidBack(report.isOpen ? report.close : endPeek);
 
   const header = <RadarHeader day={day} isCovered={isCovered} />;
   return (

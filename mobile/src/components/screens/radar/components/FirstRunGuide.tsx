@@ -8,6 +8,7 @@ import { MoreArrow } from '@/components/common/MoreArrow';
 import { PageDots } from '@/components/common/PageDots';
 import { PaperCard } from '@/components/common/PaperCard';
 import { COLOURS, GAP } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useMoreBelow } from '@/hooks/useMoreBelow';
 import { useNarrator } from '@/hooks/useNarrator';
@@ -38,6 +39,7 @@ export function FirstRunGuide(): ReactElement {
   useAnnouncement(text);
   const words = useRef<ScrollView>(null);
   const { listProps, hasMore, showMore } = useMoreBelow(words);
+  useAndroidBack(at > 0 ? () => setAt(at - 1) : undefined);
 
   const unit = isTablet ? 1.4 : 1;
   const { upright, sideways, offer } = ALL_BUT_THE_PICTURE;
