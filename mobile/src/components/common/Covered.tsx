@@ -8,6 +8,8 @@ export function Covered({ isCovered, style, ...props }: ViewProps & { isCovered:
     <View
       {...props}
       {...{ inert: isCovered }}
+      // A phone would otherwise fold this view away while it is uncovered, and move every child as that changes.
+      collapsable={false}
       aria-hidden={isCovered}
       style={[styles.fill, isCovered && styles.untouchable, style]}
     />

@@ -19,19 +19,21 @@ interface MovingProps {
 /** Motion that nobody asked for. It runs off the JavaScript thread, slows when calm and stops for reduce-motion. */
 export function Moving({ keyframes, ms, phase = 0, steady, once, paused, style, children }: MovingProps): ReactElement {
   const { isStill, slowdown } = useMotion();
+  const isMoving = keyframes !== undefined && !isStill;
   return (
     <Animated.View
+      // iOS leaves a stopped view at its last frame until one of its props changes, which an animation is not.
+      testID={isMoving ? 'moving' : undefined}
       style={[
         style,
-        keyframes &&
-          !isStill && {
-            animationName: keyframes,
-            animationDuration: ms * slowdown,
-            animationDelay: -Math.round(phase * ms * slowdown),
-            animationTimingFunction: steady ? 'linear' : 'ease-in-out',
-            animationIterationCount: once ? 1 : 'infinite',
-            animationPlayState: paused ? 'paused' : 'running',
-          },
+        isMoving && {
+          animationName: keyframes,
+          animationDuration: ms * slowdown,
+          animationDelay: -Math.round(phase * ms * slowdown),
+          animationTimingFunction: steady ? 'linear' : 'ease-in-out',
+          animationIterationCount: once ? 1 : 'infinite',
+          animationPlayState: paused ? 'paused' : 'running',
+        },
       ]}
     >
       {children}

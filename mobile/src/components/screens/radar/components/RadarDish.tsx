@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Moving } from '@/components/common/Moving';
 import { Placed } from '@/components/common/Placed';
@@ -11,6 +11,8 @@ import { dishSvg, SWEEP } from '../radarArt';
 import type { RadarMotion } from '../useRadarMotion';
 
 const MIDDLE = { radius: 0, angle: 0 };
+/** A phone keeps a drawing as a bitmap. This is 17 MB, where a large tablet's zoomed Radar would be 60. */
+const MOST_PIXELS_WIDE = 2048;
 
 interface RadarDishProps {
   layout: RadarLayout;
@@ -19,14 +21,15 @@ interface RadarDishProps {
   isSearching: boolean;
 }
 
-/** What the visitors ride over. Like them, it is drawn at its largest and shrunk. */
+/** What the visitors ride over. Like them, it is drawn large and shrunk. */
 export function RadarDish({ layout, motion: { view }, isSearching }: RadarDishProps): ReactElement {
+  const drawn = Math.min(layout.side * MOST_ZOOM, MOST_PIXELS_WIDE / PixelRatio.get());
+  const shrunk = layout.side / drawn;
   const turned = (): Place => {
     'worklet';
     const now = view.get();
-    return { ...placeOnScreen(MIDDLE, now), scale: now.zoom / MOST_ZOOM, turn: now.spin };
+    return { ...placeOnScreen(MIDDLE, now), scale: now.zoom * shrunk, turn: now.spin };
   };
-  const drawn = layout.side * MOST_ZOOM;
   return (
     <Placed place={turned} style={[styles.dish, { width: drawn, height: drawn, margin: -drawn / 2 }]}>
       <Drawing svg={dishSvg(isSearching ? { ...layout, tokens: [] } : layout)} size={drawn} />
