@@ -3,19 +3,10 @@ import tigerTwo from '@space-visitors/stories/packed/chapters/tiger-2.json';
 import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
+import { press, settle } from './press';
 import { reply } from './reply';
 
-// The router's test kit swaps in Reanimated's own mock, which lacks this hook.
-jest.requireMock('react-native-reanimated').useFrameCallback = () => ({ setActive() {} });
-
 const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
-const settle = () => act(() => jest.advanceTimersByTimeAsync(900));
-
-async function press(testID) {
-  await settle();
-  fireEvent.press(await screen.findByTestId(testID));
-  await settle();
-}
 
 beforeEach(() => {
   global.fetch = () => Promise.reject(new Error('offline'));

@@ -1,8 +1,8 @@
 import * as audio from 'expo-audio';
 import { getLocales } from 'expo-localization';
-import * as Speech from 'expo-speech';
 import { prepareSounds, startSound } from '@/services/sound';
-import { bestVoice, listVoices, startSpeaking } from '@/services/speech';
+import { bestVoice, listVoices, startSpeaking, stopSpeaking } from '@/services/speech';
+import { speech } from './nativeModules';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
@@ -35,7 +35,7 @@ const CHROME_ON_A_MAC = [
 
 async function chosenVoice(voices, regionCode, language) {
   getLocales.mockReturnValue([{ regionCode }]);
-  Speech.getAvailableVoicesAsync.mockResolvedValue(
+  speech.getVoices.mockResolvedValue(
     voices.map(([identifier, tag, quality = 'Default']) => ({ identifier, language: tag, quality })),
   );
   return bestVoice(await listVoices(), language);
@@ -59,10 +59,14 @@ test('a reading has an audio session of its own, and reports its words and how i
   const listener = { onWord: jest.fn(), onEnd: jest.fn() };
   const voice = await chosenVoice(IPHONE, 'US', 'en');
   startSpeaking('Hello, Moon', voice, listener);
-  const [, options] = Speech.speak.mock.lastCall;
+  const [, , options] = speech.speak.mock.lastCall;
   expect(options).toMatchObject({ voice: voice.identifier, useApplicationAudioSession: false });
-  options.onBoundary({ charIndex: 7, charLength: 4 });
-  for (const end of [options.onDone, options.onStopped, options.onError]) end();
+  speech.reach('Moon');
+  speech.finish();
+  for (const end of [stopSpeaking, speech.fail]) {
+    startSpeaking('Hello, Sun', voice, listener);
+    await end();
+  }
   expect(listener.onWord.mock.calls).toEqual([[7]]);
   expect(listener.onEnd.mock.calls).toEqual([[true], [false], [false]]);
 });

@@ -1,13 +1,11 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { SAMPLE_VISITORS } from '@space-visitors/domain';
 import { handOverFile, pickFile } from '@/services/backupFiles';
 import { explorer, stores } from '@/store';
 import { openBackup } from '@/store/save/backupFile';
+import { picker, sharing } from './nativeModules';
 
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+const [{ getDocumentAsync }, { shareAsync }] = [picker, sharing];
 jest.useFakeTimers();
 
 function offer(text) {
@@ -37,6 +35,7 @@ test('a backup goes to the share sheet as a file, and that file brings a removed
   await stores.pickExplorer(2);
   expect(Object.keys(unlockedAt)).toHaveLength(1);
   expect(explorer().useProgress.getState().unlockedAt).toEqual(unlockedAt);
+  expect(getDocumentAsync.mock.lastCall[0]).toMatchObject({ type: ['*/*'], copyToCacheDirectory: true });
   expect(copy.exists).toBe(false);
 });
 

@@ -1,14 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DEFAULT_SETTINGS, NO_ENTITLEMENT } from '@space-visitors/domain';
 import { File } from 'expo-file-system';
-import * as mail from 'expo-mail-composer';
-import * as notifications from 'expo-notifications';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { entitlementService } from '@/services/entitlementService';
 import { stores } from '@/store';
+import { mail, notifications } from './nativeModules';
 
 jest.requireMock('react-native-reanimated').useFrameCallback = () => ({ setActive() {} });
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
@@ -16,7 +15,7 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ 
 const TIGER = '3485806';
 const appStateListeners = new Set();
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-const scheduled = notifications.getAllScheduledNotificationsAsync;
+const { scheduled } = notifications;
 
 async function press(testID) {
   fireEvent.press(await screen.findByTestId(testID));
@@ -89,7 +88,7 @@ test('12. Reminders denied', async () => {
   await press('reminder-switch');
   expect(screen.getByTestId('reminder-switch')).not.toBeChecked();
   expect(screen.getByTestId('reminder-note')).toHaveTextContent(/Allow notifications in your device settings/);
-  expect(await scheduled()).toEqual([]);
+  expect(scheduled()).toEqual([]);
   const [asked] = notifications.requestPermissionsAsync.mock.invocationCallOrder;
   const channelsBefore = notifications.setNotificationChannelAsync.mock.invocationCallOrder.filter((at) => at < asked);
   expect(channelsBefore).toHaveLength(Platform.OS === 'android' ? 1 : 0);
@@ -105,13 +104,13 @@ test('there is one reminder, however the time and language change and the app re
     content: { title: 'Besuch aus dem All', body: expect.stringContaining('Geschichte') },
     trigger: expect.objectContaining({ type: 'daily', hour: 19, minute: 55 }),
   });
-  expect(await scheduled()).toEqual([reminder]);
+  expect(scheduled()).toEqual([reminder]);
 
   screen.unmount();
   await launchAt('/grown-ups');
-  expect(await scheduled()).toEqual([reminder]);
+  expect(scheduled()).toEqual([reminder]);
   await press('reminder-switch');
-  expect(await scheduled()).toEqual([]);
+  expect(scheduled()).toEqual([]);
 });
 
 test('a permission taken back in the device settings turns the reminder off', async () => {
@@ -123,7 +122,7 @@ test('a permission taken back in the device settings turns the reminder off', as
   await passGate();
   expect(screen.getByTestId('reminder-switch')).not.toBeChecked();
   expect(screen.getByTestId('reminder-note')).toHaveTextContent(/device settings/);
-  expect(await scheduled()).toEqual([]);
+  expect(scheduled()).toEqual([]);
 });
 
 test('the switch and the time show what is scheduled, whichever call to the device fails', async () => {
@@ -132,7 +131,7 @@ test('the switch and the time show what is scheduled, whichever call to the devi
     expect(screen.getByTestId('reminder-switch')).toBeChecked();
     expect(screen.getByTestId('reminder-time')).toHaveTextContent(/^(6|18):00/);
     expect(screen.getByTestId('reminder-note')).toHaveTextContent(/could not be changed/);
-    expect(await scheduled()).toMatchObject([{ trigger: { hour: 18 } }]);
+    expect(scheduled()).toMatchObject([{ trigger: { hour: 18 } }]);
   }
   await launchAt('/grown-ups');
   await press('reminder-switch');
