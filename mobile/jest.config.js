@@ -1,3 +1,6 @@
+const PLAIN_CODE =
+  '/(react-native-(reanimated|worklets)|expo-router/build|(domain|stories)/src|i18n/locales)/.*\\.[jt]sx?$';
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -9,6 +12,7 @@ const project = (platform) => ({
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|uuid))',
   ],
+  transform: { [PLAIN_CODE]: ['<rootDir>/test/esbuildTransform.js', { platform }] },
 });
 
 module.exports = { testTimeout: 180_000, projects: ['ios', 'android'].map(project) };

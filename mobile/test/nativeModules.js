@@ -66,6 +66,8 @@ export const sharing = { shareAsync: jest.fn(async () => {}) };
 export const picker = { getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })) };
 
 Object.assign(globalThis.expo.modules, {
+  // The preset poses as Expo Go, where libraries behave differently.
+  ExpoGo: false,
   ExpoSpeech: speech,
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: notifications,
