@@ -12,6 +12,7 @@ const SHUT_BEAK = shape('M22-4q18 4 42 12q-6 14-46 12q-5-12 4-24z', BEAK, 3.5);
 const OPEN_BEAK =
   shape('M20 6l34-2l-6 24l-28-8z', '#8A2F55', 3) +
   shape('M22-7q20-2 42 1q-12 14-44 15q-3-8 2-16zM18 14q16 4 36 18q-24 6-38-8z', BEAK, 3.5);
+const WING = shape('M8-14Q-30-22-66-6q6 8 14 8q-4 10 12 10q2 10 18 8C14 26 24-6 8-14z', '#D8F0FF', 3.5);
 const SMILING_BEAK = SHUT_BEAK + line('M22 8q12 7 32 3', 2.5);
 
 const FACES = {
@@ -56,26 +57,25 @@ interface GertieOptions extends Placement {
   headAt?: Point;
   /** Degrees by which her wing is lifted; 180 points it forward. */
   wing?: number;
+  /** Both wings stretch out in front, 120 from her middle. */
+  pushing?: boolean;
   helmet?: boolean;
 }
 
 /** Gertie Goose, about 240 tall, facing right from the middle of her body. */
 function gertie(options: GertieOptions): string {
-  const { mood, lookAt, headAt = [34, -120], wing = 0, helmet } = options;
+  const { mood, lookAt, headAt = [34, -120], wing = 0, pushing, helmet } = options;
   const pitch = lookAt ? gazeAt(lookAt, options, headAt)[1] * 45 : 0;
   const foot = (x: number): string => tube(`M${x} 36v32`, 5, BEAK) + shape(`M${x - 8} 66h14l24 14h-40z`, BEAK, 3.5);
   const top = helmet ? underGlass(head(mood), oval(12, -2, 56), 'M36-40q12 6 17 16') : head(mood);
   const figure = [
     foot(-20) + foot(14),
+    pushing ? place(WING, { x: 40, y: -16, rotate: 166, scale: 1.3 }) : '',
     tube(`M28-20Q18 ${headAt[1] * 0.7} ${headAt[0] - 6} ${headAt[1] + 12}`, 24, helmet ? GOOSE_BLUE : WHITE),
     shape('M-52-6l-32-30l16 4l-2-14l36 26z', WHITE),
     shape('M-62-22Q-20-14 10-36C70-50 76 48 0 48Q-58 48-62-22z', GOOSE_BLUE),
     shape('M10-42l-34-16l6 16l-12 8l40 2z', GOLD, 3) + shape('M6-46q20 4 40-4q6 8 2 15q-22 9-42 3z', GOLD, 3.5),
-    place(shape('M8-14Q-30-22-66-6q6 8 14 8q-4 10 12 10q2 10 18 8C14 26 24-6 8-14z', '#D8F0FF', 3.5), {
-      x: 10,
-      y: 2,
-      rotate: wing,
-    }),
+    place(WING, pushing ? { x: 34, y: 6, rotate: 180, scale: 1.3 } : { x: 10, y: 2, rotate: wing }),
     place(top, { x: headAt[0], y: headAt[1], rotate: pitch }),
   ];
   return place(inked(figure.join('')), options);

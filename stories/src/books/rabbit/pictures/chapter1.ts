@@ -111,7 +111,7 @@ const wrongWay = picture(
   rays({ y: 420, opacity: 0.4 }),
   [180, 440].map((x) => speedLines({ x, y: 330, rotate: 90, length: 170, spread: 50 })),
   liveCarrot(
-    { x: 310, y: 378, rotate: 180, flame: true, kiko: 'scared', lookAt: [40, 200] },
+    { x: 310, y: 378, rotate: 180, flame: true, kiko: 'surprised', strappedIn: true, lookAt: [40, -200] },
     {
       idle: undefined,
       opens: { motion: 'fall', y: -110, after: 700 },
@@ -135,7 +135,7 @@ const planted = picture(
     idle: 'sway',
   }),
   liveCarrot(
-    { x: 405, y: 404, scale: 0.95, rotate: 180, kiko: 'embarrassed', lookAt: [-200, -200] },
+    { x: 405, y: 404, scale: 0.95, rotate: 180, kiko: 'embarrassed', strappedIn: true, lookAt: [200, 40] },
     { idle: undefined, tap: 'shiver', tapped: { kiko: 'cross' } },
   ),
   carrotRow(510),

@@ -1,8 +1,6 @@
-import type { Mood } from '../../../heroes';
 import {
   actor,
   burst,
-  character,
   COLOURS,
   cover,
   dots,
@@ -23,10 +21,11 @@ import {
   toPlaced,
   tube,
   zoom,
+  type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { liveGertie } from '../cast/gertie';
-import { floatingKiko, kiko, kikoPoints } from '../cast/kiko';
+import { floatingKiko, kiko, kikoPoints, liveKiko } from '../cast/kiko';
 import { liveMo, mo } from '../cast/mo';
 import { bell, bowl, handle, noodle, unfinished } from '../scenery/props';
 import { eggRocket, liveCarrot } from '../scenery/rockets';
@@ -207,28 +206,40 @@ const overtaken = picture(
   ),
 );
 
-const reaching = { x: 170, y: 310, size: 340, pose: 'float', reachFor: [300, 350], lookAt: [440, 390] } as const;
+const reaching = { x: 140, y: 290, size: 270, pose: 'float', reachFor: [260, 320], lookAt: [440, 390] } as const;
 const [fingertipX, fingertipY] = kikoPoints(reaching).hand;
 
 const lifeline = picture(
-  adrift(-18, moduleWall(WALLS.lilac), orbitWindow('day', 370, 200, 54), bell({ x: 510, y: 210, scale: 0.85 })),
-  actor('noodle', noodle(`M430 414q-50 50-70 10t0-60T${fingertipX + 24} ${fingertipY}`), {
-    opens: { motion: 'glide', scale: 0.2, turn: -40, ms: 2400, sound: 'hum' },
-    tap: { motion: 'swing', turn: 8 },
-    pivot: [430, 414],
-  }),
+  adrift(
+    -18,
+    moduleWall(WALLS.lilac),
+    orbitWindow('day', 370, 200, 54),
+    tube('M510 86V140', COLOURS.steel, 11),
+    bell({ x: 510, y: 220, scale: 0.85 }),
+  ),
+  actor(
+    'noodle',
+    noodle(
+      `M448 430C400 500 240 530 220 470S330 400 310 450S170 470 200 410S400 400 390 340S300 ${fingertipY} ${fingertipX + 10} ${fingertipY}`,
+    ),
+    {
+      opens: { motion: 'glide', scale: 0.2, turn: -40, ms: 2400, sound: 'hum' },
+      tap: { motion: 'swing', turn: 4 },
+      pivot: [448, 430],
+    },
+  ),
   liveMo(
-    { mood: 'happy', x: 480, y: 460, scale: 1.15, flip: true, rotate: -18, lookAt: [200, 280] },
+    { mood: 'happy', x: 500, y: 454, scale: 0.9, flip: true, rotate: -18, lookAt: [200, 280] },
     { tap: 'hold', tapped: { mood: 'fond' } },
   ),
   floatingKiko({ ...reaching, mood: 'embarrassed', wearing: NOODLY }, { tap: 'squash', tapped: { mood: 'shy' } }),
 );
 
 const sailing = { x: 276, y: 358, size: 360, pose: 'float', tilt: 16, lookAt: [430, 230] } as const;
-const tugging = kikoPoints(sailing).hand;
-
-const withNoodle = ({ mood }: { mood: Mood }): string =>
-  noodle(`M${spell(tugging)}q30 30-6 50t-50 30`) + kiko({ ...sailing, mood, wearing: NOODLY });
+const [tugX, tugY] = kikoPoints(sailing).hand;
+/** Mo holds the noodle along the line that Kiko's hand travels, so that he never lets go of it. */
+const alongNoodle = (x: number): Point => [x, tugY - ((x - tugX) * 40) / 170];
+const [biteX, biteY] = alongNoodle(456);
 
 const ding = picture(
   zoom(moduleWall(WALLS.sunny), { x: 330, y: 250, scale: 1.25 }),
@@ -250,10 +261,9 @@ const ding = picture(
     opens: { motion: 'appear', after: 2800, sound: null },
     pivot: 'left',
   }),
-  character(
-    'kiko',
-    withNoodle,
-    { mood: 'wonder' },
+  noodle(`M${spell([biteX, biteY])}L${spell(alongNoodle(150))}c-70 16-90-50-50-50s0 70-110 50`),
+  liveKiko(
+    { ...sailing, mood: 'wonder', wearing: NOODLY },
     {
       opens: { motion: 'glide', x: -170, y: 40, ms: 3000, sound: 'hum' },
       before: { mood: 'calm' },
@@ -262,9 +272,9 @@ const ding = picture(
       pivot: 'middle',
     },
   ),
-  handle({ x: 470, y: 600, scale: 1.5 }),
+  handle({ x: biteX + 40, y: biteY + 82, scale: 1.2 }),
   liveMo(
-    { mood: 'happy', x: 470, y: 538, scale: 0.9, flip: true, lookAt: [380, 220] },
+    { mood: 'happy', x: biteX + 40, y: biteY + 34, scale: 0.8, flip: true, lookAt: [380, 220] },
     { tap: 'squash', tapped: { mood: 'thrilled' } },
   ),
 );

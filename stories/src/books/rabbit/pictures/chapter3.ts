@@ -4,6 +4,7 @@ import {
   character,
   COLOURS,
   cover,
+  dots,
   flat,
   glow,
   haze,
@@ -15,19 +16,20 @@ import {
   sky,
   sleepMarks,
   soundWaves,
-  space,
   stars,
   stroke,
   sun,
   times,
+  tube,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { gertieHead, GOOSE_BLUE, type GertieMood } from '../cast/gertie';
 import { floatingKiko, kiko, kikoHead, liveKiko } from '../cast/kiko';
 import { liveMo } from '../cast/mo';
-import { alarmClock } from '../scenery/cockpit';
+import { alarmClock, backSeat } from '../scenery/cockpit';
 import { wholeComet } from '../scenery/deepSpace';
 import { bowl, carrot, handle, toast, unfinished } from '../scenery/props';
+import { LEAF } from '../scenery/rockets';
 import {
   adrift,
   hatch,
@@ -260,8 +262,13 @@ const sixteenthSunrise = picture(
   }),
   flat.path(`${sunriseArc(0)}V600H-20Z`, linear(['#27388F', '#0E0B38'])),
   flat.ellipse(420, 262, 150, 18, haze(COLOURS.white, 1), { rotate: 12 }),
-  flat.circle(300, 290, 400, 'none', { stroke: '#8A5FA8', width: 170 }),
-  ink.circle(300, 290, 315, 'none'),
+  flat.circle(320, 270, 390, 'none', { stroke: '#6B5BB8', width: 300 }),
+  tube('M80 270a240 240 0 1 1 480 0a240 240 0 1 1-480 0', COLOURS.paper, 28),
+  dots(
+    times(16, (i) => polar(i * 22.5, 240, [320, 270])),
+    COLOURS.steel,
+    11,
+  ),
   glow(220, 280, 190, COLOURS.gold, 0.6),
   liveKiko(
     {
@@ -278,13 +285,26 @@ const sixteenthSunrise = picture(
     { opens: { motion: 'swell', after: 2600, ms: 1800, sound: 'hum' }, tap: 'wiggle', tapped: { mood: 'singing' } },
   ),
   liveMo(
-    { mood: 'asleep', x: 486, y: 540, scale: 1.05, flip: true, rotate: -38 },
+    { mood: 'asleep', x: 440, y: 464, scale: 0.95, flip: true, rotate: -32 },
     { tap: 'squash', tapped: { mood: 'fond' } },
   ),
 );
 
+const throughTheDoor = [
+  flat.circle(300, 300, 150, '#FFA552'),
+  flat.path('M150 396Q300 370 450 396V450H150Z', LEAF),
+  porthole(
+    356,
+    250,
+    52,
+    [flat.circle(356, 250, 52, '#16316E'), wholeComet({ x: 324, y: 256, scale: 0.1, rotate: -14 })],
+    COLOURS.paper,
+  ),
+  backSeat({ x: 340, y: 362, scale: 0.42 }),
+];
+
 const lettuceGreen = picture(
-  moduleTunnel(WALLS.sunny, [space(8), wholeComet({ x: 368, y: 262, scale: 0.3, rotate: -30 })], 150),
+  moduleTunnel(WALLS.sunny, throughTheDoor, 150),
   floatingKiko(
     {
       x: 180,

@@ -4,8 +4,7 @@ import {
   COLOURS,
   confetti,
   cover,
-  fade,
-  flat,
+  glow,
   picture,
   questionMark,
   rays,
@@ -22,7 +21,7 @@ import {
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { liveGertie } from '../cast/gertie';
-import { kiko, kikoHead, liveKiko } from '../cast/kiko';
+import { floatingKiko, kiko, liveKiko } from '../cast/kiko';
 import { liveMo } from '../cast/mo';
 import { backSeat, buttonDesk, cockpit } from '../scenery/cockpit';
 import { cometGround, cometSky, cometTail, wholeComet } from '../scenery/deepSpace';
@@ -32,39 +31,35 @@ import { carrotRocket, eggRocket, liveCarrot, liveEgg } from '../scenery/rockets
 // The Sun and the comet's head are to the left on every page, so the tail always streams to the right.
 const onlyATail = picture(
   cometSky(1),
-  cometTail({ x: -340, y: 190, scale: 1.7, rotate: 4 }),
+  cometTail({ x: -110, y: 330, scale: 1.16, rotate: 2 }, 6),
   actor(
     'wish',
     thoughtBubble({
-      x: 190,
-      y: 170,
-      width: 170,
-      height: 140,
-      towards: [244, 316],
-      colour: COLOURS.lilac,
+      x: 210,
+      y: 160,
+      width: 250,
+      height: 150,
+      towards: [226, 370],
+      colour: '#4A3C9E',
       content: [
-        flag({ x: -22, y: 22, scale: 0.44 }),
-        asteroid({ x: -16, y: 34, r: 26, colour: '#B9D3EC', seed: 4 }),
-        questionMark({ x: 48, y: 4, scale: 0.8 }),
+        wholeComet({ x: 44, y: 26, scale: 0.18, flip: true }),
+        flag({ x: 46, y: 16, scale: 0.4 }),
+        asteroid({ x: 46, y: 26, r: 20, colour: '#B9D3EC', seed: 4 }),
       ],
     }),
-    { opens: { motion: 'appear', after: 2000 }, tap: 'swell', pivot: [244, 316] },
+    { opens: { motion: 'appear', after: 2000 }, tap: 'swell', pivot: [226, 370] },
   ),
   liveEgg(
-    { mood: 'keen', x: 450, y: 210, scale: 0.54, rotate: 70, flame: true },
+    { mood: 'keen', x: 460, y: 226, scale: 0.46, rotate: 84, flame: true },
     {
-      opens: { motion: 'glide', x: -200, y: 80, sound: null },
-      tap: { motion: 'lunge', x: 40, y: -14 },
+      opens: { motion: 'glide', x: -160, y: -200, sound: null },
+      tap: { motion: 'lunge', x: 40 },
       tapped: { mood: 'honking' },
     },
   ),
   liveCarrot(
-    { x: 270, y: 430, scale: 0.95, rotate: 74, flame: true, kiko: 'wonder', mo: 'amazed', lookAt: [120, -200] },
-    {
-      opens: { motion: 'glide', x: -260, y: 90 },
-      tap: { motion: 'lunge', x: 40, y: -12 },
-      tapped: { kiko: 'determined' },
-    },
+    { x: 250, y: 460, scale: 0.74, rotate: 84, flame: true, kiko: 'wonder', mo: 'amazed', lookAt: [120, -200] },
+    { opens: { motion: 'glide', x: -260, y: 90 }, tap: { motion: 'lunge', x: 40 }, tapped: { kiko: 'determined' } },
   ),
 );
 
@@ -72,7 +67,7 @@ const iKnow = picture(
   cockpit(
     [
       cometSky(2),
-      cometTail({ x: 120, y: 220, scale: 0.8 }),
+      cometTail({ x: 250, y: 250, scale: 0.5 }),
       eggRocket({ mood: 'keen', x: 490, y: 190, scale: 0.36, rotate: 90, flame: true }),
     ],
     460,
@@ -84,10 +79,9 @@ const iKnow = picture(
     { mood: 'wistful', x: 160, y: 440, scale: 0.85, lookAt: [340, 300] },
     { tap: 'hold', tapped: { mood: 'talking' } },
   ),
-  unfinished(226, 272, [204, 336]),
-  shadow(350, 536, 180),
-  liveKiko(
-    { x: 350, y: 366, size: 340, pose: 'point', view: 'side', mood: 'talking', pointAt: [600, 340] },
+  unfinished(206, 272, [196, 336]),
+  floatingKiko(
+    { x: 340, y: 316, size: 290, pose: 'float', tilt: 16, mood: 'talking', pointAt: [600, 350] },
     {
       opens: { motion: 'lunge', x: 24, turn: 5, after: 1500 },
       before: { mood: 'determined' },
@@ -99,40 +93,41 @@ const iKnow = picture(
 
 const tipOfTheTail = picture(
   cometSky(3),
-  flat.path(
-    'M-10 60Q200 170 400 210Q330 226 290 250Q420 250 500 330Q380 310 320 340Q380 370 410 420Q200 440-10 560Z',
-    fade('#BFF6FA', 0.85, 0),
+  actor(
+    'comet',
+    [
+      cometTail({ x: 104, y: 190, scale: 0.46, rotate: 20 }, 8),
+      glow(104, 190, 50, COLOURS.white, 0.9),
+      flag({ x: 104, y: 184, scale: 0.24 }),
+      asteroid({ x: 104, y: 190, r: 12, colour: '#B9D3EC', seed: 4, plain: true }),
+    ],
+    { opens: { motion: 'glide', x: -44, y: -16, ms: 4000, sound: null }, tap: { motion: 'lunge', x: 20, y: 7 } },
   ),
-  stroke('M-10 250q140 40 260 20t190 30q40 20 44-8t-26-12', COLOURS.white, 7, { opacity: 0.8 }),
   liveCarrot(
-    { x: 230, y: 440, scale: 0.95, rotate: 80, kiko: 'surprised', mo: 'calm' },
+    { x: 410, y: 470, scale: 0.54, rotate: 96, kiko: 'surprised', mo: 'calm', lookAt: [60, -200] },
     {
-      opens: { motion: 'glide', x: -300, ms: 1300 },
+      opens: { motion: 'glide', x: -280, y: -130, scale: 0.4, ms: 1500 },
       before: { kiko: 'determined' },
       tap: 'shiver',
       tapped: { kiko: 'curious' },
     },
   ),
   liveEgg(
-    { mood: 'honking', x: 270, y: 160, scale: 0.72, rotate: 100 },
+    { mood: 'honking', x: 470, y: 180, scale: 0.44, rotate: 100 },
     {
-      opens: { motion: 'glide', x: -340, ms: 1500, sound: null },
+      opens: { motion: 'glide', x: -260, y: -40, scale: 0.4, ms: 1700, sound: null },
       before: { mood: 'keen' },
       tap: 'wiggle',
       tapped: { mood: 'startled' },
     },
   ),
-  actor(
-    'puzzle',
-    [questionMark({ x: 450, y: 190, scale: 1.3, rotate: -10 }), questionMark({ x: 500, y: 220, rotate: 14 })],
-    {
-      opens: { motion: 'appear', after: 1500 },
-    },
-  ),
+  actor('puzzle', questionMark({ x: 496, y: 330, scale: 1.3, rotate: 10 }), {
+    opens: { motion: 'appear', after: 1700 },
+  }),
 );
 
 const earsFirst = picture(
-  cockpit([cometSky(4), cometTail({ x: -200, y: 210, scale: 0.7 })], 110, 200, 70),
+  cockpit([cometSky(4), cometTail({ x: -70, y: 190, scale: 0.28 })], 110, 200, 70),
   actor(
     'thought',
     thoughtBubble({
@@ -153,9 +148,8 @@ const earsFirst = picture(
       pivot: [286, 318],
     },
   ),
-  shadow(200, 548, 190),
-  liveKiko(
-    { x: 196, y: 366, size: 360, pose: 'think', mood: 'thinking', lookAt: [410, 190] },
+  floatingKiko(
+    { x: 186, y: 316, size: 300, pose: 'think', tilt: -18, mood: 'thinking', lookAt: [410, 190] },
     { tap: 'hold', tapped: { mood: 'curious' } },
   ),
   liveMo(
@@ -177,17 +171,27 @@ const tailFirst = picture(
   actor(
     'comet',
     [
-      wholeComet({ x: 330, y: 204, scale: 0.34 }),
-      asteroid({ x: 330, y: 204, r: 26, colour: '#B9D3EC', seed: 4 }),
-      tube('M340 124H430M412 106L432 124L412 142', COLOURS.ice, 8, 4),
+      wholeComet({ x: 300, y: 204, scale: 0.3 }),
+      flag({ x: 300, y: 190, scale: 0.3 }),
+      asteroid({ x: 300, y: 204, r: 26, colour: '#B9D3EC', seed: 4 }),
+      tube('M370 118H440M422 100L442 118L422 136', COLOURS.ice, 8, 4),
     ],
     {
-      opens: { motion: 'glide', x: -44, ms: 3000 },
+      opens: { motion: 'glide', x: -24, ms: 3000 },
       tap: { motion: 'lunge', x: 20 },
     },
   ),
   liveKiko(
-    { x: 180, y: 470, size: 360, pose: 'point', mood: 'excited', pointAt: [340, 400], lookAt: [440, 440] },
+    {
+      x: 180,
+      y: 470,
+      size: 360,
+      pose: 'point',
+      ears: 'blown',
+      mood: 'excited',
+      pointAt: [340, 400],
+      lookAt: [440, 440],
+    },
     { opens: { motion: 'hop', after: 500 }, before: { mood: 'surprised' }, tap: 'hop', tapped: { mood: 'proud' } },
   ),
   backSeat({ x: 460, y: 520, flip: true }),
@@ -199,7 +203,7 @@ const tailFirst = picture(
 
 const backwards = picture(
   cockpit(
-    [cometSky(6), cometTail({ x: 160, y: 200, scale: 0.7 }), speedLines({ x: 420, y: 196, flip: true, spread: 120 })],
+    [cometSky(6), cometTail({ x: 300, y: 200, scale: 0.4 }), speedLines({ x: 420, y: 196, flip: true, spread: 120 })],
     450,
     196,
     96,
@@ -222,9 +226,8 @@ const backwards = picture(
     pivot: 'right',
   }),
   buttonDesk({ x: 476, y: 446 }),
-  shadow(280, 536, 170),
   liveKiko(
-    { x: 280, y: 370, size: 330, pose: 'tiptoe', mood: 'worried', pointAt: [420, 424] },
+    { x: 316, y: 322, size: 290, pose: 'float', tilt: 22, mood: 'worried', pointAt: [420, 424] },
     {
       opens: { motion: 'lunge', turn: 5, after: 600, sound: 'pop' },
       tap: { motion: 'lunge', turn: 5, sound: 'pop' },
@@ -233,42 +236,64 @@ const backwards = picture(
   ),
 );
 
+const parked = carrotRocket({ x: 530, y: 316, scale: 0.34 });
+
 const neverWon = picture(
   cometSky(7),
-  carrotRocket({ x: 566, y: 350, scale: 0.36 }),
-  cometGround(420),
-  actor('flag', flag({ x: 110, y: 470, scale: 1.6 }), { tap: { motion: 'swing', turn: 4 }, pivot: [110, 470] }),
-  shadow(410, 526, 190),
+  cometGround(370),
+  parked,
+  actor('flag', flag({ x: 176, y: 520, scale: 1.15, flip: true }), {
+    tap: { motion: 'swing', turn: 4 },
+    pivot: [176, 520],
+  }),
+  liveMo(
+    { mood: 'wistful', helmet: true, x: 474, y: 404, scale: 0.62, flip: true, lookAt: [110, 330] },
+    { tap: 'hold', tapped: { mood: 'happy' } },
+  ),
+  actor(
+    'dream',
+    thoughtBubble({
+      x: 456,
+      y: 190,
+      width: 120,
+      height: 110,
+      towards: [444, 326],
+      colour: COLOURS.lilac,
+      content: cup({ y: -4, scale: 0.7 }),
+    }),
+    { opens: { motion: 'appear', after: 1200 }, pivot: [444, 326] },
+  ),
+  shadow(296, 528, 170),
   liveKiko(
-    { x: 410, y: 360, size: 330, pose: 'stand', helmet: true, mood: 'shy', lookAt: [240, 460] },
+    { x: 296, y: 384, size: 284, pose: 'stand', flip: true, helmet: true, mood: 'shy', lookAt: [464, 370] },
     {
       opens: { motion: 'hold', ms: 2400 },
-      before: { pose: 'crouch', mood: 'determined', lookAt: [160, 240] },
+      before: { pose: 'crouch', mood: 'determined', lookAt: [110, 330] },
       tap: 'hold',
       tapped: { mood: 'calm' },
     },
   ),
-  liveMo(
-    { mood: 'wistful', helmet: true, x: 226, y: 534, scale: 1.05, flip: true, lookAt: [160, 240] },
-    { tap: 'hold', tapped: { mood: 'happy' } },
-  ),
 );
+
+const TRAIL = '#8FD14F';
 
 const wonByASnail = picture(
   cometSky(8),
-  rays({ x: 220, y: 420 }),
-  cometGround(450),
-  actor('confetti', confetti({ count: 26, x: 60, y: 70, width: 480, height: 200 }), {
+  rays({ x: 160, y: 440 }),
+  cometGround(370),
+  stroke('M510 388C400 392 430 420 500 428S560 462 480 466S420 494 490 498Q540 516 470 520H370', TRAIL, 12),
+  parked,
+  actor('confetti', confetti({ count: 26, x: 60, y: 70, width: 320, height: 170 }), {
     opens: { motion: 'appear', after: 3000, sound: 'twinkle' },
   }),
-  flag({ x: 140, y: 520, scale: 1.6 }),
-  cup({ x: 84, y: 486, scale: 0.8 }),
+  flag({ x: 176, y: 520, scale: 1.15, flip: true }),
+  cup({ x: 108, y: 490, scale: 0.7 }),
   liveGertie(
     {
       mood: 'laughing',
-      x: 500,
-      y: 226,
-      scale: 0.8,
+      x: 486,
+      y: 190,
+      scale: 0.6,
       flip: true,
       helmet: true,
       wing: 70,
@@ -282,28 +307,35 @@ const wonByASnail = picture(
       tapped: { mood: 'talking' },
     },
   ),
-  actor('touch', sparkle(146, 470, 40, COLOURS.white), { opens: { motion: 'appear', after: 3000 }, pivot: 'middle' }),
-  shadow(390, 510, 150),
+  shadow(366, 436, 130),
   liveKiko(
-    { x: 386, y: 380, size: 260, pose: 'cheer', helmet: true, mood: 'laughing', lookAt: [200, 470] },
+    { x: 366, y: 320, size: 230, pose: 'cheer', helmet: true, mood: 'laughing', lookAt: [200, 470] },
     { opens: { motion: 'hop', after: 3000 }, before: { mood: 'calling' }, tap: 'hop', tapped: { mood: 'calling' } },
   ),
-  liveMo(
-    { mood: 'thrilled', helmet: true, x: 236, y: 538, scale: 1.05, flip: true },
-    {
-      opens: { motion: 'glide', x: 70, ms: 3000, sound: 'hum' },
-      before: { mood: 'happy' },
-      tap: 'swell',
-      tapped: { mood: 'fond' },
-    },
+  actor(
+    'finishing',
+    [
+      stroke('M300 520H376', TRAIL, 12),
+      liveMo(
+        { mood: 'thrilled', helmet: true, x: 258, y: 524, flip: true },
+        {
+          opens: { motion: 'hold', ms: 3000, sound: null },
+          before: { mood: 'happy' },
+          tap: 'swell',
+          tapped: { mood: 'fond' },
+        },
+      ),
+    ],
+    { opens: { motion: 'glide', x: 84, ms: 3000, sound: 'hum' } },
   ),
+  actor('touch', sparkle(178, 466, 34, COLOURS.white), { opens: { motion: 'appear', after: 3000 }, pivot: 'middle' }),
 );
 
 export const pictures: ChapterPictures = {
   cover: cover(
     ['#16316E', '#1B8AA6'],
-    wholeComet({ x: 150, y: 190, scale: 1.5, rotate: -10 }),
-    kikoHead({ x: 390, y: 410, size: 320, mood: 'curious', lookAt: [150, 190], helmet: true }),
+    wholeComet({ x: 90, y: 180, scale: 0.64, rotate: -4 }),
+    kiko({ x: 390, y: 390, size: 350, pose: 'float', tilt: 10, mood: 'surprised', lookAt: [96, 190], helmet: true }),
   ),
   pages: [onlyATail, iKnow, tipOfTheTail, earsFirst, tailFirst, backwards, neverWon, wonByASnail],
 };

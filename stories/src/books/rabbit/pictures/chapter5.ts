@@ -31,7 +31,7 @@ import {
 import type { ChapterPictures } from '../../book';
 import { liveGertie } from '../cast/gertie';
 import { liveGrandma } from '../cast/grandma';
-import { kiko, kikoHead, liveKiko } from '../cast/kiko';
+import { floatingKiko, kiko, kikoHead, liveKiko } from '../cast/kiko';
 import { liveMo, mo, type MoMood } from '../cast/mo';
 import { backSeat, cockpit } from '../scenery/cockpit';
 import { cometGround, cometSky } from '../scenery/deepSpace';
@@ -110,17 +110,26 @@ const tryingAgain = picture(
     opens: { motion: 'glide', x: -620, after: 1300, ms: 220 },
     tap: 'glimmer',
   }),
-  speedLines({ x: 110, y: 250, length: 110, spread: 50 }),
+  speedLines({ x: 170, y: 230, length: 110, spread: 50 }),
   speedLines({ x: 360, y: 530, spread: 40 }),
   actor(
     'pushing',
     [
       liveCarrot(
-        { x: 356, y: 360, scale: 1, rotate: 88, kiko: 'straining', ears: 'flat' },
+        { x: 384, y: 340, scale: 0.86, rotate: 88, kiko: 'straining', ears: 'flat' },
         { idle: undefined, tap: { motion: 'hold', sound: 'whoosh' }, tapped: { kiko: 'grumpy' } },
       ),
       liveGertie(
-        { mood: 'straining', x: 130, y: 396, scale: 0.9, rotate: 24, helmet: true, wing: 140, headAt: [-30, -120] },
+        {
+          mood: 'straining',
+          x: 146,
+          y: 418,
+          scale: 0.85,
+          rotate: 10,
+          helmet: true,
+          pushing: true,
+          headAt: [-24, -120],
+        },
         { tap: 'shiver', tapped: { mood: 'honking' } },
       ),
     ],
@@ -148,9 +157,17 @@ const twoSnails = picture(
     }),
     { opens: 'appear', tap: 'swell', pivot: [420, 330] },
   ),
-  shadow(220, 540, 230),
-  liveKiko(
-    { x: 204, y: 355, size: 370, pose: 'landOnBottom', view: 'threeQuarter', ears: 'knotted', mood: 'laughing' },
+  floatingKiko(
+    {
+      x: 210,
+      y: 290,
+      size: 320,
+      pose: 'landOnBottom',
+      tilt: -14,
+      view: 'threeQuarter',
+      ears: 'knotted',
+      mood: 'laughing',
+    },
     { opens: { motion: 'wiggle', after: 900, ms: 1800 }, tap: 'wiggle', tapped: { mood: 'giggling' } },
   ),
   droplet({ x: 76, y: 350, rotate: -70, scale: 0.7 }),
@@ -163,7 +180,7 @@ const twoSnails = picture(
 
 const message = picture(
   meadow('night', 420),
-  actor('flashes', stroke('M470 130L350 300', '#FFE478', 14, { dash: '26 30' }), {
+  actor('flashes', stroke('M470 130L410 204', '#FFE478', 14, { dash: '26 30' }), {
     opens: { motion: 'glide', scale: 0.05, ms: 1400, sound: null },
     pivot: [480, 122],
   }),
@@ -179,20 +196,20 @@ const message = picture(
       y: 150,
       width: 190,
       height: 130,
-      towards: [176, 262],
+      towards: [170, 310],
       colour: COLOURS.lilac,
       content: [
         kikoHead({ x: -30, y: 4, size: 96, view: 'threeQuarter', helmet: true }),
         lamp({ x: 66, y: 14, scale: 0.5 }, true),
       ],
     }),
-    { opens: { motion: 'appear', after: 1800 }, pivot: [176, 262] },
+    { opens: { motion: 'appear', after: 1800 }, pivot: [170, 310] },
   ),
   burrow({ x: 500, y: 490, scale: 0.75 }),
   shadow(200, 548, 260),
-  telescope({ x: 280, y: 540, scale: 1.2, aim: 50 }),
+  telescope({ x: 296, y: 528, scale: 1.8, aim: 50 }),
   liveGrandma(
-    { mood: 'excited', gaze: [0.8, -0.6], x: 136, y: 545, scale: 1.1 },
+    { mood: 'excited', gaze: [0.8, -0.6], x: 158, y: 548, scale: 0.88 },
     {
       opens: { motion: 'hop', after: 1800, sound: null },
       before: { mood: 'curious' },
@@ -204,9 +221,8 @@ const message = picture(
 
 const patience = picture(
   cockpit([space(16), milkyWay(), earth({ x: 420, y: 160, r: 44 }), moon({ x: 330, y: 120, r: 13 })], 360, 250, 196),
-  shadow(190, 552, 240),
-  liveKiko(
-    { x: 186, y: 335, size: 430, pose: 'sit', mood: 'happy', lookAt: [420, 420] },
+  floatingKiko(
+    { x: 186, y: 280, size: 380, pose: 'sit', tilt: -8, mood: 'happy', lookAt: [420, 420] },
     {
       opens: { motion: 'hold', after: 900, ms: 1400 },
       before: { mood: 'talking' },

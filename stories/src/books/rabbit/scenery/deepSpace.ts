@@ -1,12 +1,13 @@
 import {
+  asteroid,
   COLOURS,
   craters,
   dots,
-  fade,
   flat,
   glow,
   ground,
   join,
+  linear,
   nebula,
   place,
   rock,
@@ -14,7 +15,7 @@ import {
   sky,
   sparkles,
   stars,
-  asteroid,
+  stroke,
   type Placement,
 } from '../../../kit';
 
@@ -29,30 +30,27 @@ export function cometSky(seed: number): string {
   );
 }
 
-/** A comet's tail, streaming 760 to the right from x,y. */
-export function cometTail(at: Placement): string {
+/** A comet's tail, widening from x,y to four wisps 780 to the right. A small `root` puts its head far away. */
+export function cometTail(at: Placement, root = 56): string {
   const parts = [
     flat.path(
-      'M0-62C160-130 400-90 760-210Q600-110 540-90Q680-100 800-60Q660-40 600 10Q700 30 790 110Q640 80 540 96Q620 130 700 200C400 100 160 130 0 62C-80 40-80-40 0-62Z',
-      fade('#7FE9F0', 0.8, 0),
+      `M0 ${-root}C180 ${-root - 10} 330-150 520-150Q650-150 730-220Q716-120 620-86Q720-110 790-70Q740-10 640-4Q740 10 780 84Q690 110 610 76Q670 120 680 200Q600 140 480 130C320 116 180 ${root + 10} 0 ${root}a${root} ${root} 0 0 1 0 ${-2 * root}Z`,
+      linear([COLOURS.white, '#A5F0F5', '#4FB8EC'], 0),
+      { stroke: '#E6FDFF', width: 6 },
     ),
-    flat.path(
-      'M0-44C140-96 320-50 560-110Q420-40 300-30Q500-50 700-10Q480 0 320 30Q460 40 580 100C320 56 140 96 0 44Z',
-      fade(COLOURS.white, 0.85, 0),
+    stroke(
+      'M170-14C320-40 400-104 600-112M260 0Q480-20 690-56M330 24Q520 20 680 52M200 20Q380 76 560 96',
+      COLOURS.white,
+      9,
     ),
-    dots(scatter({ x: 60, y: -80, width: 600, height: 160, count: 34 }), COLOURS.white, 4, 0.8),
+    dots(scatter({ x: 340, y: -90, width: 320, height: 180, count: 20 }), COLOURS.white, 8, 0.8),
   ];
   return place(parts, at);
 }
 
 /** The whole comet, with its head at x,y. */
 export function wholeComet(at: Placement): string {
-  const parts = [
-    cometTail({}),
-    sparkles({ x: 70, y: -70, width: 380, height: 140, colour: COLOURS.white }),
-    glow(0, 0, 120, COLOURS.white, 0.9),
-    asteroid({ r: 48, colour: ICE, seed: 4 }),
-  ];
+  const parts = [cometTail({}), glow(0, 0, 120, COLOURS.white, 0.9), asteroid({ r: 48, colour: ICE, seed: 4 })];
   return place(parts, at);
 }
 

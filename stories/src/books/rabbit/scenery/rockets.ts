@@ -41,6 +41,8 @@ export interface Crew {
   mo?: MoMood;
   /** What Kiko looks at, measured from the middle of the window. He faces it, and Mo sits behind him. */
   lookAt?: Point;
+  /** The crew turns over with the rocket, and so does `lookAt`. */
+  strappedIn?: boolean;
 }
 
 function crew({ kiko: mood, ears, mo: moMood, lookAt = [200, 0] }: Crew): Fragment {
@@ -51,7 +53,7 @@ function crew({ kiko: mood, ears, mo: moMood, lookAt = [200, 0] }: Crew): Fragme
   ];
 }
 
-/** Kiko's rocket. Its tip is at -232 and its leaves end at 205; the crew stays upright however it turns. */
+/** Kiko's rocket. Its tip is at -232 and its leaves end at 205; the crew stays upright unless strapped in. */
 export function carrotRocket({ flame, ...at }: Flight & Crew): string {
   const fin = [
     ink.path('M60 70Q140 70 146 160Q120 160 112 146Q70 140 60 70Z', '#35A457'),
@@ -68,7 +70,7 @@ export function carrotRocket({ flame, ...at }: Flight & Crew): string {
       linear(['#FFAE55', CARROT, '#EC6A1E'], 0),
     ),
     stroke('M-32-168q16 7 30 4M50-122q-20 9-40 6M-60-88q18 8 36 6M84 76q-14 10-34 12M-80 88q14 8 28 9', '#C2501A', 5),
-    place(porthole(0, 0, 62, crew(at), COLOURS.paper), { y: 14, rotate: -(at.rotate ?? 0) }),
+    place(porthole(0, 0, 62, crew(at), COLOURS.paper), { y: 14, rotate: at.strappedIn ? 0 : -(at.rotate ?? 0) }),
   ];
   return place(parts, at);
 }
