@@ -12,7 +12,10 @@ import {
   INK,
   jupiter,
   picture,
+  place,
+  porthole,
   rays,
+  rocket,
   shadow,
   sky,
   space,
@@ -25,10 +28,11 @@ import {
   telescope,
   times,
   tree,
+  type Fragment,
   type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { polka } from '../cast/polka';
+import { polka, polkaFace } from '../cast/polka';
 import { drawTavi, faceOf, SCARF_RED, tavi, taviFace, type TaviOptions } from '../cast/tavi';
 import { cloudBank, cloudWall, RUST, wigglyJupiter } from '../scenery/clouds';
 import { card, floor, leaves, polkasRocket, snapshot, spottyWall, table } from '../scenery/home';
@@ -53,9 +57,9 @@ const admiring: TaviOptions = {
   y: 300,
   size: 350,
   pose: 'wave',
-  mood: 'proud',
+  mood: 'happy',
   lookAt: [400, 240],
-  holding: mirror({ rotate: 14, scale: 1.1 }, taviFace(74, 'proud', { view: 'threeQuarter', flip: true })),
+  holding: mirror({ rotate: 14, scale: 1.1 }, taviFace(74, 'happy', { view: 'threeQuarter', flip: true })),
 };
 const bestStripes = picture(
   sky('day'),
@@ -65,7 +69,7 @@ const bestStripes = picture(
   rays({ x: 225, y: 260, opacity: 0.22 }),
   ink.path('M125 470V530Q225 566 325 530V470Z', COLOURS.wood),
   ink.ellipse(225, 470, 100, 24, '#F0C78A'),
-  tavi(admiring, { opens: 'swell', before: { mood: 'happy' }, tap: 'swell', tapped: { mood: 'wonder' } }),
+  tavi(admiring, { opens: 'swell', tap: 'swell', tapped: { mood: 'proud' } }),
   actor(
     'gleam',
     [sparkle(266, 352, 15, COLOURS.white), sparkle(120, 150, 16, COLOURS.white), sparkle(322, 130, 12, COLOURS.white)],
@@ -125,27 +129,31 @@ const stripesInTheSky = picture(
   }),
 );
 
+const bothAboard = ({ mood }: { mood: 'determined' | 'laughing' }): Fragment => [
+  rocket({ x: 270, y: 380, scale: 1.9, rotate: 66, flame: 1.1, colour: SCARF_RED }),
+  porthole(300, 366, 86, [
+    drawTavi({ x: 276, y: 404, size: 196, mood, lookAt: [470, 260] }),
+    place(polkaFace(mood, [0.8, -0.6]), { x: 350, y: 394, scale: 0.75 }),
+  ]),
+];
+
 const offTheyZoom = picture(
   space('off'),
-  earth({ x: 80, y: 250, r: 30 }),
+  earth({ x: 110, y: 180, r: 30 }),
   glow(470, 160, 150, COLOURS.orange, 0.4),
   actor('jupiter', jupiter({ x: 470, y: 160, r: 74, spot: false, rotate: -12 }), { tap: 'swell', pivot: 'middle' }),
   speedLines({ x: 440, y: 510, rotate: -18 }),
-  actor(
-    'flight',
-    [
-      character(
-        'rocket',
-        polkasRocket,
-        { x: 300, y: 405, scale: 1.5, rotate: 72, flame: 1.1, mood: 'determined', gaze: [0.8, -0.6] },
-        { idle: undefined, tap: 'hold', tapped: { mood: 'laughing' } },
-      ),
-      tavi(
-        { x: 240, y: 232, size: 230, helmet: true, pose: 'sit', tilt: -14, mood: 'determined', pointAt: [470, 170] },
-        { tap: 'squash', tapped: { mood: 'laughing' } },
-      ),
-    ],
-    { idle: 'float', opens: { motion: 'glide', x: -300, y: 110 }, pivot: 'middle' },
+  character(
+    'rocket',
+    bothAboard,
+    { mood: 'determined' },
+    {
+      idle: 'float',
+      opens: { motion: 'glide', x: -300, y: 110 },
+      tap: { motion: 'lunge', x: 30, y: -12 },
+      tapped: { mood: 'laughing' },
+      pivot: 'middle',
+    },
   ),
 );
 

@@ -87,27 +87,40 @@ const aLovelyScarf = picture(
   ),
 );
 
+const HARNESS = { body: rope('M-24 38Q0 48 24 38M-14 6L-10 42M14 6L10 42') };
+
 const noGround = picture(
   sky(JUPITER_SKY),
   glow(120, 290, 150, COLOURS.white),
   cloudSea(320),
-  rope('M340 150V530'),
+  character(
+    'tavi',
+    (options: TaviOptions) => [rope('M340 150V420Q338 466 256 446'), drawTavi(options)],
+    {
+      x: 242,
+      y: 390,
+      size: 220,
+      helmet: true,
+      pose: 'float',
+      mood: 'curious',
+      grip: [340, 410],
+      lookAt: [330, 560],
+      wearing: HARNESS,
+    },
+    {
+      opens: { motion: 'glide', y: -50, ms: 2400 },
+      before: { mood: 'determined' },
+      tap: { motion: 'lunge', y: 26 },
+      tapped: { mood: 'surprised' },
+    },
+  ),
   character(
     'rocket',
     polkasRocket,
     { x: 350, y: 135, scale: 0.9, rotate: 84, flame: 0.7, mood: 'worried', gaze: [0.1, 1] },
     { idle: undefined, tap: 'hold', tapped: { mood: 'calling' } },
   ),
-  tavi(
-    { x: 242, y: 400, size: 220, helmet: true, pose: 'float', mood: 'curious', grip: [340, 420], lookAt: [330, 560] },
-    {
-      opens: { motion: 'glide', y: -64, ms: 2400 },
-      before: { mood: 'determined' },
-      tap: { motion: 'lunge', y: 36 },
-      tapped: { mood: 'surprised' },
-    },
-  ),
-  actor('cloud', cloud({ x: 250, y: 530, scale: 1.3, colour: CREAM }), {
+  actor('cloud', cloud({ x: 250, y: 556, scale: 1.3, colour: CREAM }), {
     idle: 'drift',
     tap: { motion: 'squash', sound: 'whoosh' },
   }),
@@ -126,6 +139,7 @@ const swiping: TaviOptions = {
     [215, 460],
   ],
   lookAt: [480, 400],
+  wearing: HARNESS,
   holding: net({ rotate: 84, scale: 0.9 }),
 };
 const [snipX, snipY] = heroPoints('tiger', swiping).otherHand;

@@ -16,6 +16,7 @@ import {
   sleepMarks,
   space,
   sparkle,
+  speechBubble,
   stars,
   thoughtBubble,
   tube,
@@ -53,9 +54,9 @@ const BABY_TAVI = [
 
 const cover = picture(
   sky('night'),
-  io({ x: 150, y: 125, r: 90 }),
-  drawWoolly({ x: 500, y: 300, scale: 1.6, mood: 'sleepy' }),
-  drawTavi({ x: 170, y: 490, size: 350, ...OUTSIDE, mood: 'excited', pose: 'wave', view: 'threeQuarter' }),
+  io({ x: 130, y: 130, r: 90 }),
+  drawWoolly({ x: 420, y: 250, scale: 1.25, rotate: 8, mood: 'sleepy' }),
+  drawTavi({ x: 160, y: 470, size: 300, ...OUTSIDE, mood: 'excited', pose: 'wave', view: 'threeQuarter' }),
 );
 
 const arriving: TaviOptions = {
@@ -119,11 +120,11 @@ const pictureMe = picture(
   glow(175, 330, 240, COLOURS.gold, 0.5),
   moonTop(480),
   woolly(
-    { x: 505, y: 440, scale: 1.3, pose: 'lie', mood: 'sleepy' },
+    { x: 450, y: 460, scale: 0.98, pose: 'lie', mood: 'sleepy' },
     { tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'asleep' } },
   ),
   polka(
-    { x: 445, y: 282, scale: 0.72, rotate: -12, mood: 'worried', bubble: true, lookAt: [400, 420] },
+    { x: 510, y: 400, scale: 0.52, rotate: -12, mood: 'worried', bubble: true, lookAt: [400, 420] },
     {
       opens: { motion: 'bounce', x: 30, sound: 'bump' },
       tap: { motion: 'hop', sound: 'bump' },
@@ -170,9 +171,9 @@ const babyTavi = picture(
   }),
   shadow(150, 515, 150),
   tavi(showing, { tap: 'swell', tapped: { mood: 'talking' } }),
-  woolly({ x: 485, y: 470, scale: 0.95, pose: 'lie', mood: 'sleepy' }, { tap: { motion: 'squash', sound: 'hum' } }),
+  woolly({ x: 476, y: 476, scale: 0.78, pose: 'lie', mood: 'sleepy' }, { tap: { motion: 'squash', sound: 'hum' } }),
   polka(
-    { x: 318, y: 528, scale: 0.58, rotate: -14, mood: 'sleepy', bubble: true, flip: true },
+    { x: 304, y: 534, scale: 0.54, rotate: -14, mood: 'sleepy', bubble: true, flip: true },
     {
       opens: { motion: 'glide', turn: 14, after: 2400, ms: 1200, sound: 'hum' },
       before: { mood: 'thinking' },
@@ -181,22 +182,21 @@ const babyTavi = picture(
       pivot: 'middle',
     },
   ),
-  snores(455, 350, 2800, 0.8),
+  snores(455, 370, 2800, 0.8),
 );
 
-const PIZZA_MOON: Point = [390, 170];
+const PIZZA_MOON: Point = [330, 136];
 const likeAPizza = picture(
   space('pizza'),
-  actor('io', [glow(...PIZZA_MOON, 140, COLOURS.gold), io({ x: PIZZA_MOON[0], y: PIZZA_MOON[1], r: 78 })], {
+  actor('io', [glow(...PIZZA_MOON, 110, COLOURS.gold), io({ x: PIZZA_MOON[0], y: PIZZA_MOON[1], r: 56 })], {
     opens: { motion: 'glide', x: 200, y: 60, sound: 'twinkle' },
     tap: 'spin',
     pivot: 'middle',
   }),
   moonTop(470),
-  portrait(FROM_THE_LEFT, { x: 70, y: 545, scale: 0.3, rotate: -70 }),
-  shadow(170, 515, 170),
+  shadow(124, 488, 110),
   tavi(
-    { x: 165, y: 385, size: 260, ...OUTSIDE, pose: 'sit', mood: 'curious', lookAt: PIZZA_MOON },
+    { x: 120, y: 405, size: 170, ...OUTSIDE, pose: 'sit', mood: 'curious', lookAt: PIZZA_MOON },
     {
       opens: { motion: 'hold', ms: 1500, sound: null },
       before: { mood: 'sulking' },
@@ -206,21 +206,17 @@ const likeAPizza = picture(
   ),
   actor(
     'pizza',
-    thoughtBubble({ x: 180, y: 150, width: 140, height: 130, towards: [170, 250], content: pizza({ scale: 0.95 }) }),
+    thoughtBubble({ x: 150, y: 180, width: 140, height: 130, towards: [126, 296], content: pizza({ scale: 0.95 }) }),
     { opens: { motion: 'appear', after: 2000 } },
   ),
   woolly(
-    { x: 455, y: 445, scale: 1.25, pose: 'lie', mood: 'peeking', lookAt: [180, 300] },
+    { x: 520, y: 490, scale: 2.4, pose: 'lie', mood: 'peeking', lookAt: [150, 180] },
     {
-      opens: { motion: 'squash', after: 2600, ms: 500, sound: 'pop' },
+      opens: { motion: 'hold', after: 2600, ms: 200, sound: 'pop' },
       before: { mood: 'sleepy' },
-      tap: 'wiggle',
+      tap: 'hold',
       tapped: { mood: 'curious' },
     },
-  ),
-  polka(
-    { x: 520, y: 378, scale: 0.5, mood: 'sleepy', bubble: true, flip: true },
-    { tap: { motion: 'swell', sound: 'hum' } },
   ),
 );
 
@@ -239,14 +235,9 @@ const fourMoons = picture(
   actor('ganymede', ganymede({ x: 305, y: 160, r: 84 }), arrives(900)),
   actor('callisto', callisto({ x: 465, y: 200, r: 66 }), arrives(1600)),
   actor('europa', europa({ x: 350, y: 305, r: 42 }), arrives(2300)),
-  moonTop(490),
-  shadow(170, 535, 140),
-  tavi(
-    { x: 170, y: 425, size: 220, ...OUTSIDE, pose: 'reach', mood: 'excited', pointAt: [350, 260] },
-    { tap: 'hop', tapped: { mood: 'wonder' } },
-  ),
+  moonTop(450),
   woolly(
-    { x: 450, y: 470, scale: 1.05, pose: 'lie', mood: 'drowsy', lookAt: [200, 480] },
+    { x: 466, y: 440, scale: 0.8, pose: 'lie', mood: 'drowsy', lookAt: [200, 480] },
     {
       opens: { motion: 'hold', after: 2600 },
       before: { mood: 'curious', lookAt: [300, 160] },
@@ -255,23 +246,36 @@ const fourMoons = picture(
     },
   ),
   polka(
-    { x: 275, y: 535, scale: 0.52, mood: 'proud', bubble: true, waving: true, lookAt: [465, 200] },
+    { x: 340, y: 530, scale: 0.46, mood: 'proud', bubble: true, waving: true, lookAt: [465, 200] },
     { tap: 'wiggle', tapped: { mood: 'excited' } },
   ),
+  tavi({ x: 150, y: 480, size: 320, ...OUTSIDE, view: 'back', pose: 'point', pointAt: [340, 330] }, { tap: 'wiggle' }),
 );
 
-const TOMATO: Point = [430, 145];
+const TOMATO: Point = [400, 200];
 const five = picture(
   sky(['#3D2B86', '#5B389A', '#241C66']),
   rays({ x: TOMATO[0], y: TOMATO[1], opacity: 0.16 }),
   stars({ seed: 'tomato', count: 40, height: 440 }),
-  [io, ganymede, callisto, europa].map((draw, i) => draw({ x: 120 + i * 60, y: 140, r: cycle([19, 27, 25, 17], i) })),
-  actor('tomato', tomatoMoon({ x: TOMATO[0], y: TOMATO[1], scale: 1.2, rotate: -10 }), {
-    idle: 'float',
-    opens: { motion: 'glide', x: 260, y: -30, turn: 120, ms: 1400 },
-    tap: 'squash',
-    pivot: 'middle',
+  [io, ganymede, callisto, europa].map((draw, i) =>
+    draw({ x: cycle([104, 186, 278, 350], i), y: 150 + i * 8, r: cycle([30, 44, 40, 25], i) }),
+  ),
+  actor('speck', tomatoMoon({ x: TOMATO[0], y: TOMATO[1], scale: 0.12 }), {
+    opens: { motion: 'glide', x: 220, y: -30, ms: 900 },
   }),
+  actor(
+    'tomato',
+    speechBubble({
+      x: 476,
+      y: 160,
+      width: 120,
+      height: 112,
+      towards: [410, 196],
+      colour: COLOURS.ice,
+      content: tomatoMoon({ scale: 0.76, rotate: -10 }),
+    }),
+    { opens: { motion: 'appear', after: 900 }, tap: 'swell', pivot: TOMATO },
+  ),
   moonTop(490),
   shadow(150, 530, 150),
   tavi(
@@ -280,10 +284,10 @@ const five = picture(
   ),
   shadow(430, 520, 170),
   woolly(
-    { x: 425, y: 355, scale: 1.05, rotate: 12, pose: 'leap', mood: 'excited', lookAt: [390, 145] },
+    { x: 440, y: 384, scale: 0.95, rotate: 12, pose: 'leap', mood: 'excited', lookAt: [390, 145] },
     {
       idle: 'float',
-      opens: { motion: 'glide', y: 80, turn: -12, after: 1400, ms: 600, sound: 'boing' },
+      opens: { motion: 'glide', y: 50, turn: -12, after: 1400, ms: 600, sound: 'boing' },
       before: { mood: 'surprised' },
       tap: 'spin',
       tapped: { mood: 'laughing' },
@@ -296,7 +300,7 @@ const five = picture(
   ),
 );
 
-const HUB: Point = [300, 235];
+const HUB: Point = [300, 255];
 const pastNinety = picture(
   space('many'),
   actor(
@@ -313,9 +317,9 @@ const pastNinety = picture(
   // Most of the far moons really do go the other way round.
   actor('backward moons', moonRing(HUB, 222, 18), { idle: 'turn', pivot: HUB }),
   actor('jupiter', jupiter({ x: HUB[0], y: HUB[1], r: 58 }), { tap: 'swell', pivot: 'middle' }),
-  moonTop(490),
+  ink.circle(300, 740, 226, '#B3A9CC'),
   tavi(
-    { x: 150, y: 440, size: 190, ...OUTSIDE, pose: 'arch', mood: 'sleepy', lookAt: HUB },
+    { x: 236, y: 478, size: 100, ...OUTSIDE, pose: 'arch', mood: 'sleepy', lookAt: HUB },
     {
       opens: { motion: 'swell', after: 2800, ms: 1500, sound: 'hum' },
       before: { mood: 'wonder' },
@@ -323,10 +327,13 @@ const pastNinety = picture(
     },
   ),
   polka(
-    { x: 275, y: 535, scale: 0.5, mood: 'talking', bubble: true, lookAt: [160, 400] },
+    { x: 298, y: 514, scale: 0.24, mood: 'talking', bubble: true, lookAt: [236, 460] },
     { tap: 'wiggle', tapped: { mood: 'giggling' } },
   ),
-  woolly({ x: 440, y: 458, scale: 0.8, mood: 'excited', lookAt: HUB }, { tap: 'hop', tapped: { mood: 'laughing' } }),
+  woolly(
+    { x: 378, y: 492, scale: 0.4, rotate: 14, mood: 'excited', lookAt: HUB },
+    { tap: 'hop', tapped: { mood: 'laughing' } },
+  ),
 );
 
 const WHITE_MOON: Point = [390, 160];
@@ -359,14 +366,14 @@ const aSecret = picture(
     },
   ),
   tavi(
-    { x: 420, y: 410, size: 230, ...OUTSIDE, pose: 'sleep' },
+    { x: 392, y: 392, size: 230, ...OUTSIDE, pose: 'curl', mood: 'asleep', tilt: -16 },
     { tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'calm' } },
   ),
   polka(
-    { x: 485, y: 385, scale: 0.58, mood: 'shy', bubble: true, lookAt: [370, 460] },
+    { x: 516, y: 530, scale: 0.48, mood: 'shy', bubble: true, lookAt: [390, 390] },
     { idle: 'float', tap: { motion: 'lunge', x: -20, y: 8, sound: 'twinkle' }, tapped: { mood: 'calm' } },
   ),
-  snores(350, 345, 0, 0.55),
+  snores(496, 300, 0, 0.55),
 );
 
 export const pictures: ChapterPictures = {

@@ -8,11 +8,13 @@ import {
   INK,
   jupiter,
   picture,
+  place,
   questionMark,
   shadow,
   sky,
   soundWaves,
   space,
+  speechBubble,
   stars,
   stroke,
   type Fragment,
@@ -35,6 +37,23 @@ function onEuropa(skyline: number, x: number, y: number, r: number): Fragment {
     stars({ seed: skyline, height: skyline, count: 50 }),
     jupiter({ x, y, r, rotate: -10 }),
     icePlain(skyline),
+  ];
+}
+
+/** The friends are specks on ice this thick, so a bubble shows them close up. They stand at `feet` in their own scene. */
+function closeUp(skyline: number, feet: Point, scale: number, ...friends: Fragment[]): Fragment {
+  return [
+    ['#FFB62E', COLOURS.coral, COLOURS.pink].map((colour, i) => flat.circle(289 + i * 11, skyline - 6, 4, colour)),
+    speechBubble({
+      x: 300,
+      y: skyline - 146,
+      width: 420,
+      height: 224,
+      towards: [300, skyline - 16],
+      colour: '#4A48A8',
+    }),
+    flat.ellipse(300, skyline - 70, 138, 18, '#E4F4FF'),
+    place(friends, { x: 300 - feet[0] * scale, y: skyline - 70 - feet[1] * scale, scale }),
   ];
 }
 
@@ -73,65 +92,69 @@ const scribbles = picture(
 
 const lookingEverywhere = picture(
   onEuropa(260, 330, 140, 50),
-  polka(
-    { x: 140, y: 196, scale: 0.58, mood: 'thinking', bubble: true, lookAt: [260, 300] },
-    {
-      opens: { motion: 'glide', y: 106, ms: 1200, sound: 'pop' },
-      tap: { motion: 'lunge', y: 90 },
-      tapped: { mood: 'giggling' },
-    },
-  ),
-  iceBump({ x: 140, y: 320, scale: 1.15 }),
   iceBump({ x: 560, y: 290, scale: 0.8 }),
-  shadow(420, 498, 220),
+  shadow(450, 440, 170),
   woolly(
-    { x: 425, y: 368, scale: 1.05, rotate: 30, mood: 'surprised', lookAt: [250, 430] },
+    { x: 456, y: 334, scale: 0.8, rotate: 30, mood: 'surprised', lookAt: [400, 450] },
     {
-      opens: { motion: 'glide', x: 40, turn: -30, after: 1200, ms: 1100, sound: 'boing' },
+      opens: { motion: 'glide', x: 30, turn: -30, after: 1200, ms: 1100, sound: 'boing' },
       before: { mood: 'sleepy' },
       tap: { motion: 'lunge', turn: 9, sound: 'giggle' },
       tapped: { mood: 'giggling' },
-      pivot: [440, 490],
+      pivot: [466, 430],
     },
   ),
-  shadow(180, 530, 170),
+  polka(
+    { x: 410, y: 490, scale: 0.52, mood: 'thinking', bubble: true, lookAt: [480, 400] },
+    { tap: 'hop', tapped: { mood: 'giggling' } },
+  ),
+  iceBump({ x: 104, y: 480, scale: 1.5 }),
+  actor('reflection', place(taviFace(116, 'happy', { view: 'threeQuarter' }), { x: 108, y: 400 }), { tap: 'glimmer' }),
+flat.path('M8 474L26 358L84 308L166 340L204 474Z', '#CFE9FC', { opacity: 0.45 }),
+stroke('M44 392l44-50M150 456l26-30', COLOURS.white, 7),
+  shadow(284, 530, 150),
   tavi(
-    { x: 180, y: 405, size: 250, ...OUTSIDE, pose: 'crouch', view: 'side', mood: 'curious', lookAt: [400, 490] },
-    { tap: { motion: 'lunge', turn: 8 }, tapped: { mood: 'thinking' } },
+    { x: 284, y: 410, size: 240, ...OUTSIDE, pose: 'hips', mood: 'happy', lookAt: [108, 400] },
+    { opens: 'swell', before: { mood: 'curious' }, tap: 'swell', tapped: { mood: 'proud' } },
   ),
 );
 
 const JIGGLING: Point = [385, 262];
 const rumble = picture(
   space('creak'),
-  iceSlice(310, 560, 175),
+  iceSlice(330, 560, 175),
   flat.rect(0, 572, 600, 30, '#151F6B'),
   actor('rumble', soundWaves({ x: 385, y: 545, rotate: -90, gap: 42, count: 4, colour: COLOURS.violet }), {
     idle: 'shimmer',
     opens: { motion: 'dawn', sound: 'hum' },
     tap: { motion: 'swell', sound: 'hum' },
   }),
-  ink.path('M150 310L160 272L236 266L250 310ZM330 310L340 284L426 280L440 310Z', '#E9F7FF', { width: 4 }),
-  tavi(
-    { x: 210, y: 168, size: 210, ...OUTSIDE, pose: 'sit', mood: 'surprised', lookAt: JIGGLING },
-    {
-      opens: { motion: 'hold', ms: 2200, sound: null },
-      before: { mood: 'thinking', lookAt: [400, 60] },
-      tap: 'shiver',
-      tapped: { mood: 'excited' },
-    },
-  ),
-  actor(
-    'mirror',
-    [
-      mirror({ x: 350, y: 272, rotate: 66, scale: 0.6 }),
-      stroke('M356 222l-8-14M392 208v-16M426 222l10-14', COLOURS.white, 4),
-    ],
-    { opens: { motion: 'shiver', after: 1400, ms: 1800 }, tap: 'shiver' },
-  ),
-  polka(
-    { x: 490, y: 297, scale: 0.5, mood: 'curious', bubble: true, lookAt: JIGGLING },
-    { tap: 'hop', tapped: { mood: 'surprised' } },
+  closeUp(
+    330,
+    [330, 310],
+    0.66,
+    ink.path('M150 310L160 272L236 266L250 310ZM330 310L340 284L426 280L440 310Z', '#E9F7FF', { width: 4 }),
+    tavi(
+      { x: 210, y: 168, size: 210, ...OUTSIDE, pose: 'sit', mood: 'surprised', lookAt: JIGGLING },
+      {
+        opens: { motion: 'hold', ms: 2200, sound: null },
+        before: { mood: 'thinking', lookAt: [400, 60] },
+        tap: 'shiver',
+        tapped: { mood: 'excited' },
+      },
+    ),
+    actor(
+      'mirror',
+      [
+        mirror({ x: 350, y: 272, rotate: 66, scale: 0.6 }),
+        stroke('M356 222l-8-14M392 208v-16M426 222l10-14', COLOURS.white, 4),
+      ],
+      { opens: { motion: 'shiver', after: 1400, ms: 1800 }, tap: 'shiver' },
+    ),
+    polka(
+      { x: 490, y: 297, scale: 0.5, mood: 'curious', bubble: true, lookAt: JIGGLING },
+      { tap: 'hop', tapped: { mood: 'surprised' } },
+    ),
   ),
 );
 
@@ -143,7 +166,7 @@ const giving: TaviOptions = {
   pose: 'wave',
   mood: 'shy',
   lookAt: [450, 370],
-  holding: mirror({ rotate: 30, scale: 1.05 }, taviFace(70, 'calm', { view: 'threeQuarter', flip: true })),
+  holding: mirror({ rotate: 30, scale: 1.05 }, taviFace(70, 'shy', { view: 'threeQuarter', flip: true })),
 };
 const useThis = picture(
   onEuropa(420, 450, 140, 70),
@@ -172,48 +195,58 @@ const useThis = picture(
 const FAR_BELOW: Point = [300, 480];
 const hiddenOcean = picture(
   space('ping'),
-  flat.rect(0, 300, 600, 300, '#151F6B'),
-  actor('ocean', ocean(350), { opens: { motion: 'dawn', after: 1300 }, tap: 'glimmer' }),
-  iceSlice(200, 350, 130),
-  actor('ping', soundWaves({ x: 300, y: 200, rotate: 90, gap: 46, count: 5, colour: COLOURS.gold }), {
+  flat.rect(0, 360, 600, 240, '#151F6B'),
+  actor('ocean', ocean(410), { opens: { motion: 'dawn', after: 1300 }, tap: 'glimmer' }),
+  iceSlice(310, 410, 130),
+  actor('ping', soundWaves({ x: 300, y: 310, rotate: 90, gap: 40, count: 5, colour: COLOURS.gold }), {
     opens: { motion: 'glide', scale: 0.05, ms: 1600, sound: 'pop' },
-    pivot: [300, 200],
+    pivot: [300, 310],
   }),
-  iceScanner({ x: 300, y: 200, scale: 0.5 }, DISH),
-  tavi(
-    { x: 205, y: 140, size: 120, ...OUTSIDE, pose: 'cheer', mood: 'wonder', lookAt: FAR_BELOW },
-    { tap: 'hop', tapped: { mood: 'laughing' } },
-  ),
-  polka(
-    { x: 366, y: 191, scale: 0.34, mood: 'excited', bubble: true, lookAt: FAR_BELOW },
-    { tap: 'spin', pivot: 'middle' },
-  ),
-  woolly(
-    { x: 455, y: 156, scale: 0.44, mood: 'surprised', lookAt: FAR_BELOW },
-    { opens: { motion: 'hop', after: 2200 }, before: { mood: 'sleepy' }, tap: 'wiggle' },
+  closeUp(
+    310,
+    [334, 200],
+    0.88,
+    iceScanner({ x: 300, y: 200, scale: 0.5 }, DISH),
+    tavi(
+      { x: 205, y: 140, size: 120, ...OUTSIDE, pose: 'cheer', mood: 'wonder', lookAt: FAR_BELOW },
+      { tap: 'hop', tapped: { mood: 'laughing' } },
+    ),
+    polka(
+      { x: 366, y: 191, scale: 0.34, mood: 'excited', bubble: true, lookAt: FAR_BELOW },
+      { tap: 'spin', pivot: 'middle' },
+    ),
+    woolly(
+      { x: 455, y: 156, scale: 0.44, mood: 'surprised', lookAt: FAR_BELOW },
+      { opens: { motion: 'hop', after: 2200 }, before: { mood: 'sleepy' }, tap: 'wiggle' },
+    ),
   ),
 );
 
 const justInCase = picture(
   space('hello'),
   ocean(470),
-  iceSlice(330, 470, 480),
-  woolly(
-    { x: 445, y: 236, scale: 0.95, mood: 'talking', lookAt: [200, 190] },
-    { tap: 'wiggle', tapped: { mood: 'wonder' } },
-  ),
-  tavi(
-    { x: 170, y: 212, size: 235, ...OUTSIDE, pose: 'wave', mood: 'happy', lookAt: [290, 500] },
-    {
-      opens: { motion: 'swing', turn: 5, after: 1200, sound: 'twinkle' },
-      tap: { motion: 'swing', turn: 5 },
-      tapped: { mood: 'calling' },
-    },
-  ),
-  stroke('M278 176q14 10 14 28M292 162q20 14 20 40', COLOURS.white, 4),
-  polka(
-    { x: 290, y: 318, scale: 0.48, mood: 'happy', bubble: true, waving: true, flip: false, lookAt: [320, 520] },
-    { tap: 'hop', tapped: { mood: 'laughing' } },
+  iceSlice(330, 470, 460),
+  closeUp(
+    330,
+    [320, 330],
+    0.62,
+    woolly(
+      { x: 445, y: 236, scale: 0.95, mood: 'talking', lookAt: [200, 190] },
+      { tap: 'wiggle', tapped: { mood: 'wonder' } },
+    ),
+    tavi(
+      { x: 170, y: 212, size: 235, ...OUTSIDE, pose: 'wave', mood: 'happy', lookAt: [290, 500] },
+      {
+        opens: { motion: 'swing', turn: 5, after: 1200, sound: 'twinkle' },
+        tap: { motion: 'swing', turn: 5 },
+        tapped: { mood: 'calling' },
+      },
+    ),
+    stroke('M278 176q14 10 14 28M292 162q20 14 20 40', COLOURS.white, 4),
+    polka(
+      { x: 290, y: 318, scale: 0.48, mood: 'happy', bubble: true, waving: true, flip: false, lookAt: [320, 520] },
+      { tap: 'hop', tapped: { mood: 'laughing' } },
+    ),
   ),
   actor(
     'who',
@@ -247,9 +280,9 @@ const bestFriend = picture(
       tapped: { mood: 'proud' },
     },
   ),
-  actor('medal', medal({ x: 400, y: 376, scale: 1 }), {
-    opens: { motion: 'glide', x: -96, y: 26, after: 600, ms: 1500, sound: 'twinkle' },
-    tap: { motion: 'swing', turn: 16, sound: 'twinkle' },
+  actor('medal', medal({ x: 430, y: 372 }, 68), {
+    opens: { motion: 'glide', x: -90, y: 26, scale: 0.5, after: 600, ms: 1500, sound: 'twinkle' },
+    tap: 'glimmer',
     pivot: 'top',
   }),
   actor('heart', heart({ x: 352, y: 250, rotate: -10 }), { idle: 'float', opens: { motion: 'appear', after: 2300 } }),

@@ -192,11 +192,11 @@ export function radio(at: Placement): string {
   );
 }
 
-/** Tavi's medal, hanging from x,y. */
-export function medal(at: Placement): string {
+/** Tavi's medal, hanging from x,y on a ribbon that reaches `span` to each side. */
+export function medal(at: Placement, span = 26): string {
   return place(
     [
-      tube('M-26 0L0 46L26 0', '#AE78F0', 9, 3),
+      tube(`M${-span} 0Q${-span * 0.7} 30 0 46Q${span * 0.7} 30 ${span} 0`, '#AE78F0', 9, 3),
       ink.circle(0, 62, 25, COLOURS.gold, { width: 4 }),
       stroke('M-12 56h24M-12 68h24', INK, 4.5),
     ],

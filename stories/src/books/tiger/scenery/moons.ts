@@ -62,8 +62,8 @@ export function tomatoMoon(at: Placement): string {
   const colour = '#E8553F';
   return place(
     [
-      ink.path('M-60 4Q-62-34-22-36Q0-26 18-38Q62-38 60 2Q62 38 10 36Q-56 44-60 4Z', colour, { width: 4 }),
-      crater(-2, -14, 14, colour, 0.55),
+      ink.path('M0-32C30-52 62-30 60 2C58 50-58 50-60 2C-62-30-30-52 0-32Z', colour, { width: 4 }),
+      flat.path('M0-34L26-34L12-24L22-10L2-18L-14-8L-12-23L-28-32Z', '#7FA85A'),
       crater(32, 12, 9, colour, 0.9),
       stroke('M-48-4q2-16 16-20', COLOURS.white, 4, { opacity: 0.6 }),
     ],
@@ -140,14 +140,12 @@ export function ocean(shore: number): string {
   );
 }
 
-/** A slice through Europa's ice from `top` to `shore`. Two mountains, one on the other, show how thick it is. */
+/** A slice through Europa's ice from `top` to `shore`. Two dashed mountains, one on the other, show how thick it is. */
 export function iceSlice(top: number, shore: number, mountainsAt: number): string {
   const height = (shore - top - 8) / 2;
-  const mountain = [
-    flat.path('M-80 0L-36-58L-24-48L0-100L80 0Z', '#8186C9'),
-    flat.path('M0-100L29-64L12-70L2-56L-8-70L-17-63Z', COLOURS.white),
-    stroke('M-80 0L-36-58L-24-48L0-100L80 0Z', '#4B4F9E', 4),
-  ];
+  const mountain = stroke('M-80 0L-36-58L-24-48L0-100L80 0ZM29-64L12-70L2-56L-8-70L-17-63', '#4B4F9E', 4, {
+    dash: '9 8',
+  });
   return join(
     ink.path(`M-10 ${top}H610V${shore}${'l-36 10l-42-10'.repeat(8)}Z`, linear(['#E4F4FF', '#8FC4F0'])),
     stroke(times(3, (i) => `M0 ${top + (i + 1) * height * 0.52}q150-14 300 0t300 0`).join(''), COLOURS.white, 4, {

@@ -39,7 +39,7 @@ export function comb(at: Placement): string {
 
 export function scissors(at: Placement): string {
   const half = [
-    ink.path('M-12-8L12-78Q26-92 30-74Q24-40-2-4Z', '#E6ECFA', { width: 4 }),
+    ink.path('M-12-8L3-62a12 12 0 0 1 23 6Q16-30-2-4Z', '#E6ECFA', { width: 4 }),
     tube('M-12-4a14 14 0 1 0 .1 0', COLOURS.coral, 6, 3.5),
   ];
   return place([half, place(half, { flip: true }), flat.circle(0, -28, 4, INK)], at);

@@ -57,8 +57,8 @@ export const words: BookWords = [
     title: 'Der Mond mit dem Geheimnis',
     pages: [
       'Der weiße Mond hieß Europa und war ganz mit Eis bedeckt. Seine Streifen waren nur Gekritzel. „Suchen wir das Geheimnis!“, sagte Tavi.',
-      'Sie suchten hinter den Buckeln und in den Ritzen. Sie suchten sogar unter Frau Wolle. Kein Geheimnis!',
-      'Tavi setzte sich und dachte nach. Das Eis war hart wie Stein und zwei Berge dick. Da fing sein Spiegel an zu zittern. „Ganz tief unten bewegt sich was!“',
+      'Tavi schaute in jeden blanken Eisbuckel, fand aber nur einen sehr schönen Tiger. Die Freunde suchten sogar unter Frau Wolle. Kein Geheimnis!',
+      'Tavi setzte sich und dachte nach. Das Eis war hart wie Stein und zwei Berge dick. Da fing sein Spiegel an zu zittern.\n„Ganz tief unten bewegt sich was!“, rief Tavi.',
       'Polkas Maschine konnte durch Eis gucken, doch ihr fehlte ein glänzendes Teil. Tavi sah ein letztes Mal in seinen Spiegel. „Nimm den“, sagte er.',
       'Ping! Tief unter dem Eis lag ein dunkler, salziger Ozean. Darin war mehr Wasser als in allen Meeren der Erde!',
       '„Wohnt da jemand?“, fragte Tavi.\n„Das weiß noch keiner“, sagte Frau Wolle, nun wieder hellwach. Also winkte Tavi, für alle Fälle.',

@@ -57,8 +57,8 @@ export const words: BookWords = [
     title: 'The Moon with a Secret',
     pages: [
       'The white moon was called Europa, and it was covered in ice. Its stripes were only scribbles. “Let’s find that secret!” said Tavi.',
-      'They looked behind the bumps and down the cracks. They even looked under Mrs. Woolly. No secret!',
-      'Tavi sat on a bump to think. The ice was rock hard and two mountains thick. Then his mirror began to jiggle: “Something is moving, way down there!”',
+      'Tavi checked every shiny bump, but found only a very handsome tiger. Polka even looked under Mrs. Woolly. No secret!',
+      'The ice was rock hard and two mountains thick. Tavi sat down to think, and his mirror began to jiggle.\n“Something is moving, way down there!” said Tavi.',
       'Polka had a machine that could peek through ice, but it needed one shiny part. Tavi took a last look in his mirror. “Use this,” he said.',
       'Ping! Deep under the ice lay a dark, salty ocean. It held more water than all the seas on Earth!',
       '“Does anyone live there?” asked Tavi.\n“Nobody knows yet,” said Mrs. Woolly, wide awake again. So Tavi waved, just in case.',

@@ -57,8 +57,8 @@ export const words: BookWords = [
     title: 'La luna que tenía un secreto',
     pages: [
       'La luna blanca se llamaba Europa y estaba cubierta de hielo. Sus rayas eran solo garabatos. «¡A buscar ese secreto!», dijo Tavi.',
-      'Miraron detrás de los bloques de hielo y dentro de las grietas. Miraron hasta debajo de doña Lana. ¡Ni rastro!',
-      'Tavi se sentó a pensar. El hielo era duro como la roca y grueso como dos montañas. De pronto, su espejo tembló. «¡Algo se mueve allá, muy abajo!»',
+      'Tavi miró en cada bloque de hielo, pero solo encontró a un tigre muy elegante. Los amigos miraron hasta debajo de doña Lana. ¡Ni rastro!',
+      'Tavi se sentó a pensar. El hielo era duro como la roca y grueso como dos montañas. De pronto, su espejo tembló.\n«¡Algo se mueve allá, muy abajo!», dijo Tavi.',
       'Polka tenía una máquina para ver bajo el hielo, pero le faltaba una pieza brillante. Tavi se miró en su espejo por última vez. «Usa esto», dijo.',
       '¡Ping! Muy hondo, bajo el hielo, había un océano oscuro y salado. ¡Tenía más agua que todos los mares de la Tierra!',
       '«¿Vive alguien ahí?», preguntó Tavi.\n«Nadie lo sabe todavía», dijo doña Lana, otra vez bien despierta. Y Tavi saludó, por si acaso.',

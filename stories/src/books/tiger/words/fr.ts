@@ -57,8 +57,8 @@ export const words: BookWords = [
     title: 'Le secret de la lune blanche',
     pages: [
       'La lune blanche s’appelait Europe, et elle était couverte de glace. Ses rayures n’étaient que des gribouillis. « Trouvons ce secret ! » dit Tavi.',
-      'Ils cherchèrent derrière les bosses et au fond des fissures. Ils cherchèrent même sous madame Bouclette. Pas de secret !',
-      'Tavi s’assit pour réfléchir. La glace était dure comme la pierre et épaisse comme deux montagnes. Soudain, son miroir trembla. « Ça bouge, tout au fond ! »',
+      'Tavi inspecta chaque bloc de glace, mais n’y trouva qu’un très beau tigre. On chercha même sous madame Bouclette. Pas de secret !',
+      'Tavi s’assit pour réfléchir. La glace était dure comme la pierre et épaisse comme deux montagnes. Soudain, son miroir trembla.\n« Ça bouge, tout au fond ! » dit Tavi.',
       'Polka avait une machine à voir sous la glace, mais il manquait une pièce brillante. Tavi regarda son miroir une dernière fois. « Prends-le », dit-il.',
       'Ding ! Tout au fond, sous la glace, dormait un océan sombre et salé. Il avait plus d’eau que toutes les mers de la Terre !',
       '« Quelqu’un habite là ? » demanda Tavi.\n« Personne ne le sait encore », dit madame Bouclette, bien réveillée. Alors Tavi fit coucou, au cas où.',

@@ -57,8 +57,8 @@ export const words: BookWords = [
     title: 'Sır Saklayan Uydu',
     pages: [
       'Beyaz uydunun adı Europa’ydı ve her yanı buzdu. Çizgileri karalamaya benziyordu. “Haydi, şu sırrı bulalım!” dedi Tavi.',
-      'Tümseklerin arkasına, çatlakların içine baktılar. Yumak Teyze’nin altına bile baktılar. Sır mır yoktu!',
-      'Tavi oturup düşündü. Buz, kaya kadar sert ve üst üste iki dağ kadar kalındı. Derken aynası titremeye başladı. “Ta aşağıda bir şey kıpırdıyor!”',
+      'Tavi her parlak buza baktı ama yalnızca çok yakışıklı bir kaplan buldu. Yumak Teyze’nin altına bile baktılar. Sır mır yoktu!',
+      'Tavi oturup düşündü. Buz, kaya kadar sert ve üst üste iki dağ kadar kalındı. Derken aynası titremeye başladı.\n“Ta aşağıda bir şey kıpırdıyor!” dedi Tavi.',
       'Polka’nın buzun altını gösteren bir makinesi vardı ama parlak bir parçası eksikti. Tavi aynasına son kez baktı. “Bunu kullan,” dedi.',
       'Bip! Buzun çok altında karanlık, tuzlu bir okyanus vardı. Suyu, Dünya’nın bütün denizlerinden daha çoktu!',
       '“Orada yaşayan var mı?” diye sordu Tavi.\n“Henüz kimse bilmiyor,” dedi Yumak Teyze. Uykusu yine kaçmıştı. Tavi, belki biri vardır diye el salladı.',
