@@ -19,6 +19,7 @@ import { onStage, type Footing } from './onStage';
 
 const SUIT = '#3F7BE8';
 const TRIM = COLOURS.coral;
+const POINTING_FINGER = tube('M8-6L34-24', TRIM, 11, 4);
 
 /** A limb's bend and end, measured outwards from his middle; a leg adds the turn of its boot. */
 type Limb = readonly [bendX: number, bendY: number, x: number, y: number, turn?: number];
@@ -84,7 +85,7 @@ function leg([bendX, bendY, x, y, turn]: Limb, isTrailing = false): Fragment {
 function arm([bendX, bendY, x, y]: Limb, held: Fragment): Fragment {
   return [
     tube(`M58-162Q${bendX} ${bendY} ${x} ${y}`, SUIT, 28),
-    place([held, ink.circle(-12, -14, 8, TRIM, { width: 4 }), ink.circle(0, 0, 20, TRIM)], { x, y }),
+    place([held, ink.ellipse(-15, -16, 9, 13, TRIM, { width: 4, rotate: -42 }), ink.circle(0, 0, 20, TRIM)], { x, y }),
   ];
 }
 
@@ -108,7 +109,7 @@ export function drawCaptain(options: CaptainOptions): string {
     !options.starless && star(-8, -136, 16),
     stroke('M32-146h20M34-132h20', COLOURS.gold, 6),
     isSeated && leg(trailingLeg, true),
-    arm(leadingArm, options.inLeading),
+    arm(leadingArm, options.inLeading ?? (pose === 'show' && POINTING_FINGER)),
     place(arm(trailingArm, options.inTrailing), { flip: true }),
     ink.rect(-58, -196, 116, 30, TRIM, { radius: 15 }),
     place(captainHead({ ...options, gaze: gazeAt(target, headAt, [10, -22]) }), headAt),

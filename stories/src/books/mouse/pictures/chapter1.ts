@@ -137,19 +137,19 @@ const accused = picture(
 const tumble = picture(
   garden(BEFORE_DAWN, 370),
   shed({ x: 470, y: 385, scale: 1 }),
-  actor('lamp', lamp({ x: 448, y: 312, scale: 0.55 }), {
+  actor('lamp', lamp({ x: 448, y: 322, scale: 0.5 }), {
     opens: { motion: 'leap', x: -230, y: 20, turn: -360, after: 300, sound: null },
     pivot: 'middle',
   }),
-  actor('cheese', cheese(484, 362, 38), {
+  actor('cheese', cheese(490, 352, 32), {
     opens: { motion: 'bounce', x: -280, y: 20, turn: -540, after: 400 },
     tap: 'spin',
     pivot: 'middle',
   }),
-  shadow(220, 512, 340),
+  shadow(206, 512, 300),
   rock({ x: 62, y: 512, r: 26 }),
   captain(
-    { x: 86, y: 462, scale: 0.8, rotate: 84, aloft: true, pose: 'sprawl', mood: 'proud', lookAt: [480, 560], nod: -62 },
+    { x: 86, y: 470, scale: 0.7, rotate: 84, aloft: true, pose: 'sprawl', mood: 'proud', lookAt: [480, 560], nod: -62 },
     {
       opens: { motion: 'fall', turn: -70, y: 20 },
       pivot: [86, 490],

@@ -9,6 +9,7 @@ import {
   ink,
   moon,
   picture,
+  place,
   questionMark,
   rays,
   shadow,
@@ -41,7 +42,7 @@ function stuck(
     moonCaptain(
       {
         x,
-        y: y - 372 * scale,
+        y: y - 384 * scale,
         scale,
         rotate: 180,
         flip: acting.lookAt[0] > x,
@@ -52,7 +53,7 @@ function stuck(
       },
       cues,
     ),
-    dustHeap(dust, { x, y: y + 18 * scale, scale }),
+    dustHeap(dust, { x, y: y + 30 * scale, scale }),
   ];
 }
 
@@ -92,7 +93,7 @@ const boing = picture(
     tap: 'shiver',
     tapped: { mood: 'sheepish' },
   }),
-  actor('dust', [spray({ x: 100, y: 460 }), spray({ x: 385, y: 460, scale: 0.8 })], {
+  actor('dust', [spray({ x: 60, y: 500, scale: 0.7 }), spray({ x: 420, y: 490, scale: 0.7 })], {
     opens: { motion: 'appear', after: 1600, sound: 'bump' },
   }),
   moonPip(
@@ -224,7 +225,7 @@ const pop = picture(
   actor(
     'rope',
     [
-      tube(`M${WINCH}L${toPlaced([-96, -56], popping).map(Math.round)}`, ROPE, 7, 3),
+      tube(`M${WINCH}Q340 210 ${toPlaced([-96, -56], popping).map(Math.round)}`, ROPE, 7, 3),
       moonCaptain(
         { ...popping, aloft: true, pose: 'flail', mood: 'laughing', lookAt: [490, 290] },
         {
@@ -234,6 +235,7 @@ const pop = picture(
           tapped: { mood: 'alarmed' },
         },
       ),
+      place(tube('M-108-80Q-92-58-66-52M-114-68Q-98-46-72-42', ROPE, 9, 4), popping),
     ],
     { opens: { motion: 'glide', turn: -34, after: 1000, ms: 700, sound: null }, pivot: WINCH },
   ),

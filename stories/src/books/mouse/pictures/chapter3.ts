@@ -106,21 +106,25 @@ const slide = picture(
   crater(80, 400, 44, DUST.noon, 0.5),
   crater(190, 530, 54, DUST.cool, 0.45),
   actor('dust', spray({ x: 215, y: 375, rotate: -40, scale: 1.2 }), {
-    opens: { motion: 'appear', after: 1700, sound: null },
+    opens: { motion: 'appear', after: 2200, sound: null },
   }),
-  moonCaptain(
-    { x: 305, y: 500, scale: 0.88, rotate: 12, aloft: true, pose: 'slide', mood: 'alarmed', lookAt: [600, 480] },
-    {
-      opens: { motion: 'fall', x: -180, y: -190, turn: 18, after: 300, ms: 2200, sound: 'whoosh' },
-      before: { mood: 'surprised' },
-      tap: { motion: 'lunge', x: 30, y: 18 },
-      tapped: { mood: 'proud' },
-    },
+  actor(
+    'slide',
+    moonCaptain(
+      { x: 305, y: 500, scale: 0.88, rotate: 12, aloft: true, pose: 'slide', mood: 'alarmed', lookAt: [600, 480] },
+      {
+        opens: { motion: 'hold', ms: 1300, sound: null },
+        before: { pose: 'peer', mood: 'eager' },
+        tap: { motion: 'lunge', x: 30, y: 18 },
+        tapped: { mood: 'proud' },
+      },
+    ),
+    { opens: { motion: 'glide', x: -205, y: -296, scale: 0.45, after: 1200, ms: 1500 }, pivot: [305, 500] },
   ),
   moonPip(
     { x: 104, y: 214, scale: 0.9, aloft: true, tilt: 30, pose: 'landOnBottom', mood: 'laughing', lookAt: [340, 280] },
     {
-      opens: { motion: 'glide', x: -60, y: -32, turn: -30, after: 2000, ms: 900, sound: 'giggle' },
+      opens: { motion: 'glide', x: -60, y: -32, turn: -30, after: 2600, ms: 900, sound: 'giggle' },
       before: { mood: 'surprised' },
       tap: 'wiggle',
       tapped: { mood: 'excited' },
@@ -148,9 +152,9 @@ const noRock = picture(
 
 const lump = picture(
   craterFloor(330, DUST.noon),
-  shadow(460, 372, 150),
+  shadow(440, 374, 190),
   moonCaptain(
-    { x: 470, y: 394, scale: 0.55, aloft: true, pose: 'sit', mood: 'surprised', lookAt: [380, 480], nod: 12 },
+    { x: 450, y: 402, scale: 0.7, aloft: true, pose: 'sit', mood: 'surprised', lookAt: [380, 480], nod: 12 },
     {
       opens: { motion: 'hold', ms: 1700, sound: null },
       before: { mood: 'sad' },
@@ -163,14 +167,14 @@ const lump = picture(
     tap: 'swell',
     pivot: 'middle',
   }),
-  dottedTrail('M262 390Q350 330 388 460', COLOURS.gold, 7),
+  dottedTrail('M266 440Q350 360 388 460', COLOURS.gold, 7),
   actor(
     'lump',
     [rock({ x: 388, y: 498, r: 11, colour: DUST.warm }), rock({ x: 408, y: 500, r: 7, colour: DUST.warm })],
-    { opens: { motion: 'leap', x: -150, y: -100, after: 300, ms: 1200, sound: 'whoosh' } },
+    { opens: { motion: 'leap', x: -140, y: -50, after: 300, ms: 1200, sound: 'whoosh' } },
   ),
   moonPip(
-    { x: 170, y: 522, scale: 2.6, pose: 'trip', mood: 'excited', tilt: -22, lookAt: [395, 480], reachFor: [290, 420] },
+    { x: 200, y: 516, scale: 1.5, pose: 'trip', mood: 'excited', tilt: -22, lookAt: [395, 480], reachFor: [290, 440] },
     {
       opens: { motion: 'lunge', turn: -14, ms: 700, sound: null },
       before: { mood: 'determined' },

@@ -2,6 +2,7 @@ import {
   actor,
   burst,
   COLOURS,
+  darken,
   dottedTrail,
   droplet,
   flat,
@@ -74,23 +75,25 @@ const peaSong = picture(
 
 const shout = picture(
   moonscape(340),
+  dottedTrail('M380 480Q500 420 460 356', darken(DUST.noon, 0.35), 7),
   moonCaptain(
-    { x: 455, y: 390, scale: 0.52, pose: 'march', mood: 'singing', lookAt: [600, 200], nod: -10, aerial: false },
-    { opens: silently('walk', { x: -70, ms: 2600 }), tap: silently('hop') },
+    { x: 465, y: 346, scale: 0.24, pose: 'march', mood: 'singing', lookAt: [600, 200], nod: -10, aerial: false },
+    { opens: silently('walk', { x: -40, ms: 2600 }), tap: silently('hop') },
   ),
   moonPip(
-    { x: 185, y: 540, scale: 3.3, pose: 'point', mood: 'calling', lookAt: [460, 280], pointAt: [420, 490] },
+    { x: 200, y: 540, scale: 2.6, pose: 'point', mood: 'calling', lookAt: [460, 280], pointAt: [420, 490] },
     { opens: silently('lunge', { turn: 8, ms: 1200 }), tap: silently('squash'), tapped: { mood: 'shouting' } },
   ),
-  actor('shout', silence({ x: 335, y: 135, towards: [290, 250] }), { opens: silently('appear', { after: 500 }) }),
+  actor('shout', silence({ x: 320, y: 190, towards: [280, 310] }), { opens: silently('appear', { after: 500 }) }),
   shadow(430, 516, 120),
   actor('antenna', antenna({ x: 380, y: 508, rotate: 82, scale: 1.8 }), { tap: silently('wiggle') }),
 );
 
 const noBong = picture(
   moonscape(390, DUST.cool),
+  dottedTrail('M150 520Q60 450 100 402', darken(DUST.cool, 0.35), 7),
   moonCaptain(
-    { x: 96, y: 398, scale: 0.3, pose: 'dance', mood: 'singing', lookAt: [0, 250], aerial: false },
+    { x: 100, y: 394, scale: 0.18, pose: 'dance', mood: 'singing', lookAt: [0, 250], aerial: false },
     { idle: 'sway', tap: silently('hop') },
   ),
   shadow(456, 532, 240),
@@ -158,19 +161,33 @@ const feelingSmall = picture(
   moonscape(400, DUST.dim),
   glow(370, 380, 210, COLOURS.blue, 0.3),
   shadow(385, 468, 230),
-  moonCaptain(
-    { x: 370, y: 500, scale: 0.78, aloft: true, pose: 'sit', mood: 'sad', lookAt: [480, 520], nod: 20, aerial: false },
-    {
-      opens: silently('fall', { y: -34, after: 900, ms: 1400 }),
-      before: { mood: 'alarmed' },
-      tap: silently('hold'),
-      tapped: { mood: 'alarmed' },
-    },
+  actor(
+    'sitting down',
+    moonCaptain(
+      {
+        x: 370,
+        y: 500,
+        scale: 0.78,
+        aloft: true,
+        pose: 'sit',
+        mood: 'sad',
+        lookAt: [600, 520],
+        nod: 20,
+        aerial: false,
+      },
+      {
+        opens: silently('hold', { ms: 1800 }),
+        before: { y: 468, pose: 'hail', mood: 'alarmed', lookAt: [600, 200], nod: -10 },
+        tap: silently('hold'),
+        tapped: { mood: 'alarmed' },
+      },
+    ),
+    { opens: silently('squash', { after: 1800 }), pivot: [370, 468] },
   ),
   actor('tear', droplet({ x: 366, y: 296, scale: 0.42 }), { opens: silently('dawn', { after: 2300, ms: 900 }) }),
   moonPip(
-    { x: 140, y: 526, scale: 1.1, pose: 'walk', mood: 'worried', lookAt: [370, 300] },
-    { opens: silently('walk', { x: -90, after: 1400 }), tap: silently('hold'), tapped: { mood: 'determined' } },
+    { x: 130, y: 430, scale: 0.8, pose: 'walk', mood: 'worried', lookAt: [370, 300] },
+    { opens: silently('walk', { x: -170, after: 2200 }), tap: silently('hold'), tapped: { mood: 'determined' } },
   ),
 );
 

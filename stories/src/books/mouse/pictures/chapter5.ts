@@ -86,7 +86,7 @@ const behindOnePaw = picture(
 
 const tooSmall = picture(
   blackSky('small'),
-  actor('earth', marble(...HOME, 20), {
+  actor('earth', marble(...HOME, 42), {
     opens: { motion: 'glimmer', ms: 2000 },
     tap: 'swell',
     pivot: 'middle',

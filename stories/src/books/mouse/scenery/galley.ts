@@ -51,8 +51,13 @@ export function galley(x: number, y: number, r: number, view: Fragment): string 
 
 /** Drawn in front of whoever sits at it. Its top starts at y 476. */
 export const TABLE = join(
-  ink.rect(-20, 476, 640, 140, COLOURS.paper),
-  stroke(`M0 512H600M0 566H600${times(6, (i) => `M${50 + i * 100} 487V600`).join('')}`, COLOURS.coral, 16, {
-    opacity: 0.35,
-  }),
+  flat.rect(0, 560, 600, 40, '#7A4A2E'),
+  ink.rect(-20, 476, 640, 76, '#FFF6E6'),
+  stroke(
+    `M0 492H600M0 526H600${times(7, (i) => `M${60 + i * 80} 482L${i * 120 - 60} 548`).join('')}`,
+    COLOURS.coral,
+    9,
+    { opacity: 0.3 },
+  ),
+  ink.path(`M-20 548H620V580${'q-40 26-80 0'.repeat(8)}Z`, COLOURS.coral),
 );

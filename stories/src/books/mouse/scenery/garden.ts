@@ -64,10 +64,13 @@ export function daisy({ colour = COLOURS.white, ...at }: Placement & { colour?: 
 export function shed(at: Placement = {}): string {
   const parts = [
     tree({ x: 70, y: -60, scale: 1.5, colour: '#2F8570' }),
-    ink.path('M-100 0V-170L0-236L100-170V0Z', '#B8605A'),
-    stroke('M-72-4V-184M72-4V-184M-24-160V-216M24-160V-216', INK, 3, { opacity: 0.3 }),
-    tube('M-116-162L0-240L116-162', '#5B4A9E', 16),
-    ink.path('M-52 0V-110Q0-176 52-110V0Z', '#120D33'),
+    ink.path('M-130 0V-170L110-204V0Z', '#B8605A'),
+    stroke('M-130-40H110M-130-80H110M-130-120H110M-130-160H110', INK, 3, { opacity: 0.3 }),
+    tube('M-146-168L126-208', '#5B4A9E', 16),
+    ink.rect(-112, -134, 48, 48, '#3B3384', { stroke: COLOURS.paper }),
+    ink.rect(-44, -156, 100, 156, '#120D33'),
+    ink.path('M56-156L108-146V16L56 0Z', COLOURS.wood),
+    stroke('M73-152V5M90-149V10M58-128L106-116L58-30L106-16', INK, 3, { opacity: 0.6 }),
   ];
   return place(parts, at);
 }

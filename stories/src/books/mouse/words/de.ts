@@ -63,7 +63,7 @@ export const words: BookWords = [
       'Pip sah noch einmal hin. Auf dieser Murmel waren Pünktchen und alles, was sie lieb hatte. „Sie ist klein, und sie ist das Allerwichtigste!“',
       'Also flogen sie heim, und die Murmel wuchs und wuchs. „Du hast mich befreit, meinen Stein gefunden und mein Funkgerät repariert“, sagte der Käpt’n.',
       'Er schenkte ihr seinen goldenen Stern. „Pip, du hast die ganze Reise gerettet!“\nPip machte sich ganz groß. „Tja“, sagte sie, „das war Absicht.“',
-      'Am Abend kuschelte Pip mit Pünktchen unter dem dünnen, ganzen Mond. Sie war so klein wie immer. Und das war genau die richtige Größe.',
+      'Am Abend kuschelte Pip mit Pünktchen unter dem dünnen Mond, dem gar nichts fehlte. Sie war so klein wie immer. Und das war genau die richtige Größe.',
     ],
   },
 ];

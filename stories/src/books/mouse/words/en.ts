@@ -63,7 +63,7 @@ export const words: BookWords = [
       'Pip looked again. Dot was on that marble, and so was everything she loved. “It’s small,” she said, “and it matters most of all!”',
       'So home they flew, and the marble grew and grew. “You pulled me out, you found my rock, and you fixed my radio,” said the Captain.',
       'He gave her his own gold star. “Pip, you saved the whole trip!”\n“Well,” said Pip, standing tall, “I meant to do that.”',
-      'That night, Pip curled up with Dot under a thin, whole Moon. She was just as small as ever. It was exactly the right size.',
+      'That night, Pip curled up with Dot under a thin Moon that she knew was all there. She was just as small as ever. It was exactly the right size.',
     ],
   },
 ];

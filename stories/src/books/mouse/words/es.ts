@@ -63,7 +63,7 @@ export const words: BookWords = [
       'Pip volvió a mirar. En esa canica estaban Motita y todo lo que ella quería. «Es pequeña, ¡y es lo que más importa!»',
       'Volaron a casa, y la canica creció y creció. «Me sacaste del hoyo, encontraste mi roca y arreglaste mi radio», dijo el capitán.',
       'Y le regaló su estrella dorada. «¡Pip, salvaste todo el viaje!»\n«Bueno», dijo Pip, muy orgullosa, «lo hice a propósito».',
-      'Esa noche, Pip se acurrucó con Motita bajo una Luna fina y entera. Seguía siendo igual de pequeña. Era justo el tamaño perfecto.',
+      'Esa noche, Pip se acurrucó con Motita bajo una Luna fina a la que no le faltaba nada. Seguía siendo igual de pequeña. Era justo el tamaño perfecto.',
     ],
   },
 ];

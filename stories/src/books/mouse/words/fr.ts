@@ -63,7 +63,7 @@ export const words: BookWords = [
       'Pip regarda encore. Sur cette bille, il y avait Coxi et tout ce qu’elle aimait. « Elle est petite, et rien n’est plus important ! »',
       'Sur le chemin du retour, la bille grossit, grossit. « Tu m’as sorti du trou, tu as trouvé mon rocher et réparé ma radio », dit le capitaine.',
       'Il lui offrit son étoile dorée. « Pip, tu as sauvé tout le voyage ! »\n« Eh oui », dit Pip, toute fière. « Je l’ai fait exprès. »',
-      'Ce soir-là, Pip se blottit contre Coxi, sous une Lune toute mince et bien entière. Elle était toujours aussi petite. C’était juste la bonne taille.',
+      'Ce soir-là, Pip se blottit contre Coxi, sous une Lune toute mince à qui il ne manquait rien. Elle était toujours aussi petite. C’était juste la bonne taille.',
     ],
   },
 ];

@@ -110,8 +110,8 @@ const lookingEverywhere = picture(
   ),
   iceBump({ x: 104, y: 480, scale: 1.5 }),
   actor('reflection', place(taviFace(116, 'happy', { view: 'threeQuarter' }), { x: 108, y: 400 }), { tap: 'glimmer' }),
-flat.path('M8 474L26 358L84 308L166 340L204 474Z', '#CFE9FC', { opacity: 0.45 }),
-stroke('M44 392l44-50M150 456l26-30', COLOURS.white, 7),
+  flat.path('M8 474L26 358L84 308L166 340L204 474Z', '#CFE9FC', { opacity: 0.45 }),
+  stroke('M44 392l44-50M150 456l26-30', COLOURS.white, 7),
   shadow(284, 530, 150),
   tavi(
     { x: 284, y: 410, size: 240, ...OUTSIDE, pose: 'hips', mood: 'happy', lookAt: [108, 400] },
