@@ -4,18 +4,18 @@ import { earmuffs } from '../scenery/props';
 
 const SKINS = { usual: '#FFD08F', pink: '#FF9FBC', green: '#A9E58A' };
 
-/** The tips of his trailing and leading arms. At rest, both hold the rim of his shell. */
+/** The tips of his trailing and leading arms. At rest, both are inside his shell. */
 const ARMS = {
   resting: [undefined, undefined],
   raised: [undefined, [72, -98]],
-  pointing: [undefined, [80, -64]],
+  pointing: [undefined, [84, -74]],
   wide: [
     [-72, -96],
     [72, -96],
   ],
 } satisfies Record<string, [Point | undefined, Point | undefined]>;
 
-/** The lean of each of the three curly legs that a barnacle combs the sea with. */
+/** The lean of each of the three feathery legs that a barnacle combs the sea with. */
 const CURLS = { perky: [-52, -14, 24], swept: [-112, -80, -48], blownForward: [14, 46, 78] };
 
 export interface BarnabyOptions {
@@ -31,15 +31,15 @@ export interface BarnabyOptions {
   muffled?: boolean;
 }
 
-const CURL = 'M0 0C-6-16-8-36 6-42C18-46 26-32 15-27';
+const CURL = 'M-3 0Q-16-24-8-44Q2-58 20-52L9-45L19-39L7-34L16-27L5-22L12-14L4-10Z';
 const SHELL =
-  'M-72 6Q-68-28-54-54Q-44-48-37-34Q-30-42-20-45Q-12-40-9-32Q0-40 9-32Q12-40 20-45Q30-42 37-34Q44-48 54-54Q68-28 72 6Q0-4-72 6Z';
+  'M-84 8L-76-16L-66-24L-60-48L-47-74L-35-54L-22-60L-8-49L8-56L22-49L35-56L47-74L58-50L68-34L72-16L84 8Q0-4-84 8Z';
 
 function head({ mood, gaze, facing = 'ahead', skin = 'usual', curls = 'perky', muffled }: BarnabyOptions): Fragment {
   const flip = facing === 'behind';
   return [
     CURLS[curls].map((rotate) =>
-      place(tube(CURL, '#FF7F9C', 8, 4.5), { x: rotate / 3.4, y: -36, rotate, scale: 0.84 }),
+      place(ink.path(CURL, '#FF7F9C', { width: 4.5 }), { x: rotate / 3.4, y: -36, rotate, scale: 0.9 }),
     ),
     ink.ellipse(0, 0, 51, 46, SKINS[skin], { width: 6.5 }),
     simpleFace({
@@ -60,14 +60,17 @@ export function barnaby(options: BarnabyOptions & Placement = {}): string {
   const { skin = 'usual', arms = 'resting', hiding } = options;
   const tips: readonly (Point | undefined)[] = ARMS[arms];
   const parts = [
-    flat.ellipse(0, -46, 54, 14, INK),
-    tips.map((tip) => tip && tube(`M${Math.sign(tip[0]) * 42}-52Q${tip[0] * 0.9}-56 ${tip}`, SKINS[skin], 13, 5.5)),
-    place(head(options), { y: hiding ? -54 : -76 }),
-    flat.path(SHELL, '#F4EEFF'),
-    flat.path('M-37-34L-46 3L-16 1L-9-32L-20-45ZM37-34L46 3L16 1L9-32L20-45Z', '#C7B4F7'),
-    stroke('M-55-34L-60-6M-24-28L-29-8M0-22V-8M24-28L29-8M55-34L60-6', '#8E72DE', 4),
+    flat.ellipse(0, -60, 46, 14, INK),
+    tips.map((tip) => tip && tube(`M${Math.sign(tip[0]) * 42}-58Q${tip[0] * 0.9}-62 ${tip}`, SKINS[skin], 13, 5.5)),
+    place(head(options), { y: hiding ? -64 : -87, scale: 0.88 }),
+    flat.path(SHELL, '#E6E6E4'),
+    flat.path('M-35-54L-58 5L-20 2ZM22-49L12 2L50 4L35-56ZM58-50L62 5L84 8Z', '#A9ADB8'),
+    stroke(
+      'M-35-54L-58 4M-35-54L-20 1M22-49L12 1M35-56L50 3M-16-34l12 4l10-4M-10-16l12 2M-62-18l8 3M48-30l9 2',
+      '#666A80',
+      4,
+    ),
     ink.path(SHELL, 'none', { width: 6.5 }),
-    !hiding && tips.map((tip, i) => !tip && ink.ellipse(i ? 38 : -38, -37, 11, 9, SKINS[skin])),
   ];
   return place(parts, options);
 }

@@ -8,7 +8,7 @@ const FACE = { x: -66, y: -20, flip: true };
 const FINS = {
   resting: { x: 24, y: 52, rotate: 42 },
   offering: { x: -124, y: 66, rotate: 184 },
-  scratching: { x: 66, y: 4, rotate: -122 },
+  pondering: { x: 24, y: 76, rotate: 190 },
   waving: { x: 44, y: 10, rotate: -68 },
 } satisfies Record<string, Placement>;
 

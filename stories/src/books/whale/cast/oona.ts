@@ -30,8 +30,11 @@ export interface OonaOptions extends HeroOptions {
   carrying?: Fragment;
 }
 
-const BLUSH: BarnabyOptions = { mood: 'shy', skin: 'pink', curls: 'perky', hiding: false };
-const BLUSHING_AGAIN: BarnabyOptions = { mood: 'giggling', arms: 'wide' };
+/** A tap sends him into his shell, or brings him out of it. Only a friend who has turned pink giggles. */
+function tickled({ skin, hiding }: BarnabyOptions): BarnabyOptions {
+  if (skin === 'pink') return { mood: 'giggling', arms: 'wide' };
+  return hiding ? { hiding: false } : { mood: 'surprised', hiding: true, arms: 'resting' };
+}
 
 function livingBarnaby({ before, ...options }: Rider): string {
   return character('barnaby', barnaby, options, {
@@ -39,8 +42,8 @@ function livingBarnaby({ before, ...options }: Rider): string {
     pivot: [0, 0],
     opens: before && { motion: 'hold', ms: before.ms, sound: null },
     before,
-    tap: { motion: 'squash', ms: 1400, sound: 'giggle' },
-    tapped: options.skin === 'pink' ? BLUSHING_AGAIN : BLUSH,
+    tap: { motion: 'squash', ms: 1400, sound: options.skin === 'pink' ? 'giggle' : 'pop' },
+    tapped: tickled(options),
   });
 }
 
@@ -70,6 +73,11 @@ function helmetOver(rider: Fragment, pinging: Fragment): Fragment {
   ];
 }
 
+/** Her helmet before she has put it on, standing on x,y. */
+export function radioHat(at: Placement): string {
+  return place(helmetOver(false, false), at);
+}
+
 const CROWN: Placement = { x: 22, y: 38.5, rotate: 13, scale: 0.31 };
 const CROWN_HEAD_ON: Placement = { x: 16, y: 38, rotate: 2, scale: 0.31 };
 
@@ -96,7 +104,7 @@ export function stillOona(options: OonaOptions): string {
 
 type Acting = CharacterDirections<OonaOptions>;
 
-/** Oona as an actor who floats, with Barnaby riding on her. He blushes when he is tapped. */
+/** Oona as an actor who floats, with Barnaby riding on her. */
 export function oona(options: OonaOptions, acting: Acting): string {
   const draw = (look: OonaOptions): string => dressed(look, livingBarnaby(look.rider ?? {}));
   return character('oona', draw, options, { idle: 'float', pivot: [options.x, options.y], ...acting });

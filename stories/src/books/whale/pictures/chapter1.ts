@@ -5,12 +5,8 @@ import {
   COLOURS,
   cover,
   dottedTrail,
-  fade,
-  flat,
-  glow,
   ink,
   jupiter,
-  mars,
   milkyWay,
   moon,
   musicNote,
@@ -23,7 +19,6 @@ import {
   speechBubble,
   speedLines,
   stars,
-  stroke,
   sun,
   thoughtBubble,
   type Fragment,
@@ -31,11 +26,11 @@ import {
 import type { ChapterPictures } from '../../book';
 import { fish } from '../cast/fish';
 import { grandpa } from '../cast/grandpa';
-import { oona, stillOona } from '../cast/oona';
+import { oona, radioHat, stillOona } from '../cast/oona';
 import { rock } from '../cast/rock';
 import { voyager } from '../cast/voyager';
 import { farSun, starscape } from '../scenery/outerSpace';
-import { ball, popping, singing, song, unfinished } from '../scenery/props';
+import { popping, singing, song, unfinished } from '../scenery/props';
 import { bubbles, lighthouse, openSea, seabed, splash, underwater, waves } from '../scenery/sea';
 
 const nightSong = picture(
@@ -98,7 +93,7 @@ const grandpasTale = picture(
   character(
     'grandpa',
     grandpa,
-    { x: 465, y: 395, scale: 0.95, mood: 'worried', fin: 'scratching', lookAt: [330, 100] },
+    { x: 465, y: 395, scale: 0.95, mood: 'worried', fin: 'pondering', lookAt: [330, 100] },
     { tap: { motion: 'wiggle', sound: 'hum' }, pivot: 'middle', tapped: { mood: 'laughing' } },
   ),
   popping(thoughtBubble, {
@@ -130,7 +125,7 @@ const grandpasTale = picture(
   ),
 );
 
-const luckyBall = picture(
+const aRadioHat = picture(
   sky('dawn'),
   cloud({ x: 70, y: 130, scale: 0.6 }),
   openSea(380, '#4C9BE8', 60),
@@ -142,19 +137,20 @@ const luckyBall = picture(
   ),
   oona(
     {
-      x: 150,
-      y: 415,
-      size: 195,
+      x: 135,
+      y: 425,
+      size: 175,
+      helmet: false,
       pose: 'sit',
       mood: 'excited',
       reachFor: [300, 440],
       lookAt: [330, 400],
-      rider: { mood: 'surprised', gaze: [-0.3, -1] },
+      rider: { mood: 'worried', gaze: [1, 0.2] },
     },
     { idle: 'breathe', tap: 'wiggle', tapped: { mood: 'laughing' } },
   ),
-  actor('ball', ball(312, 405, 36), {
-    opens: { motion: 'leap', x: 44, y: 10, turn: 120, after: 300 },
+  actor('hat', radioHat({ x: 312, y: 436, scale: 0.6, rotate: -5 }), {
+    opens: { motion: 'appear', after: 300 },
     tap: 'hop',
     pivot: 'middle',
   }),
@@ -180,7 +176,7 @@ const luckyBall = picture(
 
 const liftOff = picture(
   sky('day'),
-  sun({ x: 90, y: 340, r: 66, rays: false, outline: false }),
+  sun({ x: 100, y: 290, r: 108, rays: false, outline: false }),
   cloud({ x: 520, y: 340, scale: 0.7 }),
   openSea(450, '#4C9BE8', 90),
   speedLines({ x: 225, y: 400, rotate: -62, length: 110, spread: 110 }),
@@ -193,7 +189,6 @@ const liftOff = picture(
       pose: 'fly',
       tilt: -26,
       mood: 'laughing',
-      carrying: ball(452, 170, 34),
       rider: { mood: 'scared', curls: 'swept', before: { mood: 'proud', curls: 'perky', ms: 1100 } },
     },
     { opens: { motion: 'glide', x: -150, y: 290, after: 700, ms: 1300 }, tap: { motion: 'lunge', x: 24, y: -34 } },
@@ -213,8 +208,7 @@ const liftOff = picture(
 
 const twelveVerses = picture(
   starscape('amber', 3),
-  sun({ x: 70, y: 250, r: 46, rays: false, outline: false }),
-  mars({ x: 95, y: 510, r: 84 }),
+  sun({ x: 85, y: 190, r: 88, rays: false, outline: false }),
   actor('rock', rock({ x: 455, y: 420, scale: 0.85 }), { idle: 'float', tap: { motion: 'shiver', sound: 'bump' } }),
   singing(
     'song',
@@ -238,26 +232,23 @@ const twelveVerses = picture(
     },
     { tap: { motion: 'swell', sound: 'hum' }, tapped: { mood: 'wonder' } },
   ),
-  ball(330, 510, 30),
   unfinished(335, 140, [312, 212], 1800),
 );
 
-const warmTail = picture(
+const stillBigAndWarm = picture(
   starscape('rose', 5),
-  sun({ x: 95, y: 130, r: 46, rays: false, outline: false }),
-  flat.path('M60 150L130 110L250 330L40 420Z', fade(COLOURS.gold, 0.7)),
-  actor('rock', rock({ x: 475, y: 440, scale: 0.85, rotate: 8 }), { tap: { motion: 'shiver', sound: 'bump' } }),
-  glow(135, 335, 130, COLOURS.orange, 0.95),
+  sun({ x: 150, y: 200, r: 88, rays: false, outline: false }),
+  actor('rock', rock({ x: 490, y: 465, scale: 0.62, rotate: 8 }), { tap: { motion: 'shiver', sound: 'bump' } }),
   oona(
     {
-      x: 245,
-      y: 385,
-      size: 220,
+      x: 320,
+      y: 435,
+      size: 165,
       pose: 'shrug',
-      flip: false,
+      flip: true,
       mood: 'embarrassed',
-      lookAt: [60, 330],
-      rider: { mood: 'sulking', gaze: [0, 1], arms: 'pointing' },
+      lookAt: [130, 230],
+      rider: { mood: 'sulking', facing: 'behind', gaze: [-1, 0.5] },
     },
     {
       opens: { motion: 'wiggle', ms: 1800 },
@@ -266,20 +257,15 @@ const warmTail = picture(
       tapped: { mood: 'giggling' },
     },
   ),
-  actor('warmth', stroke('M84 290q-12-12 0-24t0-24M120 262q-12-12 0-24t0-24M160 252q-12-12 0-24t0-24', '#FFE9AE', 7), {
-    idle: 'shimmer',
-    opens: { motion: 'dawn', after: 600 },
-  }),
 );
 
-/** They hang from the tail of the `stand` pose in profile. */
+/** They hang from the flukes of the `stand` pose. */
 function icicles(): Fragment {
   const spikes = [
-    ink.path('M-88 52l3 22l4-20ZM-78 56l4 32l4-32ZM-66 56l3 21l4-19ZM-54 64l4 30l4-28ZM-41 74l3 19l4-17Z', '#A8E6FF', {
-      stroke: '#EFFCFF',
-      width: 1.2,
+    ink.path('M-82 56Q-74 52-68 57Q-60 55-52 61L-51 66L-54 80L-58 66L-63 88L-68 65L-72 79L-75 63L-79 73Z', '#CFF1FF', {
+      width: 1.6,
     }),
-    [sparkle(-86, 90, 5, COLOURS.white), sparkle(-62, 98, 4, COLOURS.white), sparkle(-80, 30, 5, COLOURS.white)],
+    [sparkle(-84, 82, 4, COLOURS.white), sparkle(-70, 38, 5, COLOURS.white)],
   ];
   return actor('icicles', spikes, {
     opens: { motion: 'appear', after: 2800, sound: 'twinkle' },
@@ -293,9 +279,8 @@ const fartherAndFarther = picture(
   actor(
     'the way they came',
     [
-      dottedTrail('M120 130Q330 130 250 220T110 330', COLOURS.ice, 5),
+      dottedTrail('M120 130Q330 130 250 220T110 310', COLOURS.ice, 5),
       sun({ x: 110, y: 130, r: 11, rays: false, outline: false }),
-      mars({ x: 180, y: 132, r: 6 }),
       jupiter({ x: 275, y: 165, r: 30 }),
       saturn({ x: 160, y: 270, r: 44 }),
     ],
@@ -303,17 +288,22 @@ const fartherAndFarther = picture(
   ),
   oona(
     {
-      x: 345,
-      y: 410,
-      size: 225,
-      view: 'side',
+      x: 365,
+      y: 415,
+      size: 260,
       pose: 'stand',
-      mood: 'determined',
+      flip: false,
+      lookAt: [170, 440],
+      mood: 'scared',
       wearing: { body: icicles() },
-      carrying: ball(505, 480, 32),
       rider: { mood: 'straining', facing: 'behind' },
     },
-    { opens: { motion: 'glide', x: -70, y: -30, ms: 2800 }, tap: 'shiver', tapped: { mood: 'straining' } },
+    {
+      opens: { motion: 'glide', x: -70, y: -30, ms: 2800 },
+      before: { mood: 'determined' },
+      tap: 'shiver',
+      tapped: { mood: 'straining' },
+    },
   ),
 );
 
@@ -326,17 +316,16 @@ const firstPing = picture(
     pivot: [505, 135],
     tap: 'glimmer',
   }),
-  speedLines({ x: 130, y: 390, rotate: -16, spread: 220 }),
   oona(
     {
-      x: 270,
-      y: 400,
-      size: 270,
+      x: 205,
+      y: 440,
+      size: 340,
+      tilt: 14,
       pose: 'fly',
       mood: 'excited',
       lookAt: [700, 330],
       pingsAfter: 500,
-      holding: ball(22, -22, 40),
       rider: { mood: 'sulking', gaze: [0, 1], curls: 'swept' },
     },
     {
@@ -369,5 +358,5 @@ export const pictures: ChapterPictures = {
       rider: { mood: 'thinking', gaze: [1, 0.5] },
     }),
   ),
-  pages: [nightSong, grandpasTale, luckyBall, liftOff, twelveVerses, warmTail, fartherAndFarther, firstPing],
+  pages: [nightSong, grandpasTale, aRadioHat, liftOff, twelveVerses, stillBigAndWarm, fartherAndFarther, firstPing],
 };

@@ -5,6 +5,7 @@ import {
   COLOURS,
   cover,
   dottedTrail,
+  droplet,
   flat,
   glow,
   heart,
@@ -54,16 +55,18 @@ const landing = picture(
 );
 
 const noFriend = picture(
-  plain(420, 42, '#B9B6E6'),
-  shadow(290, 520, 440),
+  plain(400, 42, '#B9B6E6'),
+  shadow(230, 552, 520),
   oona(
     {
-      x: 265,
-      y: 365,
-      size: 305,
-      pose: 'slump',
-      tilt: -8,
-      mood: 'crying',
+      x: 235,
+      y: 395,
+      size: 330,
+      pose: 'fallFlat',
+      tilt: -16,
+      mood: 'sad',
+      look: 'down',
+      carrying: droplet({ x: 232, y: 478, scale: 0.65 }),
       rider: {
         mood: 'sad',
         hiding: true,
@@ -75,9 +78,9 @@ const noFriend = picture(
     {
       idle: 'breathe',
       pivot: 'feet',
-      opens: { motion: 'shiver', ms: 1400, sound: 'hum' },
+      opens: { motion: 'squash', ms: 1400, sound: 'hum' },
       tap: { motion: 'squash', sound: 'hum' },
-      tapped: { mood: 'sad' },
+      tapped: { mood: 'sulking' },
     },
   ),
 );
@@ -167,20 +170,20 @@ const bounce = picture(
       opens: { motion: 'appear', after: 400, sound: 'bump' },
     },
   ),
-  dottedTrail('M226 526Q226 460 250 410', COLOURS.white, 8),
+  dottedTrail('M226 526Q226 400 280 290', COLOURS.white, 8),
   oona(
     {
-      x: 320,
-      y: 265,
-      size: 170,
+      x: 330,
+      y: 205,
+      size: 115,
       pose: 'jump',
       mood: 'surprised',
       look: 'down',
-      holding: ball(18, -22, 28),
+      holding: ball(12, -15, 19),
       rider: { mood: 'laughing', arms: 'wide', before: { mood: 'worried', arms: 'resting', ms: 900 } },
     },
     {
-      opens: { motion: 'glide', x: -40, y: 170, turn: 20, after: 600, ms: 2200, sound: 'boing' },
+      opens: { motion: 'glide', x: -70, y: 260, turn: 20, scale: 1.3, after: 600, ms: 2200, sound: 'boing' },
       before: { mood: 'grumpy' },
       tap: { motion: 'lunge', y: -40, sound: 'boing' },
       tapped: { mood: 'laughing' },

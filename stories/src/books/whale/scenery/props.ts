@@ -17,7 +17,7 @@ import {
 } from '../../../kit';
 import type { Bubble, Fragment, Placement, Point } from '../../../kit';
 
-/** Grandpa's lucky ball. */
+/** Oona's lucky ball. */
 export function ball(x: number, y: number, r: number, rotate = 25): string {
   const surface = [
     flat.path('M-104-34Q0-6 104-34V22Q0 52-104 22Z', COLOURS.coral),
