@@ -25,12 +25,12 @@ import {
   zoom,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { dilly, dillyHead } from '../cast/dilly';
+import { dilly } from '../cast/dilly';
 import { drawRumi, rumi, rumiPoints, swish, SWISH, TAPE, TAPED, WAG, type RumiOptions } from '../cast/rumi';
 import { helm, houseboat } from '../scenery/houseboat';
 import { chunk, chunks, iceDust, iceField } from '../scenery/ice';
 import { flowers, kitchen, table } from '../scenery/kitchen';
-import { BROKEN_PLATE, brokenTeapot, ship, snowflake, tapeRoll, teacup, teapot } from '../scenery/props';
+import { BROKEN_PLATE, brokenTeapot, snowflake, tapeRoll, teacup, teapot } from '../scenery/props';
 import { BLUE_SPACE, GOLDEN_SPACE, ringPlain } from '../scenery/rings';
 
 const GARDEN = [sky('day'), cloud({ x: 440, y: 170, scale: 0.6 }), ground({ y: 255 })];
@@ -80,12 +80,12 @@ const teapotFlies = picture(
     },
   ),
   dilly(
-    { x: 492, y: 462, scale: 0.95, wings: 'up', mood: 'surprised', lookAt: [140, 190], indoors: true },
+    { x: 492, y: 462, scale: 0.95, wings: 'up', mood: 'scared', lookAt: [140, 190], indoors: true },
     {
       opens: { motion: 'hop', after: 700, sound: null },
       before: { mood: 'happy' },
       tap: 'shiver',
-      tapped: { mood: 'scared' },
+      tapped: { mood: 'grumpy' },
     },
   ),
 );
@@ -160,14 +160,21 @@ const smoothAsAPlate = picture(
   ),
 );
 
+const OPEN_HATCH = [
+  ink.path('M470-10Q330 280 420 610H610V-10Z', '#FFF8EA'),
+  ink.path('M470-10Q452 26 438 66Q520 96 610 84V-10ZM402 530Q410 570 420 610H610V548Q500 560 402 530Z', COLOURS.teal),
+  ink.ellipse(490, 330, 84, 140, '#F2C879', { width: 7 }),
+  ink.ellipse(602, 330, 34, 140, COLOURS.teal, { width: 7 }),
+  tube('M562 280h22M562 380h22', COLOURS.steel, 10, 4),
+];
+
 const backingOut = picture(
   ringPlain(340, { x: 130, r: 190 }, 4),
-  ship({ x: 490, y: 290, scale: 1.5, rotate: 6, window: false }),
-  actor('dilly', dillyHead({ x: 494, y: 268, scale: 0.85, lookAt: [270, 280], mood: 'talking', indoors: true }), {
-    idle: 'breathe',
-    tap: 'squash',
-    tapped: dillyHead({ x: 494, y: 268, scale: 0.85, lookAt: [270, 280], mood: 'surprised', indoors: true }),
-  }),
+  OPEN_HATCH,
+  dilly(
+    { x: 495, y: 392, scale: 0.9, mood: 'talking', lookAt: [270, 280] },
+    { tap: 'squash', tapped: { mood: 'scared' } },
+  ),
   actor('ice', [chunk({ x: 112, y: 262, r: 34, seed: 4 }), sparkle(150, 296, 15, COLOURS.white)], {
     opens: { motion: 'glide', x: 10, y: 70, turn: -90, after: 2300, ms: 700, sound: 'bump' },
     before: chunk({ x: 112, y: 262, r: 34, seed: 4 }),
@@ -313,11 +320,16 @@ const stillBeautiful = picture(
       size: 265,
       pose: 'sit',
       view: 'side',
-      mood: 'wonder',
-      lookAt: [520, 320],
+      mood: 'worried',
+      lookAt: [440, 220],
       tail: { acts: { opens: { ...WAG, after: 1300, ms: 2400 }, tap: WAG } },
     },
-    { tap: 'squash', tapped: { mood: 'worried' } },
+    {
+      opens: { motion: 'hold', ms: 1300, sound: null },
+      before: { mood: 'wonder' },
+      tap: 'squash',
+      tapped: { mood: 'shy' },
+    },
   ),
   dilly(
     { x: 390, y: 440, scale: 0.85, legs: 'sit', mood: 'calm', rotate: -8 },

@@ -29,7 +29,7 @@ import { chunk, iceField } from '../scenery/ice';
 import { basket, ship, sock } from '../scenery/props';
 import { BLUE_SPACE, gapAcross, gapAhead, GOLDEN_SPACE, ringPlain, ringsFromAbove } from '../scenery/rings';
 
-const UPTURNED_BASKET = basket({ x: 132, y: 398, rotate: -10, scale: 0.9 });
+const UPTURNED_BASKET = basket({ x: 138, y: 460, rotate: -4, scale: 1.22 });
 
 const sockBasket = picture(
   houseboat({ window: [470, 170, 70], view: [space(2), saturn({ x: 480, y: 170, r: 36 })] }),
@@ -45,8 +45,8 @@ const sockBasket = picture(
       tapped: { mood: 'giggling' },
     },
   ),
-  actor('basket', [sock({ x: 88, y: 432, rotate: 8, colour: COLOURS.violet }), UPTURNED_BASKET], {
-    opens: { motion: 'leap', x: 105, y: 135, turn: 192, after: 150 },
+  actor('basket', [sock({ x: 78, y: 482, rotate: 8, colour: COLOURS.violet }), UPTURNED_BASKET], {
+    opens: { motion: 'leap', x: 105, y: 85, turn: 184, after: 150 },
     before: UPTURNED_BASKET,
     tap: 'hop',
     pivot: 'middle',

@@ -101,7 +101,7 @@ const foundYou = picture(
 );
 
 const notMyTail = picture(
-  wavyLane({ edges: [130, 455], near: () => 9, wavelength: 56, seed: 33 }),
+  wavyLane({ edges: [175, 510], near: () => 11, wavelength: 84, planet: { x: 300, y: 10, r: 125 }, seed: 33 }),
   rumi(
     {
       x: 245,
@@ -125,13 +125,13 @@ const notMyTail = picture(
     { x: 445, y: 325, scale: 0.9, rotate: 6, wings: 'wide', legs: 'float', mood: 'talking', lookAt: [250, 280] },
     { idle: 'float', tap: 'wiggle', tapped: { mood: 'giggling' } },
   ),
-  actor('question', questionMark({ x: 455, y: 195, rotate: 12 }), { opens: { motion: 'appear', after: 2200 } }),
+  actor('question', questionMark({ x: 455, y: 205, rotate: 12 }), { opens: { motion: 'appear', after: 2200 } }),
 );
 
 const expertOnMesses = picture(
   wavyLane({ edges: [20, 495], near: () => 17, wavelength: 130, colours: LUMPY_SPACE.slice(0, 2), seed: 34 }),
   rumi(
-    { x: 290, y: 335, size: 300, pose: 'crouch', mood: 'determined', pointAt: [430, 490], tail: { lift: -20 } },
+    { x: 290, y: 335, size: 300, pose: 'crouch', mood: 'excited', pointAt: [430, 490], tail: { lift: -20 } },
     {
       idle: 'float',
       opens: { motion: 'lunge', x: 16, y: 14, turn: 4, sound: 'hum' },
@@ -184,7 +184,8 @@ const biggerAndBigger = picture(
 
 const theDumpling = picture(
   wavyLane({
-    edges: [95, 490],
+    edges: [140, 505],
+    planet: { x: 290, y: 0, r: 105 },
     near: (x) => (x < 420 ? 12 + x / 22 : 0),
     far: (x) => (x > 370 ? 22 : 0),
     wavelength: 100,
@@ -279,13 +280,13 @@ const orangeMoon = picture(
     },
   ),
   rumi(
-    { x: 255, y: 420, size: 260, pose: 'wave', view: 'threeQuarter', flip: true, mood: 'curious', lookAt: [460, 370] },
+    { x: 255, y: 420, size: 260, pose: 'wave', view: 'threeQuarter', flip: true, mood: 'happy', lookAt: [190, 200] },
     {
       idle: 'float',
       opens: { motion: 'wiggle', ms: 2400, sound: null },
-      before: { mood: 'laughing', lookAt: [140, 190] },
+      before: { mood: 'laughing' },
       tap: 'squash',
-      tapped: { mood: 'worried' },
+      tapped: { mood: 'worried', lookAt: [460, 370] },
     },
   ),
   chunk({ x: 465, y: 505, r: 66, seed: 14 }),

@@ -60,6 +60,11 @@ const SPLASHES = [-1, 1].map((side) => [
   droplet({ x: side * 80, y: -104, rotate: side * -160, scale: 0.5 }),
 ]);
 
+const NEST = [
+  ink.path('M378 500Q445 522 512 500Q510 552 445 552T378 500Z', '#D9A25C', { width: 4 }),
+  stroke('M394 520q30 14 60 10M440 541q32 0 52-18M466 520l26-6', COLOURS.wood, 4),
+];
+
 const homesick = picture(
   houseboat({ window: [470, 265, 88], wall: '#D9D2F5', view: [space(41), titan({ x: 478, y: 258, r: 48 })] }),
   actor('pond', thoughtBubble({ x: 275, y: 155, width: 190, height: 136, towards: [352, 365], content: POND }), {
@@ -175,10 +180,10 @@ const slowRain = picture(
 );
 
 const tripped: RumiOptions = {
-  x: 255,
-  y: 330,
-  size: 330,
-  pose: 'lieOnTummy',
+  x: 265,
+  y: 365,
+  size: 280,
+  pose: 'fallFlat',
   view: 'side',
   mood: 'wonder',
   lookAt: [470, 440],
@@ -196,7 +201,7 @@ const noseToNose = picture(
     { x: 475, y: 212, scale: 0.64, wings: 'wide', mood: 'surprised', lookAt: rumiPoints(tripped).face },
     { tap: 'hop', tapped: { mood: 'curious' } },
   ),
-  shadow(260, 494, 340),
+  shadow(255, 486, 360),
   glow(455, 450, 120, COLOURS.ice, 0.9),
   rumi(tripped, {
     opens: { motion: 'fall', x: -60, y: -50, turn: -45, after: 200 },
@@ -304,21 +309,21 @@ const wideAwake = picture(
   houseboat({ window: [440, 190, 80], view: sky(TITAN_RAIN), dusk: 0.68 }),
   washingLine({ x: 90, y: 62, scale: 0.8, opacity: 0.5 }),
   glow(240, 400, 240, COLOURS.gold, 0.5),
-  tub(
+  tub(WATER, { x: 495, y: 488, scale: 0.62 }),
+  actor(
+    'dilly',
     [
-      actor('dilly', dillyHead({ y: -40, scale: 1.15, mood: 'asleep', rotate: 16, indoors: true }), {
-        idle: 'sway',
-        tap: { motion: 'squash', sound: 'hum' },
-      }),
-      WATER,
+      ink.ellipse(455, 498, 42, 27, FEATHERS, { width: 4 }),
+      dillyHead({ x: 425, y: 472, scale: 0.8, flip: true, mood: 'asleep', rotate: -14, indoors: true }),
     ],
-    { x: 462, y: 510, scale: 0.72 },
+    { idle: 'breathe', tap: { motion: 'squash', sound: 'hum' } },
   ),
-  actor('snores', sleepMarks({ x: 470, y: 350, scale: 0.7 }), { idle: 'float' }),
-  lilyRug({ x: 240, y: 528 }),
+  NEST,
+  actor('snores', sleepMarks({ x: 440, y: 395, scale: 0.7 }), { idle: 'float' }),
+  lilyRug({ x: 205, y: 528, scale: 0.9 }),
   rumi(
     {
-      x: 270,
+      x: 245,
       y: 378,
       size: 300,
       helmet: false,

@@ -1,8 +1,10 @@
 import {
   actor,
+  clip,
   cloud,
   COLOURS,
   dottedTrail,
+  flat,
   glow,
   ground,
   heart,
@@ -17,10 +19,13 @@ import {
   space,
   sparkle,
   sparkles,
+  speechBubble,
   star,
   stars,
   stroke,
+  toPlaced,
 } from '../../../kit';
+import type { Placement, Point } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { dilly } from '../cast/dilly';
 import { bobbin, drawLamb, moss } from '../cast/flock';
@@ -107,7 +112,7 @@ const giantBounce = picture(
 
 const askingFirst = picture(
   snowfield(400, 53),
-  actor('spray', fountain({ x: 100, y: 455 }), { tap: 'swell' }),
+  actor('spray', fountain({ x: 85, y: 410, scale: 0.7, distant: true }), { tap: 'swell' }),
   shadow(455, 528, 140),
   moss(
     { x: 445, y: 415, scale: 1, mood: 'curious', lookAt: [260, 310] },
@@ -137,43 +142,52 @@ const askingFirst = picture(
   }),
 );
 
-const seaUnderTheIce = picture(
-  snowfield(265, 54),
-  ink.rect(-10, 340, 620, 110, linear(['#DDF1FF', '#8FC6F2'])),
-  stroke('M40 380l30 20 40-10M500 376l26 26 40-6M170 410l40-14', COLOURS.white, 4),
+/** The moon cut open, for a bubble about 400 by 270. */
+const CUTAWAY = clip(
+  flat.ellipse(0, 0, 186, 121),
+  flat.rect(-200, -130, 400, 110, '#3B3190'),
+  flat.rect(-200, 50, 400, 90, linear(['#56C4F5', '#1F3F9E'])),
   ink.path(
-    'M-10 450Q140 432 292 440L306 400L296 370L310 332H326L320 372L334 402L330 440Q470 432 610 450V610H-10Z',
-    linear(['#56C4F5', '#2B7FD9', '#1F3F9E']),
+    'M-210-30H-6L-12 0L-2 24L-12 56Q-110 46-210 56ZM210-30H6L2 0L12 24L6 56Q110 46 210 56Z',
+    linear([COLOURS.white, '#8FC6F2']),
+    { width: 4 },
   ),
-  stroke('M70 500q20-14 40 0t40 0M440 510q20-14 40 0t40 0M190 555q20-14 40 0t40 0', COLOURS.ice, 5, { opacity: 0.6 }),
+  stroke('M0-28L-5 0L5 24L-3 58', '#56C4F5', 9),
+  stroke('M-120 84q15-12 30 0t30 0M56 86q15-12 30 0t30 0M-30 108q15-12 30 0t30 0', COLOURS.ice, 4),
+  fountain({ y: -30, scale: 0.3 }),
+);
+
+const seaUnderTheIce = picture(
+  snowfield(400, 54),
+  fountain({ x: 565, y: 410, scale: 0.45, distant: true }),
+  iceDust({ height: 420, count: 50, seed: 5 }),
   actor(
-    'bubbles',
-    (
-      [
-        [312, 455, 7],
-        [296, 482, 10],
-        [330, 500, 8],
-        [308, 528, 12],
-      ] as const
-    ).map(([x, y, r]) => ink.circle(x, y, r, COLOURS.ice, { width: 2.5 })),
-    {
-      idle: 'float',
-      opens: { motion: 'glide', y: 110, ms: 1300, sound: 'pop' },
-      tap: 'hop',
-    },
+    'the sea below',
+    speechBubble({
+      x: 290,
+      y: 195,
+      width: 400,
+      height: 270,
+      towards: [190, 362],
+      colour: COLOURS.paper,
+      content: CUTAWAY,
+    }),
+    { opens: { motion: 'appear', after: 500, ms: 900 }, tap: 'swell', pivot: [190, 362] },
   ),
-  actor('spray', fountain({ x: 318, y: 332, scale: 0.75 }), {
-    opens: { motion: 'swell', after: 1100, ms: 1600, sound: 'whoosh' },
-    tap: 'swell',
-  }),
-  iceDust({ height: 320, count: 50, seed: 5 }),
+  shadow(145, 542, 120),
   moss(
-    { x: 180, y: 258, scale: 0.7, hand: 'pointDown', mood: 'laughing', lookAt: [430, 260] },
+    { x: 145, y: 455, scale: 0.76, hand: 'wave', mood: 'laughing', lookAt: [400, 420] },
     { tap: 'wiggle', tapped: { mood: 'talking' } },
   ),
+  shadow(420, 552, 170),
   rumi(
-    { x: 450, y: 232, size: 210, pose: 'crouch', mood: 'wonder', lookAt: [315, 380] },
-    { tap: 'squash', tapped: { mood: 'laughing' } },
+    { x: 420, y: 440, size: 220, mood: 'wonder', lookAt: [280, 240] },
+    {
+      opens: { motion: 'hold', ms: 1500, sound: null },
+      before: { mood: 'worried' },
+      tap: 'squash',
+      tapped: { mood: 'laughing' },
+    },
   ),
 );
 
@@ -209,35 +223,39 @@ const holdMyTail = picture(
   ink.path('M-10 400Q50 380 95 435Q165 440 205 530Q225 580 205 610H-10Z', linear([COLOURS.white, '#B5D3F5'])),
 );
 
+/** Each dancer is placed by the hand, on the tail of the one in front. */
+const BOBBINS_HOLD = { x: 372, y: 362, scale: 0.74, rotate: -24, pivot: [38, 16] } as const;
+const LAMBS_HOLD = holding(BOBBINS_HOLD, [-60, 14], { scale: 0.74, rotate: -4, pivot: [38, 16] });
+const DILLYS_HOLD = holding(LAMBS_HOLD, [-60, 8], { scale: 0.7, rotate: 12, pivot: [64, 6] });
+const MOSS_HOLD = holding(DILLYS_HOLD, [-48, 36], { scale: 0.64, rotate: -8, pivot: [78, 36] });
+
+function holding(leader: Placement, tail: Point, follower: Placement): Placement {
+  const [x, y] = toPlaced(tail, leader);
+  return { ...follower, x, y };
+}
+
 const theDance = picture(
   snowfield(440, 56),
   glow(300, 330, 340, COLOURS.pink, 0.7),
-  fountain({ x: 40, y: 480 }),
-  fountain({ x: 560, y: 485, scale: 1.1 }),
+  fountain({ x: 30, y: 455, scale: 0.7, distant: true }),
+  fountain({ x: 570, y: 450, scale: 0.8, distant: true }),
   sparkles({ seed: 9, count: 8, colour: COLOURS.white }),
-  [190, 300, 430].map((x) => shadow(x, 560, 110, 0.14)),
-  musicNotes({ x: 350, y: 165, scale: 0.9 }),
+  [140, 280, 440].map((x) => shadow(x, 530, 110, 0.14)),
+  musicNotes({ x: 170, y: 220 }),
   actor(
     'line',
     [
-      moss(
-        { x: 200, y: 192, scale: 0.72, rotate: -14, flip: true, hand: 'pointDown', mood: 'laughing' },
-        { idle: undefined, tap: 'wiggle', pivot: 'middle' },
-      ),
-      dilly(
-        { x: 122, y: 292, scale: 0.78, rotate: 8, wings: 'up', legs: 'run', mood: 'laughing' },
-        { idle: undefined, tap: 'wiggle', pivot: 'middle' },
-      ),
-      drawLamb({ x: 132, y: 402, scale: 0.74, rotate: 52, legs: 'hug', mood: 'laughing', boots: COLOURS.gold }),
-      drawLamb({ x: 190, y: 482, scale: 0.74, rotate: 8, legs: 'hug', mood: 'singing', boots: COLOURS.teal }),
       rumi(
-        { x: 425, y: 370, size: 265, pose: 'jump', view: 'threeQuarter', mood: 'laughing', tail: { lift: -42 } },
-        { idle: undefined, tap: 'squash', tapped: { mood: 'singing' } },
+        { x: 464, y: 295, size: 235, pose: 'jump', view: 'threeQuarter', mood: 'laughing', tail: { lift: -42 } },
+        { idle: undefined, tap: 'hold', tapped: { mood: 'singing' } },
       ),
-      bobbin(
-        { x: 284, y: 458, scale: 0.72, rotate: -18, legs: 'hug', mood: 'laughing' },
+      bobbin({ ...BOBBINS_HOLD, legs: 'hug', mood: 'laughing' }, { idle: undefined, tap: 'wiggle', pivot: 'middle' }),
+      drawLamb({ ...LAMBS_HOLD, legs: 'hug', mood: 'singing', boots: COLOURS.teal }),
+      dilly(
+        { ...DILLYS_HOLD, wings: 'point', legs: 'run', mood: 'laughing' },
         { idle: undefined, tap: 'wiggle', pivot: 'middle' },
       ),
+      moss({ ...MOSS_HOLD, hand: 'out', mood: 'laughing' }, { idle: undefined, tap: 'wiggle', pivot: 'middle' }),
     ],
     { idle: 'float', opens: { motion: 'bounce', x: -60, ms: 3200 }, pivot: 'middle' },
   ),
@@ -313,8 +331,8 @@ const thatWasMyTail = picture(
 export const pictures: ChapterPictures = {
   cover: picture(
     sky(BLUE_SPACE),
+    fountain({ x: 100, y: 560, scale: 1.3 }),
     ground({ y: 510, colour: '#F1F9FF' }),
-    fountain({ x: 100, y: 540, scale: 1.3 }),
     drawRumi({ x: 370, y: 330, size: 400, pose: 'arch', mood: 'laughing', tail: { lift: -25 } }),
   ),
   pages: [whiteAsIcing, giantBounce, askingFirst, seaUnderTheIce, holdMyTail, theDance, madeFromASpill, thatWasMyTail],

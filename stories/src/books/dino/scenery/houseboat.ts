@@ -4,6 +4,7 @@ import {
   flat,
   ink,
   join,
+  lighten,
   linear,
   mix,
   place,
@@ -25,17 +26,22 @@ interface Room {
   dusk?: number;
 }
 
+const RIBS = 'M110 0Q80 220 96 480M490 0Q520 220 504 480M0 74Q300 30 600 74';
+
 /** Inside Dilly's rocket, which she has painted like a pond. The floor starts at y 480. */
 export function houseboat({ window, view, wall = '#FBE8BE', dusk = 0 }: Room): string {
   const lit = (colour: string): string => mix(colour, '#2A2470', dusk);
   const reeds = 'M34 420q-4-70 6-110M58 420q4-50 16-78M566 420q6-70-4-116M542 420q-4-44-16-70';
   return join(
     flat.rect(0, 0, 600, 480, linear([lit(darken(wall, 0.1)), lit(wall)])),
-    stroke('M70 0Q20 220 40 480M530 0Q580 220 560 480M0 64Q300 20 600 64', lit(darken(wall, 0.16)), 12),
     stroke(reeds, lit('#3FA565'), 5),
     stroke('M40 310l5-24M74 342l8-20M562 304l-4-24M526 350l-9-19', lit(COLOURS.wood), 13),
     flat.path(`M0 404${'q25 22 50 0'.repeat(12)}V490H0Z`, lit('#8FD8E0')),
     stroke(times(6, (i) => `M${22 + i * 100} 448q14 10 28 0q14 10 28 0`).join(''), lit('#DDF7F7'), 4),
+    stroke('M200 40V480M400 40V480M0 260H600', lit(darken(wall, 0.2)), 3),
+    stroke(RIBS, lit(darken(wall, 0.3)), 24),
+    stroke(RIBS, lit(lighten(wall, 0.5)), 8, { dash: '0.1 34' }),
+    tube('M-10 474Q300 460 610 474', lit(COLOURS.paper), 20, 4),
     porthole(...window, view, lit(COLOURS.teal)),
     ink.path('M-10 486Q300 472 610 486V610H-10Z', linear([lit('#E0AA70'), lit('#B9763F')])),
     stroke('M130 484L70 600M245 481L225 600M355 481L375 600M470 484L530 600', lit(COLOURS.wood), 3),

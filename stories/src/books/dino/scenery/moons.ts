@@ -47,15 +47,15 @@ export function enceladus(globe: Globe): string {
   return sphere({ colour: '#F6FBFF', surface, ...globe });
 }
 
-/** A jet of ice grains rising about 420 from a crack at x,y. */
-export function fountain(at: Placement): string {
+/** A jet of ice grains rising about 420 from a crack at x,y. A `distant` one's crack is out of sight. */
+export function fountain({ distant, ...at }: Placement & { distant?: boolean }): string {
   const jet = (half: number, height: number, colour: string, strength: number): string =>
     flat.path(
       `M-7 0Q${-half * 0.2} ${-height * 0.5} ${-half} ${-height}H${half}Q${half * 0.2} ${-height * 0.5} 7 0Z`,
       fade(colour, strength, 270),
     );
   const spray = [
-    ink.path('M-74 4L-36-7L-12-3L22-9L76 2L30 9L4 5L-28 11Z', '#3D8FD6', { width: 3 }),
+    !distant && ink.path('M-74 4L-36-7L-12-3L22-9L76 2L30 9L4 5L-28 11Z', '#3D8FD6', { width: 3 }),
     jet(150, 420, '#9FD8FF', 0.6),
     jet(84, 440, COLOURS.ice, 0.85),
     jet(34, 400, COLOURS.white, 1),

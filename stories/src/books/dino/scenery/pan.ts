@@ -11,13 +11,14 @@ import {
   place,
   polar,
   radial,
+  saturn,
   sky,
   stars,
   stroke,
   times,
 } from '../../../kit';
-import type { Placement, Point, Seed } from '../../../kit';
-import { iceField } from './ice';
+import type { Globe, Placement, Point, Seed } from '../../../kit';
+import { iceField, woolly, type Lump } from './ice';
 import { BLUE_SPACE } from './rings';
 
 const PLEATS = 20;
@@ -60,14 +61,21 @@ interface Lane {
   far?: Swell;
   wavelength?: number;
   colours?: readonly string[];
+  /** Saturn's ball beyond the far edge, which the lane then curves round. */
+  planet?: Globe;
   seed: Seed;
 }
 
-function wave(y: number, swell: Swell, wavelength: number): Point[] {
-  return times(Math.ceil(5600 / wavelength), (i) => {
-    const x = (i * wavelength) / 8 - 30;
-    return [x, y + swell(x) * polar(i * 45, 1)[1]];
-  });
+const LUMP = 10;
+
+/** Lumps of ice that just touch, along a line whose height at each x is given. */
+function lumpsAlong(heightAt: (x: number) => number): Lump[] {
+  const lumps: Lump[] = [[-10, heightAt(-10), LUMP]];
+  for (let x = -10; x < 610; x++) {
+    const [lastX, lastY] = lumps.at(-1)!;
+    if (Math.hypot(x - lastX, heightAt(x) - lastY) > LUMP * 2.1) lumps.push([x, Math.round(heightAt(x)), LUMP]);
+  }
+  return lumps;
 }
 
 /** Pan's lane, from above. Pan goes right, so the waves trail it on the outer edge and run ahead on the inner one. */
@@ -77,32 +85,35 @@ export function wavyLane({
   far = () => 0,
   wavelength = 90,
   colours = BLUE_SPACE,
+  planet,
   seed,
 }: Lane): string {
+  const bend = (x: number): number => (planet ? 55 * ((x - 300) / 300) ** 2 : 0);
   const bank = (y: number, swell: Swell, outwards: 1 | -1): string => {
-    const edge = wave(y, swell, wavelength);
-    const wakes = [1, 2].map((i) =>
-      curveThrough(wave(y + outwards * i * 26, (x) => swell(x) * (1 - i * 0.28), wavelength)),
-    );
-    return join(
-      flat.path(`${curveThrough(edge)}V${300 + outwards * 310}H-30Z`, linear(['#FBEBC8', '#9C90D0'], outwards * 90), {
-        stroke: COLOURS.white,
-        width: 6,
-      }),
-      stroke(wakes.join(''), '#B79FB5', 4, { opacity: 0.7 }),
+    const heightAt = (x: number): number => y - bend(x) + swell(x) * polar((x * 360) / wavelength, 1)[1];
+    const edge = lumpsAlong(heightAt);
+    const inside = edge.map(([x, at]) => `${x} ${at}`).join('L');
+    const grit = (depth: number, size: number): string =>
       dots(
-        edge.filter((_, i) => i % 2).map(([x, at]) => [x, at + outwards * 12]),
+        edge.map(([x, at], i) => [x + ((i * depth) % 13), at + outwards * (depth + ((i * 7) % 16))]),
         COLOURS.white,
-        8,
-      ),
+        size,
+        0.85,
+      );
+    return join(
+      flat.path(`M${inside}H620V${300 + outwards * 310}H-10Z`, '#A9A3DC', { opacity: 0.55 }),
+      grit(20, 9),
+      grit(43, 6),
+      ink.path(edge.map(([x, at, r]) => woolly(r, r * 0.8, 6, [x, at])).join(''), '#F6FCFF', { width: 2.5 }),
     );
   };
   return join(
     sky(colours),
     stars({ seed, count: 30, y: top, height: bottom - top }),
     bank(top, far, -1),
-    bank(bottom, near, 1),
-    top > 90 && iceField({ height: top - 60, count: 12, largest: 11, seed }),
+    bottom < 600 && bank(bottom, near, 1),
+    top > 90 && iceField({ height: top - 70, count: 12, largest: 11, seed }),
     bottom < 500 && iceField({ y: bottom + 75, height: 530 - bottom, count: 14, largest: 20, seed: `${seed}/near` }),
+    planet && saturn({ rings: false, outline: false, rotate: 0, ...planet }),
   );
 }
