@@ -215,7 +215,7 @@ export const pictures: ChapterPictures = {
     ),
     picture(
       emptySpace('deep'),
-      flat.path('M385 298L340 190L490 265Z', COLOURS.ice, { opacity: 0.2 }),
+      flat.path('M384 306L340 190L490 265Z', COLOURS.ice, { opacity: 0.2 }),
       porthole(...FAR_SPECK, 92, flat.circle(...FAR_SPECK, 92, '#0B0930')),
       actor('speck', [glow(...FAR_SPECK, 30, COLOURS.gold, 0.9), pebble(...FAR_SPECK, 7)], {
         opens: { motion: 'dawn', ms: 1000 },
@@ -223,7 +223,7 @@ export const pictures: ChapterPictures = {
         pivot: 'middle',
       }),
       tether('M-10 590Q120 590 185 470'),
-      spyglass({ x: 248, y: 326, rotate: -12 }),
+      spyglass({ x: 250, y: 346, rotate: -16 }),
       character(
         'ela',
         spaceEla,

@@ -64,6 +64,7 @@ export const pictures: ChapterPictures = {
         'close-up',
         [
           speechBubble({ x: 275, y: 175, width: 330, height: 205, towards: [272, 345], colour: '#1B6E78' }),
+          musicNotes({ x: 425, y: 200, scale: 0.6 }),
           bag({ x: 362, y: 228, scale: 0.65, rotate: 8 }),
           character(
             'ela',
@@ -74,7 +75,6 @@ export const pictures: ChapterPictures = {
         ],
         { opens: { motion: 'appear', after: 1400 } },
       ),
-      musicNotes({ x: 425, y: 200, scale: 0.6 }),
     ),
     picture(
       emptySpace('plum', 6),
@@ -189,6 +189,7 @@ export const pictures: ChapterPictures = {
     ),
     picture(
       emptySpace('teal', 6),
+      tether('M-10 500Q90 570 175 515'),
       speechBubble({ x: 350, y: 180, width: 370, height: 235, towards: [268, 345] }),
       actor('planet', place([earth({ r: 58 }), pullArrows(62, 0.9)], { x: 283, y: 180 }), {
         opens: { motion: 'squash', after: 900, ms: 1200 },
@@ -214,7 +215,7 @@ export const pictures: ChapterPictures = {
       character(
         'ela',
         spaceEla,
-        { x: 180, y: 465, size: 250, pose: 'shrug', mood: 'talking', lookAt: [400, 330], wearing: { helmet: AERIAL } },
+        { x: 180, y: 465, size: 250, pose: 'float', mood: 'talking', lookAt: [400, 330], wearing: { helmet: AERIAL } },
         { opens: reactsAt(900), before: { mood: 'cross' }, tap: 'shiver', tapped: { mood: 'grumpy' } },
       ),
       character(
