@@ -77,7 +77,7 @@ test.describe(() => {
     const thumb = await hand.hold();
     await hand.drag({ x: 300, y: 250 }, { x: 60, y: 250 });
     await expect(page.getByTestId('reader-text')).toHaveText(text);
-    await expect(page.getByTestId('reader-sheet')).toHaveCount(3);
+    await expect(page.getByTestId('reader-sheet')).toHaveCount(2);
     const { x, y, width, height } = await page.getByTestId('reader-text').locator('> *').last().boundingBox();
     await hand.tap({ x: x + width - 6, y: y + height / 2 });
     await expect(page.getByTestId('spoken-word')).toHaveText(text.split(/\s/).at(-1));

@@ -10,7 +10,7 @@ import { press, settle } from './press';
 
 const HIDDEN = { includeHiddenElements: true };
 
-test('a phone reads a Chinese chapter aloud, three sheets at a time, until its voice is lost', async () => {
+test('a phone reads a Chinese chapter aloud, two sheets at a time, until its voice is lost', async () => {
   await AsyncStorage.clear();
   speech.getVoices.mockResolvedValue([{ identifier: 'cmn-cn-x-ssa-local', language: 'zh-CN' }]);
   renderRouter('./src/app', { initialUrl: '/read/fox/1' });
@@ -23,7 +23,7 @@ test('a phone reads a Chinese chapter aloud, three sheets at a time, until its v
     fireEvent.press(screen.getByTestId('reader-next'));
     await settle();
     expect(speech.saying()).toBe(text['zh-Hans']);
-    expect(screen.getAllByTestId('reader-sheet', HIDDEN)).toHaveLength(3);
+    expect(screen.getAllByTestId('reader-sheet', HIDDEN)).toHaveLength(2);
   }
 
   // As when Android's engine has been shut down.

@@ -55,7 +55,8 @@ export interface WeekDay {
 
 /** Today, and then each later day whose visitors are known. */
 export function weekAhead(sky: ShownSky, progress: Progress, today: IsoDate): WeekDay[] {
-  const want = ({ animal }: Visitor): number => howWanted(sky, progress, animal);
+  const wants = new Map(ANIMALS.map((animal) => [animal, howWanted(sky, progress, animal)]));
+  const want = ({ animal }: Visitor): number => wants.get(animal)!;
   return [{ date: today, visitors: sky.visitors }, ...nameableDays(sky, today)].flatMap(({ date, visitors }) => {
     const [mostWanted] = [...visitors].sort((a, b) => want(b) - want(a) || sizeRank(b.animal) - sizeRank(a.animal));
     return mostWanted ? { date, visitors, mostWanted } : [];

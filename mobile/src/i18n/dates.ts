@@ -1,9 +1,18 @@
 import { clockParts, type IsoDate, type IsoTime } from '@space-visitors/domain';
 import { withRegion } from './region';
 
+const formats = new Map<string, Intl.DateTimeFormat>();
+
 function format(date: Date, language: string, options: Intl.DateTimeFormatOptions): string {
+  const locale = withRegion(language);
+  // A format is slow to make. It keeps the time zone that it was made in, which a journey can change.
+  const key = JSON.stringify([locale, options, date.getTimezoneOffset()]);
+  if (!formats.has(key)) formats.set(key, new Intl.DateTimeFormat(locale, options));
   // None of the fonts has the narrow space that can stand before "PM".
-  return new Intl.DateTimeFormat(withRegion(language), options).format(date).replace(/\u202F/g, '\u00A0');
+  return formats
+    .get(key)!
+    .format(date)
+    .replace(/\u202F/g, '\u00A0');
 }
 
 const DAY = { year: 'numeric', month: 'long', day: 'numeric' } as const;

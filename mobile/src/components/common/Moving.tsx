@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 import { useMotion } from '@/hooks/useMotion';
+import { Keyframed } from './Keyframed';
+import type { Playback } from './keyframedProps';
 
 interface MovingProps {
   /** Without any it rests, and it starts afresh when they come. */
@@ -19,24 +21,17 @@ interface MovingProps {
 /** Motion that nobody asked for. It runs off the JavaScript thread, slows when calm and stops for reduce-motion. */
 export function Moving({ keyframes, ms, phase = 0, steady, once, paused, style, children }: MovingProps): ReactElement {
   const { isStill, slowdown } = useMotion();
-  const isMoving = keyframes !== undefined && !isStill;
+  const playback: Playback | undefined = keyframes && {
+    keyframes,
+    ms: ms * slowdown,
+    delayMs: -Math.round(phase * ms * slowdown),
+    easing: steady ? 'linear' : 'ease-in-out',
+    loops: !once,
+    paused,
+  };
   return (
-    <Animated.View
-      // iOS leaves a stopped view at its last frame until one of its props changes, which an animation is not.
-      testID={isMoving ? 'moving' : undefined}
-      style={[
-        style,
-        isMoving && {
-          animationName: keyframes,
-          animationDuration: ms * slowdown,
-          animationDelay: -Math.round(phase * ms * slowdown),
-          animationTimingFunction: steady ? 'linear' : 'ease-in-out',
-          animationIterationCount: once ? 1 : 'infinite',
-          animationPlayState: paused ? 'paused' : 'running',
-        },
-      ]}
-    >
+    <Keyframed playback={isStill ? undefined : playback} style={style}>
       {children}
-    </Animated.View>
+    </Keyframed>
   );
 }

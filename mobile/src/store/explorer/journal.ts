@@ -24,6 +24,8 @@ export interface JournalStore {
   loadJournal: () => Promise<void>;
   /** Reads a month at a time, leaving frames to the screen, so that `loadJournal` later has little to do. */
   readAhead: () => Promise<void>;
+  /** As `loadJournal`, for one look: `useJournal` is then not gathered afresh at every change. */
+  readEntries: () => Promise<JournalEntry[]>;
   /** Needs Plus. What was placed stays without it. */
   decorateEntry: (entry: JournalEntry, decoration: Decoration) => Promise<void>;
   /** Moves pending entries to their months. One stays pending until its month is stored, so this is safe to cut short. */
@@ -54,9 +56,13 @@ export function createJournal(folder: Folder, progress: SavedRecord<Progress>, i
     return entries;
   }
 
-  function gather(): void {
+  function allEntries(): JournalEntry[] {
     const filed = [...months.keys()].sort().flatMap((month) => entriesOf(months.get(month)!.get()));
-    useJournal.setState(withoutRepeats([...filed, ...progress.get().pendingEntries]), true);
+    return withoutRepeats([...filed, ...progress.get().pendingEntries]);
+  }
+
+  function gather(): void {
+    useJournal.setState(allEntries(), true);
   }
 
   function regather(): void {
@@ -81,6 +87,10 @@ export function createJournal(folder: Folder, progress: SavedRecord<Progress>, i
     return record;
   }
 
+  async function readAhead(): Promise<void> {
+    for (const month of await folder.list(MONTHS)) entriesOf((await openMonth(month)).get());
+  }
+
   /** Gives false if the change is not stored yet. */
   async function changeMonth(month: string, change: (entries: JournalEntry[]) => JournalEntry[]): Promise<boolean> {
     return (await openMonth(month)).update((rows) => change(entriesOf(rows)).map(rowOfEntry));
@@ -92,9 +102,8 @@ export function createJournal(folder: Folder, progress: SavedRecord<Progress>, i
       await Promise.all((await folder.list(MONTHS)).map(openMonth));
       gather();
     },
-    async readAhead() {
-      for (const month of await folder.list(MONTHS)) entriesOf((await openMonth(month)).get());
-    },
+    readAhead,
+    readEntries: async () => useJournal.getState() ?? readAhead().then(allEntries),
     async decorateEntry(entry, decoration) {
       if (!isPlusNow()) return;
       await changeMonth(journalMonth(entry), (entries) => toggleDecoration(entries, entry, decoration));

@@ -70,10 +70,8 @@ export function createProgress(
 
   /** Nobody, if the Journal cannot be read. */
   async function visitorsBefore(entryId: string): Promise<Visitor[]> {
-    if (!journal.useJournal.getState()) await journal.loadJournal().catch(() => {});
-    return (journal.useJournal.getState() ?? []).flatMap(({ id, visitor }) =>
-      visitor && id !== entryId ? visitor : [],
-    );
+    const entries = await journal.readEntries().catch(() => []);
+    return entries.flatMap(({ id, visitor }) => (visitor && id !== entryId ? visitor : []));
   }
 
   return {

@@ -14,10 +14,12 @@ const SHARES = Array.from({ length: STEPS + 1 }, (_, step) => step / STEPS);
 const round = (figure: number): number => Math.round(figure * 1000) / 1000;
 
 function keyframesOf(stances: [share: number, stance: Stance][], unit: number): CSSAnimationKeyframes {
+  // A view whose opacity is animated is blended apart from the rest, even while it stays at 1.
+  const fades = stances.some(([, { opacity }]) => opacity !== 1);
   const frames = stances.map(([share, { x, y, turn, wide, tall, opacity }]) => [
     `${round(share * 100)}%`,
     {
-      opacity: round(opacity),
+      ...(fades && { opacity: round(opacity) }),
       transform: [
         { translateX: round(x * unit) },
         { translateY: round(y * unit) },

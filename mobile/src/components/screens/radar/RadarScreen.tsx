@@ -77,7 +77,7 @@ export function RadarScreen(): ReactElement {
                   ref={sky}
                   day={day}
                   frame={arrangement.sky}
-                  isShowing={isFocused}
+                  isShowing={isFocused && !report.isOpen}
                   onVisitor={answerVisitor}
                   onBody={answerBody}
                 />

@@ -16,7 +16,7 @@ interface PageTurns {
   strip: () => Place;
   /** The sheet on which the strip last came to rest. */
   settledAt: number;
-  /** The sheets to draw: never more than three. */
+  /** The sheets to draw: two at rest, and never more than three. */
   drawn: number[];
 }
 
@@ -25,10 +25,15 @@ export function usePageTurns(at: number, last: number, width: number, onTurn: (t
   const duration = isStill ? 0 : TURN_MS * slowdown;
   const position = useSharedValue(at);
   const [settledAt, setSettledAt] = useState(at);
+  const [pulledBackAt, setPulledBackAt] = useState<number>();
 
   useEffect(() => {
     position.set(withTiming(at, { duration, easing: Easing.out(Easing.cubic) }));
-    const sliding = setTimeout(() => startTransition(() => setSettledAt(at)), duration);
+    const settle = (): void => {
+      setSettledAt(at);
+      setPulledBackAt(undefined);
+    };
+    const sliding = setTimeout(() => startTransition(settle), duration);
     return () => clearTimeout(sliding);
   }, [at, duration, position]);
 
@@ -40,6 +45,7 @@ export function usePageTurns(at: number, last: number, width: number, onTurn: (t
     },
     onDrag({ translationX }) {
       'worklet';
+      if (translationX > 0 && pulledBackAt !== at) scheduleOnRN(setPulledBackAt, at);
       const pulled = Math.max(-1, Math.min(1, translationX / width));
       position.set(Math.max(0, Math.min(last, at - pulled)));
     },
@@ -58,9 +64,11 @@ export function usePageTurns(at: number, last: number, width: number, onTurn: (t
     return { x: -position.get() * width, y: 0, scale: 1 };
   };
   // The sheet ahead waits until the strip rests or a finger pulls at it, so that no slide shares its frames with a new picture.
-  const ahead = at + Math.sign(at - settledAt);
-  const drawn = [at - 1, at, at + 1].filter(
-    (number) => number >= 0 && number <= last && (number === at || number !== ahead),
+  const hasAhead = at <= settledAt;
+  // Few turns go back, and a picture is hundreds of views on a phone.
+  const hasBehind = at > settledAt || pulledBackAt === at;
+  const drawn = [...(hasBehind ? [at - 1] : []), at, ...(hasAhead ? [at + 1] : [])].filter(
+    (number) => number >= 0 && number <= last,
   );
   return { swipe, strip, settledAt, drawn };
 }

@@ -2,6 +2,8 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Covered } from '@/components/common/Covered';
+import { Deferred } from '@/components/common/Deferred';
+import { NightSky } from '@/components/common/NightSky';
 import { PlankTabs } from '@/components/common/PlankTabs';
 import { useExplorer } from '@/store';
 
@@ -20,7 +22,11 @@ export function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+      screenLayout={({ route, children }) => (
+        <TabPage>
+          {route.name === 'radar' ? children : <Deferred meanwhile={<NightSky />}>{children}</Deferred>}
+        </TabPage>
+      )}
       tabBar={(props) => <PlankTabs {...props} />}
     >
       <Tabs.Screen name="radar" />

@@ -79,7 +79,9 @@ export function LevelTrail({ levelsWon, onPlay }: Pick<StopProps, 'onPlay'> & { 
       <View key={row} style={[styles.row, { height: rowHeight, flexDirection: goesLeft ? 'row-reverse' : 'row' }]}>
         <View style={[styles.path, { left: inset, right: inset, height: PATH_WIDTH }]} />
         {row < rows.length - 1 && (
-          <View style={[styles.path, styles.turn, { [goesLeft ? 'left' : 'right']: inset, height: rowHeight }]} />
+          <View
+            style={[styles.path, styles.turn, goesLeft ? { left: inset } : { right: inset }, { height: rowHeight }]}
+          />
         )}
         {levels.map((level) => (
           <Stop key={level.number} level={level} state={levelState(levelsWon, level)} size={size} onPlay={onPlay} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { Deferred } from '@/components/common/Deferred';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Moving } from '@/components/common/Moving';
 import { PaperCard } from '@/components/common/PaperCard';
@@ -67,45 +68,47 @@ export function DayReport({ sky, onClose }: { sky: ShownSky; onClose: () => void
 
   return (
     <View testID="day-report" role="dialog" aria-modal aria-label={title} style={styles.scrim}>
-      <ScrollingColumn centred clears="top" maxWidth={cardWidth}>
-        <Moving keyframes={POP_IN} ms={420} once>
-          {hasLineUp && (
-            <LineUp visitors={caught} width={cardWidth - 2 * GAP} most={(height < 620 ? 56 : 96) * scale} />
-          )}
-          <PaperCard
-            style={[styles.card, { padding: GAP * scale, paddingTop: (hasLineUp ? 20 : 8) * scale, gap: 6 * scale }]}
-          >
-            <View style={styles.row}>
-              <SpeakerButton text={spoken.filter(Boolean).join('\n')} />
-              <AppText
-                role="heading"
-                font="title"
-                size={Math.max(20, 22 * scale)}
-                centred
-                maxScale={1.45}
-                style={styles.grows}
-              >
-                {title}
-              </AppText>
-              {isSideways && read}
-              <RoundButton testID="report-close" icon="close" label={t('report.close')} onPress={onClose} />
-            </View>
-            <ReportLines lines={lines} scale={scale} inTwoColumns={isWide} />
-            <View style={[isWide && styles.row, { gap: 8 * scale }]}>
-              {next && nextText && (
-                <Pill
-                  testID="report-next"
-                  picture={<HeroFace animal={next.animal} size={30 * scale} />}
-                  text={nextText}
-                  size={16 * scale}
-                  style={styles.next}
-                />
-              )}
-              {!isSideways && read}
-            </View>
-          </PaperCard>
-        </Moving>
-      </ScrollingColumn>
+      <Deferred>
+        <ScrollingColumn centred clears="top" maxWidth={cardWidth}>
+          <Moving keyframes={POP_IN} ms={420} once>
+            {hasLineUp && (
+              <LineUp visitors={caught} width={cardWidth - 2 * GAP} most={(height < 620 ? 56 : 96) * scale} />
+            )}
+            <PaperCard
+              style={[styles.card, { padding: GAP * scale, paddingTop: (hasLineUp ? 20 : 8) * scale, gap: 6 * scale }]}
+            >
+              <View style={styles.row}>
+                <SpeakerButton text={spoken.filter(Boolean).join('\n')} />
+                <AppText
+                  role="heading"
+                  font="title"
+                  size={Math.max(20, 22 * scale)}
+                  centred
+                  maxScale={1.45}
+                  style={styles.grows}
+                >
+                  {title}
+                </AppText>
+                {isSideways && read}
+                <RoundButton testID="report-close" icon="close" label={t('report.close')} onPress={onClose} />
+              </View>
+              <ReportLines lines={lines} scale={scale} inTwoColumns={isWide} />
+              <View style={[isWide && styles.row, { gap: 8 * scale }]}>
+                {next && nextText && (
+                  <Pill
+                    testID="report-next"
+                    picture={<HeroFace animal={next.animal} size={30 * scale} />}
+                    text={nextText}
+                    size={16 * scale}
+                    style={styles.next}
+                  />
+                )}
+                {!isSideways && read}
+              </View>
+            </PaperCard>
+          </Moving>
+        </ScrollingColumn>
+      </Deferred>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { type CSSAnimationKeyframes } from 'react-native-reanimated';
+import { Keyframed } from '@/components/common/Keyframed';
+import type { Playback } from '@/components/common/keyframedProps';
 import { useMotion } from '@/hooks/useMotion';
 import type { Cue } from './cues';
 
@@ -24,33 +25,24 @@ interface PlayedProps {
   children?: ReactNode;
 }
 
-interface Animation {
-  animationName: CSSAnimationKeyframes;
-  animationDelay: number;
-  animationDuration: number;
-  animationFillMode: 'backwards';
-  animationTimingFunction: 'linear';
-}
-
 function styleOf({ x, y, scale = 1, stretch = 1, opacity = 1 }: Cue): Pick<ViewStyle, 'opacity' | 'transform'> {
   return { opacity, transform: [{ translateX: x }, { translateY: y }, { scaleX: scale * stretch }, { scaleY: scale }] };
 }
 
 /** Only for the time in which the piece is seen to change: a waiting or finished animation costs a browser nothing. */
-function animationOf(all: readonly Cue[], slowdown: number): Animation | undefined {
+function playbackOf(all: readonly Cue[], slowdown: number): Playback | undefined {
   const seen = all.flatMap(({ opacity }, index) => (opacity === 0 ? [] : index));
   const cues = all.slice(Math.max(0, Math.min(...seen) - 1), Math.max(...seen) + 2);
   if (cues.length < 2) return undefined;
   const startMs = cues[0]!.ms;
   const ms = cues[cues.length - 1]!.ms - startMs;
   return {
-    animationName: Object.fromEntries(
+    keyframes: Object.fromEntries(
       cues.map((cue) => [`${((100 * (cue.ms - startMs)) / ms).toFixed(3)}%`, styleOf(cue)]),
     ),
-    animationDelay: startMs * slowdown,
-    animationDuration: ms * slowdown,
-    animationFillMode: 'backwards',
-    animationTimingFunction: 'linear',
+    delayMs: startMs * slowdown,
+    ms: ms * slowdown,
+    easing: 'linear',
   };
 }
 
@@ -60,17 +52,17 @@ export function Played({ cues, still, width, height, anchor = MIDDLE, style, chi
   const last = cues[cues.length - 1]!;
   const [left, top] = [anchor[0] * width, anchor[1] * height];
   return (
-    <Animated.View
+    <Keyframed
+      playback={isStill ? undefined : playbackOf(cues, slowdown)}
       style={[
         styles.piece,
         { width, height, left: -left, top: -top, transformOrigin: [left, top, 0] },
         style,
         styleOf((isStill && still) || last),
-        !isStill && animationOf(cues, slowdown),
       ]}
     >
       {children}
-    </Animated.View>
+    </Keyframed>
   );
 }
 

@@ -1,5 +1,5 @@
 import { hasPassed, orbitOf, type Moment, type Visitor } from '@space-visitors/domain';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
@@ -65,13 +65,17 @@ function Scene({
   );
 }
 
-export function Stage({ showing, style, ...scene }: StageProps): ReactElement {
+export function Stage({ visitor, now, showing, label, onReplay, style }: StageProps): ReactElement {
   const [box, onLayout] = useBoxSize();
+  // The button and the words answer at once, and the next scene is built between the last one's frames.
+  const due = useDeferredValue(box && showing && { ...showing, box, label });
   return (
     <View testID="stage" style={[styles.stage, style]}>
-      {showing?.topic !== 'distance' && <Drawing svg={STARFIELD} crop style={styles.stars} />}
+      {(due ?? showing)?.topic !== 'distance' && <Drawing svg={STARFIELD} crop style={styles.stars} />}
       <View testID="stage-floor" onLayout={onLayout} style={styles.floor}>
-        {box && showing && <Scene key={showing.take} topic={showing.topic} box={box} {...scene} />}
+        {due && (
+          <Scene key={due.take} {...{ visitor, now, onReplay }} topic={due.topic} box={due.box} label={due.label} />
+        )}
       </View>
     </View>
   );
