@@ -23,6 +23,8 @@ export interface Stage {
 
 /** Everything waits on its first frame until all of it is drawn. */
 export const IsWaiting = createContext(true);
+/** The cutouts whose turn to be drawn has come. */
+export const DueCutouts = createContext<readonly Cutout[]>([]);
 /** The actors that are answering a tap. */
 export const Answering = createContext<readonly Actor[]>([]);
 
@@ -34,7 +36,8 @@ interface LayerProps<Layer> {
 /** So that two actors neither breathe nor blink in step. */
 const phaseOf = ({ name }: Actor): number => (hashText(name) % 80) / 100;
 
-function CutoutLayer({ layer, stage: { picture, unit, onDrawn } }: LayerProps<Cutout>): ReactElement {
+function CutoutLayer({ layer, stage: { picture, unit, onDrawn } }: LayerProps<Cutout>): ReactElement | null {
+  if (!use(DueCutouts).includes(layer)) return null;
   const [left, top, width, height] = layer.box.map((figure) => figure * unit);
   return (
     <Drawing

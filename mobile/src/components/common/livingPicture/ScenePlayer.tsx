@@ -1,11 +1,14 @@
 import { cutoutsOf, PICTURE_SIDE, type Cutout, type SceneLayer } from '@space-visitors/domain';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { BoxSize } from '@/hooks/useBoxSize';
 import { useFingers } from '@/hooks/useFingers';
-import { Answering, IsWaiting, SceneLayers, type Stage } from './SceneLayers';
+import { Answering, DueCutouts, IsWaiting, SceneLayers, type Stage } from './SceneLayers';
 import { usePageActions } from './usePageActions';
+
+/** All of a page's cutouts together would hold up several frames. */
+const DRAWN_AT_ONCE = 2;
 
 interface ScenePlayerProps {
   picture: string;
@@ -23,15 +26,13 @@ export function ScenePlayer({ picture, scene, box, hasStarted, onDrawn }: SceneP
   const { answering, tapAt } = usePageActions(scene, hasStarted);
   const fingers = useFingers({ onTap: ({ x, y }) => tapAt(x / unit, y / unit) });
 
-  const drawn = useRef(new Set<Cutout>());
-  const stage = useMemo<Stage>(
-    () => ({
-      picture,
-      unit,
-      onDrawn: (cutout) => drawn.current.add(cutout).size === cutoutsOf(scene).length && onDrawn(),
-    }),
-    [picture, unit, scene, onDrawn],
-  );
+  const [drawn, setDrawn] = useState<ReadonlySet<Cutout>>(new Set());
+  const stage: Stage = { picture, unit, onDrawn: (cutout) => setDrawn((others) => new Set(others).add(cutout)) };
+  const cutouts = cutoutsOf(scene);
+  const isWhole = drawn.size >= cutouts.length;
+  useEffect(() => {
+    if (isWhole) onDrawn();
+  }, [isWhole, onDrawn]);
 
   const square = { left: (box.width - side) / 2, top: (box.height - side) / 2, width: side, height: side };
   return (
@@ -43,7 +44,9 @@ export function ScenePlayer({ picture, scene, box, hasStarted, onDrawn }: SceneP
       >
         <IsWaiting value={!hasStarted}>
           <Answering value={answering}>
-            <SceneLayers layers={scene} stage={stage} />
+            <DueCutouts value={cutouts.slice(0, drawn.size + DRAWN_AT_ONCE)}>
+              <SceneLayers layers={scene} stage={stage} />
+            </DueCutouts>
           </Answering>
         </IsWaiting>
       </View>

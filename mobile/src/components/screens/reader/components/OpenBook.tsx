@@ -45,7 +45,7 @@ export function OpenBook({ chapter, isKept }: { chapter: ChapterPackage; isKept:
     if (to < at) selfTurning.stop();
     turnTo(to);
   }
-  const { swipe, strip, settledAt, drawn } = usePageTurns(at, last, width, turnByHand);
+  const { swipe, turn, strip, settledAt, drawn } = usePageTurns(at, last, width, turnByHand);
   const layout = sheets[at]?.layout;
   const fold = layout?.isSpread ? layout.paperAt : undefined;
 
@@ -94,7 +94,7 @@ export function OpenBook({ chapter, isKept }: { chapter: ChapterPackage; isKept:
         pageCount={chapter.pages.length}
         fold={fold}
         invitesTurn={narrator.hasFinished && !selfTurning.isOn}
-        onTurn={turnByHand}
+        onTurn={turn}
       />
       {(narrator.isSpeaking || (selfTurning.isOn && at < last)) && <KeepAwake />}
     </View>
