@@ -5,7 +5,7 @@ export const books: Translation<typeof english> = {
   library: {
     chapter: 'Kapitel {{index}}',
     state: { locked: 'Verschlossen', unlocked: 'Bereit zum Lesen', halfRead: 'Halb gelesen', read: 'Gelesen' },
-    notMet: 'Noch nicht getroffen',
+    notCaught: 'Noch nicht getroffen',
     summary: '{{unlocked}} von 5 Kapiteln offen, {{read}} gelesen',
     lookFor: {
       mouse: 'Tippe auf dem Radar eine Maus an, dann geht es weiter.',

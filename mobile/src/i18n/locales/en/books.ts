@@ -2,7 +2,7 @@ export const books = {
   library: {
     chapter: 'Chapter {{index}}',
     state: { locked: 'Locked', unlocked: 'Ready to read', halfRead: 'Half read', read: 'Finished' },
-    notMet: 'Not met yet',
+    notCaught: 'Not met yet',
     summary: '{{unlocked}} of 5 chapters open, {{read}} finished',
     lookFor: {
       mouse: 'Catch a mouse on the Radar to open the next chapter.',

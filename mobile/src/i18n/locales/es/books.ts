@@ -5,7 +5,7 @@ export const books: Translation<typeof english> = {
   library: {
     chapter: 'Capítulo {{index}}',
     state: { locked: 'Cerrado', unlocked: 'Listo para leer', halfRead: 'A medio leer', read: 'Terminado' },
-    notMet: 'Aún por conocer',
+    notCaught: 'Aún por conocer',
     summary: 'Capítulos abiertos: {{unlocked}} de 5, terminados: {{read}}',
     lookFor: {
       mouse: 'Atrapa un ratón en el radar para abrir el siguiente capítulo.',

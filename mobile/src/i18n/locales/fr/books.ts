@@ -5,7 +5,7 @@ export const books: Translation<typeof english> = {
   library: {
     chapter: 'Chapitre {{index}}',
     state: { locked: 'Fermé', unlocked: 'Prêt à lire', halfRead: 'Commencé', read: 'Terminé' },
-    notMet: 'Pas encore rencontré',
+    notCaught: 'Pas encore rencontré',
     summary: 'Chapitres ouverts : {{unlocked}} sur 5, terminés : {{read}}',
     lookFor: {
       mouse: 'Attrape une souris sur le radar pour ouvrir la suite.',

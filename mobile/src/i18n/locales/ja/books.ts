@@ -5,7 +5,7 @@ export const books: Translation<typeof english> = {
   library: {
     chapter: 'だい{{index}}わ',
     state: { locked: 'まだ よめない', unlocked: 'よめるよ', halfRead: 'よみかけ', read: 'よんだ' },
-    notMet: 'まだ あって いない',
+    notCaught: 'まだ あって いない',
     summary: '5わの うち {{unlocked}}わ よめる、 {{read}}わ よんだ',
     lookFor: {
       mouse: 'レーダーで ねずみを つかまえると、 つづきが よめるよ。',

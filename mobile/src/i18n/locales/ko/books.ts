@@ -5,7 +5,7 @@ export const books: Translation<typeof english> = {
   library: {
     chapter: '{{index}}장',
     state: { locked: '잠김', unlocked: '읽을 수 있어요', halfRead: '읽는 중', read: '다 읽음' },
-    notMet: '아직 못 만났어요',
+    notCaught: '아직 못 만났어요',
     summary: '5편 중 {{unlocked}}편 열림, {{read}}편 읽음',
     lookFor: {
       mouse: '레이더에서 생쥐 손님을 잡으면 다음 장이 열려요.',

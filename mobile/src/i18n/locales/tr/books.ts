@@ -5,7 +5,7 @@ export const books: Translation<typeof english> = {
   library: {
     chapter: 'Bölüm {{index}}',
     state: { locked: 'Kilitli', unlocked: 'Okumaya hazır', halfRead: 'Yarısı okundu', read: 'Bitti' },
-    notMet: 'Henüz tanışmadınız',
+    notCaught: 'Henüz tanışmadınız',
     summary: '5 bölümden {{unlocked}} tanesi açık, {{read}} tanesi bitti',
     lookFor: {
       mouse: 'Yeni bölüm için Radar’da bir fare yakala.',

@@ -5,7 +5,7 @@ export const books: Translation<typeof english> = {
   library: {
     chapter: '第{{index}}章',
     state: { locked: '未解锁', unlocked: '可以读了', halfRead: '读到一半', read: '读完了' },
-    notMet: '还没见过',
+    notCaught: '还没见过',
     summary: '5章里打开了{{unlocked}}章，读完了{{read}}章',
     lookFor: {
       mouse: '在雷达上抓到老鼠，就能打开下一章。',

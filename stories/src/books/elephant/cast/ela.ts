@@ -1,4 +1,4 @@
-import { hero, HERO_COLOURS, heroPoints, type HeroOptions, type HeroPoints } from '../../../heroes';
+import { hero, HERO_COLOURS, type HeroOptions } from '../../../heroes';
 import { blinking } from '../../../heroes/rig/blinking';
 import { COLOURS, flat, ink, INK, place, stroke, tube, type Placement } from '../../../kit';
 
@@ -48,8 +48,4 @@ export function curledEla({ isPeeping, ...at }: Placement & { isPeeping: boolean
     ],
     at,
   );
-}
-
-export function elaPoints(options: HeroOptions): HeroPoints {
-  return heroPoints('elephant', options);
 }

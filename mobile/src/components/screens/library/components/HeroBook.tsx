@@ -38,7 +38,7 @@ export function HeroBook({ animal, width }: { animal: AnimalType; width: number 
   });
   const label = [
     heroFullName(animal, language),
-    !isCaught && t('library.notMet'),
+    !isCaught && t('library.notCaught'),
     summary,
     isHalfRead && t('library.state.halfRead'),
   ];
