@@ -127,9 +127,9 @@ const tickling = picture(
   actor('sunshine', [flat.path('M120 140H142L250 450H60Z', fade('#FFFFFF', 0.6)), sparkle(150, 400, 20, '#FFFFFF')], {
     opens: { motion: 'dawn', after: 1600 },
   }),
-  stroke('M296 392q-14 26-4 52M278 384q-20 36-6 70', '#FFFFFF', 5),
+  stroke('M246 392q-14 26-4 52M228 384q-20 36-6 70', '#FFFFFF', 5),
   juno(
-    { x: 418, y: 535, size: 280, pose: 'hips', flip: false, mood: 'determined', lookAt: [220, 400] },
+    { x: 412, y: 535, size: 290, pose: 'slump', flip: false, mood: 'happy', look: 'left' },
     { opens: { motion: 'swing', turn: 9, sound: 'whoosh' }, tap: 'wiggle', tapped: { mood: 'giggling' } },
   ),
   actor('dust', [dustPuff({ x: 100, y: 490 }), dustPuff({ x: 250, y: 515, scale: 0.8 })], {
@@ -228,7 +228,7 @@ const theWind = picture(
       opens: { motion: 'shiver', after: 400, ms: 700, sound: null },
       before: { dusty: undefined, mood: 'straining', pose: 'cower', pointAt: undefined },
       tap: 'shiver',
-      tapped: { mood: 'giggling', dusty: undefined },
+      tapped: { mood: 'giggling' },
     },
   ),
   actor('wind', [whirlwind({ x: 505, y: 530, scale: 0.88 }), dustPuff({ x: 505, y: 535 })], {

@@ -1,7 +1,6 @@
 import {
   actor,
   character,
-  clip,
   cloud,
   crater,
   dottedTrail,
@@ -9,8 +8,8 @@ import {
   exclamationMark,
   flat,
   ink,
+  linear,
   picture,
-  place,
   questionMark,
   simpleFace,
   sleepMarks,
@@ -102,12 +101,12 @@ const posters = picture(
     { x: 120, y: 505, scale: 0.8, mood: 'deadpan', lookAt: [320, 360] },
     { tap: 'shiver', tapped: { mood: 'talking' } },
   ),
-  actor('poster', poster({ x: 392, y: 550, scale: 1.3, rotate: 25 }), {
+  actor('poster', poster({ x: 384, y: 550, scale: 1.2, rotate: 28 }), {
     opens: { motion: 'squash', after: 500, sound: 'bump' },
     tap: { motion: 'squash', sound: 'bump' },
   }),
   juno(
-    { x: 338, y: 545, size: 225, pose: 'push', view: 'side', mood: 'cross', grip: [424, 478], lookAt: [470, 360] },
+    { x: 324, y: 545, size: 225, pose: 'pull', view: 'side', mood: 'cross', grip: [408, 500], lookAt: [470, 360] },
     {
       opens: { motion: 'squash', after: 500, sound: null },
       before: { mood: 'straining' },
@@ -122,7 +121,7 @@ const posters = picture(
       y: 160,
       width: 230,
       height: 145,
-      towards: [330, 278],
+      towards: [304, 278],
       content: dragon({ x: -14, y: 4, scale: 0.8, rotate: 8, holding: pointyVolcano({ x: 18, y: -4, scale: 0.66 }) }),
     },
     1500,
@@ -189,47 +188,32 @@ const runawayPeas = picture(
 );
 
 const aboveTheClouds = picture(
-  landscape({ light: 'high', horizon: 230, seed: 26, bare: true }),
-  [crater(120, 280, 26, '#D9714F'), crater(330, 275, 16, '#D9714F'), crater(180, 460, 30, '#D9714F')],
-  flat.rect(0, 228, 600, 372, '#FBD5AE', { opacity: 0.45 }),
-  times(4, (i) => cloud({ x: 40 + i * 165, y: 300 + (i % 2) * 18, scale: 0.4, opacity: 0.9 })),
-  actor('clouds', [cloud({ x: 105, y: 420, scale: 1 }), cloud({ x: 160, y: 345, scale: 0.55 })], {
+  landscape({ light: 'high', horizon: 450, seed: 26, bare: true }),
+  ink.path('M-10 400Q300 316 610 300V610H-10Z', linear(['#C95C3C', '#F2A67E'])),
+  treads('M60 520Q120 400 270 356', 10),
+  times(4, (i) => cloud({ x: 60 + i * 165, y: 548 + (i % 2) * 18, scale: 0.7 })),
+  actor('clouds', [cloud({ x: 130, y: 490, scale: 0.7 }), cloud({ x: 380, y: 496, scale: 0.55 })], {
     idle: 'drift',
     opens: { motion: 'glide', x: -120 },
     tap: 'swell',
   }),
-  ink.path('M-10 520Q260 486 610 456V610H-10Z', '#C95C3C'),
-  treads('M0 565Q150 548 260 540', 12),
   bolt(
-    { x: 485, y: 505, scale: 0.76, flip: true, rotate: -6, mood: 'proud', lookAt: [200, 400] },
+    { x: 480, y: 326, scale: 0.62, flip: true, rotate: -4, mood: 'proud', lookAt: [200, 400] },
     { tap: 'hop', tapped: { mood: 'laughing' } },
   ),
   juno(
-    { x: 315, y: 540, size: 250, view: 'side', mood: 'surprised', pointAt: [110, 480], lookAt: [110, 430] },
+    { x: 320, y: 350, size: 205, view: 'side', mood: 'surprised', pointAt: [130, 490], lookAt: [130, 490] },
     {
       opens: { motion: 'hop', after: 900, ms: 600 },
-      before: { pose: 'shrug', mood: 'thinking', pointAt: undefined, lookAt: [520, 360] },
+      before: { pose: 'shrug', mood: 'thinking', pointAt: undefined, lookAt: [520, 220] },
       tap: 'shiver',
       tapped: { mood: 'wonder' },
     },
   ),
-  actor('surprise', exclamationMark({ x: 300, y: 180, scale: 1.2, rotate: -12 }), {
+  actor('surprise', exclamationMark({ x: 180, y: 180, scale: 1.2, rotate: -12 }), {
     opens: { motion: 'appear', after: 1500 },
   }),
 );
-
-/** Two of Earth's highest mountain, one on the other, still fall short of the volcano's top. */
-const twiceAsTall = [
-  ink.circle(0, 0, 88, '#FFF0CE'),
-  clip(
-    flat.circle(0, 0, 86),
-    ink.path('M-100-46L0-58L100-46V100H-100Z', '#F59B62', { width: 4 }),
-    flat.rect(-90, 56, 180, 40, '#A8472F'),
-  ),
-  everest({ y: 56, scale: 0.62 }),
-  everest({ y: 7, scale: 0.62 }),
-  earth({ x: 66, y: 56, r: 24 }),
-];
 
 // They are a speck on it, so a circle shows them close up.
 const wholeVolcano = picture(
@@ -243,12 +227,13 @@ const wholeVolcano = picture(
     [
       cloud({ x: 50, y: 462, scale: 0.55 }),
       cloud({ x: 190, y: 502, scale: 0.45 }),
-      cloud({ x: 400, y: 506, scale: 0.5 }),
-      cloud({ x: 550, y: 460, scale: 0.55 }),
+      cloud({ x: 320, y: 506, scale: 0.4 }),
     ],
     { idle: 'drift' },
   ),
-  ink.path('M172 322L215 392L250 322Z', '#FFF0CE'),
+  flat.circle(208, 392, 5, '#FFD23F'),
+  flat.circle(221, 390, 5, '#FFFFFF'),
+  ink.path('M182 322L215 378L240 322Z', '#FFF0CE'),
   ink.circle(210, 215, 125, '#FFF0CE'),
   flat.path('M115 292L312 282A122.5 122.5 0 0 1 115 292Z', '#F59B62'),
   bolt(
@@ -259,7 +244,7 @@ const wholeVolcano = picture(
     { x: 255, y: 298, size: 135, pose: 'cheer', mood: 'wonder', lookAt: [160, 240] },
     { opens: { motion: 'hop', after: 2100 }, tap: 'hop', tapped: { mood: 'laughing' } },
   ),
-  actor('mountains', place(twiceAsTall, { x: 434, y: 250 }), {
+  actor('everest', [everest({ x: 450, y: 524, scale: 0.7 }), earth({ x: 500, y: 508, r: 16 })], {
     opens: { motion: 'appear', after: 2900 },
     tap: 'swell',
     pivot: 'middle',

@@ -26,13 +26,13 @@ import { beam, torch } from '../scenery/props';
 
 // The quick moon rises in the west, on Juno's side, and the slow one in the east, on Bolt's.
 const WATCHING_WEST: JunoOptions = {
-  x: 235,
+  x: 195,
   y: 505,
   size: 240,
   pose: 'sit',
   view: 'side',
   mood: 'determined',
-  grip: [178, 448],
+  grip: [138, 448],
   lookAt: [0, 340],
   holding: torch({ rotate: -14 }),
 };
@@ -44,11 +44,11 @@ const onWatch = picture(
   actor('torchlight', beam({ x: torchX - 34, y: torchY - 9, flip: true, rotate: 14 }), {
     opens: { motion: 'dawn', ms: 700, sound: 'pop' },
   }),
-  actor('headlight', beam({ x: 412, y: 438, rotate: -14 }), {
+  actor('headlight', beam({ x: 492, y: 438, rotate: -14 }), {
     opens: { motion: 'dawn', after: 900, ms: 700, sound: 'pop' },
   }),
   bolt(
-    { x: 350, y: 500, scale: 0.96, view: 'side', mood: 'excited', lookAt: [600, 280] },
+    { x: 430, y: 500, scale: 0.96, view: 'side', mood: 'excited', lookAt: [600, 280] },
     { tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'sleepy' } },
   ),
   juno(WATCHING_WEST, { tap: 'squash', tapped: { mood: 'talking' } }),

@@ -246,12 +246,12 @@ const theSameView = picture(
 );
 
 const hmm = picture(
-  landscape({ light: 'sunset', horizon: 330, seed: 48, bare: true, beyond: blueSun(370, 334, 250) }),
-  twinRocks({ x: 350, y: 400, scale: 1.7 }),
+  landscape({ light: 'sunset', horizon: 330, seed: 48, bare: true, beyond: blueSun(400, 334, 250) }),
+  twinRocks({ x: 400, y: 345, scale: 0.85 }),
   glow(380, 470, 170, '#DDF6FF', 0.6),
-  trail([320, 570], [375, 350], { count: 9, near: 1 }),
+  trail([280, 570], [400, 350], { count: 9, near: 1 }),
   bolt(
-    { x: 490, y: 450, scale: 0.78, flip: true, mood: 'surprised', lookAt: [190, 320] },
+    { x: 490, y: 530, scale: 0.74, flip: true, mood: 'surprised', lookAt: [190, 320] },
     {
       opens: { motion: 'hold', ms: 2400, sound: null },
       before: { mood: 'deadpan' },
@@ -268,15 +268,15 @@ const hmm = picture(
       tapped: { mood: 'curious' },
     },
   ),
-  shadow(425, 530, 100),
-  actor('skate', skate({ x: 420, y: 500, scale: 0.95 }), { tap: { motion: 'lunge', x: 40 } }),
+  shadow(360, 530, 100),
+  actor('skate', skate({ x: 355, y: 500, scale: 0.95 }), { tap: { motion: 'lunge', x: 40 } }),
   imagined(
     {
-      x: 325,
-      y: 160,
+      x: 170,
+      y: 140,
       width: 130,
       height: 80,
-      towards: [262, 238],
+      towards: [176, 224],
       content: stroke('M-28 0h.1M0 0h.1M28 0h.1', undefined, 14),
     },
     1900,

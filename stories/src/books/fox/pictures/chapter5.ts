@@ -229,7 +229,6 @@ const hiddenIce = picture(
       tap: 'glimmer',
     },
   ),
-  dustPuff({ x: 270, y: 290, scale: 0.8 }),
   bolt(
     {
       x: 125,
@@ -237,7 +236,7 @@ const hiddenIce = picture(
       scale: 0.8,
       mood: 'excited',
       lookAt: [260, 440],
-      claw: [215, 345],
+      claw: [206, 362],
       holding: spade({ rotate: -10 }),
     },
     {
@@ -247,6 +246,7 @@ const hiddenIce = picture(
       tapped: { mood: 'laughing' },
     },
   ),
+  ink.path('M176 424Q190 392 214 404Q240 384 258 420Z', '#C95C3C', { width: 4 }),
   dustPuff({ x: 545, y: 420 }),
   stroke('M548 330q18 22 10 50', '#FFFFFF', 5),
   juno(
@@ -283,7 +283,7 @@ const skating = picture(
     },
   ),
   juno(
-    { x: 140, y: 470, size: 210, pose: 'slip', mood: 'surprised', lookAt: [330, 380], tilt: 22 },
+    { x: 136, y: 490, size: 210, pose: 'landOnBottom', mood: 'surprised', lookAt: [330, 380] },
     {
       opens: { motion: 'glide', x: -150, ms: 2600, sound: null },
       before: { mood: 'laughing' },
@@ -291,6 +291,10 @@ const skating = picture(
       tapped: { mood: 'laughing' },
     },
   ),
+  stroke('M10 462h70M0 482h90', '#FFFFFF', 6),
+  actor('twirl', stroke('M268 452C190 490 300 520 400 496M410 446q56 18 20 40', '#5B8FE0', 6), {
+    opens: { motion: 'appear', after: 2400, sound: null },
+  }),
   penguin(
     {
       x: 335,
@@ -306,7 +310,7 @@ const skating = picture(
     {
       opens: { motion: 'swing', x: 130, turn: 10, ms: 2400, sound: 'whoosh' },
       before: { mood: 'laughing' },
-      tap: { motion: 'lunge', x: -50, turn: -8 },
+      tap: { motion: 'hop', sound: 'whoosh' },
       tapped: { mood: 'proud' },
     },
   ),
@@ -338,18 +342,18 @@ const threeFriends = picture(
   iceSheet({ x: 300, y: 515, scale: 1.3 }),
   glow(300, 480, 240, '#4FB4FF', 0.4),
   bolt(
-    { x: 475, y: 515, scale: 0.92, flip: true, mood: 'laughing', lookAt: [150, 330], claw: [384, 440] },
+    { x: 475, y: 515, scale: 0.92, flip: true, mood: 'excited', lookAt: [150, 330], claw: [384, 440] },
     {
-      opens: { motion: 'wiggle', after: 1100, ms: 600 },
+      opens: { motion: 'wiggle', after: 2200, ms: 600 },
       before: { mood: 'deadpan' },
       tap: 'wiggle',
       tapped: { mood: 'giggling' },
     },
   ),
   juno(
-    { x: 145, y: 525, size: 232, pose: 'arch', mood: 'laughing', lookAt: [460, 330] },
+    { x: 145, y: 525, size: 232, pose: 'shrug', mood: 'excited', lookAt: [460, 330] },
     {
-      opens: { motion: 'wiggle', after: 1300, ms: 600 },
+      opens: { motion: 'wiggle', after: 2400, ms: 600 },
       before: { mood: 'surprised' },
       tap: 'hop',
       tapped: { mood: 'giggling' },
@@ -367,7 +371,7 @@ const threeFriends = picture(
       flippers: [100, 80],
     },
     {
-      opens: { motion: 'hop', after: 1700, sound: 'giggle' },
+      opens: { motion: 'hop', after: 2800, sound: 'giggle' },
       before: { mood: 'curious', flippers: [20, 20] },
       tap: 'hop',
       tapped: { mood: 'giggling' },
@@ -375,7 +379,7 @@ const threeFriends = picture(
   ),
   actor('hearts', hearts({ x: 360, y: 285, scale: 0.8 }), {
     idle: 'float',
-    opens: { motion: 'appear', after: 2500, sound: 'twinkle' },
+    opens: { motion: 'appear', after: 3500, sound: 'twinkle' },
   }),
 );
 

@@ -60,7 +60,7 @@ export const words: BookWords = [
       '„Ein Pinguin“, sagte Juno, und da saß er!\n„Ich suche auf dem ganzen Mars einen Platz zum Eislaufen“, seufzte er. „Aber überall ist Staub, Staub, Staub.“',
       '„Piep, kein Eis, Fall erledigt“, sagte Knopf, und ein Rad machte KRATZ.\n„Nicht so schnell“, sagte Juno, und das hatte sie noch nie gesagt.',
       'Wo das Rad gekratzt hatte, glitzerten weiße Krümel. „Vielleicht ist es Eis, vielleicht ist es Salz“, sagte Juno. „Warten wir ab.“',
-      'Vier Tage schauten sie zu, dann waren die Krümel weg. „Salz wäre noch da, aber Eis löst sich auf dem Mars in Luft auf“, sagte Juno. „Jetzt bin ich sicher: Aha!“',
+      'Vier Tage schauten sie zu, dann waren die Krümel weg. „Salz wäre noch da, aber Eis löst sich auf dem Mars in Luft auf“, sagte Juno. „Aha, es war EIS!“',
       'Sie gruben, sie schabten, sie fegten. Unter dem roten Staub lag Eis, Eis und noch mehr Eis. Der Pinguin hatte die ganze Zeit darauf gesessen!',
       'Runde um Runde sausten sie herum. „Danke, große Detektivin!“, rief der Pinguin. „Übrigens, ich heiße Drache.“',
       'Juno sah Knopf an, und Knopf sah Juno an. „Piep“, sagte Knopf, „doch ein Drache.“ Und drei Freunde lachten, bis der Abend blau wurde.',

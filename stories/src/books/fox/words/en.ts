@@ -60,7 +60,7 @@ export const words: BookWords = [
       '“A penguin,” said Juno, and there he was!\n“I’ve walked all over Mars to find a place to skate,” he sighed. “But it’s dust, dust, dust.”',
       '“Beep, no ice here, case closed,” said Bolt, and one wheel went SCRAPE.\n“Not so fast,” said Juno, who had never said that in her life.',
       'Where Bolt’s wheel had scraped, white crumbs were shining. “It might be ice, or it might be salt,” said Juno. “Let’s wait and see.”',
-      'They watched for four whole days, and the crumbs vanished. “Salt would stay, but Mars ice fades into thin air,” said Juno. “So now I am sure: aha!”',
+      'They watched for four whole days, and the crumbs vanished. “Salt would stay, but Mars ice fades into thin air,” said Juno. “Aha, it was ICE!”',
       'They dug, they scraped, they swished. Under the red dust lay ice, ice and more ice. The penguin had been sitting on it all along!',
       'Round and round they twirled. “Thank you, great detective!” called the penguin. “By the way, my name is Dragon.”',
       'Juno looked at Bolt, and Bolt looked at Juno. “Beep,” said Bolt, “it IS a Dragon.” And three friends laughed until the sunset turned blue.',

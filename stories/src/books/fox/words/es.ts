@@ -60,7 +60,7 @@ export const words: BookWords = [
       '«Un pingüino», dijo Juno, ¡y allí estaba!\n«Recorrí todo Marte buscando dónde patinar», suspiró él. «Pero solo hay polvo, polvo y polvo».',
       '«Bip, no hay hielo, caso cerrado», dijo Tuerca, y al girar raspó el suelo.\n«No tan rápido», dijo Juno, que jamás había dicho eso.',
       'Donde había raspado la rueda brillaban unas migas blancas. «Puede ser hielo o puede ser sal», dijo Juno. «Vamos a esperar».',
-      'Miraron cuatro días enteros, y las migas desaparecieron. «La sal se quedaría, pero el hielo de Marte se esfuma en el aire», dijo Juno. «Ahora sí estoy segura: ¡ajá!»',
+      'Miraron cuatro días enteros, y las migas desaparecieron. «La sal se quedaría, pero el hielo de Marte se esfuma en el aire», dijo Juno. «¡Ajá, era HIELO!»',
       'Cavaron, rasparon y barrieron. Bajo el polvo rojo había hielo, hielo y más hielo. ¡El pingüino había estado sentado encima todo el tiempo!',
       'Dieron vueltas y más vueltas. «¡Gracias, gran detective!», gritó el pingüino. «Por cierto, me llamo Dragón».',
       'Juno miró a Tuerca, y Tuerca miró a Juno. «Bip», dijo Tuerca, «sí es un Dragón». Y los tres amigos rieron hasta que el atardecer se puso azul.',

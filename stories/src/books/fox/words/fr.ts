@@ -60,7 +60,7 @@ export const words: BookWords = [
       '« Un manchot », dit Juno, et il était bien là !\n« J’ai fait le tour de Mars pour patiner », soupira-t-il. « Mais il n’y a que de la poussière. »',
       '« Bip, pas de glace, affaire classée », dit Boulon, et sa roue racla le sol.\n« Pas si vite », dit Juno, qui n’avait jamais dit ça de sa vie.',
       'Dans la trace de la roue brillaient des miettes blanches. « C’est peut-être de la glace, ou peut-être du sel », dit Juno. « Attendons pour voir. »',
-      'Ils guettèrent quatre jours, et les miettes disparurent. « Le sel resterait, mais sur Mars, la glace s’en va dans l’air », dit Juno. « Cette fois, j’en suis sûre : ah ah ! »',
+      'Ils guettèrent quatre jours, et les miettes disparurent. « Le sel resterait, mais sur Mars, la glace s’en va dans l’air », dit Juno. « Ah ah, c’était de la GLACE ! »',
       'Et on creuse, et on gratte, et on balaie ! Sous la poussière rouge, de la glace, encore de la glace. Le manchot était assis dessus depuis le début !',
       'Ils tournèrent, tournèrent, tournèrent. « Merci, grande détective ! » lança le manchot. « Au fait, je m’appelle Dragon. »',
       'Juno regarda Boulon, et Boulon regarda Juno. « Bip », dit Boulon, « c’est bien un Dragon. » Et les trois amis rirent jusqu’à ce que le soir devienne bleu.',

@@ -60,7 +60,7 @@ export const words: BookWords = [
       '“Bir penguen,” dedi Juno ve işte oradaydı!\n“Paten kayacak yer bulmak için bütün Mars’ı dolaştım,” diye içini çekti penguen. “Ama her yer toz, toz, toz.”',
       '“Bip, burada buz yok, olay kapandı,” dedi Bıdık ve yeri kazıyarak döndü.\n“Acele etme,” dedi Juno; bunu hayatında ilk kez söylüyordu.',
       'Tekerleğin kazıdığı yerde beyaz kırıntılar parlıyordu. “Buz da olabilir, tuz da,” dedi Juno. “Bekleyip görelim.”',
-      'Tam dört gün beklediler ve kırıntılar yok oldu. “Tuz olsa kalırdı, Mars’ta buz ise havaya karışır,” dedi Juno. “Artık eminim: buldum!”',
+      'Tam dört gün beklediler ve kırıntılar yok oldu. “Tuz olsa kalırdı, Mars’ta buz ise havaya karışır,” dedi Juno. “Buldum, bunlar BUZMUŞ!”',
       'Kazdılar, kürediler, süpürdüler. Kırmızı tozun altından buz çıktı, hem de ne çok buz! Meğer penguen baştan beri üstünde oturuyormuş!',
       'Döne döne kaydılar. “Sağ ol, büyük dedektif!” diye seslendi penguen. “Bu arada, benim adım Ejderha.”',
       'Juno Bıdık’a baktı, Bıdık Juno’ya baktı. “Bip,” dedi Bıdık, “bu sefer sahiden Ejderha.” Üç arkadaş, gün batımı mavi olana dek güldüler.',
