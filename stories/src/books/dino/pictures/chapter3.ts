@@ -129,9 +129,9 @@ const notMyTail = picture(
 );
 
 const expertOnMesses = picture(
-  wavyLane({ edges: [20, 495], near: () => 17, wavelength: 130, colours: LUMPY_SPACE.slice(0, 2), seed: 34 }),
+  wavyLane({ edges: [20, 505], near: () => 17, wavelength: 130, colours: LUMPY_SPACE.slice(0, 2), seed: 34 }),
   rumi(
-    { x: 290, y: 335, size: 300, pose: 'crouch', mood: 'excited', pointAt: [430, 490], tail: { lift: -20 } },
+    { x: 300, y: 300, size: 280, pose: 'crouch', mood: 'excited', pointAt: [430, 490], tail: { lift: -20 } },
     {
       idle: 'float',
       opens: { motion: 'lunge', x: 16, y: 14, turn: 4, sound: 'hum' },
@@ -144,11 +144,11 @@ const expertOnMesses = picture(
   actor(
     'old messes',
     thoughtBubble({
-      x: 165,
-      y: 160,
+      x: 150,
+      y: 150,
       width: 190,
       height: 125,
-      towards: [225, 265],
+      towards: [220, 245],
       content: [
         brokenTeapot({ y: 12, scale: 0.62 }),
         sock({ x: -45, y: -26, rotate: -50, scale: 0.8, colour: COLOURS.violet }),

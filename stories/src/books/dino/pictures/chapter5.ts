@@ -112,7 +112,7 @@ const giantBounce = picture(
 
 const askingFirst = picture(
   snowfield(400, 53),
-  actor('spray', fountain({ x: 85, y: 410, scale: 0.7, distant: true }), { tap: 'swell' }),
+  actor('spray', fountain({ x: 55, y: 405, scale: 0.7, distant: true }), { tap: 'swell' }),
   shadow(455, 528, 140),
   moss(
     { x: 445, y: 415, scale: 1, mood: 'curious', lookAt: [260, 310] },

@@ -3,6 +3,7 @@ import {
   COLOURS,
   crater,
   curveThrough,
+  cycle,
   dots,
   flat,
   ink,
@@ -66,14 +67,15 @@ interface Lane {
   seed: Seed;
 }
 
-const LUMP = 10;
+const LUMP_SIZES = [12, 8, 14, 10, 9, 13, 8];
 
-/** Lumps of ice that just touch, along a line whose height at each x is given. */
+/** Lumps of ice that nearly touch, along a line whose height at each x is given. */
 function lumpsAlong(heightAt: (x: number) => number): Lump[] {
-  const lumps: Lump[] = [[-10, heightAt(-10), LUMP]];
+  const lumps: Lump[] = [[-10, heightAt(-10), 10]];
   for (let x = -10; x < 610; x++) {
-    const [lastX, lastY] = lumps.at(-1)!;
-    if (Math.hypot(x - lastX, heightAt(x) - lastY) > LUMP * 2.1) lumps.push([x, Math.round(heightAt(x)), LUMP]);
+    const [lastX, lastY, lastR] = lumps.at(-1)!;
+    const r = cycle(LUMP_SIZES, lumps.length);
+    if (Math.hypot(x - lastX, heightAt(x) - lastY) > (lastR + r) * 1.15) lumps.push([x, Math.round(heightAt(x)), r]);
   }
   return lumps;
 }
@@ -104,7 +106,7 @@ export function wavyLane({
       flat.path(`M${inside}H620V${300 + outwards * 310}H-10Z`, '#A9A3DC', { opacity: 0.55 }),
       grit(20, 9),
       grit(43, 6),
-      ink.path(edge.map(([x, at, r]) => woolly(r, r * 0.8, 6, [x, at])).join(''), '#F6FCFF', { width: 2.5 }),
+      ink.path(edge.map(([x, at, r]) => woolly(r, r * 0.8, 7, [x, at])).join(''), '#F6FCFF', { width: 2.5 }),
     );
   };
   return join(

@@ -241,14 +241,13 @@ const stillBigAndWarm = picture(
   actor('rock', rock({ x: 490, y: 465, scale: 0.62, rotate: 8 }), { tap: { motion: 'shiver', sound: 'bump' } }),
   oona(
     {
-      x: 320,
-      y: 435,
-      size: 165,
+      x: 255,
+      y: 425,
+      size: 190,
       pose: 'shrug',
-      flip: true,
       mood: 'embarrassed',
-      lookAt: [130, 230],
-      rider: { mood: 'sulking', facing: 'behind', gaze: [-1, 0.5] },
+      lookAt: [490, 465],
+      rider: { mood: 'sulking', gaze: [0, 1] },
     },
     {
       opens: { motion: 'wiggle', ms: 1800 },

@@ -193,7 +193,7 @@ const alongCameUranus = picture(
 const roundTheSun = picture(
   starscape('violet', 25),
   flat.ellipse(300, 315, 275, 195, 'none', { stroke: COLOURS.lilac, width: 14, opacity: 0.5 }),
-  sun({ x: 300, y: 185, r: 20, rays: false, outline: false }),
+  sun({ x: 300, y: 200, r: 13, rays: false, outline: false }),
   character(
     'uranus',
     rollingUranus,

@@ -170,7 +170,9 @@ const bounce = picture(
       opens: { motion: 'appear', after: 400, sound: 'bump' },
     },
   ),
-  dottedTrail('M226 526Q226 400 280 290', COLOURS.white, 8),
+  actor('trail', dottedTrail('M226 526Q226 400 280 290', COLOURS.white, 8), {
+    opens: { motion: 'dawn', after: 1900, ms: 900, sound: null },
+  }),
   oona(
     {
       x: 330,

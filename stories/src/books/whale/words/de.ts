@@ -9,7 +9,7 @@ export const words: BookWords = [
       'Opa schenkte ihr einen Funkhelm. „Voyager ist weit, weit weg“, sagte er. „Schwimm, bis die Sonne winzig aussieht.“',
       '„Also, ich rühre mich nicht vom Fleck“, sagte Benno, die Seepocke. Aber Benno klebte auf Oonas Kopf. PLATSCH! Also kam er mit.',
       'Bald trafen sie jemanden, grau und still.\n„Voyager!“, rief Oona und sang in ihr Funkgerät.\n„Oona, ich glaube …“, sagte Benno. Doch das Lied hatte zwölf Strophen.',
-      '„Du kannst aber gut zuhören!“, sagte Oona. Da sah sie die Sonne, noch immer groß und warm. Oje, sie hatte einem Stein vorgesungen.',
+      '„Du kannst aber gut zuhören!“, sagte Oona. Aber die Sonne war noch immer groß und warm. Oje, sie hatte einem Stein vorgesungen.',
       'Also schwamm sie weiter und weiter. Die Sonne schrumpfte nicht, aber sie SAH immer kleiner aus. Brr, an Oonas Flosse wuchsen Eiszapfen!',
       'Ping, machte ihr Funkgerät. Das kam von noch weiter weg.\n„Steine machen nicht ping!“, rief Oona. „Halt dich fest, Benno!“\n„Ich tu nie etwas anderes“, sagte Benno.',
     ],

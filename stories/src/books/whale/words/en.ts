@@ -9,7 +9,7 @@ export const words: BookWords = [
       'Grandpa gave her a radio hat. “Voyager is far, far away,” he said. “Swim until the Sun looks tiny.”',
       '“Well, I’m not going anywhere,” said Barnaby the barnacle. But Barnaby was stuck to Oona’s head. SPLASH! So he went.',
       'Soon they met someone gray and quiet.\n“Voyager!” cried Oona, and she sang into her radio.\n“Oona, I think…” said Barnaby, but there were twelve verses.',
-      '“What a good listener you are!” said Oona. Then she saw the Sun, still big and warm. Oh dear, she had been singing to a rock.',
+      '“What a good listener you are!” said Oona. But the Sun was still big and warm. Oh dear, she had been singing to a rock.',
       'So on she swam, and on. The Sun never shrank, but it LOOKED smaller and smaller. Brr, her tail grew icicles!',
       'Ping, went her radio, from even farther away.\n“Rocks don’t ping!” cried Oona. “Hold on, Barnaby!”\n“It’s all I ever do,” said Barnaby.',
     ],

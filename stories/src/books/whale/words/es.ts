@@ -9,7 +9,7 @@ export const words: BookWords = [
       'El abuelo le dio un casco con radio. «Voyager está muy, muy lejos», dijo. «Nada hasta que el Sol se vea diminuto».',
       '«Pues yo de aquí no me muevo», dijo Bernabé el percebe. Pero Bernabé vivía pegado a la cabeza de Oona. ¡PLAF! Así que allá fue.',
       'Pronto vieron a alguien gris y callado.\n«¡Voyager!», gritó Oona, y le cantó por su radio.\n«Oona, yo creo…», dijo Bernabé, pero la canción tenía doce estrofas.',
-      '«¡Qué bien sabes escuchar!», dijo Oona. Entonces vio el Sol, todavía grande y calentito. Ay, no: le había cantado a una roca.',
+      '«¡Qué bien sabes escuchar!», dijo Oona. Pero el Sol seguía grande y calentito. Ay, no: le había cantado a una roca.',
       'Así que nadó y nadó. El Sol no se encogía, pero PARECÍA cada vez más pequeño. ¡Brrr, le salió hielo en las aletas!',
       'Bip, hizo su radio. Venía de más lejos todavía.\n«¡Las rocas no hacen bip!», gritó Oona. «¡Agárrate, Bernabé!».\n«No hago otra cosa», dijo Bernabé.',
     ],

@@ -9,7 +9,7 @@ export const words: BookWords = [
       'Papi lui donna un casque radio. « Voyager est très, très loin, dit-il. Nage jusqu’à ce que le Soleil ait l’air minuscule. »',
       '« Moi, je ne bouge pas d’ici », dit Barnabé le coquillage. Mais Barnabé était collé sur la tête d’Oona. PLOUF ! Il partit donc aussi.',
       'Bientôt, ils virent quelqu’un de gris et de très calme.\n« Voyager ! » cria Oona, et elle chanta dans sa radio.\n« Oona, je crois… » dit Barnabé, mais il y avait douze couplets.',
-      '« Comme tu écoutes bien ! » dit Oona. Puis elle vit le Soleil, encore tout gros et tout chaud. Oh là là, elle avait chanté pour un caillou.',
+      '« Comme tu écoutes bien ! » dit Oona. Mais le Soleil était encore tout gros et tout chaud. Oh là là, elle avait chanté pour un caillou.',
       'Alors elle nagea, encore et encore. Le Soleil ne rétrécissait pas, mais il avait L’AIR de plus en plus petit. Brrr, des glaçons lui poussèrent aux nageoires !',
       'Ping, fit sa radio. Cela venait d’encore plus loin.\n« Un caillou ne fait pas ping ! cria Oona. Accroche-toi, Barnabé ! »\n« Je ne fais que ça », dit Barnabé.',
     ],

@@ -9,7 +9,7 @@ export const words: BookWords = [
       'Dede ona telsizli bir başlık verdi. “Voyager çok ama çok uzakta,” dedi. “Güneş minicik görünene kadar yüz.”',
       '“Ben hiçbir yere gitmiyorum,” dedi minik deniz kabuklusu Bıcır. Ama Bıcır, Oona’nın başına yapışmış yaşıyordu. FOŞ! O da gitmiş oldu.',
       'Çok geçmeden gri, sessiz birine rastladılar.\n“Voyager!” diye bağırdı Oona ve telsizden şarkıya başladı.\n“Oona, bence…” dedi Bıcır, ama şarkı tam on iki kıtaydı.',
-      '“Ne güzel dinliyorsun!” dedi Oona. Sonra Güneş’i gördü: hâlâ kocaman ve sıcacıktı. Eyvah, meğer bir kayaya şarkı söylüyormuş.',
+      '“Ne güzel dinliyorsun!” dedi Oona. Ama Güneş hâlâ kocaman ve sıcacıktı. Eyvah, meğer bir kayaya şarkı söylüyormuş.',
       'Oona yüzdü de yüzdü. Güneş küçülmüyordu, ama gitgide daha küçük GÖRÜNÜYORDU. Bırr, kuyruğu buz tuttu!',
       'Ping! Telsize daha da uzaklardan bir ses geldi.\n“Kayalar ping demez!” diye bağırdı Oona. “Sıkı tutun, Bıcır!”\n“Başka ne yapıyorum ki?” dedi Bıcır.',
     ],
