@@ -75,7 +75,7 @@ function paths(): Record<string, object> {
 }
 
 export async function docsRouter(app: FastifyInstance): Promise<void> {
-  const document = { openapi: '3.0.3', info: { title: 'Space Visitors API', version: '1.0.0' }, paths: paths() };
+  const document = { openapi: '3.0.3', info: { title: 'Space Visitors API', version: '2.0.0' }, paths: paths() };
   await app.register(swagger, { mode: 'static', specification: { document } });
   await app.register(swaggerUi, {
     routePrefix: '/docs',
