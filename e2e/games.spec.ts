@@ -64,6 +64,7 @@ test('a double tap makes one hop', async ({ page, stack }) => {
 });
 
 for (const [width, height] of [
+  [568, 320],
   [844, 390],
   [1280, 720],
 ]) {
@@ -89,7 +90,10 @@ for (const [width, height] of [
   });
 }
 
-test('at 320×568, Play shows the next reward and its first games', async ({ page, stack }) => {
+test('on the smallest phone, either way up, Play shows the next reward and its first games', async ({
+  page,
+  stack,
+}) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await seed(page, { shield: { ...NEW_SHIELD_RECORD, levelsWon: 8, stickersGiven: 8 } });
   await page.goto(`${stack.url}/play`);
@@ -97,6 +101,11 @@ test('at 320×568, Play shows the next reward and its first games', async ({ pag
     await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
   }
   await expect(page.getByTestId('free-game-1')).toBeInViewport({ ratio: 0.5 });
+
+  await page.setViewportSize({ width: 568, height: 320 });
+  for (const id of ['shield-reward', 'shield-play', 'free-game-1']) {
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 0.7 });
+  }
 });
 
 test('the Distance Map is framed, and the helping hand covers nothing on its card', async ({ page, stack }) => {

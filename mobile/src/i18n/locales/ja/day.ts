@@ -36,7 +36,7 @@ export const day: Translation<typeof english> = {
   report: {
     everyone: 'みんなに あえたね！',
     handful: 'ともだちが いっぱい！',
-    soFar: 'きょう あった おきゃくさん',
+    soFar: 'きょうの まとめ',
     nobodyYet: 'みんな まだ ねて いるよ。 タッチして みよう！',
     biggest: 'いちばん おおきい： {{name}}',
     nearest: 'いちばん ちかい： {{name}}',

@@ -40,7 +40,7 @@ export function ShieldMap(): ReactElement {
     <PaperCard testID="shield-map" style={styles.card}>
       <View style={styles.heading}>
         <Icon name="shield" size={isTablet ? 40 : 32} />
-        <AppText role="heading" font="title" size={isTablet ? 28 : 22} maxScale={1.5} style={styles.title}>
+        <AppText role="heading" font="title" size={isTablet ? 28 : 22} maxScale={1.3} style={styles.title}>
           {t('shield.name')}
         </AppText>
       </View>
