@@ -26,7 +26,7 @@ test('storage that is read 2 s late, while the sky and the store answer at once,
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 
   await pass(1000);
-  expect(await screen.findByLabelText('Juno the Fox, 2 of 5 chapters open, 1 finished')).toBeTruthy();
+  expect(await screen.findByLabelText('Juno the Fox, 2 of 5 chapters open, 1 finished, Half read')).toBeTruthy();
   await pass(10_000);
   const { data } = JSON.parse(await getItem('space-visitors/progress'));
   const { metAt, unfiled, ...unchanged } = savedData('progress');

@@ -4,6 +4,7 @@ import foxOne from '@space-visitors/stories/packed/chapters/fox-1.json';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import { explorer, stores } from '@/store';
+import { applyLanguage } from '@/store/language';
 import { loadVoices } from '@/store/narration';
 import { keepAwake, speech } from './nativeModules';
 import { press, settle } from './press';
@@ -35,6 +36,7 @@ test('a phone reads a Chinese chapter aloud, two sheets at a time, until its voi
 test('a book reads itself with the screen awake, marks each word, and falls silent in the background', async () => {
   speech.getVoices.mockResolvedValue([{ identifier: 'en-us-x-iob-local', language: 'en-US' }]);
   await stores.changeSettings({ language: 'en' });
+  await applyLanguage();
   explorer().setReadToMe(false);
   AppState.addEventListener.mockClear();
   renderRouter('./src/app', { initialUrl: '/read/bear/1' });
