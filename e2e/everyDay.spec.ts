@@ -74,7 +74,7 @@ test.describe('day after day', () => {
     expect(days.filter(({ chapters, tomorrowCards }) => chapters > 1 || tomorrowCards > 1)).toEqual([]);
     const specials = days.flatMap((day) => day.specials);
     expect(specials.filter((text) => text.startsWith('Your first'))).toHaveLength(ANIMALS.length);
-    expect(specials).toEqual(expect.arrayContaining(['Your biggest yet!', 'Your nearest yet!', 'Your fastest yet!']));
+    expect(specials).toEqual(expect.arrayContaining(['A rare giant!', 'Closer than the Moon!', 'Your fastest yet!']));
   });
 
   test('a day with every book finished still has its ticks, its news and its report', async ({ page, stack }) => {

@@ -13,10 +13,11 @@ const answerer = actorsOf(scene).find((actor) => actorAt(scene, ...middleOf(acto
 async function openFirstPage(page, stack) {
   await page.addInitScript(() => {
     window.played = [];
-    addEventListener('animationstart', ({ target }) => {
-      const { animationDuration, animationIterationCount } = getComputedStyle(target);
-      if (animationIterationCount === '1') window.played.push(Math.round(parseFloat(animationDuration) * 1000));
-    });
+    const { animate } = Element.prototype;
+    Element.prototype.animate = function (keyframes, timing) {
+      if (timing.iterations === 1) window.played.push(timing.duration);
+      return animate.call(this, keyframes, timing);
+    };
   });
   await page.goto(`${stack.url}/read/fox/1`);
   await tap(page, 'reader-next');
