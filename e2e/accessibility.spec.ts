@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openRadar, tap, test, unlock } from './app';
+import { openRadar, readToTheEnd, tap, test, unlock } from './app';
 import * as audits from './audits';
 import { cardLabels, leastFirst } from './player';
 import { seed } from './seeds';
@@ -161,8 +161,8 @@ test('a keyboard does the core job, shows where it is and never strays under a d
   await page.getByTestId('catch-moment').waitFor();
   await expect(page.locator('[inert]').getByTestId('follow')).toBeAttached();
   expect(await tabStops()).toEqual(['catch-read', 'say-hello']);
-  await press('say-hello', 'follow', 'visitor-read', 'reader-next');
-  while (await page.getByTestId('reader-next').count()) await press('reader-next');
+  await press('say-hello', 'follow', 'visitor-read');
+  await readToTheEnd(page, (_, testID) => press(testID));
   await press('back', 'back', 'tab-library');
   await expect(page.getByTestId('hero-tiger')).toHaveAccessibleName(/2 of 5 chapters open, 1 finished/);
 });

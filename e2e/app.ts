@@ -21,6 +21,17 @@ export async function tap(page, ...testIDs) {
   for (const testID of testIDs) await page.getByTestId(testID).last().click();
 }
 
+/** Turns each page in its own way, until the ending. */
+export async function readToTheEnd(page, turn = tap) {
+  const openSheet = page.locator('[data-testid=reader-sheet]:not([inert])');
+  await openSheet.waitFor();
+  while (await page.getByTestId('reader-next').count()) {
+    const words = await openSheet.textContent();
+    await turn(page, 'reader-next');
+    await expect.poll(() => openSheet.textContent()).not.toBe(words);
+  }
+}
+
 export async function openRadar(page, stack) {
   await page.goto(stack.url);
   await tap(page, 'start', 'guide-skip');

@@ -209,6 +209,8 @@ test.describe(() => {
       '44.8 LD',
       '31,200 km/h',
       new RegExp(`${tokyoTime.replace(/\s/, '\\s')}$`),
+      /^[\d,]+ days \([\d.]+ years\)$/,
+      new Date(visitor.firstObservedOn).toLocaleDateString('en', { dateStyle: 'long', timeZone: 'UTC' }),
       'No',
     ]);
     await tap(page, 'nasa-link');

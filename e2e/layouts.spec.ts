@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { openRadar, tap, test } from './app';
+import { openRadar, readToTheEnd, tap, test } from './app';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
@@ -26,8 +26,8 @@ for (const [width, height, leastRadar] of [
       await tapInView(page, 'start', 'guide-next', 'guide-skip');
       const radar = await page.getByTestId('radar').boundingBox();
       expect(Math.min(radar.width, radar.height)).toBeGreaterThanOrEqual(leastRadar);
-      await tapInView(page, 'row-1', 'say-hello', 'visitor-read', 'reader-next');
-      while (await page.getByTestId('reader-next').count()) await tapInView(page, 'reader-next');
+      await tapInView(page, 'row-1', 'say-hello', 'visitor-read');
+      await readToTheEnd(page, tapInView);
       await expect(page.getByTestId('read-on')).toBeInViewport({ ratio: 0.99 });
     });
   });

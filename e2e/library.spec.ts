@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import foxOne from '@space-visitors/stories/packed/chapters/fox-1.json';
 import { NEW_PROGRESS } from '@space-visitors/domain';
 import { tap, test } from './app';
 import { answerGate } from './gate';
@@ -26,8 +27,7 @@ test('a chapter left in the middle is marked, and finishing the fortieth brings 
   await tap(page, 'hero-fox');
   await expect(page.getByTestId('chapter-fox-1')).toHaveAccessibleName(/Half read$/);
 
-  await tap(page, 'chapter-fox-1', 'reader-next');
-  while (await page.getByTestId('reader-next').count()) await tap(page, 'reader-next');
+  await tap(page, 'chapter-fox-1', ...foxOne.pages.map(() => 'reader-next'));
   await tap(page, 'to-finale');
   await expect(page.getByTestId('finale').getByTestId(/^tickle-/)).toHaveCount(8);
   await tap(page, 'finale-done');

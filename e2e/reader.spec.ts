@@ -176,7 +176,10 @@ for (const locale of LANGUAGES) {
       for (const [number, text] of [foxOne.title, ...foxOne.pages.map((one) => one.text)].entries()) {
         const [width, height] = sizes[number % sizes.length];
         await page.setViewportSize({ width, height });
-        await expect(page.getByTestId('reader-text')).toHaveText(text[locale]);
+        // Chinese has no space where a speaker's line ends.
+        await expect(page.getByTestId('reader-text')).toHaveText(
+          text[locale].replaceAll('\n', locale === 'zh-Hans' ? '' : ' '),
+        );
         const misfit = (words) => {
           const box = words.closest('[data-testid=sheet-words]');
           const heights = [...words.children].map((line) => line.offsetHeight);

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { breakFigures, tap, test } from './app';
+import { breakFigures, readToTheEnd, tap, test } from './app';
 import { answerGate } from './gate';
 import { grant } from './plans';
 import { cardLabels } from './player';
@@ -31,10 +31,6 @@ export const ROUTES = [
 const loseTheBackend = (page) => page.route(/\/(sky|chapters)\b/, (route) => route.abort());
 const stallDownloads = (page) => page.route(/\/chapters\//, () => {});
 const missTheGate = (page) => answerGate(page, 1);
-
-async function readToTheEnd(page) {
-  while (await page.getByTestId('reader-next').count()) await tap(page, 'reader-next');
-}
 
 /** In any language, a size card's label differs from its neighbours' by one figure. */
 async function tapBySize(page, ...places) {
