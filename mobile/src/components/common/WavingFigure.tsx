@@ -1,9 +1,12 @@
 import type { HeroLayers } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { BLINK, WAVE } from '@/constants/keyframes';
 import { Drawing } from './Drawing';
 import { Moving } from './Moving';
+
+/** How far the eyes reach above and below their line, as a fraction of the square. */
+const EYE_REACH = 0.12;
 
 interface WavingFigureProps {
   layers: HeroLayers;
@@ -18,6 +21,8 @@ export function WavingFigure({ layers, size, phase }: WavingFigureProps): ReactE
     styles.layer,
     { transformOrigin: [x * size, y * size, 0] },
   ];
+  // A moving layer is blended whole in every frame, however little of it is drawn on.
+  const eyeBand = { top: Math.round((eyeLine - EYE_REACH) * size), height: Math.round(2 * EYE_REACH * size) };
 
   return (
     <>
@@ -27,7 +32,9 @@ export function WavingFigure({ layers, size, phase }: WavingFigureProps): ReactE
       </Moving>
       <Drawing svg={body} style={styles.layer} />
       <Moving keyframes={BLINK} ms={4600} phase={phase} style={about(0.5, eyeLine)}>
-        <Drawing svg={eyes} size={size} />
+        <View style={[styles.band, eyeBand]}>
+          <Drawing svg={eyes} size={size} style={{ top: -eyeBand.top }} />
+        </View>
       </Moving>
     </>
   );
@@ -35,4 +42,5 @@ export function WavingFigure({ layers, size, phase }: WavingFigureProps): ReactE
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0 },
+  band: { overflow: 'hidden' },
 });
