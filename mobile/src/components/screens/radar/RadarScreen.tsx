@@ -41,7 +41,9 @@ export function RadarScreen(): ReactElement {
   const [note, showNote] = useNote();
   const catchVisitor = useCatching();
   const report = useDayReport(day.sky?.visitors ?? day.visitors);
-  const isCovered = showsGuide || report.isOpen;
+  // The report's scrim answers the tap. Shutting off all that lies under it restyles the whole Radar, so that follows.
+  const isUnderReport = useDeferredValue(report.isOpen) && report.isOpen;
+  const isCovered = showsGuide || isUnderReport;
   const sky = useRef<SkyControls>(null);
   const arrangement = area && arrange(area, { isWide, isTablet });
   // The visitors are drawn first, and what lies round them a moment later.
@@ -77,7 +79,7 @@ export function RadarScreen(): ReactElement {
                   ref={sky}
                   day={day}
                   frame={arrangement.sky}
-                  isShowing={isFocused && !report.isOpen}
+                  isShowing={isFocused && !isUnderReport}
                   onVisitor={answerVisitor}
                   onBody={answerBody}
                 />

@@ -49,6 +49,7 @@ interface RadarSkyProps {
 export function RadarSky({ ref, day, frame, isShowing, onVisitor, onBody }: RadarSkyProps): ReactElement {
   const layout = layOutRadar(day.visitors, frame, useSkyTime(day.date));
   const { tokens, sun } = layout;
+  const isLively = isShowing && tokens.length <= MOST_LIVELY;
   const motion = useRadarMotion(isShowing, frame.width > frame.height * 1.1 ? SUN_TO_THE_SIDE : 0);
 
   function answer(target: Target): void {
@@ -94,13 +95,7 @@ export function RadarSky({ ref, day, frame, isShowing, onVisitor, onBody }: Rada
           {sun && <SkyBody body="sun" rider={sun} motion={motion} />}
           <SkyBody body="earth" rider={layout.earth} motion={motion} sunAngle={sun?.angle} />
           {tokens.map((token) => (
-            <VisitorToken
-              key={token.visitor.id}
-              token={token}
-              kind={day.kind}
-              motion={motion}
-              isLively={isShowing && tokens.length <= MOST_LIVELY}
-            />
+            <VisitorToken key={token.visitor.id} token={token} kind={day.kind} motion={motion} isLively={isLively} />
           ))}
           <SkyBody body="moon" rider={layout.moon} motion={motion} sunAngle={sun?.angle} />
           {layout.rings.map((ring) => (

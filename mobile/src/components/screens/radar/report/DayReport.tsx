@@ -31,24 +31,20 @@ import { useReportLines } from './useReportLines';
 const UPRIGHT = { width: 360, height: 700 };
 const WIDE = { width: 720, height: 500 };
 
-/** The end of the day: its record holders, tonight's Moon and who comes next. */
-export function DayReport({ sky, onClose }: { sky: ShownSky; onClose: () => void }): ReactElement {
+interface DayReportProps {
+  sky: ShownSky;
+  onClose: () => void;
+}
+
+function ReportCard({ sky, title, onClose }: DayReportProps & { title: string }): ReactElement {
   const { t } = useTranslation();
   const { width, height, isWide, isSideways } = useScreenShape();
   const [progress, today, plus] = [useProgress(), useToday(), usePlus()];
-  const { caught, isMet, isEveryoneCaught } = useDayGoal(sky.visitors);
+  const { caught } = useDayGoal(sky.visitors);
   const lines = useReportLines(caught);
   const next = nextWantedVisit(sky, progress, today, plus);
   const nextText = next && visitText(t, next, today);
   const toRead = unreadChapter(progress);
-  const ending = isEveryoneCaught ? 'everyone' : isMet ? 'handful' : caught.length > 0 ? 'soFar' : 'nobodyYet';
-  const title = t(`report.${ending}`);
-  useAnnouncement(title);
-
-  useLayoutEffect(() => {
-    pauseForNews();
-    if (isMet) playSound('cheer');
-  }, [isMet]);
 
   const room = isWide ? WIDE : UPRIGHT;
   const scale = Math.max(0.9, Math.min((width * 0.9) / room.width, height / room.height, isWide ? 2.2 : 1.5));
@@ -67,47 +63,63 @@ export function DayReport({ sky, onClose }: { sky: ShownSky; onClose: () => void
   );
 
   return (
+    <ScrollingColumn centred clears="top" maxWidth={cardWidth}>
+      <Moving keyframes={POP_IN} ms={420} once>
+        {hasLineUp && <LineUp visitors={caught} width={cardWidth - 2 * GAP} most={(height < 620 ? 56 : 96) * scale} />}
+        <PaperCard
+          style={[styles.card, { padding: GAP * scale, paddingTop: (hasLineUp ? 20 : 8) * scale, gap: 6 * scale }]}
+        >
+          <View style={styles.row}>
+            <SpeakerButton text={spoken.filter(Boolean).join('\n')} />
+            <AppText
+              role="heading"
+              font="title"
+              size={Math.max(20, 22 * scale)}
+              centred
+              maxScale={1.45}
+              style={styles.grows}
+            >
+              {title}
+            </AppText>
+            {isSideways && read}
+            <RoundButton testID="report-close" icon="close" label={t('report.close')} onPress={onClose} />
+          </View>
+          <ReportLines lines={lines} scale={scale} inTwoColumns={isWide} />
+          <View style={[isWide && styles.row, { gap: 8 * scale }]}>
+            {next && nextText && (
+              <Pill
+                testID="report-next"
+                picture={<HeroFace animal={next.animal} size={30 * scale} />}
+                text={nextText}
+                size={16 * scale}
+                style={styles.next}
+              />
+            )}
+            {!isSideways && read}
+          </View>
+        </PaperCard>
+      </Moving>
+    </ScrollingColumn>
+  );
+}
+
+/** The end of the day: its record holders, tonight's Moon and who comes next. */
+export function DayReport({ sky, onClose }: DayReportProps): ReactElement {
+  const { t } = useTranslation();
+  const { caught, isMet, isEveryoneCaught } = useDayGoal(sky.visitors);
+  const ending = isEveryoneCaught ? 'everyone' : isMet ? 'handful' : caught.length > 0 ? 'soFar' : 'nobodyYet';
+  const title = t(`report.${ending}`);
+  useAnnouncement(title);
+
+  useLayoutEffect(() => {
+    pauseForNews();
+    if (isMet) playSound('cheer');
+  }, [isMet]);
+
+  return (
     <View testID="day-report" role="dialog" aria-modal aria-label={title} style={styles.scrim}>
       <Deferred>
-        <ScrollingColumn centred clears="top" maxWidth={cardWidth}>
-          <Moving keyframes={POP_IN} ms={420} once>
-            {hasLineUp && (
-              <LineUp visitors={caught} width={cardWidth - 2 * GAP} most={(height < 620 ? 56 : 96) * scale} />
-            )}
-            <PaperCard
-              style={[styles.card, { padding: GAP * scale, paddingTop: (hasLineUp ? 20 : 8) * scale, gap: 6 * scale }]}
-            >
-              <View style={styles.row}>
-                <SpeakerButton text={spoken.filter(Boolean).join('\n')} />
-                <AppText
-                  role="heading"
-                  font="title"
-                  size={Math.max(20, 22 * scale)}
-                  centred
-                  maxScale={1.45}
-                  style={styles.grows}
-                >
-                  {title}
-                </AppText>
-                {isSideways && read}
-                <RoundButton testID="report-close" icon="close" label={t('report.close')} onPress={onClose} />
-              </View>
-              <ReportLines lines={lines} scale={scale} inTwoColumns={isWide} />
-              <View style={[isWide && styles.row, { gap: 8 * scale }]}>
-                {next && nextText && (
-                  <Pill
-                    testID="report-next"
-                    picture={<HeroFace animal={next.animal} size={30 * scale} />}
-                    text={nextText}
-                    size={16 * scale}
-                    style={styles.next}
-                  />
-                )}
-                {!isSideways && read}
-              </View>
-            </PaperCard>
-          </Moving>
-        </ScrollingColumn>
+        <ReportCard sky={sky} title={title} onClose={onClose} />
       </Deferred>
     </View>
   );

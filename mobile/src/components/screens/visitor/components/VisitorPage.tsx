@@ -1,5 +1,5 @@
 import { childName, type Visitor } from '@space-visitors/domain';
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,6 +52,8 @@ export function VisitorPage({
   const facts = useRef<ScrollView>(null);
   const { listProps, hasMore, showMore } = useMoreBelow(facts);
   const { topic } = showing;
+  // The button answers a pick, and the words follow with the scene.
+  const toldTopic = useDeferredValue(topic);
   const play = (next: Topic): void => setShowing(({ take }) => ({ topic: next, take: take + 1 }));
   const line = hasPicked ? sceneLine(words, topic) : arrivalLine(name, special, words, topic);
 
@@ -100,7 +102,7 @@ export function VisitorPage({
             <ScrollView ref={facts} {...listProps} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
               <View style={styles.words}>
                 {isStoryTomorrow && <TomorrowLine />}
-                <VisitorFacts visitor={visitor} words={words} topic={topic} />
+                <VisitorFacts visitor={visitor} words={words} topic={toldTopic} />
               </View>
               <GrownUpButton visitorId={visitor.id} />
             </ScrollView>

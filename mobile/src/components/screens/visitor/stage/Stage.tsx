@@ -1,5 +1,5 @@
 import { hasPassed, orbitOf, type Moment, type Visitor } from '@space-visitors/domain';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
@@ -36,18 +36,18 @@ function Scene({
   topic,
   now,
   onReplay,
-  ...scene
+  visitor,
+  box,
+  label,
 }: SceneProps & Pick<StageProps, 'now' | 'onReplay'> & { topic: Topic }): ReactElement {
   const { t } = useTranslation();
-  const orbit = orbitOf(scene.visitor);
+  const scene = { visitor, box, label };
+  // A new orbit would have its whole map worked out again.
+  const orbit = useMemo(() => orbitOf(visitor), [visitor]);
   if (topic === 'speed') return <SpeedScene {...scene} />;
   if (topic === 'path' && orbit) {
     return (
-      <OrbitScene
-        {...scene}
-        orbit={orbit}
-        passedByMs={hasPassed(scene.visitor, now) ? Date.parse(now.at) : undefined}
-      />
+      <OrbitScene {...scene} orbit={orbit} passedByMs={hasPassed(visitor, now) ? Date.parse(now.at) : undefined} />
     );
   }
   const Film = { size: SizeScene, distance: DistanceScene, path: FlybyScene }[topic];

@@ -17,6 +17,8 @@ import { nearestStop, type Timeline } from './timeline';
 
 const TO_THE_PASS_MS = 2400;
 const STEP_MS = 450;
+/** A drag can pass a stop in every frame, and nobody reads that fast. */
+const LEAST_SHOWN_MS = 150;
 const SMOOTH = Easing.inOut(Easing.sin);
 
 /** Where the bar lies on the stage. */
@@ -75,13 +77,26 @@ export function useTimeTravel({ first, last, today, stops }: Timeline, bar: Bar)
   return { day, fingers, step: (way) => goTo((heading.current ?? nearestStop(stops, day.get())) + way) };
 }
 
-/** The stop nearest the day. */
+/** The stop nearest the day. It skips those that are passed too fast to read. */
 export function useNearestStop(day: SharedValue<number>, { stops, today }: Timeline): number {
   const [stop, setStop] = useState(today);
+  const latest = useRef(today);
+  const holding = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(holding.current), []);
+
+  function show(nearest: number): void {
+    latest.current = nearest;
+    if (holding.current !== undefined) return;
+    setStop(nearest);
+    holding.current = setTimeout(() => {
+      holding.current = undefined;
+      if (latest.current !== nearest) show(latest.current);
+    }, LEAST_SHOWN_MS);
+  }
   useAnimatedReaction(
     () => stops[nearestStop(stops, day.get())]!,
     (nearest, before) => {
-      if (nearest !== before) scheduleOnRN(setStop, nearest);
+      if (nearest !== before) scheduleOnRN(show, nearest);
     },
   );
   return stop;

@@ -1,6 +1,6 @@
 import { timesFasterThanCar } from '@space-visitors/domain';
 import { visitorColour } from '@space-visitors/stories/heroes';
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
@@ -44,7 +44,7 @@ export function SpeedScene({ visitor, box, label }: SceneProps): ReactElement {
   const button = hasStarted ? TOUCH : clamp(laneHeight, TOUCH + 8, 110);
 
   function start(): void {
-    setRaces(races + 1);
+    startTransition(() => setRaces(races + 1));
     playSound('whoosh');
     announce(label);
   }
@@ -52,7 +52,8 @@ export function SpeedScene({ visitor, box, label }: SceneProps): ReactElement {
   return (
     <>
       <ScenePicture label={label}>
-        <View key={races} style={styles.lanes}>
+        {/* The first race sets off the pieces that are waiting. A later one needs fresh ones. */}
+        <View key={Math.max(races, 1)} style={styles.lanes}>
           <Lane
             {...lane('visitor')}
             trailColour={visitorColour(visitor)}
