@@ -23,6 +23,10 @@ interface Limits {
   onProgress?: (fraction: number) => void;
 }
 
+interface Connection extends Pick<Clock, 'after'> {
+  fetch: typeof fetch;
+}
+
 function failOnAbort(signal: AbortSignal): Promise<never> {
   return new Promise((_, reject) => {
     signal.addEventListener('abort', () => reject(new Error('The request was given up')));
@@ -32,7 +36,7 @@ function failOnAbort(signal: AbortSignal): Promise<never> {
 export type FetchText = (path: string, limits: Limits) => Promise<string>;
 
 export async function fetchTextWith(
-  { fetch, after }: { fetch: typeof globalThis.fetch; after: Clock['after'] },
+  { fetch, after }: Connection,
   path: string,
   { maxBytes, totalMs, signal, onProgress }: Limits,
 ): Promise<string> {
