@@ -1,9 +1,10 @@
+import { PICTURE_SIDE } from '@space-visitors/domain';
 import { place, type Fragment } from '../svg';
 
 export { join, place, tag, toLocal, toPlaced, type Fragment, type Placement } from '../svg';
 
 /** The side of every picture. */
-export const SIZE = 600;
+export const SIZE = PICTURE_SIDE;
 /** Phones crop up to this much from each edge. */
 export const SAFE_MARGIN = 75;
 
