@@ -172,7 +172,7 @@ export const talk = {
         question: 'Kannst du dich drehen wie die Erde und dann rollen wie Uranus?',
       },
       '3': {
-        idea: 'Neptun hat die schnellsten Winde aller Planeten der Sonne. Sie wehen ganz um ihn herum.',
+        idea: 'Neptun hat die schnellsten Winde aller Planeten der Sonne. Sie sind schneller als ein Verkehrsflugzeug.',
         question: 'Woran merkst du von drinnen, dass es windig ist?',
       },
       '4': {

@@ -173,7 +173,7 @@ export const talk = {
         question: 'Can you spin like Earth, and then roll like Uranus?',
       },
       '3': {
-        idea: 'Neptune has the fastest winds of all the Sun’s planets, and they blow right around it.',
+        idea: 'Neptune has the fastest winds of all the Sun’s planets. They are faster than a jumbo jet.',
         question: 'How can you tell that it is windy without going outside?',
       },
       '4': {

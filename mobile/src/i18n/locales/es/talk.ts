@@ -172,7 +172,7 @@ export const talk = {
         question: '¿Puedes girar como la Tierra y luego rodar como Urano?',
       },
       '3': {
-        idea: 'Neptuno tiene los vientos más rápidos de todos los planetas del Sol, y le dan la vuelta entera.',
+        idea: 'Neptuno tiene los vientos más rápidos de todos los planetas del Sol: superan a un avión de pasajeros.',
         question: '¿Cómo sabes que hace viento sin salir de casa?',
       },
       '4': {

@@ -172,7 +172,7 @@ export const talk = {
         question: 'Peux-tu tourner comme la Terre, puis rouler comme Uranus ?',
       },
       '3': {
-        idea: 'Neptune a les vents les plus rapides de toutes les planètes du Soleil, et ils en font tout le tour.',
+        idea: 'Neptune a les vents les plus rapides de toutes les planètes du Soleil. Ils vont plus vite qu’un avion de ligne.',
         question: 'Comment sais-tu qu’il y a du vent sans sortir ?',
       },
       '4': {

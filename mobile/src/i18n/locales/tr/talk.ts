@@ -172,7 +172,7 @@ export const talk = {
         question: 'Önce Dünya gibi dönüp sonra Uranüs gibi yuvarlanabilir misin?',
       },
       '3': {
-        idea: 'Güneş’in gezegenleri içinde en hızlı rüzgârlar Neptün’dedir ve gezegeni çepeçevre dolaşır.',
+        idea: 'Güneş’in gezegenleri içinde en hızlı rüzgârlar Neptün’dedir. Yolcu uçağından bile hızlı eserler.',
         question: 'Dışarı çıkmadan rüzgâr estiğini nasıl anlarsın?',
       },
       '4': {

@@ -14,13 +14,12 @@ import {
   soundWaves,
   speechBubble,
   speedLines,
-  tube,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { gale } from '../cast/gale';
 import { oona, stillOona } from '../cast/oona';
 import { cloudBank, farSun, gust, neptuneClouds, starscape } from '../scenery/outerSpace';
-import { ball, popping, singing, unfinished } from '../scenery/props';
+import { ball, jet, popping, singing, unfinished } from '../scenery/props';
 
 const whoosh = picture(
   neptuneClouds('wild', 440, 31),
@@ -237,7 +236,7 @@ const barnabysTurn = picture(
   unfinished(480, 170, [420, 225], 400),
 );
 
-const allTheWayRound = picture(
+const fasterThanAJet = picture(
   neptuneClouds('gentle', 470, 36),
   oona(
     {
@@ -253,58 +252,59 @@ const allTheWayRound = picture(
     { idle: 'breathe', tap: 'squash', tapped: { mood: 'calm' } },
   ),
   cloudBank(548, '#E9FAF7', 36),
-  speechBubble({
-    x: 385,
-    y: 190,
-    width: 290,
-    height: 220,
-    towards: [290, 322],
-    colour: '#241C66',
-    content: [
-      neptune({ r: 78 }),
-      dottedTrail('M-76-20C-160 10-80 44 0 44S160 10 76-20', COLOURS.gold, 7),
-      tube('M-14 30L4 44L-14 58', COLOURS.gold, 6, 3),
-    ],
-  }),
-  actor('ball', ball(478, 212, 20), {
-    pivot: 'middle',
-    opens: { motion: 'glide', x: -186, turn: -540, after: 500, ms: 2600 },
-    tap: 'spin',
-  }),
-);
-
-const boing = picture(
-  neptuneClouds('gentle', 420, 37),
-  farSun(480, 130, 18),
+  speechBubble({ x: 385, y: 190, width: 310, height: 230, towards: [275, 325], colour: '#2A7590' }),
+  actor('jet', jet({ x: 335, y: 240, scale: 0.68 }), { idle: 'float', pivot: 'middle', tap: 'shiver' }),
   character(
     'wind',
     gale,
-    { x: 140, y: 150, scale: 0.6, rotate: 16, mood: 'happy', lookAt: [300, 350] },
-    { idle: 'float', pivot: 'middle', tap: 'wiggle', tapped: { mood: 'laughing' } },
-  ),
-  oona(
+    { x: 462, y: 158, scale: 0.4, mood: 'proud' },
     {
-      x: 385,
-      y: 400,
-      size: 220,
-      pose: 'lieOnTummy',
-      flip: true,
-      mood: 'excited',
-      lookAt: [176, 360],
-      rider: { mood: 'proud', arms: 'wide', before: { mood: 'talking', ms: 2600 } },
-    },
-    {
-      idle: 'breathe',
-      opens: { motion: 'wiggle', ms: 2600 },
-      before: { mood: 'giggling' },
-      tap: 'wiggle',
+      idle: 'float',
+      pivot: 'middle',
+      opens: { motion: 'glide', x: -130, y: 10, scale: 0.6, after: 500, ms: 1200 },
+      tap: { motion: 'lunge', x: 18 },
       tapped: { mood: 'laughing' },
     },
   ),
-  cloudBank(505, '#E9FAF7', 37),
-  actor('ball', [speedLines({ x: 125, y: 335, spread: 50, length: 70 }), ball(176, 335, 38, -20)], {
+);
+
+const ridingTheWind = picture(
+  neptuneClouds('wild', 500, 37),
+  farSun(130, 130, 18),
+  actor(
+    'ride',
+    [
+      speedLines({ x: 130, y: 270, length: 150, spread: 110 }),
+      character(
+        'wind',
+        gale,
+        { x: 320, y: 455, scale: 1.15, rotate: -6, mood: 'excited', lookAt: [470, 250] },
+        { idle: undefined, pivot: 'middle', tap: 'squash', tapped: { mood: 'laughing' } },
+      ),
+      oona(
+        {
+          x: 285,
+          y: 300,
+          size: 195,
+          pose: 'fly',
+          tilt: -6,
+          mood: 'laughing',
+          rider: { mood: 'calling', arms: 'pointing', curls: 'swept', gaze: [1, 0.3] },
+        },
+        {
+          idle: undefined,
+          opens: { motion: 'lunge', x: 16, after: 1700, ms: 700, sound: null },
+          before: { mood: 'determined' },
+          tap: 'wiggle',
+        },
+      ),
+    ],
+    { idle: 'float', opens: { motion: 'glide', x: -330, y: 60, ms: 2000 } },
+  ),
+  actor('ball', ball(452, 262, 36, -20), {
+    idle: 'float',
     pivot: 'middle',
-    opens: { motion: 'bounce', x: -250, after: 1300, ms: 1400 },
+    opens: { motion: 'glide', x: -110, y: -30, turn: -540, ms: 2200, sound: 'boing' },
     tap: 'hop',
   }),
 );
@@ -358,5 +358,5 @@ export const pictures: ChapterPictures = {
     }),
     ball(110, 450, 54),
   ),
-  pages: [whoosh, giveItBack, contest, eep, barnabysTurn, allTheWayRound, boing, noPing],
+  pages: [whoosh, giveItBack, contest, eep, barnabysTurn, fasterThanAJet, ridingTheWind, noPing],
 };

@@ -32,6 +32,17 @@ export function earmuffs(at: Placement): string {
   return place([tube('M-46-10C-46-58 46-58 46-10', COLOURS.white, 5, 3.5), pads], at);
 }
 
+/** An airliner about 240 long, flying to the right. */
+export function jet(at: Placement): string {
+  const parts = [
+    ink.path('M-116-8L-124-64H-100L-62-18Z', COLOURS.coral),
+    ink.path('M-120-18H66Q108-16 122 10Q118 24 90 24H-56Q-104 16-120-18Z', COLOURS.white),
+    stroke('M-50-3h.1m22 0h.1m22 0h.1m22 0h.1m22 0h.1M80-3h16', COLOURS.blue, 10),
+    ink.path('M-22 12H32L-30 62H-54Z', COLOURS.coral),
+  ];
+  return place(parts, at);
+}
+
 /** 200 across. */
 export function goldenRecord(at: Placement): string {
   const parts = [
