@@ -1,5 +1,5 @@
 import { HERO_COLOURS } from '../../../heroes';
-import { character, COLOURS, darken, flat, ink, place, stroke, tube, INK } from '../../../kit';
+import { character, COLOURS, darken, flat, ink, place, stroke, tube, INK, type Cue } from '../../../kit';
 import { facing, type Looking } from './facing';
 
 const FUR = darken(HERO_COLOURS.bear.fur, 0.03);
@@ -30,6 +30,10 @@ export function papa(looking: Looking): string {
   );
 }
 
-export function livingPapa(options: Looking): string {
-  return character('papa', papa, options, { tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'laughing' } });
+export function livingPapa(options: Looking, opens?: Cue): string {
+  return character('papa', papa, options, {
+    opens,
+    tap: { motion: 'squash', sound: 'hum' },
+    tapped: { mood: 'laughing' },
+  });
 }

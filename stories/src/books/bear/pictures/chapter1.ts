@@ -37,8 +37,9 @@ import {
   type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { bo, boOnGround, boPoints, livingBo, livingBoHead, livingPillow, paw } from '../cast/bo';
+import { bo, boOnGround, boPoints, livingBo, livingBoHead, livingPillow, paw, pillow } from '../cast/bo';
 import { flyingFlit, hangingFlit, perchedFlit } from '../cast/flit';
+import { livingPapa, papa } from '../cast/papa';
 import { curtainedWindow, DARK_WALL, headboard, quilt, room } from '../scenery/indoors';
 import { branch, forest, logHouse, meadow, nightSky, tufts } from '../scenery/outdoors';
 import { lamp, wagon } from '../scenery/props';
@@ -108,11 +109,12 @@ const chase = picture(
     },
   ),
   hills({ y: 345, far: '#C98A9E', near: '#5FA85E' }),
-  logHouse({ x: 95, y: 362, scale: 0.36 }),
+  logHouse({ x: 62, y: 362, scale: 0.3 }),
   flat.path('M-10 500Q260 510 400 450T500 380Q540 430 470 500T200 610H-10Z', '#F6D79B'),
   actor(
     'bo and wagon',
     [
+      livingPapa({ x: 175, y: 250, scale: 0.68, mood: 'happy', lookAt: [345, 340] }),
       wagon({ x: 125, y: 552, rotate: -3, scale: 0.9 }, boPoints(running).otherHand),
       boOnGround(running, { tap: 'squash', tapped: { mood: 'straining' } }),
       droplet({ x: 268, y: 345, rotate: 130, scale: 0.7 }),
@@ -130,7 +132,8 @@ const hilltop = picture(
   flat.path('M90 610Q290 220 500 610Z', '#35706F'),
   tufts(555, '#4FA893'),
   dottedTrail('M10 540Q90 490 150 560Q200 480 260 440'),
-  wagon({ x: 105, y: 503, scale: 0.62, rotate: 6 }, [180, 500]),
+  livingPapa({ x: 110, y: 318, scale: 0.8, mood: 'happy', lookAt: [290, 240] }),
+  wagon({ x: 330, y: 585, scale: 0.62 }, [410, 580]),
   livingBo(
     { x: 290, y: 443, size: 270, pose: 'reach', view: 'side', mood: 'sad', reachFor: [470, 330], lookAt: [470, 440] },
     {
@@ -149,12 +152,13 @@ const meeting = picture(
   forest(500, '#43307F', 110),
   ground({ y: 505, colour: '#35706F' }),
   branch(105),
+  livingPapa({ x: 118, y: 245, scale: 1.18, mood: 'curious', lookAt: [420, 250] }),
   hangingFlit(
-    { x: 420, y: 103, scale: 1.3, mood: 'excited', lookAt: [190, 340] },
+    { x: 435, y: 103, scale: 1.2, mood: 'excited', lookAt: [240, 360] },
     { opens: { motion: 'swing', turn: 14 }, tapped: { mood: 'laughing' } },
   ),
   boOnGround(
-    { x: 200, y: 555, size: 340, pose: 'landOnBottom', mood: 'surprised', lookAt: [420, 250] },
+    { x: 262, y: 560, size: 310, pose: 'landOnBottom', mood: 'surprised', lookAt: [420, 250] },
     { opens: { motion: 'fall', y: -50, turn: 16, after: 300 }, tap: 'squash', tapped: { mood: 'curious' } },
   ),
 );
@@ -258,9 +262,10 @@ const ridingTheWorld = picture(
       place(ARCTIC, WORLD),
       place(
         [
-          livingPillow({ x: -84, y: -8, scale: 0.5, rotate: -26 }),
+          papa({ x: -150, y: -96, scale: 0.58, rotate: -28, mood: 'happy', lookAt: [0, -80] }),
+          livingPillow({ x: -74, y: -4, scale: 0.42, rotate: -24 }),
           livingBo(
-            { x: 0, y: 4, size: 200, pose: 'sit', mood: 'talking', lookAt: [-100, -30] },
+            { x: 8, y: 4, size: 170, pose: 'sit', mood: 'talking', lookAt: [-100, -30] },
             { tap: 'squash', tapped: { mood: 'laughing' } },
           ),
           perchedFlit(
@@ -293,11 +298,12 @@ const sunrise = picture(
   hills({ y: 400, far: '#A9D49A', near: '#58B368' }),
   tufts(500, '#3C8350'),
   branch(110, '#58B368'),
-  sleepMarks({ x: 375, y: 215, scale: 0.7, flip: true }),
-  hangingFlit({ x: 455, y: 108, scale: 0.8, mood: 'sleepy' }, { tapped: { mood: 'happy' } }),
-  livingPillow({ x: 180, y: 505, scale: 0.65, rotate: -6 }),
+  livingPapa({ x: 475, y: 315, scale: 0.88, mood: 'sleepy', lookAt: [300, 360] }),
+  sleepMarks({ x: 285, y: 205, scale: 0.7, flip: true }),
+  hangingFlit({ x: 360, y: 108, scale: 0.72, mood: 'sleepy' }, { tapped: { mood: 'happy' } }),
+  pillow({ x: 135, y: 505, scale: 0.65, rotate: -6 }),
   boOnGround(
-    { x: 350, y: 555, size: 270, pose: 'cheer', mood: 'laughing', lookAt: [150, 310] },
+    { x: 305, y: 560, size: 255, pose: 'cheer', mood: 'laughing', lookAt: [150, 310] },
     { opens: { motion: 'hop', after: 1700 }, before: { mood: 'wonder' }, tap: 'hop' },
   ),
 );

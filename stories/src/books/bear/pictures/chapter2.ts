@@ -24,8 +24,9 @@ import {
   type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
-import { bo, boHead, boOnGround, boOnTheMove, boPeeking, boPoints, livingBo, livingPillow, paw } from '../cast/bo';
+import { bo, boHead, boOnGround, boOnTheMove, boPeeking, livingBo, livingPillow, paw } from '../cast/bo';
 import { flit, flyingFlit, hangingFlit, perchedFlit } from '../cast/flit';
+import { livingPapa, papa } from '../cast/papa';
 import { curtainedWindow, headboard, quilt, room } from '../scenery/indoors';
 import {
   branch,
@@ -51,15 +52,14 @@ const cover = picture(
 );
 
 const customer: HeroOptions = {
-  x: 235,
-  y: 550,
-  size: 290,
+  x: 305,
+  y: 555,
+  size: 270,
   pose: 'walk',
   mood: 'talking',
-  grip: [335, 425],
+  grip: [392, 445],
   lookAt: [455, 300],
 };
-const [NET_X, NET_Y] = boPoints(customer).otherHand;
 
 const shopping = picture(
   sky(['#2B2273', '#6B429F', '#DB6F96']),
@@ -67,11 +67,12 @@ const shopping = picture(
   meadow(450),
   branch(205),
   hangingFlit({ x: 465, y: 200, scale: 0.8, mood: 'thinking', lookAt: [330, 380] }, { tapped: { mood: 'giggling' } }),
-  livingPillow({ x: 455, y: 505, scale: 0.62, rotate: 6 }),
+  livingPillow({ x: 470, y: 515, scale: 0.62, rotate: 6 }),
   actor(
-    'bo and net',
+    'bo and papa',
     [
-      net({ x: NET_X, y: NET_Y, rotate: -20, scale: 0.85 }),
+      net({ x: 68, y: 445, rotate: -2, scale: 0.62 }),
+      papa({ x: 148, y: 295, scale: 0.95, mood: 'happy', lookAt: [455, 300] }),
       boOnGround(
         { ...customer, holding: jar({ x: 8, y: -4, scale: 0.8 }) },
         { tap: 'squash', tapped: { mood: 'shy' } },
@@ -86,7 +87,7 @@ const shopping = picture(
       y: 150,
       width: 160,
       height: 150,
-      towards: [275, 262],
+      towards: [305, 285],
       content: [sun({ y: 8, r: 22 }), jar({ y: 52, scale: 1.05 })],
     }),
     { opens: { motion: 'appear', after: 1900 }, tap: 'swell' },
@@ -217,8 +218,9 @@ const shrinking = picture(
     tap: 'glimmer',
     pivot: 'middle',
   }),
+  livingPapa({ x: 95, y: 295, scale: 1, mood: 'curious', lookAt: [480, 280] }),
   boOnGround(
-    { x: 170, y: 565, size: 290, pose: 'stomp', view: 'side', mood: 'shouting', pointAt: [480, 300] },
+    { x: 245, y: 570, size: 270, pose: 'stomp', view: 'side', mood: 'shouting', pointAt: [480, 300] },
     { opens: { motion: 'hop', after: 3000 }, before: { mood: 'surprised' }, tap: 'hop', tapped: { mood: 'crying' } },
   ),
 );
@@ -226,7 +228,11 @@ const shrinking = picture(
 const asBigAsEver = picture(
   nightSky(26, 40),
   place(longPath(), { x: SIZE, flip: true }),
-  logHouse({ x: 112, y: 336, scale: 0.2 }),
+  logHouse({ x: 80, y: 336, scale: 0.2 }),
+  livingPapa(
+    { x: 128, y: 365, scale: 0.55, mood: 'happy', lookAt: [450, 380] },
+    { motion: 'walk', x: 12, y: -125, scale: 0.5, ms: 2800, sound: null },
+  ),
   ink.path('M385 545Q402 500 398 455H502Q498 500 518 545Z', '#7A4A3C'),
   ink.ellipse(450, 455, 52, 14, '#D9A66B'),
   actor('lamp', lamp({ x: 450, y: 290, scale: 1.4 }), { tap: 'glimmer' }),
@@ -251,7 +257,7 @@ const FARAWAY_SUNS = [
   [450, 150, COLOURS.orange],
   [490, 290, COLOURS.gold],
   [230, 225, COLOURS.coral],
-  [95, 300, COLOURS.ice],
+  [310, 320, COLOURS.ice],
   [385, 245, COLOURS.paper],
 ] as const;
 
@@ -267,9 +273,10 @@ const thousandSuns = picture(
     FARAWAY_SUNS.map(([x, y, colour]) => glow(x, y, 46, colour, 0.9) + sparkle(x, y, 17, lighten(colour, 0.6))),
     { idle: 'shimmer', opens: { motion: 'dawn', ms: 2600 }, tap: 'glimmer' },
   ),
-  livingPillow({ x: 345, y: 500, scale: 0.55, rotate: -12 }),
+  papa({ x: 105, y: 362, scale: 0.88, mood: 'wonder', lookAt: [300, 100] }),
+  livingPillow({ x: 365, y: 503, scale: 0.55, rotate: -12 }),
   livingBo(
-    { x: 215, y: 540, size: 240, pose: 'sit', view: 'side', mood: 'wonder', pointAt: [450, 150] },
+    { x: 245, y: 540, size: 240, pose: 'sit', view: 'side', mood: 'wonder', pointAt: [450, 150] },
     { tap: 'squash', tapped: { mood: 'calm' } },
   ),
   perchedFlit({ x: 455, y: 475, scale: 0.55, lookAt: [300, 100] }, { tap: 'wiggle', tapped: { mood: 'calm' } }),

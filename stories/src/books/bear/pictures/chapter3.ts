@@ -23,6 +23,7 @@ import type { ChapterPictures } from '../../book';
 import { bo, boOnTheMove, livingBo, livingBoHead, livingPillow, paw } from '../cast/bo';
 import { flyingFlit, perchedFlit } from '../cast/flit';
 import { goose } from '../cast/goose';
+import { livingPapa, papa } from '../cast/papa';
 import { curtainedWindow, DARK_WALL, headboard, quilt, room, rug } from '../scenery/indoors';
 import { forest, logHouse, meadow, NIGHT_GRASS, nightSky, tufts } from '../scenery/outdoors';
 import { lamp, LAMPLIGHT } from '../scenery/props';
@@ -130,27 +131,28 @@ const shoo = picture(
     scale: 1.1,
     rotate: 6,
   }),
-  livingPillow({ x: 440, y: 510, scale: 0.5, rotate: 8 }),
+  livingPapa({ x: 125, y: 325, scale: 0.85, mood: 'happy', lookAt: [300, 380] }),
+  livingPillow({ x: 480, y: 515, scale: 0.5, rotate: 8 }),
   boOnTheMove(
     {
-      x: 235,
+      x: 305,
       y: 560,
       size: 240,
       pose: 'cower',
       view: 'threeQuarter',
       mood: 'calling',
-      pointAt: [400, 290],
-      lookAt: [385, 210],
+      pointAt: [440, 280],
+      lookAt: [400, 210],
       wearing: PAN_HAT,
     },
     {
-      opens: { motion: 'walk', x: -170, y: -10 },
+      opens: { motion: 'walk', x: -110, y: -10 },
       before: { pose: 'stomp', mood: 'determined' },
       tap: 'shiver',
       tapped: { mood: 'scared' },
     },
   ),
-  actor('squeak', soundWaves({ x: 318, y: 365, scale: 0.4, rotate: -55, count: 2 }), {
+  actor('squeak', soundWaves({ x: 385, y: 365, scale: 0.4, rotate: -55, count: 2 }), {
     opens: { motion: 'appear', after: 1900 },
   }),
 );
@@ -255,13 +257,14 @@ const greatBear = picture(
     ],
     { x: 232, y: 165, scale: 0.96 },
   ),
-  livingPillow({ x: 115, y: 520, scale: 0.42, rotate: -14 }),
+  papa({ x: 100, y: 382, scale: 0.76, mood: 'happy', lookAt: [400, 160] }),
+  livingPillow({ x: 345, y: 520, scale: 0.42, rotate: 8 }),
   livingBo(
     { x: 225, y: 545, size: 200, pose: 'wave', mood: 'happy', reachFor: [320, 330], lookAt: [470, 160] },
     { opens: { motion: 'wiggle', after: 2300 }, before: { mood: 'wonder' }, tap: 'hop', tapped: { mood: 'laughing' } },
   ),
   flyingFlit(
-    { x: 420, y: 435, scale: 0.55, mood: 'talking', wings: 'raised', lookAt: [460, 160] },
+    { x: 440, y: 420, scale: 0.55, mood: 'talking', wings: 'raised', lookAt: [460, 160] },
     { tap: 'hop', tapped: { mood: 'proud' } },
   ),
 );

@@ -20,6 +20,7 @@ import {
 import { bo, boOnGround, livingBo, livingPillow, paw, pillow } from '../cast/bo';
 import { hangingFlit } from '../cast/flit';
 import { livingNuka, nukaFromBehind } from '../cast/nuka';
+import { papa } from '../cast/papa';
 import { curtainedWindow, DARK_WALL, room, rug } from '../scenery/indoors';
 import { nightBubble, POLAR_SKY, SNOW } from '../scenery/outdoors';
 import { tableLamps } from '../scenery/props';
@@ -202,6 +203,7 @@ const lightsOut = picture(
   room(DARK_WALL, 440),
   ink.rect(385, 130, 170, 312, '#E8B777'),
   clip(flat.rect(400, 145, 140, 297), sky(POLAR_SKY), stars({ seed: 5 }), ground({ y: 390, colour: SNOW })),
+  papa({ x: 478, y: 262, scale: 0.64, mood: 'happy', lookAt: [300, 360] }),
   ink.rect(400, 145, 140, 297),
   tube('M60 215H330', '#7A4A3C', 12),
   SHELF.map((spot, i) =>
@@ -227,7 +229,7 @@ const lightsOut = picture(
       ),
       boOnGround(
         {
-          x: 340,
+          x: 330,
           y: 550,
           size: 290,
           pose: 'walk',
