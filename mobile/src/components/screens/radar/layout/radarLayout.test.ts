@@ -168,10 +168,19 @@ test('an upright phone’s Radar keeps the full width, and a small sideways one 
   assert.ok(buttonMiddle - 28 >= sky.side / 2);
 });
 
-test('at the side of a phone most of the Sun shows, unless a visitor is in its place', () => {
-  const frame = { ...PHONE, height: 480 };
-  const { sun } = layOutRadar(skyOf([[150, sunBearing(AT) + 180]]), frame, AT);
-  const { x } = placeOnScreen(sun, { ...AT_REST, spin: -sun.angle });
-  assert.ok(x + sun.size / 4 < frame.width / 2);
-  assert.ok(layOutRadar(skyOf([[150, sunBearing(AT)]]), frame, AT).sun.radius > sun.radius);
+test('all of the Sun is on the screen however the sky is turned, and it stands farther out where there is room', () => {
+  const sky = skyOf([[150, sunBearing(AT)]]);
+  for (const [width, height] of [
+    [320, 373],
+    [390, 590],
+    [630, 460],
+  ]) {
+    const frame = arrange({ width, height }, { isWide: width > height, isTablet: width > 600 }).sky;
+    const { sun } = layOutRadar(sky, frame, AT);
+    const places = Array.from({ length: 63 }, (_, i) => placeOnScreen(sun, { ...AT_REST, spin: i / 10 }));
+    for (const { x, y } of places) {
+      assert.ok(2 * Math.abs(x) + sun.size < frame.width + 0.01 && 2 * Math.abs(y) + sun.size < frame.height + 0.01);
+    }
+    assert.ok(places.some(({ x, y }) => Math.hypot(x, y) > sun.radius + sun.size / 4));
+  }
 });

@@ -1,7 +1,7 @@
 import { ANIMALS, moonAt, nearestFirst, sizeRank, sunBearing, type Visitor } from '@space-visitors/domain';
 import type { SkyFrame } from './arrangement';
 import { EARTH_SIZE, fitVisitors, MOON_SIZE, PHONE_SIDE } from './fitVisitors';
-import { distanceBetween, roomiestAngle, type Disc } from './orbit';
+import { roomiestAngle, type Disc } from './orbit';
 import type { RadarScale } from './radarScale';
 import type { Rider } from './radarView';
 
@@ -9,10 +9,7 @@ import type { Rider } from './radarView';
 const MOST_ON_RADAR = 31;
 /** The Radar opens turned so that the Sun is high on the right. */
 const SUN_ANGLE = -1.2;
-const SUN_SIZE = 54;
-/** In Radar widths. Beyond every visitor's ring, and at the first of them its whole face is on a narrow screen. */
-const SUN_RADII = [0.455, 0.475];
-const SUN_ON_THE_RIM = 0.495;
+const SUN_SIZE = 48;
 
 /** Each ring, and how wide its label is. The Moon's is in words. */
 const RINGS = [
@@ -42,7 +39,7 @@ export interface RadarLayout {
   rings: Ring[];
   earth: Disc;
   moon: Disc;
-  /** On the rim, beyond every visitor. The sample sky has none. */
+  /** The sample sky has none. */
   sun?: Rider;
 }
 
@@ -63,15 +60,12 @@ function labelledRings(scale: RadarScale, taken: readonly Disc[]): Ring[] {
   return rings;
 }
 
-/** Where the screen is tight it comes in as far as its neighbours allow. Where there is room it stands clear. */
-function placeSun({ side, width, height, clearRadius }: SkyFrame, others: readonly Disc[]): Rider {
+/** Where there is room it stands clear. At the screen's edge it comes inside the rim, behind any visitor who is there. */
+function placeSun({ side, width, height, clearRadius }: SkyFrame): Rider {
   const size = (SUN_SIZE * side) / PHONE_SIDE;
   const radius = Math.min(side / 2 + size / 2, clearRadius - size / 2);
   const room = { x: (width - size) / 2, y: (height - size) / 2, radius };
-  const at = (share: number): Disc => ({ radius: side * share, angle: SUN_ANGLE, size });
-  const isClear = (sun: Disc): boolean =>
-    others.every((other) => distanceBetween(sun, other) >= (size + other.size) / 2);
-  return { ...(SUN_RADII.map(at).find(isClear) ?? at(SUN_ON_THE_RIM)), room };
+  return { radius: (side - size) / 2, angle: SUN_ANGLE, size, room };
 }
 
 /** `atMs` is the time that the Sun and the Moon are drawn for. Without one, the sky claims no bearings. */
@@ -106,6 +100,6 @@ export function layOutRadar(sky: readonly Visitor[], frame: SkyFrame, atMs?: num
     rings,
     earth: grown({ radius: 0, angle: 0, size: EARTH_SIZE }),
     moon: grown(moon),
-    sun: isTrue ? placeSun(frame, [...discs.map(grown), ...rings]) : undefined,
+    sun: isTrue ? placeSun(frame) : undefined,
   };
 }
