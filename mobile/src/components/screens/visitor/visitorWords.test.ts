@@ -3,7 +3,7 @@ import { before, test } from 'node:test';
 import { LANGUAGES, SAMPLE_VISITORS, visitorFromFlyby } from '@space-visitors/domain';
 import { i18n, loadStrings } from '@/i18n';
 import { momentOf } from '@/services/clock';
-import { arrivalLine, sceneLine, TOPICS, visitorWords } from './visitorWords';
+import { arrivalLine, sceneLine, TOPICS, twoGentleFacts, visitorWords } from './visitorWords';
 
 process.env.TZ = 'America/New_York';
 
@@ -46,6 +46,13 @@ test('on its own day a visitor is passing, and its time is the child’s own', (
   ]);
 });
 
+test('a small screen always says that the visitor is safe, and its scenes share out the other gentle facts', () => {
+  const words = wordsOn('2027-09-23T14:00Z', tracked);
+  const shown = TOPICS.map((topic) => twoGentleFacts(words, topic));
+  assert.ok(shown.every(([first]) => first === words.gentle[0]));
+  assert.deepEqual(new Set(shown.flat()), new Set(words.gentle));
+});
+
 test('years later it says where it is now, and that it passed safely', () => {
   const words = wordsOn('2033-09-23T14:00Z', tracked);
   assert.deepEqual(words.topics.path.headline, {
@@ -76,12 +83,12 @@ test('a practice visitor is passing on the Radar, and long gone in the Journal',
   assert.match(gentle(kept)[0], /passed Earth safely/);
 });
 
-test('in every language, every kind of visitor has two gentle facts or more, and no gap in a sentence', () => {
+test('in every language, every kind of visitor has two gentle facts beside each scene, and no gap in a sentence', () => {
   for (const language of LANGUAGES) {
     for (const visitor of [pathless, tracked, heldByEarth, SAMPLE_VISITORS[0]]) {
       for (const at of ['2027-09-23T14:00Z', '2030-01-01T14:00Z']) {
         const words = wordsOn(at, visitor, { language, isOnRadar: true });
-        assert.ok(words.gentle.length >= 2);
+        for (const topic of TOPICS) assert.equal(new Set(twoGentleFacts(words, topic)).size, 2);
         assert.doesNotMatch(everything(words), /[{}]|undefined|NaN|visitor\.|km|こぶん|个月亮/);
       }
     }

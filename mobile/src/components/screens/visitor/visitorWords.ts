@@ -33,10 +33,15 @@ export interface TopicWords {
   invitation?: string;
 }
 
+interface GentleFact {
+  icon: IconName;
+  text: string;
+}
+
 export interface VisitorWords {
   topics: Record<Topic, TopicWords>;
   /** The first always says that the visitor is passing, or passed, safely. */
-  gentle: { icon: IconName; text: string }[];
+  gentle: GentleFact[];
   /** How far away it is, or else how close it came. */
   whereabouts: string;
   /** Whether its distance today is known. */
@@ -107,11 +112,21 @@ export function visitorWords(
   };
 }
 
-/** What a scene says when it is picked. Each also tells one of the gentle facts, for a child who cannot read them. */
-export function sceneLine({ topics, gentle }: VisitorWords, topic: Topic): string[] {
-  const { headline, note, invitation } = topics[topic];
+function factOfScene({ gentle }: VisitorWords, topic: Topic): GentleFact | undefined {
   const told = { size: 'telescope', distance: 'clock', speed: undefined, path: 'sun' }[topic];
-  const fact = gentle.find(({ icon }) => icon === told)?.text;
+  return gentle.find(({ icon }) => icon === told);
+}
+
+/** For a screen with no room for them all: that the visitor is safe, and the scene's own fact if it has one. */
+export function twoGentleFacts(words: VisitorWords, topic: Topic): GentleFact[] {
+  const own = factOfScene(words, topic);
+  return own ? [words.gentle[0]!, own] : words.gentle.slice(0, 2);
+}
+
+/** What a scene says when it is picked. Each also tells one of the gentle facts, for a child who cannot read them. */
+export function sceneLine(words: VisitorWords, topic: Topic): string[] {
+  const { headline, note, invitation } = words.topics[topic];
+  const fact = factOfScene(words, topic)?.text;
   return [...new Set([headline.text, note?.text, fact, invitation])].filter((line) => line !== undefined);
 }
 

@@ -6,11 +6,13 @@ import { Icon } from '@/components/common/Icon';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
-import type { Line, Topic, VisitorWords } from '../visitorWords';
+import { twoGentleFacts, type Line, type Topic, type VisitorWords } from '../visitorWords';
 import { TopicPicture } from './TopicPicture';
 
 /** Beside the stage, the words grow with the screen up to this height. */
 const TALLEST = 1100;
+/** The least height of a screen that lists every gentle fact, beside the stage or under it. */
+const ROOM_FOR_ALL = { beside: 700, under: 1100 };
 
 function Fact({ picture, line, size }: { picture: ReactNode; line: Line; size: number }): ReactElement {
   const hasLargeText = useLargeText();
@@ -33,13 +35,15 @@ interface VisitorFactsProps {
 
 export function VisitorFacts({ visitor, words, topic }: VisitorFactsProps): ReactElement {
   const { isTablet, isWide, height } = useScreenShape();
+  const gentle = height >= ROOM_FOR_ALL[isWide ? 'beside' : 'under'] ? words.gentle : twoGentleFacts(words, topic);
   const size = !isTablet ? 15 : isWide ? Math.max(18, Math.round(Math.min(height, TALLEST) / 37)) : 20;
+  const gap = isTablet ? 9 : 5;
   const { headline, note } = words.topics[topic];
   const others = (['path', 'distance', 'speed', 'size'] as const).filter(
     (other) => other !== topic && (other !== 'path' || words.isTracked),
   );
   return (
-    <View style={[styles.facts, isTablet && styles.roomy]}>
+    <View style={{ gap, flexGrow: 1 }}>
       <View style={styles.caption}>
         <AppText testID={headline.testID} font="title" size={Math.round(size * 1.3)} maxScale={1.6}>
           {headline.text}
@@ -55,8 +59,8 @@ export function VisitorFacts({ visitor, words, topic }: VisitorFactsProps): Reac
         const picture = <TopicPicture topic={other} visitor={visitor} height={size * 1.1} />;
         return <Fact key={other} picture={picture} line={(other === 'size' && note) || headline} size={size} />;
       })}
-      <View testID="visitor-facts" style={[styles.facts, isTablet && styles.roomy]}>
-        {words.gentle.map(({ icon, text }) => (
+      <View testID="visitor-facts" style={{ gap, flexGrow: gentle.length }}>
+        {gentle.map(({ icon, text }) => (
           <Fact key={icon} picture={<Icon name={icon} size={size * 1.45} />} line={{ text }} size={size} />
         ))}
       </View>
@@ -65,10 +69,9 @@ export function VisitorFacts({ visitor, words, topic }: VisitorFactsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  facts: { gap: 5 },
-  roomy: { gap: 9 },
   caption: { gap: 1, paddingBottom: 6, borderBottomWidth: 2, borderColor: COLOURS.paperShade },
-  fact: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  // The lines share out any height that is left over.
+  fact: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   picture: { alignItems: 'center' },
   words: { flex: 1 },
 });

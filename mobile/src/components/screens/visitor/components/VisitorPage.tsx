@@ -12,6 +12,7 @@ import { GAP } from '@/constants/theme';
 import { useMoreBelow } from '@/hooks/useMoreBelow';
 import { useNow } from '@/hooks/useNow';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useLanguage } from '@/store/language';
 import { Stage, type Showing } from '../stage/Stage';
 import { arrivalLine, sceneLine, visitorWords, type Topic } from '../visitorWords';
@@ -43,6 +44,7 @@ export function VisitorPage({
   const now = useNow();
   const insets = useSafeAreaInsets();
   const { isWide, isTablet, isShort } = useScreenShape();
+  const hasLargeText = useLargeText();
   const name = childName(visitor, language);
   const words = visitorWords(t, language, visitor, isOnRadar, now);
 
@@ -63,6 +65,8 @@ export function VisitorPage({
     play(next);
   }
 
+  // Enlarged, it would hide the visitor, so it then leads the words.
+  const ribbon = special !== undefined && !hasPicked && <SpecialRibbon text={special} />;
   const gap = isTablet ? GAP + 4 : isShort ? 6 : 9;
   const side = isShort ? 8 : Math.max(GAP, gap);
   const edges = {
@@ -90,17 +94,14 @@ export function VisitorPage({
             onReplay={() => play(topic)}
             style={styles.fill}
           />
-          {special && !hasPicked && (
-            <View style={styles.overStage}>
-              <SpecialRibbon text={special} />
-            </View>
-          )}
+          {ribbon && !hasLargeText && <View style={styles.overStage}>{ribbon}</View>}
           <SceneButtons visitor={visitor} picked={topic} onPick={pick} />
         </View>
         <View style={[styles.fill, { gap }, isWide ? styles.beside : styles.under]}>
           <View style={styles.card}>
             <ScrollView ref={facts} {...listProps} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
               <View style={styles.words}>
+                {hasLargeText && ribbon}
                 {isStoryTomorrow && <TomorrowLine />}
                 <VisitorFacts visitor={visitor} words={words} topic={toldTopic} />
               </View>
@@ -120,12 +121,12 @@ const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
   fill: { flex: 1 },
   theatre: { flex: 1.2 },
-  overStage: { position: 'absolute', top: -2, left: -2, maxWidth: '100%', pointerEvents: 'none' },
+  overStage: { position: 'absolute', top: -5, right: -2, maxWidth: '100%', pointerEvents: 'none' },
   grand: { flex: 1.45 },
   under: { minHeight: 200 },
   beside: { minWidth: 262 },
   card: { ...PAPER, flex: 1, overflow: 'hidden' },
-  facts: { flexGrow: 1, justifyContent: 'space-between', gap: GAP, paddingVertical: 8, paddingHorizontal: GAP },
-  words: { gap: 6 },
+  facts: { flexGrow: 1, gap: GAP, paddingVertical: 8, paddingHorizontal: GAP },
+  words: { flexGrow: 1, gap: 6 },
   roomy: { paddingVertical: 14, paddingHorizontal: 18 },
 });

@@ -44,6 +44,17 @@ test('from 2 m to 30 km, the rock and its row fit the stage, to one scale, and d
   });
 });
 
+test('the numbers under the row stand apart, so that 10 and 11 never read as 1011', () => {
+  forAll(anyFrom(2, 30_000), anyStage, (metres, box) => {
+    const { length, layout } = sizeScene(metres, box);
+    const numbers = rowNumbers(length.count, layout);
+    numbers.slice(1).forEach((number, i) => {
+      const digits = ((number - numbers[i]) * layout.row.unitWidth) / (0.58 * layout.textSize);
+      assert.ok(digits >= String(number).length + 1);
+    });
+  });
+});
+
 test('the pull back opens on a large child, keeps one scale all the way, and ends on the whole row', () => {
   forAll(anyFrom(2, 30_000), anyStage, (metres, box) => {
     const { length, layout, rows, opening } = sizeScene(metres, box);

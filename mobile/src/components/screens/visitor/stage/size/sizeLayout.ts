@@ -61,9 +61,9 @@ export function sizeLayout(metres: number, { unit, count }: CountedLength, { wid
 
 /** The numbers under the row: every one where there is room, else every second, fifth or tenth, and always the last. */
 export function rowNumbers(count: number, { row: { unitWidth }, textSize }: SizeLayout): number[] {
-  const room = textSize * (0.58 * String(count).length + 0.2);
+  const room = textSize * (0.58 * String(count).length + 0.6);
   const step = LABEL_STEPS.find((each) => each * unitWidth >= room) ?? count;
   const steps = Array.from({ length: Math.floor(count / step) }, (_, i) => (i + 1) * step);
   // The last is larger.
-  return [...steps.filter((number) => (count - number) * unitWidth >= room * 1.25), count];
+  return [...steps.filter((number) => (count - number) * unitWidth >= room * 1.15), count];
 }
