@@ -39,3 +39,11 @@ for (const language of LANGUAGES) {
     }
   });
 }
+
+// A Japanese string with a space in it breaks only at its spaces.
+test('Japanese with spaces has no phrase too long for a phone’s line', () => {
+  const tooLong = [...stringsOf('ja')]
+    .map(([key, text]) => [key, text.replace(/{{.*?}}/g, '○').split(/\s/)])
+    .filter(([, phrases]) => phrases.length > 1 && phrases.some((phrase) => phrase.length > 14));
+  assert.deepEqual(tooLong, []);
+});

@@ -44,7 +44,7 @@ export const day: Translation<typeof english> = {
     tonight: 'Der Mond heute Nacht',
     moon: {
       new: 'Er versteckt sich. Bald ist er wieder da!',
-      evening: 'Eine dünne Sichel. Such sie nach Sonnenuntergang!',
+      evening: 'Eine dünne Sichel. Such sie am frühen Abend!',
       half: 'Ein Halbmond. Findest du ihn?',
       nearlyFull: 'Fast voll. Findest du ihn?',
       full: 'Groß und rund. Findest du ihn?',

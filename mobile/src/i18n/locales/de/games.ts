@@ -119,7 +119,7 @@ export const games: Translation<typeof english> = {
       'size-1': 'Der Wal ist der größte Besucher. Er ist so groß wie ein Berg!',
       'size-2': 'Die Maus ist der kleinste Besucher. Manche sind nur so groß wie ein Auto.',
       'size-3': 'Das Tier zeigt die Größe. Zwei Fuchs-Besucher sind also ähnlich groß.',
-      'size-4': 'Weltraumfelsen gibt es in allen Größen. Es gibt viel mehr kleine als große.',
+      'size-4': 'Felsen im All gibt es in allen Größen. Es gibt viel mehr kleine als große.',
       'distance-1': 'Je weniger Monde, desto näher ist ein Besucher an der Erde.',
       'distance-2': 'Manche Besucher sind über 100 Monde entfernt. Die Sonne ist noch weiter weg!',
       'distance-3': 'Nur wenige Besucher kommen näher als der Mond. Auch sie fliegen friedlich vorbei.',

@@ -51,7 +51,7 @@ export const radar: Translation<typeof english> = {
     sunday: 'So',
   },
   guide: {
-    visitors: 'Jeden Tag fliegen echte Weltraumfelsen friedlich an der Erde vorbei. Hier sehen sie aus wie Tiere!',
+    visitors: 'Jeden Tag fliegen echte Felsen aus dem All friedlich an der Erde vorbei. Hier sehen sie aus wie Tiere!',
     spin: 'Dreh den Himmel mit dem Finger. Entfernungen zählen wir in Monden.',
     tap: 'Tippe einen Besucher wach. Wer ein Buch hat, bringt dir eine Geschichte!',
     skip: 'Überspringen',

@@ -36,7 +36,7 @@ export const core: Translation<typeof english> = {
   distance: {
     moons_other: '到月亮的\u200B{{count, number}}倍',
     moonsAway_other: '路程是\u200B到月亮的\u200B{{count, number}}倍',
-    oneMoon: '到月亮的路',
+    oneMoon: '和月亮\u200B一样远',
     oneMoonAway: '和月亮\u200B一样远',
     closer: '比月亮\u200B还近',
     came_other: '飞过时，路程是到月亮的{{count, number}}倍',

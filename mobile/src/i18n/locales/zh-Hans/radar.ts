@@ -16,7 +16,7 @@ export const radar: Translation<typeof english> = {
     list: '访客，从近到远',
     followed: '你关注了这位访客',
     hasStory: '有新故事',
-    later_other: '{{when}}有{{count, number}}位访客',
+    later_other: '{{when}}\u200B有{{count, number}}位访客',
     onTheirWay: '今天的访客正在路上！',
     moonRing: '到月亮',
     asleep: '在睡觉',
