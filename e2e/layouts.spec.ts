@@ -33,6 +33,32 @@ for (const [width, height, leastRadar] of [
   });
 }
 
+test('a small tablet on its side shows the grown-up button, all five chapters and Earth Shield’s button', async ({
+  page,
+  stack,
+}) => {
+  await page.setViewportSize({ width: 960, height: 600 });
+  await openRadar(page, stack);
+  await tapInView(page, 'row-1', 'say-hello');
+  await expect(page.getByTestId('visitor-grown-up')).toBeInViewport({ ratio: 0.99 });
+  await tapInView(page, 'back', 'tab-library', 'hero-tiger');
+  await expect(page.getByTestId('chapter-tiger-5')).toBeInViewport({ ratio: 0.99 });
+  await tapInView(page, 'back', 'tab-play', 'shield-play');
+});
+
+test.describe(() => {
+  test.use({ viewport: { width: 320, height: 568 }, locale: 'de' });
+
+  test('at 200% text on the smallest phone, a catch’s card shows the way on', async ({ page, stack }) => {
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    await openRadar(page, stack);
+    await tapInView(page, 'row-2', 'say-hello', 'back');
+    await tap(page, 'row-1');
+    await tapInView(page, 'say-hello');
+  });
+});
+
 test('a tall phone shows all eight heroes at once', async ({ page, stack }) => {
   await page.setViewportSize({ width: 390, height: 780 });
   await openRadar(page, stack);

@@ -6,7 +6,7 @@ import { POP_IN, PULSE } from '@/constants/keyframes';
 import { GAP, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { useLargeText } from '@/hooks/useTextScale';
+import { useLargeText, useTextScale } from '@/hooks/useTextScale';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { LivelyHero } from './LivelyHero';
@@ -17,6 +17,8 @@ import { ScrollingColumn } from './ScrollingColumn';
 
 const OVERLAP = 0.2;
 const ROCK_OVERLAP = 0.12;
+/** The height, over the text's scale, that a catch needs for its words and its first button. */
+const ROOM_FOR_A_CATCH = 400;
 
 export interface HeroCardProps {
   animal: AnimalType;
@@ -38,33 +40,43 @@ export interface HeroCardProps {
   children?: ReactNode;
 }
 
-/** A message on a paper card, with a hero breaking its top edge, or beside it on a phone held sideways. A screen reader announces it. */
+/** A message on a paper card, with a hero breaking its top edge, or beside it on a low, wide screen. A screen reader announces it. */
 export function HeroCard(props: HeroCardProps): ReactElement {
   const { animal, visitor, ribbon, title, message, twinkles, corner, silent, children } = props;
   const hasLargeText = useLargeText();
   const picture = !hasLargeText && props.picture;
-  const { width, height, isTablet, isSideways } = useScreenShape();
+  const textScale = useTextScale();
+  const { width, height, isTablet, isWide, isShort } = useScreenShape();
+  const isBeside = isWide && isShort;
+  const hasButtonsFirst = visitor !== undefined && hasLargeText && height / textScale < ROOM_FOR_A_CATCH;
   const isCramped = !isTablet && height < 600;
   // A visitor shares its square with its rock, and its card has more to say.
   const tallest = visitor
     ? Math.min(height - (hasLargeText ? 680 : isTablet ? 440 : 430), 420)
     : Math.min(height * 0.29, isTablet ? 320 : 240);
-  const heroSize = Math.round(isSideways ? width * 0.23 : Math.min(Math.max(tallest, 120), width * 0.8));
-  const overlap = isSideways ? 0 : heroSize * (visitor ? ROCK_OVERLAP : OVERLAP);
+  const heroSize = Math.round(
+    isBeside ? width * (isTablet ? 0.34 : 0.23) : Math.min(Math.max(tallest, 120), width * 0.8),
+  );
+  const overlap = isBeside ? 0 : heroSize * (visitor ? ROCK_OVERLAP : OVERLAP);
   useAnnouncement(silent ? undefined : [title, message].filter(Boolean).join(' '));
+  const words = message !== undefined && (
+    <View style={styles.message}>
+      {picture}
+      <AppText size={isTablet ? 21 : isCramped ? 16 : 18} centred={!picture} style={styles.shrinks}>
+        {message}
+      </AppText>
+    </View>
+  );
 
   return (
-    <ScrollingColumn centred clears="both" maxWidth={isSideways ? 720 : isTablet ? 480 : 350}>
-      <Moving keyframes={POP_IN} ms={420} once style={isSideways && styles.sideBySide}>
+    <ScrollingColumn centred clears="both" maxWidth={isBeside ? (isTablet ? 900 : 720) : isTablet ? 480 : 350}>
+      <Moving keyframes={POP_IN} ms={420} once style={isBeside && styles.sideBySide}>
         <View style={[styles.stage, { marginBottom: -overlap }]}>
           {twinkles && (
             <Moving
               keyframes={PULSE}
               ms={1800}
-              style={[
-                styles.twinkle,
-                { top: heroSize * 0.45, left: -heroSize * (isSideways || visitor ? 0.04 : 0.22) },
-              ]}
+              style={[styles.twinkle, { top: heroSize * 0.45, left: -heroSize * (isBeside || visitor ? 0.04 : 0.22) }]}
             >
               <Icon name={twinkles} size={heroSize * 0.22} />
             </Moving>
@@ -79,35 +91,25 @@ export function HeroCard(props: HeroCardProps): ReactElement {
               keyframes={PULSE}
               ms={1800}
               phase={0.5}
-              style={[styles.twinkle, { top: heroSize * 0.08, right: isSideways || visitor ? 0 : -heroSize * 0.18 }]}
+              style={[styles.twinkle, { top: heroSize * 0.08, right: isBeside || visitor ? 0 : -heroSize * 0.18 }]}
             >
               <Icon name="star" size={heroSize * 0.18} />
             </Moving>
           )}
         </View>
         <PaperCard
-          style={[
-            styles.card,
-            isCramped && styles.cramped,
-            isSideways ? styles.cardBeside : { paddingTop: overlap + 6 },
-          ]}
+          style={[styles.card, isCramped && styles.cramped, isBeside ? styles.cardBeside : { paddingTop: overlap + 6 }]}
         >
           <View style={styles.words}>
             {ribbon}
             <AppText role="heading" font="title" size={isTablet ? 32 : isCramped ? 22 : 26} centred maxScale={1.5}>
               {title}
             </AppText>
-            {message !== undefined && (
-              <View style={styles.message}>
-                {picture}
-                <AppText size={isTablet ? 21 : isCramped ? 16 : 18} centred={!picture} style={styles.shrinks}>
-                  {message}
-                </AppText>
-              </View>
-            )}
+            {!hasButtonsFirst && words}
           </View>
           {children}
-          <View style={[styles.corner, isSideways ? styles.onSideEdge : styles.onTopEdge]}>{corner}</View>
+          {hasButtonsFirst && words}
+          <View style={[styles.corner, isBeside ? styles.onSideEdge : styles.onTopEdge]}>{corner}</View>
         </PaperCard>
       </Moving>
     </ScrollingColumn>

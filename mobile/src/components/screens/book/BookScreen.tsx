@@ -26,6 +26,9 @@ import { useLanguage } from '@/store/language';
 import { BookStatus } from './components/BookStatus';
 import { ChapterRow } from './components/ChapterRow';
 
+/** A lower screen would hide the fifth chapter. */
+const ROOM_FOR_LARGE_ROWS = 780;
+
 export function BookScreen(): ReactElement {
   const { t } = useTranslation();
   const { animal } = useLocalSearchParams();
@@ -35,7 +38,7 @@ export function BookScreen(): ReactElement {
 function Book({ animal }: { animal: AnimalType }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { isWide, isTablet, isSideways } = useScreenShape();
+  const { height, isWide, isTablet, isSideways } = useScreenShape();
   const progress = useProgress();
   const { message } = useLockedChapter(animal);
   const allOpen = t(isBookFinished(progress, animal) ? 'reader.bookFinished' : 'library.allOpen');
@@ -57,7 +60,7 @@ function Book({ animal }: { animal: AnimalType }): ReactElement {
         </View>
         <View style={[styles.chapters, isWide && styles.wideChapters]}>
           {chaptersOf(animal).map((chapter) => (
-            <ChapterRow key={chapter.index} chapter={chapter} large={isTablet} />
+            <ChapterRow key={chapter.index} chapter={chapter} large={isTablet && height >= ROOM_FOR_LARGE_ROWS} />
           ))}
         </View>
       </ScrollingColumn>

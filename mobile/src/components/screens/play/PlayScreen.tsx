@@ -26,7 +26,7 @@ export function PlayScreen(): ReactElement {
         centred={shape.isTablet}
         clears="none"
         maxWidth={maxWidth}
-        style={isSideBySide && [styles.sideBySide, shape.isTablet && styles.level]}
+        style={isSideBySide && [styles.sideBySide, shape.isTablet && !shape.isShort && styles.level]}
       >
         <View style={[styles.part, isSideBySide && { flex: 1 - gamesShare }]}>
           <ShieldMap />

@@ -66,12 +66,13 @@ export function LevelTrail({ levelsWon, onPlay }: Pick<StopProps, 'onPlay'> & { 
   const { isTablet, isWide, isShort, width } = useScreenShape();
   const slider = useRef<ScrollView>(null);
   const isOneRow = isShort && !isTablet && width < ROOMY_FROM;
-  const size = isTablet ? 76 : TOUCH;
+  const isLarge = isTablet && !isShort;
+  const size = isLarge ? 76 : TOUCH;
   const columns = isOneRow ? SHIELD_LEVELS.length : isTablet && !isWide ? 6 : 4;
   const rows = Array.from({ length: SHIELD_LEVELS.length / columns }, (_, row) =>
     SHIELD_LEVELS.slice(row * columns, (row + 1) * columns),
   );
-  const rowHeight = size + (isTablet ? 18 : 6);
+  const rowHeight = size + (isLarge ? 18 : 6);
   const trail = rows.map((levels, row) => {
     const goesLeft = row % 2 === 1;
     const inset = (size - PATH_WIDTH) / 2;
