@@ -1,4 +1,4 @@
-// A phone with empty storage, no network, no sound and no voices.
+// A phone with empty storage, no network and no voices.
 require('./nativeModules');
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -10,12 +10,7 @@ jest.mock('@react-native-community/netinfo', () => ({
     return () => {};
   },
 }));
-jest.mock('expo-audio', () => ({
-  setAudioModeAsync: jest.fn(async () => {}),
-  createAudioPlayer: jest.fn(() => ({ seekTo: async () => {}, play() {}, pause() {} })),
-}));
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => bytes.map(() => Math.random() * 256) }));
-jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'iVBORw0KGgo=') }));
 
 // React Native's stand-in for a view cannot say where it is.
 require('react-native').View.prototype.getBoundingClientRect = () => ({ left: 0, top: 0, width: 56, height: 56 });

@@ -4,15 +4,16 @@ import { File } from 'expo-file-system';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AppState, Platform } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { i18n } from '@/i18n';
 import { entitlementService } from '@/services/entitlementService';
 import { stores } from '@/store';
-import { mail, notifications } from './nativeModules';
+import { mail, notifications, viewShot } from './nativeModules';
 
 jest.requireMock('react-native-reanimated').useFrameCallback = () => ({ setActive() {} });
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 
 const TIGER = '3485806';
+const PNG = 'iVBORw0KGgo=';
 const appStateListeners = new Set();
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const { scheduled } = notifications;
@@ -55,8 +56,8 @@ beforeEach(async () => {
 test('8. Postcard', async () => {
   await launchAt(`/grown-ups/postcard/${TIGER}`);
   fireEvent.changeText(await screen.findByTestId('postcard-message'), '<i>Hello</i> & love 🐯');
+  viewShot.draw(screen.getByTestId('postcard-card'), PNG);
   await press('postcard-send');
-  expect(captureRef.mock.calls[0][0].props.testID).toBe('postcard-card');
   expect(mail.composeAsync).toHaveBeenCalledWith({
     subject: expect.stringMatching(/^A space postcard: \w+ the Tiger$/),
     body: '<i>Hello</i> & love 🐯',
@@ -67,7 +68,7 @@ test('8. Postcard', async () => {
   expect(JSON.stringify(AsyncStorage.setItem.mock.calls)).not.toContain('Hello');
 
   const picture = new File(mail.composeAsync.mock.calls[0][0].attachments[0]);
-  expect(await picture.base64()).toBe(await captureRef());
+  expect(await picture.base64()).toBe(PNG);
   await press('back');
   expect(picture.exists).toBe(false);
 });
@@ -80,6 +81,16 @@ test('with no mail account, the postcard says so and keeps the draft', async () 
   expect(screen.getByTestId('postcard-note')).toHaveTextContent(/no mail account/);
   expect(mail.composeAsync).not.toHaveBeenCalled();
   expect(screen.getByTestId('postcard-message')).toHaveDisplayValue('Keep me');
+});
+
+test('a postcard whose picture cannot be taken opens no mail, and can be tried again', async () => {
+  await launchAt(`/grown-ups/postcard/${TIGER}`);
+  await press('postcard-send');
+  expect(screen.getByTestId('postcard-note')).toHaveTextContent(i18n.t('grownUps.postcard.failed'));
+  expect(mail.composeAsync).not.toHaveBeenCalled();
+  viewShot.draw(screen.getByTestId('postcard-card'), PNG);
+  await press('postcard-send');
+  expect(mail.composeAsync).toHaveBeenCalledTimes(1);
 });
 
 test('12. Reminders denied', async () => {
@@ -154,6 +165,7 @@ test('a phone leaves a message as it is being typed, and sends none over the lim
   expect(screen.getByTestId('postcard-too-long')).toHaveTextContent(/80 characters/);
   expect(screen.getByTestId('postcard-send')).toBeDisabled();
   fireEvent.changeText(screen.getByTestId('postcard-message'), `${full}宇宙`);
+  viewShot.draw(screen.getByTestId('postcard-card'), PNG);
   await press('postcard-send');
   expect(mail.composeAsync.mock.calls[0][0].body).toBe(`${full}宇宙`);
 });

@@ -1,4 +1,74 @@
-// The native halves of Expo's libraries, written from their Swift and Kotlin. The libraries' own JavaScript runs on them.
+// The native halves of libraries, written from their iOS and Android source. The libraries' own JavaScript runs on them.
+import { NativeModules, Platform } from 'react-native';
+
+/** A sound is over as soon as it starts. */
+function createAudio() {
+  const isAndroid = Platform.OS === 'android';
+  const phone = { isSilenced: false, isInCall: false, heard: 0, sessionsEnded: 0, hasStoppedMusic: false };
+  let mode = { playsInSilentMode: isAndroid };
+  const isMuted = () => phone.isSilenced && !mode.playsInSilentMode;
+
+  class AudioPlayer {
+    isAtStart = true;
+    isPaused = true;
+
+    constructor(source, _updateInterval, keepsSession) {
+      if (!source.uri) throw new Error('A source needs a uri');
+      this.keepsSession = isAndroid || keepsSession;
+    }
+    play() {
+      // Android looks at the ringer only here. iOS mutes the session.
+      if (isAndroid && isMuted()) return;
+      if (!isAndroid && phone.isInCall) throw new Error('Session activation failed');
+      phone.hasStoppedMusic ||= mode.interruptionMode !== 'mixWithOthers';
+      this.isPaused = false;
+      this.playToEnd();
+    }
+    pause() {
+      this.isPaused = true;
+      if (!this.keepsSession) phone.sessionsEnded++;
+    }
+    async seekTo(seconds) {
+      this.isAtStart = seconds === 0;
+      this.playToEnd();
+    }
+    playToEnd() {
+      if (this.isPaused || !this.isAtStart) return;
+      this.isAtStart = false;
+      if (isAndroid || !isMuted()) phone.heard++;
+      // Android's player is not paused by reaching the end.
+      if (!isAndroid) this.pause();
+    }
+  }
+
+  return {
+    AudioPlayer,
+    AudioRecorder: class {
+      prepareToRecordAsync() {}
+    },
+    setAudioModeAsync: async (given) => void (mode = given),
+
+    phone,
+  };
+}
+
+function createViewShot() {
+  const pictures = new Map();
+  return {
+    async captureRef(tag, { format, result }) {
+      if (!pictures.has(tag)) throw new Error(`No view found with reactTag: ${tag}`);
+      const picture = pictures.get(tag);
+      const results = { base64: picture, 'data-uri': `data:image/${format};base64,${picture}` };
+      return results[result] ?? `/tmp/ReactNative/capture.${format}`;
+    },
+
+    /** The test renderer makes no native views, so this gives a rendered `View` one, which looks like `base64`. */
+    draw({ parent: { instance } }, base64) {
+      instance._nativeTag = pictures.size + 1;
+      pictures.set(instance._nativeTag, base64);
+    },
+  };
+}
 
 function createSpeech() {
   const queue = [];
@@ -55,6 +125,8 @@ function createKeepAwake() {
   };
 }
 
+export const audio = createAudio();
+export const viewShot = createViewShot();
 export const speech = createSpeech();
 export const notifications = createNotifications();
 export const keepAwake = createKeepAwake();
@@ -68,6 +140,7 @@ export const picker = { getDocumentAsync: jest.fn(async () => ({ canceled: true,
 Object.assign(globalThis.expo.modules, {
   // The preset poses as Expo Go, where libraries behave differently.
   ExpoGo: false,
+  ExpoAudio: audio,
   ExpoSpeech: speech,
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: notifications,
@@ -78,3 +151,4 @@ Object.assign(globalThis.expo.modules, {
   ExpoSharing: sharing,
   ExpoDocumentPicker: picker,
 });
+Object.assign(NativeModules.RNViewShot, viewShot);
