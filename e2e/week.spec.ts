@@ -55,4 +55,6 @@ test('a device three days out gets the live sky, and the grown-up is told', asyn
   await tap(page, 'gear');
   await answerGate(page);
   await expect(page.getByTestId('clock-note')).toContainText('date looks wrong');
+  await tap(page, 'back', 'row-100', 'say-hello');
+  await expect(page.getByTestId('visitor-distance')).toHaveText(/^[\d.]+ Moons away/);
 });

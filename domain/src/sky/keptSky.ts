@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { addDays, daysBetween, IsoDateSchema, IsoTimeSchema, type IsoDate, type Moment } from '../common/dates';
+import { addDays, DAY_MS, daysBetween, IsoDateSchema, IsoTimeSchema, type IsoDate, type Moment } from '../common/dates';
 import { ComingDaySchema, isFresh, SkySchema, type ComingDay, type Sky } from './sky';
 import { animalsAmong } from '../visitors/animals';
 
@@ -37,6 +37,17 @@ export function isClockWrong(kept: KeptSky | null, today: IsoDate): boolean {
 /** The date on which a day of `keptDays` really falls, and so the one that its Sun and Moon belong to. */
 export function trueDateOf(kept: KeptSky | null, date: IsoDate): IsoDate {
   return addDays(date, -daysClockIsOut(kept));
+}
+
+/**
+ * `now`, less the days by which the device's clock is out. Until the next answer, a clock counts as put right if it has
+ * gone back, or was slow and has reached the backend's date.
+ */
+export function trueMoment(kept: KeptSky | null, now: Moment): Moment {
+  if (!kept?.wrongClock) return now;
+  const daysOut = daysClockIsOut(kept);
+  if (now.date < kept.wrongClock.date || (daysOut < 0 && now.date >= kept.day.date)) return now;
+  return { at: new Date(Date.parse(now.at) - daysOut * DAY_MS).toISOString(), date: trueDateOf(kept, now.date) };
 }
 
 /** Every kept day, oldest first. Under a wrong clock they move to the device's calendar, so "tomorrow" stays true. */

@@ -4,12 +4,12 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { anyAnimal, forAll, sample } from '../../test/arbitraries';
 import { addDays } from '../common/dates';
-import { isClockWrong, keepAnswer, keptDays, KeptSkySchema, trueDateOf } from './keptSky';
+import { isClockWrong, keepAnswer, keptDays, KeptSkySchema, trueDateOf, trueMoment } from './keptSky';
 import { SAMPLE_VISITORS } from './sampleSky';
 import { skyToShow } from './shownSky';
 
 const date = (day) => addDays('2027-01-10', day);
-const moment = (day) => ({ date: date(day), at: `${date(day)}T10:00:00Z` });
+const moment = (day) => ({ date: date(day), at: `${date(day)}T10:00:00.000Z` });
 
 /** One animal a day, or null for an empty day. */
 function answer(firstDay, animals) {
@@ -77,6 +77,17 @@ test('a day that was moved to a wrong clock’s calendar still knows its true da
     assert.deepEqual([isClockWrong(kept, date(daysOut)), isClockWrong(kept, date(0))], [daysOut !== 0, false]);
   }
   assert.equal(trueDateOf(null, date(0)), date(0));
+});
+
+test('a wrong clock gives the true time, on later days too, and is believed once it is put right', () => {
+  for (const daysOut of [0, -3, 3, -9000]) {
+    const kept = keepAnswer(null, answer(0, ['fox']), moment(daysOut));
+    for (const day of [0, 1, 2]) {
+      assert.deepEqual(trueMoment(kept, moment(daysOut + day)), moment(day));
+      assert.deepEqual(trueMoment(kept, moment(day)), moment(day));
+    }
+  }
+  assert.deepEqual(trueMoment(null, moment(5)), moment(5));
 });
 
 test('a new answer replaces its own days, and keeps later and recent ones', () => {
