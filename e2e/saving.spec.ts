@@ -199,7 +199,11 @@ test('two tabs share one story a day, and an old tab stops at a newer version’
   await expect(page.getByTestId('save-trouble')).toContainText('update the app');
 });
 
-test('two tabs catching at the same instant both keep their catch', async ({ page, context, stack }) => {
+test('two tabs catching at the same instant both keep their catch, and one gets the story', async ({
+  page,
+  context,
+  stack,
+}) => {
   await openRadar(page, stack);
   const other = await context.newPage();
   await other.goto(`${stack.url}/radar`);
@@ -213,5 +217,7 @@ test('two tabs catching at the same instant both keep their catch', async ({ pag
   await other.close();
   await page.goto(`${stack.url}/journal`);
   await expect(page.getByTestId(/^entry-/)).toHaveCount(2);
-  expect(Object.keys((await saved(page, 'progress')).heroCaughtAt).sort()).toEqual(['fox', 'tiger']);
+  const { heroCaughtAt, quotas } = await saved(page, 'progress');
+  expect(Object.keys(heroCaughtAt).sort()).toEqual(['fox', 'tiger']);
+  expect(Object.values(quotas).flatMap(({ storyHeroes }) => storyHeroes)).toHaveLength(1);
 });

@@ -4,3 +4,5 @@ export function watchOtherWindows(_onWrite: (key: string) => void): () => void {
 }
 
 export function tellOtherWindows(_key: string): void {}
+
+export async function waitForTurn(): Promise<void> {}

@@ -1,3 +1,8 @@
+/** Long enough for a write to localStorage to reach the other tabs, which a lock alone does not wait for. */
+const TURN_MS = 250;
+/** A tab that is put to sleep during its turn never ends it. */
+const LONGEST_WAIT_MS = 2000;
+
 let channel: BroadcastChannel | undefined;
 
 /** Reports each key that another tab of the app writes. */
@@ -13,4 +18,17 @@ export function watchOtherWindows(onWrite: (key: string) => void): () => void {
 /** For a write to IndexedDB. The browser reports those to localStorage by itself. */
 export function tellOtherWindows(key: string): void {
   channel?.postMessage(key);
+}
+
+/** Resolves at once, unless another tab has only just begun its turn. A page on plain http has no locks. */
+export async function waitForTurn(): Promise<void> {
+  if (!navigator.locks) return;
+  await new Promise<void>((begin) => {
+    setTimeout(begin, LONGEST_WAIT_MS);
+    const takeTurn = (): Promise<void> => {
+      begin();
+      return new Promise((end) => setTimeout(end, TURN_MS));
+    };
+    navigator.locks.request('space-visitors', takeTurn).catch(() => begin());
+  });
 }

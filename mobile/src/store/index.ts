@@ -6,6 +6,7 @@ import * as chapters from '@/services/chapters';
 import { clock } from '@/services/clock';
 import { entitlementService } from '@/services/entitlementService';
 import { newId } from '@/services/ids';
+import { waitForTurn } from '@/services/otherWindows';
 import { storage } from '@/services/storage';
 import { createStores } from './createStores';
 import type { Explorer } from './explorer/explorer';
@@ -14,6 +15,7 @@ import type { Store } from './save/record';
 /** The app's own stores, on the real device. The family's actions are called on this. */
 export const stores = createStores({
   storage,
+  waitForTurn,
   clock,
   fetchText,
   newId,

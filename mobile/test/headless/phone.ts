@@ -74,6 +74,7 @@ export class Phone {
         update: whileRunning((key, change) => this.#write(key, change(this.#read(key)))),
         remove: whileRunning((key) => this.#remove(key)),
       },
+      waitForTurn: async () => {},
       clock: { now: () => momentOf(new Date(this.time)), uptime: () => this.#uptime, after },
       fetchText: (path, limits) => fetchTextWith({ fetch, after }, path, limits),
       newId: randomUUID,

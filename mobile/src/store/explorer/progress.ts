@@ -43,7 +43,7 @@ export interface ProgressStore {
 
 export function createProgress(
   progress: SavedRecord<Progress>,
-  { clock, newId }: Device,
+  { clock, newId, waitForTurn }: Device,
   isPlusNow: () => boolean,
   journal: JournalStore,
 ): ProgressStore {
@@ -82,6 +82,9 @@ export function createProgress(
       if (isCatching) return false;
       isCatching = true;
       if (progress.get().needsRecount) await recountJournal();
+      // Another tab may be taking today's story at this instant.
+      await waitForTurn();
+      await progress.reread();
       let made: { result: CatchResult; entryId: string } | undefined;
       try {
         await apply((before, stamp, plus) => {
