@@ -17,7 +17,6 @@ import {
   shadow,
   sparkle,
   speechBubble,
-  sphere,
   stroke,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
@@ -26,10 +25,10 @@ import { farSun, starscape } from '../scenery/outerSpace';
 import { iceMountain, plain, plainFromAbove, pluto } from '../scenery/pluto';
 import { ball, popping } from '../scenery/props';
 
+// No Charon in this sky: the heart is on the side of Pluto that always faces away from it.
 const landing = picture(
   plain(330, 41),
   farSun(150, 130, 16),
-  sphere({ x: 470, y: 160, r: 40, colour: '#A9A2B8', outline: false, phase: 0.7 }),
   iceMountain({ x: 40, y: 440, scale: 1.1, outline: true }),
   shadow(305, 490, 270),
   oona(
