@@ -217,7 +217,7 @@ const theDumpling = picture(
     { idle: 'float', opens: { motion: 'glide', x: -70, ms: 2400, sound: 'hum' }, tap: 'swell', pivot: 'middle' },
   ),
   rumi(
-    { x: 140, y: 275, size: 165, pose: 'float', mood: 'wonder', pointAt: [375, 200] },
+    { x: 135, y: 255, size: 165, pose: 'float', mood: 'wonder', pointAt: [375, 200] },
     {
       idle: 'float',
       opens: { motion: 'glide', x: -150, ms: 2400, sound: null },
@@ -226,7 +226,7 @@ const theDumpling = picture(
     },
   ),
   dilly(
-    { x: 135, y: 415, scale: 0.54, rotate: 10, wings: 'up', legs: 'float', mood: 'surprised', lookAt: [380, 320] },
+    { x: 195, y: 420, scale: 0.54, rotate: 10, wings: 'up', legs: 'float', mood: 'surprised', lookAt: [380, 320] },
     { idle: 'float', opens: { motion: 'glide', x: -150, ms: 2400, sound: null }, tap: 'spin', pivot: 'middle' },
   ),
 );

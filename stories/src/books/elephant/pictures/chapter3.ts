@@ -14,7 +14,6 @@ import {
   rays,
   shadow,
   sky,
-  soundWaves,
   speechBubble,
   stars,
   flat,
@@ -64,8 +63,8 @@ export const pictures: ChapterPictures = {
         'close-up',
         [
           speechBubble({ x: 275, y: 175, width: 330, height: 205, towards: [272, 345], colour: '#1B6E78' }),
-          musicNotes({ x: 425, y: 200, scale: 0.6 }),
-          bag({ x: 362, y: 228, scale: 0.65, rotate: 8 }),
+          musicNotes({ x: 322, y: 132, scale: 0.5 }),
+          bag({ x: 355, y: 240, scale: 0.65, rotate: 8 }),
           character(
             'ela',
             (options: HeroHeadOptions) => heroHead('elephant', options),
@@ -139,7 +138,7 @@ export const pictures: ChapterPictures = {
       character(
         'ela',
         ela,
-        { x: 175, y: 395, size: 270, pose: 'float', mood: 'surprised', reachFor: [340, 460], lookAt: [400, 260] },
+        { x: 180, y: 368, size: 255, pose: 'float', mood: 'surprised', reachFor: [340, 460], lookAt: [400, 260] },
         {
           idle: 'float',
           opens: reactsAt(1600),
@@ -226,30 +225,25 @@ export const pictures: ChapterPictures = {
       ),
     ),
     picture(
-      cabinOfFinds('#D9D0F7', {
-        x: 440,
-        y: 165,
-        r: 70,
-        view: oddAsteroid('peanut', { x: 440, y: 165, scale: 0.62, rotate: 62 }),
-      }),
-      radio({ x: 135, y: 520, scale: 0.8, rotate: -6 }),
-      soundWaves({ x: 180, y: 490, gap: 10, count: 2, colour: COLOURS.violet }),
-      questionMark({ x: 110, y: 405, scale: 0.8, colour: COLOURS.violet }),
+      emptySpace('plum', 7),
+      oddAsteroid('peanut', { x: 460, y: 170, scale: 0.95, rotate: 62 }),
+      tether('M-10 480Q150 470 245 290'),
+      questionMark({ x: 365, y: 105, scale: 0.7, rotate: 12 }),
       actor(
         'peanut',
         [
           place(
-            flat.path('M-4-36C20-62 96-56 96 0S24 62-4 38C-30 60-94 54-94 0S-28-58-4-36Z', '#F5D9B4', {
-              stroke: COLOURS.wood,
+            flat.path('M-4-36C20-62 96-56 96 0S24 62-4 38C-30 60-94 54-94 0S-28-58-4-36Z', 'none', {
+              stroke: '#F5D9B4',
               width: 2.5,
               dash: '4 6',
             }),
-            { x: 245, y: 275, scale: 1.95, rotate: 232 },
+            { x: 260, y: 278, scale: 2.1, rotate: 256 },
           ),
           character(
             'ela',
-            ela,
-            { x: 228, y: 248, size: 290, pose: 'curl', mood: 'straining', tilt: -28 },
+            spaceEla,
+            { x: 232, y: 262, size: 270, pose: 'curl', mood: 'straining', tilt: -28, wearing: { helmet: AERIAL } },
             { tap: 'hold', tapped: { mood: 'embarrassed' } },
           ),
         ],
@@ -257,17 +251,17 @@ export const pictures: ChapterPictures = {
       ),
       character(
         'pinch',
-        pinch,
+        spacePinch,
         {
-          x: 460,
+          x: 470,
           y: 490,
-          scale: 0.85,
+          scale: 0.8,
           mood: 'talking',
           claws: ['up', 'down'],
           lookAt: [240, 280],
           holding: crayon({ y: -30, rotate: -15, scale: 1.2 }, COLOURS.coral),
         },
-        { opens: { motion: 'glide', x: 200, after: 1500, ms: 1000 }, tap: AHEM, tapped: { mood: 'smug' } },
+        { opens: { motion: 'glide', x: 230, after: 1500, ms: 1000 }, tap: AHEM, tapped: { mood: 'smug' } },
       ),
     ),
     picture(

@@ -233,7 +233,7 @@ export const pictures: ChapterPictures = {
           character(
             'pinch',
             spacePinch,
-            { x: 345, y: 452, scale: 0.8, rotate: 8, mood: 'shy', claws: ['up', 'up'], lookAt: [220, 260] },
+            { x: 372, y: 440, scale: 0.8, rotate: 8, mood: 'shy', claws: ['up', 'up'], lookAt: [220, 260] },
             { tap: 'hold', tapped: { mood: 'laughing' } },
           ),
           character(
@@ -247,8 +247,8 @@ export const pictures: ChapterPictures = {
               mood: 'calm',
               tilt: 6,
               reachFor: [
-                [335, 340],
-                [315, 475],
+                [318, 425],
+                [305, 470],
               ],
               lookAt: [340, 400],
             },
@@ -257,7 +257,7 @@ export const pictures: ChapterPictures = {
         ],
         { idle: 'float' },
       ),
-      hearts({ x: 460, y: 380, scale: 0.8 }),
+      hearts({ x: 478, y: 360, scale: 0.8 }),
     ),
   ],
 };

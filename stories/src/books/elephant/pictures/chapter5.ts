@@ -203,8 +203,8 @@ export const pictures: ChapterPictures = {
     ),
     picture(
       craterFloor(340),
-      elaRocket({ x: 470, y: 262, scale: 0.6 }),
-      bag({ x: 495, y: 405, scale: 0.42 }, [
+      elaRocket({ x: 450, y: 262, scale: 0.6 }),
+      bag({ x: 515, y: 440, scale: 0.42 }, [
         flat.circle(0, -20, 62, COLOURS.ice, { opacity: 0.35 }),
         peepingEyes({ y: 6, scale: 1.3 }),
       ]),

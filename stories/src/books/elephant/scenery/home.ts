@@ -30,7 +30,7 @@ export function bedroom(): string {
 }
 
 export function shelfOfFinds(): string {
-  return finds(times(6, (i) => [125 + i * 70, 84])) + tube('M80 118H520', COLOURS.wood, 10, 4);
+  return finds(times(6, (i) => [125 + i * 70, 90])) + tube('M80 118H520', COLOURS.wood, 10, 4);
 }
 
 /** On a plate that rests on x,y. */

@@ -73,12 +73,12 @@ const potatoRises = picture(
     ),
   }),
   bolt(
-    { x: 448, y: 535, scale: 0.98, view: 'side', mood: 'curious', lookAt: [800, 240] },
+    { x: 470, y: 535, scale: 0.98, view: 'side', mood: 'curious', lookAt: [800, 240] },
     { tap: 'squash', tapped: { mood: 'wonder' } },
   ),
   juno(
     {
-      x: 300,
+      x: 268,
       y: 545,
       size: 250,
       pose: 'point',
@@ -95,7 +95,7 @@ const potatoRises = picture(
     },
   ),
   imagined(
-    { x: 400, y: 155, width: 140, height: 115, towards: [356, 250], content: dragonEgg({ scale: 0.9, rotate: 12 }) },
+    { x: 400, y: 155, width: 140, height: 115, towards: [330, 255], content: dragonEgg({ scale: 0.9, rotate: 12 }) },
     2300,
   ),
 );

@@ -188,7 +188,7 @@ const sitting = picture(
     },
   ),
   bolt(
-    { x: 405, y: 575, scale: 0.85, mood: 'calm', nod: -6 },
+    { x: 425, y: 590, scale: 0.75, mood: 'calm', nod: -6 },
     { tap: { motion: 'hold' }, tapped: { mood: 'happy', lookAt: [190, 340] } },
   ),
 );

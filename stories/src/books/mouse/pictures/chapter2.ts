@@ -103,8 +103,8 @@ const boing = picture(
 );
 
 const hopThatFailed = [
-  flowerpot({ x: 26, y: 44, scale: 0.7 }),
-  dottedTrail('M-70 44Q-56-4-30 18L-40 44', COLOURS.coral, 5),
+  flowerpot({ x: 20, y: 32, scale: 0.54 }),
+  dottedTrail('M-66 30Q-52-14-22 6L-32 30', COLOURS.coral, 5),
 ];
 
 const tooHigh = picture(

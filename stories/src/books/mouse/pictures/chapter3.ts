@@ -122,7 +122,7 @@ const slide = picture(
     { opens: { motion: 'glide', x: -205, y: -296, scale: 0.45, after: 1200, ms: 1500 }, pivot: [305, 500] },
   ),
   moonPip(
-    { x: 104, y: 214, scale: 0.9, aloft: true, tilt: 30, pose: 'landOnBottom', mood: 'laughing', lookAt: [340, 280] },
+    { x: 104, y: 214, scale: 0.72, aloft: true, tilt: 30, pose: 'landOnBottom', mood: 'laughing', lookAt: [340, 280] },
     {
       opens: { motion: 'glide', x: -60, y: -32, turn: -30, after: 2600, ms: 900, sound: 'giggle' },
       before: { mood: 'surprised' },

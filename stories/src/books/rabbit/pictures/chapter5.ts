@@ -240,21 +240,21 @@ const patience = picture(
 const bestFriend = picture(
   sky(['#141040', '#4A3C9E', '#F2A2B0', '#FFE3A8']),
   stars({ height: 260 }),
-  moon({ x: 120, y: 160, r: 46 }),
+  moon({ x: 110, y: 275, r: 36 }),
   times(4, (i) => cloud({ x: i * 200, y: 420 + (i % 2) * 40, scale: 1.3, colour: '#FFD0D0' })),
   actor(
     'landing',
     [
-      stroke('M170 84L236 330M430 84L364 330M258 84L280 200M342 84L320 200', COLOURS.paper, 4),
+      stroke('M132 178L246 380M468 178L354 380M244 178L285 290M356 178L315 290', COLOURS.paper, 4),
       place(
         [
           ink.path('M-120 30C-110-90 110-90 120 30Q80 4 40 30Q0 4-40 30Q-80 4-120 30Z', COLOURS.coral),
           ink.path('M-40 30Q-40-40 0-60Q40-40 40 30Q0 4-40 30Z', COLOURS.paper),
         ],
-        { x: 300, y: 62, scale: 1.1 },
+        { x: 300, y: 136, scale: 1.4 },
       ),
       liveCarrot(
-        { x: 300, y: 410, scale: 1.36, kiko: 'shy', mo: 'fond', lookAt: [-60, 10] },
+        { x: 300, y: 440, scale: 1.02, kiko: 'shy', mo: 'fond', lookAt: [-60, 10] },
         {
           idle: undefined,
           opens: { motion: 'hold', ms: 3000, sound: null },
@@ -266,7 +266,7 @@ const bestFriend = picture(
     ],
     { idle: 'sway', opens: { motion: 'glide', y: -130, ms: 3000, sound: 'hum' }, pivot: [300, 200] },
   ),
-  actor('hearts', hearts({ x: 456, y: 400, scale: 1.2 }), {
+  actor('hearts', hearts({ x: 440, y: 420, scale: 1.2 }), {
     idle: 'float',
     opens: { motion: 'appear', after: 3000, sound: 'twinkle' },
     tap: 'swell',

@@ -140,8 +140,8 @@ const bothAboard = ({ mood }: { mood: 'determined' | 'laughing' }): Fragment => 
 const offTheyZoom = picture(
   space('off'),
   earth({ x: 110, y: 180, r: 30 }),
-  glow(470, 160, 150, COLOURS.orange, 0.4),
-  actor('jupiter', jupiter({ x: 470, y: 160, r: 74, spot: false, rotate: -12 }), { tap: 'swell', pivot: 'middle' }),
+  glow(440, 125, 130, COLOURS.orange, 0.4),
+  actor('jupiter', jupiter({ x: 440, y: 125, r: 56, spot: false, rotate: -12 }), { tap: 'swell', pivot: 'middle' }),
   speedLines({ x: 440, y: 510, rotate: -18 }),
   character(
     'rocket',

@@ -184,6 +184,7 @@ const blownAbout: TaviOptions = {
     [340, 520],
   ],
   lookAt: [600, 360],
+  wearing: HARNESS,
 };
 const twoWinds = picture(
   cloudBank(-30, TAN, 90),
@@ -200,7 +201,7 @@ const twoWinds = picture(
     opens: { motion: 'glide', x: -320, after: 1000, ms: 1400 },
     tap: { motion: 'lunge', x: 70 },
   }),
-  character('tavi', (options: TaviOptions) => [rope('M200-60L320 410'), drawTavi(options)], blownAbout, {
+  character('tavi', (options: TaviOptions) => [rope('M200-60L308 420'), drawTavi(options)], blownAbout, {
     idle: 'sway',
     opens: { motion: 'lunge', turn: 26, ms: 2800, sound: null },
     before: { mood: 'scared' },

@@ -120,11 +120,11 @@ const pictureMe = picture(
   glow(175, 330, 240, COLOURS.gold, 0.5),
   moonTop(480),
   woolly(
-    { x: 450, y: 460, scale: 0.98, pose: 'lie', mood: 'sleepy' },
+    { x: 458, y: 452, scale: 1.12, pose: 'lie', mood: 'sleepy' },
     { tap: { motion: 'squash', sound: 'hum' }, tapped: { mood: 'asleep' } },
   ),
   polka(
-    { x: 510, y: 400, scale: 0.52, rotate: -12, mood: 'worried', bubble: true, lookAt: [400, 420] },
+    { x: 505, y: 388, scale: 0.52, rotate: -12, mood: 'worried', bubble: true, lookAt: [400, 420] },
     {
       opens: { motion: 'bounce', x: 30, sound: 'bump' },
       tap: { motion: 'hop', sound: 'bump' },

@@ -91,7 +91,7 @@ const scribbles = picture(
 );
 
 const lookingEverywhere = picture(
-  onEuropa(260, 330, 140, 50),
+  onEuropa(260, 400, 125, 88),
   iceBump({ x: 560, y: 290, scale: 0.8 }),
   shadow(450, 440, 170),
   woolly(

@@ -348,7 +348,7 @@ const listening = picture(
       x: 235,
       y: 415,
       size: 235,
-      helmet: false,
+      pingsAfter: 2200,
       pose: 'sit',
       mood: 'happy',
       lookAt: [450, 250],
