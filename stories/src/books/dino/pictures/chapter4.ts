@@ -9,7 +9,6 @@ import {
   ground,
   hearts,
   ink,
-  join,
   picture,
   shadow,
   sky,
@@ -22,19 +21,14 @@ import {
   times,
   tube,
 } from '../../../kit';
-import type { FaceMood, Point } from '../../../kit';
+import type { Point } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { dilly, dillyHead, FEATHERS } from '../cast/dilly';
 import { drawRumi, rumi, rumiPoints, swish, SWISH, WAG, type RumiOptions } from '../cast/rumi';
+import { bather, NEST, SPLASHES, WATER } from '../scenery/bath';
 import { houseboat, lilyRug, pondPicture, washingLine } from '../scenery/houseboat';
 import { pebble, pebbles, titan, TITAN_HAZE, TITAN_RAIN, titanShore } from '../scenery/moons';
 import { POND, ship, snowflake, thermometer, tub } from '../scenery/props';
-
-const WATER = ink.path(
-  'M-112 0q4-30 26-14q14-20 32-2q18-14 34 0q20-14 40 0q16-14 34 0q18-18 32 2q22-16 26 14Z',
-  '#7FD0FA',
-  { width: 4 },
-);
 
 const SWIM_RING = [
   tube('M-40 50Q0 72 40 50', COLOURS.gold, 17, 3.5),
@@ -44,25 +38,6 @@ const NIGHTCAP = [
   ink.path('M-74-44Q-74-76-96-78Q-62-92-50-52Z', COLOURS.blue, { width: 3 }),
   tube('M-74-43L-50-51', COLOURS.white, 6, 2.5),
   ink.circle(-97, -76, 6, COLOURS.white, { width: 2.5 }),
-];
-
-/** Drawn from the tub's rim. */
-function bather(mood: FaceMood): string {
-  return join(
-    tube('M-24-4L-58-40M24-4L62-36', FEATHERS, 16, 4),
-    ink.ellipse(0, 4, 36, 36, FEATHERS),
-    dillyHead({ y: -56, mood, indoors: true, lookAt: [200, -110] }),
-  );
-}
-
-const SPLASHES = [-1, 1].map((side) => [
-  droplet({ x: side * 100, y: -58, rotate: side * -140, scale: 0.6 }),
-  droplet({ x: side * 80, y: -104, rotate: side * -160, scale: 0.5 }),
-]);
-
-const NEST = [
-  ink.path('M378 500Q445 522 512 500Q510 552 445 552T378 500Z', '#D9A25C', { width: 4 }),
-  stroke('M394 520q30 14 60 10M440 541q32 0 52-18M466 520l26-6', COLOURS.wood, 4),
 ];
 
 const homesick = picture(

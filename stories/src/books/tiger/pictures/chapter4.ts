@@ -3,10 +3,8 @@ import {
   character,
   COLOURS,
   cycle,
-  flat,
   glow,
   ink,
-  join,
   jupiter,
   nebula,
   picture,
@@ -21,16 +19,14 @@ import {
   thoughtBubble,
   tube,
   type Directions,
-  type Fragment,
-  type Placement,
   type Point,
 } from '../../../kit';
 import type { ChapterPictures } from '../../book';
 import { polka } from '../cast/polka';
-import { drawTavi, OUTSIDE, tavi, taviFace, type TaviOptions } from '../cast/tavi';
+import { drawTavi, OUTSIDE, tavi, type TaviOptions } from '../cast/tavi';
 import { drawWoolly, woolly, type WoollyOptions } from '../cast/woolly';
-import { card } from '../scenery/home';
 import { callisto, europa, ganymede, io, moonRing, moonTop, tomatoMoon, volcano } from '../scenery/moons';
+import { BABY_TAVI, FROM_THE_LEFT, FROM_THE_RIGHT, PICTURES_OF_ME, portrait } from '../scenery/portraits';
 import { pizza } from '../scenery/tools';
 
 function snores(x: number, y: number, after: number, scale = 1): string {
@@ -39,18 +35,6 @@ function snores(x: number, y: number, after: number, scale = 1): string {
     opens: { motion: 'dawn', after, sound: 'hum' },
   });
 }
-
-function portrait(content: Fragment, at: Placement, colour: string = COLOURS.blue): string {
-  return card([flat.rect(-100, -100, 200, 200, colour), content], at);
-}
-const FROM_THE_LEFT = taviFace(190, 'proud', { view: 'side', flip: true });
-const FROM_THE_RIGHT = taviFace(190, 'proud', { view: 'side' });
-const BABY_TAVI = [
-  ink.circle(0, 6, 90, COLOURS.white, { width: 4, stroke: COLOURS.blue, dash: '14 8' }),
-  taviFace(160, 'excited'),
-  ink.ellipse(0, 38, 26, 17, COLOURS.blue, { width: 4 }),
-  tube('M0 42a15 15 0 1 0 .1 0', COLOURS.pink, 5, 3),
-];
 
 const cover = picture(
   sky('night'),
@@ -101,10 +85,6 @@ const neverFive = picture(
   ),
 );
 
-const PICTURES_OF_ME = join(
-  portrait(false, { x: 30, y: -26, scale: 0.28, rotate: 30 }),
-  portrait(taviFace(190, 'proud'), { x: 18, y: -38, scale: 0.32, rotate: 10 }),
-);
 const volunteering: TaviOptions = {
   x: 160,
   y: 380,
