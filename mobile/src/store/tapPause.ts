@@ -1,21 +1,14 @@
 import { create } from 'zustand';
+import type { Box } from '@/constants/box';
 
 const DOUBLE_TAP_MS = 500;
 const LONG_ENOUGH_TO_SEE_MS = 800;
 /** A child who goes on tapping past this many means it. */
 const MOST_STRAY_TAPS = 12;
 
-/** In the window. */
-export interface Area {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
-
 export interface TapPause {
-  /** Where a button was just pressed. Without one, the pause covers the whole screen. */
-  button?: { id: string; area: Area | undefined };
+  /** Where in the window a button was just pressed. Without one, the pause covers the whole screen. */
+  button?: { id: string; area: Box | undefined };
   /** How many more taps may each start it afresh. */
   straysLeft?: number;
 }
@@ -51,14 +44,14 @@ export function claimTap(): boolean {
 }
 
 /** A tap that follows a button to its new place is meant. */
-function hasLeft(was: Area | undefined, is: Area | undefined): boolean {
+function hasLeft(was: Box | undefined, is: Box | undefined): boolean {
   if (!was || !is) return false;
   const [x, y] = [is.left + is.width / 2 - was.left, is.top + is.height / 2 - was.top];
   return x < 0 || y < 0 || x > was.width || y > was.height;
 }
 
 /** As `claimTap`, but pauses only the button's own place, whatever comes to lie there. Its neighbours still answer. */
-export function claimButton(id: string, area: Area | undefined): boolean {
+export function claimButton(id: string, area: Box | undefined): boolean {
   if (useTapPauses.getState().some(({ button }) => !button || (button.id === id && !hasLeft(button.area, area))))
     return false;
   start({ button: { id, area } }, DOUBLE_TAP_MS);

@@ -1,8 +1,9 @@
 import { useId, useRef, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
+import type { Box } from '@/constants/box';
 import { lightBump } from '@/services/haptics';
 import { playSound } from '@/store/sounds';
-import { claimButton, type Area } from '@/store/tapPause';
+import { claimButton } from '@/store/tapPause';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './tappableProps';
 
@@ -14,7 +15,7 @@ export interface SquashyProps extends Omit<TappableProps, 'style' | 'ref'> {
   style?: StyleProp<ViewStyle>;
 }
 
-function areaOf(view: View | null): Area | undefined {
+function areaOf(view: View | null): Box | undefined {
   if (!view) return undefined;
   const { left, top, width, height } = view.getBoundingClientRect();
   return { left, top, width, height };

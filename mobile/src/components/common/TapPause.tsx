@@ -2,8 +2,9 @@ import { usePathname, useSegments } from 'expo-router';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { Box } from '@/constants/box';
 import { useFingers } from '@/hooks/useFingers';
-import { noteStrayTap, pauseTaps, useTapPauses, type Area } from '@/store/tapPause';
+import { noteStrayTap, pauseTaps, useTapPauses } from '@/store/tapPause';
 
 /** The tabs count as one screen: their bar stays under the finger. */
 function usePauseOnEachScreen(): void {
@@ -17,7 +18,7 @@ function usePauseOnEachScreen(): void {
 }
 
 /** On Android, a view with neither a background nor a gesture lets gestures through. */
-function Cover({ area }: { area?: Area }): ReactElement {
+function Cover({ area }: { area?: Box }): ReactElement {
   const fingers = useFingers({ onPressedChange: (isPressed) => isPressed && noteStrayTap() });
   return (
     <GestureDetector gesture={fingers}>

@@ -6,26 +6,26 @@ import {
   type IdleMotion,
   type Stance,
 } from '@space-visitors/domain';
+import { round } from '@space-visitors/stories/svg';
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 
+const PLACES = 3;
 const STEPS = 36;
 const SHARES = Array.from({ length: STEPS + 1 }, (_, step) => step / STEPS);
-
-const round = (figure: number): number => Math.round(figure * 1000) / 1000;
 
 function keyframesOf(stances: [share: number, stance: Stance][], unit: number): CSSAnimationKeyframes {
   // A view whose opacity is animated is blended apart from the rest, even while it stays at 1.
   const fades = stances.some(([, { opacity }]) => opacity !== 1);
   const frames = stances.map(([share, { x, y, turn, wide, tall, opacity }]) => [
-    `${round(share * 100)}%`,
+    `${round(share * 100, PLACES)}%`,
     {
-      ...(fades && { opacity: round(opacity) }),
+      ...(fades && { opacity: round(opacity, PLACES) }),
       transform: [
-        { translateX: round(x * unit) },
-        { translateY: round(y * unit) },
-        { rotate: `${round(turn)}deg` },
-        { scaleX: round(wide) },
-        { scaleY: round(tall) },
+        { translateX: round(x * unit, PLACES) },
+        { translateY: round(y * unit, PLACES) },
+        { rotate: `${round(turn, PLACES)}deg` },
+        { scaleX: round(wide, PLACES) },
+        { scaleY: round(tall, PLACES) },
       ],
     },
   ]);

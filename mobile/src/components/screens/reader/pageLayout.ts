@@ -1,4 +1,5 @@
 import { setText, SMALLEST_PAGE, wordsOf, type PageText, type SetText } from '@space-visitors/domain';
+import type { Box } from '@/constants/box';
 
 /** The room at a sheet's foot for the arrows and dots, which stay still as pages turn. */
 export const CONTROLS_HEIGHT = 70;
@@ -32,13 +33,6 @@ export interface Room {
   isTablet: boolean;
   insets: { top: number; right: number; bottom: number; left: number };
   textScale: number;
-}
-
-export interface Box {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
 }
 
 export interface SheetLayout {

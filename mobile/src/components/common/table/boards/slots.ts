@@ -1,12 +1,9 @@
 import type { RoundOf } from '@space-visitors/domain';
+import type { Box } from '@/constants/box';
 import { BOARD } from '../tableLayout';
 
 /** A place on the board, in the units of `BOARD`. */
-export interface Slot {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
+export interface Slot extends Box {
   borderRadius: number;
 }
 

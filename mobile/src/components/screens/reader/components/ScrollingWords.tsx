@@ -2,10 +2,10 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/common/RoundButton';
+import type { Box } from '@/constants/box';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { useMoreBelow } from '@/hooks/useMoreBelow';
 import { useMotion } from '@/hooks/useMotion';
-import type { Box } from '../pageLayout';
 
 interface ScrollingWordsProps {
   box: Box;
