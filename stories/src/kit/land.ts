@@ -1,5 +1,6 @@
 import { COLOURS, darken, INK, lighten, mix } from './colours';
-import { blobPath, curveThrough, polar, randomFrom, times, type Point, type Seed } from '../svg/geometry';
+import { blobPath, curveThrough, polar, randomFrom, round, times, type Point, type Seed } from '../svg/geometry';
+import { oval } from '../svg/pen';
 import { clip, linear } from './paint';
 import { flat, ink, stroke, tube } from './shapes';
 import { scatter, type Scatter } from './skies';
@@ -49,14 +50,26 @@ export function hills({
   );
 }
 
-/** A crater in ground of the given colour. `squash` is 1 from above and about 0.35 from the side. */
-export function crater(x: number, y: number, r: number, colour: string = COLOURS.stone, squash = 0.35): string {
-  const ry = r * squash;
+/** Craters that do not touch, in ground of the given colour. However many, they are three shapes, and so three views on a phone. */
+export function cratersAt(
+  spots: readonly (readonly [x: number, y: number, r: number])[],
+  colour: string = COLOURS.stone,
+  squash = 0.35,
+): string {
+  const ovals = (right: number, down: number, wide: number, tall: number): string =>
+    spots
+      .map(([x, y, r]) => oval(x + r * right, y + r * squash * down, round(r * wide, 2), round(r * squash * tall, 2)))
+      .join('');
   return join(
-    flat.ellipse(x, y + ry * 0.08, r * 1.16, ry * 1.22, lighten(colour, 0.28)),
-    flat.ellipse(x, y, r, ry, darken(colour, 0.34)),
-    flat.ellipse(x + r * 0.06, y + ry * 0.24, r * 0.84, ry * 0.74, darken(colour, 0.16)),
+    flat.path(ovals(0, 0.08, 1.16, 1.22), lighten(colour, 0.28)),
+    flat.path(ovals(0, 0, 1, 1), darken(colour, 0.34)),
+    flat.path(ovals(0.06, 0.24, 0.84, 0.74), darken(colour, 0.16)),
   );
+}
+
+/** `squash` is 1 from above and about 0.35 from the side. */
+export function crater(x: number, y: number, r: number, colour?: string, squash?: number): string {
+  return cratersAt([[x, y, r]], colour, squash);
 }
 
 /** Craters over an area of ground, larger towards the front. */
@@ -74,7 +87,10 @@ export function craters({
   const spots = times(count, (i) =>
     scatter({ seed: `${seed}/${i}`, count: 1, x: x + (i + 0.3) * column, width: column * 0.4, y, height }),
   );
-  return join(spots.flat().map(([cx, cy]) => crater(cx, cy, Math.round(13 + ((cy - y) / height) * 25), colour)));
+  return cratersAt(
+    spots.flat().map(([cx, cy]) => [cx, cy, Math.round(13 + ((cy - y) / height) * 25)]),
+    colour,
+  );
 }
 
 /** The soft dark patch under something that stands on the ground. */

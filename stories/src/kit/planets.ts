@@ -1,6 +1,6 @@
 import { COLOURS, darken, INK, lighten } from './colours';
 import { polar, times } from '../svg/geometry';
-import { crater } from './land';
+import { cratersAt } from './land';
 import { fade, glow, radial } from './paint';
 import { dots, flat, ink, stroke } from './shapes';
 import { sparkle } from './skies';
@@ -75,11 +75,17 @@ export function moon(globe: Globe = {}): string {
     'M-66-46Q-48-74-20-66Q-4-58 10-62Q34-66 38-44Q60-38 56-16Q44-4 32-16Q22-34 4-36Q-14-26-32-32Q-48-22-44-4Q-42 18-62 12Q-86-12-66-46Z';
   const surface = [
     flat.path(seas, '#DAD4DB'),
-    crater(-14, 64, 15, colour, 1),
-    crater(52, 42, 12, colour, 1),
-    crater(-58, 44, 8, colour, 1),
-    crater(76, -6, 7, colour, 1),
-    crater(-2, -80, 7, colour, 1),
+    cratersAt(
+      [
+        [-14, 64, 15],
+        [52, 42, 12],
+        [-58, 44, 8],
+        [76, -6, 7],
+        [-2, -80, 7],
+      ],
+      colour,
+      1,
+    ),
     dots(
       [
         [20, 30],
@@ -103,9 +109,15 @@ export function mars(globe: Globe = {}): string {
     ),
     flat.path('M-40-58Q-6-72 34-56Q50-42 26-40Q-4-48-28-40Q-50-44-40-58Z', '#F8A56E'),
     stroke('M-58 0q18-2 30 6t30 0', '#A94433', 4),
-    crater(-58, -30, 11, colour, 1),
-    crater(68, -34, 8, colour, 1),
-    crater(20, 78, 8, colour, 1),
+    cratersAt(
+      [
+        [-58, -30, 11],
+        [68, -34, 8],
+        [20, 78, 8],
+      ],
+      colour,
+      1,
+    ),
     flat.path('M-46-100Q-40-78-20-82Q0-72 18-82Q40-78 46-100Z', '#FFF4EA'),
   ];
   return sphere({ ...globe, colour, surface });
@@ -236,7 +248,14 @@ export function comet({
       `M0 ${-r}Q${reach / 2} ${-spread} ${reach} ${bend - spread}V${bend + spread}Q${reach / 2} ${spread} 0 ${r}Z`,
       fill,
     );
-  const surface = [crater(-48, 58, 15, colour, 1), crater(58, -48, 18, colour, 1)];
+  const surface = cratersAt(
+    [
+      [-48, 58, 15],
+      [58, -48, 18],
+    ],
+    colour,
+    1,
+  );
   const body = [
     tail(length * 0.85, r * 1.7, r * 1.6, fade('#FFE9AE', 0.5, 0)),
     tail(length, r * 1.6, 0, fade(darken(colour, 0.05), 0.7, 0)),

@@ -68,11 +68,11 @@ export function curveThrough(points: readonly Point[], closed = false): string {
   return `M${spell(at(0))}${spans.map((span) => `C${span.map(spell).join(' ')}`).join('')}${closed ? 'Z' : ''}`;
 }
 
-/** Path data for a seeded lump about 0,0. `lumpiness` runs from 0 (round) to about 0.4. */
-export function blobPath(r: number, seed: Seed, lumpiness = 0.18): string {
+/** Path data for a seeded lump about its centre, 0,0 unless given. `lumpiness` runs from 0 (round) to about 0.4. */
+export function blobPath(r: number, seed: Seed, lumpiness = 0.18, centre?: Point): string {
   const between = randomFrom(seed);
   return curveThrough(
-    times(9, (i) => polar(i * 40 + between(-9, 9), r * between(1 - lumpiness, 1 + lumpiness / 2))),
+    times(9, (i) => polar(i * 40 + between(-9, 9), r * between(1 - lumpiness, 1 + lumpiness / 2), centre)),
     true,
   );
 }

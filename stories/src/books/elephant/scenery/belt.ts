@@ -5,6 +5,7 @@ import {
   COLOURS,
   crater,
   craters,
+  cratersAt,
   darken,
   dots,
   flat,
@@ -153,7 +154,11 @@ function saltSpots(at: Placement): string {
 export function ceres(globe: Globe): string {
   const pits = scatter({ x: -90, y: -90, width: 180, height: 180, count: 9, seed: 'ceres' });
   const surface = [
-    pits.map(([x, y], i) => crater(x, y, 4 + (i % 4) * 2, CERES_GREY, 1)),
+    cratersAt(
+      pits.map(([x, y], i) => [x, y, 4 + (i % 4) * 2]),
+      CERES_GREY,
+      1,
+    ),
     crater(20, -16, 26, CERES_GREY, 1),
     saltSpots({ x: 17, y: -16, scale: 0.34 }),
   ];

@@ -2,6 +2,7 @@ import {
   COLOURS,
   crater,
   craters,
+  cratersAt,
   darken,
   dots,
   flat,
@@ -60,13 +61,13 @@ export function moonscape(horizon: number, colour: string = DUST.noon): string {
 /** Bowl after bowl, out to the horizon. */
 export function craterField(horizon: number, colour: string = DUST.noon): string {
   const rows = times(4, (row) =>
-    times(7 - row, (i) =>
-      crater(
+    cratersAt(
+      times(7 - row, (i) => [
         (i + (row % 2 ? 0.7 : 0.3)) * (600 / (6.4 - row)),
         horizon + 24 + row * (28 + row * 11) + (i % 2) * 9,
         24 + row * 13 - (i % 3) * 4,
-        colour,
-      ),
+      ]),
+      colour,
     ),
   );
   return join(blackSky('field'), ground({ y: horizon, colour, roll: 6 }), rows);

@@ -74,6 +74,10 @@ export function tomatoMoon(at: Placement): string {
 /** A ring of small moons round x,y, no two alike. */
 export function moonRing([x, y]: Point, radius: number, count: number): string {
   const along = (i: number, out: number): Point => polar((i * 360) / count, radius + out, [x, y]);
+  const colours = ['#D9A66B', '#B3A9CC', '#D98268', '#9DB4C9', '#E8D9B0'];
+  const moons = times(count, (i) =>
+    blobPath(cycle([14, 9, 17, 11], i), radius + i, 0.36, along(i, cycle([0, 8, -8], i))),
+  );
   return join(
     flat.circle(x, y, radius, 'none', { stroke: COLOURS.lilac, width: 2, dash: '6 10', opacity: 0.6 }),
     dots(
@@ -81,14 +85,10 @@ export function moonRing([x, y]: Point, radius: number, count: number): string {
       '#E3D6C4',
       7,
     ),
-    times(count, (i) => {
-      const [atX, atY] = along(i, cycle([0, 8, -8], i));
-      const colour = cycle(['#D9A66B', '#B3A9CC', '#D98268', '#9DB4C9', '#E8D9B0'], i);
-      return place(ink.path(blobPath(cycle([14, 9, 17, 11], i), radius + i, 0.36), colour, { width: 3 }), {
-        x: atX,
-        y: atY,
-      });
-    }),
+    // One shape for all the moons of a colour.
+    colours.map((colour, turn) =>
+      ink.path(join(moons.filter((_, i) => i % colours.length === turn)), colour, { width: 3 }),
+    ),
   );
 }
 
