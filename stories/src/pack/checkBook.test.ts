@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { clip, dots, flat, linear, picture, place, scatter, stroke } from '../kit';
+import { actor, clip, dots, flat, linear, picture, place, scatter, stroke } from '../kit';
 import { checkBook } from './checkBook';
 import { smallBook } from './test/smallBook';
 
@@ -130,6 +130,14 @@ for (const [svg, fault] of [
     );
   });
 }
+
+test('two pages that are each light enough may be too many views side by side', () => {
+  const crowd = (x) => picture(dot.repeat(330), actor('ball', flat.circle(x, 300, 20), { opens: 'hop', tap: 'hop' }));
+  const faultsWithCrowdsAt = (...pages) =>
+    faultsAfter(({ pictures }) => pages.forEach((page) => (pictures[1].pages[page] = crowd(300 + page))));
+  assert.deepEqual(faultsWithCrowdsAt(1, 3), []);
+  assertFault(faultsWithCrowdsAt(1, 2), 'pictures, chapter 2, page 2', 'native views');
+});
 
 for (const [where, fault, spoil] of [
   ['ko', '0 chapters', (book) => delete book.words.ko],

@@ -5,7 +5,10 @@ import { unmarked } from '../kit';
 import { pictureFaults } from './checkPicture';
 import { sceneFaults } from './checkScene';
 import { countFault, speakerFaults, textFaults } from './checkText';
-import { cutScene } from './cutScene';
+import { cutScene, type LivingPage } from './cutScene';
+import { pinyinOf } from './pinyin';
+import { MAX_READER_VIEWS, readerViews } from './readerViews';
+import { typeset } from './typeset';
 
 const PAGES = { fewest: 6, most: 8 };
 const MAX_GZIPPED_CHAPTER_BYTES = 80_000;
@@ -61,12 +64,25 @@ export function chapterPictureFaults(
   });
 }
 
+function viewFaults(pages: LivingPage[], index: number, chinese: readonly string[] = []): string[] {
+  const worded = pages.map((page, number) => {
+    const typed = chinese[number] ?? '';
+    return { ...page, text: { 'zh-Hans': typeset(typed, 'zh-Hans') }, pinyin: pinyinOf(typed) };
+  });
+  return readerViews(worded).flatMap((views, page) =>
+    at(
+      `pictures, chapter ${index}, page ${page + 1}`,
+      countFault(views, MAX_READER_VIEWS, 'native views with the next page'),
+    ),
+  );
+}
+
 function artFaults({ pictures, words }: Book): string[] {
   const seen = new Map<string, string>();
   const chapters = pictures.flatMap((art, chapter) => {
     const faults = chapterPictureFaults(art, chapter + 1, seen);
     // A broken picture cannot be cut.
-    const pages = faults.length > 0 ? art.pages.map(unmarked) : art.pages.map(cutScene);
+    const pages = faults.length > 0 ? art.pages.map((svg) => ({ picture: unmarked(svg) })) : art.pages.map(cutScene);
     const download = gzipSync(JSON.stringify([pages, LANGUAGES.map((language) => words[language]?.[chapter])]));
     return [
       ...at(`pictures, chapter ${chapter + 1}`, [
@@ -74,6 +90,7 @@ function artFaults({ pictures, words }: Book): string[] {
         ...countFault(download.length, MAX_GZIPPED_CHAPTER_BYTES, 'bytes gzipped'),
       ]),
       ...faults,
+      ...viewFaults(pages, chapter + 1, words['zh-Hans']?.[chapter]?.pages),
     ];
   });
   return [...at('pictures', chapterCountFaults(pictures)), ...chapters];

@@ -1,13 +1,4 @@
-import {
-  actionEndsAt,
-  actorAt,
-  actorsOf,
-  cutoutPicture,
-  cutoutsOf,
-  SceneSchema,
-  type Actor,
-  type Cutout,
-} from '@space-visitors/domain';
+import { actionEndsAt, actorAt, actorsOf, cutoutsOf, SceneSchema, type Actor } from '@space-visitors/domain';
 import * as v from 'valibot';
 import { SAFE_MARGIN, SIZE } from '../kit';
 import { countFault } from './checkText';
@@ -18,13 +9,7 @@ const MAX_TAPPABLE = 4;
 const MAX_CUTOUTS = 36;
 // A phone keeps a bitmap for each cutout, and blends them all on every frame.
 const MAX_PICTURES_OF_AREA = 5;
-// A phone makes a native view of each.
-const MAX_SHAPES = 420;
 const MAX_OPENING_MS = 5000;
-
-function shapeCount(picture: string, cutout: Cutout): number {
-  return cutoutPicture(picture, cutout).match(/<(?!\/|stop)/g)?.length ?? 0;
-}
 
 /** Whether some point that no phone crops gives this actor the tap. */
 function isInReach(actor: Actor, { scene = [] }: LivingPage): boolean {
@@ -46,13 +31,12 @@ function actorFaults(actor: Actor, page: LivingPage): string[] {
 
 /** What is wrong with the way that a page moves. */
 export function sceneFaults(page: LivingPage): string[] {
-  const { picture, scene } = page;
+  const { scene } = page;
   if (!scene) return ['has no actors'];
   if (!v.parse(SceneSchema, scene)) return ['has a scene that the app cannot play'];
   const actors = actorsOf(scene);
   const cutouts = cutoutsOf(scene);
   const area = cutouts.reduce((sum, { box }) => sum + box[2] * box[3], 0) / SIZE ** 2;
-  const shapes = cutouts.reduce((sum, cutout) => sum + shapeCount(picture, cutout), 0);
   return [
     ...(actors.some(({ opens }) => opens) ? [] : ['has no actor that opens']),
     ...(actors.some(({ tap }) => tap) ? [] : ['has no actor to tap']),
@@ -60,7 +44,6 @@ export function sceneFaults(page: LivingPage): string[] {
     ...countFault(actors.filter(({ tap }) => tap).length, MAX_TAPPABLE, 'actors to tap'),
     ...countFault(cutouts.length, MAX_CUTOUTS, 'layers'),
     ...countFault(Math.ceil(area * 10) / 10, MAX_PICTURES_OF_AREA, "pictures' worth of layers"),
-    ...countFault(shapes, MAX_SHAPES, 'shapes'),
     ...actors.flatMap((actor) => actorFaults(actor, page)),
   ];
 }
