@@ -28,11 +28,11 @@ export function GrownUpsScreen(): ReactElement {
           <ReadingHelp />
           <Reminders />
           <Explorers />
+          <LatelyRead />
         </>
       }
       second={
         <>
-          <LatelyRead />
           <Subscription />
           <PackForTrip />
           <DownloadedChapters />
