@@ -21,6 +21,7 @@ import { WayBack } from '@/components/common/WayBack';
 import { GAP } from '@/constants/theme';
 import { useLockedChapter } from '@/hooks/useLockedChapter';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useLargeText } from '@/hooks/useTextScale';
 import { useProgress } from '@/store';
 import { useLanguage } from '@/store/language';
 import { BookStatus } from './components/BookStatus';
@@ -39,6 +40,8 @@ function Book({ animal }: { animal: AnimalType }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { height, isWide, isTablet, isSideways } = useScreenShape();
+  // Enlarged, the status would fill a phone's screen.
+  const hasChaptersFirst = useLargeText() && !isWide && !isTablet;
   const progress = useProgress();
   const { message } = useLockedChapter(animal);
   const allOpen = t(isBookFinished(progress, animal) ? 'reader.bookFinished' : 'library.allOpen');
@@ -53,7 +56,7 @@ function Book({ animal }: { animal: AnimalType }): ReactElement {
       <ScrollingColumn
         centred={isTablet}
         maxWidth={isWide ? 1040 : 640}
-        style={[isWide && styles.sideBySide, isSideways && styles.fromTheTop]}
+        style={[isWide && styles.sideBySide, isSideways && styles.fromTheTop, hasChaptersFirst && styles.reversed]}
       >
         <View style={isWide && styles.status}>
           <BookStatus animal={animal} line={line} />
@@ -71,6 +74,7 @@ function Book({ animal }: { animal: AnimalType }): ReactElement {
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: 3 * GAP },
   fromTheTop: { alignItems: 'flex-start', gap: GAP },
+  reversed: { flexDirection: 'column-reverse' },
   status: { flex: 2 },
   chapters: { gap: 8 },
   wideChapters: { flex: 3 },

@@ -34,13 +34,7 @@ export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boo
       onPress={() => router.push(chapterHref(chapter))}
       style={[styles.card, !isStacked && styles.row, isLocked && styles.locked]}
     >
-      <View
-        style={[
-          styles.cover,
-          { minHeight: side },
-          isStacked ? styles.coverOver : [styles.coverBeside, { width: side }],
-        ]}
-      >
+      <View style={[styles.cover, { width: side, minHeight: side }, isStacked && styles.coverOver]}>
         {listing && <Drawing svg={listing.cover} crop style={[StyleSheet.absoluteFill, isLocked && styles.dimmed]} />}
         {isLocked && <Icon name="lock" size={side * 0.45} />}
       </View>
@@ -69,10 +63,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: COLOURS.skyTop,
     borderColor: COLOURS.ink,
+    borderRightWidth: OUTLINE,
   },
-  coverBeside: { borderRightWidth: OUTLINE },
   coverOver: { borderBottomWidth: OUTLINE },
-  corner: { position: 'absolute', top: 92, right: GAP },
+  corner: { position: 'absolute', top: 2 * GAP, right: GAP },
   dimmed: { opacity: 0.35 },
   words: { flex: 1, paddingVertical: 4 },
   wordsUnder: { padding: GAP },
