@@ -66,6 +66,7 @@ test('a double tap makes one hop', async ({ page, stack }) => {
 for (const [width, height] of [
   [568, 320],
   [844, 390],
+  [960, 600],
   [1280, 720],
 ]) {
   test(`at ${width}×${height} the tallest rounds fit without scrolling`, async ({ page, stack }) => {

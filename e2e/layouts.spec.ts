@@ -57,6 +57,18 @@ test.describe(() => {
     await tap(page, 'row-1');
     await tapInView(page, 'say-hello');
   });
+
+  test('with large text on the smallest phone, an arrow leads to a game’s last card', async ({ page, stack }) => {
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 24 } });
+    await page.goto(`${stack.url}/game/flyby-snap`);
+    const arrow = page.getByTestId('more-below');
+    await expect(arrow).toBeVisible();
+    await expect(async () => {
+      if (await arrow.count()) await arrow.click({ timeout: 2000 });
+      await expect(page.getByTestId(/^card-\d/).last()).toBeInViewport({ ratio: 0.99, timeout: 500 });
+    }).toPass();
+  });
 });
 
 test('a tall phone shows all eight heroes at once', async ({ page, stack }) => {

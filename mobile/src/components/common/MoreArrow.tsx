@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Squashy } from './Squashy';
 
 /** In the corner of words that go on below. It is drawn smaller than its target, so that it hides few words. */
-export function MoreArrow({ onPress }: { onPress: () => void }): ReactElement {
+export function MoreArrow({ onPress, style }: { onPress: () => void; style?: ViewStyle }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Squashy testID="more-below" label={t('reader.more')} repeatable onPress={onPress} style={styles.target}>
+    <Squashy testID="more-below" label={t('reader.more')} repeatable onPress={onPress} style={[styles.target, style]}>
       <View style={styles.arrow}>
         <Icon name="down" size={22} />
       </View>

@@ -1,15 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GAP } from '@/constants/theme';
 
-interface ScrollingColumnProps {
+export interface ScrollingColumnProps {
   maxWidth?: number;
   /** Sits in the middle while it fits. */
   centred?: boolean;
   /** Keeps clear of the status bar and the home bar, where no header or tab bar does. */
   clears?: 'both' | 'top' | 'bottom' | 'none';
   style?: StyleProp<ViewStyle>;
+  listProps?: ScrollViewProps & { ref: Ref<ScrollView> };
   children: ReactNode;
 }
 
@@ -19,6 +20,7 @@ export function ScrollingColumn({
   centred,
   clears = 'bottom',
   style,
+  listProps,
   children,
 }: ScrollingColumnProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -30,6 +32,7 @@ export function ScrollingColumn({
   };
   return (
     <ScrollView
+      {...listProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, centred && styles.centred, edges]}
     >

@@ -36,7 +36,8 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
   const play = usePlay(id, onLastSolved);
   const { round, roundIndex, attempt } = play;
   const { art, instruction } = TASKS[round.task];
-  const unit = tableUnit(shape, insets);
+  const hasBoard = round.mechanic !== 'pairs';
+  const unit = tableUnit(shape, insets, hasBoard);
   const isNarrow = hasNarrowLines(shape);
   const scale = shape.isTablet ? 1.4 : isNarrow ? 0.88 : 1;
   const Table = shape.isSideways ? SidewaysPhoneTable : TallTable;
@@ -61,9 +62,9 @@ export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTablePr
             />
           }
           board={
-            round.mechanic === 'pairs' ? null : (
+            hasBoard ? (
               <Board round={round} attempt={attempt} host={host} unit={unit} share={boardShare(shape, insets)} />
-            )
+            ) : null
           }
           cards={<CardGrid round={round} attempt={attempt} unit={unit} onTap={play.tap} />}
           feedback={<Feedback play={play} host={isNarrow ? undefined : host} scale={scale} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ScrollingColumn } from '@/components/common/ScrollingColumn';
+import { CuedColumn } from '@/components/common/CuedColumn';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
@@ -31,13 +31,13 @@ export function TallTable({ unit, scale, instruction, board, cards, feedback }: 
   const foot = { minHeight, marginBottom: insets.bottom + (isShort ? 4 : GAP) };
   return (
     <>
-      <ScrollingColumn clears="none" maxWidth={width} style={styles.table}>
+      <CuedColumn clears="none" maxWidth={width} style={styles.table}>
         <View style={line}>{instruction}</View>
         <View style={[styles.pieces, isWide && styles.row]}>
           {board}
           {cards}
         </View>
-      </ScrollingColumn>
+      </CuedColumn>
       <View style={[line, styles.feedback, foot]}>{feedback}</View>
     </>
   );
@@ -48,7 +48,7 @@ export function SidewaysPhoneTable({ instruction, board, cards, feedback }: Tabl
   const { width } = useScreenShape();
   const foot = <View style={styles.feedback}>{feedback}</View>;
   return (
-    <ScrollingColumn maxWidth={width} style={[styles.table, styles.halves]}>
+    <CuedColumn maxWidth={width} style={[styles.table, styles.halves]}>
       <View style={styles.half}>
         {instruction}
         <View style={styles.pieces}>{board}</View>
@@ -58,7 +58,7 @@ export function SidewaysPhoneTable({ instruction, board, cards, feedback }: Tabl
         <View style={styles.pieces}>{cards}</View>
         {board && foot}
       </View>
-    </ScrollingColumn>
+    </CuedColumn>
   );
 }
 

@@ -18,16 +18,16 @@ const [SMALLEST_UNIT, LARGEST_UNIT] = [0.8, 1.9];
 const SMALLEST_BOARD_SHARE = 0.65;
 const ROOM_FOR_PICTURES = 700;
 
-function unitForHeight(height: number, { isWide, isTablet }: ScreenShape): number {
+function unitForHeight(height: number, { isWide, isTablet }: ScreenShape, hasBoard: boolean): number {
   if (!isWide) return Math.max(1, height / UPRIGHT_HEIGHT);
-  if (isTablet) return (height - FIXED_HEIGHT.bothTabletLines) / TALLEST_GRID;
+  if (isTablet) return (height - FIXED_HEIGHT.bothTabletLines) / (hasBoard ? BOARD.height : TALLEST_GRID);
   return Math.min((height - FIXED_HEIGHT.onePhoneLine) / BOARD.height, (height - FIXED_HEIGHT.noLine) / TALLEST_GRID);
 }
 
-export function tableUnit(shape: ScreenShape, insets: EdgeInsets): number {
+export function tableUnit(shape: ScreenShape, insets: EdgeInsets, hasBoard: boolean): number {
   const width = shape.width - insets.left - insets.right;
   const room = shape.isWide ? (width - 5 * GAP) / 2 : width - 2 * GAP;
-  const byHeight = unitForHeight(shape.height - insets.top - insets.bottom, shape);
+  const byHeight = unitForHeight(shape.height - insets.top - insets.bottom, shape, hasBoard);
   return Math.min(room / BOARD.width, Math.max(SMALLEST_UNIT, byHeight), LARGEST_UNIT);
 }
 
@@ -41,7 +41,7 @@ export function boardShare(shape: ScreenShape, insets: EdgeInsets): number {
   const height = shape.height - insets.top - insets.bottom;
   if (shape.isWide && shape.isTablet) return 1;
   const share = shape.isWide
-    ? (height - FIXED_HEIGHT.onePhoneLine) / (BOARD.height * tableUnit(shape, insets))
+    ? (height - FIXED_HEIGHT.onePhoneLine) / (BOARD.height * tableUnit(shape, insets, true))
     : 1 - (UPRIGHT_HEIGHT - height) / BOARD.height;
   return Math.min(1, Math.max(SMALLEST_BOARD_SHARE, share));
 }

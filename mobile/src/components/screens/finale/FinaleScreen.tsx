@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { CuedColumn } from '@/components/common/CuedColumn';
 import { HeroRing } from '@/components/common/HeroRing';
 import { Moving } from '@/components/common/Moving';
 import { NightSky } from '@/components/common/NightSky';
 import { PaperCard } from '@/components/common/PaperCard';
 import { PlayfulHero } from '@/components/common/PlayfulHero';
-import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { TurningRays } from '@/components/common/TurningRays';
 import { GAP } from '@/constants/theme';
@@ -48,12 +48,7 @@ function Finale(): ReactElement {
     <NightSky testID="finale">
       <TurningRays x={isWide ? 0.27 : 0.5} y={isWide ? 0.5 : 0.36} />
       <Confetti />
-      <ScrollingColumn
-        centred
-        clears="both"
-        maxWidth={isWide ? 1240 : 720}
-        style={[styles.column, isWide && styles.row]}
-      >
+      <CuedColumn centred clears="both" maxWidth={isWide ? 1240 : 720} style={[styles.column, isWide && styles.row]}>
         <HeroRing
           {...ring}
           drawHero={(animal, size, place) => (
@@ -84,7 +79,7 @@ function Finale(): ReactElement {
             onPress={() => router.dismissTo('/library')}
           />
         </PaperCard>
-      </ScrollingColumn>
+      </CuedColumn>
     </NightSky>
   );
 }
