@@ -5,4 +5,4 @@ export function watchOtherWindows(_onWrite: (key: string) => void): () => void {
 
 export function tellOtherWindows(_key: string): void {}
 
-export async function waitForTurn(): Promise<void> {}
+export const waitForTurn: (() => Promise<void>) | undefined = undefined;

@@ -9,8 +9,8 @@ import type { TextStorage } from '@/services/storageTypes';
 /** All that the stores know of the world outside. The app passes the real services, and a test its own. */
 export interface Device {
   storage: TextStorage;
-  /** Keeps two tabs from deciding on the same save at once. Never rejects. */
-  waitForTurn: () => Promise<void>;
+  /** Keeps two tabs from deciding on the same save at once. It never rejects, and a phone has none. */
+  waitForTurn?: () => Promise<void>;
   clock: Clock;
   fetchText: FetchText;
   newId: () => string;

@@ -59,6 +59,7 @@ async function live(seed, tally) {
   const pick = (list) => list[Math.floor(random() * list.length)];
   const visitors = ANIMALS.map(sample);
   const phone = new Phone();
+  phone.isBrowser = seed % 2 === 1;
   const born = Date.parse('2027-01-01T00:00:00Z') + Math.floor(random() * 365) * DAY_MS;
   const isMigrated = random() < 0.3;
   const isShared = random() < 0.5;
@@ -104,13 +105,13 @@ async function live(seed, tally) {
     mayBeKilled(failureRate > 0 ? 0.4 : 0.04, 6);
     const [caught, followed] = [pick(visitors), pick(visitors)];
     const date = CALENDARS.get(zone).format(phone.time);
+    if (random() < 0.15) {
+      becomes(afterFollow(playing(), followed));
+      void phone.child.toggleFollow(followed);
+    }
     const [child, expected] = afterCatch(playing(), caught, date, phone.time < plusUntil);
     becomes(child);
     void phone.child.catchVisitor(caught);
-    if (random() < 0.15) {
-      becomes(afterFollow(child, followed));
-      void phone.child.toggleFollow(followed);
-    }
     if (!(await settle())) return;
     assert.equal(phone.child.useCatch.getState().outcome.kind, expected);
     tally[expected]++;

@@ -24,6 +24,8 @@ export class Phone {
   fetch = () => Promise.reject(new Error('offline'));
   /** What the app store says that the family has bought. */
   plan = NO_ENTITLEMENT;
+  /** Other tabs may share the disk. */
+  isBrowser = false;
   /** The running app's stores. */
   app;
 
@@ -74,7 +76,7 @@ export class Phone {
         update: whileRunning((key, change) => this.#write(key, change(this.#read(key)))),
         remove: whileRunning((key) => this.#remove(key)),
       },
-      waitForTurn: async () => {},
+      waitForTurn: this.isBrowser ? async () => {} : undefined,
       clock: { now: () => momentOf(new Date(this.time)), uptime: () => this.#uptime, after },
       fetchText: (path, limits) => fetchTextWith({ fetch, after }, path, limits),
       newId: randomUUID,

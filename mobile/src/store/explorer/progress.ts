@@ -83,8 +83,7 @@ export function createProgress(
       isCatching = true;
       if (progress.get().needsRecount) await recountJournal();
       // Another tab may be taking today's story at this instant.
-      await waitForTurn();
-      await progress.reread();
+      if (waitForTurn) await waitForTurn().then(progress.reread);
       let made: { result: CatchResult; entryId: string } | undefined;
       try {
         await apply((before, stamp, plus) => {

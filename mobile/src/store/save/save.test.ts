@@ -255,7 +255,7 @@ test('a save from a newer format is left untouched, also when another tab writes
 
 async function twoTabs() {
   const [phone, otherTab] = [await usedPhone(), new Phone()];
-  Object.assign(otherTab, { disk: phone.disk, time: phone.time });
+  Object.assign(otherTab, { disk: phone.disk, time: phone.time, isBrowser: true });
   await otherTab.launch();
   return [phone, otherTab];
 }
