@@ -6,14 +6,4 @@ export { heroFace, heroLayers, heroPortrait, heroSilhouette, silhouetteOf, type 
 export { HERO_COLOURS } from './characters';
 export * from './visitors/documents';
 export { visitorColour, type Someone } from './visitors/look';
-export {
-  FRONT_POSES,
-  MOODS,
-  POSES,
-  VIEWS,
-  type FrontPose,
-  type Look,
-  type Mood,
-  type Pose,
-  type View,
-} from './rig/types';
+export { FRONT_POSES, MOODS, POSES, VIEWS, type Mood } from './rig/types';

@@ -7,7 +7,7 @@ import type { Cue } from './cues';
 
 type Anchor = readonly [across: number, down: number];
 
-export const MIDDLE: Anchor = [0.5, 0.5];
+const MIDDLE: Anchor = [0.5, 0.5];
 export const FOOT: Anchor = [0.5, 1];
 export const BOTTOM_LEFT: Anchor = [0, 1];
 export const TOP_LEFT: Anchor = [0, 0];
