@@ -98,7 +98,7 @@ test('with every word blurred, pictures and the voice lead from Start to the end
   await page.addStyleTag({ content: '[dir="auto"] { filter: blur(8px) }' });
 
   async function tapPicture(testID) {
-    await expect(page.getByTestId(testID).last().locator('img').first()).toBeVisible();
+    await expect(page.getByTestId(testID).last().locator('img, svg').first()).toBeVisible();
     await tap(page, testID);
   }
   const expectToHear = (words) => expectSpoken(page).toEqual(expect.arrayContaining([expect.stringMatching(words)]));

@@ -5,6 +5,7 @@ export * from './downloads';
 export * from './lines';
 export * from './motions';
 export * from './offers';
+export * from './plainSvg';
 export * from './reading';
 export * from './scene';
 export * from './scenePictures';

@@ -38,5 +38,8 @@ if (location.pathname === '/') {
 // The app lets a newer release in. This does it for an app that cannot run, once one that can has had its time.
 setTimeout(async () => (await navigator.serviceWorker?.getRegistration())?.waiting?.postMessage('take-over'), 8000);
 
-// A page's first formatted number loads the browser's locale data, which is slow. On a first visit there is time now.
-(1).toLocaleString(language);
+// The first formatted number loads the browser's locale data, which is slow. On a first visit there is time for it now.
+// Later the app's script is here at once, and the worker loads it on its own thread.
+const worker = navigator.serviceWorker?.controller;
+if (worker) worker.postMessage('load-locales');
+else (1).toLocaleString(language);

@@ -16,3 +16,5 @@ registerRoute(
 
 // Left to itself, a new release would wait until every tab is closed, which a reload never brings about.
 self.addEventListener('message', ({ data }) => data === 'take-over' && self.skipWaiting());
+// Chromium shares the data with the page.
+self.addEventListener('message', ({ data }) => data === 'load-locales' && (1).toLocaleString(navigator.language));

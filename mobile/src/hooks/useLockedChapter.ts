@@ -1,10 +1,10 @@
 import { catchOutcome, offerInstead, type AnimalType, type Offer } from '@space-visitors/domain';
-import { useTranslation } from 'react-i18next';
 import { usePlus, useProgress, useSky, useToday } from '@/store';
+import { useTranslate } from '@/store/language';
 
 /** How a hero's next chapter opens, and what the child can do now. */
 export function useLockedChapter(animal: AnimalType): { message: string; offer: Offer } {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const progress = useProgress();
   const sky = useSky();
   const today = useToday();

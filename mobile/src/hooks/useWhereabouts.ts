@@ -1,11 +1,11 @@
 import { catchOutcome, isOnRadar, nextVisit, type AnimalType } from '@space-visitors/domain';
-import { useTranslation } from 'react-i18next';
 import { visitText } from '@/i18n/phrases';
 import { usePlus, useProgress, useSky, useToday } from '@/store';
+import { useTranslate } from '@/store/language';
 
 /** When a hero's next chapter can be caught, if that is known. */
 export function useWhereabouts(animal: AnimalType): string | undefined {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const sky = useSky();
   const today = useToday();
   const outcome = catchOutcome(useProgress(), animal, today, usePlus());

@@ -2,7 +2,6 @@
 import 'intl-pluralrules';
 import type { IsoDate, Language } from '@space-visitors/domain';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { formatDayAndMonth } from './dates';
 import { en } from './locales/en/en';
 import { formatNumber } from './numbers';
@@ -28,7 +27,7 @@ const STRINGS: Record<Language, () => Promise<Translation<typeof en>>> = {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en } },
   lng: 'en',
   fallbackLng: 'en',

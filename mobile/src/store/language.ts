@@ -1,5 +1,7 @@
 import { firstSupportedLanguage, type Language } from '@space-visitors/domain';
 import { getLocales } from 'expo-localization';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { i18n, loadStrings } from '@/i18n';
 import { setDeviceLocales } from '@/i18n/region';
@@ -9,6 +11,11 @@ import { useSettings } from './index';
 
 /** The language on screen. It changes only once that language's strings and fonts are ready. */
 export const useLanguage = create<Language>(() => 'en');
+
+export function useTranslate(): TFunction {
+  const language = useLanguage();
+  return useMemo(() => i18n.getFixedT(language), [language]);
+}
 
 function wantedLanguage(): Language {
   return useSettings.getState().language ?? firstSupportedLanguage(getLocales().map((locale) => locale.languageTag));

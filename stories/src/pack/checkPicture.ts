@@ -1,21 +1,11 @@
 import { Resvg } from '@resvg/resvg-js';
+import { isPlainSvg, SVG_ATTRIBUTES, SVG_ELEMENTS } from '@space-visitors/domain';
 import { referencedIds, SIZE } from '../kit';
 import { countFault } from './checkText';
 
 const MAX_BYTES = { page: 45_000, cover: 12_000 };
 // Android keeps a bitmap the size of the picture for each.
 const MAX_FADED_GROUPS = 4;
-
-const ELEMENTS = new Set(
-  'svg g defs path rect circle ellipse line polyline polygon linearGradient radialGradient stop clipPath'.split(' '),
-);
-const ATTRIBUTES = new Set(
-  `xmlns viewBox id d points x y x1 y1 x2 y2 cx cy r rx ry fx fy width height transform opacity
-  fill fill-opacity fill-rule stroke stroke-width stroke-opacity stroke-linecap stroke-linejoin stroke-miterlimit
-  stroke-dasharray stroke-dashoffset clip-path clip-rule offset stop-color stop-opacity gradientUnits gradientTransform`.split(
-    /\s+/,
-  ),
-);
 
 const BANS: readonly (readonly [pattern: RegExp, fault: string])[] = [
   [/[^<]{0,40}(?:NaN|undefined|Infinity|\[object)/, 'has a value that was never worked out'],
@@ -62,13 +52,18 @@ export function pictureFaults(svg: string, kind: keyof typeof MAX_BYTES): string
   const faults = [
     ...countFault(Buffer.byteLength(svg), MAX_BYTES[kind], 'bytes'),
     ...countFault(captured(svg, /<g\b[^>]*\s(opacity)=/g).length, MAX_FADED_GROUPS, 'groups with opacity'),
-    ...captured(svg, /<([^\s/>]+)/g).flatMap((name) => (ELEMENTS.has(name) ? [] : `uses the element <${name}>`)),
-    ...captured(svg, /\s([\w:-]+)=/g).flatMap((name) => (ATTRIBUTES.has(name) ? [] : `uses the attribute ${name}`)),
+    ...captured(svg, /<([^\s/>]+)/g).flatMap((name) =>
+      SVG_ELEMENTS.includes(name) ? [] : `uses the element <${name}>`,
+    ),
+    ...captured(svg, /\s([\w:-]+)=/g).flatMap((name) =>
+      SVG_ATTRIBUTES.includes(name) ? [] : `uses the attribute ${name}`,
+    ),
     ...referencedIds(svg).flatMap((id) => (ids.includes(id) ? [] : `refers to #${id}, which it does not define`)),
     ...ids.flatMap((id, at) => (ids.indexOf(id) === at ? [] : `defines #${id} twice`)),
     ...BANS.flatMap(([pattern, fault]) => pattern.exec(svg)?.map((found) => `${fault}: ${found}`) ?? []),
     ...captured(svg, /\sd="([^"]*)"/g).flatMap(pathFaults),
     ...parseFaults(svg),
   ];
+  if (faults.length === 0 && !isPlainSvg(svg)) return ['has spacing or a character that a web page is not given'];
   return [...new Set(faults)];
 }

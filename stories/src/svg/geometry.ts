@@ -13,7 +13,8 @@ export interface Area {
 }
 
 export function round(value: number, places = 1): number {
-  return Number(value.toFixed(places));
+  const scale = 10 ** places;
+  return Math.round(value * scale) / scale;
 }
 
 export function randomFrom(seed: Seed): Between {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { goBack } from '@/hooks/navigation';
+import { useTranslate } from '@/store/language';
 import { RoundButton } from './RoundButton';
 
 interface BackButtonProps {
@@ -10,6 +10,6 @@ interface BackButtonProps {
 }
 
 export function BackButton({ icon = 'back', onPress = goBack }: BackButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <RoundButton testID="back" icon={icon} label={t('common.back')} onPress={onPress} />;
 }

@@ -15,14 +15,10 @@ function elementsOf(svg: string): JsxAST | null {
 }
 
 /** A picture beside words that say the same, so screen readers skip it. */
-export function Drawing({ svg, size, crop = false, onDrawn, style }: DrawingProps): ReactElement {
+export function Drawing({ svg, size, crop = false, style }: DrawingProps): ReactElement {
   const ast = useMemo(() => elementsOf(svg), [svg]);
   return (
-    <View
-      aria-hidden
-      onLayout={onDrawn}
-      style={[styles.box, size !== undefined && { width: size, height: size }, style]}
-    >
+    <View aria-hidden style={[styles.box, size !== undefined && { width: size, height: size }, style]}>
       <SvgAst
         ast={ast}
         override={{ width: '100%', height: '100%', preserveAspectRatio: crop ? 'xMidYMid slice' : 'xMidYMid meet' }}

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TOUCH } from '@/constants/theme';
 import { useExplorer } from '@/store';
+import { useTranslate } from '@/store/language';
 import { ExplorerPicture } from './ExplorerPicture';
 import { Squashy } from './Squashy';
 
 /** Shows whose turn it is, and leads to the picker. */
 export function ExplorerButton(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const number = useExplorer((explorer) => explorer.number);
   return (
     <Squashy

@@ -3,7 +3,7 @@ import Animated from 'react-native-reanimated';
 import type { KeyframedProps } from './keyframedProps';
 
 /** A view that plays keyframes off the JavaScript thread. */
-export function Keyframed({ playback, style, children }: KeyframedProps): ReactElement {
+export function Keyframed({ playback, paused, style, children }: KeyframedProps): ReactElement {
   return (
     <Animated.View
       // iOS leaves a stopped view at its last frame until one of its props changes, which an animation is not.
@@ -17,7 +17,7 @@ export function Keyframed({ playback, style, children }: KeyframedProps): ReactE
           animationFillMode: 'backwards',
           animationTimingFunction: playback.easing,
           animationIterationCount: playback.loops ? 'infinite' : 1,
-          animationPlayState: playback.paused ? 'paused' : 'running',
+          animationPlayState: paused ? 'paused' : 'running',
         },
       ]}
     >

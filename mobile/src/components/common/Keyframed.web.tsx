@@ -4,11 +4,10 @@ import { browserKeyframes } from './browserKeyframes';
 import type { KeyframedProps } from './keyframedProps';
 
 /** Uses the browser's own animations. Reanimated's add a rule to the page's style sheet for each view, which is slow. */
-export function Keyframed({ playback, style, children }: KeyframedProps): ReactElement {
+export function Keyframed({ playback, paused: isPaused, style, children }: KeyframedProps): ReactElement {
   const view = useRef<View & HTMLElement>(null);
   const playing = useRef<Animation>(undefined);
-  const isPaused = playback?.paused ?? false;
-  const content = playback && JSON.stringify({ ...playback, paused: undefined });
+  const content = playback && JSON.stringify(playback);
 
   const start = useEffectEvent((element: HTMLElement) => {
     if (!playback) return;

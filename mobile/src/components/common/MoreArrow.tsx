@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { COLOURS, TOUCH } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 import { Icon } from './Icon';
 import { Squashy } from './Squashy';
 
 /** In the corner of words that go on below. It is drawn smaller than its target, so that it hides few words. */
 export function MoreArrow({ onPress, style }: { onPress: () => void; style?: ViewStyle }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Squashy testID="more-below" label={t('reader.more')} repeatable onPress={onPress} style={[styles.target, style]}>
       <View style={styles.arrow}>

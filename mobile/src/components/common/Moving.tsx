@@ -27,10 +27,9 @@ export function Moving({ keyframes, ms, phase = 0, steady, once, paused, style, 
     delayMs: -Math.round(phase * ms * slowdown),
     easing: steady ? 'linear' : 'ease-in-out',
     loops: !once,
-    paused,
   };
   return (
-    <Keyframed playback={isStill ? undefined : playback} style={style}>
+    <Keyframed playback={isStill ? undefined : playback} paused={paused} style={style}>
       {children}
     </Keyframed>
   );

@@ -1,9 +1,8 @@
 import { heroName, type AnimalType, type Offer } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { chapterHref, goToRadar } from '@/hooks/navigation';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { ChunkyButton } from './ChunkyButton';
 
 interface OfferButtonProps {
@@ -16,7 +15,7 @@ interface OfferButtonProps {
 
 /** Leaves its screen for what can be done now. */
 export function OfferButton({ offer, from, turnsItself }: OfferButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   if (offer.kind === 'radar')
     return <ChunkyButton testID="to-radar" icon="radar" label={t('common.toRadar')} onPress={goToRadar} />;

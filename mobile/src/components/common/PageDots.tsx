@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLOURS } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 
 /** `at` counts from 0. Behind is filled, here is large, and ahead is an empty ring. */
 export function PageDots({ at, count }: { at: number; count: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const label = t('reader.page', { page: Math.min(count, Math.max(1, at + 1)), pages: count });
   return (
     <View testID="page-dots" accessible role="img" aria-label={label} style={styles.dots}>

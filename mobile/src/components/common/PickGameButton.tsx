@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/store/language';
 import { ChunkyButton } from './ChunkyButton';
 
 export function PickGameButton({ tone }: { tone?: 'white' }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ChunkyButton
       testID="pick-game"

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/art/icons';
 import { COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { afterPaint } from '@/services/afterPaint';
+import { useTranslate } from '@/store/language';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Squashy } from './Squashy';
@@ -15,7 +16,7 @@ const TAB_ICONS = { radar: 'radar', library: 'book', play: 'shield', journal: 'j
 >;
 
 export function PlankTabs({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet, isShort, isWide } = useScreenShape();
   const padding = isShort ? 4 : 8;
   const edges = {
@@ -24,12 +25,21 @@ export function PlankTabs({ state, navigation, insets }: BottomTabBarProps): Rea
     paddingLeft: Math.max(insets.left, 6),
     paddingRight: Math.max(insets.right, 6),
   };
+  // The router changes screens in one long piece, so the tab turns gold first.
+  const [tapped, setTapped] = useState<number>();
+  async function open(index: number, name: string): Promise<void> {
+    setTapped(index);
+    await afterPaint();
+    navigation.navigate(name);
+    setTapped((latest) => (latest === index ? undefined : latest));
+  }
+
   return (
     <View role="tablist" style={[styles.bar, edges]}>
       <View style={styles.grain} />
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof TAB_ICONS;
-        const isSelected = index === state.index;
+        const isSelected = index === (tapped ?? state.index);
         return (
           <Squashy
             key={route.key}
@@ -38,7 +48,7 @@ export function PlankTabs({ state, navigation, insets }: BottomTabBarProps): Rea
             aria-selected={isSelected}
             label={t(`tabs.${name}`)}
             repeatable
-            onPress={() => navigation.navigate(name)}
+            onPress={() => void open(index, name)}
             style={[
               styles.tab,
               (isTablet || isWide) && styles.inARow,

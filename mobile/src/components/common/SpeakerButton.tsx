@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useNarrator, type Narrator } from '@/hooks/useNarrator';
+import { useTranslate } from '@/store/language';
 import { RoundButton } from './RoundButton';
 
 interface SpeakerProps {
@@ -11,7 +11,7 @@ interface SpeakerProps {
 
 /** Gold while Read to me is on, and absent where the device has no voice of its own for the language. */
 export function Speaker({ narrator, style }: SpeakerProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { hasVoice, isOn, isSpeaking, switchOn, switchOff } = narrator;
   if (!hasVoice) return null;
   return (

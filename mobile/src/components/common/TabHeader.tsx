@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsShared } from '@/hooks/useIsShared';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 import { ExplorerButton } from './ExplorerButton';
 import { RoundButton } from './RoundButton';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -19,7 +19,7 @@ interface TabHeaderProps extends Omit<ScreenHeaderProps, 'left' | 'right'> {
 
 /** The header of each tab, with the gear that leads to the Parent Gate, and whose turn it is on a shared device. */
 export function TabHeader({ line, style, ...props }: TabHeaderProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isShared = useIsShared();
   const { width } = useScreenShape();
   const gear = <RoundButton testID="gear" icon="gear" label={t('gate.title')} onPress={() => router.push('/gate')} />;

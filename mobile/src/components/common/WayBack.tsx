@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { goToRadar } from '@/hooks/navigation';
+import { useTranslate } from '@/store/language';
 import { ChunkyButton } from './ChunkyButton';
 import { HeroCard } from './HeroCard';
 import { NightSky } from './NightSky';
@@ -8,7 +8,7 @@ import { SpeakerButton } from './SpeakerButton';
 
 /** Where a link leads nowhere: a hero shows the way to the Radar. */
 export function WayBack({ title }: { title: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <NightSky testID="way-back">
       <HeroCard animal="mouse" title={title} corner={<SpeakerButton text={title} />}>

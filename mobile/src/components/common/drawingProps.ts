@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export interface DrawingProps {
@@ -7,7 +8,8 @@ export interface DrawingProps {
   size?: number;
   /** Fills the box and crops what is over, where the default fits inside it. */
   crop?: boolean;
-  /** Called once it can be seen. A browser takes a moment. */
-  onDrawn?: () => void;
   style?: StyleProp<ViewStyle>;
 }
+
+/** True on a screen where many `Placed` views move for long. A browser then turns its drawings into images. */
+export const AmongMovers = createContext(false);

@@ -11,11 +11,11 @@ export interface Playback {
   /** Between each keyframe and the next. */
   easing: 'linear' | 'ease-in-out';
   loops?: boolean;
-  paused?: boolean;
 }
 
 export interface KeyframedProps {
   playback: Playback | undefined;
+  paused?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }

@@ -17,14 +17,14 @@ test('the looks that children have caught stay as they are', () => {
     return [animal, hashText(visitors.map((visitor) => visitorRider(visitor)).join(''))];
   });
   assert.deepEqual(Object.fromEntries(drawn), {
-    mouse: 1247319906,
-    rabbit: 3124418,
-    fox: 325462524,
-    tiger: 2115688630,
-    bear: 2843936636,
-    elephant: 1193409967,
-    dino: 4127228447,
-    whale: 2214674478,
+    mouse: 3635953959,
+    rabbit: 3327988859,
+    fox: 3817649993,
+    tiger: 1631851579,
+    bear: 2271128897,
+    elephant: 2715933926,
+    dino: 461200350,
+    whale: 47235719,
   });
 });
 

@@ -33,6 +33,11 @@ const towards = (from: Point, to: Point, share: number): Point => [
   from[1] + (to[1] - from[1]) * share,
 ];
 
+/** Where a quadratic curve turns back along one axis, or its start if it never does. */
+function farthest(from: number, tip: number, to: number): number {
+  return (tip - from) * (tip - to) > 0 ? (from * to - tip * tip) / (from - 2 * tip + to) : from;
+}
+
 /** A lump with a level top to stand on, whose curve reaches exactly -1 and 1 both ways. */
 function lump(between: Between): Corner[] {
   const tips: Point[] = [
@@ -45,11 +50,12 @@ function lump(between: Between): Corner[] {
     tip,
     towards(tip, cycle(tips, i + 1), ROUNDING),
   ]);
-  const edge = corners.flatMap(([from, tip, to]) =>
-    times(9, (i) => towards(towards(from, tip, i / 8), towards(tip, to, i / 8), i / 8)),
-  );
   const fitting = (axis: 0 | 1): ((point: Point) => number) => {
-    const values = edge.map((point) => point[axis]);
+    const values = corners.flatMap(([from, tip, to]) => [
+      from[axis],
+      farthest(from[axis], tip[axis], to[axis]),
+      to[axis],
+    ]);
     const [low, high] = [Math.min(...values), Math.max(...values)];
     return (point) => (2 * (point[axis] - low)) / (high - low) - 1;
   };

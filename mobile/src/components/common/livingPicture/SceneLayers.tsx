@@ -8,7 +8,7 @@ import {
   type SceneLayer,
   type Swap,
 } from '@space-visitors/domain';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Drawing } from '../Drawing';
 import { Moving } from '../Moving';
@@ -18,13 +18,10 @@ export interface Stage {
   picture: string;
   /** Points to one unit of the picture. */
   unit: number;
-  onDrawn: (cutout: Cutout) => void;
 }
 
 /** Everything waits on its first frame until all of it is drawn. */
 export const IsWaiting = createContext(true);
-/** The cutouts whose turn to be drawn has come. */
-export const DueCutouts = createContext<readonly Cutout[]>([]);
 /** The actors that are answering a tap. */
 export const Answering = createContext<readonly Actor[]>([]);
 
@@ -36,20 +33,17 @@ interface LayerProps<Layer> {
 /** So that two actors neither breathe nor blink in step. */
 const phaseOf = ({ name }: Actor): number => (hashText(name) % 80) / 100;
 
-function CutoutLayer({ layer, stage: { picture, unit, onDrawn } }: LayerProps<Cutout>): ReactElement | null {
-  if (!use(DueCutouts).includes(layer)) return null;
+/** Apart from the layers, so that starting does not work out their keyframes again. */
+function Motion(props: ComponentProps<typeof Moving>): ReactElement {
+  return <Moving {...props} steady paused={use(IsWaiting)} />;
+}
+
+function CutoutLayer({ layer, stage: { picture, unit } }: LayerProps<Cutout>): ReactElement {
   const [left, top, width, height] = layer.box.map((figure) => figure * unit);
-  return (
-    <Drawing
-      svg={cutoutPicture(picture, layer)}
-      onDrawn={() => onDrawn(layer)}
-      style={{ position: 'absolute', left, top, width, height }}
-    />
-  );
+  return <Drawing svg={cutoutPicture(picture, layer)} style={{ position: 'absolute', left, top, width, height }} />;
 }
 
 function SwapLayer({ layer, stage, actor }: LayerProps<Swap> & { actor: Actor }): ReactElement {
-  const paused = use(IsWaiting);
   const isAnswering = use(Answering).includes(actor);
   const isBlink = layer.kind === 'blink';
   const action = layer.kind === 'before' ? actor.opens : isAnswering && actor.tap;
@@ -59,18 +53,17 @@ function SwapLayer({ layer, stage, actor }: LayerProps<Swap> & { actor: Actor })
   const [usual, other] = isBlink ? [OPEN_EYES, SHUT_EYES] : action ? [HIDDEN, SHOWN] : [];
   return (
     <>
-      <Moving keyframes={usual} {...timing} steady paused={paused} style={styles.layer}>
+      <Motion keyframes={usual} {...timing} style={styles.layer}>
         <SceneLayers layers={layer.layers} stage={stage} actor={actor} />
-      </Moving>
-      <Moving keyframes={other} {...timing} steady paused={paused} style={styles.spare}>
+      </Motion>
+      <Motion keyframes={other} {...timing} style={styles.spare}>
         <SceneLayers layers={layer.instead} stage={stage} />
-      </Moving>
+      </Motion>
     </>
   );
 }
 
 function ActorLayer({ layer, stage }: LayerProps<Actor>): ReactNode {
-  const paused = use(IsWaiting);
   const isAnswering = use(Answering).includes(layer);
   const { idle, opens, tap, pivot } = layer;
   const { unit } = stage;
@@ -84,9 +77,9 @@ function ActorLayer({ layer, stage }: LayerProps<Actor>): ReactNode {
   return motions.reduce<ReactNode>(
     (inner, motion) =>
       motion ? (
-        <Moving {...motion} steady paused={paused} style={style}>
+        <Motion {...motion} style={style}>
           {inner}
-        </Moving>
+        </Motion>
       ) : (
         inner
       ),

@@ -1,14 +1,12 @@
-import { cutoutsOf, PICTURE_SIDE, type Cutout, type SceneLayer } from '@space-visitors/domain';
-import { useEffect, useState, type ReactElement } from 'react';
+import { PICTURE_SIDE, type SceneLayer } from '@space-visitors/domain';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { BoxSize } from '@/hooks/useBoxSize';
+import { useTurnsTaken } from '@/hooks/useTurnsTaken';
 import { useFingers } from '@/hooks/useFingers';
-import { Answering, DueCutouts, IsWaiting, SceneLayers, type Stage } from './SceneLayers';
+import { Answering, IsWaiting, SceneLayers, type Stage } from './SceneLayers';
 import { usePageActions } from './usePageActions';
-
-/** All of a page's cutouts together would hold up several frames. */
-const DRAWN_AT_ONCE = 2;
 
 interface ScenePlayerProps {
   picture: string;
@@ -26,10 +24,9 @@ export function ScenePlayer({ picture, scene, box, hasStarted, onDrawn }: SceneP
   const { answering, tapAt } = usePageActions(scene, hasStarted);
   const fingers = useFingers({ onTap: ({ x, y }) => tapAt(x / unit, y / unit) });
 
-  const [drawn, setDrawn] = useState<ReadonlySet<Cutout>>(new Set());
-  const stage: Stage = { picture, unit, onDrawn: (cutout) => setDrawn((others) => new Set(others).add(cutout)) };
-  const cutouts = cutoutsOf(scene);
-  const isWhole = drawn.size >= cutouts.length;
+  const stage: Stage = { picture, unit };
+  const drawn = useTurnsTaken(scene.length);
+  const isWhole = drawn >= scene.length;
   useEffect(() => {
     if (isWhole) onDrawn();
   }, [isWhole, onDrawn]);
@@ -44,9 +41,7 @@ export function ScenePlayer({ picture, scene, box, hasStarted, onDrawn }: SceneP
       >
         <IsWaiting value={!hasStarted}>
           <Answering value={answering}>
-            <DueCutouts value={cutouts.slice(0, drawn.size + DRAWN_AT_ONCE)}>
-              <SceneLayers layers={scene} stage={stage} />
-            </DueCutouts>
+            <SceneLayers layers={scene.slice(0, drawn)} stage={stage} />
           </Answering>
         </IsWaiting>
       </View>

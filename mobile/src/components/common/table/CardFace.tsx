@@ -1,7 +1,6 @@
 import { type GameCard, type VisitorCard } from '@space-visitors/domain';
 import { silhouetteOf, visitorFace } from '@space-visitors/stories/heroes';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
@@ -13,6 +12,7 @@ import { CAR } from '@/constants/art/space';
 import { COLOURS } from '@/constants/theme';
 import { useTextScale } from '@/hooks/useTextScale';
 import { moonsText } from '@/i18n/phrases';
+import { useTranslate } from '@/store/language';
 import { FigureBar, SizeSteps } from './Gauges';
 
 // Of the card's width, mouse to whale. Most real visitors are small, so the small ones differ most.
@@ -41,7 +41,7 @@ function Bar({ figure, room, full }: Omit<FaceProps, 'card'> & { figure: number 
 }
 
 function MeasuredVisitor({ card: { visitor, measure, figure }, room, full }: FaceProps<VisitorCard>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (measure === 'size') {
     return (
       <>
@@ -72,7 +72,7 @@ function MeasuredVisitor({ card: { visitor, measure, figure }, room, full }: Fac
 
 /** The front of any card. */
 export function CardFace({ card, room, full }: FaceProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   switch (card.kind) {
     case 'visitor':
       return <MeasuredVisitor card={card} room={room} full={full} />;

@@ -1,6 +1,5 @@
 import { isSolved, isUsedUp, pointedCard, type Attempt, type GameRound } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Icon } from '@/components/common/Icon';
@@ -12,7 +11,7 @@ import { PULSE } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLargeText } from '@/hooks/useTextScale';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { CardFace } from './CardFace';
 import { cardShape } from './cardShape';
 import { cardWords } from './cardWords';
@@ -30,7 +29,7 @@ interface CardGridProps {
 }
 
 function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { index: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const card = round.cards[index]!;
   const { paper, room } = cardShape(cardWidth(round, unit, useLargeText()));
@@ -79,7 +78,7 @@ function TappableCard({ round, attempt, unit, onTap, index }: CardGridProps & { 
 }
 
 export function CardGrid(props: CardGridProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { round, unit } = props;
   const showsSpeeds = round.cards.some(
     (card) => card.kind === 'cars' || (card.kind === 'visitor' && card.measure === 'speed'),

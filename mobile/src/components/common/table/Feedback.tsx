@@ -1,6 +1,5 @@
 import { isSolved, type AnimalType } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
@@ -10,11 +9,12 @@ import { SpokenLine } from '@/components/common/SpokenLine';
 import { POP_IN } from '@/constants/keyframes';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslate } from '@/store/language';
 import { TASKS } from './tasks';
 import type { Play } from './usePlay';
 
 function WellDone({ onNext, scale }: { onNext: () => void; scale: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   useAnnouncement(t('games.right'));
   return (
     <View style={styles.wellDone}>
@@ -37,7 +37,7 @@ function WellDone({ onNext, scale }: { onNext: () => void; scale: number }): Rea
 
 /** Under the cards: the host's hint after a slip, or the way on once the round is solved. */
 export function Feedback({ play, host, scale }: { play: Play; host?: AnimalType; scale: number }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { round, attempt } = play;
   if (isSolved(round, attempt)) return <WellDone onNext={play.next} scale={scale} />;
   if (attempt.missed.length === 0) return null;

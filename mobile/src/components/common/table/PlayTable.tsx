@@ -1,6 +1,5 @@
 import { isSolved, type AnimalType, type GameId, type MissionId } from '@space-visitors/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/common/BackButton';
 import { Covered } from '@/components/common/Covered';
@@ -10,6 +9,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SpokenLine } from '@/components/common/SpokenLine';
 import { GAME_ART } from '@/constants/art/games';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 import { Board } from './boards/Board';
 import { CardGrid } from './CardGrid';
 import { Feedback } from './Feedback';
@@ -30,7 +30,7 @@ interface PlayTableProps {
 
 /** Where every game and mission is played: an instruction, a board to look at, cards to tap, and a hint. */
 export function PlayTable({ id, title, host, ending, onLastSolved }: PlayTableProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const shape = useScreenShape();
   const play = usePlay(id, onLastSolved);

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
+import { useTranslate } from '@/store/language';
 
 /** A star for each round: large and gold once it is won. */
 export function StarRow({ done, all, size }: { done: number; all: number; size: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View testID="round-stars" accessible role="img" aria-label={t('games.rounds', { done, all })} style={styles.row}>
       {Array.from({ length: all }, (_, i) => (

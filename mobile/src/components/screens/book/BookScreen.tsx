@@ -9,7 +9,6 @@ import {
 } from '@space-visitors/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { BackButton } from '@/components/common/BackButton';
@@ -23,7 +22,7 @@ import { useLockedChapter } from '@/hooks/useLockedChapter';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
 import { useProgress } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { BookStatus } from './components/BookStatus';
 import { ChapterRow } from './components/ChapterRow';
 
@@ -31,13 +30,13 @@ import { ChapterRow } from './components/ChapterRow';
 const ROOM_FOR_LARGE_ROWS = 780;
 
 export function BookScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { animal } = useLocalSearchParams();
   return v.is(AnimalSchema, animal) ? <Book animal={animal} /> : <WayBack title={t('lost.page')} />;
 }
 
 function Book({ animal }: { animal: AnimalType }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const { height, isWide, isTablet, isSideways } = useScreenShape();
   // Enlarged, the status would fill a phone's screen.

@@ -1,7 +1,6 @@
 import type { ExplorerNumber } from '@space-visitors/domain';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ExplorerPicture } from '@/components/common/ExplorerPicture';
@@ -14,13 +13,14 @@ import { CHUNKY, COLOURS, GAP } from '@/constants/theme';
 import { goToRadar } from '@/hooks/navigation';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { stores, useExplorerList } from '@/store';
+import { useTranslate } from '@/store/language';
 
 const LARGEST_CARD = 260;
 /** Beside the cards, with room for a notch. */
 const MARGINS = { upright: 2 * GAP, wide: 96 };
 
 export function ExplorersScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const numbers = useExplorerList((list) => list.numbers);
   const { width, isWide, isTablet } = useScreenShape();
   const [hasFailed, setHasFailed] = useState(false);

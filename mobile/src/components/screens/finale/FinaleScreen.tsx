@@ -1,7 +1,6 @@
 import { ANIMALS, isEveryBookFinished } from '@space-visitors/domain';
 import { Redirect, router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { CSSAnimationKeyframes } from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
@@ -17,6 +16,7 @@ import { TurningRays } from '@/components/common/TurningRays';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useProgress } from '@/store';
+import { useTranslate } from '@/store/language';
 import { playSound } from '@/store/sounds';
 import { Confetti } from './components/Confetti';
 
@@ -34,7 +34,7 @@ export function FinaleScreen(): ReactElement {
 }
 
 function Finale(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { width, height, isWide, isTablet, isShort } = useScreenShape();
   useEffect(() => playSound('cheer'), []);
   const ring = isWide

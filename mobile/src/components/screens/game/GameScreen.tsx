@@ -1,7 +1,6 @@
 import { isGameId, isGameOpen, type GameId } from '@space-visitors/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Celebration } from '@/components/common/Celebration';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { NotYet } from '@/components/common/NotYet';
@@ -11,9 +10,10 @@ import { WayBack } from '@/components/common/WayBack';
 import { GAME_LOOKS } from '@/constants/gameLooks';
 import { useOnceGranted } from '@/hooks/useOnceGranted';
 import { usePlus } from '@/store';
+import { useTranslate } from '@/store/language';
 
 function GameInPlay({ id, onReplay }: { id: GameId; onReplay: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isOpen = useOnceGranted(isGameOpen(id, usePlus()) || null);
   const { host } = GAME_LOOKS[id];
   if (!isOpen) {
@@ -40,7 +40,7 @@ function GameInPlay({ id, onReplay }: { id: GameId; onReplay: () => void }): Rea
 }
 
 export function GameScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams();
   const [replays, setReplays] = useState(0);
   if (!isGameId(id)) return <WayBack title={t('lost.page')} />;

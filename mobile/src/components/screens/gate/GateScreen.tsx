@@ -1,16 +1,16 @@
 import { pathBehindGate } from '@space-visitors/domain';
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackButton } from '@/components/common/BackButton';
 import { NightSky } from '@/components/common/NightSky';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useSettings } from '@/store';
+import { useTranslate } from '@/store/language';
 import { GateLocked } from './components/GateLocked';
 import { GateQuiz } from './components/GateQuiz';
 
 export function GateScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { next } = useLocalSearchParams<{ next?: string }>();
   const hasLock = useSettings((settings) => settings.gateFailUntil !== null);
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslate } from '@/store/language';
 import { About } from './components/About';
 import { ClockNote } from './components/ClockNote';
 import { Backups } from './components/Backups';
@@ -15,7 +15,7 @@ import { Reminders } from './components/Reminders';
 import { Subscription } from './components/Subscription';
 
 export function GrownUpsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <GrownUpPage
       testID="grown-ups-screen"

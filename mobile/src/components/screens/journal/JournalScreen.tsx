@@ -1,16 +1,16 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { NightSky } from '@/components/common/NightSky';
 import { NotYet } from '@/components/common/NotYet';
 import { TabHeader } from '@/components/common/TabHeader';
+import { useTranslate } from '@/store/language';
 import { OpenJournal } from './components/OpenJournal';
 import { useJournalEntries } from './useJournalEntries';
 
 export function JournalScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { entries, hasFailed, retry } = useJournalEntries();
   const [asksGrownUp, setAsksGrownUp] = useState(false);
   // The tab stays mounted, and should open on the Journal again.

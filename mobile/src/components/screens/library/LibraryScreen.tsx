@@ -1,6 +1,5 @@
 import { ANIMALS, inRows, isEveryBookFinished } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { NightSky } from '@/components/common/NightSky';
@@ -11,12 +10,13 @@ import { useBoxSize, type BoxSize } from '@/hooks/useBoxSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useProgress } from '@/store';
+import { useTranslate } from '@/store/language';
 import { FinaleBook } from './components/FinaleBook';
 import { HeroBook } from './components/HeroBook';
 import { SHELF, shelfLayout } from './shelfLayout';
 
 export function LibraryScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { width, height } = useScreenShape();
   const [box, measure] = useBoxSize();
   return (

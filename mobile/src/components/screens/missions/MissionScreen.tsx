@@ -1,7 +1,6 @@
 import { MISSIONS, type Mission } from '@space-visitors/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Celebration } from '@/components/common/Celebration';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { NotYet } from '@/components/common/NotYet';
@@ -11,10 +10,11 @@ import { WayBack } from '@/components/common/WayBack';
 import { THEME_HOSTS } from '@/constants/missionLooks';
 import { useOnceGranted } from '@/hooks/useOnceGranted';
 import { explorer, usePlus, useToday } from '@/store';
+import { useTranslate } from '@/store/language';
 import { useMissionState } from './useMissionState';
 
 function MissionsButton({ tone }: { tone?: 'white' }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ChunkyButton
       testID="to-missions"
@@ -27,7 +27,7 @@ function MissionsButton({ tone }: { tone?: 'white' }): ReactElement {
 }
 
 function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const state = useMissionState(mission);
   const today = { date: useToday(), plus: usePlus() };
   const terms = useOnceGranted(state === 'available' || state === 'done' ? today : null);
@@ -89,7 +89,7 @@ function MissionInPlay({ mission }: { mission: Mission }): ReactElement {
 }
 
 export function MissionScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams();
   const mission = MISSIONS.find((known) => known.id === id);
   return mission ? <MissionInPlay key={mission.id} mission={mission} /> : <WayBack title={t('lost.page')} />;

@@ -1,6 +1,5 @@
 import { MISSION_THEMES } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BackButton } from '@/components/common/BackButton';
 import { NightSky } from '@/components/common/NightSky';
@@ -9,10 +8,11 @@ import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 import { ThemeList } from './components/ThemeList';
 
 export function MissionsScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet, isWide } = useScreenShape();
   const isSideBySide = isTablet && isWide;
   return (

@@ -1,6 +1,5 @@
 import { FREE_GAMES, PLUS_GAMES } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { NightSky } from '@/components/common/NightSky';
 import { ScrollingColumn } from '@/components/common/ScrollingColumn';
@@ -8,13 +7,14 @@ import { TabHeader } from '@/components/common/TabHeader';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
+import { useTranslate } from '@/store/language';
 import { GameShelf } from './components/GameShelf';
 import { MissionsLink } from './components/MissionsLink';
 import { ShieldMap } from './components/ShieldMap';
 import { HALVES_GAP, playLayout } from './playLayout';
 
 export function PlayScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const shape = useScreenShape();
   const { maxWidth, isSideBySide, gamesShare } = playLayout(shape, useLargeText());
   // A sideways phone stacks its games two abreast, so Missions moves over to even out the halves.

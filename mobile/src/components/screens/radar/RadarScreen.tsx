@@ -2,16 +2,17 @@ import type { IsoDate, Visitor } from '@space-visitors/domain';
 import { visitorRider } from '@space-visitors/stories/heroes';
 import { useIsFocused } from 'expo-router';
 import { useDeferredValue, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '@/components/common/Covered';
+import { AmongMovers } from '@/components/common/drawingProps';
 import { NightSky } from '@/components/common/NightSky';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { visitText } from '@/i18n/phrases';
 import { usePreferences } from '@/store';
+import { useTranslate } from '@/store/language';
 import { CatchFlight } from './components/CatchFlight';
 import { FirstRunGuide } from './components/FirstRunGuide';
 import { RadarHeader } from './components/RadarHeader';
@@ -30,13 +31,13 @@ import { useNote } from './useNote';
 import { useRadarDay } from './useRadarDay';
 
 export function RadarScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isFocused = useIsFocused();
   const showsGuide = !usePreferences((preferences) => preferences.guideSeen);
   const insets = useSafeAreaInsets();
   const { listWidth } = useHeaderRoom();
   const { isWide, isTablet, isSideways } = useScreenShape();
-  const [area, measure] = useBoxSize();
+  const [area, measure, measureAtOnce] = useBoxSize();
   const [day, lookAt] = useRadarDay();
   const [note, showNote] = useNote();
   const catchVisitor = useCatching();
@@ -69,44 +70,56 @@ export function RadarScreen(): ReactElement {
   return (
     <StoryBringers>
       <NightSky testID="radar-screen">
-        <Covered isCovered={isCovered}>
-          {!isSideways && header}
-          <View style={[styles.fill, isWide && styles.sideBySide, { marginLeft: insets.left }]}>
-            <View style={[StyleSheet.absoluteFill, isSideways && { top: insets.top }]}>
-              {arrangement && (
-                <RadarSky
-                  key={day.date}
-                  ref={sky}
-                  day={day}
-                  frame={arrangement.sky}
-                  isShowing={isFocused && !isUnderReport}
-                  onVisitor={answerVisitor}
-                  onBody={answerBody}
-                />
-              )}
-            </View>
-            <View testID="radar-box" style={[styles.area, isSideways && { marginTop: insets.top }]} onLayout={measure}>
-              {furnished && (
-                <SkyFurniture
-                  arrangement={furnished}
-                  {...{ day, note, isWeekOpen }}
-                  onToggleWeek={() => (isWeekOpen ? peek(day.today) : lookAt(day.today))}
-                  onPeek={peek}
-                  onTicks={report.open}
-                  onZoomIn={() => sky.current?.zoomIn()}
-                  onZoomOut={() => sky.current?.zoomOut()}
-                />
-              )}
-            </View>
-            <View style={isWide && { width: listWidth + insets.right }}>
-              {/* The header moves over the list, which leaves the Radar the whole height. */}
-              {isSideways && header}
-              <View style={[isWide && styles.fill, { marginRight: insets.right }]}>
-                <VisitorPanel {...{ day, isWeekOpen }} onVisitor={answerVisitor} onPeek={peek} onTicks={report.open} />
+        <AmongMovers value>
+          <Covered isCovered={isCovered}>
+            {!isSideways && header}
+            <View style={[styles.fill, isWide && styles.sideBySide, { marginLeft: insets.left }]}>
+              <View style={[StyleSheet.absoluteFill, isSideways && { top: insets.top }]}>
+                {arrangement && (
+                  <RadarSky
+                    key={day.date}
+                    ref={sky}
+                    day={day}
+                    frame={arrangement.sky}
+                    isShowing={isFocused && !isUnderReport}
+                    onVisitor={answerVisitor}
+                    onBody={answerBody}
+                  />
+                )}
+              </View>
+              <View
+                ref={measureAtOnce}
+                testID="radar-box"
+                style={[styles.area, isSideways && { marginTop: insets.top }]}
+                onLayout={measure}
+              >
+                {furnished && (
+                  <SkyFurniture
+                    arrangement={furnished}
+                    {...{ day, note, isWeekOpen }}
+                    onToggleWeek={() => (isWeekOpen ? peek(day.today) : lookAt(day.today))}
+                    onPeek={peek}
+                    onTicks={report.open}
+                    onZoomIn={() => sky.current?.zoomIn()}
+                    onZoomOut={() => sky.current?.zoomOut()}
+                  />
+                )}
+              </View>
+              <View style={isWide && { width: listWidth + insets.right }}>
+                {/* The header moves over the list, which leaves the Radar the whole height. */}
+                {isSideways && header}
+                <View style={[isWide && styles.fill, { marginRight: insets.right }]}>
+                  <VisitorPanel
+                    {...{ day, isWeekOpen }}
+                    onVisitor={answerVisitor}
+                    onPeek={peek}
+                    onTicks={report.open}
+                  />
+                </View>
               </View>
             </View>
-          </View>
-        </Covered>
+          </Covered>
+        </AmongMovers>
         <CatchFlight />
         {report.isOpen && day.sky && <DayReport sky={day.sky} onClose={report.close} />}
         {showsGuide && <FirstRunGuide />}

@@ -1,9 +1,9 @@
 import type { DayGoal } from '@space-visitors/domain';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDayGoal } from '@/hooks/useDayGoal';
 import { whenText } from '@/i18n/phrases';
+import { useTranslate } from '@/store/language';
 import { useFlight } from './useCatching';
 import type { RadarDay } from './useRadarDay';
 
@@ -16,7 +16,7 @@ function lineOf(t: TFunction, { kind, date, today, visitors }: RadarDay, goal: D
 
 /** What Read to me says on the Radar. A catch changes it, but the new line waits for the child to come back. */
 export function useArrivalLine(day: RadarDay): string {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const latest = lineOf(t, day, useDayGoal(day.visitors));
   const [line, setLine] = useState(latest);
   const isCatching = useFlight((flight) => flight !== null);

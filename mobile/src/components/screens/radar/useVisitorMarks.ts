@@ -1,8 +1,7 @@
 import { caughtOn, childName, isFollowed, type Visitor } from '@space-visitors/domain';
-import { useTranslation } from 'react-i18next';
 import { moonsAwayText, moonsText } from '@/i18n/phrases';
 import { useProgress, useToday } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { useBringsStory } from './components/StoryBringers';
 
 export interface VisitorMarks {
@@ -16,7 +15,7 @@ export interface VisitorMarks {
 }
 
 export function useVisitorMarks(visitor: Visitor, canBeCaught: boolean): VisitorMarks {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const today = useToday();
   const isStarred = useProgress((progress) => isFollowed(progress, visitor.id));

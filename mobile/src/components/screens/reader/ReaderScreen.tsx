@@ -1,14 +1,14 @@
 import { chapterKey, chapterState, parseChapterRef } from '@space-visitors/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WayBack } from '@/components/common/WayBack';
 import { useProgress } from '@/store';
+import { useTranslate } from '@/store/language';
 import { ChapterLoader } from './components/ChapterLoader';
 import { LockedChapter } from './components/LockedChapter';
 
 export function ReaderScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { animal, index } = useLocalSearchParams();
   const chapter = parseChapterRef(animal, index);
   const isLocked = useProgress((progress) => chapter !== undefined && chapterState(progress, chapter) === 'locked');

@@ -1,8 +1,8 @@
 import { afterChapter, opensFinale, type AfterChapter, type ChapterRef, type Offer } from '@space-visitors/domain';
-import { useTranslation } from 'react-i18next';
 import { useLockedChapter } from '@/hooks/useLockedChapter';
 import { useWhereabouts } from '@/hooks/useWhereabouts';
 import { useProgress } from '@/store';
+import { useTranslate } from '@/store/language';
 
 export interface Ending {
   kind: AfterChapter['kind'];
@@ -14,7 +14,7 @@ export interface Ending {
 }
 
 export function useEnding(chapter: ChapterRef): Ending {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const progress = useProgress();
   const after = afterChapter(progress, chapter);
   const locked = useLockedChapter(chapter.animal);

@@ -1,15 +1,15 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { NightSky } from '@/components/common/NightSky';
 import { goToRadar } from '@/hooks/navigation';
+import { useTranslate } from '@/store/language';
 
 /** In place of a screen that could not be drawn, or of the whole app, which is why it has a gesture root of its own. */
 export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
 
   function leave(): void {
     // From one tab to another there is nothing to dismiss.

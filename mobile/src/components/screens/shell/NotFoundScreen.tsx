@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { WayBack } from '@/components/common/WayBack';
+import { useTranslate } from '@/store/language';
 
 export function NotFoundScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return <WayBack title={t('lost.page')} />;
 }

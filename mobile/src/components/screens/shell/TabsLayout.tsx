@@ -12,7 +12,7 @@ function TabPage({ children }: { children: ReactNode }): ReactElement {
   // Drawn afresh for each child, so that no tab keeps another's place.
   const number = useExplorer((explorer) => explorer.number);
   return (
-    <Covered key={number} isCovered={!useIsFocused()}>
+    <Covered key={number} isCovered={!useIsFocused()} wholly>
       {children}
     </Covered>
   );

@@ -1,6 +1,5 @@
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
@@ -12,6 +11,7 @@ import { useNarrator } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { onTwoLines } from '@/i18n/onTwoLines';
 import { wasStartTapped } from '@/services/splash';
+import { useTranslate } from '@/store/language';
 import { TitlePicture } from './components/TitlePicture';
 import { START_BUTTON, TITLE_MARGIN } from './titleLayout';
 
@@ -22,7 +22,7 @@ export function TitleScreen(): ReactElement {
 }
 
 function Title({ onStart }: { onStart: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   useNarrator(`${t('title.name')}\n${t('title.line')}`);
   const insets = useSafeAreaInsets();
   const { width, height, isWide, isTablet } = useScreenShape();

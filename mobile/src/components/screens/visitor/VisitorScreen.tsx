@@ -1,17 +1,17 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Covered } from '@/components/common/Covered';
 import { NightSky } from '@/components/common/NightSky';
 import { WayBack } from '@/components/common/WayBack';
 import { useVisitor } from '@/hooks/useVisitor';
 import { stores } from '@/store';
+import { useTranslate } from '@/store/language';
 import { CatchMoment } from './components/CatchMoment';
 import { VisitorPage } from './components/VisitorPage';
 import { useCatchNews } from './useCatchNews';
 
 export function VisitorScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { id } = useLocalSearchParams<{ id: string }>();
   const lookup = useVisitor(id);
   const news = useCatchNews(id, lookup.status === 'found' ? lookup.visitor.animal : undefined);
@@ -26,7 +26,7 @@ export function VisitorScreen(): ReactElement {
   const { visitor, isOnRadar } = lookup;
   return (
     <NightSky testID="visitor-screen">
-      <Covered isCovered={isCovered}>
+      <Covered isCovered={isCovered} wholly>
         {isPageDue && (
           <VisitorPage
             visitor={visitor}

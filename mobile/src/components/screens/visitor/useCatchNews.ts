@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AnimalType, CatchOutcome } from '@space-visitors/domain';
 import { explorer, useCatch } from '@/store';
+import { useTranslate } from '@/store/language';
 import { playSound } from '@/store/sounds';
 
 export interface CatchNewsState {
@@ -17,7 +17,7 @@ export interface CatchNewsState {
 
 /** What the catch that led to this visitor's page has to say. It ends with the page. */
 export function useCatchNews(id: string, animal: AnimalType | undefined): CatchNewsState {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const caught = useCatch((latest) => (latest?.visitorId === id ? latest : null));
   const [isClosed, setClosed] = useState(false);
   const [best] = caught?.specials ?? [];

@@ -1,6 +1,5 @@
 import type { GameCard, GameRound } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Moving } from '@/components/common/Moving';
@@ -8,7 +7,7 @@ import { QUESTION_MARK } from '@/constants/art/games';
 import { FLOAT } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { CardFace } from '../CardFace';
 import { cardShape } from '../cardShape';
 import { cardWords } from '../cardWords';
@@ -17,7 +16,7 @@ import { BOARD, cardWidth, fullBar } from '../tableLayout';
 const ROW_GAP = 3;
 
 function Clue({ card, width, full }: { card: GameCard; width: number; full?: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const { paper, room } = cardShape(width);
   return (

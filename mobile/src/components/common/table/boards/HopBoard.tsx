@@ -1,6 +1,5 @@
 import { moonsHopped, type AnimalType, type Attempt, type RoundOf } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
@@ -13,6 +12,7 @@ import { POP_IN } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { moonsAwayText, moonsText } from '@/i18n/phrases';
+import { useTranslate } from '@/store/language';
 import { FigureBar } from '../Gauges';
 import { BOARD } from '../tableLayout';
 
@@ -27,7 +27,7 @@ interface HopBoardProps {
 
 /** The host hops from Earth to the visitor, with the Moons so far and the Moons to go. */
 export function HopBoard({ round, attempt, host, unit }: HopBoardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { visitor, figure: goal } = round.goal;
   const hopped = moonsHopped(round, attempt);
   const toGo = hopped < goal ? t('games.toGo', { count: goal - hopped }) : moonsText(t, goal);

@@ -1,7 +1,6 @@
 import { chapterKey, chapterMark, type ChapterRef } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChapterSlot } from '@/components/common/ChapterSlots';
@@ -13,11 +12,11 @@ import { COLOURS, GAP, OUTLINE } from '@/constants/theme';
 import { chapterHref } from '@/hooks/navigation';
 import { useLargeText } from '@/hooks/useTextScale';
 import { useBookmarks, useCatalogue, useProgress } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 
 /** A locked chapter opens too: the Reader then says which animal to look for. */
 export function ChapterRow({ chapter, large }: { chapter: ChapterRef; large: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const state = chapterMark(useProgress(), useBookmarks(), chapter);
   const listing = useCatalogue((catalogue) => catalogue[chapterKey(chapter)]);

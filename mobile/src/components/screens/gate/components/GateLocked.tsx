@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
@@ -10,12 +9,13 @@ import { GAP } from '@/constants/theme';
 import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { stores } from '@/store';
+import { useTranslate } from '@/store/language';
 
 const TICK_MS = 250;
 
 /** Counts the lock down, and clears it at the end. */
 export function GateLocked(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [seconds, setSeconds] = useState(stores.gateLockSeconds);
   useAnnouncement(seconds > 0 ? t('gate.locked') : undefined);
   useEffect(() => {

@@ -1,6 +1,5 @@
 import { GATE_ANSWER_DIGITS, GATE_TRIES, gateQuestion, recentGateMisses } from '@space-visitors/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PaperCard } from '@/components/common/PaperCard';
@@ -11,10 +10,11 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { now } from '@/services/clock';
 import { stores, useSettings } from '@/store';
+import { useTranslate } from '@/store/language';
 import { Keypad } from './Keypad';
 
 export function GateQuiz({ onPass }: { onPass: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isWide, isTablet } = useScreenShape();
   const [question, setQuestion] = useState(() => gateQuestion(Math.random()));
   const [answer, setAnswer] = useState('');

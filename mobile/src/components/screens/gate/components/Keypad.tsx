@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -7,6 +6,7 @@ import { PAPER } from '@/components/common/PaperCard';
 import { Squashy } from '@/components/common/Squashy';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 
 interface KeypadProps {
   isEmpty: boolean;
@@ -16,7 +16,7 @@ interface KeypadProps {
 }
 
 export function Keypad({ isEmpty, onDigit, onErase, onSubmit }: KeypadProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const key = [styles.key, { minHeight: useScreenShape().isTablet ? 88 : 66 }];
   const digitKey = (digit: string): ReactElement => (
     <Squashy

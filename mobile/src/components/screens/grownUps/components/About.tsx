@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/common/AppText';
 import { formatDayAndTime } from '@/i18n/dates';
 import { useSavedSky } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { Caption, Detail, Section } from './Section';
 
 export function About(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const fetchedAt = useSavedSky((sky) => sky?.day.fetchedAt);
   return (

@@ -1,16 +1,15 @@
 import { ANIMALS, chapterStates } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDayAndTime } from '@/i18n/dates';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import type { Backup } from '@/store/save/backupFile';
 import { ExplorerRow } from './ExplorerRow';
 import { Caption, Note } from './Section';
 
 /** What a backup holds, for a grown-up to see before restoring it. */
 export function BackupContents({ backup }: { backup: Backup }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   return (
     <View testID="backup-contents" style={styles.contents}>

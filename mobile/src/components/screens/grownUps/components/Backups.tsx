@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { askToKeepStorage } from '@/services/storage';
 import { stores } from '@/store';
+import { useTranslate } from '@/store/language';
 import { MAX_BACKUP_BYTES } from '@/store/save/backupFile';
 import { useBackups } from '../useBackups';
 import { BackupContents } from './BackupContents';
@@ -11,7 +11,7 @@ import { Caption, Note, Section } from './Section';
 const BUTTON_TEXT = 18;
 
 export function Backups(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isBusy, note, chosen, save, choose, restore, cancel } = useBackups();
   const [isStorageKept, setIsStorageKept] = useState(true);
   const [hasDamage, setHasDamage] = useState(false);

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMotion } from '@/hooks/useMotion';
 import { stores, useSettings } from '@/store';
+import { useTranslate } from '@/store/language';
 import { Caption, Section } from './Section';
 import { SwitchRow } from './SwitchRow';
 
 export function Comfort(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { calmMotion, soundOn } = useSettings();
   const { isStill } = useMotion();
   return (

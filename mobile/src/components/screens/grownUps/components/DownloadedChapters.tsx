@@ -1,16 +1,15 @@
 import { chapterKey, heroName, LATER_CHAPTERS } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { HeroFace } from '@/components/common/HeroFace';
 import { useCatalogue, useDownloads } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { sizeText } from '../sizeText';
 import { Caption, Detail, Section } from './Section';
 
 export function DownloadedChapters(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const downloads = useDownloads();
   const catalogue = useCatalogue();

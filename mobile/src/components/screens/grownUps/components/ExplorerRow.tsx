@@ -1,9 +1,9 @@
 import type { ExplorerNumber } from '@space-visitors/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ExplorerPicture } from '@/components/common/ExplorerPicture';
+import { useTranslate } from '@/store/language';
 import { Caption } from './Section';
 
 interface ExplorerRowProps {
@@ -14,7 +14,7 @@ interface ExplorerRowProps {
 }
 
 export function ExplorerRow({ number, details = [], children }: ExplorerRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={styles.row}>
       <ExplorerPicture number={number} size={48} />

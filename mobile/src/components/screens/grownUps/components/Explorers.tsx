@@ -1,16 +1,16 @@
 import { EXPLORER_NUMBERS, type ExplorerNumber } from '@space-visitors/domain';
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { RoundButton } from '@/components/common/RoundButton';
 import { stores, useExplorerList } from '@/store';
+import { useTranslate } from '@/store/language';
 import { ExplorerRow } from './ExplorerRow';
 import { Caption, Note, Section } from './Section';
 
 const BUTTON_TEXT = 18;
 
 export function Explorers(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const numbers = useExplorerList((list) => list.numbers);
   const [leaving, setLeaving] = useState<ExplorerNumber>();
   const [hasFailed, setHasFailed] = useState(false);

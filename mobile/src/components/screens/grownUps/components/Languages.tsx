@@ -1,6 +1,5 @@
 import { LANGUAGES } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -9,11 +8,11 @@ import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
 import { LANGUAGE_NAMES } from '@/i18n/languageNames';
 import { stores } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { Section } from './Section';
 
 export function Languages(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasLargeText = useLargeText();
   const current = useLanguage();
   return (

@@ -1,6 +1,5 @@
 import { chapterKey, heroName, latelyRead, type ExplorerNumber } from '@space-visitors/domain';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '@/components/common/AppText';
@@ -9,12 +8,12 @@ import { COLOURS } from '@/constants/theme';
 import { formatDay } from '@/i18n/dates';
 import { stores, useCatalogue, useExplorerList } from '@/store';
 import type { Explorer } from '@/store/explorer/explorer';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { ExplorerRow } from './ExplorerRow';
 import { Caption, Note, Section } from './Section';
 
 export function LatelyRead(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const numbers = useExplorerList((list) => list.numbers);
   return (
     <Section testID="lately-read" icon="bulb" title={t('talk.title')}>
@@ -31,7 +30,7 @@ export function LatelyRead(): ReactElement {
 
 /** The records of a child who is not playing have to be read first. */
 function ExplorerReading({ number }: { number: ExplorerNumber }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [explorer, setExplorer] = useState<Explorer | 'unreadable'>();
   useEffect(() => {
     stores.openExplorer(number).then(setExplorer, () => setExplorer('unreadable'));
@@ -41,7 +40,7 @@ function ExplorerReading({ number }: { number: ExplorerNumber }): ReactElement |
 }
 
 function Chapters({ progressStore }: { progressStore: Explorer['useProgress'] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const catalogue = useCatalogue();
   const readings = latelyRead(useStore(progressStore));

@@ -1,7 +1,6 @@
 import { childName, YEAR_DAYS, type Visitor } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
@@ -11,13 +10,13 @@ import { GAP } from '@/constants/theme';
 import { formatDay, formatDayAndTime } from '@/i18n/dates';
 import { openWebPage } from '@/services/browser';
 import { stores } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { GrownUpPage } from './GrownUpPage';
 import { Caption, Detail, Note, Section } from './Section';
 import { SizeKey } from './SizeKey';
 
 export function OfficialFacts({ visitor }: { visitor: Visitor }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const [linkFailed, setLinkFailed] = useState(false);
   const { periodDays, firstObservedOn } = visitor;

@@ -1,14 +1,14 @@
 import { chapterKey, LATER_CHAPTERS } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { stores, useCatalogue, useDownloads, usePacking } from '@/store';
+import { useTranslate } from '@/store/language';
 import { sizeText } from '../sizeText';
 import { Caption, Note, Section } from './Section';
 
 export function PackForTrip(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const packing = usePacking();
   const downloads = useDownloads();
   const catalogue = useCatalogue();

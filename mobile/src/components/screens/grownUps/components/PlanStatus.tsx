@@ -1,14 +1,13 @@
 import { graceEnd } from '@space-visitors/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatDay } from '@/i18n/dates';
 import { now } from '@/services/clock';
 import { useEntitlement, useLastCheckFailed, usePlus } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { Detail, Note } from './Section';
 
 export function PlanStatus(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const entitlement = useEntitlement();
   const isPlus = usePlus();

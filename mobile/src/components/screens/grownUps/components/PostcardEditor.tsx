@@ -1,6 +1,5 @@
 import { childName, POSTCARD_MESSAGE_LIMIT, type Visitor } from '@space-visitors/domain';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { AppText } from '@/components/common/AppText';
@@ -12,7 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { CAN_ATTACH_TO_MAIL, discardPostcard, handOverPostcard } from '@/services/postcard';
 import type { PostcardOutcome } from '@/services/postcardTypes';
 import { stores } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { editDraft, useDrafts } from '@/store/postcard';
 import { useCutToLimit } from '../useCutToLimit';
 import { GrownUpPage } from './GrownUpPage';
@@ -23,7 +22,7 @@ import { Caption, Note } from './Section';
 const MOST_CODE_UNITS = POSTCARD_MESSAGE_LIMIT * 16;
 
 export function PostcardEditor({ visitor }: { visitor: Visitor }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const message = useDrafts((drafts) => drafts[visitor.id]) ?? '';
   const used = countGraphemes(message);

@@ -1,14 +1,13 @@
 import { childName, type Visitor } from '@space-visitors/domain';
 import { visitorColour, visitorPortrait } from '@space-visitors/stories/heroes';
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { moonsAwayText } from '@/i18n/phrases';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 
 /** The browser's capture crops a drawing that does not state its size. */
 function sized(svg: string, size: number): string {
@@ -23,7 +22,7 @@ interface PostcardPictureProps {
 
 /** The card as it is captured. Its corners are square, because a picture's are. */
 export function PostcardPicture({ visitor, message, ref }: PostcardPictureProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const { isTablet, width } = useScreenShape();
   const heroSize = isTablet ? 170 : Math.min(128, Math.round(width * 0.3));

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHasVoice } from '@/hooks/useNarrator';
 import { stores, useSettings } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { Caption, Section } from './Section';
 import { SwitchRow } from './SwitchRow';
 
 export function ReadingHelp(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const hasVoice = useHasVoice();
   const pinyinOn = useSettings((settings) => settings.pinyinOn);

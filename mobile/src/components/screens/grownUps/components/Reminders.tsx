@@ -1,6 +1,5 @@
 import { shiftTime } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { RoundButton } from '@/components/common/RoundButton';
@@ -8,7 +7,7 @@ import { formatClockTime } from '@/i18n/dates';
 import { announce } from '@/services/announce';
 import { CAN_REMIND } from '@/services/reminders';
 import { useSettings } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { setReminderTime, switchReminder, useReminderTrouble } from '@/store/reminders';
 import { Detail, Note, Section } from './Section';
 import { SwitchRow } from './SwitchRow';
@@ -19,7 +18,7 @@ const STEPS = [
 ] as const;
 
 export function Reminders(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const { reminderOn, reminderTime } = useSettings();
   const trouble = useReminderTrouble();

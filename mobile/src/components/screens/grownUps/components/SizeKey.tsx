@@ -1,15 +1,15 @@
 import { ANIMALS, diameterRange, type AnimalType } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { HeroFace } from '@/components/common/HeroFace';
 import { useLargeText } from '@/hooks/useTextScale';
+import { useTranslate } from '@/store/language';
 import { Section } from './Section';
 
 /** Which sizes of rock are which animal. */
 export function SizeKey(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasLargeText = useLargeText();
 
   function range(animal: AnimalType): string {

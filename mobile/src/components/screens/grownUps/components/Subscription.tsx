@@ -1,11 +1,11 @@
 import { PLANS, type Plan } from '@space-visitors/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { Icon } from '@/components/common/Icon';
 import { stores, useEntitlement, usePlus } from '@/store';
+import { useTranslate } from '@/store/language';
 import { PlanStatus } from './PlanStatus';
 import { Caption, Note, Section } from './Section';
 import { SwitchRow } from './SwitchRow';
@@ -16,7 +16,7 @@ const BUTTON_TEXT = 18;
 type Result = 'started' | 'changed' | 'cancelled' | 'restored' | 'nothingToRestore' | 'unreachable';
 
 export function Subscription(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const isPlus = usePlus();
   const { plan: currentPlan, nextPlan, willRenew } = useEntitlement();
   const [isManaging, setIsManaging] = useState(false);

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { RoundButton } from '@/components/common/RoundButton';
 import { GAP } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 
 /** Floats over the cards, so it is small. */
 export function DecorateButton({ isLocked, onPress }: { isLocked: boolean; onPress: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const name = t('journal.decorate');
   return (
     <View style={styles.corner}>

@@ -1,6 +1,5 @@
 import { DECORATIONS, type Decoration } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
@@ -10,6 +9,7 @@ import { COLOURS, COLUMN, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
+import { useTranslate } from '@/store/language';
 import { decorationSvg } from '../decorationArt';
 
 interface DecorationTrayProps {
@@ -19,7 +19,7 @@ interface DecorationTrayProps {
 }
 
 export function DecorationTray({ picked, onPick, onDone }: DecorationTrayProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasLargeText = useLargeText();
   const { isSideways } = useScreenShape();
   useAnnouncement(t('journal.howToDecorate'));

@@ -1,7 +1,6 @@
 import type { JournalKind } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
@@ -9,6 +8,7 @@ import { LivelyHero } from '@/components/common/LivelyHero';
 import { PaperCard } from '@/components/common/PaperCard';
 import { ScrollingColumn } from '@/components/common/ScrollingColumn';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 
 const WAYS_TO_FILL = {
   visitor: { host: 'rabbit', icon: 'radar', label: 'common.toRadar', href: '/radar' },
@@ -17,7 +17,7 @@ const WAYS_TO_FILL = {
 } as const;
 
 export function EmptyPage({ kind }: { kind: JournalKind }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { height, isTablet, isSideways } = useScreenShape();
   const { host, icon, label, href } = WAYS_TO_FILL[kind];
   return (

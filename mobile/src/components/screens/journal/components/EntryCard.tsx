@@ -1,12 +1,12 @@
 import { decorationOf, type Decoration, type JournalEntry } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { PAPER } from '@/components/common/PaperCard';
 import { Squashy } from '@/components/common/Squashy';
 import { explorer } from '@/store';
+import { useTranslate } from '@/store/language';
 import { decorationSvg } from '../decorationArt';
 
 export const ENTRY_PAPER = { ...PAPER, borderRadius: 18 } as const;
@@ -27,7 +27,7 @@ interface EntryCardProps extends EntryProps {
 
 /** The paper under any entry, with the decoration that was placed on it. A visitor's opens it: only the Radar catches. */
 export function EntryCard({ entry, width, decoration, label, testID, style, children }: EntryCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const placed = decorationOf(entry);
   const onOpen = entry.visitor && ((): void => router.push(`/visitor/${entry.refId}`));
   const onPress = decoration ? () => void explorer().decorateEntry(entry, decoration) : onOpen;

@@ -1,6 +1,5 @@
 import { MISSIONS } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
@@ -9,10 +8,11 @@ import { GAME_ART } from '@/constants/art/games';
 import { MISSION_ART } from '@/constants/missionLooks';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useLargeText } from '@/hooks/useTextScale';
+import { useTranslate } from '@/store/language';
 import { EntryCard, type EntryProps } from './EntryCard';
 
 export function FactCard({ entry, width, decoration }: EntryProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const hasLargeText = useLargeText();
   const mission = MISSIONS.find(({ id }) => id === entry.refId);
   if (!mission) return null;

@@ -1,16 +1,15 @@
 import { childName, type VisitorEntry } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { useNow } from '@/hooks/useNow';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { whereNowText } from '@/i18n/phrases';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { EntryCard, type EntryProps } from './EntryCard';
 import { Portrait } from './Portrait';
 
 export function FollowedCard(props: EntryProps<VisitorEntry>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet } = useScreenShape();
   const { visitor } = props.entry;
   const name = childName(visitor, useLanguage());

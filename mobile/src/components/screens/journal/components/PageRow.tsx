@@ -1,13 +1,12 @@
 import type { Decoration } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { Icon } from '@/components/common/Icon';
 import { SkyHeading } from '@/components/common/SkyHeading';
 import { pastDayText } from '@/i18n/phrases';
 import { useToday } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import type { Row } from '../pageRows';
 import { FactCard } from './FactCard';
 import { FollowedCard } from './FollowedCard';
@@ -26,7 +25,7 @@ interface PageRowProps {
 }
 
 export function PageRow({ row, width, decoration, onMore }: PageRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const today = useToday();
 
@@ -57,17 +56,16 @@ export function PageRow({ row, width, decoration, onMore }: PageRowProps): React
   }
 
   const place = { decoration, width: width / row.columns - CARD_GAP };
-  // Keyed by place, so that a row that is used again keeps its cards.
   const cards =
     row.type === 'record'
-      ? row.cards.map((record, i) => <RecordCard key={i} {...record} {...place} />)
+      ? row.cards.map((record) => <RecordCard key={record.kind} {...record} {...place} />)
       : row.type === 'followed'
-        ? row.cards.map((entry, i) => <FollowedCard key={i} entry={entry} {...place} />)
+        ? row.cards.map((entry) => <FollowedCard key={entry.id} entry={entry} {...place} />)
         : row.type === 'visitor'
-          ? row.cards.map((entry, i) => <VisitorCard key={i} entry={entry} {...place} />)
+          ? row.cards.map((entry) => <VisitorCard key={entry.id} entry={entry} {...place} />)
           : row.type === 'fact'
-            ? row.cards.map((entry, i) => <FactCard key={i} entry={entry} {...place} />)
-            : row.cards.map((entry, i) => <StickerCard key={i} entry={entry} {...place} />);
+            ? row.cards.map((entry) => <FactCard key={entry.id} entry={entry} {...place} />)
+            : row.cards.map((entry) => <StickerCard key={entry.id} entry={entry} {...place} />);
   return <View style={styles.cards}>{cards}</View>;
 }
 

@@ -1,6 +1,5 @@
 import { JOURNAL_KINDS, type JournalEntry, type JournalKind } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -10,7 +9,7 @@ import { COLOURS, GAP, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
 import { formatNumber } from '@/i18n/numbers';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 
 const ICONS = { visitor: 'radar', fact: 'bulb', sticker: 'shield' } as const;
 
@@ -26,7 +25,7 @@ interface PageTabsProps {
 }
 
 export function PageTabs({ entries, open, onOpen }: PageTabsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const { isTablet, isSideways } = useScreenShape();
   const sideWidth = useSideTabsWidth();

@@ -1,6 +1,5 @@
 import { nickname, type RecordKind, type VisitorEntry } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
@@ -8,7 +7,7 @@ import { GAME_ART } from '@/constants/art/games';
 import { COLOURS } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { recordText } from '@/i18n/phrases';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { CardName } from './CardName';
 import { EntryCard, type EntryProps } from './EntryCard';
 import { Portrait } from './Portrait';
@@ -18,7 +17,7 @@ const ART = { biggest: GAME_ART.big, nearest: GAME_ART.near, fastest: GAME_ART.f
 const WIDE_FROM = 250;
 
 export function RecordCard({ kind, ...props }: EntryProps<VisitorEntry> & { kind: RecordKind }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { visitor } = props.entry;
   const title = t(`report.${kind}`, { name: nickname(visitor.id, useLanguage()) });
   const fact = recordText(t, visitor, kind, useNow());

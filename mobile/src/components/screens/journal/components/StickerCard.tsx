@@ -1,19 +1,18 @@
 import { ANIMALS, bookStickerId, heroFullName, SHIELD_LEVELS } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { LevelSticker } from '@/components/common/LevelSticker';
 import { Sticker } from '@/components/common/Sticker';
 import { GAP } from '@/constants/theme';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { EntryCard, type EntryProps } from './EntryCard';
 
 const STICKER_SIZE = 88;
 
 /** For an Earth Shield level or a finished book. */
 export function StickerCard({ entry, width, decoration }: EntryProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const level = SHIELD_LEVELS.find(({ stickerId }) => stickerId === entry.refId);
   const hero = ANIMALS.find((animal) => bookStickerId(animal) === entry.refId);

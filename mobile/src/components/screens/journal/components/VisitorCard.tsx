@@ -1,29 +1,29 @@
 import { childName, isFollowed, nickname, type VisitorEntry } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useTextScale } from '@/hooks/useTextScale';
+import { useTurnsTaken } from '@/hooks/useTurnsTaken';
 import { moonsAwayText } from '@/i18n/phrases';
 import { useProgress } from '@/store';
-import { useLanguage } from '@/store/language';
-import { useEntryInTurn } from '../useEntryInTurn';
+import { useLanguage, useTranslate } from '@/store/language';
 import { CardName } from './CardName';
 import { ENTRY_PAPER, EntryCard, type EntryProps } from './EntryCard';
 
 const pictureSize = (cardWidth: number): number => Math.min(120, cardWidth - 26);
 
 export function VisitorCard({ entry, width, decoration }: EntryProps<VisitorEntry>): ReactElement {
-  const shown = useEntryInTurn(entry);
+  // A whole row of new visitors would take several frames, so they are drawn one to a frame while still off the screen.
+  const isDue = useTurnsTaken(1) === 1;
   // The same for a blank card, so that the rows stay where they are.
   const height = pictureSize(width) + 17 + Math.ceil((useScreenShape().isTablet ? 28 : 22) * useTextScale());
-  if (!shown) return <View style={[ENTRY_PAPER, { width, height }]} />;
-  return <DrawnCard entry={shown} width={width} height={height} decoration={decoration} />;
+  if (!isDue) return <View style={[ENTRY_PAPER, { width, height }]} />;
+  return <DrawnCard entry={entry} width={width} height={height} decoration={decoration} />;
 }
 
 function DrawnCard({ height, ...props }: EntryProps<VisitorEntry> & { height: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const { visitor } = props.entry;
   const isStarred = useProgress((progress) => isFollowed(progress, visitor.id));

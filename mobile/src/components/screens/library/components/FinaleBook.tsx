@@ -1,15 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HeroRing } from '@/components/common/HeroRing';
 import { HeroFace } from '@/components/common/HeroFace';
 import { COLOURS } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 import { ShelfBook } from './ShelfBook';
 
 /** The way to see the finale again. */
 export function FinaleBook({ width }: { width: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ShelfBook
       testID="library-finale"

@@ -10,7 +10,6 @@ import {
 import { HERO_COLOURS } from '@space-visitors/stories/heroes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChapterSlots } from '@/components/common/ChapterSlots';
 import { Drawing } from '@/components/common/Drawing';
@@ -18,13 +17,13 @@ import { HeroFace } from '@/components/common/HeroFace';
 import { Icon } from '@/components/common/Icon';
 import { COLOURS } from '@/constants/theme';
 import { useBookmarks, useCatalogue, useProgress } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { captionSizes } from '../shelfLayout';
 import { ShelfBook } from './ShelfBook';
 
 /** It wears its first chapter's cover once its hero has been caught, and a silhouette until then. */
 export function HeroBook({ animal, width }: { animal: AnimalType; width: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const progress = useProgress();
   const bookmarks = useBookmarks();

@@ -1,13 +1,13 @@
 import type { Mission, MissionState } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { PictureRow } from '@/components/common/PictureRow';
 import { GAME_ART } from '@/constants/art/games';
 import { MISSION_ART, STATE_ICONS } from '@/constants/missionLooks';
 import { COLOURS } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 import { useMissionState } from '../useMissionState';
 
 const STATE_COLOURS: Record<MissionState, string> = {
@@ -24,7 +24,7 @@ interface MissionRowProps {
 }
 
 export function MissionRow({ mission, large, style }: MissionRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const state = useMissionState(mission);
   return (
     <PictureRow

@@ -1,10 +1,10 @@
 import { MISSIONS, type MissionTheme } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { HeroFace } from '@/components/common/HeroFace';
 import { SkyHeading } from '@/components/common/SkyHeading';
 import { THEME_HOSTS } from '@/constants/missionLooks';
+import { useTranslate } from '@/store/language';
 import { MissionRow } from './MissionRow';
 
 interface ThemeListProps {
@@ -15,7 +15,7 @@ interface ThemeListProps {
 }
 
 export function ThemeList({ theme, columns, large, style }: ThemeListProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={[styles.theme, style]}>
       <SkyHeading

@@ -2,7 +2,6 @@ import { isGameOpen, type GameId } from '@space-visitors/domain';
 import { HERO_COLOURS } from '@space-visitors/stories/heroes';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Drawing } from '@/components/common/Drawing';
@@ -15,9 +14,10 @@ import { GAME_LOOKS } from '@/constants/gameLooks';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { usePlus } from '@/store';
+import { useTranslate } from '@/store/language';
 
 export function GameTile({ id, size, testID }: { id: GameId; size: number; testID: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet } = useScreenShape();
   const isOpen = isGameOpen(id, usePlus());
   const { art, host } = GAME_LOOKS[id];

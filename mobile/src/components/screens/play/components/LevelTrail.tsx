@@ -1,6 +1,5 @@
 import { levelState, SHIELD_LEVELS, type LevelState, type ShieldLevel } from '@space-visitors/domain';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -10,6 +9,7 @@ import { Squashy } from '@/components/common/Squashy';
 import { lookOf } from '@/constants/levelLooks';
 import { CHUNKY, COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 import { ROOMY_FROM } from '../playLayout';
 
 const STATE_WORDS = { won: 'done', next: 'available', locked: 'locked' } as const;
@@ -25,7 +25,7 @@ interface StopProps {
 }
 
 function Stop({ level, state, size, onPlay }: StopProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { sky, colour } = lookOf(level);
   const isLocked = state === 'locked';
   const side = size * (isLocked ? 0.78 : 1);

@@ -1,15 +1,15 @@
 import { isMissionDone, MISSIONS } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
 import { PictureRow } from '@/components/common/PictureRow';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useProgress } from '@/store';
+import { useTranslate } from '@/store/language';
 
 export function MissionsLink(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet } = useScreenShape();
   const done = useProgress((progress) => MISSIONS.filter((mission) => isMissionDone(progress, mission)).length);
   return (

@@ -1,7 +1,6 @@
 import { levelToPlay, nudgedSoFar, SHIELD_LEVELS, type ShieldLevel } from '@space-visitors/domain';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
@@ -12,6 +11,7 @@ import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useShieldIsOpen } from '@/hooks/useShieldIsOpen';
 import { useShield } from '@/store';
+import { useTranslate } from '@/store/language';
 import { ROOMY_FROM } from '../playLayout';
 import { LevelTrail } from './LevelTrail';
 import { MapNote } from './MapNote';
@@ -22,7 +22,7 @@ function play({ number }: ShieldLevel): void {
 
 /** Earth Shield's card on the Play tab. */
 export function ShieldMap(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet, isSideways, width } = useScreenShape();
   const isOpen = useShieldIsOpen();
   // The tab stays mounted under the game, which has a button and a notice of the same names.

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HeroFace } from '@/components/common/HeroFace';
 import { Pill } from '@/components/common/Pill';
 import { visitText } from '@/i18n/phrases';
+import { useTranslate } from '@/store/language';
 import type { RadarDay } from '../useRadarDay';
 import { useWantedVisit } from '../useWantedVisit';
 
 export function ComingLine({ day }: { day: RadarDay }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const visit = useWantedVisit(day);
   if (!visit) return null;
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { useTranslate } from '@/store/language';
 import type { RadarDay } from '../useRadarDay';
 import { DayTicks } from './DayTicks';
 
@@ -12,7 +12,7 @@ interface DayButtonProps {
 
 /** The day's ticks, or in their place the way back from a later day. */
 export function DayButton({ day, onTicks, onBack }: DayButtonProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (day.kind === 'later')
     return <ChunkyButton testID="back-to-today" icon="radar" label={t('week.now')} onPress={onBack} />;
   return day.kind === 'today' ? <DayTicks visitors={day.visitors} onPress={onTicks} /> : null;

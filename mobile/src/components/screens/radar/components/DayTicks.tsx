@@ -1,6 +1,5 @@
 import type { Visitor } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Icon } from '@/components/common/Icon';
@@ -8,6 +7,7 @@ import { PAPER } from '@/components/common/PaperCard';
 import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { useDayGoal } from '@/hooks/useDayGoal';
+import { useTranslate } from '@/store/language';
 import { tickRingSvg } from '../radarArt';
 
 /** Seven fit between a phone's zoom buttons. */
@@ -24,7 +24,7 @@ interface DayTicksProps {
 
 /** A tick for each catch towards the day's goal. It turns gold when that is met. */
 export function DayTicks({ visitors, isFolded = false, onPress, style }: DayTicksProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { caught, needed, isMet } = useDayGoal(visitors);
   const done = Math.min(caught.length, needed);
   const size = Math.min(LARGEST_TICK, ROW_WIDTH / needed);

@@ -1,5 +1,4 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
@@ -15,6 +14,7 @@ import { useNarrator } from '@/hooks/useNarrator';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
 import { explorer } from '@/store';
+import { useTranslate } from '@/store/language';
 import { GuidePicture, PICTURE_HEIGHT, type GuideStep } from './GuidePicture';
 import { ReadToMeOffer } from './ReadToMeOffer';
 
@@ -27,7 +27,7 @@ const SMALLEST_PICTURE = 0.5;
 
 /** The picture and the words give way, and scroll if they must. The buttons are always in view. */
 export function FirstRunGuide(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const { width, height, isTablet, isWide, isShort } = useScreenShape();
   const [at, setAt] = useState(0);

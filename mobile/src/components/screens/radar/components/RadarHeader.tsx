@@ -1,7 +1,6 @@
 import { daysBetween, type IsoDate } from '@space-visitors/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
@@ -10,6 +9,7 @@ import { COLOURS, GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useTextScale } from '@/hooks/useTextScale';
 import { whenText } from '@/i18n/phrases';
+import { useTranslate } from '@/store/language';
 import { useArrivalLine } from '../useArrivalLine';
 import { useHeaderRoom } from '../useHeaderRoom';
 import type { RadarDay } from '../useRadarDay';
@@ -31,7 +31,7 @@ function titleOf(t: TFunction, { kind, date, today, visitors }: RadarDay, hasRoo
 }
 
 export function RadarHeader({ day, isCovered }: { day: RadarDay; isCovered: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isSideways } = useScreenShape();
   const { titleWidth } = useHeaderRoom();
   const line = useArrivalLine(day);

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { Icon } from '@/components/common/Icon';
@@ -8,10 +7,11 @@ import { Speaker } from '@/components/common/SpeakerButton';
 import { PULSE } from '@/constants/keyframes';
 import { TOUCH } from '@/constants/theme';
 import type { Narrator } from '@/hooks/useNarrator';
+import { useTranslate } from '@/store/language';
 
 /** A hand points at a big speaker until it is tapped, and then it is the speaker that every screen has. */
 export function ReadToMeOffer({ narrator }: { narrator: Narrator }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   if (!narrator.hasVoice) return null;
   return (
     <View style={styles.place}>

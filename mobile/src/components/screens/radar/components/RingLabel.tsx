@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { COLOURS } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 import type { Ring } from '../layout/radarLayout';
 import { MOST_ZOOM } from '../layout/radarView';
 import type { RadarMotion } from '../useRadarMotion';
@@ -16,7 +16,7 @@ interface RingLabelProps {
 
 /** Only the Moon's ring names the unit. */
 export function RingLabel({ ring, side, motion }: RingLabelProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const size = Math.round(8 + side / 100) * MOST_ZOOM;
   const isMoons = ring.moons === 1;
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Placed } from '@/components/common/Placed';
 import type { Place } from '@/components/common/placedProps';
 import { EARTH, MOON, SUN } from '@/constants/art/space';
+import { useTranslate } from '@/store/language';
 import { MOST_ZOOM, type Rider } from '../layout/radarView';
 import type { Body } from '../layout/targets';
 import { NIGHT_SIDE, SUN_GLOW } from '../radarArt';
@@ -35,7 +35,7 @@ interface SkyBodyProps {
 
 /** Earth, the Moon or the Sun. A screen reader is given the line that a tap would show. */
 export function SkyBody({ body, rider, motion, sunAngle }: SkyBodyProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const size = rider.size * MOST_ZOOM;
   return (
     <Orbiting

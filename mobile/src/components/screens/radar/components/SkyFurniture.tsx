@@ -1,12 +1,12 @@
 import type { IsoDate } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/common/RoundButton';
 import { iconSvg } from '@/constants/art/icons';
 import { GAP, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
+import { useTranslate } from '@/store/language';
 import type { Arrangement } from '../layout/arrangement';
 import type { Note } from '../useNote';
 import type { RadarDay } from '../useRadarDay';
@@ -31,7 +31,7 @@ interface SkyFurnitureProps {
 
 /** The buttons and lines round the Radar. */
 export function SkyFurniture({ day, arrangement, note, isWeekOpen, ...on }: SkyFurnitureProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isWide } = useScreenShape();
   const hasLargeText = useLargeText();
   const { kind, hasLine, inset } = arrangement;

@@ -1,6 +1,5 @@
 import { childName, isCloserThanMoon, type Visitor } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PAPER } from '@/components/common/PaperCard';
@@ -8,7 +7,7 @@ import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { onTwoLines } from '@/i18n/onTwoLines';
 import { moonsText } from '@/i18n/phrases';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import type { RadarDay } from '../useRadarDay';
 import { useVisitorMarks } from '../useVisitorMarks';
 import { MarkedVisitor } from './MarkedVisitor';
@@ -26,7 +25,7 @@ interface VisitorChipProps {
 }
 
 export function VisitorChip({ visitor, kind, shape, onPress }: VisitorChipProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const marks = useVisitorMarks(visitor, kind === 'today');
   const distance = moonsText(t, visitor.lunarDist);

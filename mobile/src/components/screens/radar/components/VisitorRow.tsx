@@ -1,10 +1,10 @@
 import { nearestFirst, type Visitor } from '@space-visitors/domain';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { stores } from '@/store';
+import { useTranslate } from '@/store/language';
 import type { RadarDay } from '../useRadarDay';
 import { VisitorChip, type ChipShape } from './VisitorChip';
 
@@ -19,7 +19,7 @@ function release(): void {
 
 /** Every visitor, nearest first: under the Radar, or beside it on a wide screen. */
 export function VisitorRow({ day, onVisitor }: VisitorRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isWide, isTablet, isShort } = useScreenShape();
   const shape: ChipShape = isWide || isTablet ? 'named' : isShort ? 'slim' : 'tile';
   // Turning the device replaces the list under the finger, which then never reports that it has lifted.

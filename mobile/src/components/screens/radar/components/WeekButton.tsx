@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { HeroFace } from '@/components/common/HeroFace';
 import { PAPER } from '@/components/common/PaperCard';
@@ -7,6 +6,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { visitText } from '@/i18n/phrases';
+import { useTranslate } from '@/store/language';
 import type { RadarDay } from '../useRadarDay';
 import { useWantedVisit } from '../useWantedVisit';
 
@@ -19,7 +19,7 @@ interface WeekButtonProps {
 
 /** The folded week: a calendar leaf with who comes next on it. While the week is open, it is the way back. */
 export function WeekButton({ day, isOpen, onPress, style }: WeekButtonProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const visit = useWantedVisit(day);
   const animal = visit?.animal ?? day.sky?.coming.find(({ date }) => date > day.today)?.visitors[0]?.animal;
   if (isOpen) {

@@ -1,6 +1,5 @@
 import { weekAhead, type IsoDate, type WeekDay } from '@space-visitors/domain';
 import { useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -11,6 +10,7 @@ import { COLOURS, GAP, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { visitText, weekdayKey } from '@/i18n/phrases';
 import { useProgress } from '@/store';
+import { useTranslate } from '@/store/language';
 import type { RadarDay } from '../useRadarDay';
 
 interface WeekStripProps {
@@ -19,7 +19,7 @@ interface WeekStripProps {
 }
 
 function DayTile({ day, onPeek, date, mostWanted }: WeekStripProps & Omit<WeekDay, 'visitors'>): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet, isWide } = useScreenShape();
   const isToday = date === day.today;
   const isShown = day.kind === 'later' ? date === day.date : isToday;
@@ -55,7 +55,7 @@ function DayTile({ day, onPeek, date, mostWanted }: WeekStripProps & Omit<WeekDa
 
 /** Today and the days ahead, each with its most wanted animal: in a row, or in two beside the Radar. */
 export function WeekStrip({ day, onPeek }: WeekStripProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isWide } = useScreenShape();
   // A catch can change who is wanted, and its flight should not wait for that.
   const progress = useDeferredValue(useProgress());

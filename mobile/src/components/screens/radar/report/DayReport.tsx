@@ -1,7 +1,6 @@
 import { nextWantedVisit, unreadChapter, type ShownSky } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
@@ -21,6 +20,7 @@ import { useDayGoal } from '@/hooks/useDayGoal';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { visitText } from '@/i18n/phrases';
 import { usePlus, useProgress, useToday } from '@/store';
+import { useTranslate } from '@/store/language';
 import { playSound } from '@/store/sounds';
 import { pauseForNews } from '@/store/tapPause';
 import { LineUp } from './LineUp';
@@ -37,7 +37,7 @@ interface DayReportProps {
 }
 
 function ReportCard({ sky, title, onClose }: DayReportProps & { title: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { width, height, isWide, isSideways } = useScreenShape();
   const [progress, today, plus] = [useProgress(), useToday(), usePlus()];
   const { caught } = useDayGoal(sky.visitors);
@@ -105,7 +105,7 @@ function ReportCard({ sky, title, onClose }: DayReportProps & { title: string })
 
 /** The end of the day: its record holders, tonight's Moon and who comes next. */
 export function DayReport({ sky, onClose }: DayReportProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { caught, isMet, isEveryoneCaught } = useDayGoal(sky.visitors);
   const ending = isEveryoneCaught ? 'everyone' : isMet ? 'handful' : caught.length > 0 ? 'soFar' : 'nobodyYet';
   const title = t(`report.${ending}`);

@@ -12,12 +12,11 @@ import {
 } from '@space-visitors/domain';
 import { getLocales } from 'expo-localization';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Drawing } from '@/components/common/Drawing';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { recordText } from '@/i18n/phrases';
 import { useSavedSky, useToday } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { moonPhaseSvg } from './moonArt';
 
 const THINNEST_DRAWN = 0.1;
@@ -31,7 +30,7 @@ export interface ReportLine {
 
 /** The day's record holders among those caught, and then tonight's Moon. A lone visitor has nobody to beat. */
 export function useReportLines(caught: readonly Visitor[]): ReportLine[] {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const today = useToday();
   const tonight = useSavedSky((kept) => (isClockWrong(kept, today) ? trueDateOf(kept, today) : today));

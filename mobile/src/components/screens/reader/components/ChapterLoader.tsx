@@ -1,6 +1,5 @@
 import type { ChapterRef } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
@@ -10,11 +9,12 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { goBack } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTranslate } from '@/store/language';
 import { useChapter } from '../useChapter';
 import { OpenBook } from './OpenBook';
 
 export function ChapterLoader({ chapter }: { chapter: ChapterRef }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const load = useChapter(chapter);
   useAnnouncement(load.status === 'ready' && load.wasDownloaded ? t('reader.downloaded') : undefined);
 

@@ -1,12 +1,11 @@
 import { heroFullName, type ChapterRef } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import type { SelfTurning } from '../useSelfTurning';
 import { BYLINE_SIZE, type SheetContent } from '../useSheets';
 import { Sheet } from './Sheet';
@@ -20,7 +19,7 @@ interface CoverSheetProps {
 }
 
 export function CoverSheet({ chapter: { animal, index }, selfTurning, ...sheet }: CoverSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const { isTablet } = useScreenShape();
   const above = (

@@ -1,6 +1,5 @@
 import type { AnimalType } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackButton } from '@/components/common/BackButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { HeroWhereabouts } from '@/components/common/HeroWhereabouts';
@@ -8,10 +7,11 @@ import { NightSky } from '@/components/common/NightSky';
 import { OfferButton } from '@/components/common/OfferButton';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { useLockedChapter } from '@/hooks/useLockedChapter';
+import { useTranslate } from '@/store/language';
 import { ReaderBar } from './ReaderBar';
 
 export function LockedChapter({ animal }: { animal: AnimalType }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { message, offer } = useLockedChapter(animal);
   const title = t('lost.chapter');
   return (

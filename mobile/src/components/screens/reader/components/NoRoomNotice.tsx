@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { COLOURS, GAP, TOUCH } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 import { ReaderBar } from './ReaderBar';
 
 /** Over the picture, under the corner buttons. */
 export function NoRoomNotice({ endsAt }: { endsAt?: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ReaderBar endsAt={endsAt}>
       <View testID="reader-no-room" role="alert" style={styles.notice}>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
@@ -9,6 +8,7 @@ import { RoundButton } from '@/components/common/RoundButton';
 import { PULSE } from '@/constants/keyframes';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 import { CONTROLS_HEIGHT } from '../pageLayout';
 
 interface ReaderControlsProps {
@@ -23,7 +23,7 @@ interface ReaderControlsProps {
 }
 
 export function ReaderControls({ at, pageCount, fold, invitesTurn, onTurn }: ReaderControlsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const { isTablet } = useScreenShape();
   const isEnding = at > pageCount;

@@ -1,11 +1,11 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RoundButton } from '@/components/common/RoundButton';
 import type { Box } from '@/constants/box';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { useMoreBelow } from '@/hooks/useMoreBelow';
 import { useMotion } from '@/hooks/useMotion';
+import { useTranslate } from '@/store/language';
 
 interface ScrollingWordsProps {
   box: Box;
@@ -16,7 +16,7 @@ interface ScrollingWordsProps {
 
 /** Enlarged text may not fit. Then an arrow shows that there is more, and the spoken word is kept in view. */
 export function ScrollingWords({ box, followY, children }: ScrollingWordsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isStill } = useMotion();
   const list = useRef<ScrollView>(null);
   const { listProps, hasMore, showMore } = useMoreBelow(list);

@@ -1,15 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { NightSky } from '@/components/common/NightSky';
+import { useTranslate } from '@/store/language';
 import { readSave } from '@/store/launch';
 
 const RETRY_MS = 2000;
 
 /** In place of the app while the save cannot be read: playing on would mean losing either it or the new progress. */
 export function SaveTrouble({ isNewer }: { isNewer: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   useEffect(() => {
     if (isNewer) return;
     const retrying = setInterval(readSave, RETRY_MS);

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { NightSky } from '@/components/common/NightSky';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { goBack } from '@/hooks/navigation';
+import { useTranslate } from '@/store/language';
 
 /** For a browser that lost the network in the first moments of its first visit. */
 export function ScreensMissing({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const title = t('reader.offline');
   return (
     <NightSky testID="screens-missing">

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { COLOURS, GAP } from '@/constants/theme';
 import { useUnsavedRecords } from '@/store';
+import { useTranslate } from '@/store/language';
 
 export function UnsavedNotice(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   if (useUnsavedRecords((names) => names.length === 0)) return null;
   return (

@@ -1,17 +1,17 @@
 import type { GameId, ShieldLevel } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { NotYet } from '@/components/common/NotYet';
 import { PickGameButton } from '@/components/common/PickGameButton';
 import { lookOf } from '@/constants/levelLooks';
+import { useTranslate } from '@/store/language';
 
 /** Free, and needs no reading. It is one tap away because on a phone the Play tab's games lie under the level map. */
 const OFFERED_GAME: GameId = 'space-memory';
 
 export function ComeBackTomorrow({ level }: { level: ShieldLevel }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <NotYet
       testID="shield-tomorrow"

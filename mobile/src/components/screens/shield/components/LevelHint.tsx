@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/common/Icon';
 import { SpokenLine } from '@/components/common/SpokenLine';
 import { COLUMN, GAP } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 
 const SIDE_WIDTH = 220;
 /** The lanes are about as wide as the screen is high, and this much more leaves room for the hint beside them. */
@@ -13,7 +13,7 @@ const LEAST_SPARE_WIDTH = 400;
 
 /** How to play, or a kind word after a miss. On a long phone held sideways it keeps to the side of the lanes. */
 export function LevelHint({ isMissed }: { isMissed: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet, isSideways, width, height } = useScreenShape();
   const insets = useSafeAreaInsets();
   const isBeside = isSideways && width - height >= LEAST_SPARE_WIDTH;

@@ -1,6 +1,5 @@
 import { shieldCast, type ShieldLevel } from '@space-visitors/domain';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/common/BackButton';
@@ -9,6 +8,7 @@ import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useSky } from '@/store';
+import { useTranslate } from '@/store/language';
 import { layOutField } from '../fieldLayout';
 import { useRun, type RunOptions } from '../useRun';
 import type { Steering } from '../useSteering';
@@ -25,7 +25,7 @@ interface LevelInPlayProps extends RunOptions {
 
 /** A level runs for as long as this is mounted. */
 export function LevelInPlay({ level, steering, ...options }: LevelInPlayProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   const [box, measure] = useBoxSize();
   const [cast] = useState(() => shieldCast(level, useSky.getState()?.visitors ?? []));

@@ -1,13 +1,13 @@
 import type { ShieldLevel } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LevelSticker } from '@/components/common/LevelSticker';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { useTranslate } from '@/store/language';
 
 /** A bar that fills towards the level's sticker. */
 export function LevelProgress({ level, nudged }: { level: ShieldLevel; nudged: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <View style={styles.row}>
       <View style={styles.bar}>

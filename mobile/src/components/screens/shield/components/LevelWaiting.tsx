@@ -1,6 +1,5 @@
 import { nudgedSoFar, type ShieldLevel } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { HeroCard } from '@/components/common/HeroCard';
 import { NightSky } from '@/components/common/NightSky';
@@ -8,6 +7,7 @@ import { PickGameButton } from '@/components/common/PickGameButton';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
 import { lookOf } from '@/constants/levelLooks';
 import { useShield } from '@/store';
+import { useTranslate } from '@/store/language';
 import { LevelProgress } from './LevelProgress';
 
 interface LevelWaitingProps {
@@ -18,7 +18,7 @@ interface LevelWaitingProps {
 
 /** Before a level, and while it is paused. */
 export function LevelWaiting({ level, isPaused, onPlay }: LevelWaitingProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const nudged = useShield((record) => nudgedSoFar(record, level));
   const message = `${t('shield.instruction')}\n${t('shield.real')}`;
   return (

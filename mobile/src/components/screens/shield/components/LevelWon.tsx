@@ -1,12 +1,12 @@
 import type { ShieldLevel } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Celebration } from '@/components/common/Celebration';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { LevelSticker } from '@/components/common/LevelSticker';
 import { PickGameButton } from '@/components/common/PickGameButton';
 import { lookOf } from '@/constants/levelLooks';
+import { useTranslate } from '@/store/language';
 
 interface LevelWonProps {
   level: ShieldLevel;
@@ -16,7 +16,7 @@ interface LevelWonProps {
 }
 
 export function LevelWon({ level, isFirstWin, isLast, onPlayOn }: LevelWonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <Celebration
       testID="shield-won"

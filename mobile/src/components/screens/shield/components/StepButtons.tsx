@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RoundButton } from '@/components/common/RoundButton';
 import { GAP } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 import type { Steering } from '../useSteering';
 
 /** Two steps from the middle to either end, and no lane falls between two stops. */
@@ -11,7 +11,7 @@ const STEP = 0.19;
 
 /** For a keyboard or a switch, and for a child who would rather not drag. */
 export function StepButtons({ steering: { aim, steer } }: { steering: Steering }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.row, { bottom: insets.bottom + GAP, left: insets.left + GAP, right: insets.right + GAP }]}>

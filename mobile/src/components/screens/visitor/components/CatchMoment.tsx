@@ -9,7 +9,6 @@ import {
 } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Celebration } from '@/components/common/Celebration';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
@@ -19,7 +18,7 @@ import { CHUNKY, COLOURS } from '@/constants/theme';
 import { chapterHref } from '@/hooks/navigation';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useCatalogue, usePlus, useProgress } from '@/store';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { SpecialRibbon } from './CatchNews';
 
 function Cover({ chapter }: { chapter: ChapterRef }): ReactElement {
@@ -42,7 +41,7 @@ interface CatchMomentProps {
 
 /** The card for a catch that brought a chapter, or that must wait until tomorrow for one. */
 export function CatchMoment({ visitor, outcome, special, onClose }: CatchMomentProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const plus = usePlus();
   const { animal } = visitor;

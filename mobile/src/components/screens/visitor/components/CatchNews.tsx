@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -8,6 +7,7 @@ import { Pill } from '@/components/common/Pill';
 import { POP_IN } from '@/constants/keyframes';
 import { COLOURS } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { useTranslate } from '@/store/language';
 
 export function SpecialRibbon({ text }: { text: string }): ReactElement {
   const size = useScreenShape().isTablet ? 21 : 16;
@@ -19,7 +19,7 @@ export function SpecialRibbon({ text }: { text: string }): ReactElement {
 }
 
 export function TomorrowLine(): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const size = useScreenShape().isTablet ? 18 : 14;
   return (
     <View testID="story-tomorrow" style={styles.line}>

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { TOUCH } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 
 /** Small and last on the page, so that it does not draw a child's tap. */
 export function GrownUpButton({ visitorId }: { visitorId: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   return (
     <ChunkyButton
       testID="visitor-grown-up"

@@ -1,6 +1,5 @@
 import type { Visitor } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PAPER } from '@/components/common/PaperCard';
@@ -8,6 +7,7 @@ import { Squashy } from '@/components/common/Squashy';
 import { COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useTextScale } from '@/hooks/useTextScale';
+import { useTranslate } from '@/store/language';
 import { TOPICS, type Topic } from '../visitorWords';
 import { TopicPicture } from './TopicPicture';
 
@@ -18,7 +18,7 @@ interface SceneButtonsProps {
 }
 
 export function SceneButtons({ visitor, picked, onPick }: SceneButtonsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { isTablet, isShort, width } = useScreenShape();
   // Enlarged words do not fit four abreast. The pictures stay, and the facts name the scene.
   const hasWords = useTextScale() <= (isTablet ? 1.3 : 1.1);

@@ -1,15 +1,15 @@
 import { chapterToRead, isFollowed, type Visitor } from '@space-visitors/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { chapterHref } from '@/hooks/navigation';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { explorer, useProgress } from '@/store';
+import { useTranslate } from '@/store/language';
 
 export function VisitorActions({ visitor }: { visitor: Visitor }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const progress = useProgress();
   const isStarred = isFollowed(progress, visitor.id);
   const { isTablet, isShort } = useScreenShape();

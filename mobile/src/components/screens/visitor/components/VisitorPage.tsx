@@ -1,6 +1,5 @@
 import { childName, type Visitor } from '@space-visitors/domain';
 import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/common/BackButton';
@@ -13,7 +12,7 @@ import { useMoreBelow } from '@/hooks/useMoreBelow';
 import { useNow } from '@/hooks/useNow';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useLargeText } from '@/hooks/useTextScale';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { Stage, type Showing } from '../stage/Stage';
 import { arrivalLine, sceneLine, visitorWords, type Topic } from '../visitorWords';
 import { SpecialRibbon, TomorrowLine } from './CatchNews';
@@ -39,7 +38,7 @@ export function VisitorPage({
   special,
   isStoryTomorrow,
 }: VisitorPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const now = useNow();
   const insets = useSafeAreaInsets();

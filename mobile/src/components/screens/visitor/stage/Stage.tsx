@@ -1,12 +1,12 @@
 import { hasPassed, orbitOf, type Moment, type Visitor } from '@space-visitors/domain';
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Tappable } from '@/components/common/Tappable';
 import { STARFIELD } from '@/constants/art/space';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useBoxSize } from '@/hooks/useBoxSize';
+import { useTranslate } from '@/store/language';
 import type { Topic } from '../visitorWords';
 import { DistanceScene } from './distance/DistanceScene';
 import { FlybyScene } from './path/FlybyScene';
@@ -40,7 +40,7 @@ function Scene({
   box,
   label,
 }: SceneProps & Pick<StageProps, 'now' | 'onReplay'> & { topic: Topic }): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const scene = { visitor, box, label };
   // A new orbit would have its whole map worked out again.
   const orbit = useMemo(() => orbitOf(visitor), [visitor]);

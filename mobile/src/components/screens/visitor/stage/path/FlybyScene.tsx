@@ -1,13 +1,13 @@
 import { visitorColour } from '@space-visitors/stories/heroes';
 import { flatSvg } from '@space-visitors/stories/svg';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { LivelyVisitor } from '@/components/common/LivelyVisitor';
 import { EARTH } from '@/constants/art/space';
 import { COLOURS } from '@/constants/theme';
 import { moonsText } from '@/i18n/phrases';
+import { useTranslate } from '@/store/language';
 import { clamp, eased, lerp, sampled, type Cue } from '../cues';
 import { Played } from '../Played';
 import { ScenePicture, type SceneProps } from '../ScenePicture';
@@ -16,7 +16,7 @@ import { StageText } from '../StageText';
 
 /** For a visitor whose orbit is not known: only its way past Earth, and how close that came. */
 export function FlybyScene({ visitor, box, label }: SceneProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { width, height } = box;
   const side = Math.min(width, height);
   const [figure, earth, textSize] = [side * 0.42, side * 0.24, clamp(side / 17, 12, 26)];

@@ -1,7 +1,6 @@
 import type { Orbit } from '@space-visitors/domain';
 import type { Point } from '@space-visitors/stories/svg';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
@@ -13,7 +12,7 @@ import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { EARTH, SUN } from '@/constants/art/space';
 import { COLOURS, TOUCH } from '@/constants/theme';
 import { announce } from '@/services/announce';
-import { useLanguage } from '@/store/language';
+import { useLanguage, useTranslate } from '@/store/language';
 import { clamp } from '../cues';
 import { ScenePicture, type SceneProps } from '../ScenePicture';
 import { StageText } from '../StageText';
@@ -78,7 +77,7 @@ interface OrbitSceneProps extends SceneProps {
 
 /** The visitor's true orbit and Earth's. A drag anywhere on it, or a step, moves both through time. */
 export function OrbitScene({ visitor, orbit, passedByMs, box, label }: OrbitSceneProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const language = useLanguage();
   const timeline = timelineOf(orbit, passedByMs);
   const barLeft = TOUCH + EDGE + 16;

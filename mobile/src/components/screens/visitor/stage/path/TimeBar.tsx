@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { Icon } from '@/components/common/Icon';
 import { Placed } from '@/components/common/Placed';
 import type { Place } from '@/components/common/placedProps';
 import { COLOURS } from '@/constants/theme';
+import { useTranslate } from '@/store/language';
 import { clamp } from '../cues';
 import { StageText } from '../StageText';
 import { ORBIT_COLOUR } from './orbitArt';
@@ -25,7 +25,7 @@ interface TimeBarProps {
 
 /** Time as a line, with a wave at the pass, a mark at today and a knob at the day shown. */
 export function TimeBar({ bar, timeline: { first, last, today }, day }: TimeBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const { width } = bar;
   const along = (at: number): number => {
     'worklet';

@@ -2,12 +2,12 @@ import { countedLength, meanDiameter, UNIT_METRES } from '@space-visitors/domain
 import { FEET_LINE, visitorLayers, visitorRock } from '@space-visitors/stories/heroes';
 import { flatSvg } from '@space-visitors/stories/svg';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { WavingFigure } from '@/components/common/WavingFigure';
 import { COLOURS } from '@/constants/theme';
 import type { BoxSize } from '@/hooks/useBoxSize';
+import { useTranslate } from '@/store/language';
 import { eased, fades, lerp, popsUp, sampled, shareOf } from '../cues';
 import { BOTTOM_LEFT, FOOT, Played, TOP_LEFT } from '../Played';
 import { ScenePicture, type SceneProps } from '../ScenePicture';
@@ -30,7 +30,7 @@ function guidesSvg({ rock, row }: SizeLayout, { width, height }: BoxSize): strin
 
 /** Opens on a child, and pulls back until the whole rock fits over a row that can be counted. */
 export function SizeScene({ visitor, box, label }: SceneProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const length = countedLength(visitor);
   const layout = sizeLayout(meanDiameter(visitor), length, box);
   const { rock, row, figure, lens, textSize } = layout;

@@ -1,7 +1,6 @@
 import { timesFasterThanCar } from '@space-visitors/domain';
 import { visitorColour } from '@space-visitors/stories/heroes';
 import { startTransition, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Icon } from '@/components/common/Icon';
@@ -12,6 +11,7 @@ import { CAR } from '@/constants/art/space';
 import { PULSE } from '@/constants/keyframes';
 import { CHUNKY, COLOURS, TOUCH } from '@/constants/theme';
 import { announce } from '@/services/announce';
+import { useTranslate } from '@/store/language';
 import { playSound } from '@/store/sounds';
 import { clamp, popsUp } from '../cues';
 import { Played } from '../Played';
@@ -25,7 +25,7 @@ const GAP = 6;
 
 /** A race against a plane and a car, at their true speeds, which the child starts. */
 export function SpeedScene({ visitor, box, label }: SceneProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useTranslate();
   const [races, setRaces] = useState(0);
   const hasStarted = races > 0;
 
