@@ -3,7 +3,7 @@ import { use, useId, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { unstable_createElement as createElement } from 'react-native-web';
 import { AmongMovers, type DrawingProps } from './drawingProps';
-import { imageAddress, useIsImageReady } from './useIsImageReady.web';
+import { imageAddress, useIsImageReady } from './useIsImageReady';
 
 const FILL: CSSProperties = { position: 'absolute', width: '100%', height: '100%' };
 
