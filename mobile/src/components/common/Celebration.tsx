@@ -2,6 +2,7 @@ import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { playSound } from '@/store/sounds';
 import { pauseForNews } from '@/store/tapPause';
+import { Deferred } from './Deferred';
 import { HeroCard, type HeroCardProps } from './HeroCard';
 import { NightSky } from './NightSky';
 import { SpeakerButton } from './SpeakerButton';
@@ -25,11 +26,13 @@ export function Celebration({ quiet = false, opening, testID, ...card }: Celebra
   return (
     <NightSky testID={testID} role="dialog" aria-modal aria-label={card.title} style={styles.cover}>
       {!quiet && <TurningRays x={0.5} y={0.4} />}
-      <HeroCard
-        {...card}
-        twinkles={quiet ? 'moon' : 'star'}
-        corner={<SpeakerButton text={[opening, card.title, card.message].filter(Boolean).join('\n')} />}
-      />
+      <Deferred>
+        <HeroCard
+          {...card}
+          twinkles={quiet ? 'moon' : 'star'}
+          corner={<SpeakerButton text={[opening, card.title, card.message].filter(Boolean).join('\n')} />}
+        />
+      </Deferred>
     </NightSky>
   );
 }

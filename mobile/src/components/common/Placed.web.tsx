@@ -1,6 +1,7 @@
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { use, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
+import { DrawnAs } from './drawingProps';
 import type { Place, PlacedProps } from './placedProps';
 
 const waiting = new Map<HTMLElement, Place>();
@@ -18,15 +19,25 @@ function moveAll(): void {
 }
 
 // A touch handler measures the page, so a write between two fingers' events would restyle it twice in a frame.
+// With no event under way, a clock is moving it, and this frame has begun.
 function moveThisFrame(place: Place, element: HTMLElement): void {
-  if (waiting.size === 0) requestAnimationFrame(moveAll);
+  if (window.event && waiting.size === 0) requestAnimationFrame(moveAll);
   waiting.set(element, place);
+  if (!window.event) moveAll();
 }
 
 /** Writes the transform itself: Reanimated's styles cost too much of a slow browser's frame for thirty visitors. */
 export function Placed({ place, style, testID, children }: PlacedProps): ReactElement {
   const view = useRef<View & HTMLElement>(null);
   useLayoutEffect(() => move(place(), view.current!), [place]);
+  // Chromium sorts all the page's inline shapes into layers again for each move, unless the view has an animation.
+  const isAmongInline = use(DrawnAs) === 'inline';
+  useLayoutEffect(() => {
+    if (!isAmongInline) return;
+    const neverStarted = view.current!.animate({ transform: ['none', 'none'] }, { delay: 1, duration: 1 });
+    neverStarted.pause();
+    return () => neverStarted.cancel();
+  }, [isAmongInline]);
   useAnimatedReaction(place, (next) => {
     if (view.current) moveThisFrame(next, view.current);
   });

@@ -1,10 +1,8 @@
 import { usePathname, useSegments } from 'expo-router';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import type { Box } from '@/constants/box';
-import { useFingers } from '@/hooks/useFingers';
-import { noteStrayTap, pauseTaps, useTapPauses } from '@/store/tapPause';
+import { pauseTaps, useTapPauses } from '@/store/tapPause';
+import { TapCover } from './TapCover';
 
 /** The tabs count as one screen: their bar stays under the finger. */
 function usePauseOnEachScreen(): void {
@@ -17,16 +15,6 @@ function usePauseOnEachScreen(): void {
   }, [screen]);
 }
 
-/** On Android, a view with neither a background nor a gesture lets gestures through. */
-function Cover({ area }: { area?: Box }): ReactElement {
-  const fingers = useFingers({ onPressedChange: (isPressed) => isPressed && noteStrayTap() });
-  return (
-    <GestureDetector gesture={fingers}>
-      <View collapsable={false} style={[styles.cover, area ?? StyleSheet.absoluteFill]} />
-    </GestureDetector>
-  );
-}
-
 /** Lies over whatever is paused, so that a second tap reaches neither a button nor a gesture. */
 export function TapPause(): ReactElement | null {
   usePauseOnEachScreen();
@@ -36,9 +24,11 @@ export function TapPause(): ReactElement | null {
     <View testID="tap-pause" style={styles.layer}>
       {pauses.map(
         ({ button }) =>
-          button?.area && <Cover key={`${button.id} ${button.area.left} ${button.area.top}`} area={button.area} />,
+          button?.area && (
+            <TapCover key={`${button.id} ${button.area.left} ${button.area.top}`} style={[styles.cover, button.area]} />
+          ),
       )}
-      {pauses.some(({ button }) => !button) && <Cover />}
+      {pauses.some(({ button }) => !button) && <TapCover style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -1,5 +1,12 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { Pressable, type GestureResponderEvent, type NativeTouchEvent } from 'react-native';
+import { useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
+import {
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type NativeTouchEvent,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { distance, SLOP_DP, type Point } from '@/services/touch/fingers';
 import { endsAsTap, noteAction, startPress, type Press } from '@/services/touch/taps';
 import type { TappableProps } from './tappableProps';
@@ -16,21 +23,24 @@ function ownTouches({ nativeEvent, target }: GestureResponderEvent): NativeTouch
   return Array.from(nativeEvent.changedTouches).filter((touch) => Object.is(touch.target, target));
 }
 
-/** A `Pressable` that any finger can tap. A browser makes a click only of a short touch that is the only one. */
-export function Tappable({ onPress, style, ...props }: TappableProps): ReactElement {
+/**
+ * A button that any finger can tap. A browser makes a click only of a short touch that is the only one.
+ * It is no `Pressable`, which renders again for every hover, focus and press that one tap brings.
+ */
+export function Tappable({ onPress, style, disabled, ...props }: TappableProps): ReactElement {
   const [presses] = useState(() => new Map<string, Press & { isAlone: boolean }>());
-  const [isTouched, setTouched] = useState(false);
+  const [isPressed, setPressed] = useState(false);
   const mouseDownAt = useRef<Point | null>(null);
 
   function land(event: GestureResponderEvent): void {
-    if (props.disabled) return;
+    if (disabled) return;
     const isAlone = event.nativeEvent.touches.length === 1;
     // A touch on a child that was then redrawn never reports its end.
     if (isAlone) presses.clear();
     for (const touch of ownTouches(event)) {
       presses.set(touch.identifier, { ...startPress(placeOf(touch), event.timeStamp), isAlone });
     }
-    setTouched(true);
+    setPressed(true);
   }
 
   function follow(event: GestureResponderEvent): void {
@@ -42,7 +52,7 @@ export function Tappable({ onPress, style, ...props }: TappableProps): ReactElem
       if (isLost) noteAction(press.at);
       else if (event.type === 'touchend') lift(event, press);
     }
-    setTouched(presses.size > 0);
+    setPressed(presses.size > 0);
   }
 
   function lift(event: GestureResponderEvent, press: Press & { isAlone: boolean }): void {
@@ -50,29 +60,52 @@ export function Tappable({ onPress, style, ...props }: TappableProps): ReactElem
     const isShort = event.timeStamp - press.since < SURELY_CLICKS_MS;
     if (press.isAlone && event.nativeEvent.touches.length === 0 && isShort) return;
     if (event.cancelable) event.preventDefault();
-    if (endsAsTap(press, event.timeStamp) && !props.disabled) onPress();
+    if (endsAsTap(press, event.timeStamp) && !disabled) onPress();
   }
 
   // A browser also makes a click of a mouse's drag, if it ends on the element where it began.
   function click(event: GestureResponderEvent): void {
+    event.stopPropagation();
+    if (disabled) return;
     const from = mouseDownAt.current;
     mouseDownAt.current = null;
     const isByPointer = event.type === 'click' && 'detail' in event && event.detail !== 0;
     if (!(from && isByPointer && distance(from, placeOf(event.nativeEvent)) > SLOP_DP)) onPress();
   }
 
+  // Only the role of a button makes an element that keys can click.
+  function pressKey(event: KeyboardEvent): void {
+    if (props.role === 'button' || disabled || !['Enter', ' '].includes(event.key)) return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  }
+
+  const releaseMouse: ViewProps['onPointerUp'] = ({ nativeEvent }) => {
+    if (nativeEvent.pointerType === 'mouse') setPressed(false);
+  };
+
   return (
-    <Pressable
-      {...props}
+    <View
+      {...(props as ViewProps)}
+      {...{ onClick: click, onKeyDown: pressKey }}
+      aria-disabled={disabled ?? undefined}
+      tabIndex={disabled ? -1 : 0}
       onTouchStart={land}
       onTouchMove={follow}
       onTouchEnd={follow}
       onTouchCancel={follow}
       onPointerDown={({ nativeEvent }) => {
         mouseDownAt.current = nativeEvent.pointerType === 'mouse' ? placeOf(nativeEvent) : null;
+        if (mouseDownAt.current && !disabled) setPressed(true);
       }}
-      onPress={click}
-      style={({ pressed }) => style(pressed || isTouched)}
+      onPointerUp={releaseMouse}
+      onPointerLeave={releaseMouse}
+      style={[disabled ? styles.disabled : styles.ready, style(isPressed)]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ready: { cursor: 'pointer', touchAction: 'manipulation' } as ViewStyle,
+  disabled: { pointerEvents: 'box-none' },
+});

@@ -11,5 +11,8 @@ export interface DrawingProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** True on a screen where many `Placed` views move for long. A browser then turns its drawings into images. */
-export const AmongMovers = createContext(false);
+/**
+ * How a browser holds the drawings within. Inline SVG is five times quicker to make than an image, and an image is lighter
+ * in each frame that scrolls or moves it. Images are made one to a frame, and `inlineFirst` shows the SVG meanwhile.
+ */
+export const DrawnAs = createContext<'inline' | 'inlineFirst' | 'images'>('inline');

@@ -5,7 +5,7 @@ import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '@/components/common/Covered';
-import { AmongMovers } from '@/components/common/drawingProps';
+import { DrawnAs } from '@/components/common/drawingProps';
 import { NightSky } from '@/components/common/NightSky';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useBoxSize } from '@/hooks/useBoxSize';
@@ -70,7 +70,7 @@ export function RadarScreen(): ReactElement {
   return (
     <StoryBringers>
       <NightSky testID="radar-screen">
-        <AmongMovers value>
+        <DrawnAs value="inlineFirst">
           <Covered isCovered={isCovered}>
             {!isSideways && header}
             <View style={[styles.fill, isWide && styles.sideBySide, { marginLeft: insets.left }]}>
@@ -119,7 +119,7 @@ export function RadarScreen(): ReactElement {
               </View>
             </View>
           </Covered>
-        </AmongMovers>
+        </DrawnAs>
         <CatchFlight />
         {report.isOpen && day.sky && <DayReport sky={day.sky} onClose={report.close} />}
         {showsGuide && <FirstRunGuide />}

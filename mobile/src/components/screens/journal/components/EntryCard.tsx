@@ -9,8 +9,6 @@ import { explorer } from '@/store';
 import { useTranslate } from '@/store/language';
 import { decorationSvg } from '../decorationArt';
 
-export const ENTRY_PAPER = { ...PAPER, borderRadius: 18 } as const;
-
 export interface EntryProps<Entry = JournalEntry> {
   entry: Entry;
   width: number;
@@ -52,6 +50,6 @@ export function EntryCard({ entry, width, decoration, label, testID, style, chil
 }
 
 const styles = StyleSheet.create({
-  card: { ...ENTRY_PAPER, alignItems: 'center' },
+  card: { ...PAPER, borderRadius: 18, alignItems: 'center' },
   placed: { position: 'absolute', top: -6, left: -6, transform: [{ rotate: '-14deg' }], pointerEvents: 'none' },
 });

@@ -1,14 +1,15 @@
-import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { memo, startTransition, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useScreenShape } from '@/hooks/useScreenShape';
+import { inTurn } from '@/services/frameTurns';
 import type { Row } from '../pageRows';
-import { rowsBetween, type RowWindow } from '../rowWindow';
+import { nextWindow, NO_ROWS } from '../rowWindow';
 
 /** Until a row of its type has been measured. */
 const GUESSED_HEIGHT = 120;
-/** How far beyond the screen rows are drawn, so that a flick finds them ready. */
-const AHEAD = 500;
+const SCROLL_EVENT_MS = 50;
+const RESTS_AFTER_MS = 200;
 
 interface RowListProps extends ScrollViewProps {
   rows: readonly Row[];
@@ -24,48 +25,51 @@ const MeasuredRow = memo(function MeasuredRow({ row, renderRow, onHeight }: Meas
   return <View onLayout={({ nativeEvent }) => onHeight(row, nativeEvent.layout.height)}>{renderRow(row)}</View>;
 });
 
-/** Draws only the rows near the screen. FlashList measures them all again for each new one, which costs a slow device frames. */
+/**
+ * Draws only the rows near the screen, and most of them while it rests, a little at a time. FlatList and FlashList build
+ * each row in one piece as it scrolls near, which costs a slow device several frames.
+ */
 export function RowList({ rows, renderRow, ...props }: RowListProps): ReactElement {
-  const screenHeight = useScreenShape().height;
-  const offset = useRef(0);
-  const measured = useRef({ byKey: new Map<string, number>(), byType: new Map<string, number>() });
+  const { height } = useScreenShape();
+  const [measured] = useState(() => ({ byKey: new Map<string, number>(), byType: new Map<string, number>() }));
+  const heightOf = ({ key, type }: Row): number =>
+    measured.byKey.get(key) ?? measured.byType.get(type) ?? GUESSED_HEIGHT;
   const [drawn, setDrawn] = useState(() =>
-    rowsBetween(
-      rows.map(() => GUESSED_HEIGHT),
-      0,
-      screenHeight,
-    ),
+    nextWindow(rows.map(heightOf), NO_ROWS, { top: 0, height, isResting: false }),
   );
-  const wanted = useRef<RowWindow>(drawn);
+  const asked = useRef(drawn);
+  const top = useRef(0);
+  const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [isResting, setResting] = useState(true);
 
-  function follow(): void {
-    const { byKey, byType } = measured.current;
-    const heights = rows.map(({ key, type }) => byKey.get(key) ?? byType.get(type) ?? GUESSED_HEIGHT);
-    const near = rowsBetween(heights, offset.current - AHEAD, offset.current + screenHeight + AHEAD);
-    if (shallow(near, wanted.current)) return;
-    wanted.current = near;
-    setDrawn(near);
+  function follow(mayGrow: boolean): void {
+    const next = nextWindow(rows.map(heightOf), asked.current, { top: top.current, height, isResting: mayGrow });
+    if (shallow(next, asked.current)) return;
+    asked.current = next;
+    startTransition(() => setDrawn(next));
   }
-  const followNewRows = useEffectEvent(follow);
-  useEffect(() => followNewRows(), [rows, screenHeight]);
+  const step = useEffectEvent(() => follow(isResting));
+  useEffect(() => inTurn(() => step()), [drawn, rows, height, isResting]);
 
-  function noteHeight({ key, type }: Row, height: number): void {
+  function noteHeight(row: Row, found: number): void {
     // In a browser, all of a covered screen measures zero.
-    if (height === 0) return;
-    const { byKey, byType } = measured.current;
-    const expected = byKey.get(key) ?? byType.get(type);
-    byKey.set(key, height);
-    if (!byType.has(type)) byType.set(type, height);
-    if (height !== expected) follow();
+    if (found === 0) return;
+    measured.byKey.set(row.key, found);
+    if (measured.byType.has(row.type)) return;
+    measured.byType.set(row.type, found);
+    follow(false);
   }
 
   return (
     <ScrollView
       {...props}
-      scrollEventThrottle={50}
+      scrollEventThrottle={SCROLL_EVENT_MS}
       onScroll={({ nativeEvent }) => {
-        offset.current = nativeEvent.contentOffset.y;
-        follow();
+        top.current = nativeEvent.contentOffset.y;
+        setResting(false);
+        clearTimeout(resting.current);
+        resting.current = setTimeout(() => setResting(true), RESTS_AFTER_MS);
+        follow(false);
       }}
     >
       <View style={{ height: drawn.above }} />

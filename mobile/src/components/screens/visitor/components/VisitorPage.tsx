@@ -1,5 +1,5 @@
 import { childName, type Visitor } from '@space-visitors/domain';
-import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '@/components/common/BackButton';
@@ -45,7 +45,10 @@ export function VisitorPage({
   const { isWide, isTablet, isShort } = useScreenShape();
   const hasLargeText = useLargeText();
   const name = childName(visitor, language);
-  const words = visitorWords(t, language, visitor, isOnRadar, now);
+  const words = useMemo(
+    () => visitorWords(t, language, visitor, isOnRadar, now),
+    [t, language, visitor, isOnRadar, now],
+  );
 
   // For one that has flown on, the news is where it is now.
   const [showing, setShowing] = useState<Showing>({ topic: words.isTracked ? 'path' : 'size', take: 0 });

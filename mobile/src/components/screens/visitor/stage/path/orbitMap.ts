@@ -41,13 +41,14 @@ interface View {
 /** The view turned by `radians` that shows all of the points largest. */
 function viewOf(points: SpacePoint[], radians: number, { width, height }: BoxSize, edge: number): View {
   const [cos, sin] = [Math.cos(radians), Math.sin(radians)];
-  const turned = ({ x, y }: SpacePoint): Point => [x * cos - y * sin, -(x * sin + y * cos)];
-  const flat = points.map(turned);
-  const sides = [width - 2 * edge, height - 2 * edge];
-  const spans = [0, 1].map((axis) => {
-    const values = flat.map((point) => point[axis]!);
-    return { low: Math.min(...values), high: Math.max(...values), side: sides[axis]! };
+  const across = ({ x, y }: SpacePoint): number => x * cos - y * sin;
+  const down = ({ x, y }: SpacePoint): number => -(x * sin + y * cos);
+  const spanOf = (values: number[], side: number): { low: number; high: number; side: number } => ({
+    low: Math.min(...values),
+    high: Math.max(...values),
+    side: side - 2 * edge,
   });
+  const spans = [spanOf(points.map(across), width), spanOf(points.map(down), height)];
   const fits = Math.min(...spans.map(({ low, high, side }) => side / (high - low)));
   const dpPerAu = Math.max(fits, LEAST_AU * Math.min(width, height));
   const [sunX, sunY] = spans.map(
@@ -56,10 +57,7 @@ function viewOf(points: SpacePoint[], radians: number, { width, height }: BoxSiz
   );
   return {
     dpPerAu,
-    onScreen(point) {
-      const [x, y] = turned(point);
-      return [sunX! + x * dpPerAu, sunY! + y * dpPerAu];
-    },
+    onScreen: (point) => [sunX! + across(point) * dpPerAu, sunY! + down(point) * dpPerAu],
   };
 }
 
