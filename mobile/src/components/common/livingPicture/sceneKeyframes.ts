@@ -14,21 +14,21 @@ const STEPS = 36;
 const SHARES = Array.from({ length: STEPS + 1 }, (_, step) => step / STEPS);
 
 function keyframesOf(stances: [share: number, stance: Stance][], unit: number): CSSAnimationKeyframes {
-  // A view whose opacity is animated is blended apart from the rest, even while it stays at 1.
-  const fades = stances.some(([, { opacity }]) => opacity !== 1);
-  const frames = stances.map(([share, { x, y, turn, wide, tall, opacity }]) => [
-    `${round(share * 100, PLACES)}%`,
-    {
-      ...(fades && { opacity: round(opacity, PLACES) }),
-      transform: [
-        { translateX: round(x * unit, PLACES) },
-        { translateY: round(y * unit, PLACES) },
-        { rotate: `${round(turn, PLACES)}deg` },
-        { scaleX: round(wide, PLACES) },
-        { scaleY: round(tall, PLACES) },
-      ],
-    },
-  ]);
+  // Only what moves is named, since each part costs time to start, and an animated opacity is blended apart even at 1.
+  const uses = (part: keyof Stance, atRest: number): boolean => stances.some(([, stance]) => stance[part] !== atRest);
+  const [fades, slides, rises] = [uses('opacity', 1), uses('x', 0), uses('y', 0)];
+  const [turns, widens, grows] = [uses('turn', 0), uses('wide', 1), uses('tall', 1)];
+  const frames = stances.map(([share, { x, y, turn, wide, tall, opacity }]) => {
+    const transform = [
+      slides && { translateX: round(x * unit, PLACES) },
+      rises && { translateY: round(y * unit, PLACES) },
+      turns && { rotate: `${round(turn, PLACES)}deg` },
+      widens && { scaleX: round(wide, PLACES) },
+      grows && { scaleY: round(tall, PLACES) },
+    ].filter(Boolean);
+    const pose = { ...(fades && { opacity: round(opacity, PLACES) }), ...(transform.length > 0 && { transform }) };
+    return [`${round(share * 100, PLACES)}%`, pose];
+  });
   return Object.fromEntries(frames) as CSSAnimationKeyframes;
 }
 
