@@ -77,3 +77,16 @@ test('a tall phone shows all eight heroes at once', async ({ page, stack }) => {
   await tap(page, 'tab-library');
   await expect(page.getByTestId('hero-whale')).toBeInViewport({ ratio: 0.99 });
 });
+
+test('every picture in a button lies exactly in its own box', async ({ page, stack }) => {
+  await openRadar(page, stack);
+  await page.getByTestId('row-1').waitFor();
+  const offsets = await page
+    .locator('button div > :is(svg, img)')
+    .evaluateAll((pictures) =>
+      pictures
+        .filter((picture) => picture.parentElement.clientLeft === 0)
+        .map((picture) => picture.getBoundingClientRect().x - picture.parentElement.getBoundingClientRect().x),
+    );
+  expect(new Set(offsets.map((offset) => Math.round(Math.abs(offset))))).toEqual(new Set([0]));
+});
