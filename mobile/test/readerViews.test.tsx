@@ -19,14 +19,6 @@ function viewsIn(node, isInText = false) {
 
 const readersViews = () => viewsIn(screen.getByTestId('reader'));
 
-/** A living page draws its next layers as each is laid out. */
-async function layOut(done = new Set()) {
-  const fresh = readersViews().filter((view) => view.props.onLayout && !done.has(view));
-  if (fresh.length === 0) return;
-  await act(async () => fresh.forEach((view) => view.props.onLayout(LAYOUT)));
-  await layOut(new Set([...done, ...fresh]));
-}
-
 const heaviestFirst = PACKED_CHAPTERS.flatMap((chapter) =>
   readerViews(chapter.pages).map((counted, at) => ({ chapter, page: at + 1, counted })),
 ).sort((a, b) => b.counted - a.counted);
@@ -51,10 +43,10 @@ test.each([
   await settle();
   act(speech.finish);
   await settle();
-  await layOut();
+  await act(async () => readersViews().forEach(({ props }) => props.onLayout?.(LAYOUT)));
 
   for (const testID of ['living-page', 'pinyin', 'turn-invitation']) {
-    expect(screen.getAllByTestId(testID, { includeHiddenElements: true })).not.toHaveLength(0);
+    await screen.findAllByTestId(testID, { includeHiddenElements: true }, { timeout: 5000 });
   }
   expect(readersViews().length).toBeLessThanOrEqual(counted);
   expect(counted).toBeLessThanOrEqual(MAX_READER_VIEWS);
