@@ -20,7 +20,9 @@ test('the Radar’s drawings become images, and each drawing fills its box, insi
   await expect(page.getByTestId('visitor-1').locator('img').first()).toBeVisible();
   await expect(page.getByTestId('radar-screen').getByTestId('zoom-in').locator('img')).toBeVisible();
   await expect(page.getByTestId('radar').locator('svg')).toHaveCount(0);
-  await expect(page.getByTestId('tab-play').locator('svg')).toBeVisible();
+  expect(await countAskew(page)).toBe(0);
+  await tap(page, 'tab-play');
+  await expect(page.getByTestId('shield-play').locator('svg')).toBeVisible();
   expect(await countAskew(page)).toBe(0);
 });
 

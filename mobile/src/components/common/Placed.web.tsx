@@ -1,7 +1,6 @@
-import { use, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
-import { DrawnAs } from './drawingProps';
 import type { Place, PlacedProps } from './placedProps';
 
 const waiting = new Map<HTMLElement, Place>();
@@ -30,14 +29,6 @@ function moveThisFrame(place: Place, element: HTMLElement): void {
 export function Placed({ place, style, testID, children }: PlacedProps): ReactElement {
   const view = useRef<View & HTMLElement>(null);
   useLayoutEffect(() => move(place(), view.current!), [place]);
-  // Chromium sorts all the page's inline shapes into layers again for each move, unless the view has an animation.
-  const isAmongInline = use(DrawnAs) === 'inline';
-  useLayoutEffect(() => {
-    if (!isAmongInline) return;
-    const neverStarted = view.current!.animate({ transform: ['none', 'none'] }, { delay: 1, duration: 1 });
-    neverStarted.pause();
-    return () => neverStarted.cancel();
-  }, [isAmongInline]);
   useAnimatedReaction(place, (next) => {
     if (view.current) moveThisFrame(next, view.current);
   });

@@ -11,8 +11,5 @@ export interface DrawingProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/**
- * How a browser holds the drawings within. Inline SVG is five times quicker to make than an image, and an image is lighter
- * in each frame that scrolls or moves it. Images are made one to a frame, and `inlineFirst` shows the SVG meanwhile.
- */
-export const DrawnAs = createContext<'inline' | 'inlineFirst' | 'images'>('inline');
+/** Among dozens of moving drawings, images are lighter. A browser then replaces those within, one to a frame. */
+export const AsImages = createContext(false);

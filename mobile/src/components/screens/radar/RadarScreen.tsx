@@ -5,7 +5,7 @@ import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Covered } from '@/components/common/Covered';
-import { DrawnAs } from '@/components/common/drawingProps';
+import { AsImages } from '@/components/common/drawingProps';
 import { NightSky } from '@/components/common/NightSky';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useBoxSize } from '@/hooks/useBoxSize';
@@ -69,8 +69,9 @@ export function RadarScreen(): ReactElement {
   const header = <RadarHeader day={day} isCovered={isCovered} />;
   return (
     <StoryBringers>
-      <NightSky testID="radar-screen">
-        <DrawnAs value="inlineFirst">
+      {/* A still sky leaves a slow device free to answer the touch. */}
+      <NightSky testID="radar-screen" onTouchStart={() => sky.current?.rest()}>
+        <AsImages value>
           <Covered isCovered={isCovered}>
             {!isSideways && header}
             <View style={[styles.fill, isWide && styles.sideBySide, { marginLeft: insets.left }]}>
@@ -119,7 +120,7 @@ export function RadarScreen(): ReactElement {
               </View>
             </View>
           </Covered>
-        </DrawnAs>
+        </AsImages>
         <CatchFlight />
         {report.isOpen && day.sky && <DayReport sky={day.sky} onClose={report.close} />}
         {showsGuide && <FirstRunGuide />}

@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Covered } from '@/components/common/Covered';
 import { Deferred } from '@/components/common/Deferred';
+import { AsImages } from '@/components/common/drawingProps';
 import { NightSky } from '@/components/common/NightSky';
 import { PlankTabs } from '@/components/common/PlankTabs';
 import { useExplorer } from '@/store';
@@ -27,7 +28,12 @@ export function TabsLayout(): ReactElement {
           {route.name === 'radar' ? children : <Deferred meanwhile={<NightSky />}>{children}</Deferred>}
         </TabPage>
       )}
-      tabBar={(props) => <PlankTabs {...props} />}
+      // The bar lies over the moving Radar.
+      tabBar={(props) => (
+        <AsImages value>
+          <PlankTabs {...props} />
+        </AsImages>
+      )}
     >
       <Tabs.Screen name="radar" />
       <Tabs.Screen name="library" />

@@ -1,6 +1,5 @@
 import { albumOf, type Decoration, type JournalEntry, type JournalKind } from '@space-visitors/domain';
 import { useState, type ReactElement } from 'react';
-import { DrawnAs } from '@/components/common/drawingProps';
 import { GAP, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -34,23 +33,21 @@ export function PageList({ kind, entries, width, decoration }: PageListProps): R
       : cardRows(kind, kind, [...entries].reverse(), room);
 
   return (
-    <DrawnAs value="images">
-      <RowList
-        testID="journal-list"
-        // A browser's keyboard can then scroll a page that has no buttons.
-        focusable
-        rows={rows}
-        renderRow={(row) => (
-          <PageRow
-            row={row}
-            width={room.width}
-            decoration={decoration}
-            onMore={() => setShowsAllFollowed(!showsAllFollowed)}
-          />
-        )}
-        // The last row scrolls clear of the Decorate button.
-        contentContainerStyle={{ paddingHorizontal: (width - room.width) / 2, paddingBottom: TOUCH + 2 * GAP }}
-      />
-    </DrawnAs>
+    <RowList
+      testID="journal-list"
+      // A browser's keyboard can then scroll a page that has no buttons.
+      focusable
+      rows={rows}
+      renderRow={(row) => (
+        <PageRow
+          row={row}
+          width={room.width}
+          decoration={decoration}
+          onMore={() => setShowsAllFollowed(!showsAllFollowed)}
+        />
+      )}
+      // The last row scrolls clear of the Decorate button.
+      contentContainerStyle={{ paddingHorizontal: (width - room.width) / 2, paddingBottom: TOUCH + 2 * GAP }}
+    />
   );
 }

@@ -32,6 +32,8 @@ export interface SkyControls {
   zoomIn: () => void;
   zoomOut: () => void;
   wiggle: (visitorId: string) => void;
+  /** Stops the drift for a moment. */
+  rest: () => void;
   /** Where a visitor is drawn just now, if it is. */
   spotOf: (visitor: Visitor) => Spot | undefined;
 }
@@ -71,6 +73,7 @@ export function RadarSky({ ref, day, frame, isShowing, onVisitor, onBody }: Rada
     },
     zoomOut: motion.zoomOut,
     wiggle: motion.wiggle,
+    rest: () => motion.idleSeconds.set(0),
     spotOf({ id }) {
       const token = tokens.find(({ visitor }) => visitor.id === id);
       if (!token) return undefined;

@@ -6,10 +6,12 @@ import { Tappable } from '@/components/common/Tappable';
 import { STARFIELD } from '@/constants/art/space';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useBoxSize } from '@/hooks/useBoxSize';
+import { useTurnsTaken } from '@/hooks/useTurnsTaken';
 import { useTranslate } from '@/store/language';
 import type { Topic } from '../visitorWords';
 import { DistanceScene } from './distance/DistanceScene';
 import { FlybyScene } from './path/FlybyScene';
+import { orbitPlan } from './path/orbitPlan';
 import { OrbitScene } from './path/OrbitScene';
 import type { SceneProps } from './ScenePicture';
 import { SizeScene } from './size/SizeScene';
@@ -34,26 +36,28 @@ interface StageProps {
 
 function Scene({
   topic,
+  take,
   now,
   onReplay,
   visitor,
   box,
   label,
-}: SceneProps & Pick<StageProps, 'now' | 'onReplay'> & { topic: Topic }): ReactElement {
+}: SceneProps & Showing & Pick<StageProps, 'now' | 'onReplay'>): ReactElement {
   const t = useTranslate();
   const scene = { visitor, box, label };
-  // A new orbit would have its whole map worked out again.
-  const orbit = useMemo(() => orbitOf(visitor), [visitor]);
-  if (topic === 'speed') return <SpeedScene {...scene} />;
-  if (topic === 'path' && orbit) {
-    return (
-      <OrbitScene {...scene} orbit={orbit} passedByMs={hasPassed(visitor, now) ? Date.parse(now.at) : undefined} />
-    );
-  }
+  // Worked out once, while the first scene plays, so that picking Its path does not wait for it.
+  const isPlanDue = useTurnsTaken(1) === 1 || topic === 'path';
+  const passedByMs = hasPassed(visitor, now) ? Date.parse(now.at) : undefined;
+  const plan = useMemo(() => {
+    const orbit = isPlanDue && orbitOf(visitor);
+    return orbit && orbitPlan(orbit, passedByMs, box);
+  }, [isPlanDue, visitor, passedByMs, box]);
+  if (topic === 'speed') return <SpeedScene key={take} {...scene} />;
+  if (topic === 'path' && plan) return <OrbitScene key={take} {...scene} plan={plan} />;
   const Film = { size: SizeScene, distance: DistanceScene, path: FlybyScene }[topic];
   return (
     <>
-      <Film {...scene} />
+      <Film key={take} {...scene} />
       <Tappable
         testID="stage-again"
         role="button"
@@ -73,9 +77,7 @@ export function Stage({ visitor, now, showing, label, onReplay, style }: StagePr
     <View testID="stage" style={[styles.stage, style]}>
       {(due ?? showing)?.topic !== 'distance' && <Drawing svg={STARFIELD} crop style={styles.stars} />}
       <View testID="stage-floor" onLayout={onLayout} style={styles.floor}>
-        {due && (
-          <Scene key={due.take} {...{ visitor, now, onReplay }} topic={due.topic} box={due.box} label={due.label} />
-        )}
+        {due && <Scene {...{ visitor, now, onReplay }} {...due} />}
       </View>
     </View>
   );

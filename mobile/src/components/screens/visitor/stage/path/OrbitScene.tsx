@@ -1,4 +1,3 @@
-import type { Orbit } from '@space-visitors/domain';
 import type { Point } from '@space-visitors/stories/svg';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,20 +9,19 @@ import type { Place } from '@/components/common/placedProps';
 import { RoundButton } from '@/components/common/RoundButton';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { EARTH, SUN } from '@/constants/art/space';
-import { COLOURS, TOUCH } from '@/constants/theme';
+import { COLOURS } from '@/constants/theme';
 import { announce } from '@/services/announce';
 import { useLanguage, useTranslate } from '@/store/language';
 import { clamp } from '../cues';
 import { ScenePicture, type SceneProps } from '../ScenePicture';
 import { StageText } from '../StageText';
 import { orbitsSvg } from './orbitArt';
-import { orbitMap, placeAlong } from './orbitMap';
+import { placeAlong } from './orbitMap';
+import { EDGE, type OrbitPlan } from './orbitPlan';
 import { stopWords, type StopWords } from './stopWords';
-import { BAR_HEIGHT, TimeBar } from './TimeBar';
-import { timelineOf, type Timeline } from './timeline';
+import { TimeBar } from './TimeBar';
+import type { Timeline } from './timeline';
 import { useNearestStop, useTimeTravel } from './useTimeTravel';
-
-const EDGE = 5;
 
 interface InTime {
   day: SharedValue<number>;
@@ -69,22 +67,12 @@ function Readout({
   );
 }
 
-interface OrbitSceneProps extends SceneProps {
-  orbit: Orbit;
-  /** The time now, once the visitor has passed. */
-  passedByMs?: number;
-}
-
 /** The visitor's true orbit and Earth's. A drag anywhere on it, or a step, moves both through time. */
-export function OrbitScene({ visitor, orbit, passedByMs, box, label }: OrbitSceneProps): ReactElement {
+export function OrbitScene({ visitor, plan, box, label }: SceneProps & { plan: OrbitPlan }): ReactElement {
   const t = useTranslate();
   const language = useLanguage();
-  const timeline = timelineOf(orbit, passedByMs);
-  const barLeft = TOUCH + EDGE + 16;
-  const bar = { left: barLeft, width: box.width - 2 * barLeft, top: box.height - BAR_HEIGHT - 4 };
+  const { orbit, timeline, bar, mapBox, map } = plan;
   const textSize = clamp(Math.min(box.width, box.height) / 22, 12, 22);
-  const mapBox = { width: box.width, height: bar.top + 6 };
-  const map = orbitMap(orbit, timeline, mapBox);
   const { day, step, fingers } = useTimeTravel(timeline, bar);
   const sun = clamp(map.dpPerAu * 0.48, 14, 96);
 
