@@ -80,7 +80,8 @@ test('a tall phone shows all eight heroes at once', async ({ page, stack }) => {
 
 test('every picture in a button lies exactly in its own box', async ({ page, stack }) => {
   await openRadar(page, stack);
-  await page.getByTestId('row-1').waitFor();
+  await tap(page, 'tab-play');
+  await page.getByTestId('shield-play').waitFor();
   const offsets = await page
     .locator('button div > :is(svg, img)')
     .evaluateAll((pictures) =>
