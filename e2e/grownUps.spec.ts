@@ -89,6 +89,26 @@ test('8. Postcard', async ({ page, stack }) => {
   expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain('Hi Gran');
 });
 
+test('the words of a saved postcard keep their spaces', async ({ page, stack }) => {
+  await page.addInitScript(() => {
+    window.words = [];
+    const { fillText } = CanvasRenderingContext2D.prototype;
+    CanvasRenderingContext2D.prototype.fillText = function (text, x, y) {
+      if (/\w/.test(text)) window.words.push({ y, left: x, right: x + this.measureText(text).width });
+      fillText.call(this, text, x, y);
+    };
+  });
+  await openRadar(page, stack);
+  await tap(page, 'row-1', 'say-hello', 'visitor-grown-up');
+  await answerGate(page);
+  await tap(page, 'to-postcard');
+  await Promise.all([page.waitForEvent('download'), tap(page, 'postcard-send')]);
+  const words = await page.evaluate(() => window.words);
+  const gaps = words.slice(1).flatMap(({ y, left }, i) => (y === words[i].y ? left - words[i].right : []));
+  expect(gaps.length).toBeGreaterThan(4);
+  expect(Math.min(...gaps)).toBeGreaterThan(1.5);
+});
+
 test('11. Language', async ({ page, stack }) => {
   await unlock(page, ['whale-2']);
   await openRadar(page, stack);

@@ -26,6 +26,8 @@ const ACTIVE = [
 
 test('shapes, gradients and clips are plain', () => assert.ok(isPlainSvg(PLAIN)));
 
+test('a fragment is not plain', () => assert.deepEqual(['', '<g/>', `${PLAIN}<g/>`].filter(isPlainSvg), []));
+
 test('nothing that runs or loads is plain, wherever in a picture it is put', () => {
   for (const active of ACTIVE) assert.ok(!isPlainSvg(picture(active)), active);
   fc.assert(

@@ -13,5 +13,6 @@ const TAG = new RegExp(`</?(?:${SVG_ELEMENTS.join('|')})(?: (?:${SVG_ATTRIBUTES.
 
 /** Whether a picture is those tags and nothing else, so that it is safe to put straight into a web page. */
 export function isPlainSvg(svg: string): boolean {
-  return svg.replace(TAG, '') === '' && !/url\((?!#)/i.test(svg);
+  const isDocument = svg.startsWith('<svg ') && svg.endsWith('</svg>');
+  return isDocument && svg.replace(TAG, '') === '' && !/url\((?!#)/i.test(svg);
 }

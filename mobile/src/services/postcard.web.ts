@@ -1,3 +1,4 @@
+import { fontSheet } from './fontSheet';
 import { POSTCARD_FILE_NAME, type Postcard, type PostcardOutcome } from './postcardTypes';
 
 // A mailto link cannot carry a picture.
@@ -14,9 +15,11 @@ export async function preparePostcards(): Promise<void> {
   await loadCapture();
 }
 
-export async function handOverPostcard({ card, subject }: Postcard): Promise<PostcardOutcome> {
-  const { captureRef } = await loadCapture();
-  const href = await captureRef(card, { format: 'png', result: 'data-uri' });
+export async function handOverPostcard({ card, language, subject }: Postcard): Promise<PostcardOutcome> {
+  const [{ captureRef }, fonts] = await Promise.all([loadCapture(), fontSheet(language)]);
+  // The capture measures its words in a copy of the page, which lacks the fonts that a script has loaded.
+  document.head.append(fonts);
+  const href = await captureRef(card, { format: 'png', result: 'data-uri' }).finally(() => fonts.remove());
   const files = [new File([await (await fetch(href)).blob()], POSTCARD_FILE_NAME, { type: 'image/png' })];
 
   if (navigator.canShare?.({ files })) {

@@ -1,3 +1,4 @@
+import type { Language } from '@space-visitors/domain';
 import type { View } from 'react-native';
 
 export const POSTCARD_FILE_NAME = 'space-postcard.png';
@@ -5,6 +6,7 @@ export const POSTCARD_FILE_NAME = 'space-postcard.png';
 export interface Postcard {
   /** The view to take a picture of. */
   card: View;
+  language: Language;
   subject: string;
   message: string;
 }

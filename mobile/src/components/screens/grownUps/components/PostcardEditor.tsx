@@ -40,7 +40,7 @@ export function PostcardEditor({ visitor }: { visitor: Visitor }): ReactElement 
   async function handOver(): Promise<void> {
     if (!card.current) return;
     const subject = t('grownUps.postcard.subject', { name: childName(visitor, language) });
-    const postcard = { card: card.current, subject, message: message.trim() };
+    const postcard = { card: card.current, language, subject, message: message.trim() };
     Keyboard.dismiss();
     setOutcome(undefined);
     setIsBusy(true);
