@@ -1,5 +1,5 @@
 import { visitorRider, type Mood, type Someone } from '@space-visitors/stories/heroes';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from './Drawing';
 import { Icon } from './Icon';
@@ -11,10 +11,20 @@ interface VisitorBadgeProps {
   isStarred?: boolean;
   hasStory?: boolean;
   markSize?: number;
+  /** Further marks, which place themselves. */
+  children?: ReactNode;
 }
 
 /** A visitor riding its rock, with a star if it is followed and a book if it has a story. */
-export function VisitorBadge({ visitor, size, mood, isStarred, hasStory, markSize }: VisitorBadgeProps): ReactElement {
+export function VisitorBadge({
+  visitor,
+  size,
+  mood,
+  isStarred,
+  hasStory,
+  markSize,
+  children,
+}: VisitorBadgeProps): ReactElement {
   // As a default value, this would make React Compiler skip the component, and each render would draw the visitor anew.
   const mark = markSize ?? size * 0.42;
   return (
@@ -22,6 +32,7 @@ export function VisitorBadge({ visitor, size, mood, isStarred, hasStory, markSiz
       <Drawing svg={visitorRider(visitor, mood)} size={size} />
       {isStarred && <Icon name="star" size={mark} style={{ position: 'absolute', top: 0, right: 0 }} />}
       {hasStory && <Icon name="book" size={mark} style={{ position: 'absolute', bottom: 0, right: 0 }} />}
+      {children}
     </View>
   );
 }

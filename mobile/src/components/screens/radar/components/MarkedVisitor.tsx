@@ -17,18 +17,13 @@ interface MarkedVisitorProps {
 export function MarkedVisitor({ visitor, marks, size, markSize, tickTestID }: MarkedVisitorProps): ReactElement {
   const { isAwake, isStarred, hasStory } = marks;
   return (
-    <View>
-      <VisitorBadge
-        visitor={visitor}
-        mood={isAwake ? 'happy' : 'asleep'}
-        {...{ size, markSize, isStarred, hasStory }}
-      />
+    <VisitorBadge visitor={visitor} mood={isAwake ? 'happy' : 'asleep'} {...{ size, markSize, isStarred, hasStory }}>
       {isAwake && (
         <View testID={tickTestID} style={[styles.tick, hasStory ? styles.left : styles.right]}>
           <Icon name="tick" size={markSize * 1.1} />
         </View>
       )}
-    </View>
+    </VisitorBadge>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Moving } from '@/components/common/Moving';
 import { SNORE } from '@/constants/keyframes';
@@ -25,7 +25,7 @@ export function VisitorToken({ token, kind, motion, isLively }: VisitorTokenProp
   const { visitor } = token;
   const marks = useVisitorMarks(visitor, kind === 'today');
   const markSize = token.size * 0.32 * MOST_ZOOM;
-  const snores = <Drawing svg={SNORES} size={markSize * 0.85} />;
+  const snores = { svg: SNORES, size: markSize * 0.85 };
   return (
     <Orbiting
       testID={`visitor-${visitor.id}`}
@@ -37,17 +37,14 @@ export function VisitorToken({ token, kind, motion, isLively }: VisitorTokenProp
       motion={motion}
       style={kind === 'awaited' && styles.faded}
     >
-      {!marks.isAwake && (
-        <View style={styles.snores}>
-          {isLively ? (
-            <Moving keyframes={SNORE} ms={3200} phase={token.radius % 1}>
-              {snores}
-            </Moving>
-          ) : (
-            snores
-          )}
-        </View>
-      )}
+      {!marks.isAwake &&
+        (isLively ? (
+          <Moving keyframes={SNORE} ms={3200} phase={token.radius % 1} style={styles.snores}>
+            <Drawing {...snores} />
+          </Moving>
+        ) : (
+          <Drawing {...snores} style={styles.snores} />
+        ))}
       <MarkedVisitor
         visitor={visitor}
         marks={marks}
