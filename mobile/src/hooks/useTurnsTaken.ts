@@ -10,3 +10,8 @@ export function useTurnsTaken(total: number): number {
   );
   return count;
 }
+
+/** False until its turn in a later frame. */
+export function useHasHadTurn(): boolean {
+  return useTurnsTaken(1) === 1;
+}

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useMotion } from '@/hooks/useMotion';
+import { useHasHadTurn } from '@/hooks/useTurnsTaken';
 import { Drawing } from '../Drawing';
 import { ScenePlayer } from './ScenePlayer';
 
@@ -20,11 +21,13 @@ export function LivingPicture({ page: { picture, scene }, isOpen, style }: Livin
   const [hasStarted, setHasStarted] = useState(false);
   const isPlaying = isOpen && !isStill && scene !== undefined && box !== null;
   if (hasStarted && !isPlaying) setHasStarted(false);
+  // The page ahead gets its words in one frame and its picture in the next.
+  const isDue = useHasHadTurn() || isOpen;
   const flat = scene && !isStill ? scenePicture(picture, scene, { since: 'opens', ms: 0 }) : picture;
 
   return (
     <View aria-hidden onLayout={onLayout} style={[styles.frame, style]}>
-      {!hasStarted && <Drawing svg={flat} crop style={StyleSheet.absoluteFill} />}
+      {isDue && !hasStarted && <Drawing svg={flat} crop style={StyleSheet.absoluteFill} />}
       {isPlaying && (
         <ScenePlayer
           picture={picture}

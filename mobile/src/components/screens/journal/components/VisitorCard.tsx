@@ -1,7 +1,8 @@
 import { childName, isFollowed, nickname, type VisitorEntry } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
+import { useHasHadTurn } from '@/hooks/useTurnsTaken';
 import { moonsAwayText } from '@/i18n/phrases';
 import { useProgress } from '@/store';
 import { useLanguage, useTranslate } from '@/store/language';
@@ -15,10 +16,17 @@ export function VisitorCard(props: EntryProps<VisitorEntry>): ReactElement {
   const language = useLanguage();
   const { visitor } = props.entry;
   const isStarred = useProgress((progress) => isFollowed(progress, visitor.id));
+  // A row's pictures together would hold up two or three frames.
+  const hasPicture = useHasHadTurn();
+  const size = pictureSize(props.width);
   const label = [childName(visitor, language), moonsAwayText(t, visitor.lunarDist), isStarred && t('radar.followed')];
   return (
     <EntryCard {...props} label={label.filter(Boolean).join(', ')} style={styles.card}>
-      <VisitorBadge visitor={visitor} size={pictureSize(props.width)} isStarred={isStarred} markSize={28} />
+      {hasPicture ? (
+        <VisitorBadge visitor={visitor} size={size} isStarred={isStarred} markSize={28} />
+      ) : (
+        <View style={{ height: size }} />
+      )}
       <CardName name={nickname(visitor.id, language)} cardWidth={props.width} />
     </EntryCard>
   );

@@ -6,7 +6,7 @@ import { Tappable } from '@/components/common/Tappable';
 import { STARFIELD } from '@/constants/art/space';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useBoxSize } from '@/hooks/useBoxSize';
-import { useTurnsTaken } from '@/hooks/useTurnsTaken';
+import { useHasHadTurn } from '@/hooks/useTurnsTaken';
 import { useTranslate } from '@/store/language';
 import type { Topic } from '../visitorWords';
 import { DistanceScene } from './distance/DistanceScene';
@@ -46,7 +46,7 @@ function Scene({
   const t = useTranslate();
   const scene = { visitor, box, label };
   // Worked out once, while the first scene plays, so that picking Its path does not wait for it.
-  const isPlanDue = useTurnsTaken(1) === 1 || topic === 'path';
+  const isPlanDue = useHasHadTurn() || topic === 'path';
   const passedByMs = hasPassed(visitor, now) ? Date.parse(now.at) : undefined;
   const plan = useMemo(() => {
     const orbit = isPlanDue && orbitOf(visitor);
