@@ -235,6 +235,7 @@ for (const theme of MISSION_THEMES) {
     for (const order of [1, 2, 3, 4]) {
       await tap(page, 'open-missions', `mission-${theme}-${order}`);
       await playToTheEnd(page, 3);
+      await page.getByTestId('mission-journal').waitFor();
       const celebration = await page.getByTestId('mission-complete').innerText();
       await tap(page, 'mission-journal');
       const entry = page.getByTestId(`entry-${theme}-${order}`);
