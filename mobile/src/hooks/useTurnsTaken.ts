@@ -1,11 +1,11 @@
 import { startTransition, useEffect, useState } from 'react';
-import { inTurn } from '@/services/frameTurns';
+import { inOwnFrame } from '@/services/frameTurns';
 
 /** Counts up to `total`, a step in each frame that nothing else has claimed. */
 export function useTurnsTaken(total: number): number {
   const [count, setCount] = useState(0);
   useEffect(
-    () => (count < total ? inTurn(() => startTransition(() => setCount(count + 1))) : undefined),
+    () => (count < total ? inOwnFrame(() => startTransition(() => setCount(count + 1))) : undefined),
     [count, total],
   );
   return count;

@@ -1,11 +1,10 @@
-import { FONT_FILES } from '@generated/fonts';
 import type { Language } from '@space-visitors/domain';
-import { Asset } from 'expo-asset';
 import { FONTS } from '@/constants/fonts';
+import { fontAddress, type FontFamily } from './fontAddress';
 
 // The font is written into the rule, since a style sheet's own request would name the open screen.
-async function fontRule(family: keyof typeof FONT_FILES): Promise<string> {
-  const font = await (await fetch(Asset.fromModule(FONT_FILES[family]).uri)).blob();
+async function fontRule(family: FontFamily): Promise<string> {
+  const font = await (await fetch(fontAddress(family))).blob();
   const reader = new FileReader();
   await new Promise((resolve) => {
     reader.onloadend = resolve;

@@ -1,14 +1,13 @@
-import { FONT_FILES } from '@generated/fonts';
 import type { Language } from '@space-visitors/domain';
-import { Asset } from 'expo-asset';
 import { FONTS } from '@/constants/fonts';
+import { fontAddress, type FontFamily } from './fontAddress';
 
 const loaded = new Set<string>();
 
 // expo-font writes a style sheet, whose requests name the open screen whatever the page's referrer policy.
-async function loadFont(family: keyof typeof FONT_FILES): Promise<void> {
+async function loadFont(family: FontFamily): Promise<void> {
   if (loaded.has(family)) return;
-  document.fonts.add(await new FontFace(family, `url("${Asset.fromModule(FONT_FILES[family]).uri}")`).load());
+  document.fonts.add(await new FontFace(family, `url("${fontAddress(family)}")`).load());
   loaded.add(family);
 }
 

@@ -11,7 +11,7 @@ function deal(): void {
 }
 
 /** Runs jobs one to a frame, for work that would hold up several if done together. Gives the way to cancel. */
-export function inTurn(job: () => void): () => void {
+export function inOwnFrame(job: () => void): () => void {
   waiting.add(job);
   if (!isDealing) requestAnimationFrame(deal);
   isDealing = true;

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { inTurn } from '@/services/frameTurns';
+import { inOwnFrame } from '@/services/frameTurns';
 
 interface Loaded {
   svg: string;
@@ -15,7 +15,7 @@ export function imageAddress(svg: string): string {
 }
 
 async function load(svg: string): Promise<Loaded> {
-  await new Promise<void>(inTurn);
+  await new Promise<void>(inOwnFrame);
   loading.delete(svg);
   const image = Object.assign(new Image(), { src: imageAddress(svg) });
   await image.decode();

@@ -2,7 +2,7 @@ import { memo, startTransition, useEffect, useEffectEvent, useRef, useState, typ
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import { inTurn } from '@/services/frameTurns';
+import { inOwnFrame } from '@/services/frameTurns';
 import type { Row } from '../pageRows';
 import { nextWindow, NO_ROWS } from '../rowWindow';
 
@@ -49,7 +49,7 @@ export function RowList({ rows, renderRow, ...props }: RowListProps): ReactEleme
     startTransition(() => setDrawn(next));
   }
   const step = useEffectEvent(() => follow(isResting));
-  useEffect(() => inTurn(() => step()), [drawn, rows, height, isResting]);
+  useEffect(() => inOwnFrame(() => step()), [drawn, rows, height, isResting]);
 
   function noteHeight(row: Row, found: number): void {
     // In a browser, all of a covered screen measures zero.
