@@ -1,3 +1,5 @@
+import { onSpareFrame } from './spareFrame';
+
 const waiting = new Set<() => void>();
 let isDealing = false;
 
@@ -6,14 +8,14 @@ function deal(): void {
   isDealing = next !== undefined;
   if (!next) return;
   waiting.delete(next);
-  requestAnimationFrame(deal);
+  onSpareFrame(deal);
   next();
 }
 
 /** Runs jobs one to a frame, for work that would hold up several if done together. Gives the way to cancel. */
 export function inOwnFrame(job: () => void): () => void {
   waiting.add(job);
-  if (!isDealing) requestAnimationFrame(deal);
+  if (!isDealing) onSpareFrame(deal);
   isDealing = true;
   return () => void waiting.delete(job);
 }
