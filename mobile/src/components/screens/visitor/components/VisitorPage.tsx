@@ -7,6 +7,7 @@ import { MoreArrow } from '@/components/common/MoreArrow';
 import { PAPER } from '@/components/common/PaperCard';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SpeakerButton } from '@/components/common/SpeakerButton';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { GAP } from '@/constants/theme';
 import { useMoreBelow } from '@/hooks/useMoreBelow';
 import { useNow } from '@/hooks/useNow';
@@ -101,7 +102,12 @@ export function VisitorPage({
         </View>
         <View style={[styles.fill, { gap }, isWide ? styles.beside : styles.under]}>
           <View style={styles.card}>
-            <ScrollView ref={facts} {...listProps} contentContainerStyle={[styles.facts, isTablet && styles.roomy]}>
+            <ScrollView
+              ref={facts}
+              {...listProps}
+              style={BROWSER_LAYOUT.sealed}
+              contentContainerStyle={[styles.facts, isTablet && styles.roomy]}
+            >
               <View style={styles.words}>
                 {hasLargeText && ribbon}
                 {isStoryTomorrow && <TomorrowLine />}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { Tappable } from '@/components/common/Tappable';
 import { STARFIELD } from '@/constants/art/space';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { COLOURS, OUTLINE } from '@/constants/theme';
 import { useBoxSize } from '@/hooks/useBoxSize';
 import { useHasHadTurn } from '@/hooks/useTurnsTaken';
@@ -76,7 +77,7 @@ export function Stage({ visitor, now, showing, label, onReplay, style }: StagePr
   return (
     <View testID="stage" style={[styles.stage, style]}>
       {(due ?? showing)?.topic !== 'distance' && <Drawing svg={STARFIELD} crop style={styles.stars} />}
-      <View testID="stage-floor" onLayout={onLayout} style={styles.floor}>
+      <View testID="stage-floor" onLayout={onLayout} style={BROWSER_LAYOUT.sealed}>
         {due && <Scene {...{ visitor, now, onReplay }} {...due} />}
       </View>
     </View>
@@ -93,5 +94,4 @@ const styles = StyleSheet.create({
   },
   // Clear of the numbers, among which a star would pass for a decimal point.
   stars: { position: 'absolute', top: '14%', bottom: '22%', width: '100%' },
-  floor: { flex: 1 },
 });
