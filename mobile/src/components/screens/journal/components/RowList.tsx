@@ -1,17 +1,26 @@
-import { memo, startTransition, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useEffectEvent,
+  useReducer,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { inOwnFrame } from '@/services/frameTurns';
 import type { Row } from '../pageRows';
+import { rowHeights } from '../rowHeights';
 import { nextWindow, NO_ROWS } from '../rowWindow';
 
-/** Until a row of its type has been measured. */
-const GUESSED_HEIGHT = 120;
 const SCROLL_EVENT_MS = 50;
 const RESTS_AFTER_MS = 200;
 
-interface RowListProps extends ScrollViewProps {
+interface RowListProps extends Omit<ScrollViewProps, 'style'> {
   rows: readonly Row[];
   renderRow: (row: Row) => ReactElement;
 }
@@ -29,54 +38,60 @@ const MeasuredRow = memo(function MeasuredRow({ row, renderRow, onHeight }: Meas
  * Draws only the rows near the screen, and most of them while it rests, a little at a time. FlatList and FlashList build
  * each row in one piece as it scrolls near, which costs a slow device several frames.
  */
-export function RowList({ rows, renderRow, ...props }: RowListProps): ReactElement {
+export function RowList({ rows, renderRow, contentContainerStyle, ...props }: RowListProps): ReactElement {
   const { height } = useScreenShape();
-  const [measured] = useState(() => ({ byKey: new Map<string, number>(), byType: new Map<string, number>() }));
-  const heightOf = ({ key, type }: Row): number =>
-    measured.byKey.get(key) ?? measured.byType.get(type) ?? GUESSED_HEIGHT;
-  const [drawn, setDrawn] = useState(() =>
-    nextWindow(rows.map(heightOf), NO_ROWS, { top: 0, height, isResting: false }),
-  );
+  const [heights] = useState(rowHeights);
+  const [drawn, setDrawn] = useState(() => nextWindow(heights.of(rows), NO_ROWS, { top: 0, height, isResting: false }));
   const asked = useRef(drawn);
   const top = useRef(0);
-  const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [isResting, setResting] = useState(true);
+  /** Set while the list moves. As state, each scroll would make React begin the waiting rows again. */
+  const moving = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const [rests, countRest] = useReducer((count: number) => count + 1, 0);
 
-  function follow(mayGrow: boolean): void {
-    const next = nextWindow(rows.map(heightOf), asked.current, { top: top.current, height, isResting: mayGrow });
+  function follow(isResting: boolean): void {
+    const next = nextWindow(heights.of(rows), asked.current, { top: top.current, height, isResting });
     if (shallow(next, asked.current)) return;
     asked.current = next;
     startTransition(() => setDrawn(next));
   }
-  const step = useEffectEvent(() => follow(isResting));
-  useEffect(() => inOwnFrame(() => step()), [drawn, rows, height, isResting]);
+  const step = useEffectEvent(() => follow(moving.current === undefined));
+  useEffect(() => (moving.current === undefined ? inOwnFrame(() => step()) : step()), [drawn, rows, height, rests]);
+  useEffect(() => () => clearTimeout(moving.current), []);
 
-  function noteHeight(row: Row, found: number): void {
-    // In a browser, all of a covered screen measures zero.
-    if (found === 0) return;
-    measured.byKey.set(row.key, found);
-    if (measured.byType.has(row.type)) return;
-    measured.byType.set(row.type, found);
+  function scrollTo(y: number): void {
+    top.current = y;
+    clearTimeout(moving.current);
+    moving.current = setTimeout(() => {
+      moving.current = undefined;
+      countRest();
+    }, RESTS_AFTER_MS);
     follow(false);
   }
 
+  function noteHeight(row: Row, found: number): void {
+    // In a browser, all of a covered screen measures zero.
+    if (found > 0 && heights.note(row, found)) follow(false);
+  }
+
   return (
-    <ScrollView
-      {...props}
-      scrollEventThrottle={SCROLL_EVENT_MS}
-      onScroll={({ nativeEvent }) => {
-        top.current = nativeEvent.contentOffset.y;
-        setResting(false);
-        clearTimeout(resting.current);
-        resting.current = setTimeout(() => setResting(true), RESTS_AFTER_MS);
-        follow(false);
-      }}
-    >
-      <View style={{ height: drawn.above }} />
-      {rows.slice(drawn.first, drawn.end).map((row) => (
-        <MeasuredRow key={row.key} row={row} renderRow={renderRow} onHeight={noteHeight} />
-      ))}
-      <View style={{ height: drawn.below }} />
-    </ScrollView>
+    <View style={styles.fill}>
+      <ScrollView
+        {...props}
+        style={[BROWSER_LAYOUT.sealed, BROWSER_LAYOUT.stacked]}
+        contentContainerStyle={[BROWSER_LAYOUT.stacked, contentContainerStyle]}
+        scrollEventThrottle={SCROLL_EVENT_MS}
+        onScroll={({ nativeEvent }) => scrollTo(nativeEvent.contentOffset.y)}
+      >
+        <View style={{ height: drawn.above }} />
+        {rows.slice(drawn.first, drawn.end).map((row) => (
+          <MeasuredRow key={row.key} row={row} renderRow={renderRow} onHeight={noteHeight} />
+        ))}
+        <View style={{ height: drawn.below }} />
+      </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import { childName, isFollowed, nickname, type VisitorEntry } from '@space-visitors/domain';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
 import { useHasHadTurn } from '@/hooks/useTurnsTaken';
@@ -9,24 +9,23 @@ import { useLanguage, useTranslate } from '@/store/language';
 import { CardName } from './CardName';
 import { EntryCard, type EntryProps } from './EntryCard';
 
-const pictureSize = (cardWidth: number): number => Math.min(120, cardWidth - 26);
+/** Whole, as a browser measures rows. Otherwise all the rest shift, and are painted again, when one is dropped. */
+const pictureSize = (cardWidth: number): number => Math.min(120, Math.floor(cardWidth) - 26);
+
+/** Waits for a frame of its own, since a row's pictures together would hold up two or three. */
+function CardPicture(props: ComponentProps<typeof VisitorBadge>): ReactElement {
+  return useHasHadTurn() ? <VisitorBadge {...props} /> : <View style={{ height: props.size }} />;
+}
 
 export function VisitorCard(props: EntryProps<VisitorEntry>): ReactElement {
   const t = useTranslate();
   const language = useLanguage();
   const { visitor } = props.entry;
   const isStarred = useProgress((progress) => isFollowed(progress, visitor.id));
-  // A row's pictures together would hold up two or three frames.
-  const hasPicture = useHasHadTurn();
-  const size = pictureSize(props.width);
   const label = [childName(visitor, language), moonsAwayText(t, visitor.lunarDist), isStarred && t('radar.followed')];
   return (
     <EntryCard {...props} label={label.filter(Boolean).join(', ')} style={styles.card}>
-      {hasPicture ? (
-        <VisitorBadge visitor={visitor} size={size} isStarred={isStarred} markSize={28} />
-      ) : (
-        <View style={{ height: size }} />
-      )}
+      <CardPicture visitor={visitor} size={pictureSize(props.width)} isStarred={isStarred} markSize={28} />
       <CardName name={nickname(visitor.id, language)} cardWidth={props.width} />
     </EntryCard>
   );
