@@ -35,7 +35,7 @@ export function VisitorRow({ day, onVisitor }: VisitorRowProps): ReactElement {
       renderItem={({ item }) => <VisitorChip visitor={item} kind={day.kind} shape={shape} onPress={onVisitor} />}
       horizontal={!isWide}
       initialNumToRender={isWide ? 10 : 5}
-      windowSize={5}
+      windowSize={3}
       showsHorizontalScrollIndicator={false}
       onTouchStart={() => stores.holdSky('row', true)}
       onTouchEnd={release}
