@@ -31,6 +31,20 @@ test('buttons work beside a resting thumb, and lifting it does nothing', async (
   await expect(page).toHaveURL(/library/);
 });
 
+test('a finger that slides off a button lets it go, and does not press it by coming back', async ({ page, stack }) => {
+  await openRadar(page, stack);
+  const hand = await handOn(page);
+  const tab = page.getByTestId('tab-library');
+  const middle = await middleOf(tab);
+  const finger = await hand.hold('tab-library');
+  await expect(tab).not.toHaveCSS('transform', 'none');
+  await finger.slideTo({ x: middle.x, y: middle.y - 60 });
+  await expect(tab).toHaveCSS('transform', 'none');
+  await finger.slideTo(middle);
+  await finger.lift();
+  await expect(tab).toHaveAttribute('aria-selected', 'false');
+});
+
 test('a button answers the keyboard and a bare click', async ({ page, stack }) => {
   await openRadar(page, stack);
   await page.getByTestId('tap-pause').waitFor({ state: 'detached' });

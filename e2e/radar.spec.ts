@@ -29,6 +29,26 @@ test('a drag spins the Radar and never catches, and a tap still finds its visito
   await expect(page.getByTestId('catch-moment')).toContainText('Juno’s book');
 });
 
+test('a drag ends wherever the mouse is let go, and only its main button catches', async ({ page, stack }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openRadar(page, stack);
+  const token = page.getByTestId('visitor-2');
+  await token.click({ button: 'right' });
+  await page.mouse.down();
+  const outside = await middleOf(page.getByTestId('tab-journal'));
+  await page.mouse.move(outside.x, outside.y, { steps: 10 });
+  await page.mouse.up();
+  const nextFrames = () =>
+    page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+  await nextFrames();
+  const letGo = await token.boundingBox();
+  await page.mouse.move(40, 250, { steps: 10 });
+  await nextFrames();
+  expect(await token.boundingBox()).toEqual(letGo);
+  await expect(page).toHaveURL(/radar$/);
+  await expect(page.getByTestId('greeted-2')).toHaveCount(0);
+});
+
 test('two fingers pinch to zoom', async ({ page, context, stack }) => {
   await openRadar(page, stack);
   const token = page.getByTestId('visitor-2');

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Pressable } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { isWorkletFunction } from 'react-native-worklets';
 import { Squashy } from '@/components/common/Squashy';
 import { claimTap, noteStrayTap, pauseForNews, pauseTaps } from '@/store/tapPause';
 
@@ -59,6 +60,17 @@ test('a screen reader’s press counts, and React Native’s own report of a tou
   fireEvent.press(screen.getByLabelText('left'), { nativeEvent: { changedTouches: [{}] } });
   fireEvent.press(screen.getByLabelText('right'), { nativeEvent: {} });
   expect(pressed).toEqual(['right']);
+});
+
+test('all that a touch runs is a worklet, so that it can run on the UI thread', () => {
+  showButtons();
+  const { handlers } = screen.UNSAFE_getAllByType(GestureDetector)[0].props.gesture;
+  for (const event of ['Down', 'Move', 'Up', 'Cancelled']) {
+    const handler = handlers[`onTouches${event}`];
+    const called = Object.values(handler.__closure);
+    expect(called).toHaveLength(1);
+    expect([handler, ...called].map(isWorkletFunction)).toEqual([true, true]);
+  }
 });
 
 test('a button makes no click of Android’s own', () => {

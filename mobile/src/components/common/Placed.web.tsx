@@ -3,8 +3,6 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import type { Place, PlacedProps } from './placedProps';
 
-const waiting = new Map<HTMLElement, Place>();
-
 function move({ x, y, scale, turn }: Place, element: HTMLElement): void {
   const factor = scale.toFixed(4);
   const rotation = turn ? ` rotateZ(${turn.toFixed(4)}rad)` : '';
@@ -12,25 +10,12 @@ function move({ x, y, scale, turn }: Place, element: HTMLElement): void {
   element.style.transform = `translate3d(${x.toFixed(2)}px,${y.toFixed(2)}px,0) scale3d(${factor},${factor},1)${rotation}`;
 }
 
-function moveAll(): void {
-  waiting.forEach(move);
-  waiting.clear();
-}
-
-// A touch handler measures the page, so a write between two fingers' events would restyle it twice in a frame.
-// With no event under way, a clock is moving it, and this frame has begun.
-function moveThisFrame(place: Place, element: HTMLElement): void {
-  if (window.event && waiting.size === 0) requestAnimationFrame(moveAll);
-  waiting.set(element, place);
-  if (!window.event) moveAll();
-}
-
 /** Writes the transform itself: Reanimated's styles cost too much of a slow browser's frame for thirty visitors. */
 export function Placed({ place, style, testID, children }: PlacedProps): ReactElement {
   const view = useRef<View & HTMLElement>(null);
   useLayoutEffect(() => move(place(), view.current!), [place]);
   useAnimatedReaction(place, (next) => {
-    if (view.current) moveThisFrame(next, view.current);
+    if (view.current) move(next, view.current);
   });
   return (
     <View ref={view} testID={testID} style={[styles.ownLayer, style]}>

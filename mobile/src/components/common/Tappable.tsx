@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useFingers } from '@/hooks/useFingers';
+import { fingerGesture } from '@/services/touch/fingerGesture';
 import type { TappableProps } from './tappableProps';
 
 /**
@@ -17,7 +18,7 @@ export function Tappable({ onPress, style, ...props }: TappableProps): ReactElem
   }
 
   return (
-    <GestureDetector gesture={fingers.enabled(!props.disabled)}>
+    <GestureDetector gesture={fingerGesture(fingers).enabled(!props.disabled)}>
       <Pressable {...props} android_disableSound onPress={pressWithoutTouch} style={style(isPressed)} />
     </GestureDetector>
   );

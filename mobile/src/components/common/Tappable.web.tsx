@@ -1,12 +1,5 @@
-import { useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
-import {
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-  type NativeTouchEvent,
-  type ViewProps,
-  type ViewStyle,
-} from 'react-native';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent, type ViewProps, type ViewStyle } from 'react-native';
 import { distance, SLOP_DP, type Point } from '@/services/touch/fingers';
 import { endsAsTap, noteAction, startPress, type Press } from '@/services/touch/taps';
 import type { TappableProps } from './tappableProps';
@@ -14,13 +7,19 @@ import type { TappableProps } from './tappableProps';
 /** Browsers take a touch of half a second for a long press. */
 const SURELY_CLICKS_MS = 350;
 
-function placeOf({ pageX, pageY }: Pick<NativeTouchEvent, 'pageX' | 'pageY'>): Point {
+interface Held extends Press {
+  isAlone: boolean;
+}
+
+function placeOf({ pageX, pageY }: Pick<Touch, 'pageX' | 'pageY'>): Point {
   return { x: pageX, y: pageY };
 }
 
-/** A browser gives the changed touches of the whole page, and its own kind of list. */
-function ownTouches({ nativeEvent, target }: GestureResponderEvent): NativeTouchEvent[] {
-  return Array.from(nativeEvent.changedTouches).filter((touch) => Object.is(touch.target, target));
+/** A browser gives the changed touches of the whole page. */
+function ownTouches({ nativeEvent, target }: GestureResponderEvent): Touch[] {
+  return Array.from((nativeEvent as unknown as TouchEvent).changedTouches).filter((touch) =>
+    Object.is(touch.target, target),
+  );
 }
 
 /**
@@ -28,7 +27,7 @@ function ownTouches({ nativeEvent, target }: GestureResponderEvent): NativeTouch
  * It is no `Pressable`, which renders again for every hover, focus and press that one tap brings.
  */
 export function Tappable({ onPress, style, disabled, ...props }: TappableProps): ReactElement {
-  const [presses] = useState(() => new Map<string, Press & { isAlone: boolean }>());
+  const [presses] = useState(() => new Map<number, Held>());
   const [isPressed, setPressed] = useState(false);
   const mouseDownAt = useRef<Point | null>(null);
 
@@ -43,19 +42,36 @@ export function Tappable({ onPress, style, disabled, ...props }: TappableProps):
     setPressed(true);
   }
 
-  function follow(event: GestureResponderEvent): void {
+  /** Gives the touch's press, unless it has ended or strayed. */
+  function pressOf(touch: Touch, isCancelled = false): Held | undefined {
+    const press = presses.get(touch.identifier);
+    if (!press || (!isCancelled && distance(press.at, placeOf(touch)) <= SLOP_DP)) return press;
+    presses.delete(touch.identifier);
+    noteAction(press.at);
+    return undefined;
+  }
+
+  const follow = useEffectEvent(({ changedTouches }: TouchEvent) => {
+    for (const touch of changedTouches)
+      if (presses.has(touch.identifier) && !pressOf(touch)) setPressed(presses.size > 0);
+  });
+  useLayoutEffect(() => {
+    if (!isPressed) return;
+    const stop = new AbortController();
+    window.addEventListener('touchmove', (event) => follow(event), { capture: true, signal: stop.signal });
+    return () => stop.abort();
+  }, [isPressed]);
+
+  function leave(event: GestureResponderEvent): void {
     for (const touch of ownTouches(event)) {
-      const press = presses.get(touch.identifier);
-      if (!press) continue;
-      const isLost = event.type === 'touchcancel' || distance(press.at, placeOf(touch)) > SLOP_DP;
-      if (isLost || event.type === 'touchend') presses.delete(touch.identifier);
-      if (isLost) noteAction(press.at);
-      else if (event.type === 'touchend') lift(event, press);
+      const press = pressOf(touch, event.type === 'touchcancel');
+      presses.delete(touch.identifier);
+      if (press) lift(event, press);
     }
     setPressed(presses.size > 0);
   }
 
-  function lift(event: GestureResponderEvent, press: Press & { isAlone: boolean }): void {
+  function lift(event: GestureResponderEvent, press: Held): void {
     // The browser's own click knows a tap from a touch that only stops a list from scrolling.
     const isShort = event.timeStamp - press.since < SURELY_CLICKS_MS;
     if (press.isAlone && event.nativeEvent.touches.length === 0 && isShort) return;
@@ -91,9 +107,8 @@ export function Tappable({ onPress, style, disabled, ...props }: TappableProps):
       aria-disabled={disabled ?? undefined}
       tabIndex={disabled ? -1 : 0}
       onTouchStart={land}
-      onTouchMove={follow}
-      onTouchEnd={follow}
-      onTouchCancel={follow}
+      onTouchEnd={leave}
+      onTouchCancel={leave}
       onPointerDown={({ nativeEvent }) => {
         mouseDownAt.current = nativeEvent.pointerType === 'mouse' ? placeOf(nativeEvent) : null;
         if (mouseDownAt.current && !disabled) setPressed(true);

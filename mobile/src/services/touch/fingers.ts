@@ -35,6 +35,14 @@ export interface MoveListeners {
   onPinch?: (scale: number) => void;
 }
 
+/** What a view tells of its touches. All are worklets. */
+export interface Fingers {
+  land: (contact: Contact) => void;
+  /** True as a sideways drag begins, which the list around the view must not then take for a scroll. */
+  move: (contact: Contact) => boolean;
+  leave: (id: number, isLifted: boolean) => void;
+}
+
 /** Its points are in the window, since the view may itself move or squash under it. */
 export interface Finger {
   landed: Contact;

@@ -1,10 +1,9 @@
 import { PICTURE_SIDE, type SceneLayer } from '@space-visitors/domain';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import type { BoxSize } from '@/hooks/useBoxSize';
 import { useTurnsTaken } from '@/hooks/useTurnsTaken';
 import { useFingers } from '@/hooks/useFingers';
+import { FingerArea } from '../FingerArea';
 import { Answering, IsWaiting, SceneLayers, type Stage } from './SceneLayers';
 import { usePageActions } from './usePageActions';
 
@@ -33,18 +32,17 @@ export function ScenePlayer({ picture, scene, box, hasStarted, onDrawn }: SceneP
 
   const square = { left: (box.width - side) / 2, top: (box.height - side) / 2, width: side, height: side };
   return (
-    <GestureDetector gesture={fingers} touchAction="pan-y">
-      <View
-        testID={hasStarted ? 'living-page' : undefined}
-        collapsable={false}
-        style={[square, { position: 'absolute', opacity: hasStarted ? 1 : 0 }]}
-      >
-        <IsWaiting value={!hasStarted}>
-          <Answering value={answering}>
-            <SceneLayers layers={scene.slice(0, drawn)} stage={stage} />
-          </Answering>
-        </IsWaiting>
-      </View>
-    </GestureDetector>
+    <FingerArea
+      fingers={fingers}
+      scrolls
+      testID={hasStarted ? 'living-page' : undefined}
+      style={[square, { position: 'absolute', opacity: hasStarted ? 1 : 0 }]}
+    >
+      <IsWaiting value={!hasStarted}>
+        <Answering value={answering}>
+          <SceneLayers layers={scene.slice(0, drawn)} stage={stage} />
+        </Answering>
+      </IsWaiting>
+    </FingerArea>
   );
 }

@@ -1,18 +1,16 @@
 import { useEffect } from 'react';
-import type { ManualGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { BoxSize } from '@/hooks/useBoxSize';
 import { useFingers } from '@/hooks/useFingers';
 import { useMotion } from '@/hooks/useMotion';
 import { useScreenShape } from '@/hooks/useScreenShape';
-import type { Point } from '@/services/touch/fingers';
+import type { Fingers, Point } from '@/services/touch/fingers';
 import { stores } from '@/store';
 import type { RadarLayout } from './layout/radarLayout';
 import { MOST_ZOOM, targetAt, turnFor } from './layout/radarView';
 import { targetsOf, type Target } from './layout/targets';
 import type { RadarMotion } from './useRadarMotion';
-import { useUnsharedMoves } from './useUnsharedMoves';
 
 const FASTEST_COAST = 7;
 /** A touch this near the side of the screen is the hand that holds it, however soon it lifts. */
@@ -27,7 +25,7 @@ export function useRadarGestures(
   box: BoxSize,
   { view, spin, zoom, coast, idleSeconds, aim }: RadarMotion,
   onTap: (target: Target) => void,
-): ManualGesture {
+): Fingers {
   const { isCalm } = useMotion();
   const screenWidth = useScreenShape().width;
   const { side } = layout;
@@ -35,13 +33,11 @@ export function useRadarGestures(
   const reaches = targets.map(({ radius, angle, size, room }) => ({ radius, angle, size, room }));
   const orbits = layout.tokens.map(({ radius, angle }) => ({ radius, angle }));
 
-  const isTouched = useSharedValue(false);
   /** By finger. It is chosen as the finger lands, so that the drift cannot change who is caught. */
   const targetUnder = useSharedValue<Record<number, number>>({});
   const lastTwoLandings = useSharedValue<Point[]>([]);
   const zoomAtStart = useSharedValue(1);
   useEffect(() => () => holdSkyUnderFinger(false), []);
-  useUnsharedMoves(isTouched);
 
   const fromMiddle = ({ x, y }: Point): Point => {
     'worklet';
@@ -57,12 +53,10 @@ export function useRadarGestures(
       lastTwoLandings.set([...lastTwoLandings.get().slice(-1), point]);
       coast.set(0);
       idleSeconds.set(0);
-      isTouched.set(true);
       scheduleOnRN(holdSkyUnderFinger, true);
     },
     onAllUp: () => {
       'worklet';
-      isTouched.set(false);
       scheduleOnRN(holdSkyUnderFinger, false);
     },
     onDrag: (drag) => {

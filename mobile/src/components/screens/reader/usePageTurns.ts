@@ -1,17 +1,17 @@
 import { startTransition, useEffect, useEffectEvent, useState } from 'react';
-import type { ManualGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Place } from '@/components/common/placedProps';
 import { useFingers } from '@/hooks/useFingers';
 import { useMotion } from '@/hooks/useMotion';
+import type { Fingers } from '@/services/touch/fingers';
 
 const TURN_MS = 320;
 const FAR_ENOUGH = 0.18;
 const FLICK_DP_A_SECOND = 500;
 
 interface PageTurns {
-  swipe: ManualGesture;
+  swipe: Fingers;
   turn: (to: number) => void;
   /** Slides the strip on which the sheets lie side by side. */
   strip: () => Place;

@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FingerRoot } from '@/components/common/FingerArea';
 import { TapPause } from '@/components/common/TapPause';
 import { COLOURS } from '@/constants/theme';
 import { hideSplash } from '@/services/splash';
+import { keepMovesFromReact } from '@/services/touch/keepMovesFromReact';
 import { scrollBesideThumb } from '@/services/touch/scrollBesideThumb';
 import { readSave, useLaunch } from '@/store/launch';
 import { SaveTrouble } from './components/SaveTrouble';
@@ -19,16 +20,17 @@ export function AppShell(): ReactElement | null {
     else hideSplash();
   }, [launch]);
   useEffect(() => loadWhileOnline(), []);
+  useEffect(() => keepMovesFromReact(), []);
   useEffect(() => scrollBesideThumb(), []);
 
   if (launch === 'reading') return null;
   return (
-    <GestureHandlerRootView role="main" style={styles.app}>
+    <FingerRoot role="main" style={styles.app}>
       <StatusBar style="light" />
       {launch === 'ready' ? <Screens /> : <SaveTrouble isNewer={launch === 'newer-save'} />}
       <UnsavedNotice />
       <TapPause />
-    </GestureHandlerRootView>
+    </FingerRoot>
   );
 }
 

@@ -1,7 +1,7 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
+import { FingerRoot } from '@/components/common/FingerArea';
 import { HeroCard } from '@/components/common/HeroCard';
 import { NightSky } from '@/components/common/NightSky';
 import { goToRadar } from '@/hooks/navigation';
@@ -19,13 +19,13 @@ export function ErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
   }
 
   return (
-    <GestureHandlerRootView>
+    <FingerRoot style={{ flex: 1 }}>
       <NightSky testID="error-screen">
         <HeroCard animal="bear" title={t('lost.error')}>
           <ChunkyButton testID="to-radar" icon="radar" label={t('common.toRadar')} onPress={leave} />
           <ChunkyButton testID="error-retry" icon="retry" tone="white" label={t('common.tryAgain')} onPress={retry} />
         </HeroCard>
       </NightSky>
-    </GestureHandlerRootView>
+    </FingerRoot>
   );
 }

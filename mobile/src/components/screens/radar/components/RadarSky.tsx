@@ -2,7 +2,7 @@ import { caughtOn, type Visitor } from '@space-visitors/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { FingerArea } from '@/components/common/FingerArea';
 import { COLOURS } from '@/constants/theme';
 import { lightBump } from '@/services/haptics';
 import { useProgress, useToday } from '@/store';
@@ -79,33 +79,33 @@ export function RadarSky({ ref, day, frame, isShowing, onVisitor, onBody }: Rada
       if (!token) return undefined;
       const view = motion.view.get();
       const { x, y } = placeOnScreen(token, view);
-      const [left, top] = [corner.current.x + frame.width / 2, corner.current.y + frame.height / 2];
+      const [left, top] = [corner.current.x + frame.width / 2, corner.current.y + frame.top + frame.height / 2];
       return { x: left + x, y: top + y, size: token.artSize * view.zoom };
     },
   }));
 
   return (
-    <View style={styles.clip}>
-      <GestureDetector gesture={gestures}>
-        <View
-          ref={box}
-          testID="radar"
-          collapsable={false}
-          onLayout={() => box.current?.measureInWindow((x, y) => (corner.current = { x, y }))}
-          style={{ top: frame.top, width: frame.width, height: frame.height }}
-        >
-          <RadarDish layout={layout} motion={motion} isSearching={day.kind === 'awaited' && isShowing} />
-          {sun && <SkyBody body="sun" rider={sun} motion={motion} />}
-          <SkyBody body="earth" rider={layout.earth} motion={motion} sunAngle={sun?.angle} />
-          {tokens.map((token) => (
-            <VisitorToken key={token.visitor.id} token={token} kind={day.kind} motion={motion} isLively={isLively} />
-          ))}
-          <SkyBody body="moon" rider={layout.moon} motion={motion} sunAngle={sun?.angle} />
-          {layout.rings.map((ring) => (
-            <RingLabel key={ring.moons} ring={ring} side={layout.side} motion={motion} />
-          ))}
-        </View>
-      </GestureDetector>
+    <View
+      ref={box}
+      onLayout={() => box.current?.measureInWindow((x, y) => (corner.current = { x, y }))}
+      style={styles.clip}
+    >
+      <FingerArea
+        fingers={gestures}
+        testID="radar"
+        style={{ top: frame.top, width: frame.width, height: frame.height }}
+      >
+        <RadarDish layout={layout} motion={motion} isSearching={day.kind === 'awaited' && isShowing} />
+        {sun && <SkyBody body="sun" rider={sun} motion={motion} />}
+        <SkyBody body="earth" rider={layout.earth} motion={motion} sunAngle={sun?.angle} />
+        {tokens.map((token) => (
+          <VisitorToken key={token.visitor.id} token={token} kind={day.kind} motion={motion} isLively={isLively} />
+        ))}
+        <SkyBody body="moon" rider={layout.moon} motion={motion} sunAngle={sun?.angle} />
+        {layout.rings.map((ring) => (
+          <RingLabel key={ring.moons} ring={ring} side={layout.side} motion={motion} />
+        ))}
+      </FingerArea>
       {frame.top > 0 && <LinearGradient colors={SHADE} locations={[0, 0.8, 1]} style={styles.behindWeek} />}
     </View>
   );

@@ -2,9 +2,9 @@ import type { ChapterPackage } from '@space-visitors/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { BackButton } from '@/components/common/BackButton';
 import { Covered } from '@/components/common/Covered';
+import { FingerArea } from '@/components/common/FingerArea';
 import { Placed } from '@/components/common/Placed';
 import { Speaker } from '@/components/common/SpeakerButton';
 import { COLOURS } from '@/constants/theme';
@@ -67,22 +67,20 @@ export function OpenBook({ chapter, isKept }: { chapter: ChapterPackage; isKept:
 
   return (
     <View testID="reader" style={styles.book}>
-      <GestureDetector gesture={swipe} touchAction="pan-y">
-        <View collapsable={false} style={styles.book}>
-          <Placed place={strip} style={[styles.strip, { width: width * (last + 1) }]}>
-            {drawn.map((number) => (
-              <Covered
-                key={number}
-                testID="reader-sheet"
-                isCovered={number !== at}
-                style={[styles.slot, { left: number * width, width }]}
-              >
-                {sheet(number)}
-              </Covered>
-            ))}
-          </Placed>
-        </View>
-      </GestureDetector>
+      <FingerArea fingers={swipe} scrolls style={styles.book}>
+        <Placed place={strip} style={[styles.strip, { width: width * (last + 1) }]}>
+          {drawn.map((number) => (
+            <Covered
+              key={number}
+              testID="reader-sheet"
+              isCovered={number !== at}
+              style={[styles.slot, { left: number * width, width }]}
+            >
+              {sheet(number)}
+            </Covered>
+          ))}
+        </Placed>
+      </FingerArea>
       {/* A phone on its side has no height to spare, so both buttons lie over the picture. */}
       <ReaderBar endsAt={isSideways ? fold : undefined}>
         <BackButton icon="close" />

@@ -1,8 +1,8 @@
 import { TYPE, type Line, type SetText, type Word } from '@space-visitors/domain';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type TextStyle } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { AppText } from '@/components/common/AppText';
+import { FingerArea } from '@/components/common/FingerArea';
 import { COLOURS } from '@/constants/theme';
 import { useFingers } from '@/hooks/useFingers';
 import { wordAt, type DrawnLine } from '../wordAt';
@@ -140,28 +140,26 @@ export function SetLines({ set, width, isCurrent, marked, onTapWord, ...letterin
     },
   });
   return (
-    <GestureDetector gesture={fingers} touchAction="pan-y">
-      <View collapsable={false} style={{ width }}>
-        <View
-          testID={isCurrent ? 'reader-text' : undefined}
-          accessible
-          role={isTitle ? 'heading' : undefined}
-          style={isTitle ? styles.centred : styles.flushLeft}
-        >
-          {set.lines.map((line, number) => (
-            <SetLine
-              key={number}
-              {...lettering}
-              line={line}
-              number={number}
-              drawn={drawn}
-              marked={marked && line.words.includes(marked) ? marked : undefined}
-            />
-          ))}
-        </View>
-        {set.lines[0]?.words[0]?.cells && <Pinyin set={set} size={size} centredIn={isTitle ? width : undefined} />}
+    <FingerArea fingers={fingers} scrolls style={{ width }}>
+      <View
+        testID={isCurrent ? 'reader-text' : undefined}
+        accessible
+        role={isTitle ? 'heading' : undefined}
+        style={isTitle ? styles.centred : styles.flushLeft}
+      >
+        {set.lines.map((line, number) => (
+          <SetLine
+            key={number}
+            {...lettering}
+            line={line}
+            number={number}
+            drawn={drawn}
+            marked={marked && line.words.includes(marked) ? marked : undefined}
+          />
+        ))}
       </View>
-    </GestureDetector>
+      {set.lines[0]?.words[0]?.cells && <Pinyin set={set} size={size} centredIn={isTitle ? width : undefined} />}
+    </FingerArea>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { Flight, ShieldLevel, Visitor } from '@space-visitors/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { Drawing } from '@/components/common/Drawing';
+import { FingerArea } from '@/components/common/FingerArea';
 import { Icon } from '@/components/common/Icon';
 import { Moving } from '@/components/common/Moving';
 import { EARTH } from '@/constants/art/space';
@@ -50,31 +50,29 @@ export function Field({ level, layout, cast, flights, steering, showsHand }: Fie
   const ring = { width: visitorSize, height: visitorSize, borderRadius: visitorSize / 2, top: lineY - visitorSize / 2 };
 
   return (
-    <GestureDetector gesture={fingers}>
-      <View collapsable={false} style={styles.field}>
-        <Drawing
-          svg={EARTH}
-          size={earthSize}
-          style={{ position: 'absolute', top: earthTop, left: (width - earthSize) / 2 }}
-        />
-        {next && (
-          <View
-            testID="shield-target"
-            style={[styles.target, ring, { left: xOfLane(next.lane, layout) - visitorSize / 2 }]}
-          >
-            {showsHand && (
-              <Moving keyframes={PULSE} ms={900}>
-                <Icon name="hand" size={visitorSize * 0.66} />
-              </Moving>
-            )}
-          </View>
-        )}
-        <Shield level={level} layout={layout} at={drawnAt} />
-        {flights.map((flight) => (
-          <Flyer key={flight.id} flight={flight} visitor={cast[flight.guest]!} layout={layout} />
-        ))}
-      </View>
-    </GestureDetector>
+    <FingerArea fingers={fingers} style={styles.field}>
+      <Drawing
+        svg={EARTH}
+        size={earthSize}
+        style={{ position: 'absolute', top: earthTop, left: (width - earthSize) / 2 }}
+      />
+      {next && (
+        <View
+          testID="shield-target"
+          style={[styles.target, ring, { left: xOfLane(next.lane, layout) - visitorSize / 2 }]}
+        >
+          {showsHand && (
+            <Moving keyframes={PULSE} ms={900}>
+              <Icon name="hand" size={visitorSize * 0.66} />
+            </Moving>
+          )}
+        </View>
+      )}
+      <Shield level={level} layout={layout} at={drawnAt} />
+      {flights.map((flight) => (
+        <Flyer key={flight.id} flight={flight} visitor={cast[flight.guest]!} layout={layout} />
+      ))}
+    </FingerArea>
   );
 }
 

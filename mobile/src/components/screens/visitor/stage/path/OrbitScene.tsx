@@ -1,9 +1,9 @@
 import type { Point } from '@space-visitors/stories/svg';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { Drawing } from '@/components/common/Drawing';
+import { FingerArea } from '@/components/common/FingerArea';
 import { Placed } from '@/components/common/Placed';
 import type { Place } from '@/components/common/placedProps';
 import { RoundButton } from '@/components/common/RoundButton';
@@ -86,40 +86,32 @@ export function OrbitScene({ visitor, plan, box, label }: SceneProps & { plan: O
 
   return (
     <>
-      <GestureDetector gesture={fingers}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <ScenePicture label={label}>
-            <View style={[styles.piece, mapBox]}>
-              <Drawing svg={orbitsSvg(map, mapBox)} style={StyleSheet.absoluteFill} />
-              <Drawing
-                svg={SUN}
-                size={sun}
-                style={[styles.piece, { left: map.sun[0] - sun / 2, top: map.sun[1] - sun / 2 }]}
-              />
-              <Traveller
-                testID="path-earth"
-                day={day}
-                timeline={timeline}
-                places={map.earthPlaces}
-                size={map.earthSize}
-              >
-                <Drawing svg={EARTH} size={map.earthSize} />
-              </Traveller>
-              <Traveller
-                testID="path-visitor"
-                day={day}
-                timeline={timeline}
-                places={map.visitorPlaces}
-                size={map.visitorSize}
-              >
-                <VisitorBadge visitor={visitor} size={map.visitorSize} />
-              </Traveller>
-            </View>
-            <Readout day={day} timeline={timeline} wordsAt={wordsAt} size={textSize} />
-            <TimeBar bar={bar} timeline={timeline} day={day} />
-          </ScenePicture>
-        </View>
-      </GestureDetector>
+      <FingerArea fingers={fingers} style={StyleSheet.absoluteFill}>
+        <ScenePicture label={label}>
+          <View style={[styles.piece, mapBox]}>
+            <Drawing svg={orbitsSvg(map, mapBox)} style={StyleSheet.absoluteFill} />
+            <Drawing
+              svg={SUN}
+              size={sun}
+              style={[styles.piece, { left: map.sun[0] - sun / 2, top: map.sun[1] - sun / 2 }]}
+            />
+            <Traveller testID="path-earth" day={day} timeline={timeline} places={map.earthPlaces} size={map.earthSize}>
+              <Drawing svg={EARTH} size={map.earthSize} />
+            </Traveller>
+            <Traveller
+              testID="path-visitor"
+              day={day}
+              timeline={timeline}
+              places={map.visitorPlaces}
+              size={map.visitorSize}
+            >
+              <VisitorBadge visitor={visitor} size={map.visitorSize} />
+            </Traveller>
+          </View>
+          <Readout day={day} timeline={timeline} wordsAt={wordsAt} size={textSize} />
+          <TimeBar bar={bar} timeline={timeline} day={day} />
+        </ScenePicture>
+      </FingerArea>
       <RoundButton
         testID="time-earlier"
         icon="back"

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import type { ManualGesture } from 'react-native-gesture-handler';
 import {
   Easing,
   useAnimatedReaction,
@@ -12,6 +11,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useFingers } from '@/hooks/useFingers';
 import { useMotion } from '@/hooks/useMotion';
+import type { Fingers } from '@/services/touch/fingers';
 import { clamp, lerp } from '../cues';
 import { nearestStop, type Timeline } from './timeline';
 
@@ -33,7 +33,7 @@ export interface TimeTravel {
   day: SharedValue<number>;
   /** Goes to the next stop, and gives its day. */
   step: (way: 1 | -1) => number;
-  fingers: ManualGesture;
+  fingers: Fingers;
 }
 
 /** Plays up to the pass and on to today. From then on a drag, a tap on the bar or a step moves the day. */
