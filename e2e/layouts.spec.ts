@@ -80,14 +80,18 @@ test('a tall phone shows all eight heroes at once', async ({ page, stack }) => {
 
 test('every picture in a button lies exactly in its own box', async ({ page, stack }) => {
   await openRadar(page, stack);
-  await tap(page, 'tab-play');
-  await page.getByTestId('shield-play').waitFor();
-  const offsets = await page
-    .locator('button div > :is(svg, img)')
-    .evaluateAll((pictures) =>
+  for (const [tab, button] of [
+    ['tab-play', 'shield-play'],
+    ['tab-radar', 'zoom-in'],
+  ]) {
+    await tap(page, tab);
+    await page.getByTestId(button).click({ trial: true });
+    const offsets = await page.locator('button div > :is(svg, img)').evaluateAll((pictures) =>
       pictures
-        .filter((picture) => picture.parentElement.clientLeft === 0)
+        // A tab that is covered is not laid out.
+        .filter((picture) => picture.checkVisibility() && picture.parentElement.clientLeft === 0)
         .map((picture) => picture.getBoundingClientRect().x - picture.parentElement.getBoundingClientRect().x),
     );
-  expect(new Set(offsets.map((offset) => Math.round(Math.abs(offset))))).toEqual(new Set([0]));
+    expect(new Set(offsets.map((offset) => Math.round(Math.abs(offset)))), tab).toEqual(new Set([0]));
+  }
 });

@@ -9,7 +9,7 @@ import { useLanguage, useTranslate } from '@/store/language';
 import { CardName } from './CardName';
 import { EntryCard, type EntryProps } from './EntryCard';
 
-/** Whole, as a browser measures rows. Otherwise all the rest shift, and are painted again, when one is dropped. */
+/** A browser rounds a row's measured height. With a fraction, dropping one row would shift and repaint the rest. */
 const pictureSize = (cardWidth: number): number => Math.min(120, Math.floor(cardWidth) - 26);
 
 /** Waits for a frame of its own, since a row's pictures together would hold up two or three. */
