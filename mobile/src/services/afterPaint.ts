@@ -1,4 +1,4 @@
-/** Settles once what has been rendered so far is on the screen. */
-export function afterPaint(): Promise<void> {
-  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+/** Settles once what has been rendered so far is on the screen. Gives the time at which that frame began. */
+export function afterPaint(): Promise<number> {
+  return new Promise((resolve) => requestAnimationFrame((frameStart) => setTimeout(() => resolve(frameStart))));
 }

@@ -3,7 +3,7 @@ import test from 'node:test';
 import { onSpareFrame } from './spareFrame.web';
 
 /** The number of the frame after which a job runs, when frames take this long to draw. */
-function frameOfJob(t, drawingMs) {
+async function frameOfJob(t, drawingMs) {
   t.mock.timers.enable({ apis: ['setTimeout'] });
   const asked = [];
   globalThis.requestAnimationFrame = (callback) => asked.push(callback);
@@ -13,10 +13,11 @@ function frameOfJob(t, drawingMs) {
   while (asked.length > 0) {
     asked.shift()(++frame * 100);
     t.mock.timers.tick(1);
+    await new Promise(setImmediate);
   }
   return ranAfter;
 }
 
-test('a job follows the next frame if that left room', (t) => assert.equal(frameOfJob(t, 3), 1));
+test('a job follows the next frame if that left room', async (t) => assert.equal(await frameOfJob(t, 3), 1));
 
-test('a job lets one busy frame pass, and no more', (t) => assert.equal(frameOfJob(t, 20), 2));
+test('a job lets one busy frame pass, and no more', async (t) => assert.equal(await frameOfJob(t, 20), 2));
