@@ -22,21 +22,18 @@ const ZOOM_MS = 320;
 const WIGGLE_MS = 700;
 const MIDDLE = { x: 0, y: 0 };
 
-export interface MovingView extends RadarView {
-  /** The name of what was tapped last, and how far through its wiggle it is, from 0 to 1. */
-  wiggler: string;
-  wiggled: number;
-}
-
 /** Shared values, so that nothing renders while the Radar moves. */
 export interface RadarMotion {
-  view: DerivedValue<MovingView>;
+  view: DerivedValue<RadarView>;
   spin: SharedValue<number>;
   zoom: SharedValue<number>;
   /** Radians a second left over from a flick. */
   coast: SharedValue<number>;
   /** Seconds since a finger last did anything. The idle drift starts with a rest. */
   idleSeconds: SharedValue<number>;
+  /** The name of what was tapped last, and how far through its wiggle it is, from 0 to 1. */
+  wiggler: SharedValue<string>;
+  wiggled: SharedValue<number>;
   /** A worklet. Has zooming go towards whichever orbit is nearest a point of the screen. */
   aim: (orbits: readonly Orbit[], point: Point) => void;
   zoomIn: (towards: readonly Orbit[]) => void;
@@ -58,8 +55,6 @@ export function useRadarMotion(isShowing: boolean, firstSpin: number): RadarMoti
     spin: spin.get(),
     zoom: zoom.get(),
     focus: { x: focusX.get(), y: focusY.get() },
-    wiggler: wiggler.get(),
-    wiggled: wiggled.get(),
   }));
 
   const frames = useFrameCallback(({ timeSincePreviousFrame }) => {
@@ -105,6 +100,8 @@ export function useRadarMotion(isShowing: boolean, firstSpin: number): RadarMoti
     zoom,
     coast,
     idleSeconds,
+    wiggler,
+    wiggled,
     aim,
     zoomIn(towards) {
       aim(towards, MIDDLE);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Placed } from '@/components/common/Placed';
 import type { Place } from '@/components/common/placedProps';
-import { MOST_ZOOM, placeOnScreen, type Rider } from '../layout/radarView';
+import { MOST_ZOOM, placeInSky, type Rider } from '../layout/radarView';
 import type { RadarMotion } from '../useRadarMotion';
 
 interface OrbitingProps extends ViewProps {
@@ -15,19 +15,19 @@ interface OrbitingProps extends ViewProps {
 /** Rides the Radar, upright. Its children are drawn `MOST_ZOOM` times their size, so that zooming in keeps them sharp. */
 export function Orbiting({
   rider: { radius, angle, size, room },
-  motion: { view },
+  motion: { spin, wiggler, wiggled },
   name,
   style,
   ...props
 }: OrbitingProps): ReactElement {
   const ride = (): Place => {
     'worklet';
-    const now = view.get();
-    const { x, y } = placeOnScreen({ radius, angle, room }, now);
-    const scale = now.zoom / MOST_ZOOM;
-    if (now.wiggler !== name || now.wiggled === 1) return { x, y, scale, turn: 0 };
-    const strength = Math.sin(Math.PI * now.wiggled);
-    return { x, y, scale: scale * (1 + 0.25 * strength), turn: 0.3 * strength * Math.sin(6 * Math.PI * now.wiggled) };
+    const { x, y } = placeInSky({ radius, angle, room }, spin.get());
+    const scale = 1 / MOST_ZOOM;
+    const done = wiggled.get();
+    if (done === 1 || wiggler.get() !== name) return { x, y, scale, turn: 0 };
+    const strength = Math.sin(Math.PI * done);
+    return { x, y, scale: scale * (1 + 0.25 * strength), turn: 0.3 * strength * Math.sin(6 * Math.PI * done) };
   };
   const drawn = size * MOST_ZOOM;
   return (

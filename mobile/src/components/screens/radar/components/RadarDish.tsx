@@ -6,11 +6,10 @@ import { Placed } from '@/components/common/Placed';
 import type { Place } from '@/components/common/placedProps';
 import { TURN } from '@/constants/keyframes';
 import type { RadarLayout } from '../layout/radarLayout';
-import { MOST_ZOOM, placeOnScreen } from '../layout/radarView';
+import { MOST_ZOOM } from '../layout/radarView';
 import { dishSvg, SWEEP } from '../radarArt';
 import type { RadarMotion } from '../useRadarMotion';
 
-const MIDDLE = { radius: 0, angle: 0 };
 /** A phone keeps a drawing as a bitmap. This is 17 MB, where a large tablet's zoomed Radar would be 60. */
 const MOST_PIXELS_WIDE = 2048;
 
@@ -22,13 +21,12 @@ interface RadarDishProps {
 }
 
 /** What the visitors ride over. Like them, it is drawn large and shrunk. */
-export function RadarDish({ layout, motion: { view }, isSearching }: RadarDishProps): ReactElement {
+export function RadarDish({ layout, motion: { spin }, isSearching }: RadarDishProps): ReactElement {
   const drawn = Math.min(layout.side * MOST_ZOOM, MOST_PIXELS_WIDE / PixelRatio.get());
   const shrunk = layout.side / drawn;
   const turned = (): Place => {
     'worklet';
-    const now = view.get();
-    return { ...placeOnScreen(MIDDLE, now), scale: now.zoom * shrunk, turn: now.spin };
+    return { x: 0, y: 0, scale: shrunk, turn: spin.get() };
   };
   return (
     <Placed place={turned} style={[styles.dish, { width: drawn, height: drawn, margin: -drawn / 2 }]}>

@@ -20,6 +20,7 @@ import { RadarDish } from './RadarDish';
 import { RingLabel } from './RingLabel';
 import { SkyBody } from './SkyBody';
 import { VisitorToken } from './VisitorToken';
+import { Zooming } from './Zooming';
 
 /** In a bigger crowd the snores keep still, which is calmer and spares a slow device. */
 const MOST_LIVELY = 8;
@@ -95,16 +96,18 @@ export function RadarSky({ ref, day, frame, isShowing, onVisitor, onBody }: Rada
         testID="radar"
         style={{ top: frame.top, width: frame.width, height: frame.height }}
       >
-        <RadarDish layout={layout} motion={motion} isSearching={day.kind === 'awaited' && isShowing} />
-        {sun && <SkyBody body="sun" rider={sun} motion={motion} />}
-        <SkyBody body="earth" rider={layout.earth} motion={motion} sunAngle={sun?.angle} />
-        {tokens.map((token) => (
-          <VisitorToken key={token.visitor.id} token={token} kind={day.kind} motion={motion} isLively={isLively} />
-        ))}
-        <SkyBody body="moon" rider={layout.moon} motion={motion} sunAngle={sun?.angle} />
-        {layout.rings.map((ring) => (
-          <RingLabel key={ring.moons} ring={ring} side={layout.side} motion={motion} />
-        ))}
+        <Zooming motion={motion}>
+          <RadarDish layout={layout} motion={motion} isSearching={day.kind === 'awaited' && isShowing} />
+          {sun && <SkyBody body="sun" rider={sun} motion={motion} />}
+          <SkyBody body="earth" rider={layout.earth} motion={motion} sunAngle={sun?.angle} />
+          {tokens.map((token) => (
+            <VisitorToken key={token.visitor.id} token={token} kind={day.kind} motion={motion} isLively={isLively} />
+          ))}
+          <SkyBody body="moon" rider={layout.moon} motion={motion} sunAngle={sun?.angle} />
+          {layout.rings.map((ring) => (
+            <RingLabel key={ring.moons} ring={ring} side={layout.side} motion={motion} />
+          ))}
+        </Zooming>
       </FingerArea>
       {frame.top > 0 && <LinearGradient colors={SHADE} locations={[0, 0.8, 1]} style={styles.behindWeek} />}
     </View>

@@ -13,10 +13,10 @@ import { Orbiting } from './Orbiting';
 
 export const BODY_PICTURES: Record<Body, string> = { earth: EARTH, moon: MOON, sun: SUN };
 
-function NightSide({ sunAngle, motion: { view } }: { sunAngle: number; motion: RadarMotion }): ReactElement {
+function NightSide({ sunAngle, motion: { spin } }: { sunAngle: number; motion: RadarMotion }): ReactElement {
   const fromTheSun = (): Place => {
     'worklet';
-    return { x: 0, y: 0, scale: 1, turn: sunAngle + view.get().spin };
+    return { x: 0, y: 0, scale: 1, turn: sunAngle + spin.get() };
   };
   return (
     <Placed place={fromTheSun} style={styles.shade}>

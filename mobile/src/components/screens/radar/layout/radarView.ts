@@ -22,19 +22,29 @@ export interface Rider extends Disc {
   room?: Room;
 }
 
-function earthOnScreen({ zoom, focus }: RadarView): Point {
+/** From the middle of the Radar. */
+export function earthOnScreen({ zoom, focus }: RadarView): Point {
   'worklet';
   return { x: -focus.x * (zoom - 1) * PULL, y: -focus.y * (zoom - 1) * PULL };
 }
 
-/** From the middle of the Radar. */
-export function placeOnScreen({ radius, angle, room }: Orbit & Pick<Rider, 'room'>, view: RadarView): Point {
+type Placeable = Orbit & Pick<Rider, 'room'>;
+
+/** From Earth, before any zoom. */
+export function placeInSky({ radius, angle, room }: Placeable, spin: number): Point {
   'worklet';
-  const x = Math.cos(angle + view.spin);
-  const y = Math.sin(angle + view.spin);
+  const x = Math.cos(angle + spin);
+  const y = Math.sin(angle + spin);
   const out = room ? Math.max(radius, Math.min(room.radius, room.x / Math.abs(x), room.y / Math.abs(y))) : radius;
+  return { x: out * x, y: out * y };
+}
+
+/** From the middle of the Radar. */
+export function placeOnScreen(rider: Placeable, view: RadarView): Point {
+  'worklet';
+  const { x, y } = placeInSky(rider, view.spin);
   const earth = earthOnScreen(view);
-  return { x: earth.x + out * view.zoom * x, y: earth.y + out * view.zoom * y };
+  return { x: earth.x + x * view.zoom, y: earth.y + y * view.zoom };
 }
 
 /** The index of the target that the point is deepest in, or -1 if it is in none. */
@@ -58,7 +68,7 @@ export function focusNear(orbits: readonly Orbit[], point: Point, view: RadarVie
   for (const orbit of orbits) {
     const { x, y } = placeOnScreen(orbit, view);
     const distance = Math.hypot(x - point.x, y - point.y);
-    if (distance < least) [focus, least] = [placeOnScreen(orbit, { ...view, zoom: 1 }), distance];
+    if (distance < least) [focus, least] = [placeInSky(orbit, view.spin), distance];
   }
   return focus;
 }

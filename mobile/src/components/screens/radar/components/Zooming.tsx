@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Placed } from '@/components/common/Placed';
+import type { Place } from '@/components/common/placedProps';
+import { earthOnScreen } from '../layout/radarView';
+import type { RadarMotion } from '../useRadarMotion';
+
+/** Zooms all of the sky as one, so that a pinch moves one view and not forty. */
+export function Zooming({ motion: { view }, children }: { motion: RadarMotion; children: ReactNode }): ReactElement {
+  const zoomed = (): Place => {
+    'worklet';
+    const now = view.get();
+    return { ...earthOnScreen(now), scale: now.zoom };
+  };
+  return (
+    <Placed place={zoomed} style={styles.sky}>
+      {children}
+    </Placed>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
