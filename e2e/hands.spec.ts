@@ -37,12 +37,26 @@ test('a finger that slides off a button lets it go, and does not press it by com
   const tab = page.getByTestId('tab-library');
   const middle = await middleOf(tab);
   const finger = await hand.hold('tab-library');
-  await expect(tab).not.toHaveCSS('transform', 'none');
+  await expect(tab).toHaveCSS('scale', '0.96');
   await finger.slideTo({ x: middle.x, y: middle.y - 60 });
-  await expect(tab).toHaveCSS('transform', 'none');
+  await expect(tab).toHaveCSS('scale', 'none');
   await finger.slideTo(middle);
   await finger.lift();
   await expect(tab).toHaveAttribute('aria-selected', 'false');
+});
+
+test('a button springs back once a finger or the mouse has let it go', async ({ page, stack }) => {
+  await openRadar(page, stack);
+  const button = page.getByTestId('zoom-out');
+  const finger = await (await handOn(page)).hold('zoom-out');
+  await expect(button).toHaveCSS('scale', '0.96');
+  await finger.lift();
+  await expect(button).toHaveCSS('scale', 'none');
+  await button.hover();
+  await page.mouse.down();
+  await expect(button).toHaveCSS('scale', '0.96');
+  await page.mouse.up();
+  await expect(button).toHaveCSS('scale', 'none');
 });
 
 test('a button answers the keyboard and a bare click', async ({ page, stack }) => {

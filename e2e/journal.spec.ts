@@ -70,6 +70,7 @@ test('with 5,000 entries, only the rows near the screen are mounted, from top to
     await page.getByTestId('journal-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
     await expect(page.getByTestId('entry-v0')).toBeInViewport({ timeout: 1000 });
   }).toPass();
+  await expect(cards(page).filter({ hasNot: page.locator('svg') })).toHaveCount(0);
   expect(await cards(page).count()).toBeLessThan(100);
 
   await tap(page, 'entry-v0', 'back');

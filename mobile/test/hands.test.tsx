@@ -55,6 +55,14 @@ test('a slow press counts, and a long rest or a drag does not', async () => {
   expect(pressed).toEqual(['left']);
 });
 
+test('a button shrinks for as long as a finger is on it', async () => {
+  const { touch } = showButtons();
+  await touch('left', 'Down');
+  expect(screen.getByLabelText('left')).toHaveStyle({ transform: [{ scale: 0.96 }] });
+  await touch('left', 'Up');
+  expect(screen.getByLabelText('left')).not.toHaveStyle({ transform: [{ scale: 0.96 }] });
+});
+
 test('a screen reader’s press counts, and React Native’s own report of a touch does not count it again', () => {
   const { pressed } = showButtons();
   fireEvent.press(screen.getByLabelText('left'), { nativeEvent: { changedTouches: [{}] } });

@@ -1,5 +1,5 @@
 import { useId, useRef, type ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { StyleSheet, type View } from 'react-native';
 import type { Box } from '@/constants/box';
 import { lightBump } from '@/services/haptics';
 import { playSound } from '@/store/sounds';
@@ -7,12 +7,11 @@ import { claimButton } from '@/store/tapPause';
 import { Tappable } from './Tappable';
 import type { TappableProps } from './tappableProps';
 
-export interface SquashyProps extends Omit<TappableProps, 'style' | 'ref'> {
+export interface SquashyProps extends Omit<TappableProps, 'pressedScale' | 'ref'> {
   /** What a screen reader says. */
   label: string;
   /** For controls that are meant to be tapped in quick succession. Any other ignores a second tap. */
   repeatable?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 function areaOf(view: View | null): Box | undefined {
@@ -40,12 +39,12 @@ export function Squashy({ label, onPress, repeatable, style, role = 'button', ..
       role={role}
       aria-label={label}
       onPress={press}
-      style={(isPressed) => [styles.rest, style, isPressed && styles.pressed]}
+      pressedScale={0.96}
+      style={[styles.button, style]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  rest: { userSelect: 'none' },
-  pressed: { transform: [{ scale: 0.96 }] },
+  button: { userSelect: 'none' },
 });

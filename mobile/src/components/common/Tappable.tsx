@@ -9,9 +9,10 @@ import type { TappableProps } from './tappableProps';
  * A `Pressable` that any finger can tap. React Native gives all touches to one view at a time, and Android sends them
  * to the first finger's. So touches come from the gesture, and `Pressable` serves screen readers and keyboards.
  */
-export function Tappable({ onPress, style, ...props }: TappableProps): ReactElement {
+export function Tappable({ onPress, style, pressedScale, ...props }: TappableProps): ReactElement {
   const [isPressed, setPressed] = useState(false);
   const fingers = useFingers({ onTap: () => onPress(), onPressedChange: setPressed });
+  const squash = isPressed && pressedScale !== undefined && { transform: [{ scale: pressedScale }] };
 
   function pressWithoutTouch(event?: GestureResponderEvent): void {
     if (!event?.nativeEvent.changedTouches) onPress();
@@ -19,7 +20,7 @@ export function Tappable({ onPress, style, ...props }: TappableProps): ReactElem
 
   return (
     <GestureDetector gesture={fingerGesture(fingers).enabled(!props.disabled)}>
-      <Pressable {...props} android_disableSound onPress={pressWithoutTouch} style={style(isPressed)} />
+      <Pressable {...props} android_disableSound onPress={pressWithoutTouch} style={[style, squash]} />
     </GestureDetector>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type KeyboardEvent, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type ViewProps, type ViewStyle } from 'react-native';
 import { distance, SLOP_DP, type Point } from '@/services/touch/fingers';
 import { endsAsTap, noteAction, startPress, type Press } from '@/services/touch/taps';
@@ -24,12 +24,29 @@ function ownTouches({ nativeEvent, target }: GestureResponderEvent): Touch[] {
 
 /**
  * A button that any finger can tap. A browser makes a click only of a short touch that is the only one.
- * It is no `Pressable`, which renders again for every hover, focus and press that one tap brings.
+ * It renders nothing for a touch, where a `Pressable` does for every hover, focus and press that one tap brings.
  */
-export function Tappable({ onPress, style, disabled, ...props }: TappableProps): ReactElement {
+export function Tappable({ onPress, style, pressedScale, disabled, ...props }: TappableProps): ReactElement {
   const [presses] = useState(() => new Map<number, Held>());
-  const [isPressed, setPressed] = useState(false);
+  const following = useRef<AbortController>(undefined);
   const mouseDownAt = useRef<Point | null>(null);
+  useEffect(() => () => following.current?.abort(), []);
+
+  function showPressed(button: unknown, isPressed: boolean): void {
+    (button as HTMLElement).style.setProperty('scale', isPressed ? String(pressedScale ?? '') : '');
+  }
+
+  /** Shows whether a finger is still on the button, and watches it for as long. */
+  function follow(button: unknown): void {
+    showPressed(button, presses.size > 0);
+    following.current?.abort();
+    if (presses.size === 0) return;
+    following.current = new AbortController();
+    const dropStrays = ({ changedTouches }: TouchEvent): void => {
+      for (const touch of changedTouches) if (presses.has(touch.identifier) && !pressOf(touch)) follow(button);
+    };
+    window.addEventListener('touchmove', dropStrays, { capture: true, signal: following.current.signal });
+  }
 
   function land(event: GestureResponderEvent): void {
     if (disabled) return;
@@ -39,7 +56,7 @@ export function Tappable({ onPress, style, disabled, ...props }: TappableProps):
     for (const touch of ownTouches(event)) {
       presses.set(touch.identifier, { ...startPress(placeOf(touch), event.timeStamp), isAlone });
     }
-    setPressed(true);
+    follow(event.currentTarget);
   }
 
   /** Gives the touch's press, unless it has ended or strayed. */
@@ -51,24 +68,13 @@ export function Tappable({ onPress, style, disabled, ...props }: TappableProps):
     return undefined;
   }
 
-  const follow = useEffectEvent(({ changedTouches }: TouchEvent) => {
-    for (const touch of changedTouches)
-      if (presses.has(touch.identifier) && !pressOf(touch)) setPressed(presses.size > 0);
-  });
-  useLayoutEffect(() => {
-    if (!isPressed) return;
-    const stop = new AbortController();
-    window.addEventListener('touchmove', (event) => follow(event), { capture: true, signal: stop.signal });
-    return () => stop.abort();
-  }, [isPressed]);
-
   function leave(event: GestureResponderEvent): void {
     for (const touch of ownTouches(event)) {
       const press = pressOf(touch, event.type === 'touchcancel');
       presses.delete(touch.identifier);
       if (press) lift(event, press);
     }
-    setPressed(presses.size > 0);
+    follow(event.currentTarget);
   }
 
   function lift(event: GestureResponderEvent, press: Held): void {
@@ -96,8 +102,8 @@ export function Tappable({ onPress, style, disabled, ...props }: TappableProps):
     if (!event.repeat) onPress();
   }
 
-  const releaseMouse: ViewProps['onPointerUp'] = ({ nativeEvent }) => {
-    if (nativeEvent.pointerType === 'mouse') setPressed(false);
+  const releaseMouse: ViewProps['onPointerUp'] = ({ nativeEvent, currentTarget }) => {
+    if (nativeEvent.pointerType === 'mouse') showPressed(currentTarget, false);
   };
 
   return (
@@ -109,13 +115,13 @@ export function Tappable({ onPress, style, disabled, ...props }: TappableProps):
       onTouchStart={land}
       onTouchEnd={leave}
       onTouchCancel={leave}
-      onPointerDown={({ nativeEvent }) => {
+      onPointerDown={({ nativeEvent, currentTarget }) => {
         mouseDownAt.current = nativeEvent.pointerType === 'mouse' ? placeOf(nativeEvent) : null;
-        if (mouseDownAt.current && !disabled) setPressed(true);
+        if (mouseDownAt.current && !disabled) showPressed(currentTarget, true);
       }}
       onPointerUp={releaseMouse}
       onPointerLeave={releaseMouse}
-      style={[disabled ? styles.disabled : styles.ready, style(isPressed)]}
+      style={[disabled ? styles.disabled : styles.ready, style]}
     />
   );
 }

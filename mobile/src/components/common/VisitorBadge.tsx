@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from './Drawing';
 import { Icon } from './Icon';
+import { LateDrawing } from './LateDrawing';
 
 interface VisitorBadgeProps {
   visitor: Someone;
@@ -11,6 +12,8 @@ interface VisitorBadgeProps {
   isStarred?: boolean;
   hasStory?: boolean;
   markSize?: number;
+  /** For a long list: the picture comes a few frames after its place. */
+  isLate?: boolean;
   /** Further marks, which place themselves. */
   children?: ReactNode;
 }
@@ -23,13 +26,15 @@ export function VisitorBadge({
   isStarred,
   hasStory,
   markSize,
+  isLate,
   children,
 }: VisitorBadgeProps): ReactElement {
   // As a default value, this would make React Compiler skip the component, and each render would draw the visitor anew.
   const mark = markSize ?? size * 0.42;
+  const draw = (): string => visitorRider(visitor, mood);
   return (
     <View style={[styles.badge, { width: size, height: size }]}>
-      <Drawing svg={visitorRider(visitor, mood)} size={size} />
+      {isLate ? <LateDrawing draw={draw} size={size} /> : <Drawing svg={draw()} size={size} />}
       {isStarred && <Icon name="star" size={mark} style={{ position: 'absolute', top: 0, right: 0 }} />}
       {hasStory && <Icon name="book" size={mark} style={{ position: 'absolute', bottom: 0, right: 0 }} />}
       {children}

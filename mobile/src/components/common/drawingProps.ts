@@ -11,5 +11,11 @@ export interface DrawingProps {
   style?: StyleProp<ViewStyle>;
 }
 
+export interface LateDrawingProps {
+  /** Gives a whole SVG document of the app's own art. */
+  draw: () => string;
+  size: number;
+}
+
 /** Among dozens of moving drawings, images are lighter. A browser then replaces those within, one to a frame. */
 export const AsImages = createContext(false);

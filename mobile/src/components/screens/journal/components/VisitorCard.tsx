@@ -1,8 +1,7 @@
 import { childName, isFollowed, nickname, type VisitorEntry } from '@space-visitors/domain';
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { VisitorBadge } from '@/components/common/VisitorBadge';
-import { useHasHadTurn } from '@/hooks/useTurnsTaken';
 import { moonsAwayText } from '@/i18n/phrases';
 import { useProgress } from '@/store';
 import { useLanguage, useTranslate } from '@/store/language';
@@ -12,11 +11,6 @@ import { EntryCard, type EntryProps } from './EntryCard';
 /** A browser rounds a row's measured height. With a fraction, dropping one row would shift and repaint the rest. */
 const pictureSize = (cardWidth: number): number => Math.min(120, Math.floor(cardWidth) - 26);
 
-/** Waits for a frame of its own, since a row's pictures together would hold up two or three. */
-function CardPicture(props: ComponentProps<typeof VisitorBadge>): ReactElement {
-  return useHasHadTurn() ? <VisitorBadge {...props} /> : <View style={{ height: props.size }} />;
-}
-
 export function VisitorCard(props: EntryProps<VisitorEntry>): ReactElement {
   const t = useTranslate();
   const language = useLanguage();
@@ -25,7 +19,7 @@ export function VisitorCard(props: EntryProps<VisitorEntry>): ReactElement {
   const label = [childName(visitor, language), moonsAwayText(t, visitor.lunarDist), isStarred && t('radar.followed')];
   return (
     <EntryCard {...props} label={label.filter(Boolean).join(', ')} style={styles.card}>
-      <CardPicture visitor={visitor} size={pictureSize(props.width)} isStarred={isStarred} markSize={28} />
+      <VisitorBadge isLate visitor={visitor} size={pictureSize(props.width)} isStarred={isStarred} markSize={28} />
       <CardName name={nickname(visitor.id, language)} cardWidth={props.width} />
     </EntryCard>
   );

@@ -64,7 +64,7 @@ function Scene({
         role="button"
         aria-label={t('visitor.stage.again')}
         onPress={onReplay}
-        style={() => StyleSheet.absoluteFill}
+        style={StyleSheet.absoluteFill}
       />
     </>
   );

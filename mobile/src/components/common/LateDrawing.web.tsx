@@ -1,0 +1,12 @@
+import { useId, type ReactElement } from 'react';
+import { unstable_createElement as createElement } from 'react-native-web';
+import { inOwnFrame } from '@/services/frameTurns';
+import type { LateDrawingProps } from './drawingProps';
+import { boxProps, inlineMarkup } from './inlineDrawing';
+
+/** Writes the picture itself: a render, which walks down through all the navigators, would cost more than the picture. */
+export function LateDrawing({ draw, size }: LateDrawingProps): ReactElement {
+  const id = useId();
+  const drawIn = (box: HTMLElement): (() => void) => inOwnFrame(() => (box.innerHTML = inlineMarkup(draw(), id) ?? ''));
+  return createElement('div', { ...boxProps({ size }), ref: drawIn });
+}
