@@ -36,14 +36,24 @@ export function Tappable({ onPress, style, pressedScale, disabled, ...props }: T
     (button as HTMLElement).style.setProperty('scale', isPressed ? String(pressedScale ?? '') : '');
   }
 
-  /** Shows whether a finger is still on the button, and watches it for as long. */
+  /** Gives the touch's press, unless it has ended or strayed. */
+  function pressOf(touch: Touch, isCancelled = false): Held | undefined {
+    const press = presses.get(touch.identifier);
+    if (!press || (!isCancelled && distance(press.at, placeOf(touch)) <= SLOP_DP)) return press;
+    presses.delete(touch.identifier);
+    noteAction(press.at);
+    return undefined;
+  }
+
+  /** Shows whether a finger is still on the button, and watches its moves until it lifts. */
   function follow(button: unknown): void {
     showPressed(button, presses.size > 0);
     following.current?.abort();
     if (presses.size === 0) return;
     following.current = new AbortController();
     const dropStrays = ({ changedTouches }: TouchEvent): void => {
-      for (const touch of changedTouches) if (presses.has(touch.identifier) && !pressOf(touch)) follow(button);
+      for (const touch of changedTouches)
+        if (presses.has(touch.identifier) && !pressOf(touch)) showPressed(button, presses.size > 0);
     };
     window.addEventListener('touchmove', dropStrays, { capture: true, signal: following.current.signal });
   }
@@ -57,15 +67,6 @@ export function Tappable({ onPress, style, pressedScale, disabled, ...props }: T
       presses.set(touch.identifier, { ...startPress(placeOf(touch), event.timeStamp), isAlone });
     }
     follow(event.currentTarget);
-  }
-
-  /** Gives the touch's press, unless it has ended or strayed. */
-  function pressOf(touch: Touch, isCancelled = false): Held | undefined {
-    const press = presses.get(touch.identifier);
-    if (!press || (!isCancelled && distance(press.at, placeOf(touch)) <= SLOP_DP)) return press;
-    presses.delete(touch.identifier);
-    noteAction(press.at);
-    return undefined;
   }
 
   function leave(event: GestureResponderEvent): void {
