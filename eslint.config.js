@@ -18,6 +18,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
+  // React Compiler silently skips a component that uses what it cannot compile yet.
+  { files: ['mobile/src/**/*.{ts,tsx}'], rules: { 'react-hooks/todo': 'error' } },
   // Metro takes assets by `require`, and tests load modules by name.
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
