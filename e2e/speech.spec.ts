@@ -75,6 +75,7 @@ test('the Reader uses a voice on the device, invites each turn, and reads on', a
     await expect(page.getByTestId('turn-invitation')).toHaveCount(0);
     await finishSpeaking(page);
     await expect(page.getByTestId('turn-invitation')).toBeVisible();
+    await expect(page.getByTestId('speaker').last()).toHaveAccessibleName('Read to me');
     await tap(page, 'reader-next');
     await expectSpoken(page).toEqual([text]);
   }
@@ -104,6 +105,7 @@ test('a book turns its own pages, with the screen awake, and goes on so in the n
   await page.goto(`${stack.url}/read/whale/1`);
   await tap(page, 'reader-self-turn');
   await hear([whaleOne.title.en, ...PAGES, expect.stringContaining('Tap the green button')]);
+  await expect(page.getByTestId('speaker').last()).toHaveAccessibleName('Read to me');
   await expectLocks().toBe(0);
   await tap(page, 'read-on');
   await hear([whaleTwo.title.en]);
