@@ -27,6 +27,7 @@ export interface RadarMotion {
   view: DerivedValue<RadarView>;
   spin: SharedValue<number>;
   zoom: SharedValue<number>;
+  focus: DerivedValue<Point>;
   /** Radians a second left over from a flick. */
   coast: SharedValue<number>;
   /** Seconds since a finger last did anything. The idle drift starts with a rest. */
@@ -51,11 +52,8 @@ export function useRadarMotion(isShowing: boolean, firstSpin: number): RadarMoti
   const idleSeconds = useSharedValue(0);
   const wiggler = useSharedValue('');
   const wiggled = useSharedValue(1);
-  const view = useDerivedValue(() => ({
-    spin: spin.get(),
-    zoom: zoom.get(),
-    focus: { x: focusX.get(), y: focusY.get() },
-  }));
+  const focus = useDerivedValue(() => ({ x: focusX.get(), y: focusY.get() }));
+  const view = useDerivedValue(() => ({ spin: spin.get(), zoom: zoom.get(), focus: focus.get() }));
 
   const frames = useFrameCallback(({ timeSincePreviousFrame }) => {
     'worklet';
@@ -98,6 +96,7 @@ export function useRadarMotion(isShowing: boolean, firstSpin: number): RadarMoti
     view,
     spin,
     zoom,
+    focus,
     coast,
     idleSeconds,
     wiggler,

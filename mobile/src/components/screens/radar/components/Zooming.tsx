@@ -5,11 +5,16 @@ import type { Place } from '@/components/common/placedProps';
 import { earthOnScreen } from '../layout/radarView';
 import type { RadarMotion } from '../useRadarMotion';
 
+interface ZoomingProps {
+  motion: RadarMotion;
+  children: ReactNode;
+}
+
 /** Zooms all of the sky as one, so that a pinch moves one view and not forty. */
-export function Zooming({ motion: { view }, children }: { motion: RadarMotion; children: ReactNode }): ReactElement {
+export function Zooming({ motion: { zoom, focus }, children }: ZoomingProps): ReactElement {
   const zoomed = (): Place => {
     'worklet';
-    const now = view.get();
+    const now = { zoom: zoom.get(), focus: focus.get() };
     return { ...earthOnScreen(now), scale: now.zoom };
   };
   return (

@@ -23,7 +23,7 @@ export interface Rider extends Disc {
 }
 
 /** From the middle of the Radar. */
-export function earthOnScreen({ zoom, focus }: RadarView): Point {
+export function earthOnScreen({ zoom, focus }: Pick<RadarView, 'zoom' | 'focus'>): Point {
   'worklet';
   return { x: -focus.x * (zoom - 1) * PULL, y: -focus.y * (zoom - 1) * PULL };
 }
