@@ -45,15 +45,16 @@ export function Tappable({ onPress, style, pressedScale, disabled, ...props }: T
     return undefined;
   }
 
-  /** Shows whether a finger is still on the button, and watches its moves until it lifts. */
-  function follow(button: unknown): void {
+  function showFingers(button: unknown): void {
     showPressed(button, presses.size > 0);
+    if (presses.size === 0) following.current?.abort();
+  }
+
+  function watchForStrays(button: unknown): void {
     following.current?.abort();
-    if (presses.size === 0) return;
     following.current = new AbortController();
     const dropStrays = ({ changedTouches }: TouchEvent): void => {
-      for (const touch of changedTouches)
-        if (presses.has(touch.identifier) && !pressOf(touch)) showPressed(button, presses.size > 0);
+      for (const touch of changedTouches) if (presses.has(touch.identifier) && !pressOf(touch)) showFingers(button);
     };
     window.addEventListener('touchmove', dropStrays, { capture: true, signal: following.current.signal });
   }
@@ -66,7 +67,8 @@ export function Tappable({ onPress, style, pressedScale, disabled, ...props }: T
     for (const touch of ownTouches(event)) {
       presses.set(touch.identifier, { ...startPress(placeOf(touch), event.timeStamp), isAlone });
     }
-    follow(event.currentTarget);
+    watchForStrays(event.currentTarget);
+    showFingers(event.currentTarget);
   }
 
   function leave(event: GestureResponderEvent): void {
@@ -75,7 +77,7 @@ export function Tappable({ onPress, style, pressedScale, disabled, ...props }: T
       presses.delete(touch.identifier);
       if (press) lift(event, press);
     }
-    follow(event.currentTarget);
+    showFingers(event.currentTarget);
   }
 
   function lift(event: GestureResponderEvent, press: Held): void {
