@@ -6,22 +6,23 @@ const GUESSED_HEIGHT = 120;
 type Named = Pick<Row, 'key' | 'type'>;
 
 export interface RowHeights {
-  /** A row that was never drawn is taken to be as high as the first of its type. */
-  of: (rows: readonly Named[]) => readonly number[];
+  /** Each row's top, then the last one's foot. A row that was never drawn is taken to be as high as the first of its type. */
+  edgesOf: (rows: readonly Named[]) => readonly number[];
   /** Gives whether the row is the first of its type. */
   note: (row: Named, height: number) => boolean;
 }
 
-/** A scroll asks for thousands of heights, so they are looked up again only once one has changed. */
+/** There are thousands of rows, so their heights are added up again only once one has changed. */
 export function rowHeights(): RowHeights {
   const byKey = new Map<string, number>();
   const byType = new Map<string, number>();
   const heightOf = ({ key, type }: Named): number => byKey.get(key) ?? byType.get(type) ?? GUESSED_HEIGHT;
-  let known: { rows: readonly Named[]; heights: number[] } | undefined;
+  let known: { rows: readonly Named[]; edges: number[] } | undefined;
   return {
-    of(rows) {
-      if (known?.rows !== rows) known = { rows, heights: rows.map(heightOf) };
-      return known.heights;
+    edgesOf(rows) {
+      let foot = 0;
+      if (known?.rows !== rows) known = { rows, edges: [0, ...rows.map((row) => (foot += heightOf(row)))] };
+      return known.edges;
     },
     note(row, height) {
       const isFirst = !byType.has(row.type);

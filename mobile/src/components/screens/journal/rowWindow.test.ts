@@ -5,6 +5,7 @@ import { nextWindow, NO_ROWS } from './rowWindow';
 
 const SCREEN = 800;
 const sum = (heights) => heights.reduce((total, height) => total + height, 0);
+const edgesOf = (heights) => [0, ...heights.map((_, row) => sum(heights.slice(0, row + 1)))];
 
 test('however the list is scrolled or changed, the screen is covered and the list keeps its height', () => {
   const lists = fc.array(fc.integer({ min: 30, max: 300 }), { minLength: 1, maxLength: 80, size: 'max' });
@@ -16,7 +17,7 @@ test('however the list is scrolled or changed, the screen is covered and the lis
       let drawn = NO_ROWS;
       for (const { list, top, isResting } of moves) {
         const heights = both[list];
-        drawn = nextWindow(heights, drawn, { top, height: SCREEN, isResting });
+        drawn = nextWindow(edgesOf(heights), drawn, { top, height: SCREEN, isResting });
         const { first, end, above, below } = drawn;
         assert.ok(first < end && end <= heights.length);
         assert.equal(above + sum(heights.slice(first, end)) + below, sum(heights));
@@ -29,8 +30,8 @@ test('however the list is scrolled or changed, the screen is covered and the lis
 });
 
 test('a resting list gains a row at a time and then stops, and a flick over those rows draws nothing', () => {
-  const heights = Array(1000).fill(100);
-  const at = (drawn, top, isResting) => nextWindow(heights, drawn, { top, height: SCREEN, isResting });
+  const edges = edgesOf(Array(1000).fill(100));
+  const at = (drawn, top, isResting) => nextWindow(edges, drawn, { top, height: SCREEN, isResting });
   let drawn = at(NO_ROWS, 50_000, true);
   const counts = Array.from({ length: 25 }, () => (drawn = at(drawn, 50_000, true)).end - drawn.first);
   assert.deepEqual(counts.slice(0, 3), [15, 16, 17]);

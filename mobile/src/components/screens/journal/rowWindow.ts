@@ -19,29 +19,30 @@ export interface Viewport {
 
 export const NO_ROWS: RowWindow = { first: 0, end: 0, above: 0, below: 0 };
 
-function sum(heights: readonly number[]): number {
-  return heights.reduce((total, height) => total + height, 0);
-}
-
 /** The row at a height of the list, or the nearest one. */
-function rowAt(heights: readonly number[], y: number): number {
-  let row = 0;
-  for (let bottom = heights[0] ?? 0; bottom <= y && row < heights.length - 1;) bottom += heights[++row]!;
-  return row;
+function rowAt(edges: readonly number[], y: number): number {
+  let [low, high] = [0, edges.length - 2];
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (edges[middle]! <= y) low = middle;
+    else high = middle - 1;
+  }
+  return low;
 }
 
 /** A moving list draws only what it must. A resting one gains a row at each call, until it is drawn far enough. */
 export function nextWindow(
-  heights: readonly number[],
+  edges: readonly number[],
   drawn: RowWindow,
   { top, height, isResting }: Viewport,
 ): RowWindow {
-  if (heights.length === 0) return NO_ROWS;
-  const [nearFirst, nearEnd] = [rowAt(heights, top - NEAR), rowAt(heights, top + height + NEAR) + 1];
-  const [farFirst, farEnd] = [rowAt(heights, top - FAR.above), rowAt(heights, top + height + FAR.below) + 1];
+  const count = edges.length - 1;
+  if (count === 0) return NO_ROWS;
+  const [nearFirst, nearEnd] = [rowAt(edges, top - NEAR), rowAt(edges, top + height + NEAR) + 1];
+  const [farFirst, farEnd] = [rowAt(edges, top - FAR.above), rowAt(edges, top + height + FAR.below) + 1];
   let [first, end] = [nearFirst, nearEnd];
   if (drawn.first <= nearEnd && drawn.end >= nearFirst) {
-    [first, end] = [Math.min(drawn.first, first), Math.min(heights.length, Math.max(drawn.end, end))];
+    [first, end] = [Math.min(drawn.first, first), Math.min(count, Math.max(drawn.end, end))];
     const hasGrown = first < drawn.first || end > drawn.end;
     if (hasGrown || isResting) [first, end] = [Math.max(first, farFirst), Math.min(end, farEnd)];
     if (!hasGrown && isResting) {
@@ -49,5 +50,5 @@ export function nextWindow(
       else if (first > farFirst) first--;
     }
   }
-  return { first, end, above: sum(heights.slice(0, first)), below: sum(heights.slice(end)) };
+  return { first, end, above: edges[first]!, below: edges[count]! - edges[end]! };
 }

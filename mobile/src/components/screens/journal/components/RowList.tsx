@@ -13,11 +13,11 @@ import { shallow } from 'zustand/shallow';
 import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { inOwnFrame } from '@/services/frameTurns';
+import { useHeightReport, useScrollReport } from '../listEvents';
 import type { Row } from '../pageRows';
 import { rowHeights } from '../rowHeights';
 import { nextWindow, NO_ROWS } from '../rowWindow';
 
-const SCROLL_EVENT_MS = 50;
 const RESTS_AFTER_MS = 200;
 
 interface RowListProps extends Omit<ScrollViewProps, 'style'> {
@@ -31,7 +31,7 @@ interface MeasuredRowProps extends Pick<RowListProps, 'renderRow'> {
 }
 
 const MeasuredRow = memo(function MeasuredRow({ row, renderRow, onHeight }: MeasuredRowProps): ReactElement {
-  return <View onLayout={({ nativeEvent }) => onHeight(row, nativeEvent.layout.height)}>{renderRow(row)}</View>;
+  return <View {...useHeightReport((height) => onHeight(row, height))}>{renderRow(row)}</View>;
 });
 
 /**
@@ -41,7 +41,9 @@ const MeasuredRow = memo(function MeasuredRow({ row, renderRow, onHeight }: Meas
 export function RowList({ rows, renderRow, contentContainerStyle, ...props }: RowListProps): ReactElement {
   const { height } = useScreenShape();
   const [heights] = useState(rowHeights);
-  const [drawn, setDrawn] = useState(() => nextWindow(heights.of(rows), NO_ROWS, { top: 0, height, isResting: false }));
+  const [drawn, setDrawn] = useState(() =>
+    nextWindow(heights.edgesOf(rows), NO_ROWS, { top: 0, height, isResting: false }),
+  );
   const asked = useRef(drawn);
   const top = useRef(0);
   /** Set while the list moves. As state, each scroll would make React begin the waiting rows again. */
@@ -49,7 +51,7 @@ export function RowList({ rows, renderRow, contentContainerStyle, ...props }: Ro
   const [rests, countRest] = useReducer((count: number) => count + 1, 0);
 
   function follow(isResting: boolean): void {
-    const next = nextWindow(heights.of(rows), asked.current, { top: top.current, height, isResting });
+    const next = nextWindow(heights.edgesOf(rows), asked.current, { top: top.current, height, isResting });
     if (shallow(next, asked.current)) return;
     asked.current = next;
     startTransition(() => setDrawn(next));
@@ -67,6 +69,7 @@ export function RowList({ rows, renderRow, contentContainerStyle, ...props }: Ro
     }, RESTS_AFTER_MS);
     follow(false);
   }
+  const scrollReport = useScrollReport(scrollTo);
 
   function noteHeight(row: Row, found: number): void {
     // In a browser, all of a covered screen measures zero.
@@ -77,10 +80,9 @@ export function RowList({ rows, renderRow, contentContainerStyle, ...props }: Ro
     <View style={styles.fill}>
       <ScrollView
         {...props}
+        {...scrollReport}
         style={[BROWSER_LAYOUT.sealed, BROWSER_LAYOUT.stacked]}
         contentContainerStyle={[BROWSER_LAYOUT.stacked, contentContainerStyle]}
-        scrollEventThrottle={SCROLL_EVENT_MS}
-        onScroll={({ nativeEvent }) => scrollTo(nativeEvent.contentOffset.y)}
       >
         <View style={{ height: drawn.above }} />
         {rows.slice(drawn.first, drawn.end).map((row) => (

@@ -8,7 +8,7 @@ import { useLanguage, useTranslate } from '@/store/language';
 import { CardName } from './CardName';
 import { EntryCard, type EntryProps } from './EntryCard';
 
-/** A browser rounds a row's measured height. With a fraction, dropping one row would shift and repaint the rest. */
+/** Whole, so that every row starts on a whole pixel. */
 const pictureSize = (cardWidth: number): number => Math.min(120, Math.floor(cardWidth) - 26);
 
 export function VisitorCard(props: EntryProps<VisitorEntry>): ReactElement {
