@@ -60,6 +60,23 @@ test('decorations need Plus, and stay after it lapses', async ({ page, stack }) 
   await expect(page.getByTestId('placed-bow')).toBeVisible();
 });
 
+test('a star and a decoration sit on their own card, and not on its row', async ({ page, stack }) => {
+  await grant(page, { plus: true, expiresAt: Date.now() + 3_600_000 });
+  await seed(page, { ...journalRecords(3), progress: { followedAt: { v1: '2025-01-03T00:00:00Z' } } });
+  await page.goto(`${stack.url}/journal`);
+  await tap(page, 'decorate', 'entry-v0');
+  const [starred, decorated] = [page.getByTestId('entry-v1'), page.getByTestId('entry-v0')];
+  await expect(starred.locator('svg')).toHaveCount(2);
+  for (const [card, mark] of [
+    [starred, starred.locator('svg').last()],
+    [decorated, decorated.getByTestId('placed-heart')],
+  ]) {
+    const [around, { x, width }] = [await card.boundingBox(), await mark.boundingBox()];
+    expect(x + width / 2).toBeGreaterThan(around.x);
+    expect(x + width / 2).toBeLessThan(around.x + around.width);
+  }
+});
+
 test('with 5,000 entries, only the rows near the screen are mounted, from top to bottom', async ({ page, stack }) => {
   await seed(page, journalRecords(5000));
   await page.goto(`${stack.url}/journal`);

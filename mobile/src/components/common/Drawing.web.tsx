@@ -11,7 +11,7 @@ export function Drawing({ svg, size, crop = false, style }: DrawingProps): React
   const id = useId();
   const isImageReady = useIsImageReady(use(AsImages) ? svg : undefined);
   const box = boxProps({ size, style });
-  const markup = isImageReady ? undefined : inlineMarkup(svg, id, crop);
+  const markup = isImageReady ? undefined : inlineMarkup({ svg, size, crop }, id);
   if (markup) return createElement('div', { ...box, dangerouslySetInnerHTML: { __html: markup } });
   // In an image, a downloaded picture can run and load nothing, whatever it holds.
   const image = <img alt="" src={imageAddress(svg)} style={{ ...FILL, objectFit: crop ? 'cover' : 'contain' }} />;

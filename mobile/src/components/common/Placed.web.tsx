@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import type { Place, PlacedProps } from './placedProps';
 
 function move({ x, y, scale, turn }: Place, element: HTMLElement): void {
@@ -18,12 +19,8 @@ export function Placed({ place, style, testID, children }: PlacedProps): ReactEl
     if (view.current) move(next, view.current);
   });
   return (
-    <View ref={view} testID={testID} style={[styles.ownLayer, style]}>
+    <View ref={view} testID={testID} style={[BROWSER_LAYOUT.ownLayer, style]}>
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  ownLayer: { willChange: 'transform' } as ViewStyle,
-});

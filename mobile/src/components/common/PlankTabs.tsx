@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/art/icons';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { COLOURS, OUTLINE, TOUCH } from '@/constants/theme';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { afterPaint } from '@/services/afterPaint';
@@ -35,7 +36,7 @@ export function PlankTabs({ state, navigation, insets }: BottomTabBarProps): Rea
   }
 
   return (
-    <View role="tablist" style={[styles.bar, edges]}>
+    <View role="tablist" style={[styles.bar, BROWSER_LAYOUT.ownLayer, edges]}>
       <View style={styles.grain} />
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof TAB_ICONS;

@@ -1,6 +1,7 @@
 import { visitorRider, type Mood, type Someone } from '@space-visitors/stories/heroes';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { Drawing } from './Drawing';
 import { Icon } from './Icon';
 import { LateDrawing } from './LateDrawing';
@@ -31,10 +32,15 @@ export function VisitorBadge({
 }: VisitorBadgeProps): ReactElement {
   // As a default value, this would make React Compiler skip the component, and each render would draw the visitor anew.
   const mark = markSize ?? size * 0.42;
+  const hasMarks = isStarred || hasStory || children;
   const draw = (): string => visitorRider(visitor, mood);
   return (
-    <View style={[styles.badge, { width: size, height: size }]}>
-      {isLate ? <LateDrawing draw={draw} size={size} /> : <Drawing svg={draw()} size={size} />}
+    <View style={[styles.badge, isLate && !hasMarks && BROWSER_LAYOUT.merged, { width: size, height: size }]}>
+      {isLate ? (
+        <LateDrawing draw={draw} size={size} />
+      ) : (
+        <Drawing svg={draw()} size={size} style={BROWSER_LAYOUT.merged} />
+      )}
       {isStarred && <Icon name="star" size={mark} style={{ position: 'absolute', top: 0, right: 0 }} />}
       {hasStory && <Icon name="book" size={mark} style={{ position: 'absolute', bottom: 0, right: 0 }} />}
       {children}

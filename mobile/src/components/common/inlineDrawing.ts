@@ -7,12 +7,14 @@ import type { DrawingProps } from './drawingProps';
  * whenever anything in the page moves. Ids get a prefix, since two drawings may not share one.
  * Anything but plain shapes gets no markup.
  */
-export function inlineMarkup(svg: string, id: string, crop = false): string | undefined {
+export function inlineMarkup({ svg, size, crop }: Omit<DrawingProps, 'style'>, id: string): string | undefined {
   if (!isPlainSvg(svg)) return undefined;
   const start = svg.indexOf('>');
   const shapes = svg.slice(start + 1, -'</svg>'.length).replace(/ id="|url\(#/g, `$&${id}`);
+  // A box of no stated size must not take one from its picture.
+  const place = size === undefined ? 'position:absolute;inset:0' : 'display:block';
   return (
-    `${svg.slice(0, start)} preserveAspectRatio="xMidYMid ${crop ? 'slice' : 'meet'}" style="position:absolute;inset:0;width:100%;height:100%">` +
+    `${svg.slice(0, start)} preserveAspectRatio="xMidYMid ${crop ? 'slice' : 'meet'}" style="${place};width:100%;height:100%">` +
     `<marker id="${id}" markerUnits="userSpaceOnUse" overflow="visible">${shapes}</marker>` +
     `<line x2="1" stroke="none" marker-start="url(#${id})"/></svg>`
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Drawing } from '@/components/common/Drawing';
 import { PAPER } from '@/components/common/PaperCard';
 import { Squashy } from '@/components/common/Squashy';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { explorer } from '@/store';
 import { useTranslate } from '@/store/language';
 import { decorationSvg } from '../decorationArt';
@@ -29,7 +30,8 @@ export function EntryCard({ entry, width, decoration, label, testID, style, chil
   const placed = decorationOf(entry);
   const onOpen = entry.visitor && ((): void => router.push(`/visitor/${entry.refId}`));
   const onPress = decoration ? () => void explorer().decorateEntry(entry, decoration) : onOpen;
-  const card = { testID: testID ?? `entry-${entry.refId}`, style: [styles.card, { width }, style] };
+  const cardStyle = [styles.card, !placed && BROWSER_LAYOUT.merged, { width }, style];
+  const card = { testID: testID ?? `entry-${entry.refId}`, style: cardStyle };
   const placedName = placed && t(`journal.decorations.${placed}`);
   const content = (
     <>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChunkyButton } from '@/components/common/ChunkyButton';
 import { Icon } from '@/components/common/Icon';
 import { SkyHeading } from '@/components/common/SkyHeading';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { pastDayText } from '@/i18n/phrases';
 import { useToday } from '@/store';
 import { useLanguage, useTranslate } from '@/store/language';
@@ -66,7 +67,7 @@ export function PageRow({ row, width, decoration, onMore }: PageRowProps): React
           : row.type === 'fact'
             ? row.cards.map((entry) => <FactCard key={entry.id} entry={entry} {...place} />)
             : row.cards.map((entry) => <StickerCard key={entry.id} entry={entry} {...place} />);
-  return <View style={styles.cards}>{cards}</View>;
+  return <View style={[styles.cards, BROWSER_LAYOUT.merged]}>{cards}</View>;
 }
 
 const styles = StyleSheet.create({

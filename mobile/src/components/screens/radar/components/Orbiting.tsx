@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Placed } from '@/components/common/Placed';
 import type { Place } from '@/components/common/placedProps';
+import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { MOST_ZOOM, placeInSky, type Rider } from '../layout/radarView';
 import type { RadarMotion } from '../useRadarMotion';
 
@@ -32,7 +33,7 @@ export function Orbiting({
   const drawn = size * MOST_ZOOM;
   return (
     <Placed place={ride} style={[styles.rider, { width: drawn, height: drawn, margin: -drawn / 2 }]}>
-      <View {...props} style={[styles.content, { borderRadius: drawn / 2 }, style]} />
+      <View {...props} style={[styles.content, BROWSER_LAYOUT.merged, { borderRadius: drawn / 2 }, style]} />
     </Placed>
   );
 }
