@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Pressable } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { isWorkletFunction } from 'react-native-worklets';
 import { Squashy } from '@/components/common/Squashy';
@@ -9,13 +9,13 @@ jest.useFakeTimers();
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 afterEach(() => wait(1000));
 
-function showButtons() {
+function showButtons(props) {
   const pressed = [];
   const labels = ['left', 'right'];
   render(
     <GestureHandlerRootView>
       {labels.map((label) => (
-        <Squashy key={label} label={label} onPress={() => pressed.push(label)} />
+        <Squashy {...props} key={label} label={label} onPress={() => pressed.push(label)} />
       ))}
     </GestureHandlerRootView>,
   );
@@ -61,6 +61,21 @@ test('a button shrinks for as long as a finger is on it', async () => {
   expect(screen.getByLabelText('left')).toHaveStyle({ transform: [{ scale: 0.96 }] });
   await touch('left', 'Up');
   expect(screen.getByLabelText('left')).not.toHaveStyle({ transform: [{ scale: 0.96 }] });
+});
+
+test('a button in a list shrinks under a finger that stays, and not under one that scrolls', async () => {
+  const { touch } = showButtons({ isInList: true });
+  const isShrunk = () => StyleSheet.flatten(screen.getByLabelText('left').props.style).transform !== undefined;
+  await touch('left', 'Down');
+  expect(isShrunk()).toBe(false);
+  await touch('left', 'Cancelled');
+  await wait(200);
+  expect(isShrunk()).toBe(false);
+  await touch('left', 'Down');
+  await wait(200);
+  expect(isShrunk()).toBe(true);
+  await touch('left', 'Up');
+  expect(isShrunk()).toBe(false);
 });
 
 test('a screen reader’s press counts, and React Native’s own report of a touch does not count it again', () => {

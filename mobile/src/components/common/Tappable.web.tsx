@@ -3,6 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent, type ViewProps, type View
 import { distance, SLOP_DP, type Point } from '@/services/touch/fingers';
 import { endsAsTap, noteAction, startPress, type Press } from '@/services/touch/taps';
 import type { TappableProps } from './tappableProps';
+import { usePressWait } from './usePressWait';
 
 /** Browsers take a touch of half a second for a long press. */
 const SURELY_CLICKS_MS = 350;
@@ -26,14 +27,16 @@ function ownTouches({ nativeEvent, target }: GestureResponderEvent): Touch[] {
  * A button that any finger can tap. A browser makes a click only of a short touch that is the only one.
  * It renders nothing for a touch, where a `Pressable` does for every hover, focus and press that one tap brings.
  */
-export function Tappable({ onPress, style, pressedScale, disabled, ...props }: TappableProps): ReactElement {
+export function Tappable({ onPress, style, pressedScale, isInList, disabled, ...props }: TappableProps): ReactElement {
   const [presses] = useState(() => new Map<number, Held>());
   const following = useRef<AbortController>(undefined);
   const mouseDownAt = useRef<Point | null>(null);
+  const whenDue = usePressWait(isInList);
   useEffect(() => () => following.current?.abort(), []);
 
   function showPressed(button: unknown, isPressed: boolean): void {
-    (button as HTMLElement).style.setProperty('scale', isPressed ? String(pressedScale ?? '') : '');
+    const scale = isPressed ? String(pressedScale ?? '') : '';
+    whenDue(isPressed, () => (button as HTMLElement).style.setProperty('scale', scale));
   }
 
   /** Gives the touch's press, unless it has ended or strayed. */

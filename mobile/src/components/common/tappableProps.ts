@@ -7,5 +7,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   style?: StyleProp<ViewStyle>;
   /** How far it shrinks under a finger. */
   pressedScale?: number;
+  /** A finger that lands on it may be about to scroll. */
+  isInList?: boolean;
   children?: ReactNode;
 }

@@ -30,7 +30,10 @@ function rowAt(edges: readonly number[], y: number): number {
   return low;
 }
 
-/** A moving list draws only what it must. A resting one gains a row at each call, until it is drawn far enough. */
+/**
+ * A moving list draws only what it must. A resting one gains a row at each call, until it is drawn far enough.
+ * With nothing to change, it gives `drawn` itself.
+ */
 export function nextWindow(
   edges: readonly number[],
   drawn: RowWindow,
@@ -50,5 +53,7 @@ export function nextWindow(
       else if (first > farFirst) first--;
     }
   }
-  return { first, end, above: edges[first]!, below: edges[count]! - edges[end]! };
+  const [above, below] = [edges[first]!, edges[count]! - edges[end]!];
+  const isSame = first === drawn.first && end === drawn.end && above === drawn.above && below === drawn.below;
+  return isSame ? drawn : { first, end, above, below };
 }

@@ -45,7 +45,7 @@ export function EntryCard({ entry, width, decoration, label, testID, style, chil
   );
   if (!onPress) return <View {...card}>{content}</View>;
   return (
-    <Squashy {...card} label={[label, placedName].filter(Boolean).join(', ')} onPress={onPress}>
+    <Squashy {...card} isInList label={[label, placedName].filter(Boolean).join(', ')} onPress={onPress}>
       {content}
     </Squashy>
   );

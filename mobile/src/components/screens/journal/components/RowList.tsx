@@ -9,7 +9,6 @@ import {
   type ReactElement,
 } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { BROWSER_LAYOUT } from '@/constants/browserLayout';
 import { useScreenShape } from '@/hooks/useScreenShape';
 import { inOwnFrame } from '@/services/frameTurns';
@@ -18,7 +17,7 @@ import type { Row } from '../pageRows';
 import { rowHeights } from '../rowHeights';
 import { nextWindow, NO_ROWS } from '../rowWindow';
 
-const RESTS_AFTER_MS = 200;
+const RESTS_AFTER_MS = 150;
 
 interface RowListProps extends Omit<ScrollViewProps, 'style'> {
   rows: readonly Row[];
@@ -47,26 +46,35 @@ export function RowList({ rows, renderRow, contentContainerStyle, ...props }: Ro
   const asked = useRef(drawn);
   const top = useRef(0);
   /** Set while the list moves. As state, each scroll would make React begin the waiting rows again. */
-  const moving = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const moving = useRef<ReturnType<typeof setInterval>>(undefined);
   const [rests, countRest] = useReducer((count: number) => count + 1, 0);
 
   function follow(isResting: boolean): void {
     const next = nextWindow(heights.edgesOf(rows), asked.current, { top: top.current, height, isResting });
-    if (shallow(next, asked.current)) return;
+    if (next === asked.current) return;
     asked.current = next;
     startTransition(() => setDrawn(next));
   }
   const step = useEffectEvent(() => follow(moving.current === undefined));
   useEffect(() => (moving.current === undefined ? inOwnFrame(() => step()) : step()), [drawn, rows, height, rests]);
-  useEffect(() => () => clearTimeout(moving.current), []);
+  useEffect(() => () => clearInterval(moving.current), []);
+
+  /** Looks now and then, which costs less than a new timer at every scroll. */
+  function watchForRest(): void {
+    let seen = top.current;
+    moving.current = setInterval(() => {
+      if (top.current === seen) {
+        clearInterval(moving.current);
+        moving.current = undefined;
+        countRest();
+      }
+      seen = top.current;
+    }, RESTS_AFTER_MS);
+  }
 
   function scrollTo(y: number): void {
     top.current = y;
-    clearTimeout(moving.current);
-    moving.current = setTimeout(() => {
-      moving.current = undefined;
-      countRest();
-    }, RESTS_AFTER_MS);
+    if (moving.current === undefined) watchForRest();
     follow(false);
   }
   const scrollReport = useScrollReport(scrollTo);
