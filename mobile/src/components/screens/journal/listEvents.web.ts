@@ -21,11 +21,11 @@ export function useScrollReport(onTop: (top: number) => void): ListProps {
 /** `onLayout` would also find the row's place, by measuring everything that the row lies in. */
 export function useHeightReport(onHeight: (height: number) => void): RowProps {
   const ref = useRef<View & HTMLElement>(null);
-  const report = useEffectEvent(onHeight);
+  // Under `memo`, React 19.2 would keep an effect event's first function for good.
   useEffect(() => {
-    const watcher = new ResizeObserver(([row]) => report(row!.contentRect.height));
+    const watcher = new ResizeObserver(([row]) => onHeight(row!.contentRect.height));
     watcher.observe(ref.current!);
     return () => watcher.disconnect();
-  }, []);
+  }, [onHeight]);
   return { ref };
 }
