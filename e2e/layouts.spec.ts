@@ -71,6 +71,24 @@ test.describe(() => {
   });
 });
 
+test('a Visitor’s arrow shows while its last button is cut off, and not for the margin below', async ({
+  page,
+  stack,
+}) => {
+  await page.setViewportSize({ width: 844, height: 340 });
+  await page.goto(`${stack.url}/visitor/1`);
+  const arrow = page.getByTestId('more-below');
+  await expect(arrow).toBeVisible();
+  await page.evaluate(() => document.fonts.ready);
+  const cutOff = await page.getByTestId('visitor-grown-up').evaluate((button) => {
+    const list = button.parentElement.parentElement;
+    return button.getBoundingClientRect().bottom - list.getBoundingClientRect().bottom;
+  });
+  await page.setViewportSize({ width: 844, height: 340 + Math.ceil(cutOff) });
+  await expect(page.getByTestId('visitor-grown-up')).toBeInViewport({ ratio: 0.99 });
+  await expect(arrow).toBeHidden();
+});
+
 test('a tall phone shows all eight heroes at once', async ({ page, stack }) => {
   await page.setViewportSize({ width: 390, height: 780 });
   await openRadar(page, stack);

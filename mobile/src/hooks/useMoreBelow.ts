@@ -12,15 +12,15 @@ interface MoreBelow {
   showMore: () => void;
 }
 
-/** Whether a list has more below what shows, and a tap's way to it. */
-export function useMoreBelow(list: RefObject<ScrollView | null>): MoreBelow {
+/** Whether a list has more below what shows, and a tap's way to it. The padding at its foot is nothing to see. */
+export function useMoreBelow(list: RefObject<ScrollView | null>, footPadding = 0): MoreBelow {
   const { isStill } = useMotion();
   const lengths = useRef({ offset: 0, shown: Infinity, whole: 0 });
   const [hasMore, setHasMore] = useState(false);
 
   function note(change: Partial<typeof lengths.current>): void {
     const { offset, shown, whole } = Object.assign(lengths.current, change);
-    setHasMore(offset + shown < whole - SLACK);
+    setHasMore(offset + shown < whole - footPadding - SLACK);
   }
 
   return {

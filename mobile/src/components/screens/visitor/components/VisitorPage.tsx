@@ -55,7 +55,8 @@ export function VisitorPage({
   const [showing, setShowing] = useState<Showing>({ topic: words.isTracked ? 'path' : 'size', take: 0 });
   const [hasPicked, setHasPicked] = useState(false);
   const facts = useRef<ScrollView>(null);
-  const { listProps, hasMore, showMore } = useMoreBelow(facts);
+  const factsPadding = isTablet ? 14 : 8;
+  const { listProps, hasMore, showMore } = useMoreBelow(facts, factsPadding);
   const { topic } = showing;
   // The button answers a pick, and the words follow with the scene.
   const toldTopic = useDeferredValue(topic);
@@ -106,7 +107,7 @@ export function VisitorPage({
               ref={facts}
               {...listProps}
               style={BROWSER_LAYOUT.sealed}
-              contentContainerStyle={[styles.facts, isTablet && styles.roomy]}
+              contentContainerStyle={[styles.facts, isTablet && styles.roomy, { paddingVertical: factsPadding }]}
             >
               <View style={styles.words}>
                 {hasLargeText && ribbon}
@@ -134,7 +135,7 @@ const styles = StyleSheet.create({
   under: { minHeight: 200 },
   beside: { minWidth: 262 },
   card: { ...PAPER, flex: 1, overflow: 'hidden' },
-  facts: { flexGrow: 1, gap: GAP, paddingVertical: 8, paddingHorizontal: GAP },
+  facts: { flexGrow: 1, gap: GAP, paddingHorizontal: GAP },
   words: { flexGrow: 1, gap: 6 },
-  roomy: { paddingVertical: 14, paddingHorizontal: 18 },
+  roomy: { paddingHorizontal: 18 },
 });
